@@ -1,0 +1,17 @@
+const SLICE_DURATION_MS = 8;
+
+/** Like `Array.forEach`, but yields to the event loop every 8 ms so that frames and taps run. */
+export async function forEachInSlices<Item>(
+  items: Iterable<Item>,
+  callback: (item: Item, index: number) => void,
+): Promise<void> {
+  let sliceEndTime = Date.now() + SLICE_DURATION_MS;
+  let index = 0;
+  for (const item of items) {
+    callback(item, index++);
+    if (Date.now() >= sliceEndTime) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceEndTime = Date.now() + SLICE_DURATION_MS;
+    }
+  }
+}

@@ -1,0 +1,4 @@
+export * from './createSearchIndex';
+export * from './forEachInSlices';
+export * from './normalizeSearchText';
+export * from './tokenizeSearchText';

@@ -1,0 +1,101 @@
+import { bookSchema, type CatalogRecord, createBookId, type Genre, GENRES } from '@inkgrove/domain';
+
+import { type CsvRow, readCsvFile } from '../lib/readCsvFile';
+
+const AUTHOR_COLUMNS = ['author', 'authors'];
+const PAGE_COLUMNS = ['pages', 'page_count', 'number_of_pages'];
+const GENRE_COLUMNS = ['genre', 'genres'];
+// A spreadsheet writes 374 as "374.0" or "374,00"; "1.234" is ambiguous and does not match.
+const INTEGER_CELL = /^(-?\d+)(?:[.,]00?)?$/;
+
+export interface BookListRow {
+  rowNumber: number;
+  /** The `id` cell; `record.book.id` is always derived from the title and author. */
+  storedId: string;
+  record: CatalogRecord;
+}
+
+export interface BookList {
+  rows: BookListRow[];
+  /** One message for each rejected row. */
+  rejections: string[];
+}
+
+function getCell({ cells }: CsvRow, ...columnNames: string[]): string {
+  const value = columnNames.map((name) => cells[name]).find(Boolean) ?? '';
+  return value.normalize('NFC').replace(/\s+/g, ' ');
+}
+
+function splitList(cell: string): string[] {
+  return cell
+    .split('|')
+    .map((value) => value.trim())
+    .filter(Boolean);
+}
+
+/** Returns an invalid cell unchanged, so that the schema rejects it. */
+function parseInteger(cell: string): number | string | null {
+  if (cell === '') return null;
+  const digits = INTEGER_CELL.exec(cell)?.[1];
+  return digits === undefined ? cell : Number(digits);
+}
+
+function listGenreNames(row: CsvRow): string[] {
+  return splitList(getCell(row, ...GENRE_COLUMNS).toLowerCase()).map((name) =>
+    name.replace(/ /g, '-'),
+  );
+}
+
+function findGenre(row: CsvRow): Genre | null {
+  return listGenreNames(row).flatMap((name) => GENRES.filter((genre) => genre === name))[0] ?? null;
+}
+
+function isErotica(row: CsvRow): boolean {
+  return (
+    /^(1|true|yes)\b/i.test(getCell(row, 'is_erotica')) || listGenreNames(row).includes('erotica')
+  );
+}
+
+/** Reads a CSV file of books. Only the title and author columns are required. */
+export function readBookList(filePath: string): BookList {
+  const bookList: BookList = { rows: [], rejections: [] };
+  for (const row of readCsvFile(filePath, ['title', AUTHOR_COLUMNS])) {
+    const location = `${filePath}: row ${row.rowNumber}`;
+    const title = getCell(row, 'title');
+    // Later names in a "|" list are mostly translators and illustrators.
+    const [author = ''] = splitList(getCell(row, ...AUTHOR_COLUMNS));
+    const fields: Record<string, unknown> = {
+      id: createBookId(title, author),
+      source: 'catalog',
+      title,
+      author,
+      year: parseInteger(getCell(row, 'year')),
+      genre: findGenre(row),
+      // Open data sets write 0 for an unknown page count.
+      totalPages: parseInteger(getCell(row, ...PAGE_COLUMNS)) || null,
+      hasCover: false,
+    };
+    const result = bookSchema.safeParse(fields);
+    if (isErotica(row)) {
+      bookList.rejections.push(`${location}: labelled as erotica`);
+    } else if (result.success) {
+      bookList.rows.push({
+        rowNumber: row.rowNumber,
+        storedId: getCell(row, 'id'),
+        record: {
+          book: result.data,
+          series: getCell(row, 'series') || null,
+          alternateTitles: splitList(getCell(row, 'alternate_titles')),
+          alternateAuthors: splitList(getCell(row, 'alternate_authors')),
+        },
+      });
+    } else {
+      const issues = result.error.issues.map(
+        ({ path: [field = ''], message }) =>
+          `${field} is ${JSON.stringify(fields[field])}: ${message}`,
+      );
+      bookList.rejections.push(`${location}: ${issues.join('; ')}`);
+    }
+  }
+  return bookList;
+}
