@@ -1,0 +1,1 @@
+export { awardStarsOnListEntryWritten } from './awardStarsOnListEntryWritten';
