@@ -1,0 +1,4 @@
+export * from './contracts';
+export * from './room';
+export * from './roomFields';
+export * from './roomSearch';

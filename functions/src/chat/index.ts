@@ -1,0 +1,2 @@
+export { onMessageCreated } from './processNewMessage';
+export { onReactionWritten } from './updateReactionCount';

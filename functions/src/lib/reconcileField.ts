@@ -1,0 +1,25 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
+
+/**
+ * Stores the result of `computeValue` in a derived field; does nothing for a missing document.
+ * Every write is followed by another comparison, so concurrent calls converge on the current value
+ * without a transaction, whose locks would make them contend on a busy document.
+ */
+export async function reconcileField(
+  reference: DocumentReference,
+  fieldPath: string,
+  computeValue: () => Promise<unknown>,
+): Promise<void> {
+  for (;;) {
+    const snapshot = await reference.get();
+    if (!snapshot.exists) {
+      return;
+    }
+    const value = await computeValue();
+    if (isDeepStrictEqual(snapshot.get(fieldPath), value)) {
+      return;
+    }
+    await reference.update(fieldPath, value);
+  }
+}

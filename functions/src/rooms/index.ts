@@ -1,0 +1,3 @@
+export { createBookRoom } from './createBookRoom';
+export { onRoomBookUpdated } from './syncBookRoom';
+export { onRoomMemberWritten } from './syncRoomMembership';
