@@ -1,0 +1,109 @@
+import { buildListEntry } from '../../../tests/support/factories';
+import { createListEntry } from './createListEntry';
+import {
+  applyListEdit,
+  calculateUpdatedAt,
+  type ListEdit,
+  mergeListEdits,
+  selectChangedFields,
+} from './listEdit';
+
+const entry = buildListEntry({
+  userId: 'ana',
+  status: 'reading',
+  currentPage: 150,
+  percent: 50,
+  review: 'Slow start.',
+  updatedAt: 1000,
+});
+
+function buildEdit(overrides: Partial<ListEdit>): ListEdit {
+  return { bookId: entry.bookId, newEntry: null, changes: {}, updatedAt: 2000, ...overrides };
+}
+
+describe('selectChangedFields', () => {
+  test('drops fields that keep their value', () => {
+    expect(
+      selectChangedFields(entry, { rating: 4, review: 'Slow start.', previousReads: [] }),
+    ).toEqual({ rating: 4 });
+  });
+
+  test('writes the status together with a changed page', () => {
+    expect(selectChangedFields(entry, { currentPage: 151, percent: 50 })).toEqual({
+      status: 'reading',
+      isAbandoned: false,
+      currentPage: 151,
+      percent: 50,
+      finishedAt: null,
+    });
+  });
+});
+
+describe('calculateUpdatedAt', () => {
+  test('uses the current time', () => {
+    expect(calculateUpdatedAt(1000, 5000)).toBe(5000);
+  });
+
+  test('follows the previous value when the clock is behind', () => {
+    expect(calculateUpdatedAt(1000, 200)).toBe(1001);
+  });
+});
+
+test('mergeListEdits keeps the new entry and the latest value of each field', () => {
+  const earlierEdit = buildEdit({ newEntry: entry, changes: { rating: 3, totalPages: 320 } });
+  const laterEdit = buildEdit({ changes: { rating: 5 }, updatedAt: 3000 });
+
+  expect(mergeListEdits(earlierEdit, laterEdit)).toEqual({
+    bookId: entry.bookId,
+    newEntry: entry,
+    changes: { rating: 5, totalPages: 320 },
+    updatedAt: 3000,
+  });
+});
+
+describe('applyListEdit', () => {
+  const newEntry = createListEntry('ana', entry.book, 2000);
+
+  test('applies a newer edit', () => {
+    expect(applyListEdit(entry, buildEdit({ changes: { rating: 4 } }))).toMatchObject({
+      rating: 4,
+      currentPage: 150,
+      updatedAt: 2000,
+    });
+  });
+
+  test('ignores an older edit', () => {
+    expect(applyListEdit(entry, buildEdit({ changes: { rating: 4 }, updatedAt: 999 }))).toBe(entry);
+  });
+
+  test('does not restore a removed entry', () => {
+    expect(
+      applyListEdit({ ...entry, deletedAt: 1000 }, buildEdit({ changes: { rating: 4 } }))
+        ?.deletedAt,
+    ).toBe(1000);
+  });
+
+  test('creates the new entry with its changes', () => {
+    expect(
+      applyListEdit(null, buildEdit({ newEntry, changes: { totalPages: 320 } })),
+    ).toMatchObject({ status: 'want', totalPages: 320 });
+  });
+
+  test('keeps an entry that another device added first', () => {
+    expect(applyListEdit(entry, buildEdit({ newEntry }))).toMatchObject({
+      currentPage: 150,
+      review: 'Slow start.',
+    });
+  });
+
+  test('replaces a tombstone with the new entry but keeps its import flags', () => {
+    const tombstone = { ...entry, deletedAt: 1000, isImported: true, isImportedAsRead: true };
+
+    expect(applyListEdit(tombstone, buildEdit({ newEntry }))).toMatchObject({
+      status: 'want',
+      deletedAt: null,
+      isImported: true,
+      isImportedAsRead: true,
+    });
+  });
+});
