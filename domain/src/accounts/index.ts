@@ -1,0 +1,5 @@
+export * from './contracts';
+export * from './handle';
+export * from './publicProfile';
+export * from './signInCode';
+export * from './user';

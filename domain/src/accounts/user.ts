@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { countSchema, timestampSchema } from '../schemas';
+
+export const LIST_VISIBILITIES = ['public', 'followers', 'private'] as const;
+export type ListVisibility = (typeof LIST_VISIBILITIES)[number];
+
+/** The fields of `users/{uid}` that its owner writes. */
+export const userSettingsSchema = z.object({
+  locationEnabled: z.boolean(),
+  approxLat: z.number().nullable(),
+  approxLng: z.number().nullable(),
+  listVisibility: z.enum(LIST_VISIBILITIES),
+  notificationsEnabled: z.boolean(),
+  /** Books per year, keyed by the four-digit year. */
+  readingGoals: z.record(z.number().int().positive()),
+});
+export type UserSettings = z.infer<typeof userSettingsSchema>;
+
+export const DEFAULT_USER_SETTINGS: UserSettings = {
+  locationEnabled: false,
+  approxLat: null,
+  approxLng: null,
+  listVisibility: 'followers',
+  notificationsEnabled: true,
+  readingGoals: {},
+};
+
+export const userSchema = userSettingsSchema.extend({
+  id: z.string(),
+  handle: z.string(),
+  isAnonymous: z.boolean(),
+  role: z.enum(['reader', 'moderator']),
+  stars: countSchema,
+  level: z.number().int().positive(),
+  suspendedUntil: timestampSchema.nullable(),
+  rateLimitedUntil: timestampSchema.nullable(),
+  handleChangedAt: timestampSchema.nullable(),
+  createdAt: timestampSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export function isSuspended(user: Pick<User, 'suspendedUntil'>, now: number): boolean {
+  return user.suspendedUntil !== null && user.suspendedUntil > now;
+}

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { timestampSchema } from '../schemas';
+
+export const NOTIFICATION_TYPES = [
+  'new_follower',
+  'message_reply',
+  'event_updated',
+  'event_cancelled',
+  'event_waitlist_promoted',
+  'event_attendee_removed',
+  'account_suspended',
+] as const;
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+/** Holds no message text, so neither a spoiler nor hidden text can appear in a notification. */
+export const notificationSchema = z.object({
+  id: z.string(),
+  /** The recipient. */
+  userId: z.string(),
+  type: z.enum(NOTIFICATION_TYPES),
+  actorId: z.string().nullable(),
+  actorHandle: z.string().nullable(),
+  /** The id of the user, room or event that opens on a tap. */
+  subjectId: z.string(),
+  /** The room name or event title. */
+  subjectTitle: z.string().nullable(),
+  /** What changed, for `event_updated`. */
+  changedFields: z.array(z.enum(['time', 'venue', 'link'])),
+  createdAt: timestampSchema,
+  readAt: timestampSchema.nullable(),
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+/** Social notifications are the ones that `notificationsEnabled: false` suppresses. */
+export function isSocialNotification(type: NotificationType): boolean {
+  return type === 'new_follower' || type === 'message_reply';
+}
+
+export function getNotificationId(
+  userId: string,
+  type: NotificationType,
+  sourceId: string,
+): string {
+  return `${userId}_${type}_${sourceId}`;
+}

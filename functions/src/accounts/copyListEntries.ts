@@ -1,0 +1,34 @@
+import { getListEntryId } from '@inkgrove/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { firestore } from '../lib/admin';
+import { iteratePages } from '../lib/batches';
+import { getCollection } from '../lib/documents';
+import { requireUser } from '../lib/users';
+import { queryListEntries } from './countListEntries';
+
+/** Copies the entries of books that the target's list lacks. Safe to repeat. */
+export async function copyListEntries(sourceId: string, targetId: string): Promise<void> {
+  for await (const sourceEntries of iteratePages(queryListEntries(sourceId))) {
+    const references = sourceEntries.map((entry) =>
+      getCollection('listEntries').doc(getListEntryId(targetId, entry.get('bookId'))),
+    );
+    await firestore.runTransaction(async (transaction) => {
+      await requireUser(targetId, transaction);
+      const targetEntries = await transaction.getAll(...references);
+      targetEntries.forEach((targetEntry, index) => {
+        if (targetEntry.exists && targetEntry.get('deletedAt') === null) {
+          return;
+        }
+        transaction.set(targetEntry.ref, {
+          ...sourceEntries[index]?.data(),
+          userId: targetId,
+          // Like an import, a copy earns no stars and creates no feed item.
+          isImported: true,
+          updatedAt: FieldValue.serverTimestamp(),
+          syncedAt: FieldValue.serverTimestamp(),
+        });
+      });
+    });
+  }
+}

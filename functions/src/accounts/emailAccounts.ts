@@ -1,0 +1,50 @@
+import { createHash } from 'node:crypto';
+
+import { normalizeSearchText, type User } from '@inkgrove/domain';
+import { type DocumentReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { getCollection, readDocument } from '../lib/documents';
+import { findUser } from '../lib/users';
+import type { ListCounts } from './countListEntries';
+
+const emailAccountSchema = z.object({ userId: z.string() });
+
+/** The id is an unkeyed hash, so rotating SIGN_IN_CODE_KEY loses no account. */
+export function getEmailAccountReference(email: string): DocumentReference {
+  return getCollection('emailAccounts').doc(createHash('sha256').update(email).digest('hex'));
+}
+
+/** Returns null for an unknown address, and for one whose user is under deletion. */
+export async function findUserByEmail(
+  email: string,
+  transaction?: Transaction,
+): Promise<User | null> {
+  const account = await readDocument(
+    getEmailAccountReference(email),
+    emailAccountSchema,
+    transaction,
+  );
+  return account === null ? null : findUser(account.userId, transaction);
+}
+
+/** Writes the two documents that every linked user has: the e-mail account and public profile. */
+export function insertLinkedDocuments(
+  transaction: Transaction,
+  user: User,
+  email: string,
+  listCounts: ListCounts = { wantCount: 0, readingCount: 0, readCount: 0 },
+): void {
+  transaction.set(getEmailAccountReference(email), { email, userId: user.id });
+  transaction.set(getCollection('publicProfiles').doc(user.id), {
+    handle: user.handle,
+    handleKey: normalizeSearchText(user.handle),
+    stars: user.stars,
+    level: user.level,
+    listVisibility: user.listVisibility,
+    createdAt: Timestamp.fromMillis(user.createdAt),
+    followerCount: 0,
+    followingCount: 0,
+    ...listCounts,
+  });
+}

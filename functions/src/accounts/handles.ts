@@ -1,0 +1,45 @@
+import { randomInt } from 'node:crypto';
+
+import { getHandleId, normalizeSearchText, type User } from '@inkgrove/domain';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+
+import { getCollection } from '../lib/documents';
+
+const MIN_DIGIT_COUNT = 4;
+const MAX_DIGIT_COUNT = 12;
+const CANDIDATES_PER_DIGIT_COUNT = 16;
+
+export function getHandleReference(handle: string): DocumentReference {
+  return getCollection('handles').doc(getHandleId(handle));
+}
+
+/** Returns an unused "Reader-####" handle, with one more digit when every candidate is taken. */
+export async function generateHandle(transaction: Pick<Transaction, 'getAll'>): Promise<string> {
+  for (let digitCount = MIN_DIGIT_COUNT; digitCount <= MAX_DIGIT_COUNT; digitCount += 1) {
+    const candidates = Array.from(
+      { length: CANDIDATES_PER_DIGIT_COUNT },
+      () => `Reader-${randomInt(10 ** (digitCount - 1), 10 ** digitCount)}`,
+    );
+    const snapshots = await transaction.getAll(...candidates.map(getHandleReference));
+    const handle = candidates[snapshots.findIndex((snapshot) => !snapshot.exists)];
+    if (handle !== undefined) {
+      return handle;
+    }
+  }
+  throw new Error(`no unused handle found with up to ${MAX_DIGIT_COUNT} digits`);
+}
+
+/** Writes `handle`, which must be unused, and releases the old one. `onUserUpdated` updates copies. */
+export function replaceHandle(transaction: Transaction, user: User, handle: string): void {
+  if (getHandleId(handle) !== getHandleId(user.handle)) {
+    transaction.delete(getHandleReference(user.handle));
+    transaction.create(getHandleReference(handle), { userId: user.id });
+  }
+  transaction.update(getCollection('users').doc(user.id), { handle });
+  if (!user.isAnonymous) {
+    transaction.update(getCollection('publicProfiles').doc(user.id), {
+      handle,
+      handleKey: normalizeSearchText(handle),
+    });
+  }
+}

@@ -1,0 +1,68 @@
+import { mergeAccountContract, type User } from '@inkgrove/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+import { onCall } from 'firebase-functions/https';
+
+import { auth, firestore } from '../lib/admin';
+import { updateDocuments } from '../lib/batches';
+import { parseRequest } from '../lib/createCallable';
+import { createError } from '../lib/createError';
+import { getCollection } from '../lib/documents';
+import { requireUser } from '../lib/users';
+import { copyBlocks } from './copyBlocks';
+import { copyListEntries } from './copyListEntries';
+import { countListEntries } from './countListEntries';
+import { findUserByEmail } from './emailAccounts';
+import { signInCodeKey } from './parameters';
+import { redeemCode } from './signInCodes';
+
+function copySuspension({ suspendedUntil }: User, targetId: string): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const target = await requireUser(targetId, transaction);
+    if (
+      suspendedUntil !== null &&
+      suspendedUntil > Math.max(Date.now(), target.suspendedUntil ?? 0)
+    ) {
+      transaction.update(getCollection('users').doc(targetId), {
+        suspendedUntil: Timestamp.fromMillis(suspendedUntil),
+      });
+    }
+  });
+}
+
+/** Every step is safe to repeat and the source stays usable, so a failed merge can be retried. */
+async function mergeUser(source: User, targetId: string): Promise<void> {
+  await copySuspension(source, targetId);
+  await copyBlocks(source.id, targetId);
+  await copyListEntries(source.id, targetId);
+  await getCollection('publicProfiles')
+    .doc(targetId)
+    .update(await countListEntries(targetId));
+  const customBooks = getCollection('books').where('createdBy', '==', source.id);
+  await updateDocuments(customBooks, { createdBy: targetId });
+}
+
+export const mergeAccount = onCall<unknown>(
+  { secrets: [signInCodeKey], timeoutSeconds: 300 },
+  async (request) => {
+    if (request.auth === undefined) {
+      throw createError('unauthenticated', 'unauthenticated', 'mergeAccount requires an ID token');
+    }
+    const submission = parseRequest(mergeAccountContract, request.data);
+    const source = await requireUser(request.auth.uid);
+    if (!source.isAnonymous) {
+      throw createError(
+        'failed-precondition',
+        'account_already_linked',
+        `user ${source.id} is linked`,
+      );
+    }
+    await redeemCode(submission, source.id);
+
+    const target = await findUserByEmail(submission.email);
+    if (target === null) {
+      throw createError('not-found', 'user_not_found', 'email has no account');
+    }
+    await mergeUser(source, target.id);
+    return { token: await auth.createCustomToken(target.id) };
+  },
+);
