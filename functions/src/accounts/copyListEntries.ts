@@ -20,11 +20,13 @@ export async function copyListEntries(sourceId: string, targetId: string): Promi
         if (targetEntry.exists && targetEntry.get('deletedAt') === null) {
           return;
         }
+        const fields = sourceEntries[index]?.data();
         transaction.set(targetEntry.ref, {
-          ...sourceEntries[index]?.data(),
+          ...fields,
           userId: targetId,
           // Like an import, a copy earns no stars and creates no feed item.
           isImported: true,
+          isImportedAsRead: fields?.status === 'read',
           updatedAt: FieldValue.serverTimestamp(),
           syncedAt: FieldValue.serverTimestamp(),
         });
