@@ -1,0 +1,1 @@
+export const DELETED_READER_HANDLE = 'Deleted reader';

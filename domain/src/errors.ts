@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+export const ERROR_REASONS = [
+  'unknown',
+  'unreachable',
+  'unauthenticated',
+  'invalid_request',
+  'invalid_document',
+  'permission_denied',
+  'rate_limited',
+  'storage_full',
+  'contains_slur',
+
+  'account_deleted',
+  'account_not_linked',
+  'account_already_linked',
+  'account_suspended',
+  'user_not_found',
+  'code_incorrect',
+  'code_expired',
+  'code_attempt_limit',
+  'code_resend_too_soon',
+  'code_daily_limit',
+  'code_network_limit',
+  'mail_send_failed',
+  'handle_taken',
+  'handle_change_too_soon',
+
+  'book_not_found',
+  'custom_book_limit',
+  'list_full',
+
+  'room_not_found',
+  'room_limit',
+  'joined_room_limit',
+  'not_room_member',
+  'message_not_found',
+
+  'event_not_found',
+  'event_full',
+  'event_cancelled',
+  'event_ended',
+  'event_start_in_past',
+  'event_limit',
+  'capacity_below_attendance',
+  'not_event_host',
+  'host_cannot_join',
+  'attendance_not_found',
+  'check_in_closed',
+
+  'not_moderator',
+  'report_duplicate',
+  'report_own_content',
+  'report_limit',
+  'report_target_not_found',
+  'report_already_resolved',
+  'report_about_moderator',
+] as const;
+
+export type ErrorReason = (typeof ERROR_REASONS)[number];
+
+/** The `details` of an HttpsError thrown by a callable. */
+export const errorDetailsSchema = z.object({ reason: z.enum(ERROR_REASONS) });
+
+/** An expected failure on the device. `message` is technical; `reason` selects the reader's text. */
+export class AppError extends Error {
+  readonly reason: ErrorReason;
+
+  constructor(reason: ErrorReason, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'AppError';
+    this.reason = reason;
+  }
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+interface FirestoreTimestamp {
+  toMillis(): number;
+}
+
+function isFirestoreTimestamp(value: unknown): value is FirestoreTimestamp {
+  return typeof value === 'object' && value !== null && 'toMillis' in value;
+}
+
+/** A schema whose input is unvalidated data. */
+export type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
+
+/** Epoch milliseconds, from a Firestore Timestamp of either SDK or from the device cache's number. */
+export const timestampSchema: Schema<number> = z.preprocess(
+  (value) => (isFirestoreTimestamp(value) ? value.toMillis() : value),
+  z.number(),
+);
+
+/** A calendar date in the reader's time zone, as YYYY-MM-DD. */
+export const localDateSchema = z.string().date();
+
+/** Excludes "/" and ".", so a request cannot address a document outside its collection. */
+export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,299}$/);
+
+export const countSchema = z.number().int().nonnegative();
+
+export const percentSchema = z.number().int().min(0).max(100);
+
+export const emptyObjectSchema = z.object({});

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { timestampSchema } from '../schemas';
+
+export const blockSchema = z.object({
+  id: z.string(),
+  blockerId: z.string(),
+  blockedId: z.string(),
+  /** Embedded, since an anonymous user has no public profile. */
+  blockedHandle: z.string(),
+  createdAt: timestampSchema,
+});
+export type Block = z.infer<typeof blockSchema>;
+
+export function getBlockId(blockerId: string, blockedId: string): string {
+  return `${blockerId}_${blockedId}`;
+}

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { timestampSchema } from '../schemas';
+
+export const followSchema = z.object({
+  id: z.string(),
+  followerId: z.string(),
+  followeeId: z.string(),
+  createdAt: timestampSchema,
+});
+export type Follow = z.infer<typeof followSchema>;
+
+export function getFollowId(followerId: string, followeeId: string): string {
+  return `${followerId}_${followeeId}`;
+}

@@ -1,0 +1,3 @@
+export * from './block';
+export * from './feedItem';
+export * from './follow';

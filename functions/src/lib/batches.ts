@@ -1,0 +1,45 @@
+import type {
+  DocumentData,
+  Query,
+  QueryDocumentSnapshot,
+  WriteBatch,
+} from 'firebase-admin/firestore';
+
+import { firestore } from './admin';
+
+const PAGE_SIZE = 250;
+
+/** Yields every match of `query`, one bounded page at a time. */
+export async function* iteratePages(query: Query): AsyncGenerator<QueryDocumentSnapshot[]> {
+  let pageQuery = query.limit(PAGE_SIZE);
+  for (;;) {
+    const { docs } = await pageQuery.get();
+    if (docs.length > 0) {
+      yield docs;
+    }
+    if (docs.length < PAGE_SIZE) {
+      return;
+    }
+    pageQuery = query.startAfter(docs.at(-1)).limit(PAGE_SIZE);
+  }
+}
+
+/** Commits one batch for each page of `query`; `addWrite` is called once for each document. */
+export async function writeInBatches(
+  query: Query,
+  addWrite: (batch: WriteBatch, document: QueryDocumentSnapshot) => void,
+): Promise<void> {
+  for await (const documents of iteratePages(query)) {
+    const batch = firestore.batch();
+    documents.forEach((document) => addWrite(batch, document));
+    await batch.commit();
+  }
+}
+
+export function updateDocuments(query: Query, fields: DocumentData): Promise<void> {
+  return writeInBatches(query, (batch, document) => batch.update(document.ref, fields));
+}
+
+export function deleteDocuments(query: Query): Promise<void> {
+  return writeInBatches(query, (batch, document) => batch.delete(document.ref));
+}
