@@ -1,0 +1,66 @@
+import { type ErrorReason, MAX_JOINED_ROOMS, MAX_LIST_ENTRIES } from '@inkgrove/domain';
+
+import { formatNumber } from './formatNumbers';
+import { getErrorReason } from './getErrorReason';
+
+export const ERROR_MESSAGES: Record<ErrorReason, string> = {
+  unknown: 'Something went wrong on our side.',
+  unreachable: 'Inkgrove can’t be reached. Check your connection.',
+  unauthenticated: 'Your sign-in has expired. Sign in again to carry on.',
+  invalid_request: 'Something in that wasn’t accepted. Check what you entered.',
+  invalid_document: 'This can’t be shown. Updating Inkgrove may fix it.',
+  permission_denied: 'That isn’t available to you.',
+  rate_limited: 'That was a lot at once. Wait a minute first.',
+  storage_full: 'Your phone is out of storage, so this wasn’t saved. Free some space first.',
+  contains_slur: 'That includes a word our community rules don’t allow.',
+
+  account_deleted: 'This account has been deleted.',
+  account_not_linked: 'Link an account to do this.',
+  account_already_linked: 'This account is already linked to an e-mail address.',
+  account_suspended: 'You can’t post while your account is suspended.',
+  user_not_found: 'This reader was not found.',
+  code_incorrect: 'That code isn’t right. Check the latest e-mail.',
+  code_expired: 'That code has expired. Ask for a new one.',
+  code_attempt_limit: 'Too many wrong tries. Ask for a new code.',
+  code_resend_too_soon: 'We just sent a code. Wait a moment before asking for another.',
+  code_daily_limit: 'Too many codes for this address today.',
+  code_network_limit: 'Too many codes from this network.',
+  mail_send_failed: 'We couldn’t send the e-mail.',
+  handle_taken: 'That handle is taken.',
+  handle_change_too_soon: 'You can change your handle once a week.',
+
+  book_not_found: 'This book was not found.',
+  custom_book_limit: 'You’ve added as many books of your own as one day allows.',
+  list_full: `Your list is full. It holds up to ${formatNumber(MAX_LIST_ENTRIES)} books.`,
+
+  room_not_found: 'This room was not found.',
+  room_limit: 'You’ve opened as many rooms as one day allows.',
+  joined_room_limit: `You can be in up to ${MAX_JOINED_ROOMS} rooms. Leave one to join another.`,
+  not_room_member: 'Join the room to send messages.',
+  message_not_found: 'This message is no longer here.',
+
+  event_not_found: 'This meetup was not found.',
+  event_full: 'This meetup is full.',
+  event_cancelled: 'This meetup was cancelled.',
+  event_ended: 'This meetup has ended.',
+  event_start_in_past: 'The start time must be in the future.',
+  event_limit: 'You’ve created as many meetups as one day allows.',
+  capacity_below_attendance: 'Capacity can’t be lower than the number of readers going.',
+  not_event_host: 'Only the host can do this.',
+  host_cannot_join: 'You’re hosting, so you don’t need a seat.',
+  attendance_not_found: 'This reader is no longer going.',
+  check_in_closed: 'Check-in opens 30 minutes before the start and closes 24 hours after the end.',
+
+  not_moderator: 'Only moderators can do this.',
+  report_duplicate: 'You’ve already reported this.',
+  report_own_content: 'You can’t report yourself.',
+  report_limit: 'You’ve sent as many reports as one day allows.',
+  report_target_not_found: 'This is no longer here, so there is nothing to report.',
+  report_already_resolved: 'Another moderator has already handled this.',
+  report_about_moderator: 'Another moderator has to review reports about you.',
+};
+
+/** Returns the reader's text for any thrown value. */
+export function getErrorMessage(error: unknown): string {
+  return ERROR_MESSAGES[getErrorReason(error)];
+}

@@ -1,0 +1,156 @@
+import { onAuthStateChanged } from 'firebase/auth';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ConnectivityService } from '@/services/connectivity/ConnectivityService';
+
+import type { FirebaseClient } from '../firebase/FirebaseClient';
+import type { Unsubscribe } from '../firebase/subscriptions';
+import { getErrorReason } from '../getErrorReason';
+import { reportError } from '../reportError';
+import { KEY_PREFIX } from '../storage/createUserStorage';
+import type { DeviceStorage } from '../storage/DeviceStorage';
+import { readStoredValue, removeStoredValues, writeStoredValue } from '../storage/storedValues';
+import { type ConnectivityStore, watchConnectivity } from './connectivity';
+import { openSession } from './openSession';
+import type { Session } from './Session';
+
+/** The uid whose data is on the device. */
+const STORED_UID_KEY = `${KEY_PREFIX}uid`;
+
+export type SessionState =
+  | { status: 'restoring' }
+  /** `isExpired`: Auth ended the sign-in, and the outbox waits for the same uid to return. */
+  | { status: 'signed_out'; isExpired: boolean }
+  | { status: 'starting' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'ready'; session: Session };
+
+interface SessionManagerOptions {
+  firebase: FirebaseClient;
+  deviceStorage: DeviceStorage;
+  connectivityService: ConnectivityService;
+  /** Removes a user's data that is kept outside `deviceStorage`. */
+  removeUserFiles: () => Promise<void>;
+}
+
+export interface SessionManager {
+  store: StoreApi<SessionState>;
+  connectivity: ConnectivityStore;
+  start: () => Unsubscribe;
+  retry: () => void;
+  /** Signs out and removes all of the user's data from the device. */
+  signOut: () => Promise<void>;
+}
+
+/** Keeps one Session open for the user that Firebase Auth reports. */
+export function createSessionManager(options: SessionManagerOptions): SessionManager {
+  const { firebase, deviceStorage, connectivityService, removeUserFiles } = options;
+  const store = createStore<SessionState>(() => ({ status: 'restoring' }));
+  const connectivity = createStore(() => ({ isOnline: true }));
+  let lastTransition = Promise.resolve();
+
+  function setState(state: SessionState): void {
+    const previousState = store.getState();
+    if (previousState.status === 'ready') {
+      previousState.session.dispose();
+    }
+    store.setState(state, true);
+  }
+
+  /** Runs transitions one at a time, so that two sessions are never open together. */
+  function enqueueTransition(transition: () => Promise<void> | void): Promise<void> {
+    lastTransition = lastTransition.then(transition).catch((error: unknown) => {
+      reportError('session transition', error);
+      setState({ status: 'failed', error });
+    });
+    return lastTransition;
+  }
+
+  function readStoredUid(): Promise<string | null> {
+    return readStoredValue(deviceStorage, STORED_UID_KEY, z.string());
+  }
+
+  async function removeUserData(): Promise<void> {
+    await removeUserFiles();
+    await removeStoredValues(deviceStorage, (key) => key.startsWith(KEY_PREFIX));
+  }
+
+  async function endSession(): Promise<void> {
+    setState({ status: 'restoring' });
+    await removeUserData();
+    await firebase.auth.signOut();
+    setState({ status: 'signed_out', isExpired: false });
+  }
+
+  async function startSession(uid: string): Promise<void> {
+    setState({ status: 'starting' });
+    if ((await readStoredUid()) !== uid) {
+      await removeStoredValues(deviceStorage, (key) => isOtherUserKey(key, uid));
+      await removeUserFiles();
+      await writeStoredValue(deviceStorage, STORED_UID_KEY, uid);
+    }
+    const onUserDeleted = (): void => void enqueueTransition(endSession);
+    try {
+      const session = await openSession({
+        uid,
+        firebase,
+        deviceStorage,
+        connectivity,
+        onUserDeleted,
+      });
+      setState({ status: 'ready', session });
+    } catch (error) {
+      if (getErrorReason(error) !== 'account_deleted') {
+        throw error;
+      }
+      await endSession();
+    }
+  }
+
+  // Auth reports its stored user only after a request to the server, so start-up does not wait for it.
+  async function restoreSession(): Promise<void> {
+    const storedUid = await readStoredUid();
+    if (storedUid !== null) {
+      await startSession(storedUid);
+    }
+  }
+
+  async function followAuthUser(): Promise<void> {
+    const uid = firebase.auth.currentUser?.uid;
+    const state = store.getState();
+    if (uid === undefined) {
+      setState({ status: 'signed_out', isExpired: (await readStoredUid()) !== null });
+    } else if (state.status !== 'ready' || state.session.uid !== uid) {
+      await startSession(uid);
+    }
+  }
+
+  return {
+    store,
+    connectivity,
+    start: () => {
+      const stopWatchingConnectivity = watchConnectivity(
+        connectivityService,
+        connectivity,
+        firebase.firestore,
+      );
+      void enqueueTransition(restoreSession);
+      const stopWatchingAuth = onAuthStateChanged(
+        firebase.auth,
+        () => void enqueueTransition(followAuthUser),
+      );
+      return () => {
+        stopWatchingAuth();
+        stopWatchingConnectivity();
+        void enqueueTransition(() => setState({ status: 'restoring' }));
+      };
+    },
+    retry: () => void enqueueTransition(followAuthUser),
+    signOut: () => enqueueTransition(endSession),
+  };
+}
+
+function isOtherUserKey(key: string, uid: string): boolean {
+  return key.startsWith(KEY_PREFIX) && !key.startsWith(`${KEY_PREFIX}${uid}/`);
+}

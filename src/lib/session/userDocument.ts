@@ -1,0 +1,50 @@
+import {
+  AppError,
+  createUserContract,
+  type User,
+  userSchema,
+  type UserSettings,
+} from '@inkgrove/domain';
+import { updateDoc } from 'firebase/firestore';
+
+import { callFunction } from '../firebase/callFunction';
+import { fetchDocument } from '../firebase/fetchDocuments';
+import type { FirebaseClient } from '../firebase/FirebaseClient';
+import { getDocumentReference } from '../firebase/references';
+import { type Observer, subscribeToDocument, type Unsubscribe } from '../firebase/subscriptions';
+import { requireOnline } from './requireOnline';
+import type { Session } from './Session';
+
+export function fetchUser(firebase: FirebaseClient, uid: string): Promise<User | null> {
+  return fetchDocument(getDocumentReference(firebase, 'users', uid), userSchema);
+}
+
+export async function fetchOrCreateUser(firebase: FirebaseClient, uid: string): Promise<User> {
+  const existingUser = await fetchUser(firebase, uid);
+  if (existingUser !== null) {
+    return existingUser;
+  }
+  await callFunction(firebase, createUserContract, {});
+  const createdUser = await fetchUser(firebase, uid);
+  if (createdUser === null) {
+    throw new AppError('user_not_found', `users/${uid} does not exist after createUser`);
+  }
+  return createdUser;
+}
+
+export function subscribeToUser(
+  firebase: FirebaseClient,
+  uid: string,
+  observer: Observer<User | null>,
+): Unsubscribe {
+  return subscribeToDocument(getDocumentReference(firebase, 'users', uid), userSchema, observer);
+}
+
+/** `userStore` shows the change at once, and reverts it when the server rejects it. */
+export async function updateUserSettings(
+  session: Session,
+  settings: Partial<UserSettings>,
+): Promise<void> {
+  requireOnline(session);
+  await updateDoc(getDocumentReference(session.firebase, 'users', session.uid), settings);
+}
