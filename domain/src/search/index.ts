@@ -1,4 +1,5 @@
 export * from './createSearchIndex';
 export * from './forEachInSlices';
 export * from './normalizeSearchText';
+export * from './searchPrefixes';
 export * from './tokenizeSearchText';

@@ -1,0 +1,38 @@
+import { createJpegDataUri } from '@inkgrove/domain';
+
+import type { CoverService } from '@/services/covers/CoverService';
+import { encodeCover } from '@/services/covers/encodeCover';
+import { pickPhoto } from '@/services/covers/pickPhoto';
+
+const CACHE_NAME = 'covers';
+
+function getCacheKey(bookId: string): string {
+  return `/covers/${bookId}`;
+}
+
+async function readCover(bookId: string): Promise<string | null> {
+  const response = await caches.match(getCacheKey(bookId), { cacheName: CACHE_NAME });
+  return response ? response.text() : null;
+}
+
+/** expo-file-system has no browser implementation, so covers are kept in Cache Storage. */
+export const browserCoverService: CoverService = {
+  pickPhoto,
+  encodeCover,
+  readCover,
+  async saveCover(bookId, jpegBase64) {
+    const cache = await caches.open(CACHE_NAME);
+    await cache.put(getCacheKey(bookId), new Response(jpegBase64));
+  },
+  async findCoverUri(bookId) {
+    const jpegBase64 = await readCover(bookId);
+    return jpegBase64 === null ? null : createJpegDataUri(jpegBase64);
+  },
+  async deleteCover(bookId) {
+    const cache = await caches.open(CACHE_NAME);
+    await cache.delete(getCacheKey(bookId));
+  },
+  async clearCovers() {
+    await caches.delete(CACHE_NAME);
+  },
+};
