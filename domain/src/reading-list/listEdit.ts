@@ -17,34 +17,6 @@ export const listEditSchema = z.object({
 });
 export type ListEdit = z.infer<typeof listEditSchema>;
 
-/** Written together, so that edits from two devices cannot merge into "read at 40%". */
-const PROGRESS_FIELDS: readonly string[] = [
-  'status',
-  'isAbandoned',
-  'currentPage',
-  'percent',
-  'finishedAt',
-];
-
-/** Returns the part of `changes` that differs from `entry`, with the fields that depend on it. */
-export function selectChangedFields(entry: ListEntry, changes: ListEntryChanges): ListEntryChanges {
-  const currentValues: Record<string, unknown> = entry;
-  const changedFields = Object.entries(changes)
-    .filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(currentValues[field]))
-    .map(([field]) => field);
-  if (changedFields.some((field) => PROGRESS_FIELDS.includes(field))) {
-    changedFields.push(...PROGRESS_FIELDS);
-  }
-  return Object.fromEntries(
-    Object.entries({ ...entry, ...changes }).filter(([field]) => changedFields.includes(field)),
-  );
-}
-
-/** Orders an edit after the version it was made on, even when the device clock is behind. */
-export function calculateUpdatedAt(previousUpdatedAt: number, now: number): number {
-  return Math.max(now, previousUpdatedAt + 1);
-}
-
 export function mergeListEdits(earlierEdit: ListEdit, laterEdit: ListEdit): ListEdit {
   return {
     ...laterEdit,

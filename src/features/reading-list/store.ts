@@ -1,0 +1,134 @@
+import {
+  applyListEdit,
+  type Book,
+  createAddEdit,
+  createChangeEdit,
+  formatLocalDate,
+  type ListEdit,
+  type ListEntry,
+  type ListEntryChanges,
+  type ListStatus,
+  AppError,
+  MAX_LIST_ENTRIES,
+} from '@inkgrove/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { runInBackground } from '@/lib/reportError';
+import { memoizePerSession } from '@/lib/session/memoizePerSession';
+import type { Session } from '@/lib/session/Session';
+
+import { createListCache } from './sync/createListCache';
+import { createListEditHandler, type RejectedEdit } from './sync/createListEditHandler';
+import { createPreviewWriter, type ListPreview, readListPreview } from './sync/listPreview';
+import { type ListSync, startListSync, type SyncStatus } from './sync/startListSync';
+
+/** `today` is the reader's local date, as YYYY-MM-DD. */
+export type EntryEditor = (entry: ListEntry, today: string) => ListEntryChanges;
+
+/** Each action resolves once its edit is stored on the device, and rejects when it cannot be. */
+export interface ReadingListState extends SyncStatus {
+  /** The entries on the list, unordered, with queued edits applied. Empty until `isLoaded`. */
+  entries: ListEntry[];
+  /** Like `entries`, and also holds the tombstones. */
+  entriesByBookId: ReadonlyMap<string, ListEntry>;
+  /** True once the whole device cache is in memory. */
+  isLoaded: boolean;
+  /** What My List draws until `isLoaded`. */
+  preview: ListPreview | null;
+  lastRejectedEdit: RejectedEdit | null;
+  /** Does nothing for a book that is on the list. */
+  addBook: (book: Book, status?: ListStatus) => Promise<void>;
+  editEntry: (bookId: string, getChanges: EntryEditor) => Promise<void>;
+  removeEntry: (bookId: string) => Promise<void>;
+  restoreEntry: (bookId: string) => Promise<void>;
+  restartSync: () => Promise<void>;
+}
+
+function createReadingListStore(session: Session): StoreApi<ReadingListState> {
+  const store = createStore<ReadingListState>(() => ({
+    entries: [],
+    entriesByBookId: new Map(),
+    isLoaded: false,
+    isComplete: false,
+    isSynced: false,
+    syncError: null,
+    preview: null,
+    lastRejectedEdit: null,
+    addBook,
+    editEntry,
+    removeEntry: (bookId) => editEntry(bookId, () => ({ deletedAt: session.clock.getTime() })),
+    restoreEntry: (bookId) => editEntry(bookId, () => ({ deletedAt: null })),
+    restartSync: async () => (await loading).restartListener(),
+  }));
+  const cache = createListCache(session.storage.cache, publishEntries);
+  const schedulePreviewWrite = createPreviewWriter(session, () => store.getState().entries);
+  const queue = session.outbox.registerHandler(
+    createListEditHandler(session, {
+      cache,
+      waitUntilLoaded: () => loading,
+      onRejected: (lastRejectedEdit) => store.setState({ lastRejectedEdit }),
+    }),
+  );
+  const loading = loadList();
+  runInBackground('loadList', loading);
+
+  // The cache holds only confirmed entries, so dropping an edit from the queue rolls it back.
+  function publishEntries(): void {
+    const entriesByBookId = new Map(cache.entriesByBookId);
+    for (const { payload: edit } of queue.store.getState().operations) {
+      const entry = applyListEdit(entriesByBookId.get(edit.bookId) ?? null, edit);
+      if (entry !== null) {
+        entriesByBookId.set(edit.bookId, entry);
+      }
+    }
+    const entries = [...entriesByBookId.values()].filter(({ deletedAt }) => deletedAt === null);
+    const { isComplete } = cache.getCheckpoint();
+    store.setState({ entries, entriesByBookId, isLoaded: true, isComplete, preview: null });
+    schedulePreviewWrite();
+  }
+
+  async function loadList(): Promise<ListSync> {
+    store.setState({ preview: await readListPreview(session) });
+    await cache.loadEntries();
+    queue.store.subscribe(publishEntries);
+    publishEntries();
+    return startListSync(session, cache, store.setState);
+  }
+
+  async function enqueueEdit(edit: ListEdit | null): Promise<void> {
+    if (edit !== null) {
+      await queue.enqueueOperation(edit.bookId, edit);
+    }
+  }
+
+  async function addBook(book: Book, status: ListStatus = 'want'): Promise<void> {
+    await loading;
+    const { entries, entriesByBookId } = store.getState();
+    const knownEntry = entriesByBookId.get(book.id) ?? null;
+    const edit = createAddEdit({
+      userId: session.uid,
+      book,
+      status,
+      knownEntry,
+      now: session.clock.getTime(),
+    });
+    if (edit !== null && entries.length >= MAX_LIST_ENTRIES) {
+      throw new AppError('list_full', `the list holds its maximum of ${MAX_LIST_ENTRIES} entries`);
+    }
+    await enqueueEdit(edit);
+  }
+
+  async function editEntry(bookId: string, getChanges: EntryEditor): Promise<void> {
+    await loading;
+    const entry = store.getState().entriesByBookId.get(bookId);
+    if (entry === undefined) {
+      throw new AppError('book_not_found', `the list has no entry for bookId ${bookId}`);
+    }
+    const now = session.clock.getTime();
+    await enqueueEdit(createChangeEdit(entry, getChanges(entry, formatLocalDate(now)), now));
+  }
+
+  return store;
+}
+
+export const getReadingListStore = memoizePerSession(createReadingListStore);

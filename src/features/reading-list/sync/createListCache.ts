@@ -1,0 +1,94 @@
+import { countSchema, type ListEntry, listEntrySchema } from '@inkgrove/domain';
+import { z } from 'zod';
+
+import type { StorageArea } from '@/lib/storage/createUserStorage';
+import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
+
+import { createEntryChunks } from './createEntryChunks';
+import { syncCursorSchema } from './syncCursor';
+
+const MANIFEST_KEY = 'list/manifest';
+const CHUNK_KEY_PREFIX = 'list/chunks/';
+
+const checkpointSchema = z.object({
+  cursor: syncCursorSchema.nullable(),
+  /** True once a sync has reached the last page. */
+  isComplete: z.boolean(),
+});
+export type SyncCheckpoint = z.infer<typeof checkpointSchema>;
+
+const INITIAL_CHECKPOINT: SyncCheckpoint = { cursor: null, isComplete: false };
+const manifestSchema = z.object({ checkpoint: checkpointSchema, chunkCount: countSchema });
+const chunkSchema = z.array(listEntrySchema);
+
+/** The entries and tombstones that the server has confirmed, in memory and on the device. */
+export interface ListCache {
+  entriesByBookId: ReadonlyMap<string, ListEntry>;
+  getCheckpoint: () => SyncCheckpoint;
+  /** Reads one chunk per task. Must finish before the first `mergeEntries`. */
+  loadEntries: () => Promise<void>;
+  /** Keeps the newer version of each entry. Updates memory at once and resolves when stored. */
+  mergeEntries: (entries: ListEntry[], checkpoint?: SyncCheckpoint) => Promise<void>;
+}
+
+export function createListCache(storage: StorageArea, onEntriesChanged: () => void): ListCache {
+  const chunks = createEntryChunks();
+  const dirtyChunkIndexes = new Set<number>();
+  let checkpoint = INITIAL_CHECKPOINT;
+  let lastWrite = Promise.resolve();
+
+  async function loadEntries(): Promise<void> {
+    const manifest = await storage.read(MANIFEST_KEY, manifestSchema);
+    checkpoint = manifest?.checkpoint ?? INITIAL_CHECKPOINT;
+    // An interrupted write can leave chunks beyond the manifest's count.
+    for (let chunkIndex = 0; ; chunkIndex++) {
+      const entries = await storage.read(CHUNK_KEY_PREFIX + chunkIndex, chunkSchema);
+      if (entries === null && chunkIndex >= (manifest?.chunkCount ?? 0)) {
+        return;
+      }
+      if (entries === null) {
+        // The cursor is past the lost entries, so only a full sync restores them.
+        checkpoint = INITIAL_CHECKPOINT;
+        dirtyChunkIndexes.add(chunkIndex);
+        await storage.remove(MANIFEST_KEY);
+      }
+      chunks.appendChunk(entries ?? []);
+      await yieldToEventLoop();
+    }
+  }
+
+  // Entries move only to later chunks, which are written first, and the manifest is written last.
+  // So an interruption never leaves the stored cursor ahead of the stored entries.
+  async function writeChanges(): Promise<void> {
+    const manifest = { checkpoint, chunkCount: chunks.getChunkCount() };
+    const chunkWrites = [...dirtyChunkIndexes]
+      .sort((first, second) => second - first)
+      .map((chunkIndex) => ({
+        key: CHUNK_KEY_PREFIX + chunkIndex,
+        entries: chunks.getChunk(chunkIndex),
+      }));
+    dirtyChunkIndexes.clear();
+    for (const { key, entries } of chunkWrites) {
+      await storage.write(key, entries);
+    }
+    await storage.write(MANIFEST_KEY, manifest);
+  }
+
+  function mergeEntries(entries: ListEntry[], nextCheckpoint = checkpoint): Promise<void> {
+    checkpoint = nextCheckpoint;
+    const changedChunkIndexes = entries.flatMap(chunks.putEntry);
+    changedChunkIndexes.forEach((chunkIndex) => dirtyChunkIndexes.add(chunkIndex));
+    if (changedChunkIndexes.length > 0) {
+      onEntriesChanged();
+    }
+    lastWrite = lastWrite.then(writeChanges);
+    return lastWrite;
+  }
+
+  return {
+    entriesByBookId: chunks.entriesByBookId,
+    getCheckpoint: () => checkpoint,
+    loadEntries,
+    mergeEntries,
+  };
+}
