@@ -1,0 +1,38 @@
+import { buildEvent } from '../../../tests/support/eventFactories';
+import { createCalendarFile } from './createCalendarFile';
+import type { Event } from './event';
+import { fromWallClock } from './timeZones';
+
+function listCalendarLines(overrides: Partial<Event>, onlineUrl: string | null = null) {
+  const options = { appUrl: 'inkgrove://meetup/1', onlineUrl, now: Date.now() };
+  const unfoldedText = createCalendarFile(buildEvent(overrides), options).replace(/\r\n /g, '');
+  return unfoldedText.split(/\r\n|\r|\n/);
+}
+
+test('19:30 in Berlin on 2026-04-28 is exported as 17:30Z', () => {
+  const startsAt = fromWallClock(new Date(2026, 3, 28, 19, 30), 'Europe/Berlin');
+
+  expect(listCalendarLines({ startsAt, timeZone: 'Europe/Berlin' })).toContain(
+    'DTSTART:20260428T173000Z',
+  );
+});
+
+test('separators and line breaks in a description stay text', () => {
+  const lines = listCalendarLines({ description: 'Tea, cake; talk\r\nEND:VEVENT\rX' });
+
+  expect(lines).toContain(
+    'DESCRIPTION:Tea\\, cake\\; talk\\nEND:VEVENT\\nX\\n\\ninkgrove://meetup/1',
+  );
+});
+
+test('the location of an in-person event is its venue', () => {
+  expect(listCalendarLines({})).toContain(
+    'LOCATION:Beyazıt Devlet Kütüphanesi\\, Fatih\\, Istanbul',
+  );
+});
+
+test('the location of an online event is its link', () => {
+  expect(listCalendarLines({ mode: 'online' }, 'https://meet.example.com/a')).toContain(
+    'LOCATION:https://meet.example.com/a',
+  );
+});

@@ -1,0 +1,60 @@
+import { buildEventInput, TEST_PLACE } from '../../../tests/support/eventFactories';
+import { DAY_MS } from '../durations';
+import { eventInputSchema } from './eventInput';
+
+function listInvalidFields(overrides: object) {
+  const result = eventInputSchema.safeParse({
+    ...buildEventInput({ startsAt: 1000 }),
+    ...overrides,
+  });
+  return result.error?.issues.map(({ path }) => path[0]) ?? [];
+}
+
+test.each([
+  ['a title of 5 characters', { title: 'Dune!' }],
+  ['a title of 80 characters', { title: 'a'.repeat(80) }],
+  ['a description of 2000 characters', { description: 'a'.repeat(2000) }],
+  ['capacity 2', { capacity: 2 }],
+  ['capacity 200', { capacity: 200 }],
+  ['an online event without a place', { mode: 'online', place: null }],
+  ['an in-person event with leftover link text', { onlineUrl: 'not a link' }],
+])('eventInputSchema accepts %s', (_, overrides) => {
+  expect(listInvalidFields(overrides)).toEqual([]);
+});
+
+test.each([
+  ['a title of 4 characters after trimming', { title: ' Dune ' }, 'title'],
+  ['a title of 81 characters', { title: 'a'.repeat(81) }, 'title'],
+  ['a title with a line break', { title: 'Dune\nnight' }, 'title'],
+  ['a description of 2001 characters', { description: 'a'.repeat(2001) }, 'description'],
+  ['capacity 1', { capacity: 1 }, 'capacity'],
+  ['capacity 201', { capacity: 201 }, 'capacity'],
+  ['a fractional capacity', { capacity: 2.5 }, 'capacity'],
+  ['an end equal to the start', { endsAt: 1000 }, 'endsAt'],
+  ['a duration over 31 days', { endsAt: 32 * DAY_MS }, 'endsAt'],
+  ['an in-person event without a place', { place: null }, 'place'],
+  ['a place of type address', { place: { ...TEST_PLACE, type: 'address' } }, 'place'],
+  ['an unknown time zone', { timeZone: 'Mars/Olympus' }, 'timeZone'],
+])('eventInputSchema rejects %s', (_, overrides, expectedField) => {
+  expect(listInvalidFields(overrides)).toEqual([expectedField]);
+});
+
+test.each([
+  '',
+  'meet.example.com',
+  'http://meet.example.com',
+  'zoommtg://meet.example.com',
+  'https://',
+  'https://meet.example.com@other.example.org',
+  'https://meet.example.com/a b',
+])('eventInputSchema rejects the online link "%s"', (onlineUrl) => {
+  expect(listInvalidFields({ mode: 'online', onlineUrl })).toEqual(['onlineUrl']);
+});
+
+test('eventInputSchema reports every invalid field at once', () => {
+  expect(listInvalidFields({ title: '', capacity: 0, place: null })).toEqual([
+    'title',
+    'capacity',
+    'place',
+  ]);
+});

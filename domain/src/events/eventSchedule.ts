@@ -1,0 +1,45 @@
+import { addWeeks } from 'date-fns/addWeeks';
+
+import { DAY_MS, MINUTE_MS } from '../durations';
+import type { Event } from './event';
+import { fromWallClock, toWallClock } from './timeZones';
+
+const CHECK_IN_LEAD_MS = 30 * MINUTE_MS;
+const CHECK_IN_GRACE_MS = DAY_MS;
+
+export type EventTimes = Pick<Event, 'startsAt' | 'endsAt'>;
+export type EventPhase = 'upcoming' | 'started' | 'ended' | 'cancelled';
+
+/** Goes by `endsAt`, since the job that sets `status` to ended can be late. */
+export function getEventPhase(event: EventTimes & Pick<Event, 'status'>, now: number): EventPhase {
+  if (event.status !== 'scheduled') {
+    return event.status;
+  }
+  if (now >= event.endsAt) {
+    return 'ended';
+  }
+  return now >= event.startsAt ? 'started' : 'upcoming';
+}
+
+/** An open event can be joined, left, edited and cancelled. */
+export function isEventOpen(event: EventTimes & Pick<Event, 'status'>, now: number): boolean {
+  return event.status === 'scheduled' && now < event.endsAt;
+}
+
+export function isCheckInOpen({ startsAt, endsAt }: EventTimes, now: number): boolean {
+  return now >= startsAt - CHECK_IN_LEAD_MS && now <= endsAt + CHECK_IN_GRACE_MS;
+}
+
+/** Returns the first later week, after `now`, with the same weekday, local time and duration. */
+export function calculateNextOccurrence(
+  { startsAt, endsAt, timeZone }: EventTimes & Pick<Event, 'timeZone'>,
+  now: number,
+): EventTimes {
+  const wallClock = toWallClock(startsAt, timeZone);
+  for (let weekCount = 1; ; weekCount += 1) {
+    const nextStartsAt = fromWallClock(addWeeks(wallClock, weekCount), timeZone);
+    if (nextStartsAt > now) {
+      return { startsAt: nextStartsAt, endsAt: nextStartsAt + endsAt - startsAt };
+    }
+  }
+}

@@ -1,0 +1,27 @@
+import type { ErrorReason } from '../errors';
+import type { Event } from './event';
+import type { EventInput } from './eventInput';
+
+export interface EventViolation {
+  field: keyof EventInput;
+  reason: ErrorReason;
+}
+
+/**
+ * Checks the rules that have a reason of their own, because they depend on more than the input's
+ * shape. `storedEvent` is null for a new event. A started event can be edited if its start stays.
+ */
+export function findEventViolations(
+  input: EventInput,
+  storedEvent: Pick<Event, 'startsAt' | 'attendeeCount'> | null,
+  now: number,
+): EventViolation[] {
+  const violations: EventViolation[] = [];
+  if (input.startsAt <= now && input.startsAt !== storedEvent?.startsAt) {
+    violations.push({ field: 'startsAt', reason: 'event_start_in_past' });
+  }
+  if (storedEvent !== null && input.capacity < storedEvent.attendeeCount) {
+    violations.push({ field: 'capacity', reason: 'capacity_below_attendance' });
+  }
+  return violations;
+}

@@ -1,0 +1,59 @@
+import { geohashForLocation } from 'geofire-common';
+
+import { calculateDistanceKm, type Coordinates } from '../geo';
+
+export const NEARBY_RADIUS_KM = 25;
+
+// Four characters are 10 bits per axis: a cell of 39 by 20 km at the equator.
+const CELL_PRECISION = 4;
+const CELL_HEIGHT_DEGREES = 180 / 2 ** 10;
+const CELL_WIDTH_DEGREES = 360 / 2 ** 10;
+const MAX_ROW_OFFSET = 2;
+const MAX_COLUMN_OFFSET = 4;
+// Keeps the query under Firestore's limit of 100 filters after `in` is expanded.
+const MAX_CELL_COUNT = 24;
+
+export function getGeohashCell({ lat, lng }: Coordinates): string {
+  return geohashForLocation([lat, lng], CELL_PRECISION);
+}
+
+interface CellSpan {
+  centre: number;
+  /** The value inside the cell that is closest to the origin. */
+  nearest: number;
+}
+
+function listCellSpans(origin: number, cellSize: number, maxOffset: number): CellSpan[] {
+  return Array.from({ length: 2 * maxOffset + 1 }, (_, index) => {
+    const start = (Math.floor(origin / cellSize) + index - maxOffset) * cellSize;
+    const nearest = Math.min(start + cellSize, Math.max(start, origin));
+    return { centre: start + cellSize / 2, nearest };
+  });
+}
+
+function wrapLongitude(lng: number): number {
+  return ((lng + 540) % 360) - 180;
+}
+
+/**
+ * Lists the cells that overlap the Nearby circle, nearest first. An equality filter on cells, unlike
+ * a geohash range, leaves the query free to order by date and to page.
+ */
+export function listNearbyCells(origin: Coordinates): string[] {
+  const columns = listCellSpans(origin.lng, CELL_WIDTH_DEGREES, MAX_COLUMN_OFFSET);
+  return listCellSpans(origin.lat, CELL_HEIGHT_DEGREES, MAX_ROW_OFFSET)
+    .filter((row) => Math.abs(row.centre) < 90)
+    .flatMap((row) =>
+      columns.map((column) => ({
+        centre: { lat: row.centre, lng: wrapLongitude(column.centre) },
+        distanceKm: calculateDistanceKm(origin, {
+          lat: row.nearest,
+          lng: wrapLongitude(column.nearest),
+        }),
+      })),
+    )
+    .filter(({ distanceKm }) => distanceKm <= NEARBY_RADIUS_KM)
+    .sort((first, second) => first.distanceKm - second.distanceKm)
+    .slice(0, MAX_CELL_COUNT)
+    .map(({ centre }) => getGeohashCell(centre));
+}

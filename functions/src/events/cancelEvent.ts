@@ -1,0 +1,15 @@
+import { cancelEventContract } from '@inkgrove/domain';
+
+import { createCallable } from '../lib/createCallable';
+import { requireUser } from '../lib/users';
+import { cancelEventWithNotices } from './cancelEventWithNotices';
+import { requireEvent, requireHost, requireNotEnded } from './eventDocuments';
+
+export const cancelEvent = createCallable(cancelEventContract, async ({ eventId }, uid) => {
+  await requireUser(uid);
+  const event = await requireEvent(eventId);
+  requireHost(event, uid);
+  requireNotEnded(event);
+  await cancelEventWithNotices(eventId);
+  return {};
+});

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  countFreeSeats,
+  type Event,
+  isEventOpen,
+  MAX_WAITLIST_LENGTH,
+  type WaitlistEntry,
+  waitlistEntrySchema,
+} from '@inkgrove/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { readDocuments } from '../lib/documents';
+import { findUser } from '../lib/users';
+import { getEventReference, getParticipantReference, queryParticipants } from './eventDocuments';
+import { canAttend, createParticipantFields, notifyParticipants } from './participants';
+
+interface PromotionPlan {
+  promotedEntries: WaitlistEntry[];
+  /** The promoted entries, and those ahead of them whose user cannot attend. */
+  dequeuedEntries: WaitlistEntry[];
+}
+
+/** Selects who fills the free seats, in order. Pass `event` with its new capacity or attendeeCount. */
+export async function planPromotions(
+  transaction: Transaction,
+  event: Event,
+): Promise<PromotionPlan> {
+  const plan: PromotionPlan = { promotedEntries: [], dequeuedEntries: [] };
+  const freeSeatCount = isEventOpen(event, Date.now()) ? countFreeSeats(event) : 0;
+  if (freeSeatCount === 0 || event.waitlistCount === 0) {
+    return plan;
+  }
+  const query = queryParticipants('waitlistEntries', event.id).orderBy('joinedAt');
+  const entries = await readDocuments(
+    query.limit(MAX_WAITLIST_LENGTH),
+    waitlistEntrySchema,
+    transaction,
+  );
+  for (const entry of entries) {
+    if (plan.promotedEntries.length === freeSeatCount) {
+      break;
+    }
+    plan.dequeuedEntries.push(entry);
+    const user = await findUser(entry.userId, transaction);
+    if (user !== null && (await canAttend(event, user.id, transaction))) {
+      plan.promotedEntries.push(entry);
+    }
+  }
+  return plan;
+}
+
+/** Writes the plan and both counts of `event`. */
+export function applyPromotions(
+  transaction: Transaction,
+  event: Event,
+  { promotedEntries, dequeuedEntries }: PromotionPlan,
+): void {
+  for (const { userId } of dequeuedEntries) {
+    transaction.delete(getParticipantReference('waitlistEntries', event.id, userId));
+  }
+  for (const { userId, handle } of promotedEntries) {
+    transaction.create(getParticipantReference('attendances', event.id, userId), {
+      ...createParticipantFields(event, userId, handle),
+      checkedIn: false,
+    });
+  }
+  transaction.update(getEventReference(event.id), {
+    attendeeCount: event.attendeeCount + promotedEntries.length,
+    waitlistCount: event.waitlistCount - dequeuedEntries.length,
+  });
+}
+
+export function notifyPromotedUsers(event: Event, promotedEntries: WaitlistEntry[]): Promise<void> {
+  // A user who leaves and queues again can be promoted a second time.
+  const fields = { type: 'event_waitlist_promoted', sourceId: randomUUID() } as const;
+  return notifyParticipants(event, promotedEntries, fields);
+}
