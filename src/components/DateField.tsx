@@ -1,0 +1,65 @@
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState, type ReactElement } from 'react';
+
+import type { DateTimePickerProps } from '@/services/date-time-picker/DateTimePickerProps';
+import { useServices } from '@/services/useServices';
+
+import { SelectField, type SelectFieldProps } from './SelectField';
+
+const DISPLAY_FORMATS = { date: 'd MMM yyyy', datetime: 'EEE d MMM yyyy, HH:mm' } as const;
+
+interface DateFieldProps
+  extends
+    Omit<SelectFieldProps, 'value' | 'placeholder' | 'onPress'>,
+    Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate' | 'timeZone'> {
+  value: Date | null;
+  onChange: (date: Date) => void;
+  placeholder?: string;
+  /** Where the picker starts while `value` is null. Defaults to the current time. */
+  initialDate?: Date;
+}
+
+export function DateField({
+  value,
+  onChange,
+  mode,
+  minimumDate,
+  maximumDate,
+  timeZone,
+  initialDate,
+  placeholder = 'Choose a date',
+  ...fieldProps
+}: DateFieldProps): ReactElement {
+  const { DateTimePicker } = useServices();
+  const [pickerDate, setPickerDate] = useState<Date | null>(null);
+  const zonedValue = value && timeZone ? new TZDate(value, timeZone) : value;
+
+  return (
+    <>
+      <SelectField
+        icon={Calendar}
+        value={zonedValue && format(zonedValue, DISPLAY_FORMATS[mode])}
+        placeholder={placeholder}
+        onPress={() => setPickerDate(value ?? initialDate ?? new Date())}
+        {...fieldProps}
+      />
+      {pickerDate && (
+        <DateTimePicker
+          mode={mode}
+          title={fieldProps.label}
+          value={pickerDate}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          timeZone={timeZone}
+          onConfirm={(date) => {
+            setPickerDate(null);
+            onChange(date);
+          }}
+          onCancel={() => setPickerDate(null)}
+        />
+      )}
+    </>
+  );
+}

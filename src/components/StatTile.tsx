@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { formatNumber } from '@/lib/formatNumbers';
+import { colors } from '@/theme/colors';
+
+import { Card } from './Card';
+import type { IconComponent } from './IconComponent';
+import { Text } from './Text';
+
+interface StatTileProps {
+  label: string;
+  value: number | string;
+  icon?: IconComponent;
+  onPress?: () => void;
+}
+
+/** Takes an equal share of a `flex-row` parent. Its accessible name is "value label". */
+export function StatTile({ label, value, icon: Icon, onPress }: StatTileProps): ReactElement {
+  const formattedValue = typeof value === 'number' ? formatNumber(value) : value;
+
+  return (
+    <Card
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={`${formattedValue} ${label}`}
+      onPress={onPress}
+      className="flex-1 items-center justify-center px-1 py-3"
+    >
+      {Icon && <Icon size={18} color={colors.primary} />}
+      <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+        {formattedValue}
+      </Text>
+      <Text
+        variant="overline"
+        color="muted"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="tracking-[0.6px]"
+      >
+        {label}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
+
+import { OVERLAY_EXIT_DURATION_MS, OVERLAY_SPRING } from '@/theme/motion';
+
+import type { PortalEntry } from './portalStore';
+import { OverlayProgressContext } from './useOverlayProgress';
+
+interface PortalLayerProps {
+  entry: PortalEntry;
+  isTopmost: boolean;
+  onExited: (id: string) => void;
+}
+
+export function PortalLayer({
+  entry: { id, content, isOpen, onRequestClose },
+  isTopmost,
+  onExited,
+}: PortalLayerProps): ReactElement {
+  const progress = useSharedValue(0);
+
+  useEffect(() => {
+    if (isOpen) {
+      progress.set(withSpring(1, OVERLAY_SPRING));
+      return undefined;
+    }
+    progress.set(withTiming(0, { duration: OVERLAY_EXIT_DURATION_MS }));
+    const timer = setTimeout(() => onExited(id), OVERLAY_EXIT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [id, isOpen, onExited, progress]);
+
+  // BackHandler calls the newest listener first, so a re-render must not subscribe again.
+  const handleBackPress = useEffectEvent(() => {
+    onRequestClose();
+    return true;
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isOpen) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  return (
+    <View
+      aria-hidden={!isTopmost}
+      collapsable={false}
+      onAccessibilityEscape={onRequestClose}
+      className="absolute inset-0 overflow-hidden"
+      style={{ pointerEvents: isOpen ? 'auto' : 'none' }}
+    >
+      <OverlayProgressContext value={progress}>{content}</OverlayProgressContext>
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '@/components/Text';
+import { useBottomInset } from '@/components/useBottomInset';
+
+import { Backdrop } from './Backdrop';
+import { createDragToCloseGesture } from './createDragToCloseGesture';
+import { useOverlayProgress } from './useOverlayProgress';
+
+export interface SheetPanelProps {
+  onClose: () => void;
+  title?: string;
+  subtitle?: string;
+  /** The accessible name of a sheet without a title. */
+  label?: string;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+const EDGE_SPACING = 16;
+
+export function SheetPanel({
+  onClose,
+  title,
+  subtitle,
+  label = 'Options',
+  footer,
+  children,
+}: SheetPanelProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const progress = useOverlayProgress();
+  const panelHeight = useSharedValue(useWindowDimensions().height);
+  const dragOffset = useSharedValue(0);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: Math.max(0, (1 - progress.get()) * panelHeight.get() + dragOffset.get()) },
+    ],
+  }));
+
+  // Content that scrolls keeps its own gesture, and then only the header drags the sheet.
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > viewportHeight + 1;
+
+  return (
+    <View role="dialog" aria-label={title ?? label} className="flex-1">
+      <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end">
+        <Backdrop label="Close sheet" onPress={onClose} />
+        <Animated.View
+          style={[{ flexShrink: 1, marginTop: top + EDGE_SPACING }, slideStyle]}
+          onLayout={(event) => panelHeight.set(event.nativeEvent.layout.height)}
+        >
+          <View
+            className="-mx-px shrink rounded-t-sheet border border-b-0 border-border-strong bg-surface"
+            style={{ paddingBottom: bottomInset + EDGE_SPACING }}
+          >
+            <GestureDetector gesture={createDragToCloseGesture(dragOffset, onClose)}>
+              <View collapsable={false} className="gap-1 px-5 pb-3 pt-2.5">
+                <View className="h-1 w-10 self-center rounded-full bg-text/25" />
+                {title ? (
+                  <Text role="heading" variant="section" numberOfLines={3} className="mt-3">
+                    {title}
+                  </Text>
+                ) : null}
+                {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+              </View>
+            </GestureDetector>
+            <ScrollView
+              className="shrink grow-0"
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
+            >
+              <GestureDetector
+                touchAction="pan-y"
+                gesture={createDragToCloseGesture(dragOffset, onClose).enabled(!isScrollable)}
+              >
+                <View collapsable={false} className="px-5">
+                  {children}
+                </View>
+              </GestureDetector>
+            </ScrollView>
+            {footer ? <View className="gap-2 px-5 pt-4">{footer}</View> : null}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
