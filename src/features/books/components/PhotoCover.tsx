@@ -1,0 +1,37 @@
+import type { Book } from '@inkgrove/domain';
+import { type ReactElement, useState } from 'react';
+import { Image } from 'react-native';
+
+import { GeneratedCover } from '@/components/GeneratedCover';
+import { getCoverFrame } from '@/components/getCoverFrame';
+
+import { useCoverUri } from '../hooks/useCoverUri';
+
+export interface BookCoverProps {
+  book: Book;
+  /** The height is 1.5 times the width. */
+  width: number;
+  borderRadius?: number;
+}
+
+/** Falls back to the generated cover while the photo is missing, hidden or unreadable. */
+export function PhotoCover(props: BookCoverProps): ReactElement {
+  const { book, width, borderRadius } = props;
+  const uri = useCoverUri(book.id);
+  const [unreadableUri, setUnreadableUri] = useState<string | null>(null);
+
+  if (uri === null || uri === unreadableUri) {
+    return <GeneratedCover {...props} />;
+  }
+  const frame = getCoverFrame(width);
+  return (
+    <Image
+      alt={`Cover of ${book.title}`}
+      accessibilityIgnoresInvertColors
+      source={{ uri }}
+      resizeMode="cover"
+      style={{ ...frame, borderRadius: borderRadius ?? frame.borderRadius }}
+      onError={() => setUnreadableUri(uri)}
+    />
+  );
+}
