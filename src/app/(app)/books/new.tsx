@@ -1,0 +1,1 @@
+export { AddCustomBookScreen as default } from '@/features/book-search/screens/AddCustomBookScreen';

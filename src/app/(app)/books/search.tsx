@@ -1,0 +1,1 @@
+export { BookSearchScreen as default } from '@/features/book-search/screens/BookSearchScreen';

@@ -1,0 +1,48 @@
+import type { Book } from '@inkgrove/domain';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { IconButton } from '@/components/IconButton';
+import { BookRow } from '@/features/books/components/BookRow';
+import { useListActions } from '@/features/reading-list/hooks/useListActions';
+import { useListEntry } from '@/features/reading-list/hooks/useListEntry';
+
+/** The row adds its book and opens it; the plus adds it and stays, for adding several. */
+export const BookResultRow = memo(function BookResultRow({ book }: { book: Book }): ReactElement {
+  const isOnList = useListEntry(book.id) !== null;
+  const { addBook } = useListActions();
+
+  async function addAndAnnounceBook(): Promise<void> {
+    if (await addBook(book)) {
+      AccessibilityInfo.announceForAccessibility(`${book.title} added to Want to read`);
+    }
+  }
+
+  async function addAndOpenBook(): Promise<void> {
+    if (await addBook(book)) {
+      router.navigate(`/book/${book.id}`);
+    }
+  }
+
+  return (
+    <BookRow
+      book={book}
+      accessibilityHint={isOnList ? 'Opens the book' : 'Adds the book to your list and opens it'}
+      onPress={() => void addAndOpenBook()}
+      trailing={
+        isOnList ? (
+          <Badge label="On your list" className="max-w-[36%]" />
+        ) : (
+          <IconButton
+            icon={Plus}
+            label={`Add ${book.title}`}
+            onPress={() => void addAndAnnounceBook()}
+          />
+        )
+      }
+    />
+  );
+});

@@ -1,0 +1,95 @@
+import { createJpegDataUri, MAX_COVER_PHOTO_MEGABYTES } from '@inkgrove/domain';
+import { openSettings } from 'expo-linking';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { PressableScale } from '@/components/PressableScale';
+import { Text } from '@/components/Text';
+import { runInBackground } from '@/lib/reportError';
+import { colors } from '@/theme/colors';
+
+import type { CoverError, CoverPicker } from '../hooks/useCoverPicker';
+
+const COVER_ERROR_MESSAGES: Record<CoverError, string> = {
+  unsupported_type: 'That file isn’t a JPEG or PNG. Choose another photo.',
+  too_large: `That photo is larger than ${MAX_COVER_PHOTO_MEGABYTES} MB. Choose a smaller one.`,
+  unreadable: 'That file couldn’t be opened as a photo. Choose another JPEG or PNG.',
+  permission_denied:
+    'Inkgrove can’t open your photos. Allow access in Settings, or add the book without a cover.',
+};
+
+const SETTINGS_ACTION = {
+  label: 'Open Settings',
+  onPress: (): void => runInBackground('openSettings', openSettings()),
+};
+
+export function CoverField({
+  coverBase64,
+  error,
+  isPicking,
+  pickCover,
+  removeCover,
+}: CoverPicker): ReactElement {
+  const isCoverShown = coverBase64 !== null && !isPicking;
+
+  return (
+    <View className="gap-3">
+      <View className="self-center">
+        <PressableScale
+          aria-label={coverBase64 === null ? 'Add a cover' : 'Change cover'}
+          aria-busy={isPicking}
+          disabled={isPicking}
+          onPress={() => void pickCover()}
+          className="w-[132px] overflow-hidden rounded-[10px] bg-surface"
+        >
+          {isCoverShown ? (
+            <View className="h-[198px]">
+              <Image
+                alt="Your cover"
+                accessibilityIgnoresInvertColors
+                source={{ uri: createJpegDataUri(coverBase64) }}
+                style={StyleSheet.absoluteFill}
+              />
+            </View>
+          ) : (
+            <View className="min-h-[198px] items-center justify-center gap-1 rounded-[10px] border border-dashed border-text-muted/50 p-2">
+              <View className="h-8 justify-center">
+                {isPicking ? (
+                  <ActivityIndicator aria-hidden color={colors.primaryText} />
+                ) : (
+                  <ImagePlus size={30} color={colors.primaryText} />
+                )}
+              </View>
+              <Text weight="bold" className="text-center text-[14px]">
+                Add a cover
+              </Text>
+              <Text variant="footnote" color="muted" className="text-center">
+                {`JPEG or PNG\nup to ${MAX_COVER_PHOTO_MEGABYTES} MB`}
+              </Text>
+            </View>
+          )}
+        </PressableScale>
+        {isCoverShown && (
+          <IconButton
+            icon={X}
+            label="Remove cover"
+            size="small"
+            onPress={removeCover}
+            className="absolute right-1.5 top-1.5"
+          />
+        )}
+      </View>
+      {error !== null && (
+        <Notice
+          tone="danger"
+          message={COVER_ERROR_MESSAGES[error]}
+          action={error === 'permission_denied' ? SETTINGS_ACTION : undefined}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { findCoverPhotoError, MAX_COVER_BASE64_LENGTH } from '@inkgrove/domain';
+import { useState } from 'react';
+
+import { reportError } from '@/lib/reportError';
+import { useSession } from '@/lib/session/useSession';
+
+export type CoverError = 'unsupported_type' | 'too_large' | 'unreadable' | 'permission_denied';
+
+export interface CoverPicker {
+  coverBase64: string | null;
+  error: CoverError | null;
+  isPicking: boolean;
+  /** A cancelled or failed pick keeps the current cover. */
+  pickCover: () => Promise<void>;
+  removeCover: () => void;
+}
+
+export function useCoverPicker(): CoverPicker {
+  const { covers } = useSession();
+  const [coverBase64, setCoverBase64] = useState<string | null>(null);
+  const [error, setError] = useState<CoverError | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
+
+  async function pickAndEncodePhoto(): Promise<CoverError | null> {
+    const photo = await covers.pickPhoto();
+    if (typeof photo === 'string') {
+      return photo === 'cancelled' ? null : photo;
+    }
+    const photoError = findCoverPhotoError(photo);
+    if (photoError !== null) {
+      return photoError;
+    }
+    const jpegBase64 = await covers.encodeCover(photo.uri);
+    if (jpegBase64.length > MAX_COVER_BASE64_LENGTH) {
+      return 'unreadable';
+    }
+    setCoverBase64(jpegBase64);
+    return null;
+  }
+
+  async function pickCover(): Promise<void> {
+    setError(null);
+    setIsPicking(true);
+    try {
+      setError(await pickAndEncodePhoto());
+    } catch (pickError) {
+      reportError('pickCover', pickError);
+      setError('unreadable');
+    }
+    setIsPicking(false);
+  }
+
+  function removeCover(): void {
+    setCoverBase64(null);
+    setError(null);
+  }
+
+  return { coverBase64, error, isPicking, pickCover, removeCover };
+}

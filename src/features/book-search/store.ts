@@ -1,0 +1,48 @@
+import { AppError, type Book, bookSchema, type CustomBookFields } from '@inkgrove/domain';
+
+import { showToast } from '@/components/toasts';
+import { getReadingListStore } from '@/features/reading-list/store';
+import { ERROR_MESSAGES } from '@/lib/errorMessages';
+import type { OperationQueue } from '@/lib/outbox/openOutbox';
+import { memoizePerSession } from '@/lib/session/memoizePerSession';
+import type { Session } from '@/lib/session/Session';
+
+import { uploadCustomBook } from './api';
+
+export interface CustomBookDraft extends CustomBookFields {
+  id: string;
+  coverBase64: string | null;
+}
+
+function createCustomBookQueue(session: Session): OperationQueue<Book> {
+  return session.outbox.registerHandler({
+    kind: 'createCustomBook',
+    payloadSchema: bookSchema,
+    send: (book) => uploadCustomBook(session, book),
+    onRolledBack: async (book, reason) => {
+      showToast({
+        tone: 'error',
+        message: ERROR_MESSAGES[reason],
+        detail: `“${book.title}” wasn’t added.`,
+      });
+      await session.covers.deleteCover(book.id);
+      await getReadingListStore(session).getState().removeEntry(book.id);
+    },
+  });
+}
+
+export const getCustomBookQueue = memoizePerSession(createCustomBookQueue);
+
+/** Puts a new custom book under Want to read. Resolves once it is stored on the device. */
+export async function addCustomBook(session: Session, draft: CustomBookDraft): Promise<void> {
+  const { coverBase64, ...fields } = draft;
+  const book: Book = { ...fields, source: 'custom', genre: null, hasCover: coverBase64 !== null };
+  if (coverBase64 !== null) {
+    // A file, because a few queued covers would fill Android's AsyncStorage.
+    await session.covers.saveCover(book.id, coverBase64).catch((cause: unknown) => {
+      throw new AppError('storage_full', `saveCover failed for book ${book.id}`, { cause });
+    });
+  }
+  await getCustomBookQueue(session).enqueueOperation(book.id, book);
+  await getReadingListStore(session).getState().addBook(book);
+}
