@@ -1,4 +1,4 @@
-import { tz } from '@date-fns/tz';
+import { fromWallClock, toWallClock } from '@inkgrove/domain';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
@@ -35,12 +35,17 @@ export function BrowserDateTimePicker({
   ...sheetProps
 }: DateTimePickerProps): ReactElement {
   const { type, pattern, label } = INPUT_MODES[mode];
-  const zoneOptions = timeZone ? { in: tz(timeZone) } : undefined;
   const [selectedDate, setSelectedDate] = useState<Date | null>(value);
 
+  function formatInputValue(date: Date): string {
+    return format(timeZone ? toWallClock(date.getTime(), timeZone) : date, pattern);
+  }
+
   function handleChange(input: HTMLInputElement): void {
-    const date = parseISO(input.value, zoneOptions);
-    setSelectedDate(input.validity.valid && isValid(date) ? new Date(date.getTime()) : null);
+    const wallClock = parseISO(input.value);
+    const date =
+      timeZone && isValid(wallClock) ? new Date(fromWallClock(wallClock, timeZone)) : wallClock;
+    setSelectedDate(input.validity.valid && isValid(date) ? date : null);
   }
 
   return (
@@ -48,9 +53,9 @@ export function BrowserDateTimePicker({
       <input
         type={type}
         aria-label={label}
-        defaultValue={format(value, pattern, zoneOptions)}
-        min={minimumDate && format(minimumDate, pattern, zoneOptions)}
-        max={maximumDate && format(maximumDate, pattern, zoneOptions)}
+        defaultValue={formatInputValue(value)}
+        min={minimumDate && formatInputValue(minimumDate)}
+        max={maximumDate && formatInputValue(maximumDate)}
         onChange={(event) => handleChange(event.currentTarget)}
         style={INPUT_STYLE}
       />

@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { toWallClock } from '@inkgrove/domain';
 import { format } from 'date-fns/format';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
@@ -34,7 +34,15 @@ export function DateField({
 }: DateFieldProps): ReactElement {
   const { DateTimePicker } = useServices();
   const [pickerDate, setPickerDate] = useState<Date | null>(null);
-  const zonedValue = value && timeZone ? new TZDate(value, timeZone) : value;
+  const zonedValue = value && timeZone ? toWallClock(value.getTime(), timeZone) : value;
+
+  // Confirming an untouched picker returns its start date, which must therefore be in range.
+  function openPicker(): void {
+    const startTime = (value ?? initialDate ?? new Date()).getTime();
+    const minimumTime = minimumDate?.getTime() ?? -Infinity;
+    const maximumTime = maximumDate?.getTime() ?? Infinity;
+    setPickerDate(new Date(Math.min(maximumTime, Math.max(minimumTime, startTime))));
+  }
 
   return (
     <>
@@ -42,7 +50,7 @@ export function DateField({
         icon={Calendar}
         value={zonedValue && format(zonedValue, DISPLAY_FORMATS[mode])}
         placeholder={placeholder}
-        onPress={() => setPickerDate(value ?? initialDate ?? new Date())}
+        onPress={openPicker}
         {...fieldProps}
       />
       {pickerDate && (

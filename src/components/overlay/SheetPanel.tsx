@@ -19,6 +19,8 @@ export interface SheetPanelProps {
   label?: string;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
+  /** False for content with a vertical gesture of its own, such as a wheel picker. */
+  isContentDraggable?: boolean;
   children?: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function SheetPanel({
   subtitle,
   label = 'Options',
   footer,
+  isContentDraggable = true,
   children,
 }: SheetPanelProps): ReactElement {
   const { top } = useSafeAreaInsets();
@@ -80,7 +83,9 @@ export function SheetPanel({
             >
               <GestureDetector
                 touchAction="pan-y"
-                gesture={createDragToCloseGesture(dragOffset, onClose).enabled(!isScrollable)}
+                gesture={createDragToCloseGesture(dragOffset, onClose).enabled(
+                  isContentDraggable && !isScrollable,
+                )}
               >
                 <View collapsable={false} className="px-5">
                   {children}

@@ -23,7 +23,7 @@ function openDialog(step: 'date' | 'time', props: DateTimePickerProps): void {
     },
     onDismiss: onCancel,
     onError: (error) => {
-      reportError(error);
+      reportError('DateTimePickerAndroid.open', error);
       onCancel();
     },
   });
