@@ -2,6 +2,7 @@ import { mergeAccountContract, type User } from '@inkgrove/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 
+import { releaseAllSeats } from '../events/releaseUserSeats';
 import { auth, firestore } from '../lib/admin';
 import { updateDocuments } from '../lib/batches';
 import { parseRequest } from '../lib/createCallable';
@@ -39,6 +40,8 @@ async function mergeUser(source: User, targetId: string): Promise<void> {
     .update(await countListEntries(targetId));
   const customBooks = getCollection('books').where('createdBy', '==', source.id);
   await updateDocuments(customBooks, { createdBy: targetId });
+  // Nobody can sign in to the source again, so its seats would stay empty.
+  await releaseAllSeats(source.id);
 }
 
 export const mergeAccount = onCall<unknown>(

@@ -1,0 +1,1 @@
+export { HandleScreen as default } from '@/features/profile/screens/HandleScreen';

@@ -1,0 +1,1 @@
+export { LinkAccountScreen as default } from '@/features/auth/screens/LinkAccountScreen';

@@ -1,0 +1,1 @@
+export { StarHistoryScreen as default } from '@/features/profile/screens/StarHistoryScreen';

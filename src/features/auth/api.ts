@@ -1,0 +1,40 @@
+import {
+  type CodeSubmission,
+  mergeAccountContract,
+  requestCodeContract,
+  verifyCodeContract,
+  type VerifyCodeResponse,
+} from '@inkgrove/domain';
+import { signInAnonymously, signInWithCustomToken } from 'firebase/auth';
+
+import { callFunction } from '@/lib/firebase/callFunction';
+import type { FirebaseClient } from '@/lib/firebase/FirebaseClient';
+
+export async function startAnonymousAccount(firebase: FirebaseClient): Promise<void> {
+  await signInAnonymously(firebase.auth);
+}
+
+export async function requestCode(firebase: FirebaseClient, email: string): Promise<void> {
+  await callFunction(firebase, requestCodeContract, { email });
+}
+
+/** Signs in, or links the signed-in anonymous user, unless the response is a conflict. */
+export async function verifyCode(
+  firebase: FirebaseClient,
+  submission: CodeSubmission,
+): Promise<VerifyCodeResponse> {
+  const response = await callFunction(firebase, verifyCodeContract, submission);
+  if (response.status === 'verified') {
+    await signInWithCustomToken(firebase.auth, response.token);
+  }
+  return response;
+}
+
+/** `submission` is the one that gave the conflict. Ends the anonymous user's session. */
+export async function mergeAccount(
+  firebase: FirebaseClient,
+  submission: CodeSubmission,
+): Promise<void> {
+  const { token } = await callFunction(firebase, mergeAccountContract, submission);
+  await signInWithCustomToken(firebase.auth, token);
+}

@@ -1,0 +1,33 @@
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { navigateBack } from '@/components/navigateBack';
+import { showToast } from '@/components/toasts';
+import { triggerHaptic } from '@/components/triggerHaptic';
+import { useCurrentUser } from '@/lib/session/useCurrentUser';
+
+import { EmailCodeFlow } from '../components/EmailCodeFlow';
+
+export function LinkAccountScreen(): ReactElement {
+  const { isAnonymous, handle } = useCurrentUser();
+  // A merge replaces the session, which mounts this screen again for a linked user.
+  const [isVerified, setIsVerified] = useState(!isAnonymous);
+  const [successMessage] = useState(isAnonymous ? 'Account linked' : `Signed in as ${handle}`);
+  // Waits for the user document too, which the action that asked for linking reads.
+  const isLinked = isVerified && !isAnonymous;
+
+  useEffect(() => {
+    if (isLinked) {
+      triggerHaptic('success');
+      showToast({ tone: 'success', message: successMessage });
+      navigateBack();
+    }
+  }, [isLinked, successMessage]);
+
+  return (
+    <EmailCodeFlow
+      title="Link your account"
+      description="Keep your list, rooms and stars on any phone. You also get a public profile, and can follow readers and host meetups."
+      onVerified={() => setIsVerified(true)}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import type { Notification, NotificationType } from '@inkgrove/domain';
+import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Reply from 'lucide-react-native/icons/reply';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { mergeClassNames } from '@/components/mergeClassNames';
+import { Text } from '@/components/Text';
+import { formatShortAge, formatTimeAgo } from '@/lib/formatDates';
+
+import { describeNotification } from '../describeNotification';
+
+const ICON_TILES: Record<NotificationType, ComponentProps<typeof IconTile>> = {
+  new_follower: { icon: UserRoundPlus, color: 'info' },
+  message_reply: { icon: Reply, color: 'primary' },
+  event_updated: { icon: CalendarClock, color: 'warning' },
+  event_cancelled: { icon: CalendarX, color: 'danger' },
+  event_waitlist_promoted: { icon: CalendarCheck, color: 'primary' },
+  event_attendee_removed: { icon: CalendarX, color: 'warning' },
+  account_suspended: { icon: ShieldAlert, color: 'danger' },
+};
+
+interface NotificationRowProps {
+  notification: Notification;
+  now: number;
+}
+
+export function NotificationRow({ notification, now }: NotificationRowProps): ReactElement {
+  const { title, body, path } = describeNotification(notification);
+  const { type, createdAt, readAt } = notification;
+  const isUnread = readAt === null;
+
+  return (
+    <Card
+      aria-label={`${isUnread ? 'New: ' : ''}${title}, ${body}, ${formatTimeAgo(createdAt, now)}`}
+      onPress={() => router.push(path)}
+      className={mergeClassNames(
+        'flex-row gap-3 p-3.5',
+        isUnread && 'border-primary/30 bg-primary/10',
+      )}
+    >
+      <IconTile {...ICON_TILES[type]} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="muted" numberOfLines={3}>
+          {body}
+        </Text>
+      </View>
+      <View className="items-end gap-2 pt-0.5">
+        <Text variant="footnote" color={isUnread ? 'primary' : 'muted'}>
+          {formatShortAge(createdAt, now)}
+        </Text>
+        {isUnread && <View className="h-2.5 w-2.5 rounded-full bg-primary" />}
+      </View>
+    </Card>
+  );
+}

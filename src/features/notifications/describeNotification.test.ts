@@ -1,0 +1,36 @@
+import type { Notification } from '@inkgrove/domain';
+
+import { describeNotification } from './describeNotification';
+
+const notification: Notification = {
+  id: 'notification1',
+  userId: 'user1',
+  type: 'event_updated',
+  actorId: 'user2',
+  actorHandle: 'elif.reads',
+  subjectId: 'subject1',
+  subjectTitle: 'Gothic night',
+  changedFields: [],
+  createdAt: 0,
+  readAt: null,
+};
+
+test.each([
+  ['new_follower', 'elif.reads follows you', '/reader/subject1'],
+  ['message_reply', 'elif.reads replied to you', '/room/subject1'],
+  ['event_updated', 'Meetup changed', '/meetup/subject1'],
+  ['event_cancelled', 'Meetup cancelled', '/meetup/subject1'],
+  ['event_waitlist_promoted', 'A seat opened up. You’re going!', '/meetup/subject1'],
+  ['event_attendee_removed', 'The host removed you from a meetup', '/meetup/subject1'],
+  ['account_suspended', 'Your account was suspended', '/info/community-rules'],
+] as const)('describeNotification titles %s "%s" and opens %s', (type, title, path) => {
+  expect(describeNotification({ ...notification, type })).toMatchObject({ title, path });
+});
+
+test.each<[Notification['changedFields'], string]>([
+  [['time'], 'Meetup has a new time'],
+  [['time', 'link'], 'Meetup has a new time and link'],
+  [['time', 'venue', 'link'], 'Meetup has a new time, venue and link'],
+])('describeNotification names the changed fields %j', (changedFields, expectedTitle) => {
+  expect(describeNotification({ ...notification, changedFields }).title).toBe(expectedTitle);
+});

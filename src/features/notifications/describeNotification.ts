@@ -1,0 +1,54 @@
+import type { Notification } from '@inkgrove/domain';
+
+export interface NotificationDescription {
+  title: string;
+  body: string;
+  /** The route that opens on a tap. */
+  path: string;
+}
+
+/** "time", "time and link", "time, venue and link". */
+function joinWords(words: string[]): string {
+  return words.join(', ').replace(/, (\w+)$/, ' and $1');
+}
+
+export function describeNotification(notification: Notification): NotificationDescription {
+  const { type, subjectId, subjectTitle, changedFields } = notification;
+  const actorHandle = notification.actorHandle ?? 'A reader';
+  const meetup = { body: subjectTitle ?? 'A meetup you joined', path: `/meetup/${subjectId}` };
+
+  switch (type) {
+    case 'new_follower':
+      return {
+        title: `${actorHandle} follows you`,
+        body: 'See their profile',
+        path: `/reader/${subjectId}`,
+      };
+    case 'message_reply':
+      return {
+        title: `${actorHandle} replied to you`,
+        body: `In ${subjectTitle ?? 'one of your rooms'}`,
+        path: `/room/${subjectId}`,
+      };
+    case 'event_updated':
+      return {
+        ...meetup,
+        title:
+          changedFields.length > 0
+            ? `Meetup has a new ${joinWords(changedFields)}`
+            : 'Meetup changed',
+      };
+    case 'event_cancelled':
+      return { ...meetup, title: 'Meetup cancelled' };
+    case 'event_waitlist_promoted':
+      return { ...meetup, title: 'A seat opened up. You’re going!' };
+    case 'event_attendee_removed':
+      return { ...meetup, title: 'The host removed you from a meetup' };
+    case 'account_suspended':
+      return {
+        title: 'Your account was suspended',
+        body: 'You can still read and keep your list. See the community rules.',
+        path: '/info/community-rules',
+      };
+  }
+}

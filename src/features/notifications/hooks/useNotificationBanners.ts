@@ -1,0 +1,41 @@
+import type { Notification } from '@inkgrove/domain';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { showToast } from '@/components/toasts';
+import { runInBackground } from '@/lib/reportError';
+import { useSession } from '@/lib/session/useSession';
+import { useServices } from '@/services/useServices';
+
+import { markNotificationsRead } from '../api';
+import { describeNotification } from '../describeNotification';
+
+/** Registers for push and shows a banner for each notification that arrives. */
+export function useNotificationBanners(): void {
+  const { push } = useServices();
+  const session = useSession();
+  const pathname = usePathname();
+
+  const showBanner = useEffectEvent((notification: Notification) => {
+    const { title, body, path } = describeNotification(notification);
+    const markRead = (): void =>
+      runInBackground('markNotificationsRead', markNotificationsRead(session, [notification.id]));
+
+    // A reply in the open room is already on screen.
+    if (notification.type === 'message_reply' && pathname === path) {
+      markRead();
+    } else if (session.userStore.getState().notificationsEnabled) {
+      showToast({
+        message: title,
+        detail: body,
+        onPress: () => {
+          markRead();
+          router.navigate(path);
+        },
+      });
+    }
+  });
+
+  useEffect(() => push.onMessage((notification) => showBanner(notification)), [push]);
+  useEffect(() => push.register(), [push]);
+}

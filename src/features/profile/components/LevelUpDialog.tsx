@@ -1,0 +1,32 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Portal } from '@/components/overlay/Portal';
+import { triggerHaptic } from '@/components/triggerHaptic';
+import { useCurrentUser } from '@/lib/session/useCurrentUser';
+
+import { LevelUpPanel } from './LevelUpPanel';
+
+/** Starts from the cached level, so a level reached while the app was closed shows at start-up. */
+export function LevelUpDialog(): ReactElement | null {
+  const { level, stars } = useCurrentUser();
+  const [acknowledgedLevel, setAcknowledgedLevel] = useState(level);
+  const isOpen = level > acknowledgedLevel;
+
+  useEffect(() => {
+    if (isOpen) {
+      triggerHaptic('success');
+      AccessibilityInfo.announceForAccessibility(`You reached level ${level}`);
+    }
+  }, [isOpen, level]);
+
+  if (!isOpen) {
+    return null;
+  }
+  const closeDialog = (): void => setAcknowledgedLevel(level);
+  return (
+    <Portal onRequestClose={closeDialog}>
+      <LevelUpPanel stars={stars} onClose={closeDialog} />
+    </Portal>
+  );
+}

@@ -1,0 +1,49 @@
+import type { UserSettings } from '@inkgrove/domain';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/ListGroup';
+import { OfflineNotice } from '@/components/OfflineNotice';
+import { SwitchRow } from '@/components/SwitchRow';
+import { showToast } from '@/components/toasts';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { useCurrentUser } from '@/lib/session/useCurrentUser';
+import { updateUserSettings } from '@/lib/session/userDocument';
+import { useSession } from '@/lib/session/useSession';
+import { useIsOnline } from '@/lib/useIsOnline';
+
+import { ListVisibilityRow } from './ListVisibilityRow';
+
+export function PreferenceGroup({ title }: { title?: string }): ReactElement {
+  const session = useSession();
+  const user = useCurrentUser();
+  const isOnline = useIsOnline();
+
+  function saveSettings(settings: Partial<UserSettings>): void {
+    updateUserSettings(session, settings).catch((error: unknown) =>
+      showToast({
+        tone: 'error',
+        message: 'That setting wasn’t saved',
+        detail: getErrorMessage(error),
+      }),
+    );
+  }
+
+  return (
+    <ListGroup title={title}>
+      {!isOnline && <OfflineNotice message="Offline. Connect to change these." className="px-0" />}
+      <ListVisibilityRow
+        value={user.listVisibility}
+        isAnonymous={user.isAnonymous}
+        onChange={(listVisibility) => saveSettings({ listVisibility })}
+      />
+      <SwitchRow
+        icon={Bell}
+        title="Notifications"
+        subtitle={user.notificationsEnabled ? 'On' : 'Off. Meetup changes still arrive, silently.'}
+        value={user.notificationsEnabled}
+        onValueChange={(notificationsEnabled) => saveSettings({ notificationsEnabled })}
+      />
+    </ListGroup>
+  );
+}

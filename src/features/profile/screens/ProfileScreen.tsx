@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { ListGroup } from '@/components/ListGroup';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { TabHeader } from '@/components/TabHeader';
+import { useCurrentUser } from '@/lib/session/useCurrentUser';
+
+import { CommunityGroup } from '../components/CommunityGroup';
+import { LevelCard } from '../components/LevelCard';
+import { LibraryGroup } from '../components/LibraryGroup';
+import { PreferenceGroup } from '../components/PreferenceGroup';
+import { ProfileIdentity } from '../components/ProfileIdentity';
+import { ProfileStats } from '../components/ProfileStats';
+import { RouteRow } from '../components/RouteRow';
+
+export function ProfileScreen(): ReactElement {
+  const user = useCurrentUser();
+
+  return (
+    <ScrollScreen gradient="emerald" edges={['top']} className="gap-3 pt-0">
+      <View className="-mx-5">
+        <TabHeader
+          title="Profile"
+          actions={
+            <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
+          }
+        />
+      </View>
+      <ProfileIdentity user={user} />
+      <LevelCard
+        stars={user.stars}
+        action={{ label: 'Star history', onPress: () => router.push('/stars') }}
+      />
+      <ProfileStats />
+      <PreferenceGroup />
+      {!user.isAnonymous && <CommunityGroup user={user} />}
+      <LibraryGroup />
+      <ListGroup>
+        <RouteRow
+          icon={Settings}
+          title="Account and help"
+          subtitle="Blocked readers, your data, sign out"
+          path="/settings"
+        />
+      </ListGroup>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parseEnv } from 'node:util';
+
+import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../../dev/emulators/settings';
+import { createKeyedHash } from '../../functions/src/accounts/createKeyedHash';
+import { adminFirestore } from './admin';
+import { readSignInCode } from './readSignInCode';
+
+// With the emulator's key, `createKeyedHash` gives the document ids that the functions use.
+const secretsPath = path.join(__dirname, '../../dev/emulators/secrets.env');
+Object.assign(process.env, parseEnv(readFileSync(secretsPath, 'utf8')));
+
+export function postToFunction(name: string, body: object, headers: Record<string, string> = {}) {
+  const origin = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.functions}`;
+  return fetch(`${origin}/${EMULATOR_PROJECT_ID}/us-central1/${name}`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
+}
+
+/** Calls a callable without an ID token. Rejects with the server's `details`, like the SDK. */
+export async function callSignedOut(name: string, data: object, headers?: Record<string, string>) {
+  const response = await postToFunction(name, { data }, headers);
+  const { result, error } = await response.json();
+  if (error) {
+    throw Object.assign(new Error(error.message), { details: error.details });
+  }
+  return result;
+}
+
+/** Has a code mailed to `email`, and returns the `verifyCode` request that submits it. */
+export async function createCodeSubmission(email: string) {
+  await callSignedOut('requestCode', { email });
+  return { email, code: await readSignInCode(email), requestId: randomUUID() };
+}
+
+export function createIncorrectCode(code: string, offset = 1) {
+  return String((Number(code) + offset) % 1_000_000).padStart(6, '0');
+}
+
+export function getStoredCodeReference(email: string) {
+  return adminFirestore.doc(`signInCodes/${createKeyedHash('email', email)}`);
+}
+
+export function getEmailLimitReference(limitName: 'codeResend' | 'codesPerEmail', email: string) {
+  return adminFirestore.doc(`rateLimits/${limitName}_${createKeyedHash('email', email)}`);
+}
+
+export function getNetworkLimitReference(network: string) {
+  return adminFirestore.doc(`rateLimits/codesPerNetwork_${createKeyedHash('network', network)}`);
+}
+
+export async function expireResendInterval(email: string) {
+  await getEmailLimitReference('codeResend', email).update({ expiresAt: new Date(0) });
+}
+
+export function getTokenUid(customToken: string) {
+  const [, payload = ''] = customToken.split('.');
+  return JSON.parse(Buffer.from(payload, 'base64url').toString()).uid as string;
+}
