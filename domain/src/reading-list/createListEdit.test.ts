@@ -1,4 +1,4 @@
-import { buildListEntry } from '../../../tests/support/factories';
+import { buildListEntry } from '../../../tests/support/buildListEntry';
 import { createAddEdit, createChangeEdit } from './createListEdit';
 
 const entry = buildListEntry({

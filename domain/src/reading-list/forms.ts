@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_TOTAL_PAGES } from '../books/book';
+import { customBookFormSchema } from '../books/customBook';
 import {
   MAX_REVIEW_LENGTH,
   readingDatesSchema,
@@ -12,17 +12,7 @@ export const progressFormSchema = z.object({
   value: z.string().trim().regex(/^\d+$/, 'Enter a whole number').transform(Number),
 });
 
-export const pageCountFormSchema = z.object({
-  totalPages: z
-    .string()
-    .trim()
-    .regex(/^\d*$/, 'Enter a whole number')
-    .transform((text) => (text === '' ? null : Number(text)))
-    .refine(
-      (totalPages) => totalPages === null || (totalPages >= 1 && totalPages <= MAX_TOTAL_PAGES),
-      `Enter 1 to ${MAX_TOTAL_PAGES.toLocaleString('en-US')} pages`,
-    ),
-});
+export const pageCountFormSchema = customBookFormSchema.pick({ totalPages: true });
 
 export const reviewFormSchema = reviewSchema
   .extend({

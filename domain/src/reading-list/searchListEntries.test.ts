@@ -1,4 +1,5 @@
-import { buildBook, buildListEntry } from '../../../tests/support/factories';
+import { buildListEntry } from '../../../tests/support/buildListEntry';
+import { buildBook } from '../../../tests/support/factories';
 import { searchListEntries } from './searchListEntries';
 
 const entries = [

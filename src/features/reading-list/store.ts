@@ -36,6 +36,9 @@ export interface ReadingListState extends SyncStatus {
   /** What My List draws until `isLoaded`. */
   preview: ListPreview | null;
   lastRejectedEdit: RejectedEdit | null;
+  /** The segment of My List that the reader chose or last added a book to. */
+  selectedStatus: ListStatus | null;
+  selectStatus: (status: ListStatus) => void;
   /** Does nothing for a book that is on the list. */
   addBook: (book: Book, status?: ListStatus) => Promise<void>;
   editEntry: (bookId: string, getChanges: EntryEditor) => Promise<void>;
@@ -45,7 +48,7 @@ export interface ReadingListState extends SyncStatus {
 }
 
 function createReadingListStore(session: Session): StoreApi<ReadingListState> {
-  const store = createStore<ReadingListState>(() => ({
+  const store = createStore<ReadingListState>((setState) => ({
     entries: [],
     entriesByBookId: new Map(),
     isLoaded: false,
@@ -54,6 +57,8 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     syncError: null,
     preview: null,
     lastRejectedEdit: null,
+    selectedStatus: null,
+    selectStatus: (selectedStatus) => setState({ selectedStatus }),
     addBook,
     editEntry,
     removeEntry: (bookId) => editEntry(bookId, () => ({ deletedAt: session.clock.getTime() })),
@@ -116,6 +121,7 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
       throw new AppError('list_full', `the list holds its maximum of ${MAX_LIST_ENTRIES} entries`);
     }
     await enqueueEdit(edit);
+    store.setState({ selectedStatus: status });
   }
 
   async function editEntry(bookId: string, getChanges: EntryEditor): Promise<void> {

@@ -1,48 +1,31 @@
-import {
-  countSchema,
-  groupListEntries,
-  type ListEntry,
-  listEntrySchema,
-  sortListEntries,
-} from '@inkgrove/domain';
+import { countFinishedBooks, countSchema, type ListEntry } from '@inkgrove/domain';
 import { z } from 'zod';
 
 import { runInBackground } from '@/lib/reportError';
 import type { Session } from '@/lib/session/Session';
 
+import { createListSections, listSectionsSchema, mapGroups } from '../listSections';
+
 const PREVIEW_KEY = 'list/preview';
 const PREVIEW_ROW_COUNT = 8;
 const WRITE_DELAY_MS = 500;
 
-const sectionSchema = z.object({ count: countSchema, entries: z.array(listEntrySchema) });
-type PreviewSection = z.infer<typeof sectionSchema>;
-
 const listPreviewSchema = z.object({
-  want: sectionSchema,
-  reading: sectionSchema,
-  abandoned: sectionSchema,
-  read: sectionSchema,
+  sections: listSectionsSchema,
+  finishedThisYearCount: countSchema,
 });
 
 /** The counts and first rows of My List, under one key whose size does not grow with the list. */
 export type ListPreview = z.infer<typeof listPreviewSchema>;
 
-function createSection(entries: ListEntry[]): PreviewSection {
-  const firstEntries = sortListEntries(entries, 'recent').slice(0, PREVIEW_ROW_COUNT);
-  // A row shows no review, and reviews are the only large field.
+function createListPreview(listEntries: ListEntry[]): ListPreview {
   return {
-    count: entries.length,
-    entries: firstEntries.map((entry) => ({ ...entry, review: null })),
-  };
-}
-
-function createListPreview(entries: ListEntry[]): ListPreview {
-  const { want, reading, abandoned, read } = groupListEntries(entries);
-  return {
-    want: createSection(want),
-    reading: createSection(reading),
-    abandoned: createSection(abandoned),
-    read: createSection(read),
+    sections: mapGroups(createListSections(listEntries, 'recent'), ({ count, entries }) => ({
+      count,
+      // A row shows no review, and reviews are the only large field.
+      entries: entries.slice(0, PREVIEW_ROW_COUNT).map((entry) => ({ ...entry, review: null })),
+    })),
+    finishedThisYearCount: countFinishedBooks(listEntries, new Date().getFullYear()),
   };
 }
 

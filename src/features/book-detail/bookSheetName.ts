@@ -1,0 +1,9 @@
+import type { ListEntry } from '@inkgrove/domain';
+
+export type BookSheetName = 'actions' | 'pageCount' | 'dates' | 'review' | 'report';
+
+/** The props of a part of Book Detail that shows the reader's entry. */
+export interface EntrySectionProps {
+  entry: ListEntry;
+  onOpenSheet: (sheetName: BookSheetName) => void;
+}

@@ -1,0 +1,76 @@
+import { abandonReading, type Book, type ListEntry } from '@inkgrove/domain';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+
+import { Sheet } from '@/components/Sheet';
+import { SheetAction } from '@/components/SheetAction';
+import { showToast } from '@/components/toasts';
+import { useListActions } from '@/features/reading-list/hooks/useListActions';
+import { createDeepLink } from '@/lib/createDeepLink';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { useServices } from '@/services/useServices';
+
+import type { BookSheetName } from '../bookSheetName';
+
+interface BookActionsSheetProps {
+  book: Book;
+  entry: ListEntry | null;
+  onOpenSheet: (sheetName: BookSheetName) => void;
+  onClose: () => void;
+}
+
+function createShareText({ id, source, title, author }: Book): string {
+  const description = `${title} by ${author}`;
+  // An imported book exists only on this reader's list, so a link would open nothing for others.
+  return source === 'imported' ? description : `${description}\n${createDeepLink('book', id)}`;
+}
+
+export function BookActionsSheet({
+  book,
+  entry,
+  onOpenSheet,
+  onClose,
+}: BookActionsSheetProps): ReactElement {
+  const { files } = useServices();
+  const { editEntry } = useListActions();
+
+  function shareBook(): void {
+    onClose();
+    files
+      .shareText(createShareText(book))
+      .catch((error: unknown) => showToast({ tone: 'error', message: getErrorMessage(error) }));
+  }
+
+  function abandonBook(): void {
+    onClose();
+    void editEntry(book.id, abandonReading);
+  }
+
+  return (
+    <Sheet isOpen label="Book options" onClose={onClose}>
+      <SheetAction icon={Share2} title="Share book" onPress={shareBook} />
+      {entry && (
+        <SheetAction
+          icon={BookOpen}
+          title="Edit page count"
+          subtitle="Match your edition"
+          onPress={() => onOpenSheet('pageCount')}
+        />
+      )}
+      {entry && entry.status !== 'want' && (
+        <SheetAction icon={Calendar} title="Edit dates" onPress={() => onOpenSheet('dates')} />
+      )}
+      {entry?.status === 'reading' && !entry.isAbandoned && (
+        <SheetAction
+          icon={CirclePause}
+          title="Did not finish"
+          subtitle="Set it aside and keep your page"
+          onPress={abandonBook}
+        />
+      )}
+    </Sheet>
+  );
+}

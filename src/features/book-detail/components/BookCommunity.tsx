@@ -1,0 +1,36 @@
+import { type Book, getBookRoomId, type Room } from '@inkgrove/domain';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { useOpenBookRoom } from '@/features/rooms/hooks/useOpenBookRoom';
+import { useRoom } from '@/features/rooms/hooks/useRoom';
+import { formatCount } from '@/lib/formatNumbers';
+
+function describeRoom(room: Room | null | undefined): string {
+  if (room === undefined) {
+    return 'Talk with other readers';
+  }
+  return room === null || room.memberCount === 0
+    ? 'Start the conversation'
+    : formatCount(room.memberCount, 'member');
+}
+
+/** The book's room and its upcoming meetups. */
+export function BookCommunity({ book }: { book: Book }): ReactElement {
+  const { room } = useRoom(getBookRoomId(book.id));
+  const { openBookRoom, openingBookId } = useOpenBookRoom();
+  const isOpening = openingBookId !== null;
+  return (
+    <ListGroup>
+      <ListRow
+        icon={MessagesSquare}
+        title={`${book.title} room`}
+        subtitle={isOpening ? 'Opening…' : describeRoom(room)}
+        disabled={isOpening}
+        onPress={() => openBookRoom(book)}
+      />
+    </ListGroup>
+  );
+}

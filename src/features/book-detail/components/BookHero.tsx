@@ -1,0 +1,40 @@
+import type { Book } from '@inkgrove/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getCoverFrame } from '@/components/getCoverFrame';
+import { Text } from '@/components/Text';
+import { BookCover } from '@/features/books/components/BookCover';
+import { formatCount } from '@/lib/formatNumbers';
+import { shadows } from '@/theme/layout';
+
+export const HERO_COVER_WIDTH = 128;
+const MAX_HEADING_TITLE_LENGTH = 60;
+
+interface BookHeroProps {
+  book: Book;
+  /** Of the reader's edition, when the book is on the list. */
+  totalPages: number | null;
+}
+
+export function BookHero({ book, totalPages }: BookHeroProps): ReactElement {
+  const year = book.year !== null && book.year < 0 ? `${-book.year} BCE` : book.year;
+  const facts = [book.author, year, totalPages && formatCount(totalPages, 'page')];
+  return (
+    <View className="items-center pb-1">
+      <View style={[getCoverFrame(HERO_COVER_WIDTH), { boxShadow: shadows.raised }]}>
+        <BookCover book={book} width={HERO_COVER_WIDTH} />
+      </View>
+      <Text
+        role="heading"
+        variant={book.title.length > MAX_HEADING_TITLE_LENGTH ? 'headline' : 'heading'}
+        className="mt-3.5 max-w-full text-center"
+      >
+        {book.title}
+      </Text>
+      <Text color="muted" className="mt-0.5 max-w-full text-center">
+        {facts.filter((fact) => fact !== null).join(' · ')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { startReread } from '@inkgrove/domain';
+import Calendar from 'lucide-react-native/icons/calendar';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { describeReadingDates } from '@/features/reading-list/describeEntry';
+
+import { useUndoableEdit } from '../hooks/useUndoableEdit';
+import type { EntrySectionProps } from '../bookSheetName';
+
+export function FinishedCard({ entry, onOpenSheet }: EntrySectionProps): ReactElement {
+  const editWithUndo = useUndoableEdit();
+  return (
+    <Card className="gap-2.5">
+      <Text variant="overline" color="muted">
+        You read this
+      </Text>
+      <View className="flex-row items-end justify-between gap-3">
+        <Text variant="headline" className="shrink">
+          {describeReadingDates(entry)}
+        </Text>
+        <Text variant="label" color="primary">
+          {entry.percent}%
+        </Text>
+      </View>
+      <ProgressBar percent={entry.percent} label="Reading progress" />
+      <View className="mt-1.5 flex-row flex-wrap gap-2">
+        <Button
+          label="Edit dates"
+          icon={Calendar}
+          variant="outline"
+          size="small"
+          onPress={() => onOpenSheet('dates')}
+        />
+        <Button
+          label="Read again"
+          icon={RotateCcw}
+          variant="outline"
+          size="small"
+          onPress={() => void editWithUndo(entry, startReread, 'Started again')}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { RatingDisplay } from '@/features/reading-list/components/RatingDisplay';
+import { ReviewText } from '@/features/reading-list/components/ReviewText';
+
+import type { EntrySectionProps } from '../bookSheetName';
+
+export function ReviewCard({ entry, onOpenSheet }: EntrySectionProps): ReactElement | null {
+  const { rating, review, hasSpoilers } = entry;
+  const openReviewSheet = (): void => onOpenSheet('review');
+
+  if (rating === null && review === null) {
+    return entry.status === 'read' ? (
+      <ListGroup>
+        <ListRow
+          icon={Heart}
+          title="Rate and review"
+          subtitle="What stayed with you?"
+          onPress={openReviewSheet}
+        />
+      </ListGroup>
+    ) : null;
+  }
+  return (
+    <Card className="gap-2 pt-2">
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="overline" color="muted" className="shrink">
+          {hasSpoilers ? 'Your review · Spoilers' : 'Your review'}
+        </Text>
+        <Button
+          label="Edit"
+          aria-label="Edit review"
+          variant="text"
+          size="small"
+          className="-mr-3"
+          onPress={openReviewSheet}
+        />
+      </View>
+      {rating !== null && <RatingDisplay rating={rating} size={20} />}
+      {review !== null && <ReviewText review={review} hasSpoilers={false} />}
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ListEntry } from '@inkgrove/domain';
+import { type ReactElement, useState } from 'react';
+
+import { PagedList } from '@/components/PagedList';
+
+import { useIsListLoading } from '../hooks/useIsListLoading';
+import { useListRefresh } from '../hooks/useListRefresh';
+import { useReadingList } from '../hooks/useReadingList';
+import { AbandonedGroupToggle } from './AbandonedGroupToggle';
+import { ListEntryRow } from './ListEntryRow';
+import { ListSkeleton } from './ListSkeleton';
+
+const ABANDONED_TOGGLE = 'abandonedToggle';
+type ListItem = ListEntry | typeof ABANDONED_TOGGLE;
+
+interface EntryListProps {
+  entries: readonly ListEntry[];
+  /** Listed after `entries`, in a group that starts collapsed. */
+  abandonedEntries: readonly ListEntry[];
+  isSearching: boolean;
+  header: ReactElement | null;
+  emptyState: ReactElement | null;
+}
+
+export function EntryList({
+  entries,
+  abandonedEntries,
+  isSearching,
+  header,
+  emptyState,
+}: EntryListProps): ReactElement {
+  const error = useReadingList((state) => state.syncError);
+  const isLoading = useIsListLoading();
+  const { isRefreshing, refresh } = useListRefresh();
+  const [isToggledOpen, setIsToggledOpen] = useState<boolean | null>(null);
+  const isExpanded = isToggledOpen ?? isSearching;
+
+  const items: readonly ListItem[] =
+    abandonedEntries.length === 0
+      ? entries
+      : [...entries, ABANDONED_TOGGLE, ...(isExpanded ? abandonedEntries : [])];
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    return item === ABANDONED_TOGGLE ? (
+      <AbandonedGroupToggle
+        count={abandonedEntries.length}
+        isExpanded={isExpanded}
+        onToggle={() => setIsToggledOpen(!isExpanded)}
+      />
+    ) : (
+      <ListEntryRow entry={item} />
+    );
+  }
+
+  return (
+    <PagedList
+      query={{
+        items,
+        error,
+        isLoading,
+        isLoadingNextPage: isLoading && items.length > 0,
+        isRefreshing,
+        refresh,
+      }}
+      keyExtractor={(item) => (item === ABANDONED_TOGGLE ? item : item.bookId)}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      emptyState={emptyState}
+      skeleton={<ListSkeleton />}
+      gap={10}
+      initialNumToRender={6}
+      windowSize={7}
+    />
+  );
+}

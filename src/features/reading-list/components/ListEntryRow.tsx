@@ -1,0 +1,41 @@
+import type { ListEntry } from '@inkgrove/domain';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { BookCover } from '@/features/books/components/BookCover';
+
+import { describeProgress } from '../describeEntry';
+import { openBookDetail } from '../navigation';
+import { EntryProgress } from './EntryProgress';
+
+const COVER_WIDTH = 80;
+
+export const ListEntryRow = memo(function ListEntryRow({
+  entry,
+}: {
+  entry: ListEntry;
+}): ReactElement {
+  const { book } = entry;
+  return (
+    <Card
+      aria-label={`${book.title} by ${book.author}, ${describeProgress(entry)}, ${entry.percent}%`}
+      className="flex-row items-center rounded-[20px] p-0"
+      onPress={() => openBookDetail(book.id)}
+    >
+      <BookCover book={book} width={COVER_WIDTH} borderRadius={0} />
+      <View className="flex-1 gap-2 px-3.5 py-2.5">
+        <View>
+          <Text variant="headline" numberOfLines={2} className="leading-[20px]">
+            {book.title}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1} className="mt-0.5">
+            {book.author}
+          </Text>
+        </View>
+        <EntryProgress entry={entry} />
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/IconButton';
+import { SearchField } from '@/components/SearchField';
+import { TabHeader } from '@/components/TabHeader';
+
+import { useGoalSummary } from '../hooks/useGoalSummary';
+import { openBookSearch } from '../navigation';
+
+interface MyListHeaderProps {
+  isListEmpty: boolean;
+  /** Null while the search field is closed. */
+  searchText: string | null;
+  onChangeSearchText: (searchText: string | null) => void;
+}
+
+export function MyListHeader({
+  isListEmpty,
+  searchText,
+  onChangeSearchText,
+}: MyListHeaderProps): ReactElement {
+  const goalSummary = useGoalSummary();
+  const isSearchOpen = searchText !== null;
+  return (
+    <>
+      <TabHeader
+        title="My List"
+        overline={isListEmpty ? 'Your books' : goalSummary}
+        onOverlinePress={isListEmpty ? undefined : () => router.navigate('/statistics')}
+        actions={
+          <>
+            {!isListEmpty && (
+              <IconButton
+                icon={isSearchOpen ? X : Search}
+                label={isSearchOpen ? 'Close search' : 'Search your list'}
+                onPress={() => onChangeSearchText(isSearchOpen ? null : '')}
+              />
+            )}
+            <IconButton icon={Plus} label="Add book" variant="primary" onPress={openBookSearch} />
+          </>
+        }
+      />
+      {isSearchOpen && (
+        <SearchField
+          autoFocus
+          placeholder="Title or author on your list"
+          className="mx-5 mb-3"
+          value={searchText}
+          onChangeText={onChangeSearchText}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ListEntry } from '@inkgrove/domain';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { getCoverPalette } from '@/components/getCoverPalette';
+import { Glow } from '@/components/Glow';
+import { PressableScale } from '@/components/PressableScale';
+import { Text } from '@/components/Text';
+import { BookCover } from '@/features/books/components/BookCover';
+
+import { openBookDetail } from '../navigation';
+import { EntryProgress } from './EntryProgress';
+
+const MAX_COVER_WIDTH = 104;
+const MAX_COVER_WIDTH_RATIO = 0.26;
+
+interface ReadingNowCardProps {
+  entry: ListEntry;
+  onUpdateProgress: () => void;
+}
+
+export function ReadingNowCard({ entry, onUpdateProgress }: ReadingNowCardProps): ReactElement {
+  const { book } = entry;
+  const coverWidth = Math.min(
+    MAX_COVER_WIDTH,
+    Math.round(useWindowDimensions().width * MAX_COVER_WIDTH_RATIO),
+  );
+  return (
+    <Card className="flex-row items-center gap-5 rounded-[28px] border-border-strong py-[18px] pl-5">
+      <Glow color={getCoverPalette(book).accent} />
+      <PressableScale aria-label="Open book details" onPress={() => openBookDetail(book.id)}>
+        <View style={{ transform: [{ rotate: '-4deg' }] }}>
+          <BookCover book={book} width={coverWidth} />
+        </View>
+      </PressableScale>
+      <View className="flex-1 gap-2.5">
+        <PressableScale
+          aria-label={`${book.title} by ${book.author}, reading now`}
+          pressedScale={0.99}
+          onPress={() => openBookDetail(book.id)}
+        >
+          <View className="mb-1.5 self-start rounded-full bg-text/15 px-2.5 py-1">
+            <Text variant="overline">Reading now</Text>
+          </View>
+          <Text variant="section" numberOfLines={3} className="leading-[24px]">
+            {book.title}
+          </Text>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {book.author}
+          </Text>
+        </PressableScale>
+        <EntryProgress entry={entry} />
+        <Button
+          label="Update progress"
+          variant="white"
+          size="medium"
+          className="px-2"
+          onPress={onUpdateProgress}
+        />
+      </View>
+    </Card>
+  );
+}

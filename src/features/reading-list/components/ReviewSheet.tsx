@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { isSuspended, type ListVisibility, reviewFormSchema } from '@inkgrove/domain';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { FormTextField } from '@/components/FormTextField';
+import { Sheet } from '@/components/Sheet';
+import { SwitchRow } from '@/components/SwitchRow';
+import { ERROR_MESSAGES } from '@/lib/errorMessages';
+import { useCurrentUser } from '@/lib/session/useCurrentUser';
+import { useNow } from '@/lib/useNow';
+
+import { type EntrySheetProps, useEntrySheetSave } from '../hooks/useEntrySheetSave';
+import { FormSheet } from './FormSheet';
+import { RatingInput } from './RatingInput';
+
+const AUDIENCE_HINTS: Record<ListVisibility, string> = {
+  public: 'Any reader can see your rating and review.',
+  followers: 'Your followers can see your rating and review.',
+  private: 'Only you can see this until you share your list.',
+};
+
+export function ReviewSheet({ entry, onClose }: EntrySheetProps): ReactElement {
+  const user = useCurrentUser();
+  const now = useNow();
+  const saveChanges = useEntrySheetSave({ entry, onClose });
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(reviewFormSchema),
+    defaultValues: {
+      rating: entry.rating,
+      review: entry.review ?? '',
+      hasSpoilers: entry.hasSpoilers,
+    },
+  });
+
+  if (isSuspended(user, now)) {
+    return (
+      <Sheet
+        isOpen
+        title="Reviews are paused"
+        subtitle={ERROR_MESSAGES.account_suspended}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <FormSheet
+      title="How was it?"
+      submitLabel="Save review"
+      closeLabel={formState.isDirty ? undefined : 'Not now'}
+      formState={formState}
+      onSubmit={handleSubmit(saveChanges)}
+      onClose={onClose}
+    >
+      <Controller
+        control={control}
+        name="rating"
+        render={({ field }) => <RatingInput value={field.value} onChange={field.onChange} />}
+      />
+      <FormTextField
+        control={control}
+        name="review"
+        label="Review (optional)"
+        placeholder="What stayed with you?"
+        hint={AUDIENCE_HINTS[user.isAnonymous ? 'private' : user.listVisibility]}
+        multiline
+      />
+      <Controller
+        control={control}
+        name="hasSpoilers"
+        render={({ field }) => (
+          <SwitchRow
+            icon={EyeOff}
+            title="Contains spoilers"
+            subtitle="Covered until a reader asks to see it"
+            className="mt-2"
+            value={field.value}
+            onValueChange={field.onChange}
+          />
+        )}
+      />
+    </FormSheet>
+  );
+}

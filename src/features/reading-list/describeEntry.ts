@@ -1,0 +1,43 @@
+import { type ListEntry, parseLocalDate, type ReadingDates } from '@inkgrove/domain';
+
+import { formatDate } from '@/lib/formatDates';
+import { formatCount, formatNumber } from '@/lib/formatNumbers';
+
+function formatReadingDate(localDate: string): string {
+  return formatDate(parseLocalDate(localDate));
+}
+
+/** "Started 2 January". */
+export function describeStart({ startedAt, status }: ListEntry): string {
+  if (startedAt !== null) {
+    return `Started ${formatReadingDate(startedAt)}`;
+  }
+  return status === 'want' ? 'Not started' : 'No start date';
+}
+
+/** "2 January – 9 January", or as much of it as is known. */
+export function describeReadingDates({ startedAt, finishedAt }: ReadingDates): string {
+  if (finishedAt === null) {
+    return startedAt === null ? 'No dates' : `Started ${formatReadingDate(startedAt)}`;
+  }
+  return startedAt === null
+    ? `Finished ${formatReadingDate(finishedAt)}`
+    : `${formatReadingDate(startedAt)} – ${formatReadingDate(finishedAt)}`;
+}
+
+/** The line above a row's progress bar: "Page 118 of 280". */
+export function describeProgress(entry: ListEntry): string {
+  const { status, currentPage, totalPages, finishedAt, isAbandoned } = entry;
+  if (status === 'read') {
+    return finishedAt === null ? 'Finished' : formatReadingDate(finishedAt);
+  }
+  if (isAbandoned) {
+    return currentPage === null ? 'Stopped' : `Stopped at page ${formatNumber(currentPage)}`;
+  }
+  if (totalPages === null) {
+    return describeStart(entry);
+  }
+  return currentPage === null
+    ? formatCount(totalPages, 'page')
+    : `Page ${formatNumber(currentPage)} of ${formatNumber(totalPages)}`;
+}

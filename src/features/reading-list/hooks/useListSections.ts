@@ -1,0 +1,17 @@
+import type { ListSortOrder } from '@inkgrove/domain';
+import { useMemo } from 'react';
+
+import { createListSections, type ListSections, searchListSections } from '../listSections';
+import { useListEntries } from './useListEntries';
+import { useReadingList } from './useReadingList';
+
+/** Returns the sorted matches of `query`, from the stored preview until the list is loaded. */
+export function useListSections(query: string, sortOrder: ListSortOrder): ListSections {
+  const entries = useListEntries();
+  const preview = useReadingList((state) => state.preview);
+  const sections = useMemo(
+    () => preview?.sections ?? createListSections(entries, sortOrder),
+    [entries, preview, sortOrder],
+  );
+  return useMemo(() => searchListSections(sections, query), [sections, query]);
+}

@@ -1,0 +1,66 @@
+import {
+  countSchema,
+  groupListEntries,
+  type ListEntry,
+  listEntrySchema,
+  type ListGroup,
+  type ListSortOrder,
+  type ListStatus,
+  searchListEntries,
+  sortListEntries,
+} from '@inkgrove/domain';
+import { z } from 'zod';
+
+const sectionSchema = z.object({
+  count: countSchema,
+  entries: z.array(listEntrySchema).readonly(),
+});
+type ListSection = z.infer<typeof sectionSchema>;
+
+export const listSectionsSchema = z.object({
+  want: sectionSchema,
+  reading: sectionSchema,
+  abandoned: sectionSchema,
+  read: sectionSchema,
+});
+export type ListSections = z.infer<typeof listSectionsSchema>;
+
+export function mapGroups<Value>(
+  groups: Record<ListGroup, Value>,
+  mapGroup: (value: Value) => ListSection,
+): ListSections {
+  return {
+    want: mapGroup(groups.want),
+    reading: mapGroup(groups.reading),
+    abandoned: mapGroup(groups.abandoned),
+    read: mapGroup(groups.read),
+  };
+}
+
+function createSection(entries: readonly ListEntry[]): ListSection {
+  return { count: entries.length, entries };
+}
+
+export function createListSections(entries: ListEntry[], sortOrder: ListSortOrder): ListSections {
+  return mapGroups(groupListEntries(entries), (group) =>
+    createSection(sortListEntries(group, sortOrder)),
+  );
+}
+
+export function searchListSections(sections: ListSections, query: string): ListSections {
+  return query === ''
+    ? sections
+    : mapGroups(sections, ({ entries }) => createSection(searchListEntries(entries, query)));
+}
+
+/** Returns the first segment that has an entry, Reading before the others, or null. */
+export function findNonEmptyStatus({
+  want,
+  reading,
+  abandoned,
+  read,
+}: ListSections): ListStatus | null {
+  return (
+    [reading, want, read, abandoned].find(({ count }) => count > 0)?.entries[0]?.status ?? null
+  );
+}

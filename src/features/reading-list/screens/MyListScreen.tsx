@@ -1,0 +1,110 @@
+import {
+  LIST_STATUS_LABELS,
+  LIST_STATUSES,
+  type ListSortOrder,
+  sortListEntries,
+} from '@inkgrove/domain';
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
+import { formatCount } from '@/lib/formatNumbers';
+
+import { EntryList } from '../components/EntryList';
+import { ListEmptyState } from '../components/ListEmptyState';
+import { ListOfflineNotice } from '../components/ListOfflineNotice';
+import { MyListHeader } from '../components/MyListHeader';
+import { ProgressSheet } from '../components/ProgressSheet';
+import { ReadingNowCard } from '../components/ReadingNowCard';
+import { SortControl } from '../components/SortControl';
+import { useListSections } from '../hooks/useListSections';
+import { useReadingList } from '../hooks/useReadingList';
+import { findNonEmptyStatus } from '../listSections';
+
+const MIN_SORTABLE_ROW_COUNT = 3;
+
+export function MyListScreen(): ReactElement {
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [sortOrder, setSortOrder] = useState<ListSortOrder>('recent');
+  const [progressBookId, setProgressBookId] = useState<string | null>(null);
+  const query = useDeferredValue(searchText?.trim() ?? '');
+  const isSearching = query !== '';
+  const sections = useListSections(query, sortOrder);
+
+  const nonEmptyStatus = findNonEmptyStatus(sections);
+  const status = useReadingList((state) => state.selectedStatus) ?? nonEmptyStatus ?? 'want';
+  const selectStatus = useReadingList((state) => state.selectStatus);
+  const section = sections[status];
+  const [featuredEntry] =
+    status === 'reading' && !isSearching ? sortListEntries(section.entries, 'recent') : [];
+  const rowEntries = featuredEntry
+    ? section.entries.filter((entry) => entry !== featuredEntry)
+    : section.entries;
+  const isSortable = rowEntries.length >= MIN_SORTABLE_ROW_COUNT;
+
+  const listHeader = (
+    <View className="gap-2">
+      {featuredEntry && (
+        <ReadingNowCard
+          entry={featuredEntry}
+          onUpdateProgress={() => setProgressBookId(featuredEntry.bookId)}
+        />
+      )}
+      {isSortable && (
+        <View className="-mb-1.5 flex-row items-center justify-between gap-3 pl-1">
+          <Text variant="overline" color="muted" className="shrink">
+            {featuredEntry ? 'Also reading' : formatCount(section.count, 'book')}
+          </Text>
+          <SortControl value={sortOrder} onChange={setSortOrder} />
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      gradient="forest"
+      edges={['top']}
+      header={
+        <MyListHeader
+          isListEmpty={nonEmptyStatus === null && searchText === null}
+          searchText={searchText}
+          onChangeSearchText={setSearchText}
+        />
+      }
+    >
+      <SegmentedControl
+        label="Books by status"
+        options={LIST_STATUSES.map((value) => ({
+          value,
+          label: LIST_STATUS_LABELS[value],
+          count: sections[value].count,
+        }))}
+        value={status}
+        onChange={selectStatus}
+        className="mx-5 mb-3"
+      />
+      <ListOfflineNotice className="pb-3 pt-0" />
+      <EntryList
+        key={status}
+        entries={rowEntries}
+        abandonedEntries={status === 'reading' ? sections.abandoned.entries : []}
+        isSearching={isSearching}
+        header={featuredEntry || isSortable ? listHeader : null}
+        emptyState={
+          featuredEntry ? null : (
+            <ListEmptyState
+              status={status}
+              nonEmptyStatus={nonEmptyStatus}
+              isSearching={isSearching}
+              onSelectStatus={selectStatus}
+            />
+          )
+        }
+      />
+      <ProgressSheet bookId={progressBookId} onClose={() => setProgressBookId(null)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,218 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  type ListEntry,
+  MINUTE_MS,
+  serializeListEntry,
+  type User,
+} from '@inkgrove/domain';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  type Firestore,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+
+import { buildListEntry } from '../support/buildListEntry';
+import { buildBook, createUniqueId } from '../support/factories';
+import {
+  assertFails,
+  assertSucceeds,
+  createRulesUser,
+  getFirestoreAs,
+  seedDocument,
+} from '../support/rules';
+
+function createEntry(firestore: Firestore, entry: ListEntry, storedFields: object = {}) {
+  return setDoc(doc(firestore, 'listEntries', entry.id), {
+    ...serializeListEntry(entry, serverTimestamp()),
+    ...storedFields,
+  });
+}
+
+function updateEntry(firestore: Firestore, entry: ListEntry, changes: Partial<ListEntry>) {
+  const fields = { updatedAt: entry.updatedAt + 1, ...changes };
+  return updateDoc(
+    doc(firestore, 'listEntries', entry.id),
+    serializeListEntry(fields, serverTimestamp()),
+  );
+}
+
+async function seedOwnedEntry(
+  overrides: Partial<ListEntry> = {},
+  userOverrides: Partial<User> = {},
+) {
+  const owner = await createRulesUser(userOverrides);
+  const entry = buildListEntry({ userId: owner.uid, ...overrides });
+  await seedDocument(`listEntries/${entry.id}`, entry);
+  return { firestore: owner.firestore, entry };
+}
+
+describe('create', () => {
+  let owner: Awaited<ReturnType<typeof createRulesUser>>;
+
+  beforeAll(async () => {
+    owner = await createRulesUser();
+  });
+
+  test.each([
+    ['default values', {}],
+    ['a review of 20,000 characters', { review: 'a'.repeat(20_000) }],
+    ['a rating of 4.25', { rating: 4.25 }],
+    ['20,000 pages', { totalPages: 20_000 }],
+    ['updatedAt one minute ahead', { updatedAt: new Date(Date.now() + MINUTE_MS) }],
+  ])('allows the owner an entry with %s', async (_description, fields) => {
+    await assertSucceeds(
+      createEntry(owner.firestore, buildListEntry({ userId: owner.uid }), fields),
+    );
+  });
+
+  test.each([
+    ['an unlisted field', { stars: 100 }],
+    ['an unknown status', { status: 'paused' }],
+    ['percent 101', { percent: 101 }],
+    ['status read at 99%', { status: 'read', percent: 99 }],
+    ['a negative page', { currentPage: -1 }],
+    ['20,001 pages', { totalPages: 20_001 }],
+    ['a date that is not YYYY-MM-DD', { startedAt: '14/03/2026' }],
+    ['a rating of 0', { rating: 0 }],
+    ['a rating of 5.5', { rating: 5.5 }],
+    ['a review of 20,001 characters', { review: 'a'.repeat(20_001) }],
+    ['a book with another id', { book: buildBook() }],
+    ['updatedAt one hour ahead', { updatedAt: new Date(Date.now() + HOUR_MS) }],
+    ['a syncedAt chosen by the client', { syncedAt: new Date(0) }],
+  ])('denies an entry with %s', async (_description, fields) => {
+    await assertFails(createEntry(owner.firestore, buildListEntry({ userId: owner.uid }), fields));
+  });
+
+  test('denies a document id other than {uid}_{bookId}', async () => {
+    await assertFails(
+      createEntry(owner.firestore, buildListEntry({ userId: owner.uid, id: `${owner.uid}_other` })),
+    );
+  });
+
+  test("denies an entry on another user's list", async () => {
+    const otherUser = await createRulesUser();
+
+    await assertFails(createEntry(otherUser.firestore, buildListEntry({ userId: owner.uid })));
+  });
+
+  test('denies a user under deletion', async () => {
+    const userId = createUniqueId('user');
+
+    await assertFails(createEntry(getFirestoreAs(userId), buildListEntry({ userId })));
+  });
+});
+
+describe('update', () => {
+  test('allows a repeated write with the stored updatedAt', async () => {
+    const { firestore, entry } = await seedOwnedEntry();
+
+    await assertSucceeds(
+      updateEntry(firestore, entry, { percent: 10, updatedAt: entry.updatedAt }),
+    );
+  });
+
+  test('denies a write older than the stored updatedAt', async () => {
+    const { firestore, entry } = await seedOwnedEntry();
+
+    await assertFails(
+      updateEntry(firestore, entry, { percent: 10, updatedAt: entry.updatedAt - 1 }),
+    );
+  });
+
+  test.each(['reader', 'moderator'] as const)(
+    'denies another user with the %s role',
+    async (role) => {
+      const { entry } = await seedOwnedEntry();
+      const otherUser = await createRulesUser({ isLinked: true, role });
+
+      await assertFails(updateEntry(otherUser.firestore, entry, { percent: 10 }));
+    },
+  );
+
+  test('allows a tombstone', async () => {
+    const { firestore, entry } = await seedOwnedEntry();
+
+    await assertSucceeds(updateEntry(firestore, entry, { deletedAt: Date.now() }));
+  });
+
+  test('denies deleting the document', async () => {
+    const { firestore, entry } = await seedOwnedEntry();
+
+    await assertFails(deleteDoc(doc(firestore, 'listEntries', entry.id)));
+  });
+
+  test.each(['isImported', 'isImportedAsRead'])(
+    'denies clearing %s, also on a tombstone',
+    async (field) => {
+      const { firestore, entry } = await seedOwnedEntry({
+        isImported: true,
+        isImportedAsRead: true,
+        deletedAt: 1000,
+      });
+
+      await assertFails(updateEntry(firestore, entry, { deletedAt: null, [field]: false }));
+    },
+  );
+
+  test('allows an import over a tombstone', async () => {
+    const { firestore, entry } = await seedOwnedEntry({ deletedAt: 1000 });
+
+    await assertSucceeds(createEntry(firestore, { ...entry, deletedAt: null, isImported: true }));
+  });
+
+  test('denies an import over an entry added in the app', async () => {
+    const { firestore, entry } = await seedOwnedEntry();
+
+    await assertFails(createEntry(firestore, { ...entry, isImported: true }));
+  });
+});
+
+describe('a suspended owner', () => {
+  const suspension = { suspendedUntil: Date.now() + DAY_MS };
+
+  test.each([{ percent: 10 }, { rating: null, review: null }])('can write %j', async (changes) => {
+    const { firestore, entry } = await seedOwnedEntry({ rating: 3, review: 'Fine.' }, suspension);
+
+    await assertSucceeds(updateEntry(firestore, entry, changes));
+  });
+
+  test.each([{ rating: 1 }, { review: 'Changed my mind.' }])(
+    'cannot publish %j',
+    async (changes) => {
+      const { firestore, entry } = await seedOwnedEntry({ rating: 3, review: 'Fine.' }, suspension);
+
+      await assertFails(updateEntry(firestore, entry, changes));
+    },
+  );
+});
+
+describe('read', () => {
+  test('allows the owner to list tombstones', async () => {
+    const { firestore, entry } = await seedOwnedEntry(
+      { deletedAt: 1000 },
+      { listVisibility: 'private' },
+    );
+
+    const snapshot = await getDocs(
+      query(collection(firestore, 'listEntries'), where('userId', '==', entry.userId), limit(200)),
+    );
+
+    expect(snapshot.docs.map(({ id }) => id)).toEqual([entry.id]);
+  });
+
+  test('allows the owner to get an entry that does not exist', async () => {
+    const { firestore, uid } = await createRulesUser();
+
+    await assertSucceeds(getDoc(doc(firestore, 'listEntries', `${uid}_missing`)));
+  });
+});

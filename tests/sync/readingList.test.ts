@@ -1,0 +1,198 @@
+import { changeProgress, DAY_MS, type ListEntry } from '@inkgrove/domain';
+
+import { getReadingListStore, type ReadingListState } from '@/features/reading-list/store';
+
+import { adminFirestore } from '../support/admin';
+import { buildListEntry } from '../support/buildListEntry';
+import { createTestUser } from '../support/createTestUser';
+import { buildBook } from '../support/factories';
+import { getListState, waitUntilListLoaded, waitUntilListSynced } from '../support/listDevices';
+import { createTestListEntry, readListEntry, writeListEntries } from '../support/listEntries';
+import { openTestDevice, type TestDevice } from '../support/openTestDevice';
+
+/** Returns a device that has synced the user's list and then lost its connection. */
+async function openOfflineDevice(user: { uid: string }) {
+  const device = await openTestDevice(user);
+  await waitUntilListSynced(device);
+  device.connectivity.setOnline(false);
+  return device;
+}
+
+function reconnectDevice(device: TestDevice) {
+  device.connectivity.setOnline(true);
+  return waitUntilListSynced(device);
+}
+
+function setPage(device: TestDevice, bookId: string, value: number) {
+  return getListState(device).editEntry(bookId, (entry, today) =>
+    changeProgress(entry, { unit: 'pages', value }, today),
+  );
+}
+
+function importEntries(user: { uid: string }, count: number, overrides: Partial<ListEntry> = {}) {
+  return writeListEntries(
+    Array.from({ length: count }, () =>
+      buildListEntry({ userId: user.uid, isImported: true, ...overrides }),
+    ),
+  );
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('an offline edit survives a restart and reaches the server', async () => {
+  const user = await createTestUser();
+  const { bookId } = await createTestListEntry(user);
+  const device = await openOfflineDevice(user);
+
+  await setPage(device, bookId, 150);
+  await device.restart();
+
+  expect((await waitUntilListLoaded(device)).entries).toMatchObject([{ currentPage: 150 }]);
+  await reconnectDevice(device);
+  expect(await readListEntry(user, bookId)).toMatchObject({ currentPage: 150, percent: 50 });
+});
+
+test('offline edits to one entry coalesce into one operation', async () => {
+  const device = await openOfflineDevice(await createTestUser());
+  const book = buildBook();
+
+  await getListState(device).addBook(book);
+  await setPage(device, book.id, 10);
+  await setPage(device, book.id, 20);
+
+  expect(device.session.outbox.store.getState().operations).toHaveLength(1);
+});
+
+test('a stale edit takes the server copy without an error', async () => {
+  const user = await createTestUser();
+  const entry = await createTestListEntry(user);
+  const device = await openOfflineDevice(user);
+  await setPage(device, entry.bookId, 10);
+  await writeListEntries([{ ...entry, currentPage: 99, updatedAt: Date.now() + 1000 }]);
+
+  const list = await reconnectDevice(device);
+
+  expect(list).toMatchObject({ entries: [{ currentPage: 99 }], lastRejectedEdit: null });
+});
+
+test('a later edit from a second device does not restore a removed entry', async () => {
+  const user = await createTestUser();
+  const entry = await createTestListEntry(user);
+  const device = await openOfflineDevice(user);
+  await writeListEntries([{ ...entry, deletedAt: Date.now(), updatedAt: Date.now() }]);
+
+  await setPage(device, entry.bookId, 10);
+
+  expect((await reconnectDevice(device)).entries).toEqual([]);
+});
+
+test('adding a book that another device added keeps that entry', async () => {
+  const user = await createTestUser();
+  const device = await openOfflineDevice(user);
+  const entry = await createTestListEntry(user, { status: 'read', review: 'A favourite.' });
+
+  await getListState(device).addBook(entry.book);
+  await reconnectDevice(device);
+
+  expect(await readListEntry(user, entry.bookId)).toMatchObject({
+    status: 'read',
+    review: 'A favourite.',
+  });
+});
+
+test('a rejected edit rolls back with its reason', async () => {
+  const user = await createTestUser({ suspendedUntil: Date.now() + DAY_MS });
+  const { bookId } = await createTestListEntry(user, {
+    status: 'read',
+    book: buildBook({ title: 'Kindred' }),
+  });
+  const device = await openTestDevice(user);
+
+  await getListState(device).editEntry(bookId, () => ({ review: 'Unpublishable.' }));
+
+  expect(await waitUntilListSynced(device)).toMatchObject({
+    entries: [{ review: null }],
+    lastRejectedEdit: { bookTitle: 'Kindred', reason: 'account_suspended' },
+  });
+});
+
+test.each([
+  ['ahead', DAY_MS],
+  ['behind', -DAY_MS],
+])('an edit made while the clock is a day %s reaches the server', async (_direction, offsetMs) => {
+  const user = await createTestUser();
+  const { bookId } = await createTestListEntry(user);
+  const device = await openOfflineDevice(user);
+  const wrongTime = Date.now() + offsetMs;
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(wrongTime);
+  await setPage(device, bookId, 150);
+  nowSpy.mockRestore();
+
+  await reconnectDevice(device);
+
+  expect(await readListEntry(user, bookId)).toMatchObject({ currentPage: 150 });
+});
+
+test('an edit that cannot be stored is rejected and not shown', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  const device = await openOfflineDevice(await createTestUser());
+  device.deviceStorage.capacity = 0;
+
+  await expect(getListState(device).addBook(buildBook())).rejects.toMatchObject({
+    reason: 'storage_full',
+  });
+  expect(getListState(device).entries).toEqual([]);
+});
+
+test('a document that fails its schema does not hide the others', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  const user = await createTestUser();
+  const invalidEntry = await createTestListEntry(user, { percent: 500 });
+  const { bookId } = await createTestListEntry(user);
+
+  const list = await waitUntilListSynced(await openTestDevice(user));
+
+  await adminFirestore.doc(`listEntries/${invalidEntry.id}`).delete();
+  expect(list.entries).toMatchObject([{ bookId }]);
+});
+
+test('a first sync pages through a batch that shares one timestamp', async () => {
+  const user = await createTestUser();
+  await importEntries(user, 205);
+
+  const list = await waitUntilListSynced(await openTestDevice(user));
+
+  expect(list.entries).toHaveLength(205);
+});
+
+test('a warm start reads only documents written since the last sync', async () => {
+  const user = await createTestUser();
+  const oldEntry = await createTestListEntry(user, { rating: 3 });
+  const oldEntryReference = adminFirestore.doc(`listEntries/${oldEntry.id}`);
+  await oldEntryReference.update({ syncedAt: new Date(Date.now() - DAY_MS) });
+  const device = await openOfflineDevice(user);
+  // Without a new syncedAt, only a repeated read would see this change.
+  await oldEntryReference.update({ rating: 1, updatedAt: new Date() });
+  await createTestListEntry(user, { rating: 5 });
+
+  await device.restart();
+
+  expect((await reconnectDevice(device)).entries).toMatchObject([{ rating: 3 }, { rating: 5 }]);
+});
+
+test('a cold start offline has the counts and first rows before the whole list', async () => {
+  const user = await createTestUser();
+  await importEntries(user, 12, { status: 'read' });
+  const device = await openOfflineDevice(user);
+  await device.restart();
+
+  const firstState = await new Promise<ReadingListState>((resolve) =>
+    getReadingListStore(device.session).subscribe(resolve),
+  );
+
+  expect(firstState).toMatchObject({
+    isLoaded: false,
+    preview: { sections: { read: { count: 12 } } },
+  });
+  expect(firstState.preview?.sections.read.entries).toHaveLength(8);
+});
