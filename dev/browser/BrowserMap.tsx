@@ -1,0 +1,75 @@
+import { Overlay, Map as PigeonMap } from 'pigeon-maps';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { MapMarker, MapProps } from '@/services/map/MapProps';
+import { usePreparedTiles } from '@/services/map/usePreparedTiles';
+
+import { BrowserTile, loadTileImages, TileImagesContext } from './browserTiles';
+
+function formatTilePath(x: number, y: number, zoom: number): string {
+  return `${zoom}/${x}/${y}`;
+}
+
+function renderMarker({
+  key,
+  position,
+  content,
+  size,
+  offsetY,
+  zIndex,
+  label,
+  onPress,
+}: MapMarker): ReactElement {
+  return (
+    <Overlay
+      key={key}
+      anchor={[position.lat, position.lng]}
+      offset={[size.width / 2, size.height / 2 - offsetY]}
+      style={{ zIndex, pointerEvents: onPress ? 'auto' : 'none' }}
+    >
+      {onPress ? (
+        <Pressable role="button" aria-label={label} style={size} onPress={onPress}>
+          {content}
+        </Pressable>
+      ) : (
+        <View role="img" aria-label={label} style={size}>
+          {content}
+        </View>
+      )}
+    </Overlay>
+  );
+}
+
+export function BrowserMap(props: MapProps): ReactElement {
+  const { camera, size, isInteractive, onCameraChange, onPress } = props;
+  const tileImages = usePreparedTiles(loadTileImages, props.onError);
+  if (!tileImages) return props.loadingPlaceholder;
+
+  return (
+    <TileImagesContext value={tileImages}>
+      <View testID="browser-map">
+        <PigeonMap
+          width={size.width}
+          height={size.height}
+          center={[camera.center.lat, camera.center.lng]}
+          zoom={camera.zoom}
+          minZoom={props.minZoom}
+          maxZoom={props.maxZoom}
+          animate={false}
+          provider={formatTilePath}
+          tileComponent={BrowserTile}
+          attribution={false}
+          mouseEvents={isInteractive}
+          touchEvents={isInteractive}
+          onClick={({ latLng: [lat, lng] }) => onPress?.({ lat, lng })}
+          onBoundsChanged={({ center: [lat, lng], zoom, initial }) => {
+            if (!initial) onCameraChange({ center: { lat, lng }, zoom });
+          }}
+        >
+          {props.markers.map(renderMarker)}
+        </PigeonMap>
+      </View>
+    </TileImagesContext>
+  );
+}

@@ -1,0 +1,61 @@
+import { Asset } from 'expo-asset';
+import type { Tile } from 'pigeon-maps';
+import {
+  createContext,
+  type CSSProperties,
+  type ReactElement,
+  use,
+  useEffect,
+  useMemo,
+} from 'react';
+
+import { forEachArchiveTile } from '@/services/map/forEachArchiveTile';
+
+import tileArchiveAsset from '../../assets/map/world.inktiles';
+
+/** PNG images by `zoom/x/y`. */
+type TileImages = Map<string, Uint8Array>;
+
+/** react-native-maps looks this many levels up for a tile to enlarge. */
+const MAX_PARENT_DEPTH = 3;
+
+export const TileImagesContext = createContext<TileImages>(new Map());
+
+export async function loadTileImages(): Promise<TileImages> {
+  const response = await fetch(Asset.fromModule(tileArchiveAsset).uri);
+  const images: TileImages = new Map();
+  await forEachArchiveTile(new Uint8Array(await response.arrayBuffer()), (tilePath, image) =>
+    images.set(tilePath, image),
+  );
+  return images;
+}
+
+function getTileBackground(images: TileImages, tilePath: string): CSSProperties {
+  const [zoom = 0, x = 0, y = 0] = tilePath.split('/').map(Number);
+  for (let depth = 0; depth <= MAX_PARENT_DEPTH; depth++) {
+    const image = images.get(`${zoom - depth}/${x >> depth}/${y >> depth}`);
+    if (!image) continue;
+    const scale = 2 ** depth;
+    const getOffset = (index: number): number => ((index % scale) * 100) / Math.max(1, scale - 1);
+    return {
+      backgroundImage: `url(data:image/png;base64,${btoa(Array.from(image, (byte) => String.fromCharCode(byte)).join(''))})`,
+      backgroundSize: `${scale * 100}%`,
+      backgroundPosition: `${getOffset(x)}% ${getOffset(y)}%`,
+    };
+  }
+  return {};
+}
+
+interface BrowserTileProps {
+  /** Its `url` is the path in the archive. */
+  tile: Tile;
+  tileLoaded: () => void;
+}
+
+export function BrowserTile({ tile, tileLoaded }: BrowserTileProps): ReactElement {
+  const { url, left, top, width, height } = tile;
+  const images = use(TileImagesContext);
+  const background = useMemo(() => getTileBackground(images, url), [images, url]);
+  useEffect(() => tileLoaded(), [tileLoaded]);
+  return <div style={{ position: 'absolute', left, top, width, height, ...background }} />;
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { coordinatesSchema } from './coordinates';
+import { isAddressLike } from './isAddressLike';
+import { MAX_VENUE_NAME_LENGTH, VENUE_TYPES } from './venue';
+
+export const ADDRESS_WARNING =
+  'This is an address, not a public venue. Meet somewhere open to everyone.';
+
+function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** An IANA time zone name. */
+export const timeZoneSchema = z.string().refine(isKnownTimeZone, 'Unknown time zone');
+
+const venueNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Name required')
+  .max(MAX_VENUE_NAME_LENGTH, `Use at most ${MAX_VENUE_NAME_LENGTH} characters`);
+
+/** The form that a host fills in after dropping a pin. */
+export const unlistedVenueSchema = z.object({
+  name: venueNameSchema.refine((name) => !isAddressLike(name), ADDRESS_WARNING),
+  isConfirmedPublic: z.boolean().refine(Boolean, 'Confirm that this place is open to everyone'),
+});
+export type UnlistedVenueInput = z.infer<typeof unlistedVenueSchema>;
+
+/** What the place picker returns and an in-person event stores: a public `Venue`. */
+export const meetingPlaceSchema = coordinatesSchema
+  .extend({
+    name: venueNameSchema,
+    type: z.enum(VENUE_TYPES).exclude(['address', 'home']),
+    area: z.string().max(MAX_VENUE_NAME_LENGTH),
+    timeZone: timeZoneSchema,
+  })
+  .refine(({ name, type }) => type !== 'other' || !isAddressLike(name), ADDRESS_WARNING);
+export type MeetingPlace = z.infer<typeof meetingPlaceSchema>;

@@ -1,0 +1,48 @@
+import type { Coordinates } from '@inkgrove/domain';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { showToast } from '@/components/toasts';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { runInBackground } from '@/lib/reportError';
+import { useSession } from '@/lib/session/useSession';
+import { useServices } from '@/services/useServices';
+
+import { getLocationStore, type LocationFailure } from '../store';
+
+interface LocationSharing {
+  status: 'off' | 'locating' | 'on' | LocationFailure;
+  /** Rounded to 2 decimals; non-null exactly when `status` is `on`. */
+  position: Coordinates | null;
+  enableSharing: () => void;
+  disableSharing: () => void;
+}
+
+function showError(error: unknown): void {
+  showToast({ tone: 'error', message: getErrorMessage(error) });
+}
+
+export function useLocationSharing(): LocationSharing {
+  const { location } = useServices();
+  const { position, isLocating, failure, enableSharing, disableSharing, refreshSharing } = useStore(
+    getLocationStore(useSession()),
+  );
+
+  useEffect(() => {
+    const refresh = (): void => runInBackground('refreshSharing', refreshSharing(location));
+    refresh();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') refresh();
+    });
+    return () => subscription.remove();
+  }, [location, refreshSharing]);
+
+  const inactiveStatus = isLocating ? 'locating' : (failure ?? 'off');
+  return {
+    status: position ? 'on' : inactiveStatus,
+    position,
+    enableSharing: () => void enableSharing(location),
+    disableSharing: () => void disableSharing().catch(showError),
+  };
+}
