@@ -1,3 +1,4 @@
 export * from './message';
+export * from './outgoingMessage';
 export * from './reaction';
 export * from './spoilers';

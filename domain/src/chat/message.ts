@@ -34,3 +34,10 @@ export type Message = z.infer<typeof messageSchema>;
 export function isMessageRemoved(message: Pick<Message, 'hidden' | 'isDeleted'>): boolean {
   return message.hidden || message.isDeleted;
 }
+
+export function isAuthorBlocked(
+  { authorId }: Pick<Message, 'authorId'>,
+  blockedUserIds: ReadonlySet<string>,
+): boolean {
+  return authorId !== null && blockedUserIds.has(authorId);
+}

@@ -1,4 +1,4 @@
 export * from './contracts';
+export * from './matchesRoomQuery';
 export * from './room';
 export * from './roomFields';
-export * from './roomSearch';

@@ -1,7 +1,7 @@
 import type { Book } from '../books/book';
 import { type Genre, GENRE_LABELS } from '../books/genres';
+import { createSearchPrefixes } from '../search/searchPrefixes';
 import { getBookRoomId, getGenreRoomId, type Room } from './room';
-import { createRoomSearchPrefixes } from './roomSearch';
 
 /** The stored fields that derive from a room's book or genre. */
 export interface RoomFields extends Pick<
@@ -12,23 +12,26 @@ export interface RoomFields extends Pick<
 }
 
 export function createBookRoomFields(book: Book): RoomFields {
-  const subject = { name: book.title, book, genre: null };
   return {
-    ...subject,
     kind: 'book',
     bookId: book.id,
+    book,
+    genre: null,
+    name: book.title,
     conversationId: getBookRoomId(book.id),
-    searchPrefixes: createRoomSearchPrefixes(subject),
+    searchPrefixes: createSearchPrefixes(`${book.title} ${book.author}`),
   };
 }
 
 export function createGenreRoomFields(genre: Genre): RoomFields {
-  const subject = { name: GENRE_LABELS[genre], book: null, genre };
   return {
-    ...subject,
     kind: 'genre',
     bookId: null,
+    book: null,
+    genre,
+    name: GENRE_LABELS[genre],
     conversationId: getGenreRoomId(genre),
-    searchPrefixes: createRoomSearchPrefixes(subject),
+    // With the genre's id, "science fiction" finds the room named "Sci-Fi".
+    searchPrefixes: createSearchPrefixes(`${GENRE_LABELS[genre]} ${genre}`),
   };
 }

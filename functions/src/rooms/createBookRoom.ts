@@ -6,14 +6,13 @@ import {
   MAX_NEW_ROOMS_PER_DAY,
 } from '@inkgrove/domain';
 
-import { findCatalogBook } from '../books/findCatalogBook';
+import { requireBook } from '../books/requireBook';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { getCollection } from '../lib/documents';
 import { type RateLimit, requireWithinRateLimit } from '../lib/rateLimits';
 import { requireNotSuspended, requireUser } from '../lib/users';
-import { findVisibleCustomBook } from './findVisibleCustomBook';
 import { updateLastMessageAt, updateMemberCount } from './roomCounters';
 import { createRoomDocument, findRoom, ignoreAlreadyExistsError } from './roomDocuments';
 
@@ -27,10 +26,7 @@ const NEW_ROOM_RATE_LIMIT: RateLimit = {
 async function insertBookRoom(bookId: string, uid: string): Promise<void> {
   requireNotSuspended(await requireUser(uid));
   await firestore.runTransaction(async (transaction) => {
-    const book = findCatalogBook(bookId) ?? (await findVisibleCustomBook(bookId, transaction));
-    if (book === null) {
-      throw createError('not-found', 'book_not_found', `bookId ${bookId} matches no visible book`);
-    }
+    const book = await requireBook(bookId, transaction);
     const counter = await requireWithinRateLimit(transaction, NEW_ROOM_RATE_LIMIT, uid);
     counter.increment();
     transaction.create(

@@ -1,9 +1,13 @@
-import { createBookRoomFields, getBookRoomId } from '@inkgrove/domain';
+import {
+  bookSchema,
+  createBookRoomFields,
+  customBookSchema,
+  getBookRoomId,
+} from '@inkgrove/domain';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { firestore } from '../lib/admin';
-import { getCollection } from '../lib/documents';
-import { findVisibleCustomBook } from './findVisibleCustomBook';
+import { getCollection, readDocument } from '../lib/documents';
 
 /** Copies a custom book's edits to its room, and deletes the room of a hidden book. */
 export async function syncBookRoom(bookId: string): Promise<void> {
@@ -12,11 +16,16 @@ export async function syncBookRoom(bookId: string): Promise<void> {
     if (!(await transaction.get(reference)).exists) {
       return;
     }
-    const book = await findVisibleCustomBook(bookId, transaction);
-    if (book === null) {
+    const book = await readDocument(
+      getCollection('books').doc(bookId),
+      customBookSchema,
+      transaction,
+    );
+    if (book === null || book.hidden) {
       transaction.delete(reference);
     } else {
-      transaction.update(reference, { ...createBookRoomFields(book) });
+      // Parsing drops the creator's uid, which a room must not embed.
+      transaction.update(reference, { ...createBookRoomFields(bookSchema.parse(book)) });
     }
   });
 }

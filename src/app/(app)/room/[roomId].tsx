@@ -1,0 +1,1 @@
+export { RoomChatScreen as default } from '@/features/chat/screens/RoomChatScreen';

@@ -1,0 +1,1 @@
+export { ActiveBookRoomsScreen as default } from '@/features/rooms/screens/ActiveBookRoomsScreen';

@@ -1,0 +1,1 @@
+export { GenreRoomsScreen as default } from '@/features/rooms/screens/GenreRoomsScreen';

@@ -1,0 +1,1 @@
+export { NewBookRoomScreen as default } from '@/features/rooms/screens/NewBookRoomScreen';

@@ -1,0 +1,90 @@
+import { messageBodySchema, type Room } from '@inkgrove/domain';
+import Send from 'lucide-react-native/icons/send';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement, Ref } from 'react';
+import { type TextInput, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { BaseTextInput } from '@/components/BaseTextInput';
+import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { IconText } from '@/components/IconText';
+import { mergeClassNames } from '@/components/mergeClassNames';
+import { showErrorToast } from '@/components/showErrorToast';
+import { useSession } from '@/lib/session/useSession';
+
+import { useProgressSharing } from '../hooks/useProgressSharing';
+import { getDraftStore, updateDraft } from '../stores/draftStore';
+import { submitDraft } from '../submitDraft';
+import { CharacterCounter } from './CharacterCounter';
+import { ReplyPreview } from './ReplyPreview';
+
+/** A longer draft takes the whole width, and the progress chip moves below it. */
+const MAX_INLINE_LENGTH = 40;
+
+interface ComposerProps {
+  room: Room;
+  inputRef: Ref<TextInput>;
+  onSend: () => void;
+  onSetProgress: () => void;
+}
+
+export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProps): ReactElement {
+  const session = useSession();
+  const { body, replyToId } = useStore(getDraftStore(session, room.id), (state) => state.value);
+  const { progressPercent, isFirstTime, toggleSharing } = useProgressSharing(room);
+  const isInline = body.length <= MAX_INLINE_LENGTH;
+
+  return (
+    <View className="gap-2 border-t border-border px-4 py-3">
+      {replyToId !== null && <ReplyPreview roomId={room.id} messageId={replyToId} />}
+      {isFirstTime && progressPercent !== null && (
+        <IconText icon={ShieldCheck} variant="footnote" className="px-1">
+          {`The room will see that you’re at ${progressPercent}%. Tap the label to send without it.`}
+        </IconText>
+      )}
+      <CharacterCounter length={body.trim().length} />
+      <View className="flex-row items-end gap-2">
+        <View
+          className={mergeClassNames(
+            'flex-1 items-end rounded-card border border-border-strong bg-surface',
+            isInline && 'flex-row',
+          )}
+        >
+          {/* It has no `maxLength`, which would cut pasted text without saying so. */}
+          <BaseTextInput
+            ref={inputRef}
+            multiline
+            aria-label="Message"
+            placeholder="Message"
+            value={body}
+            onChangeText={(text) => updateDraft(session, room.id, { body: text })}
+            className={mergeClassNames(
+              'max-h-[132px] min-h-[46px] py-3 pl-4 pr-2 leading-[22px]',
+              isInline ? 'flex-1' : 'self-stretch',
+            )}
+          />
+          {room.book && (
+            <Chip
+              label={progressPercent === null ? 'No spoilers' : `At ${progressPercent}%`}
+              accessibilityHint="Changes whether your message carries your progress in the book"
+              hitSlop={8}
+              className="mb-2 mr-2 min-h-[30px] max-w-[50%] border-0 bg-surface-raised px-2.5"
+              onPress={toggleSharing ?? onSetProgress}
+            />
+          )}
+        </View>
+        <IconButton
+          icon={Send}
+          label="Send"
+          variant="primary"
+          disabled={!messageBodySchema.safeParse(body).success}
+          className="mb-px"
+          onPress={() =>
+            void submitDraft(session, room.id, progressPercent).then(onSend, showErrorToast)
+          }
+        />
+      </View>
+    </View>
+  );
+}

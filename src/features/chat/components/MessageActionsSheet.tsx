@@ -1,0 +1,78 @@
+import type { Message } from '@inkgrove/domain';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Reply from 'lucide-react-native/icons/reply';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { confirmAction } from '@/components/dialogs';
+import { Sheet } from '@/components/Sheet';
+import { showToast } from '@/components/toasts';
+import type { Session } from '@/lib/session/Session';
+import { useSession } from '@/lib/session/useSession';
+
+import { getHistoryStore } from '../stores/historyStore';
+import type { MessageRowData } from '../timeline/buildTimelineRows';
+import { getMessageText } from '../timeline/getMessageText';
+import { ReactionPicker } from './ReactionPicker';
+import { type SheetActionItem, SheetActionList } from './SheetActionList';
+
+interface MessageActionsSheetProps {
+  row: MessageRowData;
+  canPost: boolean;
+  onReply: (message: Message) => void;
+  onClose: () => void;
+}
+
+async function copyMessage(message: Message): Promise<void> {
+  await setStringAsync(getMessageText(message, false));
+  showToast({ tone: 'success', message: 'Copied' });
+}
+
+async function confirmAndDeleteMessage(session: Session, message: Message): Promise<void> {
+  const isConfirmed = await confirmAction({
+    icon: Trash,
+    title: 'Delete this message?',
+    message: 'Its text is removed for everyone in the room.',
+    confirmLabel: 'Delete message',
+    isDestructive: true,
+  });
+  if (isConfirmed) {
+    await getHistoryStore(session, message.roomId).getState().deleteMessage(message.id);
+  }
+}
+
+export function MessageActionsSheet({
+  row,
+  canPost,
+  onReply,
+  onClose,
+}: MessageActionsSheetProps): ReactElement {
+  const { message, state, isCovered } = row;
+  const session = useSession();
+  const isOwn = message.authorId === session.uid;
+  const canRespond = canPost && state === 'sent' && !isCovered;
+
+  const actions: SheetActionItem[] = [
+    { isVisible: canRespond, icon: Reply, title: 'Reply', runAction: () => onReply(message) },
+    {
+      isVisible: !isCovered,
+      icon: Copy,
+      title: 'Copy text',
+      runAction: () => copyMessage(message),
+    },
+    {
+      isVisible: isOwn && state === 'sent',
+      icon: Trash,
+      title: 'Delete',
+      isDanger: true,
+      runAction: () => confirmAndDeleteMessage(session, message),
+    },
+  ];
+  return (
+    <Sheet isOpen label="Message actions" onClose={onClose}>
+      {canRespond && <ReactionPicker message={message} onPick={onClose} />}
+      <SheetActionList actions={actions} onClose={onClose} />
+    </Sheet>
+  );
+}

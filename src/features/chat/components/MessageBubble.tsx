@@ -1,0 +1,95 @@
+import { isMessageRemoved } from '@inkgrove/domain';
+import type { ReactElement } from 'react';
+
+import { LevelBadge } from '@/components/LevelBadge';
+import { mergeClassNames } from '@/components/mergeClassNames';
+import { PressableScale } from '@/components/PressableScale';
+import { Text } from '@/components/Text';
+import { triggerHaptic } from '@/components/triggerHaptic';
+
+import { useTimelineContext } from '../hooks/useTimelineContext';
+import type { MessageRowData } from '../timeline/buildTimelineRows';
+import { AuthorButton } from './AuthorButton';
+import { MessageContent } from './MessageContent';
+import { MessageQuote } from './MessageQuote';
+
+const OWN_BUBBLE_CLASS_NAMES = {
+  sent: 'bg-own-message-background',
+  pending: 'bg-own-message-background/70',
+  failed: 'border border-danger/40 bg-danger/10',
+} as const;
+
+export function MessageBubble({
+  row,
+  isOwn,
+}: {
+  row: MessageRowData;
+  isOwn: boolean;
+}): ReactElement {
+  const { message, state, isCovered, isFirstInGroup } = row;
+  const { revealMessage, openMessageActions } = useTimelineContext();
+
+  function openActions(): void {
+    if (!isMessageRemoved(message)) {
+      triggerHaptic('medium');
+      openMessageActions(row);
+    }
+  }
+  const pressHandlers = {
+    onPress: isCovered ? () => revealMessage(message) : openActions,
+    onLongPress: openActions,
+  };
+
+  // The whole bubble takes touches, while a screen reader visits author, quote and content in turn.
+  return (
+    <PressableScale
+      {...pressHandlers}
+      accessible={false}
+      role="group"
+      tabIndex={-1}
+      haptic="none"
+      pressedScale={0.985}
+      className={mergeClassNames(
+        'max-w-full gap-1 rounded-[18px] px-3 pb-1.5 pt-2',
+        isOwn ? OWN_BUBBLE_CLASS_NAMES[state] : 'bg-surface-raised',
+        isFirstInGroup && (isOwn ? 'rounded-tr' : 'rounded-tl'),
+      )}
+    >
+      {isFirstInGroup && !isOwn && (
+        <AuthorButton
+          message={message}
+          hitSlop={12}
+          className="max-w-full flex-row items-center gap-1.5 self-start py-px"
+        >
+          <Text
+            variant="caption"
+            weight="bold"
+            color={message.authorId === null ? 'muted' : 'default'}
+            numberOfLines={1}
+            className="shrink"
+          >
+            {message.authorHandle}
+          </Text>
+          {message.authorLevel !== null && <LevelBadge level={message.authorLevel} />}
+        </AuthorButton>
+      )}
+      {message.replyToId !== null && !isCovered && !isMessageRemoved(message) && (
+        <MessageQuote
+          roomId={message.roomId}
+          messageId={message.replyToId}
+          loadedMessage={row.quotedMessage}
+          shouldFetch={row.shouldFetchQuote}
+          isInOwnBubble={isOwn}
+          className="mt-0.5"
+        />
+      )}
+      <MessageContent
+        {...pressHandlers}
+        message={message}
+        state={state}
+        isCovered={isCovered}
+        isOwn={isOwn}
+      />
+    </PressableScale>
+  );
+}

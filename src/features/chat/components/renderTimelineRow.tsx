@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { formatDay } from '@/lib/formatDates';
+import { useIsOnline } from '@/lib/useIsOnline';
+
+import type { TimelineRow } from '../timeline/buildTimelineRows';
+import { MessageRow } from './MessageRow';
+import { SpoilerRunRow } from './SpoilerRunRow';
+import { TimelineDivider } from './TimelineDivider';
+
+function GapDivider(): ReactElement {
+  const isOnline = useIsOnline();
+  return (
+    <TimelineDivider
+      label={isOnline ? 'Loading newer messages…' : 'Newer messages load when you reconnect'}
+    />
+  );
+}
+
+export function renderTimelineRow({ item: row }: { item: TimelineRow }): ReactElement {
+  switch (row.type) {
+    case 'message':
+      return <MessageRow {...row.data} />;
+    case 'day':
+      return <TimelineDivider label={formatDay(row.time)} />;
+    case 'spoilerRun':
+      return <SpoilerRunRow messages={row.messages} />;
+    case 'gap':
+      return <GapDivider />;
+  }
+}

@@ -1,0 +1,25 @@
+import type { Message } from '@inkgrove/domain';
+import { createContext } from 'react';
+
+import { useRequiredContext } from '@/lib/useRequiredContext';
+
+import type { MessageRowData } from '../timeline/buildTimelineRows';
+import type { MessageVisibility } from '../timeline/messageVisibility';
+
+/** Every row reads this value, so it must not change when a message arrives or the draft changes. */
+export interface TimelineContextValue {
+  visibility: MessageVisibility;
+  /** False before joining and during a suspension. */
+  canPost: boolean;
+  revealMessage: (message: Message) => void;
+  expandRun: (messages: Message[]) => void;
+  startReply: (message: Message) => void;
+  openMessageActions: (row: MessageRowData) => void;
+  openAuthorActions: (message: Message) => void;
+}
+
+export const TimelineContext = createContext<TimelineContextValue | null>(null);
+
+export function useTimelineContext(): TimelineContextValue {
+  return useRequiredContext(TimelineContext, 'TimelineContext');
+}

@@ -1,0 +1,30 @@
+import type { ErrorReason, Message } from '@inkgrove/domain';
+
+export type DeliveryState = 'pending' | 'sent' | 'failed';
+
+export interface TimelineEntry {
+  message: Message;
+  state: DeliveryState;
+  failureReason: ErrorReason | null;
+}
+
+/**
+ * Returns every message once, oldest first. A message can be in the outbox and in a snapshot at
+ * the same time, after a lost acknowledgement; the server's copy is the one that is kept.
+ */
+export function listTimelineEntries(
+  messages: Message[],
+  deliveredMessages: Message[],
+  queuedEntries: TimelineEntry[],
+): TimelineEntry[] {
+  const sentMessages = [...messages].reverse().concat(deliveredMessages);
+  const sentIds = new Set(sentMessages.map(({ id }) => id));
+  return [
+    ...sentMessages.map((message): TimelineEntry => ({
+      message,
+      state: 'sent',
+      failureReason: null,
+    })),
+    ...queuedEntries.filter(({ message }) => !sentIds.has(message.id)),
+  ];
+}

@@ -1,0 +1,17 @@
+import type { Room } from '@inkgrove/domain';
+
+import { formatTimeAgo } from '@/lib/formatDates';
+import { formatCount } from '@/lib/formatNumbers';
+
+export function formatMemberCount(room: Room): string {
+  return formatCount(room.memberCount, 'member');
+}
+
+/** Returns a room's member count and last message time as one phrase, for a screen reader. */
+export function describeRoomActivity(room: Room, now: number): string {
+  const activity =
+    room.lastMessageAt === null
+      ? 'no messages yet'
+      : `last message ${formatTimeAgo(room.lastMessageAt, now)}`;
+  return `${formatMemberCount(room)}, ${activity}`;
+}

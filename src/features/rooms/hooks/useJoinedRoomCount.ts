@@ -1,0 +1,5 @@
+import { useJoinedRooms } from './useJoinedRooms';
+
+export function useJoinedRoomCount(): number {
+  return useJoinedRooms()?.length ?? 0;
+}

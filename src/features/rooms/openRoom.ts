@@ -1,0 +1,12 @@
+import { router } from 'expo-router';
+
+import type { ButtonAction } from '@/components/Button';
+
+export const NEW_BOOK_ROOM_ACTION: ButtonAction = {
+  label: 'New book room',
+  onPress: () => router.navigate('/rooms/new'),
+};
+
+export function openRoom(roomId: string): void {
+  router.navigate(`/room/${roomId}`);
+}

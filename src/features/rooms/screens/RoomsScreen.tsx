@@ -1,0 +1,57 @@
+import { MAX_TITLE_LENGTH } from '@inkgrove/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+
+import { IconButton } from '@/components/IconButton';
+import { OfflineNotice } from '@/components/OfflineNotice';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { TabHeader } from '@/components/TabHeader';
+import { NotificationsButton } from '@/features/notifications/components/NotificationsButton';
+import { useIsOnline } from '@/lib/useIsOnline';
+import { useNow } from '@/lib/useNow';
+
+import { RoomDirectory } from '../components/RoomDirectory';
+import { RoomSearchResults } from '../components/RoomSearchResults';
+import { getGreeting } from '../getGreeting';
+import { useRefetchRoomsOnFocus } from '../hooks/useRefetchRoomsOnFocus';
+import { NEW_BOOK_ROOM_ACTION } from '../openRoom';
+
+export function RoomsScreen(): ReactElement {
+  const [queryText, setQueryText] = useState('');
+  const isOnline = useIsOnline();
+  const now = useNow();
+  useRefetchRoomsOnFocus();
+
+  const actions = (
+    <>
+      <NotificationsButton />
+      <IconButton {...NEW_BOOK_ROOM_ACTION} icon={Plus} variant="primary" />
+    </>
+  );
+  return (
+    <Screen
+      gradient="indigo"
+      edges={['top']}
+      header={<TabHeader overline={getGreeting(now)} title="Rooms" actions={actions} />}
+    >
+      <SearchField
+        value={queryText}
+        onChangeText={setQueryText}
+        placeholder="Search books and genres"
+        maxLength={MAX_TITLE_LENGTH}
+        className="mx-5 mb-2.5"
+      />
+      {!isOnline && <OfflineNotice message="Offline. Your rooms still open." />}
+      {queryText.trim() === '' ? (
+        <RoomDirectory now={now} />
+      ) : (
+        <RoomSearchResults
+          queryText={queryText.trim()}
+          now={now}
+          onClear={() => setQueryText('')}
+        />
+      )}
+    </Screen>
+  );
+}
