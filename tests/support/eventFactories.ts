@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import {
   type Attendance,
+  type Coordinates,
   DAY_MS,
   type Event,
   type EventInput,
@@ -9,6 +10,7 @@ import {
   HOUR_MS,
   type MeetingPlace,
   toEditableEventFields,
+  toVenueFields,
   type WaitlistEntry,
 } from '@inkgrove/domain';
 
@@ -76,4 +78,13 @@ export function buildWaitlistEntry(
 
 export function buildAttendance(event: Event, userId: string, handle?: string): Attendance {
   return { ...buildWaitlistEntry(event, userId, handle), checkedIn: false };
+}
+
+export function buildVenueFields(coordinates: Coordinates) {
+  return toVenueFields({ ...TEST_PLACE, ...coordinates });
+}
+
+/** Each Nearby test takes its own `lat` in the Southern Ocean, and each run its own longitude. */
+export function createIsolatedPosition(lat: number): Coordinates {
+  return { lat, lng: 2 * randomInt(-89, 89) };
 }

@@ -1,0 +1,40 @@
+import '../emulators/environment';
+
+import { countDocuments, getCollection } from '../../functions/src/lib/documents';
+import { runWithoutTriggers } from '../emulators/runWithoutTriggers';
+import { seedFollows } from './follows';
+import { seedLists } from './lists';
+import { getReaderEmail, seedReaders, TEST_LOGINS } from './readers';
+import { seedRooms } from './rooms';
+import { seedEvents } from './seedEvents';
+
+async function seedCommunity(now: number): Promise<void> {
+  // Triggers would date every star today, and take minutes over this many documents.
+  await runWithoutTriggers(async () => {
+    await seedReaders(now);
+    await seedLists(now);
+    await seedRooms(now);
+    await seedEvents(now);
+  });
+  await seedFollows(now);
+}
+
+function printTestLogins(): void {
+  console.log('\nTest logins (choose "Sign in"; the code is printed in this terminal):');
+  for (const [label, name] of Object.entries(TEST_LOGINS)) {
+    console.log(`  ${label.padEnd(10)} ${getReaderEmail(name)}`);
+  }
+}
+
+async function seedEmulators(): Promise<void> {
+  if ((await countDocuments(getCollection('users'))) === 0) {
+    console.log('Seeding the empty database…');
+    await seedCommunity(Date.now());
+  }
+  printTestLogins();
+}
+
+seedEmulators().catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});

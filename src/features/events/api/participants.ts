@@ -1,0 +1,101 @@
+import {
+  type Attendance,
+  attendanceSchema,
+  getAttendanceId,
+  MAX_EVENT_CAPACITY,
+  MAX_WAITLIST_LENGTH,
+  type Schema,
+  type WaitlistEntry,
+  waitlistEntrySchema,
+} from '@inkgrove/domain';
+import { limit, orderBy, type Query, query, type QueryConstraint, where } from 'firebase/firestore';
+
+import { getCollection, getDocumentReference } from '@/lib/firebase/references';
+import {
+  type Observer,
+  subscribeToDocument,
+  subscribeToQuery,
+  type Unsubscribe,
+} from '@/lib/firebase/subscriptions';
+import type { Session } from '@/lib/session/Session';
+
+const MAX_UPCOMING_COUNT = 100;
+
+/** A collection with one document per event and user. */
+export interface ParticipantCollection<Participant extends WaitlistEntry = WaitlistEntry> {
+  id: 'attendances' | 'waitlistEntries';
+  schema: Schema<Participant>;
+  maxCountPerEvent: number;
+}
+
+export const ATTENDANCES: ParticipantCollection<Attendance> = {
+  id: 'attendances',
+  schema: attendanceSchema,
+  maxCountPerEvent: MAX_EVENT_CAPACITY,
+};
+
+export const WAITLIST_ENTRIES: ParticipantCollection = {
+  id: 'waitlistEntries',
+  schema: waitlistEntrySchema,
+  maxCountPerEvent: MAX_WAITLIST_LENGTH,
+};
+
+export function queryOwnParticipations(
+  session: Session,
+  collection: ParticipantCollection,
+  ...constraints: QueryConstraint[]
+): Query {
+  return query(
+    getCollection(session.firebase, collection.id),
+    where('userId', '==', session.uid),
+    ...constraints,
+  );
+}
+
+export function queryUpcomingParticipations(
+  session: Session,
+  collection: ParticipantCollection,
+): Query {
+  const isUpcoming = where('eventEndsAt', '>', new Date(session.clock.getTime()));
+  return queryOwnParticipations(session, collection, isUpcoming, orderBy('eventEndsAt'));
+}
+
+export function subscribeToUpcomingParticipations(
+  session: Session,
+  collection: ParticipantCollection,
+  observer: Observer<WaitlistEntry[]>,
+): Unsubscribe {
+  const limitedQuery = query(
+    queryUpcomingParticipations(session, collection),
+    limit(MAX_UPCOMING_COUNT),
+  );
+  return subscribeToQuery(limitedQuery, collection.schema, observer);
+}
+
+export function subscribeToOwnParticipation<Participant extends WaitlistEntry>(
+  session: Session,
+  collection: ParticipantCollection<Participant>,
+  eventId: string,
+  observer: Observer<Participant | null>,
+): Unsubscribe {
+  const documentId = getAttendanceId(eventId, session.uid);
+  const reference = getDocumentReference(session.firebase, collection.id, documentId);
+  return subscribeToDocument(reference, collection.schema, observer);
+}
+
+/** Emits an event's participants in joining order. The list is empty for anyone but the host. */
+export function subscribeToParticipants<Participant extends WaitlistEntry>(
+  session: Session,
+  collection: ParticipantCollection<Participant>,
+  eventId: string,
+  observer: Observer<Participant[]>,
+): Unsubscribe {
+  const participants = query(
+    getCollection(session.firebase, collection.id),
+    where('hostId', '==', session.uid),
+    where('eventId', '==', eventId),
+    orderBy('joinedAt'),
+    limit(collection.maxCountPerEvent),
+  );
+  return subscribeToQuery(participants, collection.schema, observer);
+}

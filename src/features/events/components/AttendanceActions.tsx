@@ -1,0 +1,97 @@
+import {
+  countFreeSeats,
+  type Event,
+  joinEventContract,
+  leaveEventContract,
+} from '@inkgrove/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { confirmAction } from '@/components/dialogs';
+import { Skeleton } from '@/components/Skeleton';
+import { SkeletonGroup } from '@/components/SkeletonGroup';
+import { useIsOnline } from '@/lib/useIsOnline';
+
+import { useEventMutation } from '../hooks/useEventMutation';
+import type { Participation } from '../hooks/useParticipation';
+
+interface AttendanceActionsProps {
+  event: Event;
+  participation: Participation;
+}
+
+function confirmLeaving(event: Event): Promise<boolean> {
+  return confirmAction({
+    title: 'Leave this meetup?',
+    message:
+      event.waitlistCount > 0
+        ? 'Your seat goes to the next reader on the waitlist.'
+        : 'You can join again while there are seats left.',
+    confirmLabel: 'Leave meetup',
+    cancelLabel: 'Stay',
+    isDestructive: true,
+  });
+}
+
+/** Join, Leave or Full, for anyone but the host of an open event. */
+export function AttendanceActions({ event, participation }: AttendanceActionsProps): ReactElement {
+  const isOffline = !useIsOnline();
+  const joinMutation = useEventMutation(joinEventContract);
+  const leaveMutation = useEventMutation(leaveEventContract);
+  const request = { eventId: event.id };
+  const buttonState = {
+    disabled: isOffline,
+    isLoading: joinMutation.isPending || leaveMutation.isPending,
+  };
+
+  async function leaveEvent(): Promise<void> {
+    if (await confirmLeaving(event)) {
+      leaveMutation.mutate(request);
+    }
+  }
+
+  if (participation.isLoading) {
+    return (
+      <SkeletonGroup>
+        <Skeleton className="h-[54px] rounded-full" />
+      </SkeletonGroup>
+    );
+  }
+  if (participation.role === 'attendee') {
+    return (
+      <Button
+        label="Leave"
+        variant="secondary"
+        onPress={() => void leaveEvent()}
+        {...buttonState}
+      />
+    );
+  }
+  if (participation.role === 'waitlisted') {
+    return (
+      <Button
+        label="Leave waitlist"
+        variant="secondary"
+        onPress={() => leaveMutation.mutate(request)}
+        {...buttonState}
+      />
+    );
+  }
+
+  const joinEvent = (): void => joinMutation.mutate(request);
+  if (countFreeSeats(event) > 0) {
+    return <Button label="Join" onPress={joinEvent} {...buttonState} />;
+  }
+  return (
+    <View className="flex-row gap-2">
+      <Button label="Full" disabled className="grow" onPress={joinEvent} />
+      <Button
+        label="Join waitlist"
+        className="shrink grow-[2]"
+        onPress={() => joinMutation.mutate({ ...request, allowWaitlist: true })}
+        {...buttonState}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { ListRow } from '@/components/ListRow';
+import { RowSkeletons } from '@/components/RowSkeletons';
+
+import { openEvent } from '../eventNavigation';
+import { formatEventArea } from '../formatEventArea';
+import { formatEventDate } from '../formatEventTimes';
+import { useBookEvents } from '../hooks/useBookEvents';
+import { useOpenEventForm } from '../hooks/useOpenEventForm';
+
+/** Rows for a ListGroup: the upcoming events of a catalog or custom book, and an offer to host one. */
+export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement {
+  const query = useBookEvents(bookId);
+  const openEventForm = useOpenEventForm();
+
+  if (query.isLoading) {
+    return <RowSkeletons count={1} leading="icon" />;
+  }
+  if (query.items.length === 0 && query.error) {
+    return (
+      <ListRow
+        icon={RotateCw}
+        title="Meetups didn’t load"
+        subtitle="Try again"
+        trailing={null}
+        disabled={query.isRefreshing}
+        onPress={query.refresh}
+      />
+    );
+  }
+  if (query.items.length === 0 && !query.hasNextPage) {
+    return (
+      <ListRow
+        icon={CalendarPlus}
+        title="Host a meetup"
+        subtitle="None is planned for this book yet"
+        onPress={() => openEventForm({ bookId })}
+      />
+    );
+  }
+  return (
+    <>
+      {query.items.map((event) => (
+        <ListRow
+          key={event.id}
+          icon={event.mode === 'online' ? Video : MapPin}
+          title={event.title}
+          subtitle={`${formatEventDate(event)} · ${formatEventArea(event, null)}`}
+          onPress={() => openEvent(event.id)}
+        />
+      ))}
+      {query.hasNextPage && (
+        <Button
+          label="More meetups"
+          variant="text"
+          size="medium"
+          isLoading={query.isLoadingNextPage}
+          onPress={query.loadNextPage}
+        />
+      )}
+    </>
+  );
+}

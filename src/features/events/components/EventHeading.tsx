@@ -1,0 +1,36 @@
+import { type Event, GENRE_LABELS, getEventPhase } from '@inkgrove/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Text } from '@/components/Text';
+
+import { EVENT_MODE_LABELS } from '../eventModeLabels';
+import { EventArtwork } from './EventArtwork';
+import { EventHostLink } from './EventHostLink';
+
+interface EventHeadingProps {
+  event: Event;
+  now: number;
+}
+
+export function EventHeading({ event, now }: EventHeadingProps): ReactElement {
+  return (
+    <View className="flex-row items-start gap-4">
+      <EventArtwork event={event} width={80} />
+      <View className="flex-1 gap-1.5">
+        <View className="flex-row flex-wrap gap-1.5">
+          <Badge label={EVENT_MODE_LABELS[event.mode]} />
+          {event.genre !== null && <Badge label={GENRE_LABELS[event.genre]} tone="neutral" />}
+          {getEventPhase(event, now) === 'started' && (
+            <Badge label="Happening now" tone="warning" />
+          )}
+        </View>
+        <Text role="heading" variant="heading" className="text-[26px]">
+          {event.title}
+        </Text>
+        <EventHostLink event={event} />
+      </View>
+    </View>
+  );
+}

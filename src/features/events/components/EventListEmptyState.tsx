@@ -1,0 +1,51 @@
+import { NEARBY_RADIUS_KM } from '@inkgrove/domain';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+
+import { type EventFilter, isOwnEventFilter } from '../eventFilters';
+import { useOpenEventForm } from '../hooks/useOpenEventForm';
+
+const NO_EVENTS_TITLE = 'Create the first meetup.';
+
+const TEXTS_BY_FILTER: Record<EventFilter, { title: string; message: string }> = {
+  all: {
+    title: NO_EVENTS_TITLE,
+    message: 'Pick a library, a café or a video call, and let other readers find you.',
+  },
+  nearby: {
+    title: NO_EVENTS_TITLE,
+    message: `Nothing is planned within ${NEARBY_RADIUS_KM} km of you yet.`,
+  },
+  online: { title: NO_EVENTS_TITLE, message: 'Nothing is planned online yet.' },
+  going: { title: 'No plans yet', message: 'Meetups you join appear here.' },
+  hosting: { title: 'Host a meetup', message: 'Meetups you create appear here.' },
+  past: {
+    title: 'No past meetups',
+    message: 'Meetups you joined or hosted stay here after they end.',
+  },
+};
+
+interface EventListEmptyStateProps {
+  filter: EventFilter;
+  onBrowse: () => void;
+}
+
+export function EventListEmptyState({ filter, onBrowse }: EventListEmptyStateProps): ReactElement {
+  const openEventForm = useOpenEventForm();
+  const action =
+    filter === 'going' || filter === 'past'
+      ? { label: 'Browse meetups', onPress: onBrowse }
+      : { label: 'Create a meetup', icon: Plus, onPress: openEventForm };
+
+  return (
+    <EmptyState
+      icon={isOwnEventFilter(filter) ? CalendarHeart : MapPin}
+      action={action}
+      {...TEXTS_BY_FILTER[filter]}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import {
+  EVENT_MODES,
+  type EventInput,
+  fromWallClock,
+  getEventTimeZone,
+  type MeetingPlace,
+  toWallClock,
+} from '@inkgrove/domain';
+import Link from 'lucide-react-native/icons/link';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { Field } from '@/components/Field';
+import { FormTextField } from '@/components/FormTextField';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SelectField } from '@/components/SelectField';
+import { PlacePicker } from '@/features/venues/components/PlacePicker';
+
+import { EVENT_MODE_LABELS } from '../eventModeLabels';
+import type { EventFieldsProps } from '../hooks/useEventForm';
+
+const MODE_OPTIONS = EVENT_MODES.map((mode) => ({ value: mode, label: EVENT_MODE_LABELS[mode] }));
+
+/** The mode, and the place or the link. */
+export function EventLocationFields({ form }: EventFieldsProps): ReactElement {
+  const { control } = form;
+  const { field: modeField } = useController({ control, name: 'mode' });
+  const { field: placeField, fieldState: placeState } = useController({ control, name: 'place' });
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+
+  /** Keeps the times on the form as they read: 19:30 stays 19:30 in the new time zone. */
+  function preserveWallClock(changes: Partial<EventInput>): void {
+    const values = form.getValues();
+    const previousTimeZone = getEventTimeZone(values);
+    const nextTimeZone = getEventTimeZone({ ...values, ...changes });
+    for (const name of ['startsAt', 'endsAt'] as const) {
+      form.setValue(name, fromWallClock(toWallClock(values[name], previousTimeZone), nextTimeZone));
+    }
+  }
+
+  function selectPlace(place: MeetingPlace): void {
+    preserveWallClock({ place });
+    placeField.onChange(place);
+    setIsPickerVisible(false);
+  }
+
+  return (
+    <>
+      <Field label="Where">
+        <SegmentedControl
+          label="Where"
+          options={MODE_OPTIONS}
+          value={modeField.value}
+          onChange={(mode) => {
+            preserveWallClock({ mode });
+            modeField.onChange(mode);
+            form.clearErrors(['place', 'onlineUrl']);
+          }}
+        />
+      </Field>
+      {modeField.value === 'online' ? (
+        <FormTextField
+          control={control}
+          name="onlineUrl"
+          label="Online link"
+          icon={Link}
+          placeholder="https://"
+          hint="Only readers who join can see it."
+          keyboardType="url"
+          textContentType="URL"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+      ) : (
+        <SelectField
+          label="Place"
+          icon={MapPin}
+          value={placeField.value?.name ?? null}
+          placeholder="Pick place"
+          hint={placeField.value?.area ?? 'A public venue, such as a library or a café.'}
+          error={placeState.error?.message}
+          onPress={() => setIsPickerVisible(true)}
+        />
+      )}
+      <PlacePicker
+        isVisible={isPickerVisible}
+        initialPlace={placeField.value}
+        onConfirm={selectPlace}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import {
+  type Attendance,
+  checkInAttendeeContract,
+  removeAttendeeContract,
+  type WaitlistEntry,
+} from '@inkgrove/domain';
+import Check from 'lucide-react-native/icons/check';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { confirmAction } from '@/components/dialogs';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { formatDate } from '@/lib/formatDates';
+import { useIsOnline } from '@/lib/useIsOnline';
+
+import { useEventMutation } from '../hooks/useEventMutation';
+
+interface ParticipantRowProps {
+  participant: Attendance | WaitlistEntry;
+  canCheckIn: boolean;
+  canRemove: boolean;
+}
+
+export function ParticipantRow({
+  participant,
+  canCheckIn,
+  canRemove,
+}: ParticipantRowProps): ReactElement {
+  const { eventId, userId, handle, joinedAt } = participant;
+  const isOffline = !useIsOnline();
+  const checkInMutation = useEventMutation(checkInAttendeeContract);
+  const removeMutation = useEventMutation(removeAttendeeContract, {
+    successMessage: `${handle} was removed`,
+  });
+  const checkedIn = 'checkedIn' in participant ? participant.checkedIn : null;
+
+  async function removeParticipant(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Remove ${handle}?`,
+      message: 'They’ll be told, and can’t join this meetup again.',
+      icon: UserMinus,
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      removeMutation.mutate({ eventId, userId });
+    }
+  }
+
+  return (
+    <ListRow
+      leading={<Avatar userId={userId} handle={handle} />}
+      title={handle}
+      subtitle={`Joined ${formatDate(joinedAt)}`}
+      trailing={
+        <View className="flex-row items-center gap-2">
+          {checkedIn === true && <Badge label="Checked in" icon={Check} />}
+          {checkedIn === false && canCheckIn && (
+            <Button
+              label="Check in"
+              aria-label={`Check in ${handle}`}
+              size="small"
+              disabled={isOffline}
+              isLoading={checkInMutation.isPending}
+              onPress={() => checkInMutation.mutate({ eventId, userId })}
+            />
+          )}
+          {canRemove && (
+            <IconButton
+              icon={UserMinus}
+              label={`Remove ${handle}`}
+              variant="muted"
+              size="small"
+              disabled={isOffline}
+              isLoading={removeMutation.isPending}
+              onPress={() => void removeParticipant()}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import {
+  calculateNextOccurrence,
+  type Event,
+  type EventInput,
+  HOUR_MS,
+  toEventInput,
+} from '@inkgrove/domain';
+import { addDays } from 'date-fns/addDays';
+
+const DEFAULT_LEAD_DAY_COUNT = 7;
+const DEFAULT_START_HOUR = 18;
+const DEFAULT_DURATION_MS = 2 * HOUR_MS;
+const DEFAULT_CAPACITY = 12;
+
+function getDeviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+export function createBlankValues(bookId: string | null, now: number): EventInput {
+  const startsAt = addDays(now, DEFAULT_LEAD_DAY_COUNT).setHours(DEFAULT_START_HOUR, 0, 0, 0);
+  return {
+    title: '',
+    description: '',
+    bookId,
+    genre: null,
+    mode: 'in_person',
+    place: null,
+    onlineUrl: '',
+    startsAt,
+    endsAt: startsAt + DEFAULT_DURATION_MS,
+    timeZone: getDeviceTimeZone(),
+    capacity: DEFAULT_CAPACITY,
+  };
+}
+
+/** The form shows an online event in the device's time zone, as every other screen does. */
+export function createEditValues(event: Event, onlineUrl: string | null): EventInput {
+  return { ...toEventInput(event, onlineUrl), timeZone: getDeviceTimeZone() };
+}
+
+export function createNextValues(event: Event, onlineUrl: string | null, now: number): EventInput {
+  return { ...createEditValues(event, onlineUrl), ...calculateNextOccurrence(event, now) };
+}

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+
+/** The parameters that prefill the form for a new event. */
+export type NewEventParams = {
+  bookId?: string;
+  /** The event that "Schedule next" repeats. */
+  previousEventId?: string;
+};
+
+export function openEvent(eventId: string): void {
+  router.navigate(`/meetup/${eventId}`);
+}
+
+export function openEventEditor(eventId: string): void {
+  router.navigate(`/meetup/${eventId}/edit`);
+}
+
+export function openAttendees(eventId: string): void {
+  router.navigate(`/meetup/${eventId}/attendees`);
+}
+
+export function openNewEvent(params: NewEventParams): void {
+  router.navigate({ pathname: '/meetup/new', params });
+}

@@ -1,0 +1,39 @@
+import { formatEventDate, formatEventTimeRange } from './formatEventTimes';
+
+const deviceTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+const localTimes = {
+  startsAt: new Date(2027, 0, 16, 15).getTime(),
+  endsAt: new Date(2027, 0, 16, 17).getTime(),
+};
+
+test("an in-person event shows the venue's date and time, with a label", () => {
+  const event = {
+    mode: 'in_person',
+    startsAt: Date.parse('2027-01-15T23:00Z'),
+    endsAt: Date.parse('2027-01-16T01:00Z'),
+    timeZone: 'Australia/Lord_Howe',
+  } as const;
+
+  expect(formatEventDate(event, event.startsAt)).toBe('Saturday 16 January');
+  expect(formatEventTimeRange(event)).toBe('10:00–12:00 Lord Howe time');
+});
+
+test("an in-person event in the reader's time zone has no label", () => {
+  expect(formatEventTimeRange({ ...localTimes, mode: 'in_person', timeZone: deviceTimeZone })).toBe(
+    '15:00–17:00',
+  );
+});
+
+test("an online event shows the reader's time", () => {
+  expect(
+    formatEventTimeRange({ ...localTimes, mode: 'online', timeZone: 'Australia/Lord_Howe' }),
+  ).toBe('15:00–17:00');
+});
+
+test('an end on another day names that day', () => {
+  const endsAt = new Date(2027, 0, 17, 1).getTime();
+
+  expect(formatEventTimeRange({ ...localTimes, endsAt, mode: 'online', timeZone: 'UTC' })).toBe(
+    '15:00 – 17 Jan 01:00',
+  );
+});

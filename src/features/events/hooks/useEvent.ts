@@ -1,0 +1,40 @@
+import { documentIdSchema, type Event } from '@inkgrove/domain';
+import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+
+import type { Page } from '@/lib/firebase/fetchDocuments';
+import { type LiveData, type Subscribe, useLiveData } from '@/lib/firebase/useLiveData';
+import { useSession } from '@/lib/session/useSession';
+
+import { subscribeToEvent } from '../api/eventDocuments';
+import { EVENT_LISTS_QUERY_KEY } from '../eventQueryKeys';
+
+function findListedEvent(queryClient: QueryClient, eventId: string): Event | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Event>>>({ queryKey: EVENT_LISTS_QUERY_KEY, type: 'active' })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap(({ items }) => items)
+    .find(({ id }) => id === eventId);
+}
+
+/**
+ * `data` is null for an event that is missing, hidden or hosted by a blocked user. With
+ * `allowCached`, a list's copy is returned until the server answers.
+ */
+export function useEvent(eventId: string, allowCached: boolean): LiveData<Event | null> {
+  const session = useSession();
+  const queryClient = useQueryClient();
+  const isValidId = documentIdSchema.safeParse(eventId).success;
+  const subscribe = useCallback<Subscribe<Event | null>>(
+    (observer) => subscribeToEvent(session, eventId, observer),
+    [session, eventId],
+  );
+  const liveEvent = useLiveData(isValidId ? subscribe : null);
+  const listedEvent = useMemo(
+    () => (allowCached ? findListedEvent(queryClient, eventId) : undefined),
+    [allowCached, queryClient, eventId],
+  );
+
+  const event = liveEvent.data === undefined ? listedEvent : liveEvent.data;
+  return { ...liveEvent, data: isValidId ? event : null };
+}

@@ -1,0 +1,41 @@
+import type { CallableContract } from '@inkgrove/domain';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
+import { showToast } from '@/components/toasts';
+import { triggerHaptic } from '@/components/triggerHaptic';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { callFunction } from '@/lib/firebase/callFunction';
+import { useSession } from '@/lib/session/useSession';
+
+import { EVENTS_QUERY_KEY } from '../eventQueryKeys';
+
+interface EventMutationOptions {
+  successMessage?: string;
+  /** True when the caller renders `error`; otherwise a toast shows it. */
+  hasInlineError?: boolean;
+}
+
+/** Calls an event callable, reports the result, and reloads the event lists. */
+export function useEventMutation<Request>(
+  contract: CallableContract<Request, object>,
+  { successMessage, hasInlineError = false }: EventMutationOptions = {},
+): UseMutationResult<object, Error, Request> {
+  const { firebase } = useSession();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: (request: Request) => callFunction(firebase, contract, request),
+    onSuccess: () => {
+      triggerHaptic('success');
+      if (successMessage !== undefined) {
+        showToast({ tone: 'success', message: successMessage });
+      }
+    },
+    onError: (error) => {
+      if (!hasInlineError) {
+        showToast({ tone: 'error', message: getErrorMessage(error) });
+      }
+    },
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: EVENTS_QUERY_KEY }),
+  });
+}
