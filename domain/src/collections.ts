@@ -7,6 +7,7 @@ export type CollectionId =
   | 'deletionRequests'
   | 'emailAccounts'
   | 'eventOnlineUrls'
+  | 'eventRemovals'
   | 'events'
   | 'feedItems'
   | 'follows'

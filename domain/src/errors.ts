@@ -46,6 +46,8 @@ export const ERROR_REASONS = [
   'not_event_host',
   'host_cannot_join',
   'attendance_not_found',
+  'attendee_removed',
+  'waitlist_full',
   'check_in_closed',
 
   'not_moderator',

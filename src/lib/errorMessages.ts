@@ -1,4 +1,16 @@
-import { type ErrorReason, MAX_JOINED_ROOMS, MAX_LIST_ENTRIES } from '@inkgrove/domain';
+import {
+  CODE_RESEND_INTERVAL_SECONDS,
+  type ErrorReason,
+  MAX_CODE_ATTEMPTS,
+  MAX_CODES_PER_EMAIL_PER_DAY,
+  MAX_CODES_PER_NETWORK_PER_HOUR,
+  MAX_CUSTOM_BOOKS_PER_DAY,
+  MAX_EVENTS_PER_DAY,
+  MAX_JOINED_ROOMS,
+  MAX_LIST_ENTRIES,
+  MAX_NEW_ROOMS_PER_DAY,
+  MAX_WAITLIST_LENGTH,
+} from '@inkgrove/domain';
 
 import { formatNumber } from './formatNumbers';
 import { getErrorReason } from './getErrorReason';
@@ -21,20 +33,20 @@ export const ERROR_MESSAGES: Record<ErrorReason, string> = {
   user_not_found: 'This reader was not found.',
   code_incorrect: 'That code isn’t right. Check the latest e-mail.',
   code_expired: 'That code has expired. Ask for a new one.',
-  code_attempt_limit: 'Too many wrong tries. Ask for a new code.',
-  code_resend_too_soon: 'We just sent a code. Wait a moment before asking for another.',
-  code_daily_limit: 'Too many codes for this address today.',
-  code_network_limit: 'Too many codes from this network.',
+  code_attempt_limit: `That was ${MAX_CODE_ATTEMPTS} wrong tries. Ask for a new code.`,
+  code_resend_too_soon: `We just sent a code. You can ask for one every ${CODE_RESEND_INTERVAL_SECONDS} seconds.`,
+  code_daily_limit: `This address has had its ${MAX_CODES_PER_EMAIL_PER_DAY} codes for the day. Try again tomorrow.`,
+  code_network_limit: `This network has asked for ${MAX_CODES_PER_NETWORK_PER_HOUR} codes in an hour. Try later, or on another network.`,
   mail_send_failed: 'We couldn’t send the e-mail.',
   handle_taken: 'That handle is taken.',
   handle_change_too_soon: 'You can change your handle once a week.',
 
   book_not_found: 'This book was not found.',
-  custom_book_limit: 'You’ve added as many books of your own as one day allows.',
+  custom_book_limit: `You can add ${MAX_CUSTOM_BOOKS_PER_DAY} books of your own a day. Try again tomorrow.`,
   list_full: `Your list is full. It holds up to ${formatNumber(MAX_LIST_ENTRIES)} books.`,
 
   room_not_found: 'This room was not found.',
-  room_limit: 'You’ve opened as many rooms as one day allows.',
+  room_limit: `You can open ${MAX_NEW_ROOMS_PER_DAY} new rooms a day. Try again tomorrow.`,
   joined_room_limit: `You can be in up to ${MAX_JOINED_ROOMS} rooms. Leave one to join another.`,
   not_room_member: 'Join the room to send messages.',
   message_not_found: 'This message is no longer here.',
@@ -44,11 +56,13 @@ export const ERROR_MESSAGES: Record<ErrorReason, string> = {
   event_cancelled: 'This meetup was cancelled.',
   event_ended: 'This meetup has ended.',
   event_start_in_past: 'The start time must be in the future.',
-  event_limit: 'You’ve created as many meetups as one day allows.',
+  event_limit: `You can create ${MAX_EVENTS_PER_DAY} meetups a day. Try again tomorrow.`,
   capacity_below_attendance: 'Capacity can’t be lower than the number of readers going.',
   not_event_host: 'Only the host can do this.',
   host_cannot_join: 'You’re hosting, so you don’t need a seat.',
   attendance_not_found: 'This reader is no longer going.',
+  attendee_removed: 'The host removed you from this meetup, so you can’t rejoin it.',
+  waitlist_full: `The waitlist is full. It holds ${MAX_WAITLIST_LENGTH} readers.`,
   check_in_closed: 'Check-in opens 30 minutes before the start and closes 24 hours after the end.',
 
   not_moderator: 'Only moderators can do this.',

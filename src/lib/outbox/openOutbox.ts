@@ -113,7 +113,7 @@ export async function openOutbox(
       unloadInvalidOperations(handler);
       handlers.set(handler.kind, handler);
       // Deferred, so that the caller finishes its set-up before the handler first runs.
-      queueMicrotask(sender.flush);
+      void Promise.resolve().then(sender.flush);
       return createQueue(handler);
     },
     flush: sender.flush,

@@ -1,6 +1,8 @@
 import type { User } from '@inkgrove/domain';
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { CoverService } from '@/services/covers/CoverService';
+
 import type { FirebaseClient } from '../firebase/FirebaseClient';
 import type { Outbox } from '../outbox/openOutbox';
 import type { UserStorage } from '../storage/createUserStorage';
@@ -12,6 +14,7 @@ export interface Session {
   uid: string;
   firebase: FirebaseClient;
   storage: UserStorage;
+  covers: CoverService;
   outbox: Outbox;
   connectivity: ConnectivityStore;
   clock: ServerClock;

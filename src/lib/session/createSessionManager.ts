@@ -2,9 +2,8 @@ import { onAuthStateChanged } from 'firebase/auth';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ConnectivityService } from '@/services/connectivity/ConnectivityService';
+import type { Services } from '@/services/Services';
 
-import type { FirebaseClient } from '../firebase/FirebaseClient';
 import type { Unsubscribe } from '../firebase/subscriptions';
 import { getErrorReason } from '../getErrorReason';
 import { reportError } from '../reportError';
@@ -26,13 +25,10 @@ export type SessionState =
   | { status: 'failed'; error: unknown }
   | { status: 'ready'; session: Session };
 
-interface SessionManagerOptions {
-  firebase: FirebaseClient;
-  deviceStorage: DeviceStorage;
-  connectivityService: ConnectivityService;
-  /** Removes a user's data that is kept outside `deviceStorage`. */
-  removeUserFiles: () => Promise<void>;
-}
+export type SessionServices = Pick<
+  Services,
+  'firebase' | 'deviceStorage' | 'connectivity' | 'covers' | 'files'
+>;
 
 export interface SessionManager {
   store: StoreApi<SessionState>;
@@ -44,8 +40,8 @@ export interface SessionManager {
 }
 
 /** Keeps one Session open for the user that Firebase Auth reports. */
-export function createSessionManager(options: SessionManagerOptions): SessionManager {
-  const { firebase, deviceStorage, connectivityService, removeUserFiles } = options;
+export function createSessionManager(services: SessionServices): SessionManager {
+  const { firebase, deviceStorage, covers, files } = services;
   const store = createStore<SessionState>(() => ({ status: 'restoring' }));
   const connectivity = createStore(() => ({ isOnline: true }));
   let lastTransition = Promise.resolve();
@@ -69,6 +65,11 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
 
   function readStoredUid(): Promise<string | null> {
     return readStoredValue(deviceStorage, STORED_UID_KEY, z.string());
+  }
+
+  async function removeUserFiles(): Promise<void> {
+    files.removeTemporaryFiles();
+    await covers.clearCovers();
   }
 
   async function removeUserData(): Promise<void> {
@@ -97,6 +98,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
         firebase,
         deviceStorage,
         connectivity,
+        covers,
         onUserDeleted,
       });
       setState({ status: 'ready', session });
@@ -131,7 +133,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     connectivity,
     start: () => {
       const stopWatchingConnectivity = watchConnectivity(
-        connectivityService,
+        services.connectivity,
         connectivity,
         firebase.firestore,
       );

@@ -1,29 +1,24 @@
 import { type User, userSchema } from '@inkgrove/domain';
 import { createStore } from 'zustand/vanilla';
 
-import type { FirebaseClient } from '../firebase/FirebaseClient';
 import { openOutbox } from '../outbox/openOutbox';
 import { reportError, runInBackground } from '../reportError';
 import { createUserStorage } from '../storage/createUserStorage';
 import type { DeviceStorage } from '../storage/DeviceStorage';
-import type { ConnectivityStore } from './connectivity';
 import { openServerClock } from './openServerClock';
 import type { Session } from './Session';
 import { fetchOrCreateUser, fetchUser, subscribeToUser } from './userDocument';
 
 const USER_KEY = 'user';
 
-interface SessionOptions {
-  uid: string;
-  firebase: FirebaseClient;
+interface SessionOptions extends Pick<Session, 'uid' | 'firebase' | 'connectivity' | 'covers'> {
   deviceStorage: DeviceStorage;
-  connectivity: ConnectivityStore;
   onUserDeleted: () => void;
 }
 
 /** Needs no network when the user is in the device cache. */
 export async function openSession(options: SessionOptions): Promise<Session> {
-  const { uid, firebase, deviceStorage, connectivity, onUserDeleted } = options;
+  const { uid, firebase, deviceStorage, connectivity, covers, onUserDeleted } = options;
   const storage = createUserStorage(deviceStorage, uid);
   const initialUser =
     (await storage.cache.read(USER_KEY, userSchema)) ?? (await fetchOrCreateUser(firebase, uid));
@@ -66,6 +61,7 @@ export async function openSession(options: SessionOptions): Promise<Session> {
     uid,
     firebase,
     storage,
+    covers,
     outbox,
     connectivity,
     clock,

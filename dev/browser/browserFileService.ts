@@ -1,0 +1,34 @@
+import { Asset } from 'expo-asset';
+
+import type { FileService } from '@/services/files/FileService';
+
+import { pickBrowserFile } from './pickBrowserFile';
+
+function downloadText(name: string, mimeType: string, text: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+  return Promise.resolve();
+}
+
+/** A download takes the place of the share sheet. */
+export const browserFileService: FileService = {
+  readAssetText: async (asset) => {
+    const { uri } = Asset.fromModule(asset);
+    const response = await fetch(uri);
+    if (!response.ok) {
+      throw new Error(`GET ${uri} returned status ${response.status}`);
+    }
+    return response.text();
+  },
+  pickFile: async () => {
+    const file = await pickBrowserFile();
+    return file && { name: file.name, sizeInBytes: file.size, readText: () => file.text() };
+  },
+  shareFile: ({ name, mimeType, text }) => downloadText(name, mimeType, text),
+  shareText: (text) => downloadText('shared.txt', 'text/plain', text),
+  // The browser makes no copies.
+  removeTemporaryFiles: () => undefined,
+};

@@ -1,0 +1,36 @@
+import { readFile } from 'node:fs/promises';
+
+import type { FileService, PickedFile, TextFile } from '@/services/files/FileService';
+
+export class FakeFileService implements FileService {
+  sharedFiles: TextFile[] = [];
+  readonly sharedTexts: string[] = [];
+  private fileToPick: PickedFile | null = null;
+
+  /** Under Jest, an asset import is the file's path. */
+  readAssetText(asset: number): Promise<string> {
+    return readFile(String(asset), 'utf8');
+  }
+
+  setFileToPick(name: string, text: string, sizeInBytes = Buffer.byteLength(text)): void {
+    this.fileToPick = { name, sizeInBytes, readText: () => Promise.resolve(text) };
+  }
+
+  pickFile(): Promise<PickedFile | null> {
+    return Promise.resolve(this.fileToPick);
+  }
+
+  shareFile(file: TextFile): Promise<void> {
+    this.sharedFiles.push(file);
+    return Promise.resolve();
+  }
+
+  shareText(text: string): Promise<void> {
+    this.sharedTexts.push(text);
+    return Promise.resolve();
+  }
+
+  removeTemporaryFiles(): void {
+    this.sharedFiles = [];
+  }
+}

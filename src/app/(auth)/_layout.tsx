@@ -1,0 +1,3 @@
+export { AuthLayout as default } from '@/navigation/AuthLayout';
+
+export const unstable_settings = { anchor: 'welcome' };

@@ -1,0 +1,169 @@
+import { AppError, type User } from '@inkgrove/domain';
+import { z } from 'zod';
+
+import { FakeDeviceStorage } from '../../../dev/fakes/FakeDeviceStorage';
+import { buildUser } from '../../../tests/support/factories';
+import { createUserStorage } from '../storage/createUserStorage';
+import { openOutbox } from './openOutbox';
+import type { OperationHandler } from './Operation';
+
+const PERMISSION_ERROR = new AppError('permission_denied', 'denied');
+
+async function openTestOutbox(
+  overrides: Partial<OperationHandler<{ text: string }>> = {},
+  deviceStorage = new FakeDeviceStorage(),
+) {
+  const state: { isOnline: boolean; user: User } = { isOnline: false, user: buildUser() };
+  const outbox = await openOutbox(createUserStorage(deviceStorage, 'ana').data, {
+    canSend: () => state.isOnline,
+    fetchAccountStatus: () => Promise.resolve({ user: state.user, serverTime: Date.now() }),
+  });
+  const send = jest.fn<Promise<void>, [{ text: string }]>().mockResolvedValue();
+  const queue = outbox.registerHandler({
+    kind: 'note',
+    payloadSchema: z.object({ text: z.string() }),
+    send,
+    ...overrides,
+  });
+  return {
+    state,
+    queue,
+    send,
+    deviceStorage,
+    enqueueText: (text: string, targetId = text) => queue.enqueueOperation(targetId, { text }),
+    getSentTexts: () => send.mock.calls.map(([{ text }]) => text),
+    getOperations: () => queue.store.getState().operations,
+    flushOnline: async (durationMs = 600_000) => {
+      state.isOnline = true;
+      outbox.flush();
+      await jest.advanceTimersByTimeAsync(durationMs);
+    },
+  };
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+test('operations survive a restart and are sent in order', async () => {
+  const texts = Array.from({ length: 12 }, (_, index) => `note ${index}`);
+  const firstRun = await openTestOutbox();
+  await Promise.all(texts.map((text) => firstRun.enqueueText(text)));
+
+  const secondRun = await openTestOutbox({}, firstRun.deviceStorage);
+  await secondRun.flushOnline();
+
+  expect(secondRun.getSentTexts()).toEqual(texts);
+});
+
+test('a delivered operation leaves the device', async () => {
+  const outbox = await openTestOutbox();
+  await outbox.enqueueText('first');
+
+  await outbox.flushOnline();
+
+  expect(await outbox.deviceStorage.getAllKeys()).toEqual([]);
+});
+
+test.each(['unreachable', 'unauthenticated'] as const)(
+  'an %s error never counts as a rejection',
+  async (reason) => {
+    const outbox = await openTestOutbox();
+    outbox.send.mockRejectedValue(new AppError(reason, reason));
+    await outbox.enqueueText('first');
+
+    await outbox.flushOnline();
+
+    expect(outbox.getOperations()).toMatchObject([{ rejectionCount: 0, failureReason: null }]);
+  },
+);
+
+test('the queue continues after three rejections of one operation', async () => {
+  const outbox = await openTestOutbox();
+  outbox.send.mockImplementation(({ text }) =>
+    text === 'first' ? Promise.reject(PERMISSION_ERROR) : Promise.resolve(),
+  );
+  await outbox.enqueueText('first');
+  await outbox.enqueueText('second');
+
+  await outbox.flushOnline();
+
+  expect(outbox.getSentTexts()).toEqual(['first', 'first', 'first', 'second']);
+});
+
+test('a suspension becomes the failure reason', async () => {
+  const outbox = await openTestOutbox();
+  outbox.state.user = buildUser({ suspendedUntil: Date.now() + 86_400_000 });
+  outbox.send.mockRejectedValue(PERMISSION_ERROR);
+  await outbox.enqueueText('first');
+
+  await outbox.flushOnline();
+
+  expect(outbox.getOperations()).toMatchObject([
+    { failureReason: 'account_suspended', payload: { text: 'first' } },
+  ]);
+});
+
+test('a rate-limited operation waits until rateLimitedUntil', async () => {
+  const outbox = await openTestOutbox();
+  outbox.state.user = buildUser({ rateLimitedUntil: Date.now() + 60_000 });
+  outbox.send.mockRejectedValue(PERMISSION_ERROR);
+  await outbox.enqueueText('first');
+
+  await outbox.flushOnline(59_000);
+
+  expect(outbox.send).toHaveBeenCalledTimes(1);
+});
+
+test('a rejected resend whose target exists counts as delivered', async () => {
+  const onDelivered = jest.fn();
+  const outbox = await openTestOutbox({
+    inspectTarget: () => Promise.resolve('duplicate'),
+    onDelivered,
+  });
+  outbox.send.mockRejectedValue(PERMISSION_ERROR);
+  await outbox.enqueueText('first');
+
+  await outbox.flushOnline();
+
+  expect(onDelivered.mock.calls).toEqual([[{ text: 'first' }, 'duplicate']]);
+});
+
+test('operations on one target coalesce', async () => {
+  const outbox = await openTestOutbox({
+    mergePayloads: (queued, next) => ({ text: queued.text + next.text }),
+  });
+  await outbox.enqueueText('a', 'target');
+  await outbox.enqueueText('b', 'target');
+
+  await outbox.flushOnline();
+
+  expect(outbox.getSentTexts()).toEqual(['ab']);
+});
+
+test('full storage rejects a new operation and keeps the earlier ones', async () => {
+  const outbox = await openTestOutbox();
+  await outbox.enqueueText('first');
+  outbox.deviceStorage.capacity = outbox.deviceStorage.calculateSize();
+
+  await expect(outbox.enqueueText('second')).rejects.toMatchObject({ reason: 'storage_full' });
+
+  expect(outbox.getOperations()).toMatchObject([{ targetId: 'first' }]);
+});
+
+test('a corrupt operation does not block the others', async () => {
+  const firstRun = await openTestOutbox();
+  await firstRun.enqueueText('first');
+  await firstRun.enqueueText('second');
+  await firstRun.deviceStorage.setItem('inkgrove/ana/data/outbox/1', '{"version":1,"val');
+
+  const secondRun = await openTestOutbox({}, firstRun.deviceStorage);
+  await secondRun.flushOnline();
+
+  expect(secondRun.getSentTexts()).toEqual(['second']);
+});

@@ -1,0 +1,19 @@
+import { getCustomBookQueue } from '@/features/book-search/store';
+import { getMessageQueue } from '@/features/chat/stores/messageQueue';
+import { watchMessageCache } from '@/features/chat/stores/watchMessageCache';
+import { getLibraryImportStore } from '@/features/library-import/store';
+import { getLocationStore } from '@/features/location/store';
+import { getReadingListStore } from '@/features/reading-list/store';
+import { getRoomSummaryStore } from '@/features/rooms/stores/roomSummaryStore';
+import type { Session } from '@/lib/session/Session';
+
+/** Creates the stores that can hold unfinished work, so that it resumes before their screens open. */
+export function startSessionStores(session: Session): void {
+  getReadingListStore(session);
+  getCustomBookQueue(session);
+  getLibraryImportStore(session);
+  getLocationStore(session);
+  getRoomSummaryStore(session);
+  getMessageQueue(session);
+  watchMessageCache(session);
+}
