@@ -1,0 +1,121 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import type { Book } from '../books/book';
+import { createCatalog } from '../books/createCatalog';
+import { GENRES } from '../books/genres';
+import { createListEntry } from '../reading-list/createListEntry';
+import { listEntryChangesSchema } from '../reading-list/listEntry';
+import { formatLibraryExport } from './formatLibraryExport';
+import { getShelfFields, SHELVES } from './importedEntry';
+import { parseLibraryExport } from './parseLibraryExport';
+import { planLibraryImport } from './planLibraryImport';
+
+const TEXT_FRAGMENTS = [
+  'a',
+  'Ü',
+  '本',
+  '📚',
+  '7',
+  ' ',
+  '\n',
+  '\t',
+  ',',
+  ';',
+  '"',
+  "'",
+  '=',
+  '+',
+  '-',
+  '@',
+  '/',
+  '<br/>',
+  '&amp;',
+  ' (Dune, #2)',
+];
+
+const textArbitrary = fc
+  .string({ unit: fc.constantFrom(...TEXT_FRAGMENTS) })
+  .map((text) => text.trim())
+  .filter((text) => text !== '');
+const timeArbitrary = fc.integer({ min: 0, max: Date.UTC(2030, 0) });
+const dateArbitrary = fc.option(
+  timeArbitrary.map((time) => new Date(time).toISOString().slice(0, 10)),
+);
+const pageArbitrary = fc.option(fc.integer({ min: 1, max: 20_000 }));
+
+const bookArbitrary = fc.record<Book>({
+  id: fc.uuid(),
+  source: fc.constantFrom('catalog', 'custom', 'imported'),
+  title: textArbitrary,
+  author: textArbitrary,
+  year: fc.option(fc.integer({ min: -3000, max: 2030 })),
+  genre: fc.option(fc.constantFrom(...GENRES)),
+  totalPages: pageArbitrary,
+  hasCover: fc.boolean(),
+});
+
+const entryArbitrary = fc
+  .record({
+    book: bookArbitrary,
+    shelf: fc.constantFrom(...SHELVES),
+    totalPages: pageArbitrary,
+    currentPage: pageArbitrary,
+    percent: fc.integer({ min: 0, max: 100 }),
+    startedAt: dateArbitrary,
+    finishedAt: dateArbitrary,
+    previousReads: fc.array(fc.record({ startedAt: dateArbitrary, finishedAt: dateArbitrary }), {
+      maxLength: 3,
+    }),
+    rating: fc.option(fc.integer({ min: 1, max: 20 }).map((quarters) => quarters / 4)),
+    review: fc.option(textArbitrary),
+    hasSpoilers: fc.boolean(),
+    addedAt: timeArbitrary,
+  })
+  .map(({ book, shelf, ...fields }) =>
+    createListEntry('ana', book, 0, { ...fields, ...getShelfFields(shelf) }),
+  );
+
+test('export then import changes no editable field', async () => {
+  const context = {
+    userId: 'ana',
+    now: 1,
+    catalog: await createCatalog([]),
+    entriesByBookId: new Map(),
+  };
+  const listArbitrary = fc.uniqueArray(entryArbitrary, {
+    minLength: 1,
+    selector: ({ bookId }) => bookId,
+  });
+  const editableFieldsSchema = listEntryChangesSchema.array();
+
+  await fc.assert(
+    fc.asyncProperty(listArbitrary, async (list) => {
+      const { entries } = parseLibraryExport(formatLibraryExport(list));
+      const { newEntries } = await planLibraryImport(entries, context);
+
+      expect(editableFieldsSchema.parse(newEntries)).toEqual(editableFieldsSchema.parse(list));
+    }),
+    { seed: 20270110, numRuns: 500 },
+  );
+});
+
+test.each(['=1+1', '+1', '-1', '@SUM(A1)', '11/22/63', '007'])(
+  'the title %s is marked as text for a spreadsheet',
+  (title) => {
+    const book: Book = {
+      id: 'book',
+      source: 'custom',
+      title,
+      author: 'Ana',
+      year: null,
+      genre: null,
+      totalPages: null,
+      hasCover: false,
+    };
+
+    const { data } = Papa.parse<string[]>(formatLibraryExport([createListEntry('ana', book, 0)]));
+
+    expect(data[1]?.[0]).toBe(`'${title}`);
+  },
+);

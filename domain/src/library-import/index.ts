@@ -1,0 +1,6 @@
+export * from './formatLibraryExport';
+export * from './importedEntry';
+export { LibraryFileError } from './importErrors';
+export type { DateOrder } from './parseDateText';
+export * from './parseLibraryExport';
+export * from './planLibraryImport';

@@ -1,0 +1,126 @@
+import { forEachInSlices } from '../search/forEachInSlices';
+import type { ImportedEntry, RejectedRow, Shelf } from './importedEntry';
+import { LibraryRowError } from './importErrors';
+import { collapseWhitespace } from './parseCells';
+import { type DateOrder, parseDateText } from './parseDateText';
+import { parseLibraryRow } from './parseLibraryRow';
+import { listDateTexts } from './parseRowDates';
+import { type LibraryRow, readLibraryRows } from './readLibraryRows';
+import { findStandardShelf, proposeShelf } from './shelves';
+
+export interface LibraryParseOptions {
+  /** The reader's answer to `ambiguousDate`. */
+  dateOrder?: DateOrder;
+  /** The reader's changes to `customShelves`. */
+  shelvesByName?: ReadonlyMap<string, Shelf>;
+}
+
+export interface CustomShelf {
+  name: string;
+  shelf: Shelf;
+  rowCount: number;
+}
+
+export interface AmbiguousDate extends Record<DateOrder, string> {
+  lineNumber: number;
+  text: string;
+}
+
+export interface LibraryExport {
+  entries: ImportedEntry[];
+  rejectedRows: RejectedRow[];
+  customShelves: CustomShelf[];
+  /** Set when the file does not show its date order. Such dates are null until `dateOrder` is given. */
+  ambiguousDate: AmbiguousDate | null;
+}
+
+interface LibraryParser {
+  /** The first pass: one date such as 12/25/2023 settles the order of the whole file. */
+  inspectDates: (row: LibraryRow) => void;
+  parseRow: (row: LibraryRow) => void;
+  getResult: () => LibraryExport;
+}
+
+function createLibraryParser(options: LibraryParseOptions): LibraryParser {
+  const entries: ImportedEntry[] = [];
+  const rejectedRows: RejectedRow[] = [];
+  const customShelvesByName = new Map<string, CustomShelf>();
+  const observedOrders = new Set<DateOrder>();
+  let ambiguousDate: AmbiguousDate | null = null;
+
+  function getFileDateOrder(): DateOrder | undefined {
+    return observedOrders.size === 1 ? [...observedOrders][0] : undefined;
+  }
+
+  function inspectDates(row: LibraryRow): void {
+    for (const text of listDateTexts(row)) {
+      const { day_first, month_first } = parseDateText(text);
+      if (day_first === month_first) {
+        continue;
+      }
+      if (day_first === null || month_first === null) {
+        observedOrders.add(day_first === null ? 'month_first' : 'day_first');
+      } else {
+        ambiguousDate ??= { lineNumber: row.lineNumber, text: text.trim(), day_first, month_first };
+      }
+    }
+  }
+
+  function parseRow(row: LibraryRow): void {
+    const name = collapseWhitespace(row.getCell('shelf')).toLowerCase();
+    const standardShelf = findStandardShelf(name);
+    const shelf = standardShelf ?? options.shelvesByName?.get(name) ?? proposeShelf(name);
+    try {
+      entries.push(parseLibraryRow(row, shelf, getFileDateOrder() ?? options.dateOrder ?? null));
+    } catch (error) {
+      if (!(error instanceof LibraryRowError)) {
+        throw error;
+      }
+      rejectedRows.push({
+        lineNumber: row.lineNumber,
+        title: row.getCell('title').trim(),
+        reason: error.message,
+      });
+      return;
+    }
+    if (standardShelf === null) {
+      customShelvesByName.set(name, {
+        name,
+        shelf,
+        rowCount: (customShelvesByName.get(name)?.rowCount ?? 0) + 1,
+      });
+    }
+  }
+
+  return {
+    inspectDates,
+    parseRow,
+    getResult: () => ({
+      entries,
+      rejectedRows,
+      customShelves: [...customShelvesByName.values()],
+      ambiguousDate: getFileDateOrder() === undefined ? ambiguousDate : null,
+    }),
+  };
+}
+
+/** Parses a Goodreads, StoryGraph or Inkgrove CSV. Throws LibraryFileError for an unusable file. */
+export function parseLibraryExport(text: string, options: LibraryParseOptions = {}): LibraryExport {
+  const rows = readLibraryRows(text);
+  const parser = createLibraryParser(options);
+  rows.forEach(parser.inspectDates);
+  rows.forEach(parser.parseRow);
+  return parser.getResult();
+}
+
+/** `parseLibraryExport` for a screen: it yields to the event loop between rows. */
+export async function parseLibraryExportInSlices(
+  text: string,
+  options: LibraryParseOptions,
+): Promise<LibraryExport> {
+  const rows = readLibraryRows(text);
+  const parser = createLibraryParser(options);
+  await forEachInSlices(rows, parser.inspectDates);
+  await forEachInSlices(rows, parser.parseRow);
+  return parser.getResult();
+}

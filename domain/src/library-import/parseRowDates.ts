@@ -1,0 +1,97 @@
+import { MAX_PREVIOUS_READS, type ReadingDates } from '../reading-list/listEntry';
+import type { ImportedEntry, Shelf } from './importedEntry';
+import { LibraryRowError } from './importErrors';
+import { quoteCell } from './parseCells';
+import { type DateOrder, parseDateText } from './parseDateText';
+import type { LibraryRow } from './readLibraryRows';
+import { splitDateRanges } from './splitDateRanges';
+
+const ISO_INSTANT = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
+
+type RowDates = Pick<ImportedEntry, 'startedAt' | 'finishedAt' | 'previousReads' | 'addedAt'>;
+
+export function listDateTexts({ getCell }: LibraryRow): string[] {
+  const rangeTexts = splitDateRanges(getCell('readRanges')).flatMap(({ start, end }) => [
+    start,
+    end,
+  ]);
+  return [getCell('finishedAt'), getCell('startedAt'), getCell('addedAt'), ...rangeTexts].filter(
+    (text) => text !== '',
+  );
+}
+
+/** Returns null for an empty cell, and for an ambiguous date while `dateOrder` is null. */
+function parseDateCell(cell: string, dateOrder: DateOrder | null): string | null {
+  if (cell.trim() === '') {
+    return null;
+  }
+  const candidates = parseDateText(cell);
+  const [date, otherDate] = new Set(
+    Object.values(candidates).filter((candidate) => candidate !== null),
+  );
+  if (date === undefined) {
+    throw new LibraryRowError(`${quoteCell(cell)} is not a date`);
+  }
+  if (otherDate === undefined) {
+    return date;
+  }
+  return dateOrder && candidates[dateOrder];
+}
+
+function parseAddedAt(cell: string, dateOrder: DateOrder | null): number | null {
+  const date = parseDateCell(cell, dateOrder);
+  if (date === null) {
+    return null;
+  }
+  const instant = ISO_INSTANT.test(cell) ? Date.parse(cell) : NaN;
+  // Noon in UTC is the same calendar date almost everywhere.
+  return Number.isNaN(instant) ? Date.parse(`${date}T12:00:00Z`) : instant;
+}
+
+function getLatestDate({ startedAt, finishedAt }: ReadingDates): string {
+  return finishedAt ?? startedAt ?? '';
+}
+
+/** Separates the current read from the earlier ones, which other apps list together. */
+function selectCurrentRead(
+  cellDates: ReadingDates,
+  ranges: ReadingDates[],
+  shelf: Shelf,
+): Omit<RowDates, 'addedAt'> {
+  const isListedInRanges = ranges.some(({ finishedAt }) => finishedAt === cellDates.finishedAt);
+  const reads = (isListedInRanges ? ranges : [...ranges, cellDates])
+    .filter((read) => getLatestDate(read) !== '')
+    .sort((first, second) => getLatestDate(first).localeCompare(getLatestDate(second)));
+  const latestRead = reads.at(-1);
+  if (latestRead !== undefined && (shelf === 'read' || latestRead.finishedAt === null)) {
+    return { ...latestRead, previousReads: reads.slice(0, -1) };
+  }
+  // The last date of an abandoned book is when the reader stopped, not a finish.
+  if (latestRead !== undefined && shelf === 'abandoned') {
+    return { startedAt: latestRead.startedAt, finishedAt: null, previousReads: reads.slice(0, -1) };
+  }
+  return { startedAt: null, finishedAt: null, previousReads: reads };
+}
+
+export function parseRowDates(
+  row: LibraryRow,
+  shelf: Shelf,
+  dateOrder: DateOrder | null,
+  isOwnExport: boolean,
+): RowDates {
+  const parseDates = (start: string, end: string): ReadingDates => ({
+    startedAt: parseDateCell(start, dateOrder),
+    finishedAt: parseDateCell(end, dateOrder),
+  });
+  const cellDates = parseDates(row.getCell('startedAt'), row.getCell('finishedAt'));
+  const ranges = splitDateRanges(row.getCell('readRanges')).map(({ start, end }) =>
+    parseDates(start, end),
+  );
+  const dates = isOwnExport
+    ? { ...cellDates, previousReads: ranges }
+    : selectCurrentRead(cellDates, ranges, shelf);
+  if (dates.previousReads.length > MAX_PREVIOUS_READS) {
+    throw new LibraryRowError(`more than ${MAX_PREVIOUS_READS} earlier reads`);
+  }
+  return { ...dates, addedAt: parseAddedAt(row.getCell('addedAt'), dateOrder) };
+}

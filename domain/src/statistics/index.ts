@@ -1,0 +1,2 @@
+export * from './readingGoal';
+export * from './readingStatistics';

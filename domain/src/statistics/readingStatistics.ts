@@ -1,0 +1,98 @@
+import type { Genre } from '../books/genres';
+import type { ListEntry } from '../reading-list/listEntry';
+
+const MONTHS_PER_YEAR = 12;
+
+export interface ReadingTotals {
+  bookCount: number;
+  pageCount: number;
+}
+
+export interface YearStatistics extends ReadingTotals {
+  /** January first. */
+  months: ReadingTotals[];
+  /** Most read first; books without a genre come last. */
+  genres: { genre: Genre | null; bookCount: number }[];
+  /** Null when no book of the year is rated. */
+  averageRating: number | null;
+}
+
+interface FinishedRead {
+  entry: ListEntry;
+  year: number;
+  monthIndex: number;
+}
+
+/** A book that was read twice appears twice. A read without a finish date is in no year. */
+function listFinishedReads(entries: readonly ListEntry[]): FinishedRead[] {
+  return entries.flatMap((entry) => {
+    const reads = entry.status === 'read' ? [...entry.previousReads, entry] : entry.previousReads;
+    return reads
+      .flatMap(({ finishedAt }) => finishedAt ?? [])
+      .map((date) => ({
+        entry,
+        year: Number(date.slice(0, 4)),
+        monthIndex: Number(date.slice(5, 7)) - 1,
+      }));
+  });
+}
+
+function listFinishedReadsInYear(entries: readonly ListEntry[], year: number): FinishedRead[] {
+  return listFinishedReads(entries).filter((read) => read.year === year);
+}
+
+function calculateSum(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+function calculateTotals(reads: FinishedRead[]): ReadingTotals {
+  return {
+    bookCount: reads.length,
+    pageCount: calculateSum(reads.map(({ entry }) => entry.totalPages ?? 0)),
+  };
+}
+
+function countGenres(reads: FinishedRead[]): YearStatistics['genres'] {
+  const countsByGenre = new Map<Genre | null, number>();
+  for (const { entry } of reads) {
+    countsByGenre.set(entry.book.genre, (countsByGenre.get(entry.book.genre) ?? 0) + 1);
+  }
+  return [...countsByGenre]
+    .map(([genre, bookCount]) => ({ genre, bookCount }))
+    .sort(
+      (first, second) =>
+        Number(first.genre === null) - Number(second.genre === null) ||
+        second.bookCount - first.bookCount,
+    );
+}
+
+export function countFinishedBooks(entries: readonly ListEntry[], year: number): number {
+  return listFinishedReadsInYear(entries, year).length;
+}
+
+export function countUndatedBooks(entries: readonly ListEntry[]): number {
+  return entries.filter(({ status, finishedAt }) => status === 'read' && finishedAt === null)
+    .length;
+}
+
+/** Returns `currentYear` and each year with a finished book, latest first. */
+export function listReadingYears(entries: readonly ListEntry[], currentYear: number): number[] {
+  const years = new Set([currentYear, ...listFinishedReads(entries).map(({ year }) => year)]);
+  return [...years].sort((first, second) => second - first);
+}
+
+export function calculateYearStatistics(
+  entries: readonly ListEntry[],
+  year: number,
+): YearStatistics {
+  const reads = listFinishedReadsInYear(entries, year);
+  const ratings = reads.flatMap(({ entry }) => entry.rating ?? []);
+  return {
+    ...calculateTotals(reads),
+    months: Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) =>
+      calculateTotals(reads.filter((read) => read.monthIndex === monthIndex)),
+    ),
+    genres: countGenres(reads),
+    averageRating: ratings.length === 0 ? null : calculateSum(ratings) / ratings.length,
+  };
+}

@@ -1,0 +1,147 @@
+import {
+  AppError,
+  type LibraryParseOptions,
+  type ListEntry,
+  MAX_LIST_ENTRIES,
+} from '@inkgrove/domain';
+import { useMutation } from '@tanstack/react-query';
+import FileX from 'lucide-react-native/icons/file-x';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { CardSkeletons } from '@/components/CardSkeletons';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { Notice } from '@/components/Notice';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { StackHeader } from '@/components/StackHeader';
+import { Text } from '@/components/Text';
+import { useCatalog } from '@/features/books/hooks/useCatalog';
+import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { formatCount } from '@/lib/formatNumbers';
+
+import { getFileErrorMessage } from '../getFileErrorMessage';
+import { useImportPreview } from '../hooks/useImportPreview';
+import { useLibraryImport } from '../hooks/useLibraryImport';
+import type { LibraryFile } from '../pickLibraryFile';
+import { CustomShelfGroup } from './CustomShelfGroup';
+import { DateOrderGroup } from './DateOrderGroup';
+import { ImportSummary } from './ImportSummary';
+import { RejectedRowGroup } from './RejectedRowGroup';
+
+interface PreviewStepProps {
+  file: LibraryFile;
+  onClose: () => void;
+}
+
+export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
+  const [options, setOptions] = useState<LibraryParseOptions>({});
+  const [shouldRestore, setShouldRestore] = useState(false);
+  const catalogState = useCatalog();
+  const {
+    data: preview,
+    error,
+    isPlaceholderData,
+  } = useImportPreview(file, options, catalogState.catalog);
+  const listLength = useReadingList((state) => state.entries.length);
+  const { startImport } = useLibraryImport();
+
+  const entries = preview
+    ? preview.newEntries.concat(shouldRestore ? preview.restorableEntries : [])
+    : [];
+  const needsDateOrder = Boolean(preview?.ambiguousDate) && options.dateOrder === undefined;
+  const starting = useMutation({
+    mutationFn: (selectedEntries: ListEntry[]) => {
+      if (listLength + selectedEntries.length > MAX_LIST_ENTRIES) {
+        throw new AppError(
+          'list_full',
+          `${selectedEntries.length} more entries exceed ${MAX_LIST_ENTRIES}`,
+        );
+      }
+      return startImport(selectedEntries);
+    },
+    onSuccess: onClose,
+    gcTime: 0,
+  });
+
+  function renderContent(): ReactElement {
+    if (error) {
+      return (
+        <EmptyState
+          icon={FileX}
+          tone="danger"
+          title="This file can’t be imported"
+          message={getFileErrorMessage(error)}
+          action={{ label: 'Choose another file', onPress: onClose }}
+        />
+      );
+    }
+    if (catalogState.status === 'error') {
+      return (
+        <ErrorState
+          message="The catalog didn’t load, so your books can’t be matched."
+          onRetry={catalogState.retry}
+        />
+      );
+    }
+    if (preview === undefined) {
+      return <CardSkeletons />;
+    }
+    return (
+      <>
+        {preview.ambiguousDate && (
+          <DateOrderGroup
+            ambiguousDate={preview.ambiguousDate}
+            value={options.dateOrder}
+            onChange={(dateOrder) => setOptions({ ...options, dateOrder })}
+          />
+        )}
+        <ImportSummary
+          fileName={file.name}
+          plan={preview}
+          entries={entries}
+          shouldRestore={shouldRestore}
+          onRestoreChange={setShouldRestore}
+        />
+        <CustomShelfGroup
+          customShelves={preview.customShelves}
+          shelvesByName={options.shelvesByName}
+          onChange={(shelvesByName) => setOptions({ ...options, shelvesByName })}
+        />
+        <RejectedRowGroup rows={preview.rejectedRows.concat(preview.duplicateRows)} />
+      </>
+    );
+  }
+
+  return (
+    <ScrollScreen
+      gradient="forest"
+      header={<StackHeader title="Check your import" onBack={onClose} />}
+      footer={
+        preview && (
+          <>
+            {starting.isError && <Notice tone="danger" message={getErrorMessage(starting.error)} />}
+            {needsDateOrder && (
+              <Text variant="caption" color="muted" className="text-center">
+                Choose how the dates are written first.
+              </Text>
+            )}
+            <Button
+              label={
+                entries.length === 0
+                  ? 'Nothing new to import'
+                  : `Import ${formatCount(entries.length, 'book')}`
+              }
+              disabled={entries.length === 0 || needsDateOrder}
+              isLoading={starting.isPending || isPlaceholderData}
+              onPress={() => starting.mutate(entries)}
+            />
+          </>
+        )
+      }
+    >
+      {renderContent()}
+    </ScrollScreen>
+  );
+}

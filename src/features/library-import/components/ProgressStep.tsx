@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { OfflineNotice } from '@/components/OfflineNotice';
+import { ProgressBar } from '@/components/ProgressBar';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { StackHeader } from '@/components/StackHeader';
+import { Text } from '@/components/Text';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { formatCount, formatNumber } from '@/lib/formatNumbers';
+import { useIsOnline } from '@/lib/useIsOnline';
+
+import { useLibraryImport } from '../hooks/useLibraryImport';
+
+export function ProgressStep(): ReactElement {
+  const { status, importedCount, totalCount, error, resumeImport, dismissImport } =
+    useLibraryImport();
+  const isOnline = useIsOnline();
+  const progressText = `${formatNumber(importedCount)} of ${formatCount(totalCount, 'book')}`;
+
+  function openList(): void {
+    router.dismissTo('/list');
+    dismissImport();
+  }
+
+  return (
+    <ScrollScreen
+      gradient="forest"
+      header={<StackHeader title="Import a library" />}
+      className="justify-center"
+    >
+      {status === 'running' && (
+        <View className="gap-3 px-4">
+          <EmptyState
+            title="Shelving your books"
+            message="You can leave this screen. If Inkgrove closes, the import carries on when you open it again."
+            className="grow-0 px-0 py-3"
+          />
+          <ProgressBar label="Import progress" percent={(importedCount * 100) / totalCount} />
+          <Text variant="caption" color="muted" className="text-center">
+            {progressText}
+          </Text>
+          {!isOnline && <OfflineNotice message="Offline. It carries on when you reconnect." />}
+        </View>
+      )}
+      {status === 'failed' && (
+        <ErrorState
+          title={`Stopped at ${progressText}`}
+          message={getErrorMessage(error)}
+          onRetry={resumeImport}
+          secondaryAction={{ label: 'Cancel the rest', onPress: dismissImport }}
+        />
+      )}
+      {status === 'done' && (
+        <EmptyState
+          icon={CircleCheck}
+          title={`${formatCount(totalCount, 'book')} imported`}
+          message="They are on your list, with their dates, ratings and reviews."
+          action={{ label: 'Go to My List', onPress: openList }}
+          secondaryAction={{ label: 'Import another file', onPress: dismissImport }}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

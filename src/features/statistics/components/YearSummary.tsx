@@ -1,0 +1,43 @@
+import type { YearStatistics } from '@inkgrove/domain';
+import { router } from 'expo-router';
+import BookCheck from 'lucide-react-native/icons/book-check';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FileText from 'lucide-react-native/icons/file-text';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { StatTile } from '@/components/StatTile';
+
+import { GenreChart } from './GenreChart';
+import { MonthChart } from './MonthChart';
+
+interface YearSummaryProps {
+  year: number;
+  statistics: YearStatistics;
+}
+
+export function YearSummary({ year, statistics }: YearSummaryProps): ReactElement {
+  if (statistics.bookCount === 0) {
+    return (
+      <EmptyState
+        icon={ChartColumn}
+        title={`No books finished in ${year}`}
+        message="Finish one and your months, pages and genres appear here."
+        action={{ label: 'Go to My List', onPress: () => router.dismissTo('/list') }}
+      />
+    );
+  }
+  return (
+    <>
+      <View className="flex-row gap-2.5">
+        <StatTile icon={BookCheck} label="Books" value={statistics.bookCount} />
+        <StatTile icon={FileText} label="Pages" value={statistics.pageCount} />
+        <StatTile icon={Heart} label="Rating" value={statistics.averageRating?.toFixed(1) ?? '–'} />
+      </View>
+      <MonthChart months={statistics.months} />
+      <GenreChart genres={statistics.genres} />
+    </>
+  );
+}

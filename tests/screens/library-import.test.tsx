@@ -1,0 +1,75 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestUser } from '../support/createTestUser';
+import { readLibraryFixture } from '../support/libraryFiles';
+import { createTestListEntry } from '../support/listEntries';
+import { renderApp } from '../support/renderApp';
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false, busy: false }));
+}
+
+async function pickFile(text: string, sizeInBytes?: number) {
+  const app = await renderApp({ user: await createTestUser(), initialUrl: '/import' });
+  app.files.setFileToPick('library.csv', text, sizeInBytes);
+  await pressButton('Choose a CSV file');
+}
+
+test('an anonymous reader imports a Goodreads file into My List', async () => {
+  await pickFile(readLibraryFixture('goodreads'));
+
+  await pressButton('Import 5 books');
+  await pressButton('Go to My List');
+
+  expect(await screen.findByRole('tab', { name: 'Read 2' })).toBeOnTheScreen();
+});
+
+test('the preview lists a rejected row with its reason', async () => {
+  await pickFile(readLibraryFixture('goodreads'));
+
+  expect(await screen.findByText('Line 7: title missing')).toBeOnTheScreen();
+});
+
+test('mapping a custom shelf changes the counts', async () => {
+  await pickFile(readLibraryFixture('goodreads-resaved'));
+
+  await pressButton('to-read-fiction');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Read' }));
+
+  expect(await screen.findByLabelText('2 Read')).toBeOnTheScreen();
+});
+
+test('an ambiguous date disables the import until it is answered', async () => {
+  await pickFile('Title,Author,Exclusive Shelf,Date Read\nEmma,Jane Austen,read,3/4/2024');
+  expect(await screen.findByRole('button', { name: 'Import 1 book' })).toBeDisabled();
+
+  fireEvent.press(screen.getByRole('radio', { name: '3 April 2024' }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Import 1 book', disabled: false }),
+  ).toBeOnTheScreen();
+});
+
+test('a file over 20 MB is refused', async () => {
+  await pickFile('', 20 * 1024 * 1024 + 1);
+
+  expect(await screen.findByText(/larger than 20 MB/)).toBeOnTheScreen();
+});
+
+test('a yearly goal set in Statistics counts the books finished this year', async () => {
+  const user = await createTestUser();
+  await createTestListEntry(user, {
+    status: 'read',
+    percent: 100,
+    finishedAt: `${new Date().getFullYear()}-01-01`,
+  });
+  await renderApp({ user, initialUrl: '/statistics' });
+
+  await pressButton('Set a goal');
+  fireEvent.changeText(await screen.findByLabelText('Number of books'), '4');
+  await pressButton('Save goal');
+
+  expect(
+    await screen.findByRole('progressbar', { name: 'Goal progress' }),
+  ).toHaveAccessibilityValue({ now: 25 });
+});

@@ -1,0 +1,100 @@
+import { createCatalog, parseLibraryExport, planLibraryImport } from '@inkgrove/domain';
+
+import { getLibraryImportStore } from '@/features/library-import/store';
+
+import { adminFirestore } from '../support/admin';
+import { createTestUser } from '../support/createTestUser';
+import { generateGoodreadsFile } from '../support/libraryFiles';
+import { getListState, waitUntilListSynced } from '../support/listDevices';
+import { createTestListEntry, readListEntry } from '../support/listEntries';
+import { openTestDevice, type TestDevice } from '../support/openTestDevice';
+import { waitUntil } from '../support/waitUntil';
+
+function getImportState(device: TestDevice) {
+  return getLibraryImportStore(device.session).getState();
+}
+
+async function planGeneratedFile(device: TestDevice, rowCount: number) {
+  const { entriesByBookId } = await waitUntilListSynced(device);
+  const { entries } = parseLibraryExport(generateGoodreadsFile(rowCount));
+  const catalog = await createCatalog([]);
+  return planLibraryImport(entries, {
+    userId: device.session.uid,
+    now: Date.now(),
+    catalog,
+    entriesByBookId,
+  });
+}
+
+async function waitUntilImportEnds(device: TestDevice) {
+  await waitUntil(() => ['done', 'failed'].includes(getImportState(device).status));
+  return getImportState(device);
+}
+
+test('an import that a restart interrupts resumes by itself', async () => {
+  const user = await createTestUser();
+  const device = await openTestDevice(user);
+  const { newEntries } = await planGeneratedFile(device, 120);
+  getLibraryImportStore(device.session).subscribe(({ importedCount }) =>
+    device.connectivity.setOnline(importedCount === 0),
+  );
+  await getImportState(device).startImport(newEntries);
+  await waitUntil(() => getImportState(device).importedCount === 100);
+
+  await device.restart();
+  device.connectivity.setOnline(true);
+  await waitUntilImportEnds(device);
+
+  const snapshot = await adminFirestore
+    .collection('listEntries')
+    .where('userId', '==', user.uid)
+    .count()
+    .get();
+  expect(snapshot.data().count).toBe(120);
+});
+
+test('an import keeps an edit that another device made after the preview', async () => {
+  const user = await createTestUser();
+  const device = await openTestDevice(user);
+  const { newEntries } = await planGeneratedFile(device, 2);
+  await createTestListEntry(user, { book: newEntries[0]?.book, status: 'reading' });
+
+  await getImportState(device).startImport(newEntries);
+  await waitUntilImportEnds(device);
+
+  const storedEntries = await Promise.all(
+    newEntries.map(({ bookId }) => readListEntry(user, bookId)),
+  );
+  expect(storedEntries).toMatchObject([{ status: 'reading' }, { status: 'read' }]);
+});
+
+test('a restorable entry replaces its tombstone', async () => {
+  const user = await createTestUser();
+  const device = await openTestDevice(user);
+  const { newEntries } = await planGeneratedFile(device, 1);
+  const { bookId } = await createTestListEntry(user, {
+    book: newEntries[0]?.book,
+    deletedAt: Date.now(),
+  });
+  await waitUntil(() => getListState(device).entriesByBookId.has(bookId));
+  const { restorableEntries } = await planGeneratedFile(device, 1);
+
+  await getImportState(device).startImport(restorableEntries);
+  await waitUntilImportEnds(device);
+
+  expect(await readListEntry(user, bookId)).toMatchObject({ status: 'read', deletedAt: null });
+});
+
+test('an import stops with account_suspended for a suspended user', async () => {
+  const device = await openTestDevice(
+    await createTestUser({ suspendedUntil: Date.now() + 3_600_000 }),
+  );
+  const { newEntries } = await planGeneratedFile(device, 2);
+
+  await getImportState(device).startImport(newEntries);
+
+  expect(await waitUntilImportEnds(device)).toMatchObject({
+    status: 'failed',
+    error: { reason: 'account_suspended' },
+  });
+});
