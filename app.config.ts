@@ -1,0 +1,83 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.inkgrove';
+// The theme's `background` token. Expo evaluates this file without the app's modules.
+const BACKGROUND_COLOR = '#09090b';
+
+/** Android's map crashes without a key, so only a store build insists on one. */
+function readAndroidMapKey(): string | undefined {
+  const { GOOGLE_MAPS_ANDROID_API_KEY, EAS_BUILD_PROFILE, EAS_BUILD_PLATFORM } = process.env;
+  if (GOOGLE_MAPS_ANDROID_API_KEY) {
+    return GOOGLE_MAPS_ANDROID_API_KEY;
+  }
+  if (EAS_BUILD_PROFILE === 'production' && EAS_BUILD_PLATFORM === 'android') {
+    throw new Error('GOOGLE_MAPS_ANDROID_API_KEY must be set for an Android production build');
+  }
+  return undefined;
+}
+
+export default function createExpoConfig(): ExpoConfig {
+  const androidMapKey = readAndroidMapKey();
+
+  return {
+    name: 'Inkgrove',
+    slug: 'inkgrove',
+    scheme: 'inkgrove',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'dark',
+    backgroundColor: BACKGROUND_COLOR,
+    icon: './assets/images/icon.png',
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { NSLocationDefaultAccuracyReduced: true },
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: './assets/images/adaptive-icon.png',
+        monochromeImage: './assets/images/adaptive-icon-monochrome.png',
+        backgroundColor: BACKGROUND_COLOR,
+      },
+      blockedPermissions: [
+        'android.permission.ACCESS_FINE_LOCATION',
+        'android.permission.ACCESS_BACKGROUND_LOCATION',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      ['expo-router', { root: './src/app' }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/images/splash-icon.png',
+          imageWidth: 160,
+          backgroundColor: BACKGROUND_COLOR,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Inkgrove uses the photo you choose as the cover of a book you add.',
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Inkgrove uses your approximate area, about 1 km across, to show meetups near you. Your exact location never leaves your phone.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
+      ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 64 }],
+    ],
+    extra: { hasAndroidMapKey: androidMapKey !== undefined },
+  };
+}

@@ -1,0 +1,4 @@
+import { fileCleanup, testCleanup } from '../cleanup';
+
+afterEach(testCleanup.runTasks);
+afterAll(fileCleanup.runTasks);

@@ -1,0 +1,70 @@
+import path from 'node:path';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { renderRouter } from 'expo-router/testing-library';
+import { getReactNativePersistence } from 'firebase/auth';
+import type { PropsWithChildren } from 'react';
+
+import type { Services } from '@/services/Services';
+import { ServicesContext } from '@/services/useServices';
+
+import { testCleanup } from './cleanup';
+import { createTestServices } from './createTestServices';
+import { createUniqueId } from './factories';
+import { closeFirebaseClient, createTestFirebaseClient, signInAs } from './testFirebaseClient';
+
+const ROUTES_DIRECTORY = path.join(__dirname, '../../src/app');
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+interface RenderAppOptions {
+  /** Without a user, the app starts as a fresh install. */
+  user?: { uid: string };
+  initialUrl?: string;
+  /** Replaces fakes that must be prepared before the first render. */
+  services?: Partial<TestServices>;
+}
+
+function renderRoutes(services: Services, initialUrl: string) {
+  function ServicesProvider({ children }: PropsWithChildren) {
+    return <ServicesContext value={services}>{children}</ServicesContext>;
+  }
+  const view = renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: ServicesProvider });
+  // `renderRouter` installs fake timers, under which the Firebase SDK never connects.
+  jest.useRealTimers();
+  // Server responses arrive at any time, so React must not expect each update inside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  return view;
+}
+
+/** Renders the real routes against the emulators, and returns the fake phone services. */
+export async function renderApp({ user, initialUrl = '/', services }: RenderAppOptions = {}) {
+  const appName = createUniqueId('app');
+  const persistence = getReactNativePersistence(AsyncStorage);
+  let firebase = createTestFirebaseClient(appName, persistence);
+  if (user) {
+    await signInAs(firebase, user.uid);
+  }
+  const testServices = { ...createTestServices(firebase), ...services };
+  let view = renderRoutes(testServices, initialUrl);
+
+  async function closeApp() {
+    await view.unmountAsync();
+    await closeFirebaseClient(firebase);
+  }
+  testCleanup.addTask(closeApp);
+
+  return {
+    ...testServices,
+    get firebase() {
+      return firebase;
+    },
+    getPathname: () => view.getPathname(),
+    /** Starts the app again with the same fakes, device storage and persisted sign-in. */
+    restart: async (url = '/') => {
+      await closeApp();
+      firebase = createTestFirebaseClient(appName, persistence);
+      view = renderRoutes({ ...testServices, firebase }, url);
+    },
+  };
+}

@@ -1,0 +1,58 @@
+// Importing this module loads firestore.rules into an empty project of the test file's own. No
+// function listens to that project, so no trigger changes a document under test.
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import type { User } from '@inkgrove/domain';
+import { doc, type Firestore, setDoc, setLogLevel } from 'firebase/firestore';
+
+import { toStoredFields } from '../../dev/seed/toStoredFields';
+import { buildPublicProfile, buildUser, createUniqueId } from './factories';
+
+export { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+export { toStoredFields };
+
+let environment: RulesTestEnvironment;
+
+beforeAll(async () => {
+  // The SDK logs every denied write, which these tests cause on purpose.
+  setLogLevel('silent');
+  environment = await initializeTestEnvironment({
+    projectId: createUniqueId('demo-rules-'),
+    firestore: { rules: readFileSync(path.join(__dirname, '../../firestore.rules'), 'utf8') },
+  });
+});
+
+afterAll(() => environment.cleanup());
+
+/** Returns a client authenticated as `uid`, or an unauthenticated one for null. */
+export function getFirestoreAs(uid: string | null, claims: Record<string, unknown> = {}) {
+  const context =
+    uid === null
+      ? environment.unauthenticatedContext()
+      : environment.authenticatedContext(uid, claims);
+  // The library returns a compat instance, which the modular functions accept.
+  return context.firestore() as unknown as Firestore;
+}
+
+/** Writes a parsed document, bypassing the rules. */
+export function seedDocument(documentPath: string, document: object) {
+  return environment.withSecurityRulesDisabled((context) =>
+    setDoc(doc(context.firestore(), documentPath), toStoredFields(document)),
+  );
+}
+
+/** Stores a user, with a public profile when linked, and returns it with its client. */
+export async function createRulesUser({
+  isLinked = false,
+  ...overrides
+}: Partial<User> & { isLinked?: boolean } = {}) {
+  const user = buildUser({ isAnonymous: !isLinked, ...overrides });
+  await seedDocument(`users/${user.id}`, user);
+  if (!user.isAnonymous) {
+    await seedDocument(`publicProfiles/${user.id}`, buildPublicProfile(user));
+  }
+  const claims = user.role === 'moderator' ? { role: user.role } : {};
+  return { ...user, uid: user.id, firestore: getFirestoreAs(user.id, claims) };
+}

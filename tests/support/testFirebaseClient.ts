@@ -1,0 +1,36 @@
+import { deleteApp, initializeApp } from 'firebase/app';
+import { initializeAuth, inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
+import { initializeFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+import type { FirebaseClient } from '@/lib/firebase/FirebaseClient';
+
+import { connectToEmulators } from '../../dev/emulators/connectToEmulators';
+import { EMULATOR_FIREBASE_OPTIONS, LOOPBACK_HOST } from '../../dev/emulators/settings';
+import { adminAuth } from './admin';
+import { createUniqueId } from './factories';
+
+// Node has no XMLHttpRequest, which the React Native build of Firestore uses by default.
+const FIRESTORE_SETTINGS = { useFetchStreams: true, experimentalAutoDetectLongPolling: false };
+
+export function createTestFirebaseClient(
+  appName = createUniqueId('app'),
+  persistence = inMemoryPersistence,
+): FirebaseClient {
+  const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, appName);
+  const firebase = {
+    auth: initializeAuth(app, { persistence }),
+    firestore: initializeFirestore(app, FIRESTORE_SETTINGS),
+    functions: getFunctions(app),
+  };
+  connectToEmulators(firebase, LOOPBACK_HOST);
+  return firebase;
+}
+
+export async function signInAs(firebase: FirebaseClient, uid: string) {
+  await signInWithCustomToken(firebase.auth, await adminAuth.createCustomToken(uid));
+}
+
+export function closeFirebaseClient(firebase: FirebaseClient) {
+  return deleteApp(firebase.auth.app);
+}

@@ -1,0 +1,31 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+export const WAIT_TIMEOUT_MS = 45_000;
+const POLL_INTERVAL_MS = 100;
+
+/**
+ * Polls `condition` until it neither throws nor returns `false` or `null`, and returns its value.
+ * So a predicate, a lookup and a block of `expect` calls all work.
+ */
+export async function waitUntil<Value>(
+  condition: () => Value | false | null | Promise<Value | false | null>,
+  { timeoutMs = WAIT_TIMEOUT_MS, intervalMs = POLL_INTERVAL_MS } = {},
+): Promise<Value> {
+  const deadline = Date.now() + timeoutMs;
+  for (;;) {
+    let failure: unknown;
+    try {
+      const value = await condition();
+      if (value !== false && value !== null) {
+        return value;
+      }
+      failure = new Error(`condition still returned ${String(value)} after ${timeoutMs} ms`);
+    } catch (error) {
+      failure = error;
+    }
+    if (Date.now() >= deadline) {
+      throw failure;
+    }
+    await delay(intervalMs);
+  }
+}
