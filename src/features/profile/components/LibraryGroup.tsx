@@ -1,12 +1,17 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
+import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { useExportLibrary } from '@/features/library-import/hooks/useExportLibrary';
 
 import { RouteRow } from './RouteRow';
 
 export function LibraryGroup(): ReactElement {
+  const exportLibrary = useExportLibrary();
+
   return (
     <ListGroup title="Your reading" className="mt-2">
       <RouteRow
@@ -20,6 +25,13 @@ export function LibraryGroup(): ReactElement {
         title="Import a library"
         subtitle="From Goodreads or StoryGraph"
         path="/import"
+      />
+      <ListRow
+        icon={Upload}
+        title="Export my list"
+        subtitle="As a CSV file"
+        trailing={null}
+        onPress={exportLibrary}
       />
     </ListGroup>
   );

@@ -6,6 +6,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { SwitchRow } from '@/components/SwitchRow';
 import { showToast } from '@/components/toasts';
+import { LocationSharingRow } from '@/features/location/components/LocationSharingRow';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { updateUserSettings } from '@/lib/session/userDocument';
@@ -32,6 +33,7 @@ export function PreferenceGroup({ title }: { title?: string }): ReactElement {
   return (
     <ListGroup title={title}>
       {!isOnline && <OfflineNotice message="Offline. Connect to change these." className="px-0" />}
+      <LocationSharingRow />
       <ListVisibilityRow
         value={user.listVisibility}
         isAnonymous={user.isAnonymous}

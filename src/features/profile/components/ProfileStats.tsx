@@ -1,11 +1,13 @@
 import { groupListEntries } from '@inkgrove/domain';
 import { router } from 'expo-router';
 import BookCheck from 'lucide-react-native/icons/book-check';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { StatTile } from '@/components/StatTile';
+import { useMeetupCount } from '@/features/events/hooks/useMeetupCount';
 import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 import { useJoinedRoomCount } from '@/features/rooms/hooks/useJoinedRoomCount';
 
@@ -13,6 +15,7 @@ export function ProfileStats(): ReactElement {
   const entries = useListEntries();
   const readCount = useMemo(() => groupListEntries(entries).read.length, [entries]);
   const roomCount = useJoinedRoomCount();
+  const meetupCount = useMeetupCount();
 
   return (
     <View className="flex-row gap-2.5">
@@ -27,6 +30,12 @@ export function ProfileStats(): ReactElement {
         label="Rooms"
         value={roomCount}
         onPress={() => router.navigate('/')}
+      />
+      <StatTile
+        icon={MapPin}
+        label="Meetups"
+        value={meetupCount ?? '–'}
+        onPress={() => router.navigate('/meetups')}
       />
     </View>
   );
