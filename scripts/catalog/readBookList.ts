@@ -1,12 +1,19 @@
-import { bookSchema, type CatalogRecord, createBookId, type Genre, GENRES } from '@inkgrove/domain';
+import {
+  bookSchema,
+  type CatalogRecord,
+  createBookId,
+  type Genre,
+  GENRES,
+  normalizeSearchText,
+} from '@inkgrove/domain';
 
 import { type CsvRow, readCsvFile } from '../lib/readCsvFile';
 
 const AUTHOR_COLUMNS = ['author', 'authors'];
 const PAGE_COLUMNS = ['pages', 'page_count', 'number_of_pages'];
 const GENRE_COLUMNS = ['genre', 'genres'];
-// A spreadsheet writes 374 as "374.0" or "374,00"; "1.234" is ambiguous and does not match.
-const INTEGER_CELL = /^(-?\d+)(?:[.,]00?)?$/;
+// A spreadsheet writes 1463 as "1,463", "1.463", "1 463" or "1463.0".
+const INTEGER_CELL = /^(-?\d+(?:[., ]\d{3})?)(?:[.,]00?)?$/;
 
 export interface BookListRow {
   rowNumber: number;
@@ -23,7 +30,10 @@ export interface BookList {
 
 function getCell({ cells }: CsvRow, ...columnNames: string[]): string {
   const value = columnNames.map((name) => cells[name]).find(Boolean) ?? '';
-  return value.normalize('NFC').replace(/\s+/g, ' ');
+  return value
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 function splitList(cell: string): string[] {
@@ -37,12 +47,12 @@ function splitList(cell: string): string[] {
 function parseInteger(cell: string): number | string | null {
   if (cell === '') return null;
   const digits = INTEGER_CELL.exec(cell)?.[1];
-  return digits === undefined ? cell : Number(digits);
+  return digits === undefined ? cell : Number(digits.replace(/[., ]/, ''));
 }
 
 function listGenreNames(row: CsvRow): string[] {
-  return splitList(getCell(row, ...GENRE_COLUMNS).toLowerCase()).map((name) =>
-    name.replace(/ /g, '-'),
+  return splitList(getCell(row, ...GENRE_COLUMNS)).map((name) =>
+    normalizeSearchText(name).replace(/ /g, '-'),
   );
 }
 

@@ -1,8 +1,9 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { forEachInSlices } from './forEachInSlices';
-import { listQueryCorrections, type Vocabulary } from './listQueryCorrections';
+import { listQueryCorrections, listQuerySpellings } from './listQueryCorrections';
 import { tokenizeSearchText } from './tokenizeSearchText';
+import type { Vocabulary } from './vocabulary';
 
 export interface SearchOptions<Item> {
   limit: number;
@@ -114,7 +115,7 @@ export async function createSearchIndex<Item>(
   function search(query: string, options: SearchOptions<Item>): Item[] {
     const terms = tokenizeSearchText(query.slice(0, MAX_QUERY_LENGTH));
     if (terms.length === 0) return [];
-    const matches = findMatches([terms], options);
+    const matches = findMatches(listQuerySpellings(terms), options);
     if (matches.length < MIN_DIRECT_MATCH_COUNT) {
       matches.push(...findMatches(listQueryCorrections(vocabulary, terms), options));
     }

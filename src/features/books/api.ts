@@ -1,4 +1,11 @@
-import { type Book, bookCoverSchema, bookSchema, listQueryPrefixes } from '@inkgrove/domain';
+import {
+  type Book,
+  bookCoverSchema,
+  bookSchema,
+  type CustomBook,
+  customBookSchema,
+  listQueryPrefixes,
+} from '@inkgrove/domain';
 import { FieldPath, limit, query, where } from 'firebase/firestore';
 
 import { fetchDocument, fetchDocuments } from '@/lib/firebase/fetchDocuments';
@@ -12,9 +19,12 @@ const MAX_CUSTOM_BOOK_RESULTS = 10;
 export async function fetchCustomBook(
   session: Session,
   bookId: string,
-): Promise<Book | 'hidden' | null> {
+): Promise<CustomBook | 'hidden' | null> {
   try {
-    return await fetchDocument(getDocumentReference(session.firebase, 'books', bookId), bookSchema);
+    return await fetchDocument(
+      getDocumentReference(session.firebase, 'books', bookId),
+      customBookSchema,
+    );
   } catch (error) {
     if (getErrorReason(error) === 'permission_denied') {
       return 'hidden';

@@ -49,7 +49,6 @@ export function CoverField({
           {isCoverShown ? (
             <View className="h-[198px]">
               <Image
-                alt="Your cover"
                 accessibilityIgnoresInvertColors
                 source={{ uri: createJpegDataUri(coverBase64) }}
                 style={StyleSheet.absoluteFill}

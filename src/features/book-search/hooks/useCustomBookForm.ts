@@ -63,16 +63,13 @@ export function useCustomBookForm(initialTitle: string): CustomBookFormState {
     if (choice === null) {
       return;
     }
-    const listStore = getReadingListStore(session);
-    const savedBookId = choice === 'custom' ? bookId : choice.id;
     if (choice === 'custom') {
       await addCustomBook(session, { ...fields, id: bookId, coverBase64 });
     } else {
-      await listStore.getState().addBook(choice);
+      await getReadingListStore(session).getState().addBook(choice);
     }
-    const status = listStore.getState().entriesByBookId.get(savedBookId)?.status;
     allowNavigation();
-    router.dismissTo({ pathname: '/list', params: { status } });
+    router.dismissTo('/list');
   }
 
   function submitForm(): void {

@@ -26,7 +26,7 @@ export function PhotoCover(props: BookCoverProps): ReactElement {
   const frame = getCoverFrame(width);
   return (
     <Image
-      alt={`Cover of ${book.title}`}
+      aria-label={`Cover of ${book.title}`}
       accessibilityIgnoresInvertColors
       source={{ uri }}
       resizeMode="cover"

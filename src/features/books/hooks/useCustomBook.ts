@@ -1,4 +1,4 @@
-import { type Book, MINUTE_MS } from '@inkgrove/domain';
+import { type CustomBook, MINUTE_MS } from '@inkgrove/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Session } from '@/lib/session/Session';
@@ -8,7 +8,10 @@ import { fetchCustomBook } from '../api';
 
 const REVALIDATION_INTERVAL_MS = 10 * MINUTE_MS;
 
-async function loadCustomBook(session: Session, bookId: string): Promise<Book | 'hidden' | null> {
+async function loadCustomBook(
+  session: Session,
+  bookId: string,
+): Promise<CustomBook | 'hidden' | null> {
   const book = await fetchCustomBook(session, bookId);
   if (book === 'hidden') {
     await session.covers.deleteCover(bookId);
@@ -19,7 +22,7 @@ async function loadCustomBook(session: Session, bookId: string): Promise<Book | 
 export function useCustomBook(
   bookId: string,
   isEnabled = true,
-): UseQueryResult<Book | 'hidden' | null> {
+): UseQueryResult<CustomBook | 'hidden' | null> {
   const session = useSession();
   return useQuery({
     queryKey: ['customBook', bookId],
