@@ -36,8 +36,8 @@ export function SelectField({
     <Field {...fieldProps}>
       <View
         className={mergeClassNames(
-          'flex-row items-center rounded-field border bg-surface',
-          error ? 'border-danger' : 'border-border',
+          'flex-row items-center rounded-field border bg-text/[0.06]',
+          error ? 'border-danger' : 'border-text/[0.07]',
         )}
       >
         <PressableScale

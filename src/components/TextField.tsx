@@ -42,7 +42,7 @@ export function TextField({
     <Field label={label} error={error} hint={hint} counter={counter} className={className}>
       <View
         className={mergeClassNames(
-          'flex-row items-center gap-3 rounded-field border border-border bg-surface px-4',
+          'flex-row items-center gap-3 rounded-field border border-text/[0.07] bg-text/[0.06] px-4',
           isFocused && 'border-primary',
           error && 'border-danger',
           editable === false && 'opacity-60',

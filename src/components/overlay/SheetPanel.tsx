@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/Text';
 import { useBottomInset } from '@/components/useBottomInset';
+import { MIN_TOUCH_TARGET } from '@/theme/layout';
 
 import { Backdrop } from './Backdrop';
 import { createDragToCloseGesture } from './createDragToCloseGesture';
@@ -24,7 +25,7 @@ export interface SheetPanelProps {
   children?: ReactNode;
 }
 
-const EDGE_SPACING = 16;
+const BOTTOM_PADDING = 16;
 
 export function SheetPanel({
   onClose,
@@ -56,12 +57,12 @@ export function SheetPanel({
       <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end">
         <Backdrop label="Close sheet" onPress={onClose} />
         <Animated.View
-          style={[{ flexShrink: 1, marginTop: top + EDGE_SPACING }, slideStyle]}
+          style={[{ flexShrink: 1, marginTop: top + MIN_TOUCH_TARGET }, slideStyle]}
           onLayout={(event) => panelHeight.set(event.nativeEvent.layout.height)}
         >
           <View
             className="-mx-px shrink rounded-t-sheet border border-b-0 border-border-strong bg-surface"
-            style={{ paddingBottom: bottomInset + EDGE_SPACING }}
+            style={{ paddingBottom: bottomInset + BOTTOM_PADDING }}
           >
             <GestureDetector gesture={createDragToCloseGesture(dragOffset, onClose)}>
               <View collapsable={false} className="gap-1 px-5 pb-3 pt-2.5">

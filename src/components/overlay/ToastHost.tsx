@@ -1,7 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { dialogStore } from '@/components/dialogs';
+import { mergeClassNames } from '@/components/mergeClassNames';
 import { pointerEventStyles } from '@/components/pointerEventStyles';
 import { dismissAllToasts, toastStore } from '@/components/toasts';
 import { useBottomInset } from '@/components/useBottomInset';
@@ -11,8 +14,11 @@ import { ToastCard } from './ToastCard';
 /** Clears the tab bar, a bottom action bar and the chat composer. */
 const BOTTOM_OFFSET = 100;
 
+/** Toasts move to the top while a dialog is open, so that they never cover its buttons. */
 export function ToastHost(): ReactElement {
   const toasts = useStore(toastStore, (state) => state.toasts);
+  const isDialogOpen = useStore(dialogStore, (state) => state.requests.length > 0);
+  const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
 
   useEffect(() => dismissAllToasts, []);
@@ -23,8 +29,14 @@ export function ToastHost(): ReactElement {
       style={[StyleSheet.absoluteFill, pointerEventStyles.boxNone]}
     >
       <View
-        className="flex-1 items-center justify-end gap-2 px-5"
-        style={[pointerEventStyles.boxNone, { paddingBottom: bottomInset + BOTTOM_OFFSET }]}
+        className={mergeClassNames(
+          'mt-3 flex-1 items-center gap-2 px-5',
+          isDialogOpen ? 'justify-start' : 'justify-end',
+        )}
+        style={[
+          pointerEventStyles.boxNone,
+          { paddingTop: top, paddingBottom: bottomInset + BOTTOM_OFFSET },
+        ]}
       >
         {/* New toasts stack on top, so an Undo does not move when another toast arrives. */}
         {toasts.map((toast) => <ToastCard key={toast.id} toast={toast} />).reverse()}
