@@ -1,0 +1,1 @@
+export { MeetupsScreen as default } from '@/features/events/screens/MeetupsScreen';

@@ -1,0 +1,1 @@
+export { AttendeesScreen as default } from '@/features/events/screens/AttendeesScreen';

@@ -1,0 +1,1 @@
+export { CreateEventScreen as default } from '@/features/events/screens/CreateEventScreen';

@@ -1,0 +1,50 @@
+import { type Event, HOUR_MS, MINUTE_MS } from '@inkgrove/domain';
+
+import { readFields } from '../support/admin';
+import { createStoredUser, createTestEvent } from '../support/createTestEvent';
+import { createTestUser } from '../support/createTestUser';
+
+async function createCheckIn(overrides: Partial<Event> & { attendees?: [] }) {
+  const [host, attendee] = await Promise.all([
+    createTestUser({ isLinked: true }),
+    createStoredUser(),
+  ]);
+  const event = await createTestEvent({
+    host,
+    attendees: [attendee],
+    startsAt: Date.now(),
+    ...overrides,
+  });
+  const request = { eventId: event.id, userId: attendee.id };
+  return { ...request, callCheckIn: () => host.callFunction('checkInAttendee', request) };
+}
+
+test.each([
+  ['29 minutes before the start', 29 * MINUTE_MS, 'scheduled' as const],
+  ['23 hours after the end', -25 * HOUR_MS, 'ended' as const],
+])('checking in twice %s awards 10 stars once', async (_, startOffsetMs, status) => {
+  const { eventId, userId, callCheckIn } = await createCheckIn({
+    startsAt: Date.now() + startOffsetMs,
+    status,
+  });
+
+  await callCheckIn();
+  await callCheckIn();
+
+  expect(await readFields(`attendances/${eventId}_${userId}`)).toMatchObject({ checkedIn: true });
+  expect(await readFields(`users/${userId}`)).toMatchObject({ stars: 10 });
+});
+
+test.each<[string, Parameters<typeof createCheckIn>[0], string]>([
+  ['an hour before the start', { startsAt: Date.now() + HOUR_MS }, 'check_in_closed'],
+  ['25 hours after the end', { startsAt: Date.now() - 27 * HOUR_MS }, 'check_in_closed'],
+  ['for a cancelled event', { status: 'cancelled' }, 'event_cancelled'],
+  ["for another host's event", { hostId: 'otherHost' }, 'not_event_host'],
+  ['for a user who has not joined', { attendees: [] }, 'attendance_not_found'],
+])('checkInAttendee fails %s', async (_, overrides, reason) => {
+  const { userId, callCheckIn } = await createCheckIn(overrides);
+
+  await expect(callCheckIn()).rejects.toMatchObject({ details: { reason } });
+
+  expect(await readFields(`users/${userId}`)).toMatchObject({ stars: 0 });
+});

@@ -1,0 +1,88 @@
+import { type Coordinates, DAY_MS, type Event, HOUR_MS } from '@inkgrove/domain';
+
+import { fetchEventsInNearbyCells } from '@/features/events/api/eventLists';
+import {
+  fetchHostedEvents,
+  fetchJoinedEvents,
+  fetchOwnEventCount,
+  fetchPastEvents,
+} from '@/features/events/api/ownEvents';
+
+import { createTestEvent } from '../support/createTestEvent';
+import { createTestUser } from '../support/createTestUser';
+import { buildVenueFields, createIsolatedPosition } from '../support/eventFactories';
+import { openTestDevice } from '../support/openTestDevice';
+
+async function openUserSession() {
+  const user = await createTestUser({ isLinked: true });
+  return { user, session: (await openTestDevice(user)).session };
+}
+
+function createEventAt(coordinates: Coordinates, overrides: Partial<Event>) {
+  return createTestEvent({ ...buildVenueFields(coordinates), ...overrides });
+}
+
+function listTitles({ items }: { items: Event[] }) {
+  return items.map(({ title }) => title);
+}
+
+test('the Nearby query reads no distant, ended, cancelled or hidden event', async () => {
+  const { session } = await openUserSession();
+  const origin = createIsolatedPosition(-60);
+  await Promise.all([
+    createEventAt(origin, { title: 'Later', startsAt: Date.now() + 2 * DAY_MS }),
+    createEventAt({ ...origin, lat: -60.2 }, { title: 'Sooner', startsAt: Date.now() + DAY_MS }),
+    createEventAt({ ...origin, lat: -61 }, { title: 'Distant' }),
+    createEventAt(origin, { title: 'Ended', status: 'ended', startsAt: Date.now() - DAY_MS }),
+    createEventAt(origin, { title: 'Cancelled', status: 'cancelled' }),
+    createEventAt(origin, { title: 'Hidden', hidden: true }),
+  ]);
+
+  const page = await fetchEventsInNearbyCells(session, origin, null);
+
+  expect(listTitles(page)).toEqual(['Sooner', 'Later']);
+});
+
+test("a user's events are split into going, hosting and past", async () => {
+  const { user, session } = await openUserSession();
+  await Promise.all([
+    createTestEvent({ title: 'Joined', attendees: [user] }),
+    createTestEvent({ title: 'Waitlisted', waitlistedUsers: [user] }),
+    createTestEvent({ title: 'Hidden', attendees: [user], hidden: true }),
+    createTestEvent({ title: 'Hosted', host: user }),
+    createTestEvent({ title: 'Joined earlier', attendees: [user], startsAt: Date.now() - DAY_MS }),
+    createTestEvent({ title: 'Hosted earlier', host: user, startsAt: Date.now() - 2 * DAY_MS }),
+  ]);
+
+  expect(listTitles(await fetchJoinedEvents(session, null))).toEqual(['Joined', 'Waitlisted']);
+  expect(listTitles(await fetchHostedEvents(session, null))).toEqual(['Hosted']);
+  expect(listTitles(await fetchPastEvents(session, null))).toEqual([
+    'Joined earlier',
+    'Hosted earlier',
+  ]);
+});
+
+test('past events with equal ends are paged 20 at a time without a gap or a repeat', async () => {
+  const { user, session } = await openUserSession();
+  const pastFields = { status: 'ended', startsAt: Date.now() - 5 * HOUR_MS } as const;
+  await Promise.all(
+    Array.from({ length: 25 }, (_, index) =>
+      createTestEvent(
+        index % 2 === 0 ? { ...pastFields, host: user } : { ...pastFields, attendees: [user] },
+      ),
+    ),
+  );
+
+  const firstPage = await fetchPastEvents(session, null);
+  const secondPage = await fetchPastEvents(session, firstPage.nextCursor);
+
+  expect([firstPage.items.length, secondPage.items.length]).toEqual([20, 5]);
+  expect(new Set([...firstPage.items, ...secondPage.items].map(({ id }) => id)).size).toBe(25);
+});
+
+test('the meetup count adds joined and hosted events', async () => {
+  const { user, session } = await openUserSession();
+  await Promise.all([createTestEvent({ attendees: [user] }), createTestEvent({ host: user })]);
+
+  expect(await fetchOwnEventCount(session)).toBe(2);
+});
