@@ -76,7 +76,7 @@ export default function createExpoConfig(): ExpoConfig {
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
-      ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 64 }],
+      ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 256 }],
     ],
     extra: { hasAndroidMapKey: androidMapKey !== undefined },
   };

@@ -1,10 +1,10 @@
 import '../emulators/environment';
 
-import { countDocuments, getCollection } from '../../functions/src/lib/documents';
+import { findUser } from '../../functions/src/lib/users';
 import { runWithoutTriggers } from '../emulators/runWithoutTriggers';
 import { seedFollows } from './follows';
 import { seedLists } from './lists';
-import { getReaderEmail, seedReaders, TEST_LOGINS } from './readers';
+import { getReaderEmail, getReaderId, seedReaders, TEST_LOGINS } from './readers';
 import { seedRooms } from './rooms';
 import { seedEvents } from './seedEvents';
 
@@ -19,6 +19,11 @@ async function seedCommunity(now: number): Promise<void> {
   await seedFollows(now);
 }
 
+async function isSeeded(): Promise<boolean> {
+  // Nobody can sign in as an anonymous reader of the seed, so this one is never deleted.
+  return (await findUser(getReaderId('robin'))) !== null;
+}
+
 function printTestLogins(): void {
   console.log('\nTest logins (choose "Sign in"; the code is printed in this terminal):');
   for (const [label, name] of Object.entries(TEST_LOGINS)) {
@@ -27,8 +32,8 @@ function printTestLogins(): void {
 }
 
 async function seedEmulators(): Promise<void> {
-  if ((await countDocuments(getCollection('users'))) === 0) {
-    console.log('Seeding the empty database…');
+  if (!(await isSeeded())) {
+    console.log('Seeding the database…');
     await seedCommunity(Date.now());
   }
   printTestLogins();

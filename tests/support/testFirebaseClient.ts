@@ -10,7 +10,7 @@ import { EMULATOR_FIREBASE_OPTIONS, LOOPBACK_HOST } from '../../dev/emulators/se
 import { adminAuth } from './admin';
 import { createUniqueId } from './factories';
 
-// Node has no XMLHttpRequest, which the React Native build of Firestore uses by default.
+// Makes the React Native build of Firestore stream over Node's fetch.
 const FIRESTORE_SETTINGS = { useFetchStreams: true, experimentalAutoDetectLongPolling: false };
 
 export function createTestFirebaseClient(

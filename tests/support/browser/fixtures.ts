@@ -26,14 +26,14 @@ async function createAuthStorageEntry(uid: string) {
 
 export const test = baseTest.extend<{ openApp: (options?: OpenAppOptions) => Promise<Page> }>({
   /** Each call opens a separate device. An uncaught error in any of them fails the test. */
-  openApp: async ({ browser, baseURL = '' }, provideFixture) => {
+  openApp: async ({ browser, baseURL }, provideFixture) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
     await provideFixture(async ({ user, path = '/' } = {}) => {
       const localStorage = user ? [await createAuthStorageEntry(user.uid)] : [];
       const context = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
+        storageState: { cookies: [], origins: [{ origin: baseURL ?? '', localStorage }] },
       });
       contexts.push(context);
       // With PREVIEW_URL, an edit to a source file would otherwise reload the page in mid-test.
