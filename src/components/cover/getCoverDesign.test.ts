@@ -1,8 +1,8 @@
-import { GENRES } from '@inkgrove/domain';
+import { GENRES, type Genre } from '@inkgrove/domain';
 
 import { getCoverDesign } from './getCoverDesign';
 
-function createDesigns(genre) {
+function createDesigns(genre: Genre) {
   return Array.from({ length: 500 }, (_, index) => getCoverDesign({ id: `book-${index}`, genre }));
 }
 

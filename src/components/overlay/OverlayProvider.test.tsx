@@ -12,7 +12,7 @@ import { showToast } from '@/components/toasts';
 import { OverlayProvider } from './OverlayProvider';
 
 function SheetExample() {
-  const [sheetName, setSheetName] = useState('actions');
+  const [sheetName, setSheetName] = useState<string | null>('actions');
   const [page, setPage] = useState('');
   const closeSheet = () => setSheetName(null);
 
@@ -51,7 +51,7 @@ function openConfirmation() {
   return confirmationPromise;
 }
 
-function pressButton(name) {
+function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
@@ -117,10 +117,10 @@ test("Android's back button closes only the topmost overlay", () => {
   const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
   renderOpenSheet();
   openConfirmation();
-  const [, newestListener] = addListenerSpy.mock.lastCall;
+  const newestListener = addListenerSpy.mock.lastCall?.[1];
 
   act(() => {
-    newestListener();
+    newestListener?.({ type: 'hardwareBackPress', timeStamp: 0 });
   });
 
   expect(screen.queryByText('Remove this book?')).toBeNull();

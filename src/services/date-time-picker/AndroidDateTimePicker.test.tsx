@@ -5,11 +5,12 @@ import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 
 const SELECTED_DATE = new Date('2027-03-01T09:00:00Z');
 
-function renderPicker(mode) {
-  const openSpy = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue(undefined);
+function renderPicker(mode: 'date' | 'datetime') {
+  const openDialog = jest.fn();
+  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(openDialog);
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
   render(<AndroidDateTimePicker mode={mode} title="Starts" value={new Date(0)} {...callbacks} />);
-  return { ...callbacks, getDialogOptions: () => openSpy.mock.lastCall[0] };
+  return { ...callbacks, getDialogOptions: () => openDialog.mock.lastCall[0] };
 }
 
 afterEach(() => jest.restoreAllMocks());
