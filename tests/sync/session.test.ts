@@ -26,6 +26,13 @@ function waitUntilSessionOpens(device: TestDevice, uid: string) {
   });
 }
 
+function waitUntilSignedOut(device: TestDevice) {
+  return waitUntil(() => {
+    const state = getSessionState(device);
+    return state.status === 'signed_out' && state;
+  });
+}
+
 test('signOut leaves no key on the device', async () => {
   const device = await openTestDevice(await createTestUser());
   await addBookOffline(device);
@@ -41,9 +48,7 @@ test('the outbox outlasts an expired sign-in and is sent when the user returns',
   const book = await addBookOffline(device);
   // The SDK signs out by itself when the refresh token is no longer valid.
   await device.session.firebase.auth.signOut();
-  await waitUntil(() =>
-    expect(getSessionState(device)).toEqual({ status: 'signed_out', isExpired: true }),
-  );
+  expect((await waitUntilSignedOut(device)).isExpired).toBe(true);
 
   device.connectivity.setOnline(true);
   await signInAs(device.session.firebase, user.uid);
@@ -70,7 +75,5 @@ test('a device signs out when its user document is deleted', async () => {
 
   await adminFirestore.doc(`users/${user.uid}`).delete();
 
-  await waitUntil(() =>
-    expect(getSessionState(device)).toEqual({ status: 'signed_out', isExpired: false }),
-  );
+  expect((await waitUntilSignedOut(device)).isExpired).toBe(false);
 });
