@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { timestampSchema } from '../schemas';
 
+export const MAX_BLOCKED_USERS = 1000;
+
 export const blockSchema = z.object({
   id: z.string(),
   blockerId: z.string(),

@@ -1,0 +1,39 @@
+import Lock from 'lucide-react-native/icons/lock';
+
+import { confirmAction } from '@/components/dialogs';
+import { showToast } from '@/components/toasts';
+import { runSystemAction } from '@/features/events/runSystemAction';
+import { getReadingListStore } from '@/features/reading-list/store';
+import { useSession } from '@/lib/session/useSession';
+import { useServices } from '@/services/useServices';
+
+import { formatListShareText } from '../formatListShareText';
+
+function confirmSharingPrivateList(): Promise<boolean> {
+  return confirmAction({
+    icon: Lock,
+    title: 'Your list is private',
+    message: 'The message names your latest books. Your list on Inkgrove stays private.',
+    confirmLabel: 'Share',
+  });
+}
+
+/** Returns a function that opens the system share sheet with the user's list as text. */
+export function useShareList(): () => void {
+  const session = useSession();
+  const { files } = useServices();
+
+  async function shareList(): Promise<void> {
+    const user = session.userStore.getState();
+    const { entries, isLoaded } = getReadingListStore(session).getState();
+    if (entries.every(({ isAbandoned }) => isAbandoned)) {
+      showToast({
+        message: isLoaded ? 'Add a book to share your list.' : 'Your list is still loading.',
+      });
+    } else if (user.listVisibility !== 'private' || (await confirmSharingPrivateList())) {
+      await files.shareText(formatListShareText(user, entries));
+    }
+  }
+
+  return () => runSystemAction(shareList(), 'Your list couldn’t be shared.');
+}
