@@ -1,5 +1,6 @@
 /** The top-level Firestore collections. A room's messages are its `messages` subcollection. */
 export type CollectionId =
+  | 'activities'
   | 'attendances'
   | 'blocks'
   | 'bookCovers'

@@ -50,6 +50,7 @@ export const ERROR_REASONS = [
   'waitlist_full',
   'check_in_closed',
 
+  'block_limit',
   'not_moderator',
   'report_duplicate',
   'report_own_content',

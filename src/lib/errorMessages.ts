@@ -1,6 +1,7 @@
 import {
   CODE_RESEND_INTERVAL_SECONDS,
   type ErrorReason,
+  MAX_BLOCKED_USERS,
   MAX_CODE_ATTEMPTS,
   MAX_CODES_PER_EMAIL_PER_DAY,
   MAX_CODES_PER_NETWORK_PER_HOUR,
@@ -9,6 +10,7 @@ import {
   MAX_JOINED_ROOMS,
   MAX_LIST_ENTRIES,
   MAX_NEW_ROOMS_PER_DAY,
+  MAX_REPORTS_PER_DAY,
   MAX_WAITLIST_LENGTH,
 } from '@inkgrove/domain';
 
@@ -65,10 +67,11 @@ export const ERROR_MESSAGES: Record<ErrorReason, string> = {
   waitlist_full: `The waitlist is full. It holds ${MAX_WAITLIST_LENGTH} readers.`,
   check_in_closed: 'Check-in opens 30 minutes before the start and closes 24 hours after the end.',
 
+  block_limit: `You can block up to ${formatNumber(MAX_BLOCKED_USERS)} readers. Unblock one first.`,
   not_moderator: 'Only moderators can do this.',
   report_duplicate: 'You’ve already reported this.',
   report_own_content: 'You can’t report yourself.',
-  report_limit: 'You’ve sent as many reports as one day allows.',
+  report_limit: `You can send ${MAX_REPORTS_PER_DAY} reports a day. Try again tomorrow.`,
   report_target_not_found: 'This is no longer here, so there is nothing to report.',
   report_already_resolved: 'Another moderator has already handled this.',
   report_about_moderator: 'Another moderator has to review reports about you.',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useRejectedBlockToast } from '@/features/blocking/hooks/useRejectedBlockToast';
 import { useNotificationBanners } from '@/features/notifications/hooks/useNotificationBanners';
 import { LevelUpDialog } from '@/features/profile/components/LevelUpDialog';
 import { useStarAwardToasts } from '@/features/profile/hooks/useStarAwardToasts';
@@ -10,6 +11,7 @@ import { useRejectedMembershipToast } from '@/features/rooms/hooks/useRejectedMe
 export function SessionEffects(): ReactElement {
   useStarAwardToasts();
   useNotificationBanners();
+  useRejectedBlockToast();
   useRejectedEditToast();
   useRejectedMembershipToast();
   return <LevelUpDialog />;

@@ -1,3 +1,4 @@
+import { getBlockStore } from '@/features/blocking/store';
 import { getCustomBookQueue } from '@/features/book-search/store';
 import { getMessageQueue } from '@/features/chat/stores/messageQueue';
 import { watchMessageCache } from '@/features/chat/stores/watchMessageCache';
@@ -9,6 +10,7 @@ import type { Session } from '@/lib/session/Session';
 
 /** Creates the stores that can hold unfinished work, so that it resumes before their screens open. */
 export function startSessionStores(session: Session): void {
+  getBlockStore(session);
   getReadingListStore(session);
   getCustomBookQueue(session);
   getLibraryImportStore(session);

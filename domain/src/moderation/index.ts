@@ -1,1 +1,5 @@
+export * from './containsContactDetails';
+export * from './contracts';
+export * from './reportForm';
 export * from './reportTarget';
+export * from './slurs';

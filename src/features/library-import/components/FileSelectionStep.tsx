@@ -1,4 +1,3 @@
-import { isSuspended } from '@inkgrove/domain';
 import { useMutation } from '@tanstack/react-query';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -16,9 +15,9 @@ import { OfflineNotice } from '@/components/OfflineNotice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
-import { useCurrentUser } from '@/lib/session/useCurrentUser';
+import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
+import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { useIsOnline } from '@/lib/useIsOnline';
-import { useNow } from '@/lib/useNow';
 import { useServices } from '@/services/useServices';
 
 import { getFileErrorMessage } from '../getFileErrorMessage';
@@ -31,7 +30,7 @@ export function FileSelectionStep({
 }): ReactElement {
   const { files } = useServices();
   const isOnline = useIsOnline();
-  const isUserSuspended = isSuspended(useCurrentUser(), useNow());
+  const isSuspended = useSuspensionEnd() !== null;
   const picking = useMutation({
     mutationFn: () => pickLibraryFile(files),
     onSuccess: (file) => onSelect(file),
@@ -45,12 +44,13 @@ export function FileSelectionStep({
       footer={
         <>
           {picking.isError && <Notice tone="danger" message={getFileErrorMessage(picking.error)} />}
+          <SuspensionNotice activity="import a library" />
           {!isOnline && <OfflineNotice message="Offline. Importing needs a connection." />}
           <Button
             label="Choose a CSV file"
             icon={FileUp}
             isLoading={picking.isPending}
-            disabled={!isOnline || isUserSuspended}
+            disabled={!isOnline || isSuspended}
             onPress={() => picking.mutate()}
           />
         </>

@@ -3,12 +3,13 @@ import { readingGoalFormSchema, replaceReadingGoal } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { FormSheet } from '@/components/FormSheet';
 import { FormTextField } from '@/components/FormTextField';
-import { FormSheet } from '@/features/reading-list/components/FormSheet';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { updateUserSettings } from '@/lib/session/userDocument';
 import { useSession } from '@/lib/session/useSession';
+import { useIsOnline } from '@/lib/useIsOnline';
 
 interface GoalSheetProps {
   year: number;
@@ -17,6 +18,7 @@ interface GoalSheetProps {
 
 export function GoalSheet({ year, onClose }: GoalSheetProps): ReactElement {
   const session = useSession();
+  const isOnline = useIsOnline();
   const { readingGoals } = useCurrentUser();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(readingGoalFormSchema),
@@ -30,7 +32,7 @@ export function GoalSheet({ year, onClose }: GoalSheetProps): ReactElement {
       });
       onClose();
     } catch (error) {
-      setError('bookCount', { message: getErrorMessage(error) });
+      setError('root', { message: getErrorMessage(error) });
     }
   });
 
@@ -39,6 +41,8 @@ export function GoalSheet({ year, onClose }: GoalSheetProps): ReactElement {
       title={`Your ${year} goal`}
       submitLabel="Save goal"
       formState={formState}
+      errorMessage={formState.errors.root?.message}
+      offlineMessage={isOnline ? undefined : 'Offline. Saving a goal needs a connection.'}
       onSubmit={submitForm}
       onClose={onClose}
     >

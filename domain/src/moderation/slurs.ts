@@ -1,0 +1,78 @@
+import {
+  asteriskCensorStrategy,
+  DataSet,
+  englishDataset,
+  type EnglishProfaneWord,
+  englishRecommendedTransformers,
+  RegExpMatcher,
+  TextCensor,
+} from 'obscenity';
+
+/** The library's data set also lists swearing and anatomy, which talk about books needs ("Moby-Dick"). */
+const SLUR_NAMES = new Set<EnglishProfaneWord | undefined>([
+  'abo',
+  'abeed',
+  'africoon',
+  'arabush',
+  'boonga',
+  'chingchong',
+  'chink',
+  'dyke',
+  'fag',
+  'kike',
+  'nigger',
+  'retard',
+  'spastic',
+  'tranny',
+]);
+
+/** Names, titles and idioms that contain a listed word. */
+const ALLOWED_TERMS = [
+  'chink in',
+  'chink of',
+  'chinks in',
+  'chinks of',
+  'dykes to watch out for',
+  'fagan',
+  'fagin',
+  'fagles',
+  'niger',
+  'niggard',
+  'niggl',
+  'pachinko',
+  'retardant',
+  'snigger',
+  'thorndyke',
+  'van dyke',
+];
+
+const censor = new TextCensor().setStrategy(asteriskCensorStrategy());
+let cachedMatcher: RegExpMatcher | undefined;
+
+function createMatcher(): RegExpMatcher {
+  const { blacklistedTerms, whitelistedTerms = [] } = new DataSet<{
+    originalWord: EnglishProfaneWord;
+  }>()
+    .addAll(englishDataset)
+    .removePhrasesIf(({ metadata }) => !SLUR_NAMES.has(metadata?.originalWord))
+    .build();
+  return new RegExpMatcher({
+    blacklistedTerms,
+    whitelistedTerms: [...whitelistedTerms, ...ALLOWED_TERMS],
+    ...englishRecommendedTransformers,
+  });
+}
+
+function getMatcher(): RegExpMatcher {
+  cachedMatcher ??= createMatcher();
+  return cachedMatcher;
+}
+
+export function containsSlur(text: string): boolean {
+  return getMatcher().hasMatch(text);
+}
+
+/** Replaces each slur with asterisks. */
+export function maskSlurs(text: string): string {
+  return censor.applyTo(text, getMatcher().getAllMatches(text));
+}
