@@ -1,19 +1,51 @@
 import { z } from 'zod';
 
+import type { User } from '../accounts/user';
 import { bookSchema } from '../books/book';
-import { reviewSchema } from '../reading-list/listEntry';
-import { timestampSchema } from '../schemas';
+import { type ListEntry, type Review, reviewSchema } from '../reading-list/listEntry';
+import { type Activity, activitySchema } from './activity';
 
-export const feedItemSchema = reviewSchema.extend({
-  id: z.string(),
+/** Keeps a feed page small, and a fan-out transaction under Firestore's 10 MiB. */
+const MAX_FEED_REVIEW_LENGTH = 2000;
+const NO_REVIEW: Review = { rating: null, review: null, hasSpoilers: false };
+
+export const feedItemSchema = activitySchema.extend({
   /** The follower whose feed holds the item. */
   userId: z.string(),
-  actorId: z.string(),
   actorHandle: z.string(),
   actorLevel: z.number().int().positive(),
-  action: z.enum(['started', 'finished']),
-  bookId: z.string(),
   book: bookSchema,
-  createdAt: timestampSchema,
+  ...reviewSchema.shape,
 });
 export type FeedItem = z.infer<typeof feedItemSchema>;
+
+export function getFeedItemId(followerId: string, activityId: string): string {
+  return `${followerId}_${activityId}`;
+}
+
+function truncateReview({ rating, review, hasSpoilers }: Review): Review {
+  const codePoints = Array.from(review ?? '');
+  const isTooLong = codePoints.length > MAX_FEED_REVIEW_LENGTH;
+  return {
+    rating,
+    review: isTooLong ? `${codePoints.slice(0, MAX_FEED_REVIEW_LENGTH).join('')}…` : review,
+    hasSpoilers,
+  };
+}
+
+export function createFeedItem(
+  followerId: string,
+  activity: Activity,
+  actor: Pick<User, 'handle' | 'level'>,
+  entry: ListEntry,
+): FeedItem {
+  return {
+    ...activity,
+    ...(activity.action === 'finished' ? truncateReview(entry) : NO_REVIEW),
+    id: getFeedItemId(followerId, activity.id),
+    userId: followerId,
+    actorHandle: actor.handle,
+    actorLevel: actor.level,
+    book: entry.book,
+  };
+}

@@ -1,3 +1,5 @@
+export * from './activity';
 export * from './block';
 export * from './feedItem';
 export * from './follow';
+export * from './listEntryWrite';

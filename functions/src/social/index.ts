@@ -1,1 +1,3 @@
-export {};
+export { onBlockCreated } from './applyBlock';
+export { publishOnListEntryWritten } from './publishListEntry';
+export { onFollowWritten } from './syncFollow';

@@ -1,0 +1,51 @@
+import { type Block, blockSchema, followSchema, getFollowId } from '@inkgrove/domain';
+import { onDocumentCreated } from 'firebase-functions/firestore';
+
+import { releaseSeatsWithHost } from '../events/releaseUserSeats';
+import { firestore } from '../lib/admin';
+import { deleteDocuments } from '../lib/batches';
+import { hasBlocked } from '../lib/blocks';
+import { getCollection, parseSnapshot, readDocument } from '../lib/documents';
+
+/** A follow newer than `blockedAt` was made after an unblock, so a late event leaves it alone. */
+function deleteFollow(followerId: string, followeeId: string, blockedAt: number): Promise<void> {
+  const reference = getCollection('follows').doc(getFollowId(followerId, followeeId));
+  return firestore.runTransaction(async (transaction) => {
+    const follow = await readDocument(reference, followSchema, transaction);
+    if (follow !== null && follow.createdAt <= blockedAt) {
+      transaction.delete(reference);
+    }
+  });
+}
+
+/** Ends the follows and seats between two users, and clears the blocker's notices. Safe to repeat. */
+export async function applyBlock({
+  blockerId,
+  blockedId,
+  createdAt,
+}: Pick<Block, 'blockerId' | 'blockedId' | 'createdAt'>): Promise<void> {
+  await deleteFollow(blockedId, blockerId, createdAt);
+  await deleteFollow(blockerId, blockedId, createdAt);
+  if (!(await hasBlocked(blockerId, blockedId))) {
+    return;
+  }
+  await releaseSeatsWithHost(blockedId, blockerId);
+  // The blocker can no longer open the blocked host's events to leave them.
+  await releaseSeatsWithHost(blockerId, blockedId);
+  await deleteDocuments(
+    getCollection('notifications')
+      .where('userId', '==', blockerId)
+      .where('actorId', '==', blockedId),
+  );
+}
+
+export const onBlockCreated = onDocumentCreated(
+  { document: 'blocks/{blockId}', retry: true },
+  async ({ data }) => {
+    if (data !== undefined) {
+      // A block copied by an account merge keeps a `createdAt` from before it took effect here.
+      const createdAt = data.createTime.toMillis();
+      await applyBlock({ ...parseSnapshot(data, blockSchema), createdAt });
+    }
+  },
+);

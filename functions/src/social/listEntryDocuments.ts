@@ -1,0 +1,25 @@
+import { type Activity, getListEntryId, type ListEntry, listEntrySchema } from '@inkgrove/domain';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { warn } from 'firebase-functions/logger';
+
+import { getCollection } from '../lib/documents';
+
+/** Treats an invalid entry as missing: a client wrote it, and throwing would retry for days. */
+export function parseListEntry(snapshot: DocumentSnapshot | undefined): ListEntry | null {
+  if (!snapshot?.exists) {
+    return null;
+  }
+  const result = listEntrySchema.safeParse({ ...snapshot.data(), id: snapshot.id });
+  if (!result.success) {
+    warn(`${snapshot.ref.path} fails listEntrySchema: ${result.error.message}`);
+  }
+  return result.data ?? null;
+}
+
+export async function findActivityEntry(
+  { actorId, bookId }: Activity,
+  transaction: Transaction,
+): Promise<ListEntry | null> {
+  const reference = getCollection('listEntries').doc(getListEntryId(actorId, bookId));
+  return parseListEntry(await transaction.get(reference));
+}

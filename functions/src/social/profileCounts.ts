@@ -1,0 +1,27 @@
+import { LIST_STATUSES, type PublicProfile } from '@inkgrove/domain';
+import type { Query } from 'firebase-admin/firestore';
+
+import { queryListEntries } from '../accounts/countListEntries';
+import { countDocuments, getCollection } from '../lib/documents';
+import { reconcileField } from '../lib/reconcileField';
+
+function updateCount(userId: string, field: keyof PublicProfile, query: Query): Promise<void> {
+  const reference = getCollection('publicProfiles').doc(userId);
+  return reconcileField(reference, field, () => countDocuments(query));
+}
+
+export async function updateListCounts(userId: string): Promise<void> {
+  await Promise.all(
+    LIST_STATUSES.map((status) =>
+      updateCount(userId, `${status}Count`, queryListEntries(userId).where('status', '==', status)),
+    ),
+  );
+}
+
+export async function updateFollowCounts(followerId: string, followeeId: string): Promise<void> {
+  const follows = getCollection('follows');
+  await Promise.all([
+    updateCount(followerId, 'followingCount', follows.where('followerId', '==', followerId)),
+    updateCount(followeeId, 'followerCount', follows.where('followeeId', '==', followeeId)),
+  ]);
+}
