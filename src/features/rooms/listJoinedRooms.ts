@@ -1,4 +1,4 @@
-import type { Room } from '@inkgrove/domain';
+import { isAuthorBlocked, type Room } from '@inkgrove/domain';
 
 import type { RoomSummary } from './stores/roomSummaryStore';
 
@@ -10,6 +10,7 @@ export interface JoinedRoom {
 
 interface JoinedRoomSources {
   userId: string;
+  blockedUserIds: ReadonlySet<string>;
   joinTimes: Record<string, number>;
   readTimes: Record<string, number>;
   summaries: Record<string, RoomSummary>;
@@ -18,6 +19,7 @@ interface JoinedRoomSources {
 /** Returns the joined rooms that exist, the most recently active or joined first. */
 export function listJoinedRooms({
   userId,
+  blockedUserIds,
   joinTimes,
   readTimes,
   summaries,
@@ -27,7 +29,7 @@ export function listJoinedRooms({
     if (!room) {
       return [];
     }
-    if (!latestMessage) {
+    if (!latestMessage || isAuthorBlocked(latestMessage, blockedUserIds)) {
       return [{ room, isUnread: false }];
     }
     const { authorId, sentAt } = latestMessage;

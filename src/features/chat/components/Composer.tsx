@@ -1,4 +1,4 @@
-import { messageBodySchema, type Room } from '@inkgrove/domain';
+import { containsContactDetails, messageBodySchema, type Room } from '@inkgrove/domain';
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement, Ref } from 'react';
@@ -13,6 +13,7 @@ import { mergeClassNames } from '@/components/mergeClassNames';
 import { showErrorToast } from '@/components/showErrorToast';
 import { useSession } from '@/lib/session/useSession';
 
+import { confirmContactDetails } from '../confirmContactDetails';
 import { useProgressSharing } from '../hooks/useProgressSharing';
 import { getDraftStore, updateDraft } from '../stores/draftStore';
 import { submitDraft } from '../submitDraft';
@@ -34,6 +35,13 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
   const { body, replyToId } = useStore(getDraftStore(session, room.id), (state) => state.value);
   const { progressPercent, isFirstTime, toggleSharing } = useProgressSharing(room);
   const isInline = body.length <= MAX_INLINE_LENGTH;
+
+  async function sendDraft(): Promise<void> {
+    if (!containsContactDetails(body) || (await confirmContactDetails())) {
+      await submitDraft(session, room.id, progressPercent);
+      onSend();
+    }
+  }
 
   return (
     <View className="gap-2 border-t border-border px-4 py-3">
@@ -60,7 +68,7 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
             value={body}
             onChangeText={(text) => updateDraft(session, room.id, { body: text })}
             className={mergeClassNames(
-              'max-h-[132px] min-h-[46px] py-3 pl-4 pr-2 leading-[22px]',
+              'max-h-[112px] min-h-[46px] py-3 pl-4 pr-2 leading-[22px]',
               isInline ? 'flex-1' : 'self-stretch',
             )}
           />
@@ -80,9 +88,7 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
           variant="primary"
           disabled={!messageBodySchema.safeParse(body).success}
           className="mb-px"
-          onPress={() =>
-            void submitDraft(session, room.id, progressPercent).then(onSend, showErrorToast)
-          }
+          onPress={() => void sendDraft().catch(showErrorToast)}
         />
       </View>
     </View>

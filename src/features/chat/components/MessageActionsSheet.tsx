@@ -1,4 +1,4 @@
-import type { Message } from '@inkgrove/domain';
+import type { Message, ReportTarget } from '@inkgrove/domain';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Reply from 'lucide-react-native/icons/reply';
@@ -11,6 +11,7 @@ import { showToast } from '@/components/toasts';
 import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
 
+import { useSafetyActions } from '../hooks/useSafetyActions';
 import { getHistoryStore } from '../stores/historyStore';
 import type { MessageRowData } from '../timeline/buildTimelineRows';
 import { getMessageText } from '../timeline/getMessageText';
@@ -21,6 +22,7 @@ interface MessageActionsSheetProps {
   row: MessageRowData;
   canPost: boolean;
   onReply: (message: Message) => void;
+  onReport: (target: ReportTarget) => void;
   onClose: () => void;
 }
 
@@ -46,12 +48,16 @@ export function MessageActionsSheet({
   row,
   canPost,
   onReply,
+  onReport,
   onClose,
 }: MessageActionsSheetProps): ReactElement {
   const { message, state, isCovered } = row;
   const session = useSession();
   const isOwn = message.authorId === session.uid;
   const canRespond = canPost && state === 'sent' && !isCovered;
+  const safetyActions = useSafetyActions(message, () =>
+    onReport({ type: 'message', id: message.id, roomId: message.roomId }),
+  );
 
   const actions: SheetActionItem[] = [
     { isVisible: canRespond, icon: Reply, title: 'Reply', runAction: () => onReply(message) },
@@ -68,6 +74,7 @@ export function MessageActionsSheet({
       isDanger: true,
       runAction: () => confirmAndDeleteMessage(session, message),
     },
+    ...safetyActions,
   ];
   return (
     <Sheet isOpen label="Message actions" onClose={onClose}>

@@ -3,6 +3,8 @@ import type { ComponentProps, ReactElement } from 'react';
 import { BottomActionBar } from '@/components/BottomActionBar';
 import { Button } from '@/components/Button';
 import { OfflineNotice } from '@/components/OfflineNotice';
+import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
+import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { useMembership } from '@/features/rooms/hooks/useMembership';
 import { useIsOnline } from '@/lib/useIsOnline';
 
@@ -12,6 +14,7 @@ import { Composer } from './Composer';
 export function RoomFooter(composerProps: ComponentProps<typeof Composer>): ReactElement {
   const { isJoined, joinRoom } = useMembership(composerProps.room);
   const isOnline = useIsOnline();
+  const isSuspended = useSuspensionEnd() !== null;
 
   if (!isJoined) {
     return (
@@ -21,6 +24,13 @@ export function RoomFooter(composerProps: ComponentProps<typeof Composer>): Reac
           <Button label="Join room" onPress={joinRoom} />
         </BottomActionBar>
       </>
+    );
+  }
+  if (isSuspended) {
+    return (
+      <BottomActionBar>
+        <SuspensionNotice activity="send messages" />
+      </BottomActionBar>
     );
   }
   return (

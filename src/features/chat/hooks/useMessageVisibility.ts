@@ -1,6 +1,7 @@
 import type { Room } from '@inkgrove/domain';
 import { useMemo, useState } from 'react';
 
+import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
 import { useSession } from '@/lib/session/useSession';
 
 import { useSpoilerProtection } from './useSpoilerProtection';
@@ -13,7 +14,7 @@ export function useMessageVisibility(
 ): Pick<TimelineContextValue, 'visibility' | 'revealMessage' | 'expandRun'> {
   const viewerId = useSession().uid;
   const { thresholdPercent } = useSpoilerProtection(room);
-  const blockedUserIds = NO_IDS;
+  const blockedUserIds = useBlockedUserIds();
   const [revealedIds, setRevealedIds] = useState(NO_IDS);
   const [expandedIds, setExpandedIds] = useState(NO_IDS);
 

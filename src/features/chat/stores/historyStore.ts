@@ -18,6 +18,7 @@ export interface HistoryState extends LiveHistory {
   restartListener: () => void;
   addDeliveredMessage: (message: Message) => Promise<void>;
   deleteMessage: (messageId: string) => Promise<void>;
+  rewriteCache: () => Promise<void>;
 }
 
 function createHistoryStore(session: Session, roomId: string): StoreApi<HistoryState> {
@@ -37,6 +38,7 @@ function createHistoryStore(session: Session, roomId: string): StoreApi<HistoryS
     restartListener,
     addDeliveredMessage,
     deleteMessage,
+    rewriteCache,
   }));
 
   const loading = readCachedHistory(session, roomId).then((history) => {
@@ -88,6 +90,11 @@ function createHistoryStore(session: Session, roomId: string): StoreApi<HistoryS
         message.id === messageId ? { ...message, ...MESSAGE_TOMBSTONE_FIELDS } : message,
       ),
     }));
+  }
+
+  async function rewriteCache(): Promise<void> {
+    await loading;
+    await writeCachedHistory(session, roomId, store.getState());
   }
 
   function cacheHistory(): void {

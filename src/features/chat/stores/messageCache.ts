@@ -1,6 +1,7 @@
-import { type Message, messageSchema } from '@inkgrove/domain';
+import { isAuthorBlocked, type Message, messageSchema } from '@inkgrove/domain';
 import { z } from 'zod';
 
+import { getBlockStore } from '@/features/blocking/store';
 import type { Session } from '@/lib/session/Session';
 
 import { MESSAGE_PAGE_SIZE } from '../api/messages';
@@ -40,12 +41,18 @@ export function readCachedHistory(
   return session.storage.cache.read(KEY_PREFIX + roomId, messageHistorySchema);
 }
 
+/** Stores the latest page without the messages of blocked authors. */
 export function writeCachedHistory(
   session: Session,
   roomId: string,
   history: MessageHistory,
 ): Promise<void> {
-  return session.storage.cache.write(KEY_PREFIX + roomId, truncateToLatestPage(history));
+  const { blockedUserIds } = getBlockStore(session).getState();
+  const latestPage = truncateToLatestPage(history);
+  const messages = latestPage.messages.filter(
+    (message) => !isAuthorBlocked(message, blockedUserIds),
+  );
+  return session.storage.cache.write(KEY_PREFIX + roomId, { ...latestPage, messages });
 }
 
 export function removeCachedHistory(session: Session, roomId: string): Promise<void> {

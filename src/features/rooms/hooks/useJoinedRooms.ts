@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
 import { useSession } from '@/lib/session/useSession';
 
 import { type JoinedRoom, listJoinedRooms } from '../listJoinedRooms';
@@ -11,6 +12,7 @@ import { getRoomSummaryStore } from '../stores/roomSummaryStore';
 /** Returns null until the device cache or the server has answered. */
 export function useJoinedRooms(): JoinedRoom[] | null {
   const session = useSession();
+  const blockedUserIds = useBlockedUserIds();
   const joinTimes = useStore(getMembershipStore(session), (state) => state.joinTimes);
   const readTimes = useStore(getReadTimeStore(session), (state) =>
     state.isLoaded ? state.value : null,
@@ -21,10 +23,16 @@ export function useJoinedRooms(): JoinedRoom[] | null {
     if (joinTimes === null || readTimes === null) {
       return null;
     }
-    const joinedRooms = listJoinedRooms({ userId: session.uid, joinTimes, readTimes, summaries });
+    const joinedRooms = listJoinedRooms({
+      userId: session.uid,
+      blockedUserIds,
+      joinTimes,
+      readTimes,
+      summaries,
+    });
     const isAnyRoomLoading = Object.keys(joinTimes).some(
       (roomId) => summaries[roomId]?.room === undefined,
     );
     return joinedRooms.length === 0 && isAnyRoomLoading ? null : joinedRooms;
-  }, [session, joinTimes, readTimes, summaries]);
+  }, [session, blockedUserIds, joinTimes, readTimes, summaries]);
 }

@@ -1,5 +1,6 @@
-import { isMessageRemoved } from '@inkgrove/domain';
+import { isAuthorBlocked, isMessageRemoved } from '@inkgrove/domain';
 
+import { getBlockStore } from '@/features/blocking/store';
 import type { Observer, Unsubscribe } from '@/lib/firebase/subscriptions';
 import type { Session } from '@/lib/session/Session';
 
@@ -16,14 +17,21 @@ export function watchLatestMessage(
   roomId: string,
   { onData, onError }: Observer<MessageHeader | null>,
 ): Unsubscribe {
+  const blockStore = getBlockStore(session);
   let isWide = false;
+  let lastHeaders: MessageHeader[] | null = null;
   let unsubscribe = subscribeToMessageHeaders(session, roomId, 1, {
     onData: handleHeaders,
     onError,
   });
 
   function handleHeaders(headers: MessageHeader[]): void {
-    const latestMessage = headers.find((header) => !isMessageRemoved(header)) ?? null;
+    lastHeaders = headers;
+    const { blockedUserIds } = blockStore.getState();
+    const latestMessage =
+      headers.find(
+        (header) => !isMessageRemoved(header) && !isAuthorBlocked(header, blockedUserIds),
+      ) ?? null;
     if (latestMessage === null && headers.length > 0 && !isWide) {
       isWide = true;
       unsubscribe();
@@ -36,5 +44,11 @@ export function watchLatestMessage(
     }
   }
 
-  return () => unsubscribe();
+  const unsubscribeFromBlocks = blockStore.subscribe(
+    () => lastHeaders && handleHeaders(lastHeaders),
+  );
+  return () => {
+    unsubscribe();
+    unsubscribeFromBlocks();
+  };
 }

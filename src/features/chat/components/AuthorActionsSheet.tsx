@@ -1,0 +1,30 @@
+import type { Message, ReportTarget } from '@inkgrove/domain';
+import type { ReactElement } from 'react';
+
+import { Sheet } from '@/components/Sheet';
+
+import { useSafetyActions } from '../hooks/useSafetyActions';
+import { SheetActionList } from './SheetActionList';
+
+interface AuthorActionsSheetProps {
+  message: Message;
+  onReport: (target: ReportTarget) => void;
+  onClose: () => void;
+}
+
+export function AuthorActionsSheet({
+  message,
+  onReport,
+  onClose,
+}: AuthorActionsSheetProps): ReactElement {
+  const { authorId, authorHandle, authorLevel } = message;
+  const actions = useSafetyActions(
+    message,
+    () => authorId !== null && onReport({ type: 'user', id: authorId }),
+  );
+  return (
+    <Sheet isOpen title={authorHandle} subtitle={`Level ${authorLevel} reader`} onClose={onClose}>
+      <SheetActionList actions={actions} onClose={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,125 @@
+import { DAY_MS, type CustomBook, type Room } from '@inkgrove/domain';
+
+import { getCatalogBook } from '../../dev/seed/catalogBooks';
+import { ensureGenreRooms } from '../../functions/src/rooms/ensureGenreRooms';
+import { adminFirestore, readFields, writeDocument } from '../support/admin';
+import { addRoomMember } from '../support/createTestRoom';
+import { createTestUser, type TestUser } from '../support/createTestUser';
+import { buildBook } from '../support/factories';
+import { waitUntil } from '../support/waitUntil';
+
+async function createCustomBook(overrides: Partial<CustomBook> = {}) {
+  const book = {
+    ...buildBook({ source: 'custom' }),
+    createdBy: 'creator',
+    createdAt: Date.now(),
+    hidden: false,
+    ...overrides,
+  };
+  await writeDocument(`books/${book.id}`, book);
+  return book;
+}
+
+async function createBookRoom(user: TestUser, bookId: string) {
+  const { room } = await user.callFunction<{ room: Room }>('createBookRoom', { bookId });
+  return room;
+}
+
+test("createBookRoom returns a catalog book's room", async () => {
+  const book = getCatalogBook('Dune');
+
+  const room = await createBookRoom(await createTestUser(), book.id);
+
+  expect(room).toMatchObject({
+    id: `book-${book.id}`,
+    kind: 'book',
+    name: 'Dune',
+    book: { author: 'Frank Herbert' },
+  });
+});
+
+test('two users who create a room at once get the same room', async () => {
+  const book = await createCustomBook();
+  const users = await Promise.all([createTestUser(), createTestUser()]);
+
+  const [firstRoom, secondRoom] = await Promise.all(
+    users.map((user) => createBookRoom(user, book.id)),
+  );
+
+  expect(firstRoom).toEqual(secondRoom);
+  expect((await adminFirestore.collection('rooms').where('bookId', '==', book.id).get()).size).toBe(
+    1,
+  );
+});
+
+test('createBookRoom rejects an unknown book', async () => {
+  await expect(createBookRoom(await createTestUser(), 'unknown')).rejects.toMatchObject({
+    details: { reason: 'book_not_found' },
+  });
+});
+
+test('createBookRoom rejects a suspended user', async () => {
+  const book = await createCustomBook();
+  const user = await createTestUser({ suspendedUntil: Date.now() + DAY_MS });
+
+  await expect(createBookRoom(user, book.id)).rejects.toMatchObject({
+    details: { reason: 'account_suspended' },
+  });
+});
+
+test('createBookRoom rejects the 31st room of a day', async () => {
+  const user = await createTestUser();
+  await writeDocument(`rateLimits/createBookRoom_${user.uid}`, {
+    count: 29,
+    expiresAt: Date.now() + DAY_MS,
+  });
+  await createBookRoom(user, (await createCustomBook()).id);
+
+  await expect(createBookRoom(user, (await createCustomBook()).id)).rejects.toMatchObject({
+    details: { reason: 'room_limit' },
+  });
+});
+
+test("a room follows its custom book's title, without the creator's uid", async () => {
+  const book = await createCustomBook();
+  const room = await createBookRoom(await createTestUser(), book.id);
+
+  await adminFirestore.doc(`books/${book.id}`).update({ title: 'Corrected' });
+
+  await waitUntil(async () =>
+    expect(await readFields(`rooms/${room.id}`)).toMatchObject({
+      name: 'Corrected',
+      searchPrefixes: { corr: true },
+    }),
+  );
+  expect(await readFields(`rooms/${room.id}`)).not.toHaveProperty('book.createdBy');
+});
+
+test('hiding a custom book deletes its room', async () => {
+  const book = await createCustomBook();
+  const room = await createBookRoom(await createTestUser(), book.id);
+
+  await adminFirestore.doc(`books/${book.id}`).update({ hidden: true });
+
+  await waitUntil(async () => expect(await readFields(`rooms/${room.id}`)).toBeNull());
+});
+
+test('a room that is created again counts its earlier members', async () => {
+  const book = await createCustomBook();
+  const user = await createTestUser();
+  await addRoomMember(`book-${book.id}`, user.uid);
+
+  expect(await createBookRoom(user, book.id)).toMatchObject({ memberCount: 1 });
+});
+
+test('concurrent calls of ensureGenreRooms leave one room for each of the 16 genres', async () => {
+  await Promise.all([ensureGenreRooms(), ensureGenreRooms()]);
+
+  expect((await adminFirestore.collection('rooms').where('kind', '==', 'genre').get()).size).toBe(
+    16,
+  );
+  expect(await readFields('rooms/genre-science-fiction')).toMatchObject({
+    name: 'Sci-Fi',
+    searchPrefixes: { fiction: true },
+  });
+});

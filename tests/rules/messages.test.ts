@@ -1,0 +1,150 @@
+import { DAY_MS, type Message, MESSAGE_TOMBSTONE_FIELDS } from '@inkgrove/domain';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  type Firestore,
+  getDocs,
+  limit,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore';
+
+import { createRulesMember, type RulesUser } from '../support/createRulesMember';
+import { buildMessage, buildRoom } from '../support/createTestRoom';
+import {
+  assertFails,
+  assertSucceeds,
+  createRulesUser,
+  getFirestoreAs,
+  seedDocument,
+  toStoredFields,
+} from '../support/rules';
+
+const room = buildRoom();
+const messagesPath = `rooms/${room.id}/messages`;
+let author: RulesUser;
+
+beforeAll(async () => {
+  await seedDocument(`rooms/${room.id}`, room);
+  author = await createRulesMember(room.id, { stars: 50 });
+});
+
+function writeMessage(user: RulesUser, overrides = {}) {
+  const message = {
+    ...buildMessage(room.id, { author: user }),
+    sentAt: serverTimestamp(),
+    ...overrides,
+  };
+  return setDoc(doc(user.firestore, messagesPath, message.id), toStoredFields(message));
+}
+
+async function seedMessage(overrides: Partial<Message> = {}) {
+  const message = buildMessage(room.id, { author, ...overrides });
+  await seedDocument(`${messagesPath}/${message.id}`, message);
+  return message.id;
+}
+
+function listMessages(firestore: Firestore) {
+  return getDocs(query(collection(firestore, messagesPath), limit(50)));
+}
+
+describe('reading', () => {
+  test('a user who has not joined lists the messages', async () => {
+    await assertSucceeds(listMessages((await createRulesUser()).firestore));
+  });
+
+  test('a signed-out client cannot list the messages', async () => {
+    await assertFails(listMessages(getFirestoreAs(null)));
+  });
+});
+
+describe('creating', () => {
+  test.each([
+    ['1,000 characters', { body: 'a'.repeat(1000) }],
+    ['500 emoji', { body: '📚'.repeat(500) }],
+    ['progress and a reply', { progressPercent: 100, replyToId: 'message-1' }],
+    ['the level before the latest level-up', { authorLevel: 1 }],
+  ])('a member sends a message with %s', async (_description, overrides) => {
+    await assertSucceeds(writeMessage(author, overrides));
+  });
+
+  test.each([
+    ['1,001 characters', { body: 'a'.repeat(1001) }],
+    ['501 emoji', { body: '📚'.repeat(501) }],
+    ['only whitespace', { body: ' \n ' }],
+    ["another user's id", { authorId: 'otheruser' }],
+    ['another handle', { authorHandle: 'moderator' }],
+    ["a level above the author's", { authorLevel: 3 }],
+    ['a client time', { sentAt: new Date() }],
+    ["another room's id", { roomId: 'genre-poetry' }],
+    ['progress above 100', { progressPercent: 101 }],
+    ['a path as replyToId', { replyToId: 'a/b' }],
+    ['reaction counts', { reactionCounts: { love: 99 } }],
+    ['an extra field', { isPinned: true }],
+  ])('a message with %s is denied', async (_description, overrides) => {
+    await assertFails(writeMessage(author, overrides));
+  });
+
+  test('a user who has not joined cannot send', async () => {
+    await assertFails(writeMessage(await createRulesUser()));
+  });
+
+  test.each(['suspendedUntil', 'rateLimitedUntil'])(
+    'a member cannot send before %s',
+    async (fieldName) => {
+      await assertFails(
+        writeMessage(await createRulesMember(room.id, { [fieldName]: Date.now() + DAY_MS })),
+      );
+    },
+  );
+
+  test.each(['suspendedUntil', 'rateLimitedUntil'])(
+    'a member sends after %s',
+    async (fieldName) => {
+      await assertSucceeds(
+        writeMessage(await createRulesMember(room.id, { [fieldName]: Date.now() - DAY_MS })),
+      );
+    },
+  );
+
+  test('a resend cannot overwrite the stored message', async () => {
+    await assertFails(writeMessage(author, { id: await seedMessage() }));
+  });
+});
+
+describe('changing', () => {
+  test('the author replaces a message with a tombstone', async () => {
+    await assertSucceeds(
+      updateDoc(doc(author.firestore, messagesPath, await seedMessage()), MESSAGE_TOMBSTONE_FIELDS),
+    );
+  });
+
+  test.each(['reader', 'moderator'] as const)(
+    "a %s cannot write another user's tombstone",
+    async (role) => {
+      const { firestore } = await createRulesMember(room.id, { isLinked: true, role });
+
+      await assertFails(
+        updateDoc(doc(firestore, messagesPath, await seedMessage()), MESSAGE_TOMBSTONE_FIELDS),
+      );
+    },
+  );
+
+  test.each([
+    ['edit the text', {}, { body: 'Edited' }],
+    ['write reaction counts', {}, { reactionCounts: { love: 99 } }],
+    ['unhide a message', { hidden: true, body: '' }, { hidden: false }],
+    ['restore a tombstone', MESSAGE_TOMBSTONE_FIELDS, { body: 'Restored', isDeleted: false }],
+  ])('the author cannot %s', async (_description, storedFields, changes) => {
+    await assertFails(
+      updateDoc(doc(author.firestore, messagesPath, await seedMessage(storedFields)), changes),
+    );
+  });
+
+  test('the author cannot delete the document', async () => {
+    await assertFails(deleteDoc(doc(author.firestore, messagesPath, await seedMessage())));
+  });
+});

@@ -1,0 +1,83 @@
+import { DAY_MS, getReactionId } from '@inkgrove/domain';
+import { deleteDoc, doc, getDoc, serverTimestamp, setDoc } from 'firebase/firestore';
+
+import { createRulesMember, type RulesUser } from '../support/createRulesMember';
+import { buildMessage, buildRoom } from '../support/createTestRoom';
+import { assertFails, assertSucceeds, createRulesUser, seedDocument } from '../support/rules';
+
+const room = buildRoom();
+const message = buildMessage(room.id);
+
+beforeAll(async () => {
+  await seedDocument(`rooms/${room.id}`, room);
+  await seedDocument(`rooms/${room.id}/messages/${message.id}`, message);
+});
+
+function getReactionReference(caller: RulesUser, userId = caller.uid, messageId = message.id) {
+  return doc(caller.firestore, 'reactions', getReactionId(room.id, messageId, userId));
+}
+
+function buildReactionFields(userId: string) {
+  return {
+    roomId: room.id,
+    messageId: message.id,
+    userId,
+    type: 'love',
+    createdAt: serverTimestamp(),
+  };
+}
+
+function writeReaction(caller: RulesUser, overrides = {}) {
+  const fields = { ...buildReactionFields(caller.uid), ...overrides };
+  return setDoc(getReactionReference(caller, fields.userId, fields.messageId), fields);
+}
+
+test('a member creates, changes, reads and deletes their reaction', async () => {
+  const member = await createRulesMember(room.id);
+
+  await assertSucceeds(writeReaction(member));
+  await assertSucceeds(writeReaction(member, { type: 'laugh' }));
+  await assertSucceeds(getDoc(getReactionReference(member)));
+  await assertSucceeds(deleteDoc(getReactionReference(member)));
+});
+
+test.each([
+  ['an unknown type', { type: 'angry' }],
+  ['a message that does not exist', { messageId: 'missing' }],
+  ["another user's id", { userId: 'otheruser' }],
+  ['an extra field', { weight: 10 }],
+])('a reaction with %s is denied', async (_description, overrides) => {
+  await assertFails(writeReaction(await createRulesMember(room.id), overrides));
+});
+
+test('a second reaction under another document id is denied', async () => {
+  const member = await createRulesMember(room.id);
+
+  await assertFails(
+    setDoc(
+      doc(member.firestore, 'reactions', `second_${member.uid}`),
+      buildReactionFields(member.uid),
+    ),
+  );
+});
+
+test('a user who has not joined cannot react', async () => {
+  await assertFails(writeReaction(await createRulesUser()));
+});
+
+test('a suspended member cannot react', async () => {
+  await assertFails(
+    writeReaction(await createRulesMember(room.id, { suspendedUntil: Date.now() + DAY_MS })),
+  );
+});
+
+test("a member can neither read nor delete another user's reaction", async () => {
+  const [owner, member] = await Promise.all([
+    createRulesMember(room.id),
+    createRulesMember(room.id),
+  ]);
+  await writeReaction(owner);
+
+  await assertFails(getDoc(getReactionReference(member, owner.uid)));
+  await assertFails(deleteDoc(getReactionReference(member, owner.uid)));
+});

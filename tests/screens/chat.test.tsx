@@ -1,0 +1,159 @@
+import { type ListEntry, MINUTE_MS } from '@inkgrove/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { renderRoom, typeMessage } from '../support/chatScreen';
+import {
+  addRoomMember,
+  createTestMessage,
+  createTestMessages,
+  createTestRoom,
+} from '../support/createTestRoom';
+import { createTestUser } from '../support/createTestUser';
+import { buildBook } from '../support/factories';
+import { createTestListEntry, writeListEntries } from '../support/listEntries';
+import { pressByLabel } from '../support/pressByLabel';
+import { renderApp } from '../support/renderApp';
+import { waitUntil } from '../support/waitUntil';
+
+const READING_AT_42: Partial<ListEntry> = { status: 'reading', percent: 42, currentPage: 126 };
+
+async function createMemberInRoom() {
+  const book = buildBook();
+  const [room, user] = await Promise.all([createTestRoom(book), createTestUser()]);
+  await addRoomMember(room.id, user.uid, Date.now() - MINUTE_MS);
+  return { book, roomId: room.id, user };
+}
+
+/** Searches drawn text and labels, also where a screen reader would not reach them. */
+function expectTextAbsent(pattern: RegExp) {
+  const options = { includeHiddenElements: true };
+  expect(
+    screen.queryAllByText(pattern, options).length +
+      screen.queryAllByLabelText(pattern, options).length,
+  ).toBe(0);
+}
+
+test('offline and after a restart, an unread room opens with its cache, its draft and a marked gap', async () => {
+  const { roomId, user } = await createMemberInRoom();
+  await createTestMessage(roomId, { body: 'Anyone here?' });
+  const app = await renderApp({ user });
+  await pressByLabel(/, New messages, /);
+  await screen.findByText('Anyone here?');
+  await typeMessage('A draft');
+  await pressByLabel('Back');
+  await waitUntil(() => screen.queryByText('New messages') === null);
+  await createTestMessage(roomId);
+  await screen.findByText('New messages');
+
+  act(() => app.connectivity.setOnline(false));
+  await app.restart();
+  await pressByLabel(/, New messages, /);
+
+  expect(await screen.findByText('Anyone here?')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('A draft')).toBeOnTheScreen();
+  expect(screen.getByText('Newer messages load when you reconnect')).toBeOnTheScreen();
+});
+
+test('blocking an author removes their message and its quote', async () => {
+  const [{ roomId, user }, author] = await Promise.all([createMemberInRoom(), createTestUser()]);
+  const message = await createTestMessage(roomId, { author, body: 'Buy my course' });
+  await createTestMessage(roomId, { replyToId: message.id, body: 'No thanks' });
+  await renderRoom(user, roomId);
+
+  fireEvent(await screen.findByLabelText(`${author.handle}, level 1`), 'longPress');
+  await pressByLabel(`Block ${author.handle}`);
+  await pressByLabel('Block');
+
+  expect(await screen.findByText('This message isn’t available.')).toBeOnTheScreen();
+  expectTextAbsent(/Buy my course/);
+});
+
+describe('spoilers', () => {
+  async function renderRoomWithSpoiler() {
+    const { book, roomId, user } = await createMemberInRoom();
+    const entry = await createTestListEntry(user, { book, ...READING_AT_42 });
+    const spoiler = await createTestMessage(roomId, {
+      body: 'The gardener did it',
+      progressPercent: 78,
+      authorHandle: 'marcus',
+    });
+    await createTestMessage(roomId, { body: 'No way', replyToId: spoiler.id });
+    await renderRoom(user, roomId);
+    await screen.findByText('Spoilers hidden past your 42%');
+    await screen.findByText('No way');
+    return entry;
+  }
+
+  test('a covered text is in no quote or label until a tap reveals it', async () => {
+    await renderRoomWithSpoiler();
+    expectTextAbsent(/gardener/);
+
+    await pressByLabel(/^marcus: Written at 78%/);
+
+    expect(screen.getByLabelText(/^marcus: The gardener did it/)).toBeOnTheScreen();
+  });
+
+  test('a covered message opens when the progress passes it', async () => {
+    const entry = await renderRoomWithSpoiler();
+
+    await writeListEntries([{ ...entry, percent: 80, currentPage: 240, updatedAt: Date.now() }]);
+
+    expect(await screen.findByLabelText(/^marcus: The gardener did it/)).toBeOnTheScreen();
+  });
+
+  test('the room setting shows all messages', async () => {
+    await renderRoomWithSpoiler();
+
+    await pressByLabel('Room options');
+    await pressByLabel('Show all messages');
+    await pressByLabel('Close sheet');
+
+    expect(await screen.findByLabelText(/^marcus: The gardener did it/)).toBeOnTheScreen();
+  });
+
+  test('a reader without the book sees everything, and the offer to set their progress', async () => {
+    const { roomId, user } = await createMemberInRoom();
+    await createTestMessage(roomId, { body: 'The gardener did it', progressPercent: 78 });
+    await renderRoom(user, roomId);
+    await screen.findByText('The gardener did it');
+
+    await pressByLabel('Set your progress to hide spoilers');
+
+    expect(await screen.findByLabelText('Current page')).toBeOnTheScreen();
+  });
+});
+
+describe('render counts', () => {
+  /** A row that renders again gives its text element a new props object. */
+  async function renderRowCounter() {
+    const { roomId, user } = await createMemberInRoom();
+    await createTestMessages(roomId, 10);
+    await renderRoom(user, roomId);
+    await screen.findByLabelText('Message');
+    await screen.findByLabelText('Set your progress to hide spoilers');
+    await screen.findByText('Message 10');
+    const listRowProps = () => screen.getAllByText(/^Message \d+$/).map(({ props }) => props);
+    const initialProps = new Set(listRowProps());
+    return {
+      roomId,
+      countRenderedRows: () => listRowProps().filter((props) => !initialProps.has(props)).length,
+    };
+  }
+
+  test('typing renders no message row', async () => {
+    const { countRenderedRows } = await renderRowCounter();
+
+    await typeMessage('A draft');
+
+    expect(countRenderedRows()).toBe(0);
+  });
+
+  test('an incoming message renders only its own row', async () => {
+    const { roomId, countRenderedRows } = await renderRowCounter();
+
+    await createTestMessage(roomId, { body: 'Message 11' });
+
+    await screen.findByText('Message 11');
+    expect(countRenderedRows()).toBe(1);
+  });
+});

@@ -1,0 +1,141 @@
+import {
+  DAY_MS,
+  DELETED_READER_HANDLE,
+  MESSAGE_TOMBSTONE_FIELDS,
+  MINUTE_MS,
+} from '@inkgrove/domain';
+import type { Page } from '@playwright/test';
+
+import { adminFirestore } from '../support/admin';
+import { captureScreen } from '../support/browser/captureScreen';
+import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../support/browser/fixtures';
+import { goOffline, goOnline, holdRequests } from '../support/browser/network';
+import { sendChatMessage } from '../support/browser/sendChatMessage';
+import {
+  addRoomMember,
+  createTestMessage,
+  createTestRoom,
+  waitForStars,
+} from '../support/createTestRoom';
+import { createTestUser } from '../support/createTestUser';
+import { buildBook, buildUser } from '../support/factories';
+import { createTestListEntry } from '../support/listEntries';
+
+const elif = buildUser({ handle: 'elif.reads', stars: 400 });
+const marcus = buildUser({ handle: 'marcus_k', stars: 150 });
+
+/** Creates a member who is at 42% of the room's book. Its messages are a week old, to stay out of the active rooms. */
+async function createReaderInRoom(title = 'Frankenstein') {
+  const book = buildBook({ title, author: 'Mary Shelley', genre: 'horror' });
+  const [room, user] = await Promise.all([createTestRoom(book), createTestUser()]);
+  await addRoomMember(room.id, user.uid);
+  await createTestListEntry(user, { book, status: 'reading', percent: 42, currentPage: 126 });
+  await waitForStars(user, 3);
+  let sentAt = Date.now() - 7 * DAY_MS;
+  const addMessage = (options: Parameters<typeof createTestMessage>[1]) =>
+    createTestMessage(room.id, { sentAt: (sentAt += MINUTE_MS), ...options });
+  return { user, path: `/room/${room.id}`, addMessage };
+}
+
+async function captureSheet(page: Page, name: string) {
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, name);
+  await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 20, y: 20 } });
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('chat: a conversation, its sheets and offline', async ({ openApp }) => {
+  const { user, path, addMessage } = await createReaderInRoom();
+  const quoted = await addMessage({
+    author: elif,
+    body: 'The letters at the start felt slow, then the ice scene got me.',
+    progressPercent: 9,
+    reactionCounts: { love: 4 },
+  });
+  await addMessage({
+    author: user,
+    body: 'Same. Walton only wants a friend.',
+    replyToId: quoted.id,
+  });
+  await addMessage({ author: marcus, progressPercent: 78 });
+  await waitForStars(user, 4);
+  const page = await openApp({ user, path });
+  await expect(page.getByText('Spoilers hidden past your 42%')).toBeVisible();
+  await expect(page.getByText('Written at 78%')).toBeVisible();
+  await captureScreen(page, 'chat');
+  await expectNoSeriousAxeViolations(page);
+
+  await page.getByRole('button', { name: /^elif.reads: / }).click();
+  await captureSheet(page, 'chat-message-actions');
+  await page.getByRole('button', { name: 'marcus_k, level 3' }).click();
+  await captureSheet(page, 'chat-author-actions');
+  await page.getByRole('button', { name: 'Room options' }).click();
+  await captureSheet(page, 'chat-room-options');
+
+  await goOffline(page);
+  await sendChatMessage(page, 'Mostly in how much Victor blames fate.');
+  await expect(page.getByText('Pending')).toBeVisible();
+  await captureScreen(page, 'chat-offline');
+
+  await adminFirestore
+    .doc(`users/${user.uid}`)
+    .update({ suspendedUntil: new Date(Date.now() + 7 * DAY_MS) });
+  await goOnline(page);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'chat-suspended');
+});
+
+test('chat: removed messages, a covered run and the longest texts', async ({ openApp }) => {
+  const { user, path, addMessage } = await createReaderInRoom(
+    'The Modern Prometheus, '.repeat(13).trim(),
+  );
+  await addMessage({
+    authorHandle: 'W'.repeat(20),
+    body: 'W'.repeat(60),
+    reactionCounts: { love: 1204, like: 87, laugh: 12, insight: 3, sad: 1 },
+  });
+  await addMessage({ author: elif, ...MESSAGE_TOMBSTONE_FIELDS });
+  await addMessage({ author: elif, hidden: true, body: '' });
+  await addMessage({ author: marcus, progressPercent: 55 });
+  await addMessage({ author: elif, progressPercent: 90 });
+  await addMessage({
+    authorId: null,
+    authorLevel: null,
+    authorHandle: DELETED_READER_HANDLE,
+    body: 'See https://example.com/notes',
+  });
+  const page = await openApp({ user, path });
+  await expect(page.getByText('Spoilers hidden past your 42%')).toBeVisible();
+  await expect(page.getByText('2 messages from further on')).toBeVisible();
+  await captureScreen(page, 'chat-extreme');
+
+  await page.getByRole('button', { name: /^Deleted reader: / }).click();
+  await page.getByRole('button', { name: 'Reply' }).click();
+  await page.getByRole('textbox', { name: 'Message' }).fill('A long thought. '.repeat(64));
+  await expect(page.getByText(/^Too long to send/)).toBeVisible();
+  await captureScreen(page, 'chat-composer-full');
+});
+
+test('chat: empty, loading, error and not found', async ({ openApp }) => {
+  const page = await openApp({
+    user: await createTestUser(),
+    path: `/room/${(await createTestRoom()).id}`,
+  });
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await captureScreen(page, 'chat-empty');
+
+  await page.goto('/room/book-missing');
+  await expect(page.getByText('Room not found')).toBeVisible();
+  await captureScreen(page, 'chat-not-found');
+
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await holdRequests(page);
+  await page.getByRole('button', { name: /^Fantasy/ }).click();
+  await expect(page.getByRole('status', { name: 'Loading messages' })).toBeVisible();
+  await captureScreen(page, 'chat-loading');
+
+  await goOffline(page);
+  await expect(page.getByRole('heading', { name: 'This didn’t load' })).toBeVisible();
+  await captureScreen(page, 'chat-error');
+});

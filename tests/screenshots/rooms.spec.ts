@@ -1,0 +1,54 @@
+import { getReaderId } from '../../dev/seed/readers';
+import { captureScreen } from '../support/browser/captureScreen';
+import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../support/browser/fixtures';
+import { goOffline, holdRequests } from '../support/browser/network';
+import { createTestUser } from '../support/createTestUser';
+
+test('rooms: joined rooms, search and the full lists', async ({ openApp }) => {
+  const page = await openApp({ user: { uid: getReaderId('ana') } });
+  const seeAllActiveButton = page.getByRole('button', { name: 'See all: Active book rooms' });
+  await expect(seeAllActiveButton).toBeVisible();
+  await expect(page.getByText('New messages').first()).toBeVisible();
+  await captureScreen(page, 'rooms');
+  await expectNoSeriousAxeViolations(page);
+
+  await page.getByRole('searchbox').fill('austen');
+  await expect(page.getByRole('button', { name: /^Open room for/ }).first()).toBeVisible();
+  await captureScreen(page, 'rooms-search');
+
+  await page.getByRole('searchbox').fill('zzqqzz');
+  await expect(page.getByText('No rooms found')).toBeVisible();
+  await captureScreen(page, 'rooms-search-empty');
+
+  await page.getByRole('button', { name: 'Browse rooms' }).click();
+  await seeAllActiveButton.click();
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await captureScreen(page, 'rooms-active');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'See all: Genres' }).click();
+  await expect(page.getByRole('heading', { name: 'Genre rooms' })).toBeVisible();
+  await captureScreen(page, 'rooms-genres');
+});
+
+test('rooms: none joined, loading, offline and a new room', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser() });
+  await expect(page.getByText('Join a room to start talking.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'See all: Active book rooms' })).toBeVisible();
+  await captureScreen(page, 'rooms-empty');
+
+  await holdRequests(page);
+  await page.reload();
+  await expect(page.getByText('Join a room to start talking.')).toBeVisible();
+  await captureScreen(page, 'rooms-loading');
+
+  await goOffline(page);
+  await expect(page.getByText('Book rooms load when you reconnect.')).toBeVisible();
+  await captureScreen(page, 'rooms-offline');
+
+  await page.getByRole('button', { name: 'New book room' }).click();
+  await page.getByRole('searchbox', { name: 'Search by title or author' }).fill('bronte');
+  await expect(page.getByRole('button', { name: /^Jane Eyre by/ })).toBeVisible();
+  await captureScreen(page, 'rooms-new-offline');
+});
