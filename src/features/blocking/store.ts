@@ -2,6 +2,7 @@ import { AppError, type ErrorReason, MAX_BLOCKED_USERS } from '@inkgrove/domain'
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Unsubscribe } from '@/lib/firebase/subscriptions';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
 import { createPersistedStore } from '@/lib/storage/createPersistedStore';
@@ -23,6 +24,7 @@ export interface BlockState {
   lastRejection: { reason: ErrorReason } | null;
   blockUser: (user: BlockedUser) => Promise<void>;
   unblockUser: (user: BlockedUser) => Promise<void>;
+  restartListener: () => void;
 }
 
 function applyChange(
@@ -41,6 +43,7 @@ function createBlockStore(session: Session): StoreApi<BlockState> {
     lastRejection: null,
     blockUser: (user) => enqueueChange(user, true),
     unblockUser: (user) => enqueueChange(user, false),
+    restartListener,
   }));
   const cache = createPersistedStore(
     session.storage.cache,
@@ -77,10 +80,8 @@ function createBlockStore(session: Session): StoreApi<BlockState> {
     store.setState({ blockedUsers, blockedUserIds: hasSameIds ? previousIds : new Set(nextIds) });
   }
 
-  cache.subscribe(publishBlockedUsers);
-  queue.store.subscribe(publishBlockedUsers);
-  session.onDispose(
-    subscribeToBlocks(session, {
+  function startListener(): Unsubscribe {
+    return subscribeToBlocks(session, {
       onData: (blocks) => {
         const users = blocks.map((block) => ({
           userId: block.blockedId,
@@ -90,8 +91,19 @@ function createBlockStore(session: Session): StoreApi<BlockState> {
         store.setState({ error: null });
       },
       onError: (error) => store.setState({ error }),
-    }),
-  );
+    });
+  }
+
+  function restartListener(): void {
+    stopListener();
+    store.setState({ error: null });
+    stopListener = startListener();
+  }
+
+  cache.subscribe(publishBlockedUsers);
+  queue.store.subscribe(publishBlockedUsers);
+  let stopListener = startListener();
+  session.onDispose(() => stopListener());
   return store;
 }
 

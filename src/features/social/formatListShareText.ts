@@ -10,8 +10,9 @@ import {
 import { createDeepLink } from '@/lib/createDeepLink';
 import { formatNumber } from '@/lib/formatNumbers';
 
+import { STATUS_PRIORITY } from './statusPriority';
+
 const MAX_BOOKS_PER_SECTION = 5;
-const SECTION_ORDER: readonly ListStatus[] = ['reading', 'read', 'want'];
 
 function formatSection(status: ListStatus, entries: readonly ListEntry[]): string {
   const bookLines = sortListEntries(entries, 'recent')
@@ -28,7 +29,7 @@ export function formatListShareText(
   entries: readonly ListEntry[],
 ): string {
   const groups = groupListEntries(entries);
-  const sections = SECTION_ORDER.filter((status) => groups[status].length > 0).map((status) =>
+  const sections = STATUS_PRIORITY.filter((status) => groups[status].length > 0).map((status) =>
     formatSection(status, groups[status]),
   );
   const linkLines = user.isAnonymous ? [] : [createDeepLink('reader', user.id)];

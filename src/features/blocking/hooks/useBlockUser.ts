@@ -9,12 +9,14 @@ import { useSession } from '@/lib/session/useSession';
 
 import { type BlockedUser, getBlockStore } from '../store';
 
+export const BLOCK_EXPLANATION =
+  'You won’t see their messages or meetups. They can’t follow you, see your list or join your meetups. They aren’t told.';
+
 async function confirmAndBlock(session: Session, user: BlockedUser): Promise<void> {
   const isConfirmed = await confirmAction({
     icon: Ban,
     title: `Block ${user.handle}?`,
-    message:
-      'You won’t see their messages or meetups. They can’t follow you, see your list or join your meetups. They aren’t told.',
+    message: BLOCK_EXPLANATION,
     confirmLabel: 'Block',
     isDestructive: true,
   });

@@ -1,0 +1,1 @@
+export { ReadersScreen as default } from '@/features/social/screens/ReadersScreen';

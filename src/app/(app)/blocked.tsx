@@ -1,0 +1,1 @@
+export { BlockedReadersScreen as default } from '@/features/blocking/screens/BlockedReadersScreen';

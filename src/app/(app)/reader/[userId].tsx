@@ -1,0 +1,1 @@
+export { PublicProfileScreen as default } from '@/features/social/screens/PublicProfileScreen';

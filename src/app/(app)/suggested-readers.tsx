@@ -1,0 +1,1 @@
+export { SuggestedReadersScreen as default } from '@/features/social/screens/SuggestedReadersScreen';

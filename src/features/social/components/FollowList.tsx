@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { useCurrentUser } from '@/lib/session/useCurrentUser';
+
+import { fetchFollowProfiles, type FollowDirection } from '../api/follows';
+import { useInvalidateOnFocus } from '../hooks/useInvalidateOnFocus';
+import { useProfilePages } from '../hooks/useProfilePages';
+import { FollowOfflineNotice } from './FollowOfflineNotice';
+import { ReaderList } from './ReaderList';
+
+type EmptyContent = ComponentProps<typeof EmptyState>;
+
+interface FollowListProps {
+  direction: FollowDirection;
+  emptyContent: EmptyContent;
+}
+
+const ANONYMOUS_CONTENT: EmptyContent = {
+  title: 'You’re reading anonymously.',
+  message: 'Link an account to follow readers and be followed.',
+  action: { label: 'Link account', onPress: () => router.push('/link-account') },
+};
+
+export function FollowList({ direction, emptyContent }: FollowListProps): ReactElement {
+  const { isAnonymous } = useCurrentUser();
+  const query = useProfilePages([direction], (session, cursor) =>
+    fetchFollowProfiles(session, direction, cursor),
+  );
+  useInvalidateOnFocus(direction);
+
+  return (
+    <>
+      <FollowOfflineNotice />
+      <ReaderList
+        query={query}
+        hasMenus
+        emptyState={
+          <EmptyState icon={Users} {...(isAnonymous ? ANONYMOUS_CONTENT : emptyContent)} />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import {
+  LIST_STATUS_LABELS,
+  LIST_STATUSES,
+  type ListStatus,
+  type ListVisibility,
+  type PublicProfile,
+} from '@inkgrove/domain';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Eye from 'lucide-react-native/icons/eye';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { CardSkeletons } from '@/components/CardSkeletons';
+import { EmptyState } from '@/components/EmptyState';
+import { IconText } from '@/components/IconText';
+import { PagedList } from '@/components/PagedList';
+import { SegmentedControl } from '@/components/SegmentedControl';
+
+import { useSharedList } from '../hooks/useSharedList';
+import { STATUS_PRIORITY } from '../statusPriority';
+import { CommonBooks } from './CommonBooks';
+import { ListRestrictionNotice } from './ListRestrictionNotice';
+import { PublicProfileSummary } from './PublicProfileSummary';
+import { SharedEntryCard } from './SharedEntryCard';
+
+interface PublicProfileContentProps {
+  profile: PublicProfile;
+  isOwnProfile: boolean;
+}
+
+const EMPTY_TITLES: Record<ListStatus, string> = {
+  want: 'Nothing lined up yet.',
+  reading: 'Between books.',
+  read: 'No finished books yet.',
+};
+
+const AUDIENCE_LABELS: Record<ListVisibility, string> = {
+  public: 'Everyone on Inkgrove can see your list.',
+  followers: 'Only your followers can see your list.',
+  private: 'Only you can see your list.',
+};
+
+export function PublicProfileContent({
+  profile,
+  isOwnProfile,
+}: PublicProfileContentProps): ReactElement {
+  const [status, setStatus] = useState(
+    STATUS_PRIORITY.find((value) => profile[`${value}Count`] > 0) ?? 'reading',
+  );
+  const { restriction, query } = useSharedList(profile, status);
+  const segments = LIST_STATUSES.map((value) => ({
+    value,
+    label: LIST_STATUS_LABELS[value],
+    count: profile[`${value}Count`],
+  }));
+
+  return (
+    <PagedList
+      query={query}
+      gap={12}
+      initialNumToRender={4}
+      ListHeaderComponent={
+        <View className="gap-3.5">
+          <PublicProfileSummary
+            profile={profile}
+            isOwnProfile={isOwnProfile}
+            isBlocked={restriction === 'blocked'}
+          />
+          {isOwnProfile && (
+            <IconText icon={Eye} className="justify-center">
+              {AUDIENCE_LABELS[profile.listVisibility]}
+            </IconText>
+          )}
+          {restriction === null && !isOwnProfile && <CommonBooks ownerId={profile.id} />}
+          {restriction === null && (
+            <SegmentedControl
+              label="Reading list"
+              options={segments}
+              value={status}
+              onChange={setStatus}
+            />
+          )}
+        </View>
+      }
+      renderItem={({ item }) => <SharedEntryCard entry={item} />}
+      skeleton={<CardSkeletons count={2} />}
+      emptyState={
+        restriction === null ? (
+          <EmptyState icon={BookOpen} title={EMPTY_TITLES[status]} />
+        ) : (
+          <ListRestrictionNotice owner={profile} restriction={restriction} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type { PublicProfile } from '@inkgrove/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { LevelBadge } from '@/components/LevelBadge';
+import { PressableScale } from '@/components/PressableScale';
+import { Text } from '@/components/Text';
+import { formatNumber } from '@/lib/formatNumbers';
+import { useSession } from '@/lib/session/useSession';
+
+import { openPublicProfile } from '../navigation';
+import { FollowButton } from './FollowButton';
+import { ReaderMenu } from './ReaderMenu';
+
+interface ReaderRowProps {
+  profile: PublicProfile;
+  hasMenu?: boolean;
+}
+
+export function ReaderRow({ profile, hasMenu = false }: ReaderRowProps): ReactElement {
+  const { id, handle, level, readCount } = profile;
+  const isOwnProfile = id === useSession().uid;
+
+  return (
+    <View className="flex-row items-center">
+      <PressableScale
+        role="link"
+        aria-label={handle}
+        pressedScale={0.985}
+        className="flex-1 flex-row items-center gap-3 py-2.5 pr-2"
+        onPress={() => openPublicProfile(id)}
+      >
+        <Avatar userId={id} handle={handle} size={44} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="label" numberOfLines={2}>
+            {handle}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <LevelBadge level={level} />
+            <Text variant="caption" color="muted">{`${formatNumber(readCount)} read`}</Text>
+          </View>
+        </View>
+      </PressableScale>
+      {!isOwnProfile && <FollowButton profile={profile} size="small" />}
+      {hasMenu && (
+        <View className="-mr-3">
+          <ReaderMenu profile={profile} variant="muted" />
+        </View>
+      )}
+    </View>
+  );
+}

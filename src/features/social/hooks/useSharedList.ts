@@ -1,0 +1,67 @@
+import type { ListEntry, ListStatus, PublicProfile } from '@inkgrove/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { PagedListQuery } from '@/components/PagedList';
+import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
+import { usePagedQuery } from '@/lib/firebase/usePagedQuery';
+import { getErrorReason } from '@/lib/getErrorReason';
+import { useSession } from '@/lib/session/useSession';
+
+import { fetchSharedEntries } from '../api/sharedLists';
+import { useInvalidateOnFocus } from './useInvalidateOnFocus';
+import { useIsFollowing } from './useIsFollowing';
+
+export const SHARED_LIST_QUERY_NAME = 'sharedList';
+
+/** `blocked` means that the viewer blocked the owner. The reverse is reported as `private`. */
+export type ListRestriction = 'private' | 'followers' | 'blocked';
+
+interface SharedList {
+  /** Null when the viewer may read the list. */
+  restriction: ListRestriction | null;
+  query: PagedListQuery<ListEntry>;
+}
+
+function findRestriction(
+  { listVisibility }: PublicProfile,
+  { isBlocked, isFollowing }: { isBlocked: boolean; isFollowing: boolean },
+): ListRestriction | null {
+  if (isBlocked) {
+    return 'blocked';
+  }
+  if (listVisibility === 'public' || (listVisibility === 'followers' && isFollowing)) {
+    return null;
+  }
+  return listVisibility;
+}
+
+export function useSharedList(owner: PublicProfile, status: ListStatus): SharedList {
+  const session = useSession();
+  const queryClient = useQueryClient();
+  const isBlocked = useBlockedUserIds().has(owner.id);
+  const { data: isFollowing = false, isLoading, error, retry } = useIsFollowing(owner.id);
+  const restriction =
+    owner.id === session.uid ? null : findRestriction(owner, { isBlocked, isFollowing });
+  const query = usePagedQuery({
+    queryKey: [SHARED_LIST_QUERY_NAME, owner.id, status],
+    fetchPage: (cursor) => fetchSharedEntries(session, owner.id, status, cursor),
+    isEnabled: restriction === null,
+  });
+  useInvalidateOnFocus(SHARED_LIST_QUERY_NAME);
+
+  useEffect(() => {
+    if (restriction !== null) {
+      void queryClient.resetQueries({ queryKey: [SHARED_LIST_QUERY_NAME, owner.id] });
+    }
+  }, [restriction, queryClient, owner.id]);
+
+  if (restriction !== null) {
+    const followState = restriction === 'followers' ? { isLoading, error } : {};
+    return { restriction, query: { items: [], refresh: retry, ...followState } };
+  }
+  if (getErrorReason(query.error) === 'permission_denied') {
+    return { restriction: 'private', query: { items: [], refresh: query.refresh } };
+  }
+  return { restriction, query };
+}
