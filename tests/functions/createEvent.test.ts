@@ -82,6 +82,7 @@ test.each([
 test.each<[string, Partial<EventInput>, string]>([
   ['a start in the past', { startsAt: Date.now() - DAY_MS }, 'event_start_in_past'],
   ['an http link', { mode: 'online', onlineUrl: 'http://meet.example.com' }, 'invalid_request'],
+  ['a slur in the title', { title: 'No retards allowed' }, 'contains_slur'],
   ['capacity 201', { capacity: 201 }, 'invalid_request'],
   ['an unknown book', { bookId: randomUUID() }, 'book_not_found'],
 ])('createEvent rejects %s', async (_, overrides, reason) => {

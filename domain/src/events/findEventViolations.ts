@@ -1,4 +1,5 @@
 import type { ErrorReason } from '../errors';
+import { containsSlur } from '../moderation/slurs';
 import type { Event } from './event';
 import type { EventInput } from './eventInput';
 
@@ -17,6 +18,11 @@ export function findEventViolations(
   now: number,
 ): EventViolation[] {
   const violations: EventViolation[] = [];
+  for (const field of ['title', 'description'] as const) {
+    if (containsSlur(input[field])) {
+      violations.push({ field, reason: 'contains_slur' });
+    }
+  }
   if (input.startsAt <= now && input.startsAt !== storedEvent?.startsAt) {
     violations.push({ field: 'startsAt', reason: 'event_start_in_past' });
   }

@@ -35,7 +35,10 @@ function confirmLeaving(event: Event): Promise<boolean> {
 }
 
 /** Join, Leave or Full, for anyone but the host of an open event. */
-export function AttendanceActions({ event, participation }: AttendanceActionsProps): ReactElement {
+export function AttendanceActions({
+  event,
+  participation,
+}: AttendanceActionsProps): ReactElement | null {
   const isOffline = !useIsOnline();
   const joinMutation = useEventMutation(joinEventContract);
   const leaveMutation = useEventMutation(leaveEventContract);
@@ -56,6 +59,11 @@ export function AttendanceActions({ event, participation }: AttendanceActionsPro
       <SkeletonGroup>
         <Skeleton className="h-[54px] rounded-full" />
       </SkeletonGroup>
+    );
+  }
+  if (participation.hasFailed) {
+    return isOffline ? null : (
+      <Button label="Check my seat again" variant="secondary" onPress={participation.retry} />
     );
   }
   if (participation.role === 'attendee') {

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -7,18 +8,23 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { RowSkeletons } from '@/components/RowSkeletons';
+import { useIsOnline } from '@/lib/useIsOnline';
 
 import { openEvent } from '../eventNavigation';
 import { formatEventArea } from '../formatEventArea';
-import { formatEventDate } from '../formatEventTimes';
+import { toDisplayDate } from '../formatEventTimes';
 import { useBookEvents } from '../hooks/useBookEvents';
 import { useOpenEventForm } from '../hooks/useOpenEventForm';
 
 /** Rows for a ListGroup: the upcoming events of a catalog or custom book, and an offer to host one. */
-export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement {
+export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement | null {
   const query = useBookEvents(bookId);
   const openEventForm = useOpenEventForm();
+  const isOnline = useIsOnline();
 
+  if (!isOnline && query.items.length === 0) {
+    return null;
+  }
   if (query.isLoading) {
     return <RowSkeletons count={1} leading="icon" />;
   }
@@ -51,7 +57,7 @@ export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement {
           key={event.id}
           icon={event.mode === 'online' ? Video : MapPin}
           title={event.title}
-          subtitle={`${formatEventDate(event)} · ${formatEventArea(event, null)}`}
+          subtitle={`${format(toDisplayDate(event, event.startsAt), 'EEE d MMM')} · ${formatEventArea(event, null)}`}
           onPress={() => openEvent(event.id)}
         />
       ))}

@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
@@ -19,6 +19,9 @@ import { formatEventDate, formatEventTimeRange, toDisplayDate } from '../formatE
 import { EventArtwork } from './EventArtwork';
 import { EventDateTile } from './EventDateTile';
 
+// Below this width, at the default font scale, the text needs the artwork's space.
+const MIN_WINDOW_WIDTH_FOR_ARTWORK = 350;
+
 interface EventCardProps {
   event: Event;
   userRole: EventRole;
@@ -28,6 +31,8 @@ interface EventCardProps {
 }
 
 export function EventCard({ event, userRole, now, location }: EventCardProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasArtwork = width / fontScale >= MIN_WINDOW_WIDTH_FOR_ARTWORK;
   const badge = getEventBadge(event, userRole, now);
   const weekday = format(toDisplayDate(event, event.startsAt), 'EEE');
   const timeRange = formatEventTimeRange(event);
@@ -58,7 +63,7 @@ export function EventCard({ event, userRole, now, location }: EventCardProps): R
             {location}
           </IconText>
         </View>
-        <EventArtwork event={event} width={42} />
+        {hasArtwork && <EventArtwork event={event} width={42} />}
       </View>
       <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-2">
         <IconText icon={Users}>{attendance}</IconText>

@@ -18,6 +18,7 @@ import { AttendanceActions } from './AttendanceActions';
 import { EventAbout } from './EventAbout';
 import { EventHeading } from './EventHeading';
 import { EventLogisticsCard } from './EventLogisticsCard';
+import { EventSafetyMenu } from './EventSafetyMenu';
 import { EventStatusNotice } from './EventStatusNotice';
 import { HostActions } from './HostActions';
 import { HostMenu } from './HostMenu';
@@ -41,6 +42,7 @@ export function EventDetail({ event }: { event: Event }): ReactElement {
     <>
       {isOpen && <IconButton icon={Share2} label="Share meetup" onPress={shareEvent} />}
       {isHost && isOpen && <HostMenu event={event} />}
+      {!isHost && <EventSafetyMenu event={event} />}
     </>
   );
   const attendanceFooter = isOpen && (

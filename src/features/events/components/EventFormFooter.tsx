@@ -1,14 +1,13 @@
-import { isSuspended } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Text } from '@/components/Text';
+import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
+import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { getErrorMessage } from '@/lib/errorMessages';
-import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useIsOnline } from '@/lib/useIsOnline';
-import { useNow } from '@/lib/useNow';
 
 interface EventFormFooterProps {
   submitLabel: string;
@@ -26,10 +25,11 @@ export function EventFormFooter({
   onSubmit,
 }: EventFormFooterProps): ReactElement {
   const isOffline = !useIsOnline();
-  const isUserSuspended = isSuspended(useCurrentUser(), useNow());
+  const isSuspended = useSuspensionEnd() !== null;
 
   return (
     <>
+      <SuspensionNotice activity="create or edit meetups" />
       {isOffline && (
         <OfflineNotice message="Offline. Reconnect to save this meetup." className="py-0" />
       )}
@@ -41,7 +41,7 @@ export function EventFormFooter({
       )}
       <Button
         label={submitLabel}
-        disabled={isOffline || isUserSuspended}
+        disabled={isOffline || isSuspended}
         isLoading={isSaving}
         onPress={onSubmit}
       />

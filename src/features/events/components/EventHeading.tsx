@@ -9,6 +9,8 @@ import { EVENT_MODE_LABELS } from '../eventModeLabels';
 import { EventArtwork } from './EventArtwork';
 import { EventHostLink } from './EventHostLink';
 
+const LONG_TITLE_LENGTH = 36;
+
 interface EventHeadingProps {
   event: Event;
   now: number;
@@ -26,7 +28,10 @@ export function EventHeading({ event, now }: EventHeadingProps): ReactElement {
             <Badge label="Happening now" tone="warning" />
           )}
         </View>
-        <Text role="heading" variant="heading" className="text-[26px]">
+        <Text
+          role="heading"
+          variant={event.title.length > LONG_TITLE_LENGTH ? 'section' : 'heading'}
+        >
           {event.title}
         </Text>
         <EventHostLink event={event} />

@@ -8,10 +8,9 @@ import { Linking, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
+import { runSystemAction } from '@/components/runSystemAction';
 import { showToast } from '@/components/toasts';
 import type { LiveData } from '@/lib/firebase/useLiveData';
-
-import { runSystemAction } from '../runSystemAction';
 
 const TITLE = 'Online meetup';
 

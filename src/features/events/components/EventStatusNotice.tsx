@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
 import { ERROR_MESSAGES } from '@/lib/errorMessages';
+import { useCurrentUser } from '@/lib/session/useCurrentUser';
 
 import type { Participation } from '../hooks/useParticipation';
 
@@ -17,6 +18,7 @@ export function EventStatusNotice({
   phase,
   participation,
 }: EventStatusNoticeProps): ReactElement | null {
+  const { handle } = useCurrentUser();
   const stars = `${STAR_POINTS.attend_event} stars`;
 
   if (phase === 'cancelled') {
@@ -40,7 +42,7 @@ export function EventStatusNotice({
       <Notice
         tone="success"
         title="You’re going"
-        message={`Tell the host your handle to be checked in for ${stars}.`}
+        message={`The host checks you in as ${handle}, which earns you ${stars}.`}
       />
     );
   }

@@ -6,11 +6,11 @@ import { Linking, Platform, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
+import { runSystemAction } from '@/components/runSystemAction';
 import { VenueMap } from '@/features/venues/components/VenueMap';
 import { VENUE_TYPE_LABELS } from '@/features/venues/venueTypes';
 
 import { createDirectionsUrl } from '../createDirectionsUrl';
-import { runSystemAction } from '../runSystemAction';
 
 const PIN_ID = 'venue';
 

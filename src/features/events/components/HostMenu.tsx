@@ -4,12 +4,12 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 
 import { confirmAction } from '@/components/dialogs';
+import { OptionsMenu } from '@/components/OptionsMenu';
 import { formatCount } from '@/lib/formatNumbers';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { openNewEvent } from '../eventNavigation';
 import { useEventMutation } from '../hooks/useEventMutation';
-import { EventMenu } from './EventMenu';
 
 function confirmCancellation({ attendeeCount, waitlistCount }: Event): Promise<boolean> {
   const readerCount = attendeeCount + waitlistCount;
@@ -37,7 +37,8 @@ export function HostMenu({ event }: { event: Event }): ReactElement {
   }
 
   return (
-    <EventMenu
+    <OptionsMenu
+      label="Meetup options"
       isLoading={cancelMutation.isPending}
       actions={[
         {

@@ -4,19 +4,18 @@ import {
   removeAttendeeContract,
   type WaitlistEntry,
 } from '@inkgrove/domain';
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/dialogs';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
-import { formatDate } from '@/lib/formatDates';
 import { useIsOnline } from '@/lib/useIsOnline';
+import { colors } from '@/theme/colors';
 
 import { useEventMutation } from '../hooks/useEventMutation';
 
@@ -31,7 +30,7 @@ export function ParticipantRow({
   canCheckIn,
   canRemove,
 }: ParticipantRowProps): ReactElement {
-  const { eventId, userId, handle, joinedAt } = participant;
+  const { eventId, userId, handle } = participant;
   const isOffline = !useIsOnline();
   const checkInMutation = useEventMutation(checkInAttendeeContract);
   const removeMutation = useEventMutation(removeAttendeeContract, {
@@ -56,10 +55,10 @@ export function ParticipantRow({
     <ListRow
       leading={<Avatar userId={userId} handle={handle} />}
       title={handle}
-      subtitle={`Joined ${formatDate(joinedAt)}`}
+      subtitle={checkedIn === true ? 'Checked in' : null}
       trailing={
         <View className="flex-row items-center gap-2">
-          {checkedIn === true && <Badge label="Checked in" icon={Check} />}
+          {checkedIn === true && <CircleCheck size={24} color={colors.primaryText} />}
           {checkedIn === false && canCheckIn && (
             <Button
               label="Check in"

@@ -2,11 +2,13 @@ import { documentIdSchema, type Event } from '@inkgrove/domain';
 import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
+import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
 import type { Page } from '@/lib/firebase/fetchDocuments';
 import { type LiveData, type Subscribe, useLiveData } from '@/lib/firebase/useLiveData';
 import { useSession } from '@/lib/session/useSession';
 
 import { subscribeToEvent } from '../api/eventDocuments';
+import { isHostBlocked } from '../eventFilters';
 import { EVENT_LISTS_QUERY_KEY } from '../eventQueryKeys';
 
 function findListedEvent(queryClient: QueryClient, eventId: string): Event | undefined {
@@ -24,6 +26,7 @@ function findListedEvent(queryClient: QueryClient, eventId: string): Event | und
 export function useEvent(eventId: string, allowCached: boolean): LiveData<Event | null> {
   const session = useSession();
   const queryClient = useQueryClient();
+  const blockedUserIds = useBlockedUserIds();
   const isValidId = documentIdSchema.safeParse(eventId).success;
   const subscribe = useCallback<Subscribe<Event | null>>(
     (observer) => subscribeToEvent(session, eventId, observer),
@@ -36,5 +39,6 @@ export function useEvent(eventId: string, allowCached: boolean): LiveData<Event 
   );
 
   const event = liveEvent.data === undefined ? listedEvent : liveEvent.data;
-  return { ...liveEvent, data: isValidId ? event : null };
+  const isNotFound = !isValidId || (event && isHostBlocked(event, blockedUserIds));
+  return { ...liveEvent, data: isNotFound ? null : event };
 }

@@ -1,9 +1,9 @@
 import type { CallableContract } from '@inkgrove/domain';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
+import { showErrorToast } from '@/components/showErrorToast';
 import { showToast } from '@/components/toasts';
 import { triggerHaptic } from '@/components/triggerHaptic';
-import { getErrorMessage } from '@/lib/errorMessages';
 import { callFunction } from '@/lib/firebase/callFunction';
 import { useSession } from '@/lib/session/useSession';
 
@@ -31,11 +31,7 @@ export function useEventMutation<Request>(
         showToast({ tone: 'success', message: successMessage });
       }
     },
-    onError: (error) => {
-      if (!hasInlineError) {
-        showToast({ tone: 'error', message: getErrorMessage(error) });
-      }
-    },
+    onError: hasInlineError ? undefined : showErrorToast,
     onSettled: () => void queryClient.invalidateQueries({ queryKey: EVENTS_QUERY_KEY }),
   });
 }

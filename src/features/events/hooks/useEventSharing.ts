@@ -1,10 +1,10 @@
 import { createCalendarFile, type Event } from '@inkgrove/domain';
 
+import { runSystemAction } from '@/components/runSystemAction';
 import { createDeepLink } from '@/lib/createDeepLink';
 import { useServices } from '@/services/useServices';
 
 import { formatShareText } from '../formatShareText';
-import { runSystemAction } from '../runSystemAction';
 
 interface EventSharing {
   shareEvent: () => void;

@@ -15,8 +15,10 @@ import { type EventRole, getEventRole } from '../eventRole';
 export interface Participation {
   role: EventRole;
   isCheckedIn: boolean;
-  /** True until `role` is known. */
+  /** While `isLoading` or `hasFailed`, `role` is a default and not the server's answer. */
   isLoading: boolean;
+  hasFailed: boolean;
+  retry: () => void;
 }
 
 function useOwnDocument<Participant extends WaitlistEntry>(
@@ -35,6 +37,7 @@ export function useParticipation(event: Event): Participation {
   const { uid } = useSession();
   const attendance = useOwnDocument(ATTENDANCES, event);
   const waitlistEntry = useOwnDocument(WAITLIST_ENTRIES, event);
+  const documents = [attendance, waitlistEntry];
 
   return {
     role: getEventRole({
@@ -43,6 +46,8 @@ export function useParticipation(event: Event): Participation {
       isWaitlisted: Boolean(waitlistEntry.data),
     }),
     isCheckedIn: attendance.data?.checkedIn ?? false,
-    isLoading: attendance.isLoading || waitlistEntry.isLoading,
+    isLoading: documents.some(({ isLoading }) => isLoading),
+    hasFailed: documents.some(({ data, error }) => data === undefined && error !== null),
+    retry: () => documents.forEach(({ retry }) => retry()),
   };
 }

@@ -1,6 +1,7 @@
 import type { Coordinates, Event } from '@inkgrove/domain';
 import { useMemo } from 'react';
 
+import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
 import { useNow } from '@/lib/useNow';
 
 import { type EventFilter, selectVisibleEvents } from '../eventFilters';
@@ -10,9 +11,10 @@ export function useVisibleEvents(
   filter: EventFilter,
   position: Coordinates | null,
 ): Event[] {
+  const blockedUserIds = useBlockedUserIds();
   const now = useNow();
   return useMemo(
-    () => selectVisibleEvents(events, { filter, position, blockedUserIds: new Set(), now }),
-    [events, filter, position, now],
+    () => selectVisibleEvents(events, { filter, position, blockedUserIds, now }),
+    [events, filter, position, blockedUserIds, now],
   );
 }

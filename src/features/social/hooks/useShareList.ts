@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 
 import { confirmAction } from '@/components/dialogs';
 import { showToast } from '@/components/toasts';
-import { runSystemAction } from '@/features/events/runSystemAction';
+import { runSystemAction } from '@/components/runSystemAction';
 import { getReadingListStore } from '@/features/reading-list/store';
 import { useSession } from '@/lib/session/useSession';
 import { useServices } from '@/services/useServices';
