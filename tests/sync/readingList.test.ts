@@ -107,6 +107,7 @@ test('a rejected edit rolls back with its reason', async () => {
     book: buildBook({ title: 'Kindred' }),
   });
   const device = await openTestDevice(user);
+  await waitUntilListSynced(device);
 
   await getListState(device).editEntry(bookId, () => ({ review: 'Unpublishable.' }));
 

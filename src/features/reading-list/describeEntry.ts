@@ -1,10 +1,12 @@
 import { type ListEntry, parseLocalDate, type ReadingDates } from '@inkgrove/domain';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 
-import { formatDate } from '@/lib/formatDates';
 import { formatCount, formatNumber } from '@/lib/formatNumbers';
 
 function formatReadingDate(localDate: string): string {
-  return formatDate(parseLocalDate(localDate));
+  const date = parseLocalDate(localDate);
+  return format(date, isThisYear(date) ? 'd MMMM' : 'd MMM yyyy');
 }
 
 /** "Started 2 January". */

@@ -100,12 +100,6 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     return startListSync(session, cache, store.setState);
   }
 
-  async function enqueueEdit(edit: ListEdit | null): Promise<void> {
-    if (edit !== null) {
-      await queue.enqueueOperation(edit.bookId, edit);
-    }
-  }
-
   async function addBook(book: Book, status: ListStatus = 'want'): Promise<void> {
     await loading;
     const { entries, entriesByBookId } = store.getState();
@@ -117,10 +111,13 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
       knownEntry,
       now: session.clock.getTime(),
     });
-    if (edit !== null && entries.length >= MAX_LIST_ENTRIES) {
+    if (edit === null) {
+      return;
+    }
+    if (entries.length >= MAX_LIST_ENTRIES) {
       throw new AppError('list_full', `the list holds its maximum of ${MAX_LIST_ENTRIES} entries`);
     }
-    await enqueueEdit(edit);
+    await queue.enqueueOperation(book.id, edit);
     store.setState({ selectedStatus: status });
   }
 
@@ -131,7 +128,10 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
       throw new AppError('book_not_found', `the list has no entry for bookId ${bookId}`);
     }
     const now = session.clock.getTime();
-    await enqueueEdit(createChangeEdit(entry, getChanges(entry, formatLocalDate(now)), now));
+    const edit = createChangeEdit(entry, getChanges(entry, formatLocalDate(now)), now);
+    if (edit !== null) {
+      await queue.enqueueOperation(bookId, edit);
+    }
   }
 
   return store;

@@ -2,6 +2,7 @@ import { abandonReading, type Book, type ListEntry } from '@inkgrove/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Flag from 'lucide-react-native/icons/flag';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
@@ -18,6 +19,7 @@ import type { BookSheetName } from '../bookSheetName';
 interface BookActionsSheetProps {
   book: Book;
   entry: ListEntry | null;
+  isReportable: boolean;
   onOpenSheet: (sheetName: BookSheetName) => void;
   onClose: () => void;
 }
@@ -31,6 +33,7 @@ function createShareText({ id, source, title, author }: Book): string {
 export function BookActionsSheet({
   book,
   entry,
+  isReportable,
   onOpenSheet,
   onClose,
 }: BookActionsSheetProps): ReactElement {
@@ -69,6 +72,14 @@ export function BookActionsSheet({
           title="Did not finish"
           subtitle="Set it aside and keep your page"
           onPress={abandonBook}
+        />
+      )}
+      {isReportable && (
+        <SheetAction
+          icon={Flag}
+          title="Report book"
+          isDanger
+          onPress={() => onOpenSheet('report')}
         />
       )}
     </Sheet>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { BookMeetupRows } from '@/features/events/components/BookMeetupRows';
 import { useOpenBookRoom } from '@/features/rooms/hooks/useOpenBookRoom';
 import { useRoom } from '@/features/rooms/hooks/useRoom';
 import { formatCount } from '@/lib/formatNumbers';
@@ -31,6 +32,7 @@ export function BookCommunity({ book }: { book: Book }): ReactElement {
         disabled={isOpening}
         onPress={() => openBookRoom(book)}
       />
+      <BookMeetupRows bookId={book.id} />
     </ListGroup>
   );
 }

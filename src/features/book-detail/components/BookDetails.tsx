@@ -10,12 +10,14 @@ import { IconButton } from '@/components/IconButton';
 import { navigateBack } from '@/components/navigateBack';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
+import { ReportSheet } from '@/features/moderation/components/ReportSheet';
 import { ListOfflineNotice } from '@/features/reading-list/components/ListOfflineNotice';
 import { PageCountSheet } from '@/features/reading-list/components/PageCountSheet';
 import { ReviewSheet } from '@/features/reading-list/components/ReviewSheet';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 
 import type { BookSheetName } from '../bookSheetName';
+import { useIsReportable } from '../hooks/useIsReportable';
 import { BookActionsSheet } from './BookActionsSheet';
 import { BookCommunity } from './BookCommunity';
 import { BookHero } from './BookHero';
@@ -34,6 +36,7 @@ interface BookDetailsProps {
 
 export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
   const { addBook, removeBook } = useListActions();
+  const isReportable = useIsReportable(book);
   const [sheetName, setSheetName] = useState<BookSheetName | null>(null);
   const closeSheet = (): void => setSheetName(null);
   const StatusCard = entry?.status === 'read' ? FinishedCard : ProgressCard;
@@ -94,9 +97,13 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
         <BookActionsSheet
           book={book}
           entry={entry}
+          isReportable={isReportable}
           onOpenSheet={setSheetName}
           onClose={closeSheet}
         />
+      )}
+      {sheetName === 'report' && (
+        <ReportSheet target={{ type: 'book', id: book.id }} onClose={closeSheet} />
       )}
     </ScrollScreen>
   );

@@ -3,7 +3,6 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
@@ -22,6 +21,7 @@ export function ProgressCard({ entry, onOpenSheet }: EntrySectionProps): ReactEl
     }
   });
   const hasUnsavedText = form.formState.isDirty && !form.formState.isSubmitting;
+  const saveProgress = (): void => void form.submitForm();
   useDiscardConfirmation(hasUnsavedText);
 
   function resumeReading(): void {
@@ -34,20 +34,18 @@ export function ProgressCard({ entry, onOpenSheet }: EntrySectionProps): ReactEl
         <Notice
           icon={CirclePause}
           title="Did not finish"
-          message="Your page is kept, in case you come back to it."
+          message="Your page is kept for another day."
           action={{ label: 'Resume reading', onPress: resumeReading }}
         />
       )}
-      <Card className="gap-3">
+      <Card>
         <ProgressFields
           entry={entry}
           form={form}
           onAddPageCount={() => onOpenSheet('pageCount')}
-          onStep={() => void form.submitForm()}
+          onStep={saveProgress}
+          onSave={hasUnsavedText ? saveProgress : undefined}
         />
-        {hasUnsavedText && (
-          <Button label="Save progress" size="medium" onPress={() => void form.submitForm()} />
-        )}
       </Card>
     </>
   );

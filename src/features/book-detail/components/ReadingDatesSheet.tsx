@@ -11,7 +11,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { DateField } from '@/components/DateField';
-import { FormSheet } from '@/features/reading-list/components/FormSheet';
+import { FormSheet } from '@/components/FormSheet';
 import {
   type EntrySheetProps,
   useEntrySheetSave,

@@ -29,7 +29,8 @@ export function EntryList({
   header,
   emptyState,
 }: EntryListProps): ReactElement {
-  const error = useReadingList((state) => state.syncError);
+  const syncError = useReadingList((state) => state.syncError);
+  const isComplete = useReadingList((state) => state.isComplete);
   const isLoading = useIsListLoading();
   const { isRefreshing, refresh } = useListRefresh();
   const [isToggledOpen, setIsToggledOpen] = useState<boolean | null>(null);
@@ -39,6 +40,9 @@ export function EntryList({
     abandonedEntries.length === 0
       ? entries
       : [...entries, ABANDONED_TOGGLE, ...(isExpanded ? abandonedEntries : [])];
+
+  // A segment known to be empty keeps its empty state, whose actions work without the server.
+  const error = isComplete && items.length === 0 ? null : syncError;
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     return item === ABANDONED_TOGGLE ? (

@@ -3,10 +3,10 @@ import { changeTotalPages, pageCountFormSchema } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { FormSheet } from '@/components/FormSheet';
 import { FormTextField } from '@/components/FormTextField';
 
 import { type EntrySheetProps, useEntrySheetSave } from '../hooks/useEntrySheetSave';
-import { FormSheet } from './FormSheet';
 
 export function PageCountSheet({ entry, onClose }: EntrySheetProps): ReactElement {
   const saveChanges = useEntrySheetSave({ entry, onClose });

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { IconText } from '@/components/IconText';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -17,37 +18,52 @@ interface ProgressFieldsProps {
   form: ProgressForm;
   onAddPageCount: () => void;
   onStep?: () => void;
+  /** Shows a Save button above the input, where the keyboard cannot cover it. */
+  onSave?: () => void;
 }
 
-export function ProgressFields({
-  entry,
-  form,
-  onAddPageCount,
-  onStep,
-}: ProgressFieldsProps): ReactElement {
+function HeaderControl({ entry, form, onAddPageCount, onSave }: ProgressFieldsProps): ReactElement {
+  if (onSave) {
+    return (
+      <Button
+        label="Save"
+        aria-label="Save progress"
+        variant="white"
+        size="small"
+        className="px-6"
+        onPress={onSave}
+      />
+    );
+  }
+  if (entry.totalPages === null) {
+    return <Chip label="Add page count" onPress={onAddPageCount} />;
+  }
+  return (
+    <View role="radiogroup" aria-label="Progress unit" className="flex-row gap-1.5">
+      <Chip
+        label="Pages"
+        isSelected={form.unit === 'pages'}
+        onPress={() => form.setUnit('pages')}
+      />
+      <Chip
+        label="%"
+        aria-label="Percent"
+        isSelected={form.unit === 'percent'}
+        onPress={() => form.setUnit('percent')}
+      />
+    </View>
+  );
+}
+
+export function ProgressFields(props: ProgressFieldsProps): ReactElement {
+  const { entry, form, onStep } = props;
   return (
     <View className="gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="overline" color="muted">
           Your progress
         </Text>
-        {entry.totalPages === null ? (
-          <Chip label="Add page count" onPress={onAddPageCount} />
-        ) : (
-          <View role="radiogroup" aria-label="Progress unit" className="flex-row gap-1.5">
-            <Chip
-              label="Pages"
-              isSelected={form.unit === 'pages'}
-              onPress={() => form.setUnit('pages')}
-            />
-            <Chip
-              label="%"
-              aria-label="Percent"
-              isSelected={form.unit === 'percent'}
-              onPress={() => form.setUnit('percent')}
-            />
-          </View>
-        )}
+        <HeaderControl {...props} />
       </View>
       <ProgressStepper form={form} onStep={onStep} />
       {form.errorMessage !== undefined && (

@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
+import { FormSheet } from '@/components/FormSheet';
+
 import type { EntrySheetProps } from '../hooks/useEntrySheetSave';
 import { useListEntry } from '../hooks/useListEntry';
 import { useProgressForm } from '../hooks/useProgressForm';
-import { FormSheet } from './FormSheet';
 import { PageCountSheet } from './PageCountSheet';
 import { ProgressFields } from './ProgressFields';
 import { ReviewSheet } from './ReviewSheet';

@@ -1,18 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isSuspended, type ListVisibility, reviewFormSchema } from '@inkgrove/domain';
+import { type ListVisibility, reviewFormSchema } from '@inkgrove/domain';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { Button } from '@/components/Button';
+import { FormSheet } from '@/components/FormSheet';
 import { FormTextField } from '@/components/FormTextField';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
-import { ERROR_MESSAGES } from '@/lib/errorMessages';
+import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
+import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
-import { useNow } from '@/lib/useNow';
 
 import { type EntrySheetProps, useEntrySheetSave } from '../hooks/useEntrySheetSave';
-import { FormSheet } from './FormSheet';
 import { RatingInput } from './RatingInput';
 
 const AUDIENCE_HINTS: Record<ListVisibility, string> = {
@@ -23,7 +24,7 @@ const AUDIENCE_HINTS: Record<ListVisibility, string> = {
 
 export function ReviewSheet({ entry, onClose }: EntrySheetProps): ReactElement {
   const user = useCurrentUser();
-  const now = useNow();
+  const isSuspended = useSuspensionEnd() !== null;
   const saveChanges = useEntrySheetSave({ entry, onClose });
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(reviewFormSchema),
@@ -34,19 +35,21 @@ export function ReviewSheet({ entry, onClose }: EntrySheetProps): ReactElement {
     },
   });
 
-  if (isSuspended(user, now)) {
+  if (isSuspended) {
     return (
       <Sheet
         isOpen
-        title="Reviews are paused"
-        subtitle={ERROR_MESSAGES.account_suspended}
+        title="Rate and review"
+        footer={<Button label="Close" variant="secondary" onPress={onClose} />}
         onClose={onClose}
-      />
+      >
+        <SuspensionNotice activity="rate or review books" />
+      </Sheet>
     );
   }
   return (
     <FormSheet
-      title="How was it?"
+      title={`How was ${entry.book.title}?`}
       submitLabel="Save review"
       closeLabel={formState.isDirty ? undefined : 'Not now'}
       formState={formState}

@@ -1,5 +1,6 @@
 import { countFinishedBooks } from '@inkgrove/domain';
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatCount, formatNumber } from '@/lib/formatNumbers';
@@ -9,8 +10,11 @@ import { useNow } from '@/lib/useNow';
 import { useListEntries } from './useListEntries';
 import { useReadingList } from './useReadingList';
 
+const MIN_FULL_TEXT_WIDTH = 360;
+
 /** Returns a line such as "3 of 24 books this year". */
 export function useGoalSummary(): string {
+  const { width } = useWindowDimensions();
   const year = new Date(useNow()).getFullYear();
   const goal = useStore(useSession().userStore, (user) => user.readingGoals[year]);
   const entries = useListEntries();
@@ -21,7 +25,8 @@ export function useGoalSummary(): string {
   );
 
   if (goal !== undefined) {
-    return `${formatNumber(finishedCount)} of ${formatCount(goal, 'book')} this year`;
+    const goalText = width < MIN_FULL_TEXT_WIDTH ? formatNumber(goal) : formatCount(goal, 'book');
+    return `${formatNumber(finishedCount)} of ${goalText} this year`;
   }
   return finishedCount === 0
     ? 'Set a yearly goal'

@@ -1,3 +1,5 @@
+import { AppError, SECOND_MS } from '@inkgrove/domain';
+
 import type { Unsubscribe } from '@/lib/firebase/subscriptions';
 import { runInBackground } from '@/lib/reportError';
 import type { Session } from '@/lib/session/Session';
@@ -5,6 +7,9 @@ import type { Session } from '@/lib/session/Session';
 import { type ChangedDocument, subscribeToChangedEntries, SYNC_PAGE_SIZE } from '../api';
 import type { ListCache } from './createListCache';
 import { selectResumeCursor } from './syncCursor';
+
+// A listener reports no error while the server is unreachable.
+const PAGE_TIMEOUT_MS = 20 * SECOND_MS;
 
 export interface SyncStatus {
   /** True when the device holds the whole list as of its last sync, also offline. */
@@ -26,10 +31,12 @@ export function startListSync(
   cache: ListCache,
   setStatus: (status: Partial<SyncStatus>) => void,
 ): ListSync {
-  let stopListener: Unsubscribe | null = null;
-  let isStopped = false;
+  let unsubscribe: Unsubscribe | null = null;
+  let timeoutTimer: ReturnType<typeof setTimeout> | undefined;
+  let isDisposed = false;
 
   function handlePage(documents: ChangedDocument[], pendingIds: ReadonlySet<string>): void {
+    clearTimeout(timeoutTimer);
     const confirmedDocuments = documents.filter(({ cursor }) => !pendingIds.has(cursor.id));
     const cursors = confirmedDocuments.map(({ cursor }) => cursor);
     const entries = confirmedDocuments.flatMap(({ entry }) => entry ?? []);
@@ -49,22 +56,36 @@ export function startListSync(
     }
   }
 
+  function handleError(syncError: unknown): void {
+    clearTimeout(timeoutTimer);
+    setStatus({ isSynced: false, syncError });
+  }
+
+  function stopListener(): void {
+    clearTimeout(timeoutTimer);
+    unsubscribe?.();
+    unsubscribe = null;
+  }
+
   function restartListener(): void {
-    stopListener?.();
-    stopListener = null;
+    stopListener();
     setStatus({ isSynced: false, syncError: null });
-    if (!isStopped && session.connectivity.getState().isOnline) {
-      stopListener = subscribeToChangedEntries(session, cache.getCheckpoint().cursor, {
-        onData: handlePage,
-        onError: (syncError) => setStatus({ isSynced: false, syncError }),
-      });
+    if (isDisposed || !session.connectivity.getState().isOnline) {
+      return;
     }
+    timeoutTimer = setTimeout(() => {
+      handleError(new AppError('unreachable', `no listEntries snapshot in ${PAGE_TIMEOUT_MS} ms`));
+    }, PAGE_TIMEOUT_MS);
+    unsubscribe = subscribeToChangedEntries(session, cache.getCheckpoint().cursor, {
+      onData: handlePage,
+      onError: handleError,
+    });
   }
 
   session.onDispose(session.connectivity.subscribe(restartListener));
   session.onDispose(() => {
-    isStopped = true;
-    stopListener?.();
+    isDisposed = true;
+    stopListener();
   });
   restartListener();
   return { restartListener };

@@ -1,0 +1,109 @@
+import { DAY_MS, type ListEntry, type User } from '@inkgrove/domain';
+
+import { getCatalogBook } from '../../dev/seed/catalogBooks';
+import { captureScreen } from '../support/browser/captureScreen';
+import { expect, test } from '../support/browser/fixtures';
+import { goOffline } from '../support/browser/network';
+import { createTestUser } from '../support/createTestUser';
+import { createTestListEntry } from '../support/listEntries';
+
+const CATALOG_URL_PATTERN = /catalog.*inkdata/;
+
+async function createEntryLink(
+  title: string,
+  fields: Partial<ListEntry>,
+  userFields: Partial<User> = {},
+) {
+  const user = await createTestUser(userFields);
+  const { bookId } = await createTestListEntry(user, {
+    book: getCatalogBook(title),
+    isImported: true,
+    ...fields,
+  });
+  return { user, path: `/book/${bookId}` };
+}
+
+test('reading', async ({ openApp }) => {
+  const page = await openApp(
+    await createEntryLink('Frankenstein', {
+      status: 'reading',
+      totalPages: 280,
+      currentPage: 118,
+      percent: 42,
+      startedAt: '2026-01-02',
+    }),
+  );
+  await expect(page.getByLabel('Current page')).toBeVisible();
+  await captureScreen(page, 'book-reading');
+
+  await page.getByLabel('Current page').fill('');
+  await page.getByRole('button', { name: 'Save progress' }).click();
+  await captureScreen(page, 'book-invalid-page');
+
+  await page.getByRole('button', { name: 'Book options' }).click();
+  await captureScreen(page, 'book-options');
+
+  await page.getByRole('button', { name: 'Edit page count' }).click();
+  await captureScreen(page, 'book-page-count');
+});
+
+test('read', async ({ openApp }) => {
+  const page = await openApp(
+    await createEntryLink('Jane Eyre', {
+      status: 'read',
+      startedAt: '2025-11-02',
+      finishedAt: '2025-12-31',
+      rating: 4.5,
+      review: 'I did not expect to laugh this often.',
+      previousReads: [{ startedAt: null, finishedAt: '2019-06-30' }],
+    }),
+  );
+  await expect(page.getByText('Earlier reads')).toBeVisible();
+  await captureScreen(page, 'book-read');
+
+  await page.getByRole('button', { name: 'Edit dates' }).click();
+  await captureScreen(page, 'book-dates');
+});
+
+test('did not finish, without a page count, offline', async ({ openApp }) => {
+  const page = await openApp(
+    await createEntryLink('Middlemarch', {
+      status: 'reading',
+      totalPages: null,
+      percent: 12,
+      isAbandoned: true,
+    }),
+  );
+  await expect(page.getByText('Did not finish')).toBeVisible();
+  await goOffline(page);
+  await captureScreen(page, 'book-did-not-finish-offline');
+});
+
+test('review while suspended', async ({ openApp }) => {
+  const page = await openApp(
+    await createEntryLink('Dune', { status: 'read' }, { suspendedUntil: Date.now() + DAY_MS }),
+  );
+  await page.getByRole('button', { name: 'Rate and review' }).click();
+  await captureScreen(page, 'book-review-suspended');
+});
+
+test('not on the list, not found, error and loading', async ({ openApp }) => {
+  const bookPath = `/book/${getCatalogBook('The Hobbit').id}`;
+  const page = await openApp({ user: await createTestUser(), path: bookPath });
+  await expect(page.getByRole('button', { name: 'Add to Want to read' })).toBeVisible();
+  await captureScreen(page, 'book-not-on-list');
+
+  await page.goto('/book/missing');
+  await expect(page.getByText('Book not found')).toBeVisible();
+  await captureScreen(page, 'book-not-found');
+
+  await page.route(CATALOG_URL_PATTERN, (route) => route.abort());
+  await page.goto(bookPath);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'book-error');
+
+  await page.route(CATALOG_URL_PATTERN, () => undefined);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByLabel('Loading the book')).toBeVisible();
+  await captureScreen(page, 'book-loading');
+});

@@ -1,0 +1,133 @@
+import { formatLocalDate, type ListEntry } from '@inkgrove/domain';
+import type { Page } from '@playwright/test';
+
+import { getCatalogBook } from '../../dev/seed/catalogBooks';
+import { captureScreen } from '../support/browser/captureScreen';
+import { expect, test } from '../support/browser/fixtures';
+import { goOffline, holdRequests } from '../support/browser/network';
+import { buildListEntry } from '../support/buildListEntry';
+import { createTestUser } from '../support/createTestUser';
+import { buildBook } from '../support/factories';
+import { writeListEntries } from '../support/listEntries';
+
+const TODAY = formatLocalDate(Date.now());
+const LIBRARY: [string, Partial<ListEntry>][] = [
+  [
+    'Frankenstein',
+    { status: 'reading', totalPages: 280, currentPage: 118, percent: 42, startedAt: TODAY },
+  ],
+  ['Dune', { status: 'reading', totalPages: 604, currentPage: 405, percent: 67 }],
+  ['The Martian', { status: 'reading', totalPages: 369, currentPage: 55, percent: 15 }],
+  [
+    'Middlemarch',
+    { status: 'reading', totalPages: 880, currentPage: 88, percent: 10, isAbandoned: true },
+  ],
+  ['Jane Eyre', { status: 'read', finishedAt: TODAY, rating: 4.5 }],
+  ['Good Omens', { status: 'read', finishedAt: '2023-09-11', rating: 4.25 }],
+  ['The Hobbit', { status: 'read' }],
+  ['Piranesi', {}],
+  ['The Hunger Games', {}],
+  ['Dracula', {}],
+];
+
+async function createReader(entries: Partial<ListEntry>[]) {
+  const user = await createTestUser({ readingGoals: { [new Date().getFullYear()]: 24 } });
+  const now = Date.now();
+  // Imported entries earn no stars, so no toast covers a screen.
+  await writeListEntries(
+    entries.map((fields, index) =>
+      buildListEntry({ userId: user.uid, isImported: true, updatedAt: now - index, ...fields }),
+    ),
+  );
+  return user;
+}
+
+function createLibraryReader() {
+  return createReader(
+    LIBRARY.map(([title, fields]) => ({ book: getCatalogBook(title), ...fields })),
+  );
+}
+
+function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).click();
+}
+
+test('segments, sort and search', async ({ openApp }) => {
+  const page = await openApp({ user: await createLibraryReader(), path: '/list' });
+  await expect(page.getByText('Reading now')).toBeVisible();
+  await captureScreen(page, 'list-reading');
+
+  await page.getByRole('tab', { name: 'Want to read 3' }).click();
+  await captureScreen(page, 'list-want');
+
+  await page.getByRole('tab', { name: 'Read 3', exact: true }).click();
+  await goOffline(page);
+  await captureScreen(page, 'list-read-offline');
+
+  await clickButton(page, /^Sort/);
+  await captureScreen(page, 'list-sort');
+
+  await page.getByRole('radio', { name: 'Title' }).click();
+  await clickButton(page, 'Search your list');
+  await page.getByRole('searchbox').fill('eliot');
+  await captureScreen(page, 'list-search-no-match');
+
+  await clickButton(page, 'Look in Reading');
+  await captureScreen(page, 'list-search-did-not-finish');
+});
+
+test('finishing a book', async ({ openApp }) => {
+  const page = await openApp({ user: await createLibraryReader(), path: '/list' });
+  await clickButton(page, 'Update progress');
+  await captureScreen(page, 'list-progress');
+
+  await page.getByLabel('Current page').fill('280');
+  await clickButton(page, 'Save progress');
+  await captureScreen(page, 'list-read-proposal');
+
+  await clickButton(page, 'Mark as Read');
+  await captureScreen(page, 'list-review');
+});
+
+test('empty, then loading, error and offline before a first sync', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/list' });
+  await expect(page.getByText('Add your first book.')).toBeVisible();
+  await captureScreen(page, 'list-empty');
+
+  await holdRequests(page, 'firestore');
+  await page.addInitScript(() => {
+    const listKeys = Object.keys(localStorage).filter((key) => key.includes('/cache/list/'));
+    listKeys.forEach((key) => localStorage.removeItem(key));
+  });
+  await page.reload();
+  await expect(page.getByLabel('Loading your list')).toBeVisible();
+  await captureScreen(page, 'list-loading');
+
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'list-error');
+
+  await goOffline(page);
+  await captureScreen(page, 'list-offline-not-synced');
+});
+
+test('longest text', async ({ openApp }) => {
+  const user = await createReader(
+    Array.from({ length: 4 }, () => ({
+      book: buildBook({
+        title: 'The Strange and Surprizing Adventures of a Mariner '.repeat(6).slice(0, 300),
+        author: 'Maximiliana Featherstonehaugh, '.repeat(7).slice(0, 200),
+        totalPages: 20_000,
+      }),
+      status: 'reading',
+      currentPage: 18_888,
+      percent: 94,
+    })),
+  );
+  const page = await openApp({ user, path: '/list' });
+  await expect(page.getByText('Reading now')).toBeVisible();
+  await captureScreen(page, 'list-longest');
+
+  await clickButton(page, 'Open book details');
+  await expect(page.getByLabel('Current page')).toBeVisible();
+  await captureScreen(page, 'book-longest');
+});
