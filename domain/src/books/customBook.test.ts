@@ -20,6 +20,7 @@ test('the form trims text and reads optional numbers', () => {
 
 test.each([
   ['Title required', { title: '   ' }],
+  ['Title includes a word our community rules don’t allow', { title: 'You retard' }],
   ['Author required', { author: '' }],
   ['Title can have at most 300 characters', { title: 'a'.repeat(301) }],
   ['Author can have at most 200 characters', { author: 'a'.repeat(201) }],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { CallableContract } from '../callableContract';
+import { containsSlur } from '../moderation/slurs';
 import { emptyObjectSchema, timestampSchema } from '../schemas';
 import { bookSchema, MAX_AUTHOR_LENGTH, MAX_TITLE_LENGTH, MAX_TOTAL_PAGES } from './book';
 import { bookCoverSchema } from './bookCover';
@@ -22,7 +23,11 @@ function createTextSchema(label: string, maxLength: number): z.ZodType<string> {
     .string()
     .max(maxLength, `${label} can have at most ${maxLength} characters`)
     .transform((text) => text.replace(/[\s\u200b]+/g, ' ').trim())
-    .refine((text) => text !== '', `${label} required`);
+    .refine((text) => text !== '', `${label} required`)
+    .refine(
+      (text) => !containsSlur(text),
+      `${label} includes a word our community rules don’t allow`,
+    );
 }
 
 function createNumberSchema(maxValue: number, message: string): z.ZodType<number | null> {

@@ -49,7 +49,14 @@ test('a typo is corrected in a word that is still being typed', async () => {
 });
 
 test('a corrected match ranks below a direct one', async () => {
-  expect(await searchTexts(['June', 'Dune'], 'dune')).toEqual(['Dune', 'June']);
+  expect(await searchTexts(['Red June', 'Dune of Red Sand'], 'red dune')).toEqual([
+    'Dune of Red Sand',
+    'Red June',
+  ]);
+});
+
+test('a query that matches as a phrase is not corrected', async () => {
+  expect(await searchTexts(['June', 'Dune'], 'dune')).toEqual(['Dune']);
 });
 
 test('a number is not corrected to another number', async () => {

@@ -1,6 +1,6 @@
-const SLICE_DURATION_MS = 8;
+const SLICE_DURATION_MS = 25;
 
-/** Like `Array.forEach`, but yields to the event loop every 8 ms so that frames and taps run. */
+/** Like `Array.forEach`, but yields to the event loop every 25 ms so that input is handled. */
 export async function forEachInSlices<Item>(
   items: Iterable<Item>,
   callback: (item: Item, index: number) => void,

@@ -5,6 +5,7 @@ import {
   customBookFormSchema,
   type CustomBookFormValues,
 } from '@inkgrove/domain';
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import { useState } from 'react';
@@ -12,11 +13,13 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { chooseAction } from '@/components/dialogs';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
-import { useCatalog } from '@/features/books/hooks/useCatalog';
+import { createCatalogQuery } from '@/features/books/createCatalogQuery';
 import { getReadingListStore } from '@/features/reading-list/store';
 import { createId } from '@/lib/createId';
 import { getErrorMessage } from '@/lib/errorMessages';
+import { reportError } from '@/lib/reportError';
 import { useSession } from '@/lib/session/useSession';
+import { useServices } from '@/services/useServices';
 
 import { findExistingBook } from '../findExistingBook';
 import { addCustomBook } from '../store';
@@ -44,7 +47,8 @@ function offerExistingBook(book: Book): Promise<Book | 'custom' | null> {
 
 export function useCustomBookForm(initialTitle: string): CustomBookFormState {
   const session = useSession();
-  const { catalog } = useCatalog();
+  const { files } = useServices();
+  const queryClient = useQueryClient();
   const coverPicker = useCoverPicker();
   const { coverBase64 } = coverPicker;
   // One id per form, so that saving again after a failure cannot create a second book.
@@ -58,6 +62,12 @@ export function useCustomBookForm(initialTitle: string): CustomBookFormState {
   );
 
   async function saveBook(fields: CustomBookFields): Promise<void> {
+    const catalog = await queryClient
+      .fetchQuery(createCatalogQuery(files))
+      .catch((error: unknown) => {
+        reportError('loadCatalog', error);
+        return null;
+      });
     const existingBook = await findExistingBook(session, catalog, fields);
     const choice = existingBook === null ? 'custom' : await offerExistingBook(existingBook);
     if (choice === null) {

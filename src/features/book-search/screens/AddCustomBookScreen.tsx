@@ -1,4 +1,3 @@
-import { isSuspended } from '@inkgrove/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
@@ -9,10 +8,9 @@ import { Notice } from '@/components/Notice';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
-import { ERROR_MESSAGES } from '@/lib/errorMessages';
-import { useCurrentUser } from '@/lib/session/useCurrentUser';
+import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
+import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { useIsOnline } from '@/lib/useIsOnline';
-import { useNow } from '@/lib/useNow';
 
 import { CoverField } from '../components/CoverField';
 import { CustomBookTextFields } from '../components/CustomBookTextFields';
@@ -23,25 +21,22 @@ export function AddCustomBookScreen(): ReactElement {
   const { form, coverPicker, submitForm } = useCustomBookForm(title);
   const { errors, isSubmitting } = form.formState;
   const isOnline = useIsOnline();
-  const isUserSuspended = isSuspended(useCurrentUser(), useNow());
+  const isSuspended = useSuspensionEnd() !== null;
 
   return (
     <ScrollScreen
       header={<StackHeader title="Add your own book" />}
       footer={
         <>
-          {isUserSuspended && <Notice tone="warning" message={ERROR_MESSAGES.account_suspended} />}
+          <SuspensionNotice activity="add your own books" />
           {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
           {!isOnline && (
-            <OfflineNotice
-              message="Offline. Your book syncs when you reconnect."
-              className="px-0 py-0"
-            />
+            <OfflineNotice message="Offline. Your book syncs later." className="px-0 py-0" />
           )}
           <Button
             label="Add to Want to read"
             isLoading={isSubmitting}
-            disabled={isUserSuspended || coverPicker.isPicking}
+            disabled={isSuspended || coverPicker.isPicking}
             onPress={submitForm}
           />
         </>

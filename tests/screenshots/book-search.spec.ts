@@ -1,0 +1,90 @@
+import { DAY_MS } from '@inkgrove/domain';
+
+import { captureScreen } from '../support/browser/captureScreen';
+import { chooseCoverPhoto } from '../support/browser/chooseCoverPhoto';
+import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../support/browser/fixtures';
+import { goOffline } from '../support/browser/network';
+import { renderCoverPhoto } from '../support/browser/renderCoverPhoto';
+import { createTestUser } from '../support/createTestUser';
+import { createTestCustomBook } from '../support/customBooks';
+
+const CATALOG_URL = /catalog.*inkdata/;
+const LONGEST_TITLE = 'Piranesi and the Extraordinarily Long Afternoon of Tides '
+  .repeat(6)
+  .slice(0, 300);
+const LONGEST_AUTHOR = 'Maximiliana Featherstonehaugh-Cholmondeley '.repeat(5).slice(0, 200);
+
+test('Book Search, results', async ({ openApp }) => {
+  await createTestCustomBook({ title: LONGEST_TITLE, author: LONGEST_AUTHOR });
+  const page = await openApp({ user: await createTestUser(), path: '/books/search' });
+  await expect(page.getByText('Popular books')).toBeVisible();
+  await captureScreen(page, 'book-search-popular');
+
+  await page.getByRole('searchbox').fill('piranesi');
+  await expect(page.getByText('Added by readers')).toBeVisible();
+  await captureScreen(page, 'book-search-custom-books');
+
+  await page.getByRole('searchbox').fill('zzyzx road diaries');
+  await expect(page.getByText('No books found')).toBeVisible();
+  await captureScreen(page, 'book-search-empty');
+
+  await page.getByRole('searchbox').fill('the h');
+  await page.getByRole('button', { name: 'Add The Hobbit' }).click();
+  await expect(page.getByText('On your list')).toBeVisible();
+  await captureScreen(page, 'book-search-results');
+  await expectNoSeriousAxeViolations(page);
+
+  await goOffline(page);
+  await page.getByRole('searchbox').fill('村上');
+  await expect(page.getByRole('button', { name: 'Add Norwegian Wood' })).toBeVisible();
+  await captureScreen(page, 'book-search-offline');
+});
+
+test('Book Search, loading and error', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/list' });
+  const abortCallbacks: (() => Promise<void>)[] = [];
+  await page.route(CATALOG_URL, (route) => abortCallbacks.push(() => route.abort()));
+  await page.getByRole('button', { name: 'Add book' }).first().click();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await captureScreen(page, 'book-search-loading');
+
+  await Promise.all(abortCallbacks.map((abortRequest) => abortRequest()));
+  await expect(page.getByText('Catalog unreachable; add the book yourself.')).toBeVisible();
+  await captureScreen(page, 'book-search-error');
+});
+
+test('Add Custom Book', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/books/new' });
+  const saveButton = page.getByRole('button', { name: 'Add to Want to read' });
+  await page.getByLabel('Author').fill('Sabahattin Ali');
+  await page.getByLabel('Year').fill('1943');
+  await page.getByLabel('Pages').fill('160');
+  await saveButton.click();
+  await expect(page.getByText('Title required')).toBeVisible();
+  await captureScreen(page, 'custom-book-invalid');
+  await expectNoSeriousAxeViolations(page);
+
+  await page.getByLabel('Title').fill('Kürk Mantolu Madonna');
+  await page.getByLabel('Pages').fill('99999');
+  await chooseCoverPhoto(page, Buffer.from('not an image'));
+  await expect(page.getByText(/couldn’t be opened/)).toBeVisible();
+  await captureScreen(page, 'custom-book-corrupt-photo');
+
+  await page.getByLabel('Pages').fill('160');
+  await chooseCoverPhoto(page, renderCoverPhoto(800, 1200));
+  await goOffline(page);
+  await expect(page.getByRole('button', { name: 'Remove cover' })).toBeVisible();
+  await captureScreen(page, 'custom-book-offline');
+
+  await saveButton.click();
+  await expect(page.getByText('Is this your book?')).toBeVisible();
+  await captureScreen(page, 'custom-book-existing-match');
+});
+
+test('Add Custom Book, suspended', async ({ openApp }) => {
+  const user = await createTestUser({ suspendedUntil: Date.now() + 7 * DAY_MS });
+  const page = await openApp({ user, path: '/books/new' });
+  await expect(page.getByRole('button', { name: 'Add to Want to read' })).toBeDisabled();
+  await captureScreen(page, 'custom-book-suspended');
+});
