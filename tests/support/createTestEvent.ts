@@ -1,9 +1,10 @@
-import { type Event, getBlockId, HOUR_MS, type User } from '@inkgrove/domain';
+import { type Event, HOUR_MS, type User } from '@inkgrove/domain';
 
 import { createAccount } from '../../dev/seed/createAccount';
 import { adminFirestore, writeDocument } from './admin';
 import { buildAttendance, buildEvent, buildWaitlistEntry } from './eventFactories';
 import { buildUser, createUniqueEmail } from './factories';
+import { buildBlock } from './socialFactories';
 
 type Participant = Pick<User, 'id' | 'handle'>;
 
@@ -80,10 +81,6 @@ export async function listNotifications(userId: string) {
 }
 
 export function createTestBlock(blocker: Participant, blocked: Participant) {
-  return writeDocument(`blocks/${getBlockId(blocker.id, blocked.id)}`, {
-    blockerId: blocker.id,
-    blockedId: blocked.id,
-    blockedHandle: blocked.handle,
-    createdAt: Date.now(),
-  });
+  const block = buildBlock(blocker.id, blocked.id);
+  return writeDocument(`blocks/${block.id}`, block);
 }

@@ -18,10 +18,8 @@ export function findEventViolations(
   now: number,
 ): EventViolation[] {
   const violations: EventViolation[] = [];
-  for (const field of ['title', 'description'] as const) {
-    if (containsSlur(input[field])) {
-      violations.push({ field, reason: 'contains_slur' });
-    }
+  if (containsSlur(input.title)) {
+    violations.push({ field: 'title', reason: 'contains_slur' });
   }
   if (input.startsAt <= now && input.startsAt !== storedEvent?.startsAt) {
     violations.push({ field: 'startsAt', reason: 'event_start_in_past' });

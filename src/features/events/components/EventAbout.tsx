@@ -1,4 +1,4 @@
-import { type Event, isEventOpen } from '@inkgrove/domain';
+import { type Event, isEventOpen, maskSlurs } from '@inkgrove/domain';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -32,7 +32,7 @@ export function EventAbout({ event, now }: EventAboutProps): ReactElement {
         <View className="-mt-1">
           <SectionHeader title="About" />
           <Text selectable color="secondary">
-            {description}
+            {maskSlurs(description)}
           </Text>
         </View>
       )}

@@ -1,0 +1,23 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestEvent, listParticipantIds } from '../support/createTestEvent';
+import { createTestUser } from '../support/createTestUser';
+import { buildUser } from '../support/factories';
+import { renderApp } from '../support/renderApp';
+
+test('a third user sees "Full" at capacity 2, and gets no attendance', async () => {
+  const [first, second] = [buildUser(), buildUser()];
+  const event = await createTestEvent({ capacity: 2, attendees: [first, second] });
+  const user = await createTestUser();
+  await renderApp({ user, initialUrl: `/meetup/${event.id}` });
+
+  const fullButton = await screen.findByLabelText('Full');
+  fireEvent.press(fullButton);
+  // The request that Join sends from a screen that has not yet received the second attendee.
+  const joinEventPromise = user.callFunction('joinEvent', { eventId: event.id });
+
+  await expect(joinEventPromise).rejects.toMatchObject({ details: { reason: 'event_full' } });
+  expect(fullButton).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Join' })).toBeNull();
+  expect(await listParticipantIds('attendances', event.id)).toEqual([first.id, second.id]);
+});
