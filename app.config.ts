@@ -6,11 +6,14 @@ const BACKGROUND_COLOR = '#09090b';
 
 /** Android's map crashes without a key, so only a store build insists on one. */
 function readAndroidMapKey(): string | undefined {
-  const { GOOGLE_MAPS_ANDROID_API_KEY, EAS_BUILD_PROFILE, EAS_BUILD_PLATFORM } = process.env;
-  if (GOOGLE_MAPS_ANDROID_API_KEY) {
-    return GOOGLE_MAPS_ANDROID_API_KEY;
+  const mapKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+  if (mapKey) {
+    return mapKey;
   }
-  if (EAS_BUILD_PROFILE === 'production' && EAS_BUILD_PLATFORM === 'android') {
+  if (
+    process.env.EAS_BUILD_PROFILE === 'production' &&
+    process.env.EAS_BUILD_PLATFORM === 'android'
+  ) {
     throw new Error('GOOGLE_MAPS_ANDROID_API_KEY must be set for an Android production build');
   }
   return undefined;

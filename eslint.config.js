@@ -62,6 +62,11 @@ module.exports = defineConfig([
       'jsx-a11y/aria-role': ['error', { allowedInvalidRoles: ['summary'] }],
     },
   },
+  {
+    // The development entry loads one platform's services synchronously.
+    files: ['dev/index.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   importBoundaries,
   phoneRestrictions,
 ]);

@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 import 'expo-router/testing-library';
 
 import { WAIT_TIMEOUT_MS } from '../waitUntil';
+import { throttleIntervals } from './throttleIntervals';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // Reanimated's own mock lacks this hook.
@@ -22,3 +23,4 @@ jest.mock(
 globalThis.XMLHttpRequest = jest.requireActual('xhr2');
 
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
+throttleIntervals();
