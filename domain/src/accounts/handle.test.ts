@@ -30,6 +30,7 @@ test.each([
   ['\u0430na', 'Use only letters A to Z, digits, dots, hyphens and underscores'],
   ['Deleted reader', 'Use only letters A to Z, digits, dots, hyphens and underscores'],
   ['__ana__', 'Start and end with a letter or digit'],
+  ['the.retard', 'Our community rules don’t allow this handle'],
   ['...', 'Start and end with a letter or digit'],
 ])('handleSchema rejects %j with %j', (handle, expectedMessage) => {
   expect(getFirstError(handle)).toBe(expectedMessage);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DAY_MS } from '../durations';
+import { containsSlur } from '../moderation/slurs';
 import type { User } from './user';
 
 export const MIN_HANDLE_LENGTH = 3;
@@ -49,7 +50,12 @@ export const handleSchema = z
   .max(MAX_HANDLE_LENGTH, `Use at most ${MAX_HANDLE_LENGTH} characters`)
   .regex(/^[\w.-]*$/, 'Use only letters A to Z, digits, dots, hyphens and underscores')
   .regex(/^[a-z\d](.*[a-z\d])?$/i, 'Start and end with a letter or digit')
-  .pipe(z.string().refine((handle) => !isReservedHandle(handle), 'This handle is reserved'));
+  .pipe(
+    z
+      .string()
+      .refine((handle) => !isReservedHandle(handle), 'This handle is reserved')
+      .refine((handle) => !containsSlur(handle), 'Our community rules don’t allow this handle'),
+  );
 
 /** The id in `handles`, which makes a handle unique ignoring case. */
 export function getHandleId(handle: string): string {

@@ -6,7 +6,7 @@ import { userSchema } from './user';
 export const publicProfileSchema = userSchema
   .pick({ id: true, handle: true, stars: true, level: true, listVisibility: true, createdAt: true })
   .extend({
-    /** `normalizeSearchText(handle)`, for prefix search. */
+    /** `getHandleId(handle)`, for prefix search. */
     handleKey: z.string(),
     followerCount: countSchema,
     followingCount: countSchema,

@@ -44,3 +44,10 @@ export function getNotificationId(
 ): string {
   return `${userId}_${type}_${sourceId}`;
 }
+
+export function isFromBlockedUser(
+  { actorId }: Notification,
+  blockedUserIds: ReadonlySet<string>,
+): boolean {
+  return actorId !== null && blockedUserIds.has(actorId);
+}

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { normalizeSearchText, type User } from '@inkgrove/domain';
+import { getHandleId, type User } from '@inkgrove/domain';
 import { type DocumentReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -38,7 +38,7 @@ export function insertLinkedDocuments(
   transaction.set(getEmailAccountReference(email), { email, userId: user.id });
   transaction.set(getCollection('publicProfiles').doc(user.id), {
     handle: user.handle,
-    handleKey: normalizeSearchText(user.handle),
+    handleKey: getHandleId(user.handle),
     stars: user.stars,
     level: user.level,
     listVisibility: user.listVisibility,

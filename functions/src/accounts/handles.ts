@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { getHandleId, normalizeSearchText, type User } from '@inkgrove/domain';
+import { getHandleId, type User } from '@inkgrove/domain';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import { getCollection } from '../lib/documents';
@@ -39,7 +39,7 @@ export function replaceHandle(transaction: Transaction, user: User, handle: stri
   if (!user.isAnonymous) {
     transaction.update(getCollection('publicProfiles').doc(user.id), {
       handle,
-      handleKey: normalizeSearchText(handle),
+      handleKey: getHandleId(handle),
     });
   }
 }

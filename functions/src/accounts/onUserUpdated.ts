@@ -3,6 +3,7 @@ import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { firestore } from '../lib/admin';
 import { getCollection } from '../lib/documents';
 import { findUser } from '../lib/users';
+import { syncAllFollowerFeeds } from '../social/feeds';
 import { syncHandleCopies } from './syncHandleCopies';
 
 function syncListVisibility(userId: string): Promise<void> {
@@ -22,6 +23,9 @@ export const onUserUpdated = onDocumentUpdated(
       data?.before.get(field) !== data?.after.get(field);
     if (hasChanged('listVisibility')) {
       await syncListVisibility(params.userId);
+      if ([data?.before, data?.after].some((user) => user?.get('listVisibility') === 'private')) {
+        await syncAllFollowerFeeds(params.userId);
+      }
     }
     if (hasChanged('handle')) {
       await syncHandleCopies(params.userId);

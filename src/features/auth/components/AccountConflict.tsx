@@ -1,5 +1,4 @@
 import { type CodeSubmission, isSuspended } from '@inkgrove/domain';
-import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -17,7 +16,7 @@ import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useSession } from '@/lib/session/useSession';
 import { useNow } from '@/lib/useNow';
 
-import { mergeAccount } from '../api';
+import { useMergeAccount } from '../hooks/useMergeAccount';
 import { AuthHeading } from './AuthHeading';
 import { SubmitSection } from './SubmitSection';
 
@@ -33,14 +32,14 @@ export function AccountConflict({
   submission,
   onChangeEmail,
 }: AccountConflictProps): ReactElement {
-  const { firebase, outbox } = useSession();
+  const { outbox } = useSession();
   const user = useCurrentUser();
   const now = useNow();
   // The server copies only what it has, and the change of account wipes the outbox.
   const hasPendingOperations = useStore(outbox.store, ({ operations }) =>
     operations.some(({ failureReason }) => failureReason === null),
   );
-  const merge = useMutation({ mutationFn: () => mergeAccount(firebase, submission) });
+  const merge = useMergeAccount();
 
   return (
     <>
@@ -69,7 +68,7 @@ export function AccountConflict({
         errorMessage={merge.isError ? getErrorMessage(merge.error) : undefined}
         isSubmitting={merge.isPending || merge.isSuccess}
         disabled={hasPendingOperations}
-        onSubmit={merge.mutate}
+        onSubmit={() => merge.mutate(submission)}
       />
       <Button
         label="Use another address"

@@ -34,7 +34,7 @@ export function CodeInput({ value, error, onChange }: CodeInputProps): ReactElem
           <View
             key={index}
             className={mergeClassNames(
-              'h-[60px] flex-1 items-center justify-center rounded-field border border-border-strong bg-surface',
+              'h-[60px] flex-1 items-center justify-center rounded-xl border border-border-strong bg-surface',
               index === activeIndex && 'border-2 border-primary',
               error && 'border-danger',
             )}

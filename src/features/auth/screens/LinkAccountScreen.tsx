@@ -8,20 +8,18 @@ import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { EmailCodeFlow } from '../components/EmailCodeFlow';
 
 export function LinkAccountScreen(): ReactElement {
-  const { isAnonymous, handle } = useCurrentUser();
-  // A merge replaces the session, which mounts this screen again for a linked user.
+  const { isAnonymous } = useCurrentUser();
   const [isVerified, setIsVerified] = useState(!isAnonymous);
-  const [successMessage] = useState(isAnonymous ? 'Account linked' : `Signed in as ${handle}`);
   // Waits for the user document too, which the action that asked for linking reads.
   const isLinked = isVerified && !isAnonymous;
 
   useEffect(() => {
     if (isLinked) {
       triggerHaptic('success');
-      showToast({ tone: 'success', message: successMessage });
+      showToast({ tone: 'success', message: 'Account linked' });
       navigateBack();
     }
-  }, [isLinked, successMessage]);
+  }, [isLinked]);
 
   return (
     <EmailCodeFlow

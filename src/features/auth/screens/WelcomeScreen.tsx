@@ -63,7 +63,11 @@ export function WelcomeScreen(): ReactElement {
         >
           {'Talk books.\nSkip the spoilers.'}
         </Text>
-        <Text variant="bodyLarge" color="muted" className="max-w-[320px] text-center">
+        <Text
+          variant={isCompact ? 'body' : 'bodyLarge'}
+          color="muted"
+          className="max-w-[320px] text-center"
+        >
           Rooms for every book, a list that keeps your page, and readers to meet.
         </Text>
       </View>

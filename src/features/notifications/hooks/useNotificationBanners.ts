@@ -1,8 +1,9 @@
-import type { Notification } from '@inkgrove/domain';
+import { isFromBlockedUser, type Notification } from '@inkgrove/domain';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { showToast } from '@/components/toasts';
+import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
 import { runInBackground } from '@/lib/reportError';
 import { useSession } from '@/lib/session/useSession';
 import { useServices } from '@/services/useServices';
@@ -15,6 +16,7 @@ export function useNotificationBanners(): void {
   const { push } = useServices();
   const session = useSession();
   const pathname = usePathname();
+  const blockedUserIds = useBlockedUserIds();
 
   const showBanner = useEffectEvent((notification: Notification) => {
     const { title, body, path } = describeNotification(notification);
@@ -24,7 +26,10 @@ export function useNotificationBanners(): void {
     // A reply in the open room is already on screen.
     if (notification.type === 'message_reply' && pathname === path) {
       markRead();
-    } else if (session.userStore.getState().notificationsEnabled) {
+    } else if (
+      session.userStore.getState().notificationsEnabled &&
+      !isFromBlockedUser(notification, blockedUserIds)
+    ) {
       showToast({
         message: title,
         detail: body,

@@ -9,8 +9,10 @@ import { useSession } from '@/lib/session/useSession';
 
 import { fetchNotificationPage, markNotificationsRead } from '../api';
 import { useUnreadNotifications } from './useUnreadNotifications';
+import { useVisibleNotifications } from './useVisibleNotifications';
 
 const QUERY_KEY = ['notifications'];
+const MIN_VISIBLE_COUNT = 10;
 
 /** Marks each loaded notification read; it keeps `readAt: null` here until the next refetch. */
 export function useNotificationPages(): PagedQuery<Notification> {
@@ -22,7 +24,8 @@ export function useNotificationPages(): PagedQuery<Notification> {
     queryKey: QUERY_KEY,
     fetchPage: (cursor) => fetchNotificationPage(session, cursor),
   });
-  const { items, isLoading } = query;
+  const { items, isLoading, error, loadNextPage } = query;
+  const visibleItems = useVisibleNotifications(items);
   const isOutdated = !isLoading && latestUnreadAt > (items[0]?.createdAt ?? 0);
 
   useEffect(() => {
@@ -30,6 +33,13 @@ export function useNotificationPages(): PagedQuery<Notification> {
       void queryClient.invalidateQueries({ queryKey: QUERY_KEY });
     }
   }, [isOutdated, latestUnreadAt, queryClient]);
+
+  // A page can consist of a blocked user's notifications, and then no scroll would load the next.
+  useEffect(() => {
+    if (visibleItems.length < MIN_VISIBLE_COUNT && error === null) {
+      loadNextPage();
+    }
+  }, [visibleItems, error, loadNextPage]);
 
   useFocusEffect(
     useCallback(() => {
@@ -44,5 +54,5 @@ export function useNotificationPages(): PagedQuery<Notification> {
     }, [items, session]),
   );
 
-  return query;
+  return { ...query, items: visibleItems };
 }

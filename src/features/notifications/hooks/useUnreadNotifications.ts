@@ -4,7 +4,9 @@ import { useStore } from 'zustand';
 import { useSession } from '@/lib/session/useSession';
 
 import { getNotificationsStore } from '../store';
+import { useVisibleNotifications } from './useVisibleNotifications';
 
 export function useUnreadNotifications(): Notification[] {
-  return useStore(getNotificationsStore(useSession()), (state) => state.unreadNotifications);
+  const { unreadNotifications } = useStore(getNotificationsStore(useSession()));
+  return useVisibleNotifications(unreadNotifications);
 }

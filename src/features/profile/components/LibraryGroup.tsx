@@ -1,15 +1,18 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { useExportLibrary } from '@/features/library-import/hooks/useExportLibrary';
+import { useShareList } from '@/features/social/hooks/useShareList';
 
 import { RouteRow } from './RouteRow';
 
 export function LibraryGroup(): ReactElement {
+  const shareList = useShareList();
   const exportLibrary = useExportLibrary();
 
   return (
@@ -19,6 +22,13 @@ export function LibraryGroup(): ReactElement {
         title="Statistics"
         subtitle="Your goal, pace and genres"
         path="/statistics"
+      />
+      <ListRow
+        icon={Share2}
+        title="Share my list"
+        subtitle="Send your books to a friend"
+        trailing={null}
+        onPress={shareList}
       />
       <RouteRow
         icon={Download}

@@ -24,7 +24,7 @@ export function ProfileIdentity({ user }: { user: User }): ReactElement {
 
   return (
     // Overlaps the header's bottom edge, so it must let touches through.
-    <View className="-mb-2 -mt-8 items-center" style={pointerEventStyles.boxNone}>
+    <View className="-mb-2 -mt-7 items-center" style={pointerEventStyles.boxNone}>
       <Avatar userId={user.id} handle={user.handle} size={96} shape="square" />
       <Text variant="heading" className="mt-1.5 max-w-full text-center">
         {user.handle}

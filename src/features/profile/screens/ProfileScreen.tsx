@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { TabHeader } from '@/components/TabHeader';
+import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 
 import { CommunityGroup } from '../components/CommunityGroup';
@@ -31,6 +32,7 @@ export function ProfileScreen(): ReactElement {
         />
       </View>
       <ProfileIdentity user={user} />
+      <SuspensionNotice activity="post or create meetups" />
       <LevelCard
         stars={user.stars}
         action={{ label: 'Star history', onPress: () => router.push('/stars') }}
