@@ -63,8 +63,8 @@ module.exports = defineConfig([
     },
   },
   {
-    // The development entry loads one platform's services synchronously.
-    files: ['dev/index.tsx'],
+    // Each of these files gives its reason for calling `require`.
+    files: ['dev/index.tsx', 'domain/src/moderation/slurs.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   importBoundaries,

@@ -99,6 +99,7 @@ export async function seedLists(now: number): Promise<void> {
       entries.map((entry) => ({ ...entry, syncedAt: entry.updatedAt })),
     );
     await seedStars(entries.flatMap(listStarAwards));
+    await seedActivities(entries);
     if (!user.isAnonymous) {
       await getCollection('publicProfiles')
         .doc(user.id)

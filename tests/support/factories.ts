@@ -5,7 +5,7 @@ import {
   type Book,
   calculateLevel,
   DEFAULT_USER_SETTINGS,
-  normalizeSearchText,
+  getHandleId,
   type PublicProfile,
   publicProfileSchema,
   type User,
@@ -39,7 +39,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
 export function buildPublicProfile(user: User): PublicProfile {
   return publicProfileSchema.parse({
     ...user,
-    handleKey: normalizeSearchText(user.handle),
+    handleKey: getHandleId(user.handle),
     followerCount: 0,
     followingCount: 0,
     wantCount: 0,

@@ -1,15 +1,17 @@
-import {
+import type * as Obscenity from 'obscenity';
+
+// The package's ES module entry needs Node's default-import interop, which Metro does not provide.
+const {
   asteriskCensorStrategy,
   DataSet,
   englishDataset,
-  type EnglishProfaneWord,
   englishRecommendedTransformers,
   RegExpMatcher,
   TextCensor,
-} from 'obscenity';
+} = require('obscenity') as typeof Obscenity;
 
 /** The library's data set also lists swearing and anatomy, which talk about books needs ("Moby-Dick"). */
-const SLUR_NAMES = new Set<EnglishProfaneWord | undefined>([
+const SLUR_NAMES = new Set<Obscenity.EnglishProfaneWord | undefined>([
   'abo',
   'abeed',
   'africoon',
@@ -47,11 +49,11 @@ const ALLOWED_TERMS = [
 ];
 
 const censor = new TextCensor().setStrategy(asteriskCensorStrategy());
-let cachedMatcher: RegExpMatcher | undefined;
+let cachedMatcher: Obscenity.RegExpMatcher | undefined;
 
-function createMatcher(): RegExpMatcher {
+function createMatcher(): Obscenity.RegExpMatcher {
   const { blacklistedTerms, whitelistedTerms = [] } = new DataSet<{
-    originalWord: EnglishProfaneWord;
+    originalWord: Obscenity.EnglishProfaneWord;
   }>()
     .addAll(englishDataset)
     .removePhrasesIf(({ metadata }) => !SLUR_NAMES.has(metadata?.originalWord))
@@ -63,7 +65,7 @@ function createMatcher(): RegExpMatcher {
   });
 }
 
-function getMatcher(): RegExpMatcher {
+function getMatcher(): Obscenity.RegExpMatcher {
   cachedMatcher ??= createMatcher();
   return cachedMatcher;
 }
