@@ -27,11 +27,12 @@ interface RenderAppOptions {
 
 function renderRoutes(services: Services, initialUrl: string) {
   function ServicesProvider({ children }: PropsWithChildren) {
+    // `renderRouter` installs fake timers. They must go before any child mounts: clearing a fake
+    // immediate with the real `clearImmediate`, as StatusBar would, stalls Node's event loop.
+    jest.useRealTimers();
     return <ServicesContext value={services}>{children}</ServicesContext>;
   }
   const view = renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: ServicesProvider });
-  // `renderRouter` installs fake timers, under which the Firebase SDK never connects.
-  jest.useRealTimers();
   // Server responses arrive at any time, so React must not expect each update inside `act`.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   return view;
