@@ -381,7 +381,12 @@ service cloud.firestore {
         && request.resource.data.readAt == request.time;
     }
 
+    // A moderator must not learn who reported them.
     match /reports/{reportId} {
+      allow read: if isModerator() && resource.data.content.authorId != request.auth.uid;
+    }
+
+    match /moderationCases/{caseId} {
       allow read: if isModerator();
     }
 

@@ -12,6 +12,7 @@ import {
 import { countListEntries } from '../../functions/src/accounts/countListEntries';
 import { getCollection } from '../../functions/src/lib/documents';
 import { requireUser } from '../../functions/src/lib/users';
+import { seedActivities } from './activities';
 import { getCatalogBook, listCatalogBooks } from './catalogBooks';
 import { LIST_CONTENTS, type ListContents } from './listContents';
 import { getReaderId, READER_NAMES } from './readers';

@@ -5,6 +5,7 @@ import { runWithoutTriggers } from '../emulators/runWithoutTriggers';
 import { seedFollows } from './follows';
 import { seedLists } from './lists';
 import { getReaderEmail, getReaderId, seedReaders, TEST_LOGINS } from './readers';
+import { seedReports } from './reports';
 import { seedRooms } from './rooms';
 import { seedEvents } from './seedEvents';
 
@@ -15,6 +16,7 @@ async function seedCommunity(now: number): Promise<void> {
     await seedLists(now);
     await seedRooms(now);
     await seedEvents(now);
+    await seedReports(now);
   });
   await seedFollows(now);
 }

@@ -16,6 +16,7 @@ export type CollectionId =
   | 'hiddenContent'
   | 'listEntries'
   | 'moderationActions'
+  | 'moderationCases'
   | 'notifications'
   | 'publicProfiles'
   | 'rateLimits'

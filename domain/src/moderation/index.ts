@@ -1,5 +1,7 @@
 export * from './containsContactDetails';
 export * from './contracts';
+export * from './moderationAction';
+export * from './moderationCase';
 export * from './reportForm';
 export * from './reportTarget';
 export * from './slurs';

@@ -9,6 +9,8 @@ export const NOTIFICATION_TYPES = [
   'event_cancelled',
   'event_waitlist_promoted',
   'event_attendee_removed',
+  'event_hidden',
+  'event_restored',
   'account_suspended',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];

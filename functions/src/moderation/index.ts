@@ -1,1 +1,3 @@
-export {};
+export { createReport } from './createReport';
+export { resolveReport } from './resolveReport';
+export { undoModerationAction } from './undoModerationAction';

@@ -44,6 +44,10 @@ export function describeNotification(notification: Notification): NotificationDe
       return { ...meetup, title: 'A seat opened up. You’re going!' };
     case 'event_attendee_removed':
       return { ...meetup, title: 'The host removed you from a meetup' };
+    case 'event_hidden':
+      return { ...meetup, title: 'A moderator removed this meetup', path: '/info/community-rules' };
+    case 'event_restored':
+      return { ...meetup, title: 'This meetup is back on' };
     case 'account_suspended':
       return {
         title: 'Your account was suspended',

@@ -24,6 +24,8 @@ const ICON_TILES: Record<NotificationType, ComponentProps<typeof IconTile>> = {
   event_cancelled: { icon: CalendarX, color: 'danger' },
   event_waitlist_promoted: { icon: CalendarCheck, color: 'primary' },
   event_attendee_removed: { icon: CalendarX, color: 'warning' },
+  event_hidden: { icon: CalendarX, color: 'danger' },
+  event_restored: { icon: CalendarCheck, color: 'primary' },
   account_suspended: { icon: ShieldAlert, color: 'danger' },
 };
 

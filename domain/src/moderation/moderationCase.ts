@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { countSchema, timestampSchema } from '../schemas';
+import { REPORT_REASONS, reportFormSchema } from './reportForm';
+import { type ReportTarget, reportTargetSchema } from './reportTarget';
+
+export const AUTO_HIDE_REPORT_COUNT = 3;
+export const SUSPENSION_DAYS = 7;
+export const MODERATION_RETENTION_DAYS = 180;
+
+/** The server's copy of a target, which later edits and deletions do not change. */
+export const reportedContentSchema = z.object({
+  /** Null when the author's account was already deleted. */
+  authorId: z.string().nullable(),
+  authorHandle: z.string(),
+  /** The room name, or the event or book title. */
+  title: z.string().nullable(),
+  text: z.string(),
+  /** Set for a message. */
+  sentAt: timestampSchema.nullable(),
+});
+export type ReportedContent = z.infer<typeof reportedContentSchema>;
+
+export const reportSchema = reportFormSchema.extend({
+  id: z.string(),
+  reporterId: z.string(),
+  caseId: z.string(),
+  content: reportedContentSchema,
+  status: z.enum(['open', 'actioned', 'dismissed']),
+});
+export type Report = z.infer<typeof reportSchema>;
+
+/** The open reports about one target. It exists only while there is one. */
+export const moderationCaseSchema = z.object({
+  id: z.string(),
+  target: reportTargetSchema,
+  content: reportedContentSchema,
+  reasonCounts: z.record(z.enum(REPORT_REASONS), countSchema),
+  isAutoHidden: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type ModerationCase = z.infer<typeof moderationCaseSchema>;
+
+export function getModerationCaseId(target: ReportTarget): string {
+  return target.type === 'message'
+    ? `message_${target.roomId}_${target.id}`
+    : `${target.type}_${target.id}`;
+}
+
+export function countReports({ reasonCounts }: ModerationCase): number {
+  return Object.values(reasonCounts).reduce((sum, count) => sum + count, 0);
+}
+
+/** The queue shows a higher priority first: "unsafe", then auto-hidden, then the rest. */
+export function calculateCasePriority({ reasonCounts, isAutoHidden }: ModerationCase): number {
+  return (reasonCounts.unsafe ? 2 : 0) + (isAutoHidden ? 1 : 0);
+}
+
+/** Adds up the reports of two cases about one target, and keeps the content of `laterCase`. */
+export function mergeModerationCases(
+  earlierCase: ModerationCase,
+  laterCase: ModerationCase,
+): ModerationCase {
+  const reasonCounts = REPORT_REASONS.map(
+    (reason) =>
+      [
+        reason,
+        (earlierCase.reasonCounts[reason] ?? 0) + (laterCase.reasonCounts[reason] ?? 0),
+      ] as const,
+  );
+  return {
+    ...laterCase,
+    reasonCounts: Object.fromEntries(reasonCounts),
+    isAutoHidden: earlierCase.isAutoHidden || laterCase.isAutoHidden,
+    createdAt: earlierCase.createdAt,
+  };
+}

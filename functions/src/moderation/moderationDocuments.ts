@@ -1,0 +1,52 @@
+import {
+  calculateCasePriority,
+  DAY_MS,
+  getModerationCaseId,
+  MODERATION_RETENTION_DAYS,
+  type ModerationCase,
+  moderationCaseSchema,
+  type ReportTarget,
+} from '@inkgrove/domain';
+import { type DocumentReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
+
+import { getCollection, getMessageCollection, readDocument } from '../lib/documents';
+
+const TARGET_COLLECTIONS = {
+  user: 'users',
+  event: 'events',
+  book: 'books',
+  review: 'listEntries',
+} as const;
+
+export function getTargetReference(target: ReportTarget): DocumentReference {
+  const collection =
+    target.type === 'message'
+      ? getMessageCollection(target.roomId)
+      : getCollection(TARGET_COLLECTIONS[target.type]);
+  return collection.doc(target.id);
+}
+
+/** The value of `expiresAt`, by which a TTL policy deletes every moderation record. */
+export function calculateRecordExpiry(): Timestamp {
+  return Timestamp.fromMillis(Date.now() + MODERATION_RETENTION_DAYS * DAY_MS);
+}
+
+export function getCaseReference(target: ReportTarget): DocumentReference {
+  return getCollection('moderationCases').doc(getModerationCaseId(target));
+}
+
+export function findCase(
+  transaction: Transaction,
+  target: ReportTarget,
+): Promise<ModerationCase | null> {
+  return readDocument(getCaseReference(target), moderationCaseSchema, transaction);
+}
+
+export function writeCase(transaction: Transaction, moderationCase: ModerationCase): void {
+  transaction.set(getCaseReference(moderationCase.target), {
+    ...moderationCase,
+    priority: calculateCasePriority(moderationCase),
+    createdAt: Timestamp.fromMillis(moderationCase.createdAt),
+    expiresAt: calculateRecordExpiry(),
+  });
+}

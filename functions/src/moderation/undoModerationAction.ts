@@ -1,0 +1,104 @@
+import {
+  hidesTarget,
+  mergeModerationCases,
+  type ModerationAction,
+  moderationActionSchema,
+  undoModerationActionContract,
+  type User,
+} from '@inkgrove/domain';
+import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
+
+import { firestore } from '../lib/admin';
+import { createCallable } from '../lib/createCallable';
+import { createError } from '../lib/createError';
+import { getCollection, readDocument, readDocuments } from '../lib/documents';
+import { findUser } from '../lib/users';
+import { findCase, writeCase } from './moderationDocuments';
+import { requireModerator, requireOtherAuthor } from './moderators';
+import { notifyEventAttendees } from './notifyEventAttendees';
+import { hideTarget, restoreTarget } from './targetVisibility';
+
+interface Suspension {
+  userId: string;
+  suspendedUntil: Timestamp | null;
+}
+
+/** Returns the suspension that the user's other actions leave, or null when `action` suspended nobody. */
+async function readRemainingSuspension(
+  transaction: Transaction,
+  action: ModerationAction,
+): Promise<Suspension | null> {
+  const userId = action.resolution === 'suspend' ? action.moderationCase.content.authorId : null;
+  if (userId === null || (await findUser(userId, transaction)) === null) {
+    return null;
+  }
+  const query = getCollection('moderationActions').where('suspendedUserId', '==', userId);
+  const endTimes = (await readDocuments(query, moderationActionSchema, transaction))
+    .filter(({ id, undoneAt }) => id !== action.id && undoneAt === null)
+    .flatMap(({ suspendedUntil }) => suspendedUntil ?? []);
+  return {
+    userId,
+    suspendedUntil: endTimes.length === 0 ? null : Timestamp.fromMillis(Math.max(...endTimes)),
+  };
+}
+
+async function revertAction(
+  transaction: Transaction,
+  actionId: string,
+  moderator: User,
+): Promise<ModerationAction> {
+  const actionReference = getCollection('moderationActions').doc(actionId);
+  const action = await readDocument(actionReference, moderationActionSchema, transaction);
+  if (action?.undoneAt !== null) {
+    throw createError(
+      'not-found',
+      'report_already_resolved',
+      `action ${actionId} is missing or undone`,
+    );
+  }
+  const { moderationCase, resolution } = action;
+  const { target } = moderationCase;
+  requireOtherAuthor(moderator, moderationCase);
+  const suspension = await readRemainingSuspension(transaction, action);
+  const reports = await transaction.get(getCollection('reports').where('actionId', '==', actionId));
+  const laterCase = await findCase(transaction, target);
+
+  if (moderationCase.isAutoHidden) {
+    await hideTarget(transaction, target);
+  } else if (hidesTarget(resolution, target)) {
+    await restoreTarget(transaction, target);
+  }
+  if (suspension !== null) {
+    transaction.update(getCollection('users').doc(suspension.userId), {
+      suspendedUntil: suspension.suspendedUntil,
+    });
+  }
+
+  reports.forEach(({ ref }) => transaction.update(ref, { status: 'open', actionId: null }));
+  writeCase(
+    transaction,
+    laterCase === null ? moderationCase : mergeModerationCases(moderationCase, laterCase),
+  );
+  transaction.update(actionReference, {
+    undoneAt: FieldValue.serverTimestamp(),
+    undoneById: moderator.id,
+    undoneByHandle: moderator.handle,
+  });
+  return action;
+}
+
+/** Reverts the action's effects and returns its reports to the queue. */
+export const undoModerationAction = createCallable(
+  undoModerationActionContract,
+  async ({ actionId }, uid) => {
+    const moderator = await requireModerator(uid);
+    const { resolution, moderationCase } = await firestore.runTransaction((transaction) =>
+      revertAction(transaction, actionId, moderator),
+    );
+    const { target } = moderationCase;
+    if (target.type === 'event' && hidesTarget(resolution, target)) {
+      await notifyEventAttendees(target.id, 'event_restored', actionId);
+    }
+    return {};
+  },
+);

@@ -1,0 +1,1 @@
+export { ModeratorQueueScreen as default } from '@/features/moderation/screens/ModeratorQueueScreen';

@@ -1,0 +1,73 @@
+import type { Message, ModerationCase } from '@inkgrove/domain';
+import { useQuery } from '@tanstack/react-query';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { Image } from 'react-native';
+
+import { IconText } from '@/components/IconText';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useSession } from '@/lib/session/useSession';
+
+import { fetchCaseDetails } from '../api';
+import { ReportedContentBubble } from './ReportedContentBubble';
+
+function renderNeighborMessage({ id, authorHandle, body }: Message): ReactElement {
+  return (
+    <Text
+      key={id}
+      variant="caption"
+      color="muted"
+      className="ml-10 border-l-2 border-border-strong pl-2.5"
+    >
+      {authorHandle}: {body}
+    </Text>
+  );
+}
+
+/** The reported content with its neighbouring messages, earlier versions and the reporters' notes. */
+export function CaseEvidence({ moderationCase }: { moderationCase: ModerationCase }): ReactElement {
+  const session = useSession();
+  const { content } = moderationCase;
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['caseDetails', moderationCase],
+    queryFn: () => fetchCaseDetails(session, moderationCase),
+  });
+  const reports = data?.reports ?? [];
+  const earlierTexts = new Set(
+    reports.map((report) => report.content.text).filter((text) => text !== content.text),
+  );
+
+  return (
+    <>
+      {data?.earlierMessages.map(renderNeighborMessage)}
+      <ReportedContentBubble content={content} />
+      {data?.laterMessages.map(renderNeighborMessage)}
+      {data?.coverJpegBase64 ? (
+        <Image
+          alt="The reported book’s cover"
+          source={{ uri: `data:image/jpeg;base64,${data.coverJpegBase64}` }}
+          resizeMode="contain"
+          className="ml-10 h-48 w-32 rounded-lg"
+        />
+      ) : null}
+      {[...earlierTexts].map((text) => (
+        <Notice key={text} title="Earlier version" message={text} />
+      ))}
+      {reports
+        .filter(({ note }) => note !== '')
+        .map(({ id, note }) => (
+          <IconText key={id} icon={Flag} color="secondary">
+            “{note}”
+          </IconText>
+        ))}
+      {isError && (
+        <Notice
+          tone="warning"
+          message="The notes and surrounding messages didn’t load."
+          action={{ label: 'Try again', onPress: () => void refetch() }}
+        />
+      )}
+    </>
+  );
+}

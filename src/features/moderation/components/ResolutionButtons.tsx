@@ -1,0 +1,66 @@
+import { type ModerationCase, type Resolution, SUSPENSION_DAYS } from '@inkgrove/domain';
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/toasts';
+import { useSession } from '@/lib/session/useSession';
+import { useIsOnline } from '@/lib/useIsOnline';
+
+import { resolveReport } from '../api';
+import { describeResolution } from '../describeResolution';
+import { useModerationMutation } from '../hooks/useModerationMutation';
+
+export function ResolutionButtons({
+  moderationCase: { target, content },
+}: {
+  moderationCase: ModerationCase;
+}): ReactElement {
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const { mutate, isPending, variables } = useModerationMutation(async (resolution: Resolution) => {
+    await resolveReport(session, target, resolution);
+    showToast({
+      tone: 'success',
+      message: describeResolution(resolution, target),
+      detail: 'You can undo it in History.',
+    });
+  });
+
+  function getButtonProps(resolution: Resolution): Omit<ComponentProps<typeof Button>, 'label'> {
+    const isLoading = isPending && variables === resolution;
+    return {
+      size: 'medium',
+      isLoading,
+      disabled: !isOnline || (isPending && !isLoading),
+      onPress: () => mutate(resolution),
+    };
+  }
+
+  return (
+    <View className="mt-1 gap-2">
+      {target.type === 'user' && (
+        <Text variant="footnote" color="muted">
+          Hide replaces the handle with a generated one.
+        </Text>
+      )}
+      <View className="flex-row gap-2">
+        <Button
+          label="Dismiss"
+          variant="secondary"
+          className="flex-1"
+          {...getButtonProps('dismiss')}
+        />
+        <Button label="Hide" variant="secondary" className="flex-1" {...getButtonProps('hide')} />
+      </View>
+      {content.authorId !== null && (
+        <Button
+          label={`Suspend user for ${SUSPENSION_DAYS} days`}
+          variant="danger"
+          {...getButtonProps('suspend')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { type ReportTarget, type Resolution, SUSPENSION_DAYS } from '@inkgrove/domain';
+
+const HIDE_RESULTS: Record<ReportTarget['type'], string> = {
+  message: 'Message hidden',
+  user: 'Handle reset',
+  event: 'Meetup hidden',
+  book: 'Book hidden',
+  review: 'Review hidden',
+};
+
+export function describeResolution(resolution: Resolution, target: ReportTarget): string {
+  switch (resolution) {
+    case 'hide':
+      return HIDE_RESULTS[target.type];
+    case 'dismiss':
+      return 'Dismissed';
+    case 'suspend':
+      return `Suspended for ${SUSPENSION_DAYS} days`;
+  }
+}
