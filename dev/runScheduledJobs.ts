@@ -5,11 +5,15 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { SECOND_MS } from '@inkgrove/domain';
 
+import { processPendingDeletionRequests } from '../functions/src/deletion/processDeletionRequests';
 import { endDueEvents } from '../functions/src/events/endDueEvents';
 
 const RUN_INTERVAL_MS = 30 * SECOND_MS;
 
-const SCHEDULED_JOBS: ((now: number) => Promise<unknown>)[] = [endDueEvents];
+const SCHEDULED_JOBS: ((now: number) => Promise<unknown>)[] = [
+  endDueEvents,
+  processPendingDeletionRequests,
+];
 
 async function runScheduledJobs(): Promise<never> {
   for (;;) {

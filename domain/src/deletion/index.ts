@@ -1,1 +1,2 @@
 export * from './deletedReader';
+export * from './deletionRequest';

@@ -1,1 +1,2 @@
-export {};
+export { finishDeletionsOnSchedule, onDeletionRequested } from './deletionJobs';
+export { requestDeletion } from './requestDeletion';

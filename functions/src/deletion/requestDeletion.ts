@@ -1,0 +1,12 @@
+import { requestDeletionContract } from '@inkgrove/domain';
+
+import { createCallable } from '../lib/createCallable';
+import { startDeletion } from './startDeletion';
+
+export const requestDeletion = createCallable(
+  requestDeletionContract,
+  async ({ shouldEraseMessages }, uid) => {
+    await startDeletion(uid, shouldEraseMessages);
+    return {};
+  },
+);

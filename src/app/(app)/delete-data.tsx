@@ -1,0 +1,1 @@
+export { DeleteDataScreen as default } from '@/features/deletion/screens/DeleteDataScreen';

@@ -1,0 +1,1 @@
+export { AboutScreen as default } from '@/features/info/screens/AboutScreen';

@@ -1,0 +1,116 @@
+import { DELETED_READER_HANDLE, MODERATION_RETENTION_DAYS } from '@inkgrove/domain';
+import { useMutation } from '@tanstack/react-query';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import BookPlus from 'lucide-react-native/icons/book-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Flag from 'lucide-react-native/icons/flag';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import User from 'lucide-react-native/icons/user';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { CheckboxRow } from '@/components/CheckboxRow';
+import { confirmAction } from '@/components/dialogs';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { OfflineNotice } from '@/components/OfflineNotice';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { StackHeader } from '@/components/StackHeader';
+import { showToast } from '@/components/toasts';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { useSession } from '@/lib/session/useSession';
+import { useSessionManager } from '@/lib/session/useSessionManager';
+import { useIsOnline } from '@/lib/useIsOnline';
+
+import { requestDeletion } from '../api';
+
+export function DeleteDataScreen(): ReactElement {
+  const session = useSession();
+  const { signOut } = useSessionManager();
+  const isOnline = useIsOnline();
+  const [shouldEraseMessages, setShouldEraseMessages] = useState(false);
+  const deletion = useMutation({
+    mutationFn: async () => {
+      await requestDeletion(session, shouldEraseMessages);
+      await signOut();
+      showToast({ tone: 'success', message: 'Your account is deleted.' });
+    },
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      icon: TriangleAlert,
+      title: 'Delete your data?',
+      message: 'This can’t be undone. To keep your list, export it from Profile first.',
+      confirmLabel: 'Delete for good',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate();
+    }
+  }
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title="Delete your data" />}
+      footer={
+        <>
+          {deletion.isError && <Notice tone="danger" message={getErrorMessage(deletion.error)} />}
+          {!isOnline && <OfflineNotice message="Offline. Deleting needs a connection." />}
+          <CheckboxRow
+            title="Also erase my messages"
+            isChecked={shouldEraseMessages}
+            onChange={setShouldEraseMessages}
+            className="min-h-11 px-2 py-0"
+          />
+          <Button
+            label="Delete my data"
+            variant="danger"
+            disabled={!isOnline}
+            isLoading={deletion.isPending}
+            onPress={() => void confirmDeletion()}
+          />
+        </>
+      }
+    >
+      <ListGroup title="What goes">
+        <ListRow
+          icon={User}
+          title="Your account"
+          subtitle="Profile, handle, e-mail address, location, stars and notifications"
+        />
+        <ListRow
+          icon={BookOpen}
+          title="Your reading"
+          subtitle="List, ratings, reviews, rooms, reactions, follows and blocks"
+        />
+        <ListRow
+          icon={CalendarX}
+          title="Your meetups"
+          subtitle="Your seats are freed. Meetups you host are cancelled, and readers going are told"
+        />
+      </ListGroup>
+      <ListGroup title="What stays">
+        {!shouldEraseMessages && (
+          <ListRow
+            icon={MessagesSquare}
+            title="Your messages"
+            subtitle={`Shown as “${DELETED_READER_HANDLE}”, with no link to you`}
+          />
+        )}
+        <ListRow
+          icon={BookPlus}
+          title="Books you added"
+          subtitle="Other readers keep them, with no link to you"
+        />
+        <ListRow
+          icon={Flag}
+          title="Reports by or about you"
+          subtitle={`Seen only by moderators, for ${MODERATION_RETENTION_DAYS} days`}
+        />
+      </ListGroup>
+    </ScrollScreen>
+  );
+}
