@@ -71,6 +71,7 @@ test('a reader tracks a book through an offline restart, finishes, rates, remove
   });
 
   await test.step('search the list', async () => {
+    await page.getByRole('tab', { name: 'Want to read' }).click();
     await clickButton('Search your list');
     await page.getByRole('searchbox').fill('shelley');
     await clickButton('Look in Read');

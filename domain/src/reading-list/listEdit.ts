@@ -1,11 +1,6 @@
 import { z } from 'zod';
 
-import {
-  type ListEntry,
-  type ListEntryChanges,
-  listEntryChangesSchema,
-  listEntrySchema,
-} from './listEntry';
+import { type ListEntry, listEntryChangesSchema, listEntrySchema } from './listEntry';
 
 /** One queued write to a list entry. */
 export const listEditSchema = z.object({

@@ -4,7 +4,6 @@ import {
   createAddEdit,
   createChangeEdit,
   formatLocalDate,
-  type ListEdit,
   type ListEntry,
   type ListEntryChanges,
   type ListStatus,
