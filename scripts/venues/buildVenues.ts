@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { serializeTowns, serializeVenues } from '@inkgrove/domain';
 
+import { listExtraDataFiles } from '../lib/listExtraDataFiles';
 import { runScript } from '../lib/runScript';
 import { writeFileAtomically } from '../lib/writeFileAtomically';
 import { readTownList } from '../towns/townList';
@@ -20,7 +21,9 @@ runScript(() => {
   });
   const outputDirectory = values['output-directory'];
   const baseRows = readBaseVenueRows();
-  const additionalRows = positionals.flatMap(readAdditionalVenueRows);
+  const additionalRows = [...listExtraDataFiles('venues'), ...positionals].flatMap(
+    readAdditionalVenueRows,
+  );
   const listedTowns = readTownList();
   const towns = [...listedTowns, ...listMissingDistricts(baseRows, listedTowns)];
   const venues = createVenues([...baseRows, ...additionalRows], towns);

@@ -9,10 +9,10 @@ import {
 import { z } from 'zod';
 
 import { readCsvFile } from '../lib/readCsvFile';
+import { reportSkippedRows } from '../lib/reportSkippedRows';
 
 const BASE_LIST_PATH = path.resolve(__dirname, '../../data/venues.csv');
 const REQUIRED_COLUMNS = ['name', 'type', ['lat', 'latitude'], ['lng', 'lon', 'longitude']];
-const MAX_PRINTED_REJECTIONS = 10;
 /** A district, ", " and a city must fit the length limit of a meeting place's area. */
 const MAX_AREA_PART_LENGTH = MAX_VENUE_NAME_LENGTH / 2 - 1;
 
@@ -64,9 +64,7 @@ export function readBaseVenueRows(): VenueRow[] {
 
 /** Reads an operator's list, in which an invalid row is reported and skipped. */
 export function readAdditionalVenueRows(filePath: string): VenueRow[] {
-  const { rows, rejections } = readVenueList(filePath);
-  rejections.slice(0, MAX_PRINTED_REJECTIONS).forEach((rejection) => console.warn(rejection));
-  if (rows.length === 0) throw new Error(`${filePath}: no row is a valid venue`);
-  console.log(`${filePath}: ${rows.length} rows read, ${rejections.length} skipped`);
-  return rows;
+  const venueList = readVenueList(filePath);
+  reportSkippedRows(filePath, venueList);
+  return venueList.rows;
 }

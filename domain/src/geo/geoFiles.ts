@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import type { Schema } from '../schemas';
+import { normalizeSearchText } from '../search';
 import type { Town } from './town';
+import type { SearchableTown } from './townSearch';
 import type { Venue, VenueType } from './venue';
 
 type VenueRow = [
@@ -12,7 +14,14 @@ type VenueRow = [
   area: string,
   timeZone: string,
 ];
-type TownRow = [name: string, lat: number, lng: number, population: number, timeZone: string];
+type TownRow = [
+  name: string,
+  lat: number,
+  lng: number,
+  population: number,
+  timeZone: string,
+  searchName: string,
+];
 
 /** Checks the shape only: the builders validate each cell, which takes seconds without a JIT. */
 function createRowsSchema<Row>(cellCount: number): Schema<Row[]> {
@@ -58,13 +67,14 @@ export function serializeTowns(towns: readonly Town[]): string {
       lng,
       population,
       timeZone,
+      normalizeSearchText(name),
     ]),
   );
 }
 
 /** Parses the text of towns.inkdata, most populous town first. */
-export function parseTowns(text: string): Town[] {
-  return createRowsSchema<TownRow>(5)
+export function parseTowns(text: string): SearchableTown[] {
+  return createRowsSchema<TownRow>(6)
     .parse(JSON.parse(text))
     .map((row) => ({
       name: row[0],
@@ -72,5 +82,6 @@ export function parseTowns(text: string): Town[] {
       lng: row[2],
       population: row[3],
       timeZone: row[4],
+      searchName: row[5],
     }));
 }

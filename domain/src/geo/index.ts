@@ -5,5 +5,6 @@ export * from './mapCoverage';
 export * from './meetingPlace';
 export * from './mercator';
 export * from './town';
+export * from './townSearch';
 export * from './venue';
 export * from './venueSearch';

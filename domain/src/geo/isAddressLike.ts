@@ -14,7 +14,7 @@ const STREET_WORD = createWordPattern(`
 const DWELLING = createWordPattern(`
   (?:apartment|apt|flat|daire|wohnung|piso|кв)\\s\\d+[a-z]? apartmani
   (?:my|our)\\s(?:home|house|place|flat|apartment|room|garden|backyard)
-  ^(?:at\\s)?home$ zuhause evim evimiz chez\\smoi mi\\scasa$
+  [a-z]+s\\s(?:home|flat|apartment)$ ^(?:at\\s)?home$ zuhause evim evimiz chez\\smoi mi\\scasa$
 `);
 const PUBLIC_VENUE_WORD = createWordPattern(`
   library librar[a-z]+ librer[a-z]+ livraria [a-z]*bibliot[a-z]+ kutuphane[a-z]* kitabevi
@@ -23,7 +23,7 @@ const PUBLIC_VENUE_WORD = createWordPattern(`
   university college school park$ parki parc parque gardens?$
 `);
 const ENGLISH_HOUSE_NUMBER =
-  /^\d+[a-z]? (?:[a-z0-9]+ ){1,3}(?:st|dr|way|place|court|terrace|square|row|gardens|broadway)\b/;
+  /^\d+[a-z]? (?:[a-z0-9]+ ){1,3}(?:street|st|road|rd|avenue|ave|lane|drive|dr|way|place|court|terrace|square|row|gardens|broadway)\b/;
 const JAPANESE_BLOCK_NUMBER = /丁目|番地/;
 
 /**

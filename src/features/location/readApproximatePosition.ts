@@ -5,7 +5,9 @@ import type { LocationService } from '@/services/location/LocationService';
 const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** The only reader of the device's position. Exact values never leave this function. */
-export async function readApproximatePosition(location: LocationService): Promise<Coordinates> {
+export async function readApproximatePosition(
+  location: Pick<LocationService, 'getPosition'>,
+): Promise<Coordinates> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(

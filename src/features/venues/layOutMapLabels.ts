@@ -33,7 +33,7 @@ interface MapContent {
   towns: readonly Town[];
 }
 
-const MIN_CITY_ZOOM = 11.5;
+export const MIN_CITY_ZOOM = 11.5;
 export const LANDMARK_BOX: LabelBox = { size: { width: 104, height: 54 }, offsetY: 15 };
 const PIN_BOX: LabelBox = { size: { width: 44, height: 44 }, offsetY: 0 };
 const TOWN_CHARACTER_WIDTH = 9;

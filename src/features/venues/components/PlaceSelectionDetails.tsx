@@ -44,7 +44,7 @@ export function PlaceSelectionDetails({
   }
 
   const { venue, isUnlisted } = selection;
-  if (isUnlisted) return <UnlistedVenueFields control={control} area={venue.area} />;
+  if (isUnlisted) return <UnlistedVenueFields control={control} venue={venue} />;
 
   return (
     <>

@@ -1,4 +1,4 @@
-import type { UnlistedVenueInput } from '@inkgrove/domain';
+import { getMaxZoom, type UnlistedVenueInput, type Venue } from '@inkgrove/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
@@ -7,16 +7,23 @@ import { CheckboxRow } from '@/components/CheckboxRow';
 import { FormTextField } from '@/components/FormTextField';
 import { IconText } from '@/components/IconText';
 
+import areas from '../../../../assets/map/areas.json';
+import { MIN_CITY_ZOOM } from '../layOutMapLabels';
+
 interface UnlistedVenueFieldsProps {
   control: Control<UnlistedVenueInput>;
-  area: string;
+  venue: Venue;
 }
 
-export function UnlistedVenueFields({ control, area }: UnlistedVenueFieldsProps): ReactElement {
+export function UnlistedVenueFields({ control, venue }: UnlistedVenueFieldsProps): ReactElement {
   const {
     field: { value: isConfirmedPublic, onChange },
     fieldState: { error },
   } = useController({ control, name: 'isConfirmedPublic' });
+  const advice =
+    getMaxZoom(areas, venue) >= MIN_CITY_ZOOM
+      ? 'Tap the map to move the pin'
+      : 'The pin is only rough here, so add directions to your description';
 
   return (
     <>
@@ -25,7 +32,7 @@ export function UnlistedVenueFields({ control, area }: UnlistedVenueFieldsProps)
         name="name"
         label="Name of the place"
         placeholder="A café, library or park"
-        hint={`${area} · Tap the map to move the pin`}
+        hint={`${venue.area} · ${advice}`}
         autoCapitalize="words"
         autoComplete="off"
         returnKeyType="done"
@@ -39,7 +46,7 @@ export function UnlistedVenueFields({ control, area }: UnlistedVenueFieldsProps)
         onChange={onChange}
       />
       {error && (
-        <IconText role="alert" icon={CircleAlert} color="danger" className="px-1">
+        <IconText role="alert" icon={CircleAlert} color="danger" className="px-1 pb-2">
           {error.message}
         </IconText>
       )}

@@ -104,7 +104,7 @@ export function createTownMarker({ town, size, offsetY }: TownLabel): MapMarker 
         weight="semibold"
         color={isMajorCity ? 'secondary' : 'muted'}
         className={mergeClassNames(
-          isMajorCity ? 'text-[13px]' : 'text-[10px] uppercase tracking-[1px]',
+          isMajorCity ? 'text-[13px]' : 'text-[11px] tracking-[0.8px]',
           'text-center leading-[18px]',
         )}
       >

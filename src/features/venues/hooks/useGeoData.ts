@@ -1,4 +1,4 @@
-import { parseTowns, parseVenues, type Town, type Venue } from '@inkgrove/domain';
+import { parseTowns, parseVenues, type SearchableTown, type Venue } from '@inkgrove/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/services/useServices';
@@ -9,7 +9,7 @@ import venuesAsset from '../../../../assets/generated/venues.inkdata';
 export interface GeoData {
   venues: Venue[];
   /** Most populous first. */
-  towns: Town[];
+  towns: SearchableTown[];
 }
 
 /** Loads the bundled venue and town lists, once. */

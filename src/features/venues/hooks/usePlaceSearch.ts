@@ -1,7 +1,7 @@
 import {
   type Coordinates,
-  createSearchIndex,
   createVenueIndex,
+  searchTowns,
   searchVenues,
   type Town,
   type Venue,
@@ -17,8 +17,6 @@ export interface PlaceSearch {
   isIndexing: boolean;
 }
 
-const MAX_TOWN_RESULT_COUNT = 3;
-
 export function usePlaceSearch(
   { venues, towns }: GeoData,
   query: string,
@@ -29,19 +27,11 @@ export function usePlaceSearch(
     queryFn: () => createVenueIndex(venues),
     staleTime: 'static',
   });
-  const { data: townIndex } = useQuery({
-    queryKey: ['townIndex'],
-    queryFn: () => createSearchIndex(towns, ({ name }) => [name]),
-    staleTime: 'static',
-    enabled: venueIndex !== undefined,
-  });
 
   const results = useMemo(
-    () => [
-      ...(venueIndex ? searchVenues(venueIndex, query, origin) : []),
-      ...(townIndex?.search(query, { limit: MAX_TOWN_RESULT_COUNT }) ?? []),
-    ],
-    [venueIndex, townIndex, query, origin],
+    () =>
+      venueIndex ? [...searchVenues(venueIndex, query, origin), ...searchTowns(towns, query)] : [],
+    [venueIndex, towns, query, origin],
   );
-  return { results, isIndexing: townIndex === undefined };
+  return { results, isIndexing: venueIndex === undefined };
 }
