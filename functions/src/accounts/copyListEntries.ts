@@ -4,8 +4,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { firestore } from '../lib/admin';
 import { iteratePages } from '../lib/batches';
 import { getCollection } from '../lib/documents';
+import { queryListEntries } from '../lib/queryListEntries';
 import { requireUser } from '../lib/users';
-import { queryListEntries } from './countListEntries';
 
 /** Copies the entries of books that the target's list lacks. Safe to repeat. */
 export async function copyListEntries(sourceId: string, targetId: string): Promise<void> {

@@ -6,7 +6,6 @@ import { z } from 'zod';
 
 import { getCollection, readDocument } from '../lib/documents';
 import { findUser } from '../lib/users';
-import type { ListCounts } from './countListEntries';
 
 const emailAccountSchema = z.object({ userId: z.string() });
 
@@ -29,12 +28,7 @@ export async function findUserByEmail(
 }
 
 /** Writes the two documents that every linked user has: the e-mail account and public profile. */
-export function insertLinkedDocuments(
-  transaction: Transaction,
-  user: User,
-  email: string,
-  listCounts: ListCounts = { wantCount: 0, readingCount: 0, readCount: 0 },
-): void {
+export function insertLinkedDocuments(transaction: Transaction, user: User, email: string): void {
   transaction.set(getEmailAccountReference(email), { email, userId: user.id });
   transaction.set(getCollection('publicProfiles').doc(user.id), {
     handle: user.handle,
@@ -45,6 +39,8 @@ export function insertLinkedDocuments(
     createdAt: Timestamp.fromMillis(user.createdAt),
     followerCount: 0,
     followingCount: 0,
-    ...listCounts,
+    wantCount: 0,
+    readingCount: 0,
+    readCount: 0,
   });
 }

@@ -9,9 +9,9 @@ import { parseRequest } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { getCollection } from '../lib/documents';
 import { requireUser } from '../lib/users';
+import { updateListCounts } from '../social/profileCounts';
 import { copyBlocks } from './copyBlocks';
 import { copyListEntries } from './copyListEntries';
-import { countListEntries } from './countListEntries';
 import { findUserByEmail } from './emailAccounts';
 import { signInCodeKey } from './parameters';
 import { redeemCode } from './signInCodes';
@@ -35,13 +35,13 @@ async function mergeUser(source: User, targetId: string): Promise<void> {
   await copySuspension(source, targetId);
   await copyBlocks(source.id, targetId);
   await copyListEntries(source.id, targetId);
-  await getCollection('publicProfiles')
-    .doc(targetId)
-    .update(await countListEntries(targetId));
+  await updateListCounts(targetId);
   const customBooks = getCollection('books').where('createdBy', '==', source.id);
   await updateDocuments(customBooks, { createdBy: targetId });
   // Nobody can sign in to the source again, so its seats would stay empty.
   await releaseAllSeats(source.id);
+  // Deleting the target then deletes the source too.
+  await getCollection('users').doc(source.id).update({ mergedIntoId: targetId });
 }
 
 export const mergeAccount = onCall<unknown>(

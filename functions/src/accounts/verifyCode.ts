@@ -8,7 +8,7 @@ import { createError } from '../lib/createError';
 import { getCollection } from '../lib/documents';
 import { requireUser } from '../lib/users';
 import { ensureGenreRooms } from '../rooms/ensureGenreRooms';
-import { countListEntries } from './countListEntries';
+import { updateListCounts } from '../social/profileCounts';
 import { findUserByEmail, insertLinkedDocuments } from './emailAccounts';
 import { generateHandle } from './handles';
 import { insertUser } from './insertUser';
@@ -23,10 +23,9 @@ async function createLinkedUser(transaction: Transaction, email: string): Promis
   return user;
 }
 
-async function linkUser(transaction: Transaction, user: User, email: string): Promise<User> {
-  const listCounts = await countListEntries(user.id, transaction);
+function linkUser(transaction: Transaction, user: User, email: string): User {
   transaction.update(getCollection('users').doc(user.id), { isAnonymous: false });
-  insertLinkedDocuments(transaction, user, email, listCounts);
+  insertLinkedDocuments(transaction, user, email);
   return user;
 }
 
@@ -58,6 +57,9 @@ export const verifyCode = onCall<unknown, Promise<VerifyCodeResponse>>(
     const owner = await resolveEmailOwner(submission.email, callerId);
     if (callerId !== null && owner.id !== callerId) {
       return { status: 'conflict', handle: owner.handle };
+    }
+    if (callerId !== null) {
+      await updateListCounts(callerId);
     }
     return { status: 'verified', token: await auth.createCustomToken(owner.id) };
   },

@@ -51,7 +51,7 @@ export function describeNotification(notification: Notification): NotificationDe
     case 'account_suspended':
       return {
         title: 'Your account was suspended',
-        body: 'You can still read and keep your list. See the community rules.',
+        body: 'See the community rules',
         path: '/info/community-rules',
       };
   }
