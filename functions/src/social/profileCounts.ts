@@ -1,8 +1,8 @@
 import { LIST_STATUSES, type PublicProfile } from '@inkgrove/domain';
 import type { Query } from 'firebase-admin/firestore';
 
-import { queryListEntries } from '../accounts/countListEntries';
 import { countDocuments, getCollection } from '../lib/documents';
+import { queryListEntries } from '../lib/queryListEntries';
 import { reconcileField } from '../lib/reconcileField';
 
 function updateCount(userId: string, field: keyof PublicProfile, query: Query): Promise<void> {

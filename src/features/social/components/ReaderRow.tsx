@@ -28,10 +28,10 @@ export function ReaderRow({ profile, hasMenu = false }: ReaderRowProps): ReactEl
         role="link"
         aria-label={handle}
         pressedScale={0.985}
-        className="flex-1 flex-row items-center gap-3 py-2.5 pr-2"
+        className="flex-1 flex-row items-center gap-2.5 py-2.5 pr-1"
         onPress={() => openPublicProfile(id)}
       >
-        <Avatar userId={id} handle={handle} size={44} />
+        <Avatar userId={id} handle={handle} size={40} />
         <View className="flex-1 gap-0.5">
           <Text variant="label" numberOfLines={2}>
             {handle}

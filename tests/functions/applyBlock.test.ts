@@ -1,0 +1,81 @@
+import { applyBlock } from '../../functions/src/social/applyBlock';
+import { readFields } from '../support/admin';
+import {
+  createTestBlock,
+  createTestEvent,
+  listNotifications,
+  listParticipantIds,
+} from '../support/createTestEvent';
+import {
+  createFollowedActor,
+  createLinkedAccount,
+  createTestFollow,
+  waitForFeed,
+  waitForProfile,
+} from '../support/feeds';
+import { createTestListEntry } from '../support/listEntries';
+import { buildFinishedFields } from '../support/socialFactories';
+import { waitUntil } from '../support/waitUntil';
+
+test('a block ends the follows in both directions and withdraws the feed items', async () => {
+  const { actor, follower } = await createFollowedActor();
+  await createTestFollow(actor, follower);
+  await createTestListEntry(actor, buildFinishedFields());
+  await waitForFeed(follower, [{ action: 'finished' }]);
+  await waitForProfile(actor, { followerCount: 1, followingCount: 1 });
+
+  await createTestBlock(actor, follower);
+
+  await waitForFeed(follower, []);
+  await waitForProfile(actor, { followerCount: 0, followingCount: 0 });
+});
+
+test("a block deletes the blocker's notifications from the blocked user", async () => {
+  const { actor, follower } = await createFollowedActor();
+  await waitUntil(async () => expect(await listNotifications(actor.uid)).toHaveLength(1));
+
+  await createTestBlock(actor, follower);
+
+  await waitUntil(async () => expect(await listNotifications(actor.uid)).toEqual([]));
+});
+
+test("a block releases each user's seat at the other's event, without a notification", async () => {
+  const [blocker, blocked] = await Promise.all([createLinkedAccount(), createLinkedAccount()]);
+  const events = await Promise.all([
+    createTestEvent({ host: blocker, attendees: [blocked] }),
+    createTestEvent({ host: blocked, attendees: [blocker] }),
+  ]);
+
+  await createTestBlock(blocker, blocked);
+
+  for (const { id } of events) {
+    await waitUntil(async () => expect(await listParticipantIds('attendances', id)).toEqual([]));
+  }
+  expect(await listNotifications(blocked.uid)).toEqual([]);
+});
+
+test('a block event that arrives after the unblock still ends an earlier follow', async () => {
+  const { actor, follower, follow } = await createFollowedActor();
+
+  await applyBlock({
+    blockerId: actor.uid,
+    blockedId: follower.uid,
+    createdAt: follow.createdAt + 1,
+  });
+
+  expect(await readFields(`follows/${follow.id}`)).toBeNull();
+});
+
+test('a block event that arrives after the unblock keeps a later follow and seat', async () => {
+  const { actor, follower, follow } = await createFollowedActor();
+  const event = await createTestEvent({ host: actor, attendees: [follower] });
+
+  await applyBlock({
+    blockerId: actor.uid,
+    blockedId: follower.uid,
+    createdAt: follow.createdAt - 1,
+  });
+
+  expect(await readFields(`follows/${follow.id}`)).not.toBeNull();
+  expect(await listParticipantIds('attendances', event.id)).toEqual([follower.uid]);
+});

@@ -1,0 +1,128 @@
+import type { ListEntry } from '@inkgrove/domain';
+import { AggregateQuery, Query } from 'firebase-admin/firestore';
+
+import { publishListEntry } from '../../functions/src/social/publishListEntry';
+import { adminFirestore, readFields } from '../support/admin';
+import { buildListEntry } from '../support/buildListEntry';
+import { createFollowedActor, readFeed, waitForFeed, waitForProfile } from '../support/feeds';
+import { createTestListEntry, readListEntry, writeListEntries } from '../support/listEntries';
+import { buildFinishedFields, buildStartedFields } from '../support/socialFactories';
+
+async function editEntry(before: ListEntry, changes: Partial<ListEntry>) {
+  const after = { ...before, ...changes, updatedAt: before.updatedAt + 1 };
+  await writeListEntries([after]);
+  return { before, after };
+}
+
+async function createPublishedEntry() {
+  const { actor, follower } = await createFollowedActor();
+  const entry = await createTestListEntry(actor, buildFinishedFields());
+  await waitForFeed(follower, [{ action: 'finished' }]);
+  return { actor, follower, entry };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('starting and finishing a book each reach the follower, and update the counts', async () => {
+  const { actor, follower } = await createFollowedActor();
+
+  const entry = await createTestListEntry(actor, buildStartedFields());
+  await editEntry(entry, buildFinishedFields());
+
+  await waitForFeed(follower, [
+    { action: 'finished', actorHandle: actor.handle, book: entry.book },
+    { action: 'started', createdAt: entry.updatedAt },
+  ]);
+  await waitForProfile(actor, { wantCount: 0, readingCount: 0, readCount: 1 });
+});
+
+test('a later review updates the item without moving it', async () => {
+  const { follower, entry } = await createPublishedEntry();
+
+  await editEntry(entry, { rating: 4.5, review: 'Worth it.', hasSpoilers: true });
+
+  await waitForFeed(follower, [
+    { rating: 4.5, review: 'Worth it.', hasSpoilers: true, createdAt: entry.updatedAt },
+  ]);
+});
+
+test.each<[string, Partial<ListEntry>]>([
+  ['removing the book', { deletedAt: 1 }],
+  ['backdating the finish', { finishedAt: '2019-03-02' }],
+  ['moving the book to Want to read', { status: 'want', finishedAt: null }],
+])('%s withdraws the item', async (_description, changes) => {
+  const { follower, entry } = await createPublishedEntry();
+
+  await editEntry(entry, changes);
+
+  await waitForFeed(follower, []);
+});
+
+test('going private withdraws past items, and sharing again restores them', async () => {
+  const { actor, follower, entry } = await createPublishedEntry();
+  const userReference = adminFirestore.doc(`users/${actor.uid}`);
+
+  await userReference.update({ listVisibility: 'private' });
+  await waitForFeed(follower, []);
+  await publishListEntry({ before: null, after: entry });
+  expect(await readFeed(follower)).toEqual([]);
+
+  await userReference.update({ listVisibility: 'public' });
+  await waitForFeed(follower, [{ createdAt: entry.updatedAt }]);
+});
+
+test('repeated status changes, handled twice and in reverse, leave one item at its first time', async () => {
+  const { actor, follower } = await createFollowedActor();
+  const entry = await createTestListEntry(actor, buildFinishedFields());
+  const secondWrite = await editEntry(entry, { status: 'want', finishedAt: null });
+  const thirdWrite = await editEntry(secondWrite.after, {
+    status: 'read',
+    finishedAt: entry.finishedAt,
+  });
+  const reversedWrites = [thirdWrite, secondWrite, { before: null, after: entry }];
+
+  for (const write of [...reversedWrites, ...reversedWrites]) {
+    await publishListEntry(write);
+  }
+
+  expect(await readFeed(follower)).toMatchObject([{ createdAt: entry.updatedAt }]);
+  await waitForProfile(actor, { wantCount: 0, readCount: 1 });
+});
+
+test('a page update runs no query', async () => {
+  const before = buildListEntry({ userId: 'reader', ...buildStartedFields() });
+  const querySpy = jest.spyOn(Query.prototype, 'where');
+
+  await publishListEntry({
+    before,
+    after: { ...before, percent: 40, updatedAt: before.updatedAt + 1 },
+  });
+
+  expect(querySpy).not.toHaveBeenCalled();
+});
+
+test('an imported batch is counted once and creates no feed item', async () => {
+  const { actor, follower } = await createFollowedActor();
+  const entries = [{}, {}, buildStartedFields(), buildFinishedFields()].map((fields) =>
+    buildListEntry({ userId: actor.uid, isImported: true, ...fields }),
+  );
+  await writeListEntries(entries);
+  await waitForProfile(actor, { wantCount: 2, readingCount: 1, readCount: 1 });
+  const countSpy = jest.spyOn(AggregateQuery.prototype, 'get');
+
+  for (const { bookId } of entries) {
+    await publishListEntry({ before: null, after: await readListEntry(actor, bookId) });
+  }
+
+  // One count for each status.
+  expect(countSpy).toHaveBeenCalledTimes(3);
+  expect(await readFeed(follower)).toEqual([]);
+});
+
+test('an entry of a user under deletion records no activity', async () => {
+  const entry = await createTestListEntry({ uid: 'deleted' }, buildFinishedFields());
+
+  await publishListEntry({ before: null, after: entry });
+
+  expect(await readFields(`activities/${entry.id}_finished`)).toBeNull();
+});

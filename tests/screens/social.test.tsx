@@ -1,0 +1,88 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createDeepLink } from '@/lib/createDeepLink';
+
+import { getCatalogBook } from '../../dev/seed/catalogBooks';
+import { createTestBlock, createTestEvent } from '../support/createTestEvent';
+import { createTestRoom } from '../support/createTestRoom';
+import { createTestUser } from '../support/createTestUser';
+import { createLinkedAccount } from '../support/feeds';
+import { createTestListEntry } from '../support/listEntries';
+import { pressByLabel } from '../support/pressByLabel';
+import { renderApp } from '../support/renderApp';
+import { buildStartedFields } from '../support/socialFactories';
+
+async function createPublicList() {
+  const owner = await createLinkedAccount({ listVisibility: 'public' });
+  const entry = await createTestListEntry(owner, {
+    ...buildStartedFields(),
+    review: 'Better the second time.',
+  });
+  return { owner, entry };
+}
+
+async function pressFollow(handle: string) {
+  await waitFor(() => expect(screen.getByLabelText(`Follow ${handle}`)).toBeEnabled());
+  fireEvent.press(screen.getByLabelText(`Follow ${handle}`));
+}
+
+describe('Public Profile', () => {
+  test('an anonymous user browses a public list, and Follow offers to link', async () => {
+    const [{ owner, entry }, user] = await Promise.all([createPublicList(), createTestUser()]);
+    await createTestListEntry(user, { book: entry.book });
+    await renderApp({ user, initialUrl: `/reader/${owner.uid}` });
+
+    expect(await screen.findByText('Better the second time.')).toBeOnTheScreen();
+    expect(await screen.findByText('1 book in common')).toBeOnTheScreen();
+    await pressFollow(owner.handle);
+
+    expect(await screen.findByText('Link an account to follow readers')).toBeOnTheScreen();
+  });
+
+  test('a blocked user sees a private list, and a generic error on Follow', async () => {
+    const [{ owner }, user] = await Promise.all([createPublicList(), createLinkedAccount()]);
+    await createTestBlock(owner, user);
+    await renderApp({ user, initialUrl: `/reader/${owner.uid}` });
+
+    expect(await screen.findByText('This list is private.')).toBeOnTheScreen();
+    await pressFollow(owner.handle);
+
+    expect(await screen.findByText('Something went wrong on our side.')).toBeOnTheScreen();
+    expect(screen.queryByText(/block/i)).toBeNull();
+  });
+
+  test('the owner shares the list with a deep link', async () => {
+    const { owner } = await createPublicList();
+    const app = await renderApp({ user: owner, initialUrl: `/reader/${owner.uid}` });
+    await screen.findByText('On your list');
+
+    await pressByLabel('Share my list');
+
+    expect(app.files.sharedTexts).toEqual([
+      `${owner.handle}’s reading list on Inkgrove\n\nReading\n• The Salt Orchard by Mara Ellison\n\ninkgrove://reader/${owner.uid}`,
+    ]);
+  });
+});
+
+test.each([
+  ['reader', () => createLinkedAccount(), 'For followers only.'],
+  ['room', () => createTestRoom(), 'Join room'],
+  ['book', () => getCatalogBook('Dune'), /Frank Herbert/],
+  ['meetup', () => createTestEvent({ description: 'Bring a poem.' }), 'Bring a poem.'],
+] as const)(
+  'a %s deep link opens from a cold start, through Welcome and when signed in',
+  async (target, createTarget, expectedText) => {
+    const { id } = await createTarget();
+    const deepLink = createDeepLink(target, id);
+
+    const app = await renderApp({ initialUrl: deepLink });
+    await pressByLabel('Continue anonymously');
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    await pressByLabel('Back');
+    expect(await screen.findByText('Join a room to start talking.')).toBeOnTheScreen();
+
+    await app.restart(deepLink);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(app.getPathname()).toBe(`/${target}/${id}`);
+  },
+);

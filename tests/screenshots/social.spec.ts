@@ -1,0 +1,153 @@
+import { type FeedItem, HOUR_MS, MINUTE_MS } from '@inkgrove/domain';
+import type { Page } from '@playwright/test';
+
+import { getCatalogBook } from '../../dev/seed/catalogBooks';
+import { getReaderId } from '../../dev/seed/readers';
+import { writeDocument } from '../support/admin';
+import { captureScreen } from '../support/browser/captureScreen';
+import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../support/browser/fixtures';
+import { goOffline, holdRequests } from '../support/browser/network';
+import { createTestUser } from '../support/createTestUser';
+import { buildBook } from '../support/factories';
+import { createLinkedAccount, createTestFollow } from '../support/feeds';
+import { buildFeedItem } from '../support/socialFactories';
+
+const SEEDED_USER = { uid: getReaderId('ana') };
+const LONG_HANDLE = 'W'.repeat(20);
+
+const FEED_CONTENTS: [string, string, Partial<FeedItem>][] = [
+  [
+    'elif.reads',
+    'Jane Eyre',
+    { actorLevel: 4, rating: 4.5, review: 'I did not expect to laugh this often.' },
+  ],
+  ['marcus_k', 'The Hobbit', { actorLevel: 3, action: 'started' }],
+  ['tomoko', 'Piranesi', { rating: 5, review: 'The journals were his.', hasSpoilers: true }],
+  ['ana.b', 'Dune', { action: 'started' }],
+  ['devon', 'Circe', {}],
+];
+
+function writeFeedItem(fields: Parameters<typeof buildFeedItem>[0]) {
+  const item = buildFeedItem(fields);
+  return writeDocument(`feedItems/${item.id}`, item);
+}
+
+async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, `social-${name}`);
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+test('feed, online and offline', async ({ openApp }) => {
+  const user = await createLinkedAccount();
+  for (const [index, [actorHandle, title, fields]] of FEED_CONTENTS.entries()) {
+    const createdAt = Date.now() - index * 9 * HOUR_MS - 20 * MINUTE_MS;
+    await writeFeedItem({
+      ...fields,
+      userId: user.uid,
+      actorHandle,
+      book: getCatalogBook(title),
+      createdAt,
+    });
+  }
+  const page = await openApp({ user, path: '/readers' });
+  await captureWhenVisible(page, /finished/, 'feed');
+
+  await goOffline(page);
+  await page.getByText('Show review with spoilers').scrollIntoViewIfNeeded();
+  await captureWhenVisible(page, /^Offline/, 'feed-offline');
+  await page.getByRole('link', { name: 'tomoko', exact: true }).click();
+  await captureWhenVisible(page, 'Try again', 'profile-error');
+});
+
+test('search and Following', async ({ openApp }) => {
+  const page = await openApp({ user: SEEDED_USER, path: '/readers' });
+  await page.getByRole('searchbox').fill('ke');
+  await captureWhenVisible(page, 'Unfollow', 'search');
+  await page.getByRole('searchbox').fill('zzz');
+  await captureWhenVisible(page, 'No readers found', 'search-empty');
+  await pressButton(page, 'Clear search');
+
+  await page.getByRole('link', { name: 'Following' }).click();
+  await captureWhenVisible(page, 'Unfollow', 'following');
+  await expectNoSeriousAxeViolations(page);
+});
+
+test('a shared list', async ({ openApp }) => {
+  const page = await openApp({ user: SEEDED_USER, path: `/reader/${getReaderId('mira')}` });
+  await expect(page.getByText(/in common/)).toBeVisible();
+  await captureWhenVisible(page, /^Page \d/, 'profile');
+  await page.getByRole('tab', { name: /^Read \d/ }).click();
+  await page.getByText(/^Fourth time through/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'social-profile-reviews');
+  await pressButton(page, 'Report review');
+  await captureWhenVisible(page, /^Spam/, 'report-review');
+});
+
+for (const [name, userId, text] of [
+  ['own', SEEDED_USER.uid, /^Page \d/],
+  ['private', getReaderId('juno'), 'This list is private.'],
+  ['followers-only', getReaderId('noor'), 'For followers only.'],
+  ['not-found', 'unknown', 'Reader not found'],
+] as const) {
+  test(`profile, ${name}`, async ({ openApp }) => {
+    const page = await openApp({ user: SEEDED_USER, path: `/reader/${userId}` });
+    await captureWhenVisible(page, text, `profile-${name}`);
+  });
+}
+
+test('an anonymous reader, loading and empty', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser() });
+  await expect(page.getByText('Join a room to start talking.')).toBeVisible();
+  const releaseRequests = await holdRequests(page);
+  await page.getByRole('tab', { name: 'Readers' }).click();
+  await captureScreen(page, 'social-feed-loading');
+  releaseRequests();
+  await captureWhenVisible(page, 'mira.margins', 'feed-empty');
+
+  await page.getByRole('link', { name: 'Following' }).click();
+  await captureWhenVisible(page, 'You’re reading anonymously.', 'following-anonymous');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Find readers');
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Follow mira.margins' })).toBeEnabled();
+  await captureScreen(page, 'social-suggestions');
+  await holdRequests(page);
+  await page.getByRole('link', { name: 'mira.margins' }).click();
+  await captureScreen(page, 'social-profile-loading');
+});
+
+test('extreme content and blocking', async ({ openApp }) => {
+  const [user, follower] = await Promise.all([
+    createLinkedAccount(),
+    createLinkedAccount({ handle: LONG_HANDLE, stars: 123_456 }),
+  ]);
+  await createTestFollow(follower, user);
+  await writeFeedItem({
+    userId: user.uid,
+    actorHandle: LONG_HANDLE,
+    book: buildBook({ title: 'A very long title '.repeat(16), author: 'Long Name '.repeat(20) }),
+    rating: 4.25,
+    review: 'It goes on and on. '.repeat(100),
+  });
+  const page = await openApp({ user, path: '/readers' });
+  await captureWhenVisible(page, 'Read more', 'feed-extreme');
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(page, 'Followers');
+  await expect(page.getByRole('button', { name: `Follow ${LONG_HANDLE}` })).toBeEnabled();
+  await captureScreen(page, 'social-followers');
+  await page.getByRole('link', { name: LONG_HANDLE }).click();
+  await expect(page.getByText('For followers only.')).toBeVisible();
+  await pressButton(page, `More options for ${LONG_HANDLE}`);
+  await pressButton(page, `Block ${LONG_HANDLE}`);
+  await captureWhenVisible(page, /They aren’t told/, 'block-dialog');
+  await pressButton(page, 'Block');
+  await captureWhenVisible(page, 'You blocked this reader.', 'profile-blocked');
+  await page.goto('/blocked');
+  await captureWhenVisible(page, 'Unblock', 'blocked-readers');
+});

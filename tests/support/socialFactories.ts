@@ -1,0 +1,51 @@
+import {
+  type Block,
+  type FeedItem,
+  type Follow,
+  formatLocalDate,
+  getBlockId,
+  getFollowId,
+  type ListEntry,
+} from '@inkgrove/domain';
+
+import { buildBook, createUniqueId } from './factories';
+
+export function buildFollow(followerId: string, followeeId: string): Follow {
+  return { id: getFollowId(followerId, followeeId), followerId, followeeId, createdAt: Date.now() };
+}
+
+export function buildBlock(blockerId: string, blockedId: string): Block {
+  return {
+    id: getBlockId(blockerId, blockedId),
+    blockerId,
+    blockedId,
+    blockedHandle: 'Reader-4821',
+    createdAt: Date.now(),
+  };
+}
+
+export function buildFeedItem(overrides: Partial<FeedItem> & { userId: string }): FeedItem {
+  const book = overrides.book ?? buildBook();
+  return {
+    id: createUniqueId('item'),
+    actorId: createUniqueId('user'),
+    actorHandle: 'elif.reads',
+    actorLevel: 1,
+    action: 'finished',
+    bookId: book.id,
+    book,
+    rating: null,
+    review: null,
+    hasSpoilers: false,
+    createdAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export function buildStartedFields(): Partial<ListEntry> {
+  return { status: 'reading', startedAt: formatLocalDate(Date.now()), finishedAt: null };
+}
+
+export function buildFinishedFields(): Partial<ListEntry> {
+  return { status: 'read', percent: 100, finishedAt: formatLocalDate(Date.now()) };
+}

@@ -1,0 +1,69 @@
+import { createFeedPager, type FeedSnapshot } from '@/features/social/createFeedPager';
+
+import { writeDocuments } from '../../dev/seed/writeDocuments';
+import { adminFirestore } from '../support/admin';
+import { createLinkedAccount } from '../support/feeds';
+import { openTestDevice } from '../support/openTestDevice';
+import { buildFeedItem } from '../support/socialFactories';
+import { waitUntil } from '../support/waitUntil';
+
+const feedItems = adminFirestore.collection('feedItems');
+
+/** Stores items that share `createdAt`, so paging depends on the id. Returns their ids in feed order. */
+async function writeFeedItems(userId: string, count: number, createdAt: number) {
+  const items = Array.from({ length: count }, () => buildFeedItem({ userId, createdAt }));
+  await writeDocuments(feedItems, items);
+  return items
+    .map(({ id }) => id)
+    .sort()
+    .reverse();
+}
+
+async function openFeed(itemCount: number) {
+  const user = await createLinkedAccount();
+  const itemIds = await writeFeedItems(user.uid, itemCount, 1000);
+  const { session } = await openTestDevice(user);
+  const { subscribe, loadNextPage } = createFeedPager(session);
+  const snapshots: FeedSnapshot[] = [];
+  const onError = jest.fn();
+  session.onDispose(subscribe({ onData: (snapshot) => snapshots.push(snapshot), onError }));
+
+  async function waitForItems(expectedIds: string[]) {
+    await waitUntil(() => expect(snapshots.at(-1)?.items.map(({ id }) => id)).toEqual(expectedIds));
+    expect(onError).not.toHaveBeenCalled();
+  }
+
+  await waitForItems(itemIds.slice(0, 20));
+  return { user, itemIds, loadNextPage, waitForItems };
+}
+
+test('loads the items of 45 actors in pages of 20', async () => {
+  const { itemIds, loadNextPage, waitForItems } = await openFeed(45);
+
+  loadNextPage();
+  loadNextPage();
+  await waitForItems(itemIds.slice(0, 40));
+
+  loadNextPage();
+  await waitForItems(itemIds);
+});
+
+test('more than a page of new items leaves no gap between loaded pages', async () => {
+  const { user, itemIds, loadNextPage, waitForItems } = await openFeed(25);
+  loadNextPage();
+  await waitForItems(itemIds);
+
+  const newItemIds = await writeFeedItems(user.uid, 22, 2000);
+
+  await waitForItems([...newItemIds, ...itemIds.slice(0, 18)]);
+});
+
+test.each([3, 22])('a withdrawn item at index %i disappears', async (withdrawnIndex) => {
+  const { itemIds, loadNextPage, waitForItems } = await openFeed(25);
+  loadNextPage();
+  await waitForItems(itemIds);
+
+  await adminFirestore.doc(`feedItems/${itemIds[withdrawnIndex]}`).delete();
+
+  await waitForItems(itemIds.filter((_, index) => index !== withdrawnIndex));
+});
