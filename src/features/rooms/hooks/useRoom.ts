@@ -20,6 +20,7 @@ interface RoomResult {
 export function useRoom(roomId: string): RoomResult {
   const session = useSession();
   const cachedRoom = useStore(getRoomSummaryStore(session), (state) => state.value[roomId]?.room);
+  const isCacheLoaded = useStore(getRoomSummaryStore(session), (state) => state.isLoaded);
   const { data, error, retry } = useLiveData(
     useCallback<Subscribe<Room | null>>(
       (observer) => subscribeToRoom(session, roomId, observer),
@@ -27,5 +28,5 @@ export function useRoom(roomId: string): RoomResult {
     ),
   );
   const room = data === undefined ? cachedRoom : data;
-  return { room, error: room === undefined ? error : null, retry };
+  return { room, error: room === undefined && isCacheLoaded ? error : null, retry };
 }
