@@ -6,7 +6,7 @@ import {
   STAR_POINTS,
   type StarAction,
 } from '@inkgrove/domain';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { firestore } from '../lib/admin';
 import { countDocuments, getCollection } from '../lib/documents';
@@ -22,11 +22,7 @@ export interface StarAward {
   occurredAt?: number;
 }
 
-async function isAtDailyCap(
-  { userId, action }: StarAward,
-  utcDate: string,
-  transaction?: Transaction,
-): Promise<boolean> {
+async function isAtDailyCap({ userId, action }: StarAward, utcDate: string): Promise<boolean> {
   if (action !== 'send_message') {
     return false;
   }
@@ -35,7 +31,7 @@ async function isAtDailyCap(
     .where('action', '==', action)
     .where('utcDate', '==', utcDate)
     .limit(MAX_MESSAGE_STARS_PER_DAY);
-  return (await countDocuments(query, transaction)) >= MAX_MESSAGE_STARS_PER_DAY;
+  return (await countDocuments(query)) >= MAX_MESSAGE_STARS_PER_DAY;
 }
 
 /** Creates the StarEvent and updates stars and level in one transaction. Safe to repeat. */
@@ -53,7 +49,8 @@ export async function awardStars(award: StarAward): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     const user = await findUser(userId, transaction);
     const starEvent = await transaction.get(starEventReference);
-    if (user === null || starEvent.exists || (await isAtDailyCap(award, utcDate, transaction))) {
+    // Every award writes the user document, so reading it serializes this count without a query lock.
+    if (user === null || starEvent.exists || (await isAtDailyCap(award, utcDate))) {
       return;
     }
 
