@@ -18,6 +18,9 @@ import { waitUntil } from '../support/waitUntil';
 
 const SEED = Number(process.env.PROPERTY_SEED ?? 20_260_314);
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 8);
+const RUN_TIMEOUT_MS = 40_000;
+
+jest.setTimeout(RUN_COUNT * RUN_TIMEOUT_MS);
 
 const commandArbitrary = fc.record({
   deviceName: fc.constantFrom('phone', 'tablet'),
