@@ -6,6 +6,7 @@ import {
   type ReactElement,
   use,
   useEffect,
+  useEffectEvent,
   useMemo,
 } from 'react';
 
@@ -56,6 +57,8 @@ export function BrowserTile({ tile, tileLoaded }: BrowserTileProps): ReactElemen
   const { url, left, top, width, height } = tile;
   const images = use(TileImagesContext);
   const background = useMemo(() => getTileBackground(images, url), [images, url]);
-  useEffect(() => tileLoaded(), [tileLoaded]);
+  // pigeon-maps passes a new `tileLoaded` on each render, and re-renders when it is called.
+  const reportLoaded = useEffectEvent(tileLoaded);
+  useEffect(() => reportLoaded(), [url]);
   return <div style={{ position: 'absolute', left, top, width, height, ...background }} />;
 }

@@ -64,6 +64,8 @@ export function usePlaceSelection(
   }
 
   function dropPin({ lat, lng }: Coordinates): void {
+    // The form that opens could cover the pin, so the first drop centres the map on it.
+    if (!selection?.isUnlisted) setFocus({ lat, lng });
     const locality = findLocality(geoData.towns, { lat, lng });
     applySelection({
       venue: { name: 'Dropped pin', type: 'other', lat, lng, ...locality },
