@@ -12,6 +12,8 @@ type TileSource = (tile: TileAddress) => LegacyFeature[];
 
 /** Natural Earth's rivers and borders are too coarse from this zoom on. */
 const MIN_CITY_DETAIL_ZOOM = 10;
+/** An extract's land comes in overlapping squares; below this zoom, rounded corners leave holes. */
+const MIN_EXTRACT_SHORELINE_ZOOM = 13;
 
 function indexFeatures(features: MapFeature[]): TileSource {
   const index = new GeoJSONVT(
@@ -45,7 +47,8 @@ export function createTileSource(
     const overlap = Math.max(0, ...extracts.map(({ bounds }) => calculateOverlap(tile, bounds)));
     if (overlap === 0) return [...getDetailedLand(tile), ...getSchematicFeatures(tile)];
     const features = getExtractFeatures(tile);
-    const hasOwnShoreline = overlap === 1 && features.some(isLand);
+    const hasOwnShoreline =
+      tile.zoom >= MIN_EXTRACT_SHORELINE_ZOOM && overlap === 1 && features.some(isLand);
     return hasOwnShoreline ? features : [...getDetailedLand(tile), ...features];
   };
 }
