@@ -1,0 +1,121 @@
+import { randomInt } from 'node:crypto';
+
+import { readLatestMail } from '../../dev/mail/mailbox';
+import { createTestUser } from '../support/createTestUser';
+import { createUniqueEmail, createUniqueId } from '../support/factories';
+import { readSignInCode } from '../support/readSignInCode';
+import {
+  callSignedOut,
+  createCodeSubmission,
+  expireResendInterval,
+  getEmailLimitReference,
+  getNetworkLimitReference,
+  getStoredCodeReference,
+} from '../support/signInCodes';
+
+/** A /64 prefix in the documentation range; it is only ever a header value. */
+function createUniqueIpv6Prefix() {
+  return `2001:db8:${randomInt(1, 0xffff).toString(16)}:${randomInt(1, 0xffff).toString(16)}`;
+}
+
+function requestCodeFrom(forwardedFor: string) {
+  return callSignedOut(
+    'requestCode',
+    { email: createUniqueEmail() },
+    { 'X-Forwarded-For': forwardedFor },
+  );
+}
+
+test('requestCode mails the same code as HTML and as text', async () => {
+  const email = createUniqueEmail();
+
+  await callSignedOut('requestCode', { email });
+
+  const mail = readLatestMail(email);
+  const code = await readSignInCode(email);
+  expect(mail).toMatchObject({
+    recipients: [email],
+    subject: 'Your Inkgrove sign-in code',
+    text: expect.stringContaining(`Your Inkgrove sign-in code is ${code}`),
+    html: expect.stringContaining(`>${code}</p>`),
+  });
+});
+
+test('requestCode stores only a hash, which expires in 10 minutes', async () => {
+  const startTime = Date.now();
+  const { email } = await createCodeSubmission(createUniqueEmail());
+
+  const { expiresAt, ...fields } = (await getStoredCodeReference(email).get()).data() ?? {};
+
+  expect(fields).toEqual({ codeHash: expect.stringMatching(/^[0-9a-f]{64}$/), attemptCount: 0 });
+  expect(expiresAt.toMillis()).toBeGreaterThanOrEqual(startTime + 600_000);
+  expect(expiresAt.toMillis()).toBeLessThanOrEqual(Date.now() + 600_000);
+});
+
+test('requestCode answers alike for a known and an unknown address', async () => {
+  const user = await createTestUser({ isLinked: true });
+
+  expect(await callSignedOut('requestCode', { email: user.email })).toEqual({});
+  expect(await callSignedOut('requestCode', { email: createUniqueEmail() })).toEqual({});
+});
+
+test('requestCode rejects a malformed address', async () => {
+  await expect(callSignedOut('requestCode', { email: 'ana@' })).rejects.toMatchObject({
+    details: { reason: 'invalid_request' },
+  });
+});
+
+test('requestCode rejects a resend within 30 seconds, also for another spelling', async () => {
+  const { email } = await createCodeSubmission(createUniqueEmail());
+
+  const resendPromise = callSignedOut('requestCode', { email: ` ${email.toUpperCase()} ` });
+
+  await expect(resendPromise).rejects.toMatchObject({
+    details: { reason: 'code_resend_too_soon' },
+  });
+});
+
+test('requestCode sends the 10th code of a day to an address and rejects the 11th', async () => {
+  const { email } = await createCodeSubmission(createUniqueEmail());
+  await getEmailLimitReference('codesPerEmail', email).update({ count: 9 });
+  await expireResendInterval(email);
+  await createCodeSubmission(email);
+  await expireResendInterval(email);
+
+  await expect(callSignedOut('requestCode', { email })).rejects.toMatchObject({
+    details: { reason: 'code_daily_limit' },
+  });
+});
+
+test('requestCode rejects the 61st code of an hour for a network, whatever the client prepends', async () => {
+  const prefix = createUniqueIpv6Prefix();
+  await requestCodeFrom(`${prefix}::1`);
+  await getNetworkLimitReference(`${prefix}::/64`).update({ count: 59 });
+  await requestCodeFrom(`${prefix}::2`);
+
+  await expect(requestCodeFrom(`198.51.100.9, ${prefix}::3`)).rejects.toMatchObject({
+    details: { reason: 'code_network_limit' },
+  });
+});
+
+describe('when the SMTP server rejects the mail', () => {
+  const expectedError = { details: { reason: 'mail_send_failed' } };
+  const createUndeliverableEmail = () => `${createUniqueId('reader')}@undeliverable.example`;
+
+  test('requestCode stores no code', async () => {
+    const email = createUndeliverableEmail();
+
+    await expect(callSignedOut('requestCode', { email })).rejects.toMatchObject(expectedError);
+
+    expect((await getStoredCodeReference(email).get()).exists).toBe(false);
+  });
+
+  test('requestCode can be retried at once and uses no daily quota', async () => {
+    const email = createUndeliverableEmail();
+    await expect(callSignedOut('requestCode', { email })).rejects.toMatchObject(expectedError);
+
+    await expect(callSignedOut('requestCode', { email })).rejects.toMatchObject(expectedError);
+
+    expect((await getEmailLimitReference('codesPerEmail', email).get()).get('count')).toBe(0);
+  });
+});

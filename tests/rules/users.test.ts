@@ -1,0 +1,139 @@
+import {
+  collection,
+  deleteDoc,
+  deleteField,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  setDoc,
+  Timestamp,
+  updateDoc,
+} from 'firebase/firestore';
+
+import { buildUser } from '../support/factories';
+import {
+  assertFails,
+  assertSucceeds,
+  createRulesUser,
+  getFirestoreAs,
+  toStoredFields,
+} from '../support/rules';
+
+test('the owner reads the user document', async () => {
+  const user = await createRulesUser();
+
+  await assertSucceeds(getDoc(doc(user.firestore, 'users', user.uid)));
+});
+
+test.each(['reader', 'moderator'] as const)(
+  'another %s cannot read the user document',
+  async (role) => {
+    const owner = await createRulesUser();
+    const otherUser = await createRulesUser({ isLinked: true, role });
+
+    await assertFails(getDoc(doc(otherUser.firestore, 'users', owner.uid)));
+  },
+);
+
+test('a signed-out client cannot read a user document', async () => {
+  const owner = await createRulesUser();
+
+  await assertFails(getDoc(doc(getFirestoreAs(null), 'users', owner.uid)));
+});
+
+test('a user cannot list users', async () => {
+  const user = await createRulesUser();
+
+  await assertFails(getDocs(query(collection(user.firestore, 'users'), limit(10))));
+});
+
+test.each([
+  { listVisibility: 'public' },
+  { listVisibility: 'private' },
+  { notificationsEnabled: false },
+  { readingGoals: { 2026: 24 } },
+  { locationEnabled: true, approxLat: 41.01, approxLng: 28.98 },
+  { locationEnabled: true, approxLat: -33.87, approxLng: -0.07 },
+])('the owner writes the settings %j', async (settings) => {
+  const user = await createRulesUser();
+
+  await assertSucceeds(updateDoc(doc(user.firestore, 'users', user.uid), settings));
+});
+
+test.each([
+  { stars: 2500 },
+  { level: 6 },
+  { role: 'moderator' },
+  { handle: 'new.handle' },
+  { isAnonymous: false },
+  { createdAt: Timestamp.fromMillis(0) },
+  { isPremium: true },
+])('the owner cannot write the server field %j', async (fields) => {
+  const user = await createRulesUser();
+
+  await assertFails(updateDoc(doc(user.firestore, 'users', user.uid), fields));
+});
+
+test.each(['suspendedUntil', 'rateLimitedUntil', 'handleChangedAt'])(
+  'the owner cannot clear %s',
+  async (field) => {
+    const user = await createRulesUser({ [field]: Date.now() + 60_000 });
+
+    await assertFails(updateDoc(doc(user.firestore, 'users', user.uid), { [field]: null }));
+  },
+);
+
+test.each([
+  { listVisibility: 'everyone' },
+  { listVisibility: deleteField() },
+  { notificationsEnabled: 'yes' },
+  { readingGoals: 24 },
+  { locationEnabled: true, approxLat: 41.01234, approxLng: 28.98 },
+  { locationEnabled: true, approxLat: 41.01, approxLng: 28.979 },
+  { locationEnabled: true, approxLat: 91, approxLng: 28.98 },
+  { locationEnabled: false, approxLat: 41.01, approxLng: 28.98 },
+])('the owner cannot write the invalid settings %j', async (settings) => {
+  const user = await createRulesUser();
+
+  await assertFails(updateDoc(doc(user.firestore, 'users', user.uid), settings));
+});
+
+test('the owner cannot turn location off and keep the coordinates', async () => {
+  const user = await createRulesUser({ locationEnabled: true, approxLat: 41.01, approxLng: 28.98 });
+
+  await assertFails(updateDoc(doc(user.firestore, 'users', user.uid), { locationEnabled: false }));
+});
+
+test('a suspended owner writes settings', async () => {
+  const user = await createRulesUser({ suspendedUntil: Date.now() + 3_600_000 });
+
+  await assertSucceeds(
+    updateDoc(doc(user.firestore, 'users', user.uid), { listVisibility: 'private' }),
+  );
+});
+
+test.each(['reader', 'moderator'] as const)(
+  'another %s cannot write the settings',
+  async (role) => {
+    const owner = await createRulesUser();
+    const otherUser = await createRulesUser({ isLinked: true, role });
+
+    await assertFails(
+      updateDoc(doc(otherUser.firestore, 'users', owner.uid), { listVisibility: 'public' }),
+    );
+  },
+);
+
+test('a client cannot create its user document', async () => {
+  const user = buildUser();
+
+  await assertFails(setDoc(doc(getFirestoreAs(user.id), 'users', user.id), toStoredFields(user)));
+});
+
+test('the owner cannot delete the user document', async () => {
+  const user = await createRulesUser();
+
+  await assertFails(deleteDoc(doc(user.firestore, 'users', user.uid)));
+});

@@ -1,0 +1,139 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildNotification } from '../support/accountFactories';
+import { readFields, writeDocument } from '../support/admin';
+import { createTestBlock } from '../support/createTestEvent';
+import { createTestUser } from '../support/createTestUser';
+import { createUniqueEmail, createUniqueId } from '../support/factories';
+import { createTestListEntry } from '../support/listEntries';
+import { readSignInCode } from '../support/readSignInCode';
+import { renderApp } from '../support/renderApp';
+import { createIncorrectCode } from '../support/signInCodes';
+import { enterCode, submitEmail, submitEmailAndCode } from '../support/submitEmailAndCode';
+import { waitUntil } from '../support/waitUntil';
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(name));
+}
+
+describe('signing in', () => {
+  test('an incorrect code keeps the form open, and the correct one signs in', async () => {
+    const email = createUniqueEmail();
+    await renderApp({ initialUrl: '/sign-in' });
+    await submitEmail(email);
+    const code = await readSignInCode(email);
+
+    await enterCode(createIncorrectCode(code));
+    expect(
+      await screen.findByText('That code isn’t right. Check the latest e-mail.'),
+    ).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Continue', disabled: false });
+    await enterCode(code);
+
+    expect(await screen.findByText('Join a room to start talking.')).toBeOnTheScreen();
+  });
+
+  test('a failed send offers "Try again" and keeps the address', async () => {
+    const email = `${createUniqueId('reader')}@undeliverable.example`;
+    await renderApp({ initialUrl: '/sign-in' });
+
+    await submitEmail(email);
+
+    expect(await screen.findByLabelText('Try again')).toBeOnTheScreen();
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(email);
+  });
+});
+
+test('linking an address that has an account can sign in to it, with the list and without the stars', async () => {
+  const [owner, user] = await Promise.all([createTestUser({ isLinked: true }), createTestUser()]);
+  await createTestListEntry(user, { status: 'read' });
+  await renderApp({ user, initialUrl: '/settings' });
+  await pressButton('Link account');
+  await submitEmailAndCode(owner.email);
+
+  await pressButton('Sign in and copy my list');
+
+  await pressButton('Profile');
+  expect(await screen.findByText(owner.handle)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('1 Read')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Level 1, 0 stars')).toBeOnTheScreen();
+});
+
+describe('signing out', () => {
+  test('warns an anonymous reader, then leaves nothing on the device', async () => {
+    const app = await renderApp({ user: await createTestUser(), initialUrl: '/settings' });
+
+    await pressButton('Sign out');
+    expect(await screen.findByText('Your data will be lost')).toBeOnTheScreen();
+    await pressButton('Sign out anyway');
+
+    await screen.findByLabelText('Continue anonymously');
+    expect(await app.deviceStorage.getAllKeys()).toEqual([]);
+  });
+
+  test('warns a linked reader of unsent changes', async () => {
+    const user = await createTestUser({ isLinked: true });
+    const { bookId } = await createTestListEntry(user);
+    const app = await renderApp({ user, initialUrl: `/book/${bookId}` });
+    const removeButton = await screen.findByLabelText('Remove from my list');
+    act(() => app.connectivity.setOnline(false));
+    fireEvent.press(removeButton);
+    await screen.findByLabelText('Undo');
+    await app.restart('/settings');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/1 unsent change will be lost/)).toBeOnTheScreen();
+  });
+});
+
+test('an award shows a toast and the level-up, and enters the star history', async () => {
+  const user = await createTestUser({ stars: 49 });
+  await renderApp({ user, initialUrl: '/stars' });
+  await screen.findByText('Earn your first star.');
+
+  await Promise.all([screen.findByText('+1 star · Added a book'), createTestListEntry(user)]);
+
+  expect(await screen.findByText('You reached level 2')).toBeOnTheScreen();
+  await pressButton('Keep going');
+  expect(await screen.findByText('100 stars to level 3')).toBeOnTheScreen();
+  expect(await screen.findByText('The Salt Orchard')).toBeOnTheScreen();
+});
+
+describe('notifications', () => {
+  test('the badge omits a blocked actor, the screen marks the rest read, and a tap opens the subject', async () => {
+    const user = await createTestUser();
+    const notification = buildNotification({ userId: user.uid });
+    await writeDocument(`notifications/${notification.id}`, notification);
+    const blockedUser = await createTestUser();
+    await createTestBlock(user, blockedUser);
+    const reply = buildNotification({
+      userId: user.uid,
+      type: 'message_reply',
+      actorId: blockedUser.uid,
+    });
+    await writeDocument(`notifications/${reply.id}`, reply);
+    const app = await renderApp({ user });
+
+    await pressButton('Notifications, 1 unread');
+    await waitUntil(
+      async () => (await readFields(`notifications/${notification.id}`))?.readAt !== null,
+    );
+    await pressButton(/Meetup cancelled, Gothic night/);
+
+    await waitFor(() => expect(app.getPathname()).toBe(`/meetup/${notification.subjectId}`));
+  });
+
+  test('a push message shows a banner until the toggle is turned off', async () => {
+    const app = await renderApp({ user: await createTestUser(), initialUrl: '/settings' });
+    await waitFor(() => expect(app.push.calls).toContain('register'));
+    act(() => app.push.emitTestNotification({ type: 'event_cancelled' }));
+    expect(screen.getByText('Meetup cancelled')).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Notifications' }));
+    await screen.findByText('Off. Meetup changes still arrive, silently.');
+    act(() => app.push.emitTestNotification({ type: 'event_updated' }));
+
+    expect(screen.queryByText('Meetup changed')).toBeNull();
+  });
+});

@@ -1,0 +1,85 @@
+import { DAY_MS } from '@inkgrove/domain';
+
+import { renderCodeMail } from '../../functions/src/accounts/renderCodeMail';
+import { captureScreen } from '../support/browser/captureScreen';
+import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../support/browser/fixtures';
+import { failRequests, goOffline, holdRequests } from '../support/browser/network';
+import { enterCode, submitEmail, submitEmailAndCode } from '../support/browser/signInForm';
+import { createTestUser } from '../support/createTestUser';
+import { createUniqueEmail } from '../support/factories';
+import { readSignInCode } from '../support/readSignInCode';
+import { createIncorrectCode, expireResendInterval } from '../support/signInCodes';
+
+test('Welcome', async ({ openApp }) => {
+  const page = await openApp();
+  await expect(page.getByRole('button', { name: 'Continue anonymously' })).toBeVisible();
+  await captureScreen(page, 'auth-welcome');
+
+  await goOffline(page);
+  await expect(page.getByText('Offline. Connect to continue.')).toBeVisible();
+  await captureScreen(page, 'auth-welcome-offline');
+});
+
+test('e-mail step', async ({ openApp }) => {
+  const page = await openApp({ path: '/sign-in' });
+  await submitEmail(page, 'ana@example');
+  await expect(page.getByText('Enter an address like name@example.com')).toBeVisible();
+  await captureScreen(page, 'auth-email-invalid');
+  await expectNoSeriousAxeViolations(page);
+
+  await failRequests(page, 'requestCode');
+  await submitEmail(page, 'ana@example.com');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'auth-email-unreachable');
+});
+
+test('code step', async ({ openApp }) => {
+  const email = createUniqueEmail();
+  const page = await openApp({ path: '/sign-in' });
+  await submitEmail(page, email);
+  const incorrectCode = createIncorrectCode(await readSignInCode(email));
+  await enterCode(page, incorrectCode.slice(0, 4));
+  await captureScreen(page, 'auth-code');
+  await expectNoSeriousAxeViolations(page);
+
+  await enterCode(page, incorrectCode.slice(4));
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'auth-code-incorrect');
+
+  await expireResendInterval(email);
+  await page.clock.setSystemTime(Date.now() + 30_000);
+  await page.getByRole('button', { name: 'Resend code' }).click();
+  await expect(page.getByText('New code sent')).toBeVisible();
+  await holdRequests(page, 'verifyCode');
+  await enterCode(page, await readSignInCode(email));
+  await captureScreen(page, 'auth-code-submitting');
+});
+
+test('linking and its conflict', async ({ openApp }) => {
+  const owner = await createTestUser({ isLinked: true });
+  const user = await createTestUser({ stars: 96, suspendedUntil: Date.now() + DAY_MS });
+  const page = await openApp({ user, path: '/link-account' });
+  await expect(page.getByRole('heading', { name: 'Link your account' })).toBeVisible();
+  await captureScreen(page, 'auth-link');
+
+  await submitEmailAndCode(page, owner.email);
+  await expect(page.getByRole('button', { name: 'Use another address' })).toBeVisible();
+  await captureScreen(page, 'auth-link-conflict');
+
+  await page.getByRole('button', { name: 'Sign in and copy my list' }).click();
+  await expect(page.getByText(`Signed in as ${owner.handle}`)).toBeVisible();
+  await captureScreen(page, 'auth-link-merged');
+});
+
+test('sign-out warning', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/settings' });
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'auth-sign-out');
+});
+
+test('sign-in mail', async ({ page }) => {
+  await page.setContent(renderCodeMail('042917').html);
+  await captureScreen(page, 'auth-mail');
+});

@@ -1,0 +1,50 @@
+import { getNotificationsStore } from '@/features/notifications/store';
+import { createFirestorePushService } from '@/services/push/createFirestorePushService';
+
+import { buildNotification } from '../support/accountFactories';
+import { writeDocument } from '../support/admin';
+import { testCleanup } from '../support/cleanup';
+import { createTestUser } from '../support/createTestUser';
+import { openTestDevice } from '../support/openTestDevice';
+import { waitUntil } from '../support/waitUntil';
+
+/** Registers the shipped service on a device that already has one unread notification. */
+async function registerPushService() {
+  const { session } = await openTestDevice(await createTestUser());
+  const earlierNotification = buildNotification({ userId: session.uid, createdAt: 1000 });
+  await writeDocument(`notifications/${earlierNotification.id}`, earlierNotification);
+
+  const push = createFirestorePushService(session.firebase);
+  const receivedTitles: (string | null)[] = [];
+  push.onMessage(({ subjectTitle }) => receivedTitles.push(subjectTitle));
+  const unregister = push.register();
+  testCleanup.addTask(unregister);
+
+  // The store shares the service's query, so its content shows what the service has seen.
+  const store = getNotificationsStore(session);
+  await waitUntil(() => store.getState().unreadNotifications.length === 1);
+
+  async function sendNotification(subjectTitle: string) {
+    const notification = buildNotification({ userId: session.uid, subjectTitle });
+    await writeDocument(`notifications/${notification.id}`, notification);
+    await waitUntil(() => store.getState().unreadNotifications[0]?.id === notification.id);
+  }
+  return { receivedTitles, unregister, sendNotification };
+}
+
+test('the push service delivers a new notification, and no earlier one', async () => {
+  const { receivedTitles, sendNotification } = await registerPushService();
+
+  await sendNotification('Poetry in the park');
+
+  await waitUntil(() => expect(receivedTitles).toEqual(['Poetry in the park']));
+});
+
+test('the push service delivers nothing after it is unregistered', async () => {
+  const { receivedTitles, unregister, sendNotification } = await registerPushService();
+  unregister();
+
+  await sendNotification('Poetry in the park');
+
+  expect(receivedTitles).toEqual([]);
+});
