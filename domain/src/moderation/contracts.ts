@@ -11,11 +11,11 @@ export const createReportContract = {
   responseSchema: emptyObjectSchema,
 };
 
-/** Resolves every open report about `target`. */
+/** Resolves every open report of the case. */
 export const resolveReportContract = {
   name: 'resolveReport',
-  requestSchema: z.object({ target: reportTargetSchema, resolution: resolutionSchema }),
-  responseSchema: z.object({ actionId: z.string() }),
+  requestSchema: z.object({ caseId: documentIdSchema, resolution: resolutionSchema }),
+  responseSchema: emptyObjectSchema,
 };
 
 export const undoModerationActionContract = {

@@ -13,6 +13,7 @@ export const reportedContentSchema = z.object({
   /** Null when the author's account was already deleted. */
   authorId: z.string().nullable(),
   authorHandle: z.string(),
+  authorLevel: z.number().nullable(),
   /** The room name, or the event or book title. */
   title: z.string().nullable(),
   text: z.string(),
@@ -36,7 +37,6 @@ export const moderationCaseSchema = z.object({
   target: reportTargetSchema,
   content: reportedContentSchema,
   reasonCounts: z.record(z.enum(REPORT_REASONS), countSchema),
-  isAutoHidden: z.boolean(),
   createdAt: timestampSchema,
 });
 export type ModerationCase = z.infer<typeof moderationCaseSchema>;
@@ -47,13 +47,20 @@ export function getModerationCaseId(target: ReportTarget): string {
     : `${target.type}_${target.id}`;
 }
 
-export function countReports({ reasonCounts }: ModerationCase): number {
+function countReports({ reasonCounts }: ModerationCase): number {
   return Object.values(reasonCounts).reduce((sum, count) => sum + count, 0);
 }
 
+export function isAutoHidden(moderationCase: ModerationCase): boolean {
+  return (
+    moderationCase.target.type === 'message' &&
+    countReports(moderationCase) >= AUTO_HIDE_REPORT_COUNT
+  );
+}
+
 /** The queue shows a higher priority first: "unsafe", then auto-hidden, then the rest. */
-export function calculateCasePriority({ reasonCounts, isAutoHidden }: ModerationCase): number {
-  return (reasonCounts.unsafe ? 2 : 0) + (isAutoHidden ? 1 : 0);
+export function calculateCasePriority(moderationCase: ModerationCase): number {
+  return (moderationCase.reasonCounts.unsafe ? 2 : 0) + (isAutoHidden(moderationCase) ? 1 : 0);
 }
 
 /** Adds up the reports of two cases about one target, and keeps the content of `laterCase`. */
@@ -71,7 +78,6 @@ export function mergeModerationCases(
   return {
     ...laterCase,
     reasonCounts: Object.fromEntries(reasonCounts),
-    isAutoHidden: earlierCase.isAutoHidden || laterCase.isAutoHidden,
     createdAt: earlierCase.createdAt,
   };
 }

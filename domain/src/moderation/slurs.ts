@@ -30,22 +30,34 @@ const SLUR_NAMES = new Set<Obscenity.EnglishProfaneWord | undefined>([
 
 /** Names, titles and idioms that contain a listed word. */
 const ALLOWED_TERMS = [
+  'chinked',
+  'chinking',
   'chink in',
   'chink of',
   'chinks in',
   'chinks of',
   'dykes to watch out for',
   'fagan',
+  'fager',
   'fagin',
+  'fagioli',
   'fagles',
-  'niger',
+  'klondyke',
+  'n16',
   'niggard',
-  'niggl',
+  "offa's dyke",
+  'offa’s dyke',
   'pachinko',
   'retardant',
-  'snigger',
   'thorndyke',
-  'van dyke',
+  'vandyke',
+  // Common in Indonesian, Filipino and Swedish words.
+  'angga',
+  'engga',
+  'engge',
+  'ingga',
+  'ongga',
+  'ungga',
 ];
 
 const censor = new TextCensor().setStrategy(asteriskCensorStrategy());

@@ -11,6 +11,7 @@ import { releaseAllSeats } from '../events/releaseUserSeats';
 import { auth, firestore } from '../lib/admin';
 import { deleteDocuments, iteratePages, updateDocuments } from '../lib/batches';
 import { getCollection } from '../lib/documents';
+import { startDeletion } from './startDeletion';
 
 /** Documents to delete, by the field that holds the uid. Their triggers correct the counts. */
 const USER_ID_FIELDS: [CollectionId, string][] = [
@@ -41,11 +42,16 @@ async function detachHostedEvents(userId: string): Promise<void> {
       await cancelEventWithNotices(id);
       await getCollection('eventOnlineUrls').doc(id).delete();
       // Last, so that an interrupted run finds the event again.
-      await ref.update({ hostId: null, hostLevel: null, hostHandle: DELETED_READER_HANDLE });
+      await ref.update({
+        hostId: null,
+        hostLevel: null,
+        hostHandle: DELETED_READER_HANDLE,
+        description: '',
+      });
     }
   }
   await updateDocuments(queryByUser('attendances', 'hostId', userId), { hostId: null });
-  await deleteDocuments(queryByUser('waitlistEntries', 'hostId', userId));
+  await updateDocuments(queryByUser('waitlistEntries', 'hostId', userId), { hostId: null });
 }
 
 function detachMessages({ userId, shouldEraseMessages }: DeletionRequest): Promise<void> {
@@ -57,9 +63,20 @@ function detachMessages({ userId, shouldEraseMessages }: DeletionRequest): Promi
   });
 }
 
+/** An anonymous account that was merged into this one holds the same person's data. */
+async function deleteMergedAccounts({
+  userId,
+  shouldEraseMessages,
+}: DeletionRequest): Promise<void> {
+  for await (const documents of iteratePages(queryByUser('users', 'mergedIntoId', userId))) {
+    await Promise.all(documents.map(({ id }) => startDeletion(id, shouldEraseMessages)));
+  }
+}
+
 /** Each step removes the uid that its query matches, so a repeated run continues where one stopped. */
 export async function deleteUserData(request: DeletionRequest): Promise<void> {
   const { userId } = request;
+  await deleteMergedAccounts(request);
   await detachHostedEvents(userId);
   await releaseAllSeats(userId);
   await detachMessages(request);

@@ -1,7 +1,6 @@
 import {
   calculateCasePriority,
   DAY_MS,
-  getModerationCaseId,
   MODERATION_RETENTION_DAYS,
   type ModerationCase,
   moderationCaseSchema,
@@ -31,19 +30,16 @@ export function calculateRecordExpiry(): Timestamp {
   return Timestamp.fromMillis(Date.now() + MODERATION_RETENTION_DAYS * DAY_MS);
 }
 
-export function getCaseReference(target: ReportTarget): DocumentReference {
-  return getCollection('moderationCases').doc(getModerationCaseId(target));
+export function getCaseReference(caseId: string): DocumentReference {
+  return getCollection('moderationCases').doc(caseId);
 }
 
-export function findCase(
-  transaction: Transaction,
-  target: ReportTarget,
-): Promise<ModerationCase | null> {
-  return readDocument(getCaseReference(target), moderationCaseSchema, transaction);
+export function findCase(transaction: Transaction, caseId: string): Promise<ModerationCase | null> {
+  return readDocument(getCaseReference(caseId), moderationCaseSchema, transaction);
 }
 
 export function writeCase(transaction: Transaction, moderationCase: ModerationCase): void {
-  transaction.set(getCaseReference(moderationCase.target), {
+  transaction.set(getCaseReference(moderationCase.id), {
     ...moderationCase,
     priority: calculateCasePriority(moderationCase),
     createdAt: Timestamp.fromMillis(moderationCase.createdAt),

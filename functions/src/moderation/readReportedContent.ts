@@ -1,6 +1,7 @@
 import {
   customBookSchema,
   DELETED_READER_HANDLE,
+  eventOnlineUrlSchema,
   eventSchema,
   listEntrySchema,
   messageSchema,
@@ -13,15 +14,22 @@ import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, parseSnapshot, readDocument } from '../lib/documents';
 import { findUser } from '../lib/users';
+import { isListSharedWith } from './isListSharedWith';
 import { getTargetReference } from './moderationDocuments';
 
 type TargetContent = Pick<ReportedContent, 'authorId' | 'text'> &
   Partial<Pick<ReportedContent, 'title' | 'sentAt'>>;
 type ContentReader = (
   snapshot: DocumentSnapshot,
+  reporterId: string,
 ) => Promise<TargetContent | null> | TargetContent | null;
 
-/** Each returns null for content that readers no longer see. */
+async function readOnlineUrl(eventId: string): Promise<string> {
+  const reference = getCollection('eventOnlineUrls').doc(eventId);
+  return (await readDocument(reference, eventOnlineUrlSchema))?.url ?? '';
+}
+
+/** Each returns null for content that the reporter cannot read. */
 const CONTENT_READERS: Record<ReportTarget['type'], ContentReader> = {
   message: async (snapshot) => {
     const { roomId, authorId, body, sentAt } = parseSnapshot(snapshot, messageSchema);
@@ -29,29 +37,31 @@ const CONTENT_READERS: Record<ReportTarget['type'], ContentReader> = {
     return body === '' ? null : { authorId, title: room?.name ?? null, text: body, sentAt };
   },
   user: (snapshot) => ({ authorId: snapshot.id, text: parseSnapshot(snapshot, userSchema).handle }),
-  event: (snapshot) => {
+  event: async (snapshot) => {
     const { hostId, title, description, venueName, hidden } = parseSnapshot(snapshot, eventSchema);
-    return hidden
-      ? null
-      : { authorId: hostId, title, text: `${venueName ?? 'Online'}\n${description}`.trim() };
+    const location = venueName ?? (await readOnlineUrl(snapshot.id));
+    return hidden ? null : { authorId: hostId, title, text: `${location}\n${description}`.trim() };
   },
   book: (snapshot) => {
     const { createdBy, title, author, hidden } = parseSnapshot(snapshot, customBookSchema);
     return hidden ? null : { authorId: createdBy, title, text: `${title}\n${author}` };
   },
-  review: (snapshot) => {
+  review: async (snapshot, reporterId) => {
     const { userId, book, rating, review, deletedAt } = parseSnapshot(snapshot, listEntrySchema);
     const isPublished = deletedAt === null && (review !== null || rating !== null);
-    return isPublished ? { authorId: userId, title: book.title, text: review ?? '' } : null;
+    return isPublished && (await isListSharedWith(userId, reporterId))
+      ? { authorId: userId, title: book.title, text: review ?? '' }
+      : null;
   },
 };
 
 export async function readReportedContent(
   transaction: Transaction,
   target: ReportTarget,
+  reporterId: string,
 ): Promise<ReportedContent | null> {
   const snapshot = await transaction.get(getTargetReference(target));
-  const content = snapshot.exists ? await CONTENT_READERS[target.type](snapshot) : null;
+  const content = snapshot.exists ? await CONTENT_READERS[target.type](snapshot, reporterId) : null;
   if (content === null) {
     return null;
   }
@@ -62,5 +72,6 @@ export async function readReportedContent(
     ...content,
     authorId: author?.id ?? null,
     authorHandle: author?.handle ?? DELETED_READER_HANDLE,
+    authorLevel: author?.level ?? null,
   };
 }

@@ -1,8 +1,8 @@
 import {
   DAY_MS,
-  getModerationCaseId,
   hidesTarget,
-  type ReportTarget,
+  isAutoHidden,
+  type ModerationCase,
   type Resolution,
   resolveReportContract,
   SUSPENSION_DAYS,
@@ -24,7 +24,7 @@ import { hideTarget, restoreTarget } from './targetVisibility';
 interface Decision {
   actionId: string;
   moderator: User;
-  target: ReportTarget;
+  caseId: string;
   resolution: Resolution;
 }
 
@@ -40,18 +40,14 @@ async function requireAuthor(transaction: Transaction, authorId: string | null):
   return author;
 }
 
-/** Returns the user whom the decision suspends, or null. */
+/** Returns the resolved case. */
 async function applyDecision(
   transaction: Transaction,
-  { actionId, moderator, target, resolution }: Decision,
-): Promise<User | null> {
-  const moderationCase = await findCase(transaction, target);
+  { actionId, moderator, caseId, resolution }: Decision,
+): Promise<ModerationCase> {
+  const moderationCase = await findCase(transaction, caseId);
   if (moderationCase === null) {
-    throw createError(
-      'not-found',
-      'report_already_resolved',
-      `${getModerationCaseId(target)} has no open report`,
-    );
+    throw createError('not-found', 'report_already_resolved', `case ${caseId} has no open report`);
   }
   requireOtherAuthor(moderator, moderationCase);
   const suspendedUser =
@@ -59,13 +55,13 @@ async function applyDecision(
       ? await requireAuthor(transaction, moderationCase.content.authorId)
       : null;
   const openReports = await transaction.get(
-    getCollection('reports').where('caseId', '==', moderationCase.id).where('status', '==', 'open'),
+    getCollection('reports').where('caseId', '==', caseId).where('status', '==', 'open'),
   );
 
-  if (hidesTarget(resolution, target)) {
-    await hideTarget(transaction, target);
-  } else if (moderationCase.isAutoHidden) {
-    await restoreTarget(transaction, target);
+  if (hidesTarget(resolution, moderationCase.target)) {
+    await hideTarget(transaction, moderationCase);
+  } else if (isAutoHidden(moderationCase)) {
+    await restoreTarget(transaction, moderationCase);
   }
   const suspendedUntil =
     suspendedUser && Timestamp.fromMillis(Date.now() + SUSPENSION_DAYS * DAY_MS);
@@ -76,7 +72,7 @@ async function applyDecision(
   const status = resolution === 'dismiss' ? 'dismissed' : 'actioned';
   const expiresAt = calculateRecordExpiry();
   openReports.forEach(({ ref }) => transaction.update(ref, { status, actionId, expiresAt }));
-  transaction.delete(getCaseReference(target));
+  transaction.delete(getCaseReference(caseId));
   transaction.create(getCollection('moderationActions').doc(actionId), {
     resolution,
     moderationCase,
@@ -89,20 +85,20 @@ async function applyDecision(
     undoneByHandle: null,
     expiresAt,
   });
-  return suspendedUser;
+  return moderationCase;
 }
 
 export const resolveReport = createCallable(
   resolveReportContract,
-  async ({ target, resolution }, uid) => {
+  async ({ caseId, resolution }, uid) => {
     const moderator = await requireModerator(uid);
     const actionId = getCollection('moderationActions').doc().id;
-    const suspendedUser = await firestore.runTransaction((transaction) =>
-      applyDecision(transaction, { actionId, moderator, target, resolution }),
+    const { target, content } = await firestore.runTransaction((transaction) =>
+      applyDecision(transaction, { actionId, moderator, caseId, resolution }),
     );
 
-    if (suspendedUser !== null) {
-      const userId = suspendedUser.id;
+    if (resolution === 'suspend' && content.authorId !== null) {
+      const userId = content.authorId;
       await createNotification({
         userId,
         type: 'account_suspended',
@@ -113,6 +109,6 @@ export const resolveReport = createCallable(
     if (target.type === 'event' && hidesTarget(resolution, target)) {
       await notifyEventAttendees(target.id, 'event_hidden', actionId);
     }
-    return { actionId };
+    return {};
   },
 );

@@ -1,8 +1,7 @@
 import {
-  AUTO_HIDE_REPORT_COUNT,
-  countReports,
   DAY_MS,
   getModerationCaseId,
+  isAutoHidden,
   MAX_REPORTS_PER_DAY,
   mergeModerationCases,
   type ModerationCase,
@@ -39,7 +38,7 @@ export function submitReport(
     if ((await transaction.get(reportReference)).exists) {
       throw createError('already-exists', 'report_duplicate', `${reportReference.path} exists`);
     }
-    const content = await readReportedContent(transaction, target);
+    const content = await readReportedContent(transaction, target, reporterId);
     if (content === null) {
       throw createError('not-found', 'report_target_not_found', `${caseId} has no visible content`);
     }
@@ -52,24 +51,21 @@ export function submitReport(
     }
     const counter = await requireWithinRateLimit(transaction, REPORT_RATE_LIMIT, reporterId);
 
-    const openCase = await findCase(transaction, target);
+    const openCase = await findCase(transaction, caseId);
     const newCase: ModerationCase = {
       id: caseId,
       target,
       content,
       reasonCounts: { [reason]: 1 },
-      isAutoHidden: false,
       createdAt: Date.now(),
     };
     const mergedCase = openCase === null ? newCase : mergeModerationCases(openCase, newCase);
-    const isAutoHidden =
-      target.type === 'message' && countReports(mergedCase) >= AUTO_HIDE_REPORT_COUNT;
-    if (isAutoHidden) {
-      await hideTarget(transaction, target);
+    if (isAutoHidden(mergedCase)) {
+      await hideTarget(transaction, mergedCase);
     }
 
     counter.increment();
-    writeCase(transaction, { ...mergedCase, isAutoHidden });
+    writeCase(transaction, mergedCase);
     transaction.create(reportReference, {
       reporterId,
       targetType: target.type,

@@ -1,4 +1,9 @@
-import { getModerationCaseId, type ReportTarget, userSchema } from '@inkgrove/domain';
+import {
+  isGeneratedHandle,
+  type ModerationCase,
+  type ReportTarget,
+  userSchema,
+} from '@inkgrove/domain';
 import {
   type DocumentReference,
   type DocumentSnapshot,
@@ -31,6 +36,32 @@ function writeReview(transaction: Transaction, { ref }: DocumentSnapshot, review
   transaction.update(ref, { review, syncedAt: FieldValue.serverTimestamp() });
 }
 
+/** `handleChangedAt` keeps the user from taking the handle back at once. */
+async function resetHandle(transaction: Transaction, snapshot: DocumentSnapshot): Promise<void> {
+  replaceHandle(
+    transaction,
+    parseSnapshot(snapshot, userSchema),
+    await generateHandle(transaction),
+  );
+  transaction.update(snapshot.ref, { handleChangedAt: FieldValue.serverTimestamp() });
+}
+
+/** Does nothing when the user has chosen another handle since, or when `handle` is taken. */
+async function restoreHandle(
+  transaction: Transaction,
+  snapshot: DocumentSnapshot,
+  handle: string | null,
+): Promise<void> {
+  const user = parseSnapshot(snapshot, userSchema);
+  if (handle === null || !isGeneratedHandle(user.handle)) {
+    return;
+  }
+  if (!(await transaction.get(getHandleReference(handle))).exists) {
+    replaceHandle(transaction, user, handle);
+    transaction.update(snapshot.ref, { handleChangedAt: null });
+  }
+}
+
 const HANDLERS: Record<ReportTarget['type'], VisibilityHandler> = {
   event: HIDDEN_FLAG_HANDLER,
   book: HIDDEN_FLAG_HANDLER,
@@ -50,28 +81,20 @@ const HANDLERS: Record<ReportTarget['type'], VisibilityHandler> = {
     restore: (transaction, snapshot, text) =>
       writeReview(transaction, snapshot, snapshot.get('review') ?? text),
   },
-  user: {
-    textField: 'handle',
-    hide: async (transaction, snapshot) =>
-      replaceHandle(
-        transaction,
-        parseSnapshot(snapshot, userSchema),
-        await generateHandle(transaction),
-      ),
-    restore: async (transaction, snapshot, handle) => {
-      if (handle !== null && !(await transaction.get(getHandleReference(handle))).exists) {
-        replaceHandle(transaction, parseSnapshot(snapshot, userSchema), handle);
-      }
-    },
-  },
+  user: { textField: 'handle', hide: resetHandle, restore: restoreHandle },
 };
 
-function getHiddenContentReference(target: ReportTarget): DocumentReference {
-  return getCollection('hiddenContent').doc(getModerationCaseId(target));
+/** A handle or review can be rewritten and hidden again, so each of its cases has its own copy. */
+function getHiddenContentReference({ id, target, createdAt }: ModerationCase): DocumentReference {
+  return getCollection('hiddenContent').doc(target.type === 'message' ? id : `${id}_${createdAt}`);
 }
 
 /** Reads and then writes, so call it after the transaction's other reads. */
-export async function hideTarget(transaction: Transaction, target: ReportTarget): Promise<void> {
+export async function hideTarget(
+  transaction: Transaction,
+  moderationCase: ModerationCase,
+): Promise<void> {
+  const { target } = moderationCase;
   const snapshot = await transaction.get(getTargetReference(target));
   if (!snapshot.exists || snapshot.get('hidden') === true) {
     return;
@@ -79,12 +102,19 @@ export async function hideTarget(transaction: Transaction, target: ReportTarget)
   const { textField, hide } = HANDLERS[target.type];
   const text: unknown = textField === undefined ? null : snapshot.get(textField);
   await hide(transaction, snapshot);
-  transaction.set(getHiddenContentReference(target), { text, expiresAt: calculateRecordExpiry() });
+  transaction.set(getHiddenContentReference(moderationCase), {
+    text,
+    expiresAt: calculateRecordExpiry(),
+  });
 }
 
 /** Reads and then writes, so call it after the transaction's other reads. */
-export async function restoreTarget(transaction: Transaction, target: ReportTarget): Promise<void> {
-  const reference = getHiddenContentReference(target);
+export async function restoreTarget(
+  transaction: Transaction,
+  moderationCase: ModerationCase,
+): Promise<void> {
+  const { target } = moderationCase;
+  const reference = getHiddenContentReference(moderationCase);
   const hiddenContent = await readDocument(reference, hiddenContentSchema, transaction);
   const snapshot = await transaction.get(getTargetReference(target));
   if (hiddenContent !== null && snapshot.exists) {

@@ -1,5 +1,6 @@
 import {
   hidesTarget,
+  isAutoHidden,
   mergeModerationCases,
   type ModerationAction,
   moderationActionSchema,
@@ -13,7 +14,7 @@ import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { getCollection, readDocument, readDocuments } from '../lib/documents';
 import { findUser } from '../lib/users';
-import { findCase, writeCase } from './moderationDocuments';
+import { calculateRecordExpiry, findCase, writeCase } from './moderationDocuments';
 import { requireModerator, requireOtherAuthor } from './moderators';
 import { notifyEventAttendees } from './notifyEventAttendees';
 import { hideTarget, restoreTarget } from './targetVisibility';
@@ -57,16 +58,17 @@ async function revertAction(
     );
   }
   const { moderationCase, resolution } = action;
-  const { target } = moderationCase;
   requireOtherAuthor(moderator, moderationCase);
   const suspension = await readRemainingSuspension(transaction, action);
   const reports = await transaction.get(getCollection('reports').where('actionId', '==', actionId));
-  const laterCase = await findCase(transaction, target);
+  const laterCase = await findCase(transaction, moderationCase.id);
+  const reopenedCase =
+    laterCase === null ? moderationCase : mergeModerationCases(moderationCase, laterCase);
 
-  if (moderationCase.isAutoHidden) {
-    await hideTarget(transaction, target);
-  } else if (hidesTarget(resolution, target)) {
-    await restoreTarget(transaction, target);
+  if (isAutoHidden(reopenedCase)) {
+    await hideTarget(transaction, reopenedCase);
+  } else if (hidesTarget(resolution, moderationCase.target)) {
+    await restoreTarget(transaction, moderationCase);
   }
   if (suspension !== null) {
     transaction.update(getCollection('users').doc(suspension.userId), {
@@ -74,11 +76,11 @@ async function revertAction(
     });
   }
 
-  reports.forEach(({ ref }) => transaction.update(ref, { status: 'open', actionId: null }));
-  writeCase(
-    transaction,
-    laterCase === null ? moderationCase : mergeModerationCases(moderationCase, laterCase),
+  const expiresAt = calculateRecordExpiry();
+  reports.forEach(({ ref }) =>
+    transaction.update(ref, { status: 'open', actionId: null, expiresAt }),
   );
+  writeCase(transaction, reopenedCase);
   transaction.update(actionReference, {
     undoneAt: FieldValue.serverTimestamp(),
     undoneById: moderator.id,

@@ -58,10 +58,10 @@ export async function createReport(
 
 export async function resolveReport(
   { firebase }: Session,
-  target: ReportTarget,
+  caseId: string,
   resolution: Resolution,
 ): Promise<void> {
-  await callFunction(firebase, resolveReportContract, { target, resolution });
+  await callFunction(firebase, resolveReportContract, { caseId, resolution });
 }
 
 export async function undoModerationAction({ firebase }: Session, actionId: string): Promise<void> {

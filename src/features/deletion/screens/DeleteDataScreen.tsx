@@ -102,13 +102,13 @@ export function DeleteDataScreen(): ReactElement {
         )}
         <ListRow
           icon={BookPlus}
-          title="Books you added"
+          title="Books you added and meetup titles"
           subtitle="Other readers keep them, with no link to you"
         />
         <ListRow
           icon={Flag}
           title="Reports by or about you"
-          subtitle={`Seen only by moderators, for ${MODERATION_RETENTION_DAYS} days`}
+          subtitle={`Seen only by moderators, for up to ${MODERATION_RETENTION_DAYS} days`}
         />
       </ListGroup>
     </ScrollScreen>

@@ -4,6 +4,7 @@ import {
   MODERATION_RETENTION_DAYS,
 } from '@inkgrove/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -20,14 +21,14 @@ const SECTIONS: InfoSection[] = [
     title: 'Your account',
     paragraphs: [
       'Your handle, stars, settings, follows, blocks, rooms, meetups and notifications stay until you delete your data. Signing out doesn’t delete them.',
-      'If you link an e-mail address, it is used only for sign-in codes, sent through our mail provider. No reader or moderator sees it.',
+      'If you link an e-mail address, it is used only for sign-in codes, sent through our mail provider. No reader or moderator sees it. Linking also gives you a profile, with your handle, level, stars and counts, that every reader can see.',
     ],
   },
   {
     icon: BookOpen,
     title: 'Your list',
     paragraphs: [
-      'Your books, progress, ratings and reviews stay until you delete your data, also for a book you removed. Your list visibility decides who sees them. An anonymous reader’s list is seen by nobody else.',
+      'Your books, progress, ratings and reviews stay until you delete your data, also for a book you removed. Your list visibility decides who sees them, on your profile and in your followers’ feeds. An anonymous reader’s list is seen by nobody else.',
     ],
   },
   {
@@ -38,10 +39,17 @@ const SECTIONS: InfoSection[] = [
     ],
   },
   {
+    icon: Calendar,
+    title: 'Meetups',
+    paragraphs: [
+      'The host sees your handle when you join. Every reader can see a meetup you host. After you delete your data, its title, time and place stay with no link to you.',
+    ],
+  },
+  {
     icon: MapPin,
     title: 'Location',
     paragraphs: [
-      'It is off until you turn it on. Your phone rounds it to about 1 km before sending it, and only you can read it. Turning it off erases it.',
+      'It is off until you turn it on. Your phone rounds it to about 1 km before sending it, and no other reader or moderator can see it. Turning it off erases it.',
       'Map images and place search are on your phone. The map view itself is Apple’s or Google’s.',
     ],
   },
@@ -49,7 +57,7 @@ const SECTIONS: InfoSection[] = [
     icon: Flag,
     title: 'Reports and moderation',
     paragraphs: [
-      `A report holds who sent it, their note, and a copy of the content with its author. Reports, hidden content and moderators’ decisions are kept for ${MODERATION_RETENTION_DAYS} days after the last report or decision, also if you delete your data.`,
+      `A report holds who sent it, their note, and a copy of the content with its author. Reports, hidden content and moderators’ decisions are kept for up to ${MODERATION_RETENTION_DAYS} days after the last report or decision, also if you delete your data.`,
     ],
   },
   {

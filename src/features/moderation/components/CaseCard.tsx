@@ -1,4 +1,4 @@
-import { type ModerationCase, REPORT_REASONS } from '@inkgrove/domain';
+import { isAutoHidden, type ModerationCase, REPORT_REASONS } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/Badge';
@@ -21,7 +21,7 @@ interface CaseCardProps {
 
 export function CaseCard({ moderationCase, now }: CaseCardProps): ReactElement {
   const { uid } = useSession();
-  const { content, reasonCounts, isAutoHidden, createdAt } = moderationCase;
+  const { content, reasonCounts, createdAt } = moderationCase;
 
   return (
     <Card role="group" aria-label={`Reports about ${content.authorHandle}`} className="gap-2.5">
@@ -33,7 +33,7 @@ export function CaseCard({ moderationCase, now }: CaseCardProps): ReactElement {
             label={`${REPORT_REASON_LABELS[reason].title} · ${formatCount(reasonCounts[reason] ?? 0, 'report')}`}
           />
         ))}
-        {isAutoHidden && <Badge tone="warning" label="Hidden for review" />}
+        {isAutoHidden(moderationCase) && <Badge tone="warning" label="Hidden for review" />}
       </CardHeading>
       <CaseEvidence moderationCase={moderationCase} />
       {content.authorId === uid ? (

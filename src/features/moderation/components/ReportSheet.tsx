@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { Field } from '@/components/Field';
 import { FormSheet } from '@/components/FormSheet';
 import { FormTextField } from '@/components/FormTextField';
+import { Notice } from '@/components/Notice';
 import { RadioRow } from '@/components/RadioRow';
 import { showToast } from '@/components/toasts';
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -77,6 +78,12 @@ function OpenReportSheet({
             ))}
           </View>
         </Field>
+        {field.value === 'unsafe' && (
+          <Notice
+            tone="warning"
+            message="If someone is in danger, call your local emergency number first."
+          />
+        )}
         <FormTextField
           control={control}
           name="note"

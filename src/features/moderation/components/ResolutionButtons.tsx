@@ -13,14 +13,14 @@ import { describeResolution } from '../describeResolution';
 import { useModerationMutation } from '../hooks/useModerationMutation';
 
 export function ResolutionButtons({
-  moderationCase: { target, content },
+  moderationCase: { id, target, content },
 }: {
   moderationCase: ModerationCase;
 }): ReactElement {
   const session = useSession();
   const isOnline = useIsOnline();
   const { mutate, isPending, variables } = useModerationMutation(async (resolution: Resolution) => {
-    await resolveReport(session, target, resolution);
+    await resolveReport(session, id, resolution);
     showToast({
       tone: 'success',
       message: describeResolution(resolution, target),

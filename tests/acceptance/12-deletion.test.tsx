@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderRoom } from '../support/chatScreen';
+import { createStoredUser } from '../support/createTestEvent';
+import { createTestMessage, createTestRoom } from '../support/createTestRoom';
+import { createLinkedAccount } from '../support/feeds';
+import { pressByLabel } from '../support/pressByLabel';
+import { renderApp } from '../support/renderApp';
+import { testCleanup } from '../support/cleanup';
+
+test('after a deletion, the profile is not found and old messages show "Deleted reader"', async () => {
+  const [user, otherUser, room] = await Promise.all([
+    createLinkedAccount(),
+    createStoredUser(),
+    createTestRoom(),
+  ]);
+  await createTestMessage(room.id, { author: user, body: 'I loved the ending.' });
+  const app = await renderApp({ user, initialUrl: '/settings' });
+
+  await pressByLabel('Delete my data');
+  await screen.findByText('What stays');
+  await pressByLabel('Delete my data');
+  await pressByLabel('Delete for good');
+
+  await screen.findByText('Your account is deleted.');
+  expect(await screen.findByLabelText('Continue anonymously')).toBeOnTheScreen();
+  expect(await app.deviceStorage.getAllKeys()).toEqual([]);
+
+  // Closes the first app, since only one can be rendered at a time.
+  await testCleanup.runTasks();
+  const otherApp = await renderRoom({ uid: otherUser.id }, room.id);
+  expect(await screen.findByLabelText(/^Deleted reader: I loved the ending\./)).toBeOnTheScreen();
+  await otherApp.restart(`/reader/${user.uid}`);
+  expect(await screen.findByText('Reader not found')).toBeOnTheScreen();
+});

@@ -1,0 +1,204 @@
+import type { ReportTarget } from '@inkgrove/domain';
+
+import { getTargetReference } from '../../functions/src/moderation/moderationDocuments';
+import { adminFirestore } from '../support/admin';
+import { createStoredUser, createTestEvent, listNotifications } from '../support/createTestEvent';
+import { createTestUser, type TestUser } from '../support/createTestUser';
+import { createTestCustomBook } from '../support/customBooks';
+import { createLinkedAccount } from '../support/feeds';
+import { createTestListEntry } from '../support/listEntries';
+import { createUniqueHandle } from '../support/accountFactories';
+import {
+  createMessageTarget,
+  createTestReport,
+  createTestReports,
+  listReports,
+  readCase,
+  readTarget,
+  reportAndResolve,
+  resolveCase,
+  undoAction,
+} from '../support/moderation';
+
+const VISIBLE_MESSAGE = { hidden: false, body: 'Free e-books' };
+const HIDDEN_MESSAGE = { hidden: true, body: '' };
+
+let moderator: TestUser;
+
+beforeAll(async () => {
+  moderator = await createTestUser({ isLinked: true, role: 'moderator' });
+});
+
+async function createReviewTarget(): Promise<ReportTarget> {
+  const owner = await createLinkedAccount({ listVisibility: 'public' });
+  const { id } = await createTestListEntry(owner, { rating: 4, review: 'Buy followers' });
+  return { type: 'review', id };
+}
+
+describe('Hide and its undo', () => {
+  async function expectHideAndUndo(
+    target: ReportTarget,
+    hiddenFields: object,
+    restoredFields: object,
+  ) {
+    const action = await reportAndResolve(moderator, target, 'hide');
+    expect(await readTarget(target)).toMatchObject(hiddenFields);
+
+    await undoAction(moderator, action);
+    expect(await readTarget(target)).toMatchObject(restoredFields);
+  }
+
+  test('a message loses and regains its text', async () => {
+    await expectHideAndUndo(await createMessageTarget(), HIDDEN_MESSAGE, VISIBLE_MESSAGE);
+  });
+
+  test('a review loses and regains its text', async () => {
+    await expectHideAndUndo(
+      await createReviewTarget(),
+      { review: null, rating: 4 },
+      { review: 'Buy followers' },
+    );
+  });
+
+  test('a user gets a generated handle, then the original', async () => {
+    const { id, handle } = await createLinkedAccount();
+
+    await expectHideAndUndo(
+      { type: 'user', id },
+      { handle: expect.stringMatching(/^Reader-\d+$/) },
+      { handle, handleChangedAt: null },
+    );
+  });
+
+  test('a custom book is hidden and restored', async () => {
+    const { bookId } = await createTestCustomBook();
+
+    await expectHideAndUndo({ type: 'book', id: bookId }, { hidden: true }, { hidden: false });
+  });
+
+  test('an event is hidden and restored, and its attendee is notified of both', async () => {
+    const attendee = await createStoredUser();
+    const { id } = await createTestEvent({ attendees: [attendee] });
+
+    await expectHideAndUndo({ type: 'event', id }, { hidden: true }, { hidden: false });
+
+    const types = (await listNotifications(attendee.id)).map(({ type }) => type);
+    expect(types.sort()).toEqual(['event_hidden', 'event_restored']);
+  });
+
+  test('a user cannot take a reset handle back', async () => {
+    const user = await createTestUser({ isLinked: true, handle: createUniqueHandle() });
+
+    await reportAndResolve(moderator, { type: 'user', id: user.id }, 'hide');
+
+    await expect(user.callFunction('changeHandle', { handle: user.handle })).rejects.toMatchObject({
+      details: { reason: 'handle_change_too_soon' },
+    });
+  });
+
+  test('an undo keeps a message empty that its author has deleted since', async () => {
+    const target = await createMessageTarget();
+    const action = await reportAndResolve(moderator, target, 'hide');
+    await getTargetReference(target).update({ isDeleted: true });
+
+    await undoAction(moderator, action);
+
+    expect(await readTarget(target)).toMatchObject({ isDeleted: true, body: '' });
+  });
+
+  test('an undo restores its own version of a review that was hidden twice', async () => {
+    const target = await createReviewTarget();
+    const firstAction = await reportAndResolve(moderator, target, 'hide');
+    await getTargetReference(target).update({ review: 'Second version' });
+    await reportAndResolve(moderator, target, 'hide');
+
+    await undoAction(moderator, firstAction);
+
+    expect(await readTarget(target)).toMatchObject({ review: 'Buy followers' });
+  });
+});
+
+test('Dismiss restores an auto-hidden message, and its undo hides it again', async () => {
+  const target = await createMessageTarget();
+  await createTestReports(target, 3);
+
+  const action = await resolveCase(moderator, target, 'dismiss');
+  expect(await readTarget(target)).toMatchObject(VISIBLE_MESSAGE);
+
+  await undoAction(moderator, action);
+  expect(await readTarget(target)).toMatchObject(HIDDEN_MESSAGE);
+});
+
+test('dismissed reports count towards auto-hiding only once an undo reopens them', async () => {
+  const target = await createMessageTarget();
+  await createTestReports(target, 2);
+  const action = await resolveCase(moderator, target, 'dismiss');
+
+  await createTestReport(target);
+  expect(await readTarget(target)).toMatchObject(VISIBLE_MESSAGE);
+
+  await undoAction(moderator, action);
+  expect(await readTarget(target)).toMatchObject(HIDDEN_MESSAGE);
+});
+
+test.each([
+  ['hide', 'actioned'],
+  ['dismiss', 'dismissed'],
+] as const)('%s closes the case, marks its report %s and is logged', async (resolution, status) => {
+  const target = await createMessageTarget();
+
+  const action = await reportAndResolve(moderator, target, resolution);
+
+  expect(await readCase(target)).toBeNull();
+  expect(await listReports(target)).toMatchObject([{ status }]);
+  expect(action).toMatchObject({
+    resolution,
+    moderatorId: moderator.uid,
+    moderationCase: { target },
+    undoneAt: null,
+  });
+});
+
+test('an undo reopens the case, and cannot be repeated', async () => {
+  const target = await createMessageTarget();
+  const action = await reportAndResolve(moderator, target, 'hide');
+
+  await undoAction(moderator, action);
+
+  await expect(undoAction(moderator, action)).rejects.toMatchObject({
+    details: { reason: 'report_already_resolved' },
+  });
+  expect(await readCase(target)).toMatchObject({ reasonCounts: { spam: 1 } });
+  expect(await listReports(target)).toMatchObject([{ status: 'open' }]);
+});
+
+test('a resolved case cannot be resolved again', async () => {
+  const target = await createMessageTarget();
+  await reportAndResolve(moderator, target, 'dismiss');
+
+  await expect(resolveCase(moderator, target, 'hide')).rejects.toMatchObject({
+    details: { reason: 'report_already_resolved' },
+  });
+});
+
+test('a moderator neither resolves nor undoes a case about their own message', async () => {
+  const author = await createTestUser({ isLinked: true, role: 'moderator' });
+  const target = await createMessageTarget(author);
+  const expectedError = { details: { reason: 'report_about_moderator' } };
+
+  await expect(reportAndResolve(author, target, 'dismiss')).rejects.toMatchObject(expectedError);
+  await expect(
+    undoAction(author, await resolveCase(moderator, target, 'hide')),
+  ).rejects.toMatchObject(expectedError);
+});
+
+test('a former moderator whose token has the claim neither resolves nor undoes', async () => {
+  const user = await createTestUser({ isLinked: true, role: 'moderator' });
+  await adminFirestore.doc(`users/${user.uid}`).update({ role: 'reader' });
+  const expectedError = { details: { reason: 'not_moderator' } };
+
+  await expect(reportAndResolve(user, await createMessageTarget(), 'hide')).rejects.toMatchObject(
+    expectedError,
+  );
+  await expect(undoAction(user, { id: 'action1' })).rejects.toMatchObject(expectedError);
+});

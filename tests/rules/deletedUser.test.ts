@@ -1,0 +1,45 @@
+// The state between `requestDeletion` and its job: the user document is gone, and the rest is not.
+import { deleteDoc, doc, getDoc, setDoc } from 'firebase/firestore';
+
+import { buildListEntry } from '../support/buildListEntry';
+import { writeBlockAs, writeListEntryAs, writeMessageAs } from '../support/clientWrites';
+import { buildRoom, buildRoomMember } from '../support/createTestRoom';
+import { buildUser } from '../support/factories';
+import {
+  assertFails,
+  createRulesUser,
+  getFirestoreAs,
+  seedDocument,
+  toStoredFields,
+} from '../support/rules';
+import { buildFollow } from '../support/socialFactories';
+
+const deletedUser = buildUser({ isAnonymous: false });
+const room = buildRoom();
+const member = buildRoomMember(room.id, deletedUser.id);
+const entry = buildListEntry({ userId: deletedUser.id });
+
+beforeAll(async () => {
+  await seedDocument(`rooms/${room.id}`, room);
+  await seedDocument(`roomMembers/${member.id}`, member);
+  await seedDocument(`listEntries/${entry.id}`, entry);
+});
+
+test('neither a follower nor the old token reads the list', async () => {
+  const follower = await createRulesUser({ isLinked: true });
+  const follow = buildFollow(follower.uid, deletedUser.id);
+  await seedDocument(`follows/${follow.id}`, follow);
+
+  await assertFails(getDoc(doc(follower.firestore, 'listEntries', entry.id)));
+  await assertFails(getDoc(doc(getFirestoreAs(deletedUser.id), 'listEntries', entry.id)));
+});
+
+test('the old token cannot write', async () => {
+  const client = { ...deletedUser, firestore: getFirestoreAs(deletedUser.id) };
+
+  await assertFails(writeMessageAs(client, room.id));
+  await assertFails(writeListEntryAs(client));
+  await assertFails(writeBlockAs(client, (await createRulesUser()).uid));
+  await assertFails(deleteDoc(doc(client.firestore, 'roomMembers', member.id)));
+  await assertFails(setDoc(doc(client.firestore, 'users', client.id), toStoredFields(deletedUser)));
+});

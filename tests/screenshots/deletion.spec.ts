@@ -1,0 +1,33 @@
+import { captureScreen } from '../support/browser/captureScreen';
+import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../support/browser/fixtures';
+import { failRequests, goOffline, goOnline } from '../support/browser/network';
+import { createTestUser } from '../support/createTestUser';
+
+test('delete my data', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/delete-data' });
+  const deleteButton = page.getByRole('button', { name: 'Delete my data' });
+  const confirmButton = page.getByRole('button', { name: 'Delete for good' });
+  await expect(deleteButton).toBeVisible();
+  await captureScreen(page, 'deletion');
+  await expectNoSeriousAxeViolations(page);
+
+  await goOffline(page);
+  await captureScreen(page, 'deletion-offline');
+  await goOnline(page);
+
+  await page.getByRole('checkbox', { name: 'Also erase my messages' }).click();
+  await deleteButton.click();
+  await captureScreen(page, 'deletion-confirmation');
+
+  const restoreRequests = await failRequests(page, 'requestDeletion');
+  await confirmButton.click();
+  await expect(page.getByText(/can’t be reached/)).toBeVisible();
+  await captureScreen(page, 'deletion-error');
+
+  await restoreRequests();
+  await deleteButton.click();
+  await confirmButton.click();
+  await expect(page.getByText('Your account is deleted.')).toBeVisible();
+  await captureScreen(page, 'deletion-done');
+});

@@ -1,0 +1,154 @@
+import { MINUTE_MS } from '@inkgrove/domain';
+
+import { getReaderId } from '../../dev/seed/readers';
+import { captureScreen } from '../support/browser/captureScreen';
+import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../support/browser/fixtures';
+import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
+import { scrollToCard } from '../support/browser/scrollToCard';
+import { createTestEvent } from '../support/createTestEvent';
+import { createTestMessage, createTestRoom } from '../support/createTestRoom';
+import { createTestUser } from '../support/createTestUser';
+import { createLinkedAccount } from '../support/feeds';
+import { createTestReport, reportAndResolve, undoAction } from '../support/moderation';
+import { buildCustomBookRequest } from '../support/customBooks';
+import { SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
+
+async function createReportedConversation() {
+  const room = await createTestRoom();
+  const [author, reader] = await Promise.all([
+    createLinkedAccount({ handle: 'night.owl' }),
+    createLinkedAccount({ handle: 'juniper' }),
+  ]);
+  await createTestMessage(room.id, {
+    author: reader,
+    body: 'We’re reading this in class.',
+    sentAt: Date.now() - MINUTE_MS,
+  });
+  const { id } = await createTestMessage(room.id, {
+    author,
+    body: 'Which school? I could drop off my copy for you.',
+  });
+  await createTestMessage(room.id, { author: reader, body: 'No thanks.' });
+  const target = { type: 'message', id, roomId: room.id } as const;
+  await createTestReport(target, { reason: 'unsafe', note: 'Asked me the same thing yesterday.' });
+  await createTestReport(target, { reason: 'unsafe' });
+  await createTestReport(target, { reason: 'unsafe' });
+}
+
+test('queue and history', async ({ openApp }) => {
+  const moderator = await createTestUser({ isLinked: true, role: 'moderator', handle: 'hazel' });
+  const host = await createLinkedAccount({ handle: 'W'.repeat(20) });
+  const creator = await createTestUser({ isLinked: true, handle: 'cheap.followers' });
+  const book = buildCustomBookRequest({
+    title: 'Get 10,000 followers',
+    cover: { jpegBase64: SAMPLE_COVER_BASE64 },
+  });
+  await creator.callFunction('createCustomBook', book);
+  const event = await createTestEvent({
+    host,
+    title: 'W'.repeat(80),
+    description: 'Come alone and bring cash. '.repeat(74),
+  });
+  await createReportedConversation();
+  await createTestReport({ type: 'user', id: moderator.uid }, { reason: 'unsafe' });
+  await createTestReport({ type: 'book', id: book.bookId }, { reason: 'unsafe' });
+  await createTestReport(
+    { type: 'event', id: event.id },
+    { reason: 'unsafe', note: 'W'.repeat(100) },
+  );
+  await undoAction(
+    moderator,
+    await reportAndResolve(moderator, { type: 'event', id: event.id }, 'dismiss'),
+  );
+  await reportAndResolve(moderator, { type: 'user', id: creator.uid }, 'hide');
+  const page = await openApp({ user: moderator, path: '/moderation' });
+
+  for (const [handle, name] of [
+    ['hazel', 'own-case'],
+    [creator.handle, 'book'],
+    [host.handle, 'extreme'],
+  ]) {
+    await scrollToCard(page, `Reports about ${handle}`);
+    await captureScreen(page, `moderation-${name}`);
+  }
+  const card = await scrollToCard(page, 'Reports about night.owl');
+  await expect(card).toContainText('No thanks.');
+  await captureScreen(page, 'moderation-queue');
+  await expectNoSeriousAxeViolations(page);
+
+  const releaseRequests = await holdRequests(page, 'resolveReport');
+  await card.getByRole('button', { name: 'Suspend user for 7 days' }).click();
+  await captureScreen(page, 'moderation-submitting');
+  releaseRequests();
+  await expect(card).toBeHidden();
+
+  await page.getByRole('tab', { name: 'History' }).click();
+  await scrollToCard(page, 'Decision about night.owl');
+  await captureScreen(page, 'moderation-history');
+  await expectNoSeriousAxeViolations(page);
+  await goOffline(page);
+  await captureScreen(page, 'moderation-offline');
+});
+
+test('queue loading, empty and failed', async ({ openApp }) => {
+  const page = await openApp({ user: { uid: getReaderId('noor') }, path: '/profile' });
+  await expect(page.getByRole('button', { name: 'Moderator queue' })).toBeVisible();
+  // The seeded queue is never empty, but a query ordered by a missing field matches nothing.
+  await page.route(/Listen\/channel/, (route) => {
+    const postData = route.request().postData() ?? '';
+    return route.fallback(
+      postData.includes('moderation')
+        ? { postData: postData.replaceAll('createdAt', 'missingField') }
+        : {},
+    );
+  });
+  await page.route(/runAggregationQuery/, (route) => route.abort());
+  const releaseRequests = await holdRequests(page, 'firestore');
+  await page.getByRole('button', { name: 'Moderator queue' }).click();
+  await captureScreen(page, 'moderation-loading');
+
+  releaseRequests();
+  await expect(page.getByText('All clear.')).toBeVisible();
+  await captureScreen(page, 'moderation-empty');
+
+  await goOffline(page);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'moderation-error');
+
+  await goOnline(page);
+  await expect(page.getByText('No decisions yet')).toBeVisible();
+  await captureScreen(page, 'moderation-history-empty');
+});
+
+test('report sheet, and the queue for a reader', async ({ openApp }) => {
+  const room = await createTestRoom();
+  const { body } = await createTestMessage(room.id);
+  const page = await openApp({ user: await createTestUser(), path: `/room/${room.id}` });
+  const sendButton = page.getByRole('button', { name: 'Send report' });
+  await page.getByText(body).click();
+  await page.getByRole('button', { name: 'Report', exact: true }).click();
+  await captureScreen(page, 'moderation-report');
+
+  await sendButton.click();
+  await expect(page.getByText('Choose a reason')).toBeVisible();
+  await captureScreen(page, 'moderation-report-invalid');
+
+  await page.getByRole('radio', { name: 'Unsafe' }).click();
+  await page
+    .getByRole('textbox', { name: 'Note (optional)' })
+    .fill('They keep asking where I live.');
+  await failRequests(page, 'createReport');
+  await sendButton.click();
+  await expect(page.getByText(/can’t be reached/)).toBeVisible();
+  await captureScreen(page, 'moderation-report-error');
+
+  await goOffline(page);
+  await captureScreen(page, 'moderation-report-offline');
+
+  await goOnline(page);
+  await page.goto('/moderation');
+  await expect(page.getByText('For moderators only')).toBeVisible();
+  await captureScreen(page, 'moderation-not-allowed');
+});

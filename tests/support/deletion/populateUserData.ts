@@ -1,0 +1,110 @@
+// Runs the callables and trigger handlers in this process, so it works in a project without triggers.
+import {
+  DAY_MS,
+  getBookRoomId,
+  getModerationCaseId,
+  getReactionId,
+  type ReportTarget,
+  type User,
+} from '@inkgrove/domain';
+
+import { SAMPLE_COVER_BASE64 } from '../../../dev/fakes/FakeCoverService';
+import { createCustomBook } from '../../../functions/src/books/createCustomBook';
+import { processNewMessage } from '../../../functions/src/chat/processNewMessage';
+import { updateReactionCount } from '../../../functions/src/chat/updateReactionCount';
+import { removeAttendee } from '../../../functions/src/events/removeAttendee';
+import { resolveReport } from '../../../functions/src/moderation/resolveReport';
+import { submitReport } from '../../../functions/src/moderation/submitReport';
+import { createBookRoom } from '../../../functions/src/rooms/createBookRoom';
+import { syncRoomMembership } from '../../../functions/src/rooms/syncRoomMembership';
+import { publishListEntry } from '../../../functions/src/social/publishListEntry';
+import { syncFollow } from '../../../functions/src/social/syncFollow';
+import { writeDocument } from '../admin';
+import { createStoredUser, createTestBlock, createTestEvent } from '../createTestEvent';
+import { addRoomMember, createTestMessage } from '../createTestRoom';
+import { buildCustomBookRequest } from '../customBooks';
+import { createLinkedAccount, createTestFollow } from '../feeds';
+import { createTestListEntry } from '../listEntries';
+import { runCallable } from '../runCallable';
+import { buildFinishedFields } from '../socialFactories';
+
+async function populateBookRoom(user: User, peer: User) {
+  const request = buildCustomBookRequest({ cover: { jpegBase64: SAMPLE_COVER_BASE64 } });
+  const { bookId } = request;
+  const roomId = getBookRoomId(bookId);
+  await runCallable(createCustomBook, user, request);
+  await runCallable(createBookRoom, user, { bookId });
+  await addRoomMember(roomId, user.id);
+  await syncRoomMembership({ roomId, userId: user.id });
+
+  const peerMessage = await createTestMessage(roomId, { author: peer });
+  const reply = await createTestMessage(roomId, {
+    author: user,
+    body: 'Mine too.',
+    replyToId: peerMessage.id,
+  });
+  await processNewMessage(roomId, reply.id);
+  const reaction = { roomId, messageId: peerMessage.id, userId: user.id, type: 'love' } as const;
+  await writeDocument(`reactions/${getReactionId(roomId, peerMessage.id, user.id)}`, {
+    ...reaction,
+    createdAt: Date.now(),
+  });
+  await updateReactionCount(reaction);
+  return { bookId, roomId };
+}
+
+async function populateFeed(follower: User, actor: User) {
+  const entry = await createTestListEntry(
+    { uid: actor.id },
+    { ...buildFinishedFields(), review: 'Slow.' },
+  );
+  await publishListEntry({ before: null, after: entry });
+  await syncFollow(await createTestFollow({ uid: follower.id }, { uid: actor.id }));
+  return entry;
+}
+
+async function populateEvents(user: User, peer: User) {
+  const host = await createLinkedAccount();
+  const pastFields = { status: 'ended', startsAt: Date.now() - DAY_MS } as const;
+  const hostedEvent = await createTestEvent({
+    host: user,
+    mode: 'online',
+    attendees: [peer],
+    waitlistedUsers: [host],
+  });
+  const fullEvent = await createTestEvent({
+    capacity: 2,
+    attendees: [host, user],
+    waitlistedUsers: [peer],
+  });
+  await createTestEvent({ capacity: 2, attendees: [host, peer], waitlistedUsers: [user] });
+  await createTestEvent({ ...pastFields, host: user, attendees: [peer] });
+  await createTestEvent({ ...pastFields, attendees: [user] });
+  const { id: eventId } = await createTestEvent({ host, attendees: [user] });
+  await runCallable(removeAttendee, host, { eventId, userId: user.id });
+  return { hostedEventId: hostedEvent.id, fullEventId: fullEvent.id };
+}
+
+async function populateModeration(user: User, peer: User, target: ReportTarget) {
+  const form = { reason: 'spam', note: '' } as const;
+  await submitReport({ ...form, target: { type: 'user', id: peer.id } }, user.id);
+  await submitReport({ ...form, target: { type: 'user', id: user.id } }, peer.id);
+  await submitReport({ ...form, target }, peer.id);
+  const moderator = await createLinkedAccount({ role: 'moderator' });
+  await runCallable(resolveReport, moderator, {
+    caseId: getModerationCaseId(target),
+    resolution: 'hide',
+  });
+}
+
+/** Gives a linked user data in every collection that can refer to a user. */
+export async function populateUserData(user: User) {
+  const peer = await createLinkedAccount();
+  const blockedUser = await createStoredUser();
+  await createTestBlock(user, blockedUser);
+  await createTestBlock(blockedUser, user);
+  await populateFeed(user, peer);
+  const entry = await populateFeed(peer, user);
+  await populateModeration(user, peer, { type: 'review', id: entry.id });
+  return { peer, ...(await populateBookRoom(user, peer)), ...(await populateEvents(user, peer)) };
+}

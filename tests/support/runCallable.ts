@@ -1,0 +1,10 @@
+import type { CallableFunction, CallableRequest } from 'firebase-functions/https';
+
+/** Runs a callable's handler in this process as `user`, without the Functions emulator. */
+export function runCallable(
+  callable: CallableFunction<unknown, Promise<unknown>>,
+  user: { id: string },
+  data: unknown,
+) {
+  return callable.run({ auth: { uid: user.id }, data } as CallableRequest);
+}
