@@ -1,7 +1,6 @@
 import {
   type Attendance,
   attendanceSchema,
-  getAttendanceId,
   MAX_EVENT_CAPACITY,
   MAX_WAITLIST_LENGTH,
   type Schema,
@@ -10,13 +9,8 @@ import {
 } from '@inkgrove/domain';
 import { limit, orderBy, type Query, query, type QueryConstraint, where } from 'firebase/firestore';
 
-import { getCollection, getDocumentReference } from '@/lib/firebase/references';
-import {
-  type Observer,
-  subscribeToDocument,
-  subscribeToQuery,
-  type Unsubscribe,
-} from '@/lib/firebase/subscriptions';
+import { getCollection } from '@/lib/firebase/references';
+import { type Observer, subscribeToQuery, type Unsubscribe } from '@/lib/firebase/subscriptions';
 import type { Session } from '@/lib/session/Session';
 
 const MAX_UPCOMING_COUNT = 100;
@@ -76,11 +70,18 @@ export function subscribeToOwnParticipation<Participant extends WaitlistEntry>(
   session: Session,
   collection: ParticipantCollection<Participant>,
   eventId: string,
-  observer: Observer<Participant | null>,
+  { onData, onError }: Observer<Participant | null>,
 ): Unsubscribe {
-  const documentId = getAttendanceId(eventId, session.uid);
-  const reference = getDocumentReference(session.firebase, collection.id, documentId);
-  return subscribeToDocument(reference, collection.schema, observer);
+  const ownDocument = queryOwnParticipations(
+    session,
+    collection,
+    where('eventId', '==', eventId),
+    limit(1),
+  );
+  return subscribeToQuery(ownDocument, collection.schema, {
+    onData: ([participant]) => onData(participant ?? null),
+    onError,
+  });
 }
 
 /** Emits an event's participants in joining order. The list is empty for anyone but the host. */

@@ -1,0 +1,144 @@
+import { DAY_MS, type Event, eventSchema } from '@inkgrove/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeLocationService } from '../../dev/fakes/FakeLocationService';
+import { getCollection, readDocuments } from '../../functions/src/lib/documents';
+import { createStoredUser, createTestEvent, TEST_ONLINE_URL } from '../support/createTestEvent';
+import { createTestUser } from '../support/createTestUser';
+import { buildVenueFields, createIsolatedPosition } from '../support/eventFactories';
+import { createUniqueId } from '../support/factories';
+import { pickDate } from '../support/pickDate';
+import { pressByLabel } from '../support/pressByLabel';
+import { renderApp } from '../support/renderApp';
+
+async function renderEventDetail(overrides: Partial<Event>) {
+  const [user, event] = await Promise.all([createTestUser(), createTestEvent(overrides)]);
+  return { event, app: await renderApp({ user, initialUrl: `/meetup/${event.id}` }) };
+}
+
+async function renderEventForm(suspendedUntil: number | null = null) {
+  const host = await createTestUser({ isLinked: true, suspendedUntil });
+  const app = await renderApp({ user: host, initialUrl: '/meetup/new' });
+  await screen.findByLabelText('Title');
+  return { host, app };
+}
+
+function listHostedEvents(hostId: string) {
+  return readDocuments(getCollection('events').where('hostId', '==', hostId), eventSchema);
+}
+
+test('the online link appears on joining and disappears on leaving', async () => {
+  await renderEventDetail({ mode: 'online' });
+  expect(await screen.findByText('The link is shown to readers who join')).toBeOnTheScreen();
+
+  await pressByLabel('Join');
+  expect(await screen.findByText(TEST_ONLINE_URL)).toBeOnTheScreen();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Leave', disabled: false }));
+  await pressByLabel('Leave meetup');
+  expect(await screen.findByText('The link is shown to readers who join')).toBeOnTheScreen();
+});
+
+test('Add to calendar and Share open the share sheet', async () => {
+  const { app, event } = await renderEventDetail({ startsAt: Date.parse('2098-04-28T16:30Z') });
+
+  await pressByLabel('Add to calendar');
+  await pressByLabel('Share meetup');
+
+  expect(app.files.sharedFiles[0]?.text).toContain('DTSTART:20980428T163000Z');
+  expect(app.files.sharedTexts[0]).toContain('28 April, 19:30 Istanbul time');
+  expect(app.files.sharedTexts[0]).toContain(`inkgrove://meetup/${event.id}`);
+});
+
+test('blocking the host turns the detail into "not found"', async () => {
+  await renderEventDetail({ hostId: (await createStoredUser()).id });
+
+  await pressByLabel('More options');
+  await pressByLabel('Block elif.reads');
+  await pressByLabel('Block');
+
+  expect(await screen.findByText('Meetup not found')).toBeOnTheScreen();
+});
+
+test('Nearby lists and pins only the events within 25 km', async () => {
+  const { lat, lng } = createIsolatedPosition(-55);
+  const [insideTitle, outsideTitle] = [createUniqueId('Inside '), createUniqueId('Outside ')];
+  await createTestEvent({ title: insideTitle, ...buildVenueFields({ lat: -55.22, lng }) });
+  await createTestEvent({ title: outsideTitle, ...buildVenueFields({ lat: -55.23, lng }) });
+  const user = await createTestUser({ locationEnabled: true, approxLat: lat, approxLng: lng });
+  const location = Object.assign(new FakeLocationService(), {
+    position: { lat, lng },
+    isPermissionGranted: true,
+  });
+  await renderApp({ user, initialUrl: '/meetups', services: { location } });
+
+  await pressByLabel('Nearby');
+  await screen.findByRole('radio', { name: 'Nearby', checked: true });
+  expect(await screen.findByText(insideTitle)).toBeOnTheScreen();
+  expect(screen.queryByText(outsideTitle)).toBeNull();
+
+  await pressByLabel('Show map');
+  expect(await screen.findByRole('button', { name: `Pin: ${insideTitle}` })).toBeOnTheScreen();
+});
+
+test('the form shows each error beside its field', async () => {
+  await renderEventForm();
+  fireEvent.press(screen.getByText('Online'));
+  fireEvent.changeText(await screen.findByLabelText('Online link'), 'http://meet.example.com');
+  fireEvent.changeText(screen.getByLabelText('Capacity'), '201');
+  await pressByLabel(/^Starts/);
+  pickDate(new Date(Date.now() - DAY_MS));
+
+  await pressByLabel('Create meetup');
+
+  expect(await screen.findByText('Use at least 5 characters')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a link that starts with https://')).toBeOnTheScreen();
+  expect(screen.getByText('Choose between 2 and 200 seats')).toBeOnTheScreen();
+  expect(screen.getByText('The start time must be in the future.')).toBeOnTheScreen();
+});
+
+test('a double tap on Create meetup creates one event', async () => {
+  const { host } = await renderEventForm();
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Dune, first half only');
+  fireEvent.press(screen.getByText('Online'));
+  fireEvent.changeText(await screen.findByLabelText('Online link'), TEST_ONLINE_URL);
+
+  const submitButton = screen.getByRole('button', { name: 'Create meetup' });
+  fireEvent.press(submitButton);
+  fireEvent.press(submitButton);
+
+  expect(await screen.findByLabelText(`Hosted by ${host.handle}`)).toBeOnTheScreen();
+  expect(await listHostedEvents(host.uid)).toMatchObject([{ mode: 'online', capacity: 12 }]);
+});
+
+test('a suspended host sees the end date and cannot submit', async () => {
+  await renderEventForm(new Date(2098, 3, 28, 12).getTime());
+
+  expect(screen.getByText(/until 28 April 2098/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Create meetup')).toBeDisabled();
+});
+
+test('Schedule next prefills the form a week later at the same local time', async () => {
+  const host = await createTestUser({ isLinked: true });
+  const event = await createTestEvent({ host, startsAt: Date.parse('2098-04-28T16:30Z') });
+  await renderApp({ user: host, initialUrl: `/meetup/${event.id}` });
+
+  await pressByLabel('More options');
+  await pressByLabel('Schedule next');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Monsters and makers');
+  expect(screen.getByRole('button', { name: 'Starts, Mon 5 May 2098, 19:30' })).toBeOnTheScreen();
+});
+
+test('the host checks in an attendee', async () => {
+  const [host, attendee] = await Promise.all([
+    createTestUser({ isLinked: true }),
+    createStoredUser(),
+  ]);
+  const event = await createTestEvent({ host, attendees: [attendee], startsAt: Date.now() });
+  await renderApp({ user: host, initialUrl: `/meetup/${event.id}/attendees` });
+
+  await pressByLabel(`Check in ${attendee.handle}`);
+
+  expect(await screen.findByText('Checked in')).toBeOnTheScreen();
+});

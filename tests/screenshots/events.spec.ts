@@ -1,0 +1,163 @@
+import { DAY_MS, HOUR_MS } from '@inkgrove/domain';
+import type { Page } from '@playwright/test';
+
+import { getCatalogBook } from '../../dev/seed/catalogBooks';
+import { getReaderId } from '../../dev/seed/readers';
+import { captureScreen } from '../support/browser/captureScreen';
+import { expect, test } from '../support/browser/fixtures';
+import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
+import { createTestEvent } from '../support/createTestEvent';
+import { createTestUser } from '../support/createTestUser';
+import { buildUser } from '../support/factories';
+
+test.use({ timezoneId: 'Europe/Istanbul' });
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+function selectFilter(page: Page, name: string) {
+  return page.getByRole('radio', { name }).click();
+}
+
+async function captureWithText(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, `events-${name}`);
+}
+
+test.describe('with location on', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 41.01, longitude: 28.98 } });
+
+  test('nearby list and map', async ({ openApp }) => {
+    const user = await createTestUser({
+      locationEnabled: true,
+      approxLat: 41.01,
+      approxLng: 28.98,
+    });
+    const page = await openApp({ user, path: '/meetups' });
+    await selectFilter(page, 'Nearby');
+    await captureWithText(page, / km$/, 'nearby');
+    await pressButton(page, 'Show map');
+    await captureWithText(page, /^1 of \d+\+?$/, 'map');
+    await selectFilter(page, 'Online');
+    await captureWithText(page, 'no pin on the map', 'map-online');
+  });
+});
+
+test('list states', async ({ openApp }) => {
+  const page = await openApp({ user: { uid: getReaderId('ana') }, path: '/meetups' });
+  await captureWithText(page, 'This week', 'list');
+  const releaseRequests = await holdRequests(page, 'firestore');
+  await selectFilter(page, 'Mine');
+  await captureScreen(page, 'events-list-loading');
+  releaseRequests();
+  await captureWithText(page, 'Fantasy book swap', 'list-going');
+  await goOffline(page);
+  await captureWithText(page, 'Offline.', 'list-offline');
+  await page.getByRole('tab', { name: 'Hosting' }).click();
+  await captureWithText(page, 'Try again', 'list-error');
+  await goOnline(page);
+  await captureWithText(page, 'Host a meetup', 'list-empty');
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await captureWithText(page, 'An evening at Thornfield', 'list-past');
+  await pressButton(page, /^An evening at Thornfield/);
+  await captureWithText(page, 'You earned', 'detail-ended');
+});
+
+test('detail for a visitor', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/meetup/seed-frankenstein' });
+  await captureWithText(page, /^Join$/, 'detail');
+  await goOffline(page);
+  await captureWithText(page, 'Offline.', 'detail-offline');
+  await goOnline(page);
+  await page.goto('/meetup/seed-dune');
+  await captureWithText(page, 'Join waitlist', 'detail-full');
+  await page.goto(`/meetup/${(await createTestEvent({ hidden: true })).id}`);
+  await captureWithText(page, 'Meetup not found', 'detail-not-found');
+  await page.goto('/meetup/new');
+  await captureWithText(page, 'Link an account to host', 'form-anonymous');
+});
+
+test('detail on the waitlist, and its report sheet', async ({ openApp }) => {
+  const event = await createTestEvent({ capacity: 8, attendeeCount: 8, genre: 'horror' });
+  const page = await openApp({ user: await createTestUser(), path: `/meetup/${event.id}` });
+  await pressButton(page, 'Join waitlist');
+  await captureWithText(page, 'You’re on the waitlist', 'detail-waitlisted');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Report meetup');
+  await captureWithText(page, 'Report this meetup', 'detail-report');
+});
+
+test('detail for an attendee', async ({ openApp }) => {
+  const page = await openApp({ user: { uid: getReaderId('theo') }, path: '/meetup/seed-dune' });
+  await captureWithText(page, 'Open link', 'detail-going');
+});
+
+test('host screens with the longest text', async ({ openApp }) => {
+  const host = await createTestUser({ isLinked: true });
+  const event = await createTestEvent({
+    host: { ...host, handle: 'W'.repeat(20) },
+    title: 'The exceedingly thorough midwinter reading of Frankenstein, with cocoa and cakes',
+    description: 'We read every letter twice. '.repeat(71),
+    venueName:
+      'The Upper Reading Room of the Old Municipal Library and Archive of Rare Manuscripts',
+    book: getCatalogBook('Frankenstein'),
+    genre: 'historical-fiction',
+    startsAt: Date.now() - HOUR_MS,
+    endsAt: Date.now() + DAY_MS,
+    timeZone: 'America/Argentina/Buenos_Aires',
+    capacity: 3,
+    attendees: ['Reader-4821', 'W'.repeat(20), 'deniz.okur'].map((handle) => buildUser({ handle })),
+    waitlistedUsers: [buildUser({ handle: 'priya_pages' })],
+  });
+  const page = await openApp({ user: host, path: '/meetups' });
+  await selectFilter(page, 'Mine');
+  await page.getByRole('tab', { name: 'Hosting' }).click();
+  await captureWithText(page, event.title, 'list-long');
+  await pressButton(page, /^The exceedingly/);
+  await captureWithText(page, 'Check in attendees', 'detail-host-long');
+  await pressButton(page, 'Check in attendees');
+  await pressButton(page, 'Check in Reader-4821');
+  await captureWithText(page, '1 of 3 checked in', 'attendees');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'More options');
+  await captureWithText(page, 'Schedule next', 'detail-host-menu');
+  await pressButton(page, 'Cancel meetup');
+  await captureWithText(page, 'Cancel this meetup?', 'detail-cancel-dialog');
+  await pressButton(page, 'Yes, cancel it');
+  await captureWithText(page, 'This meetup was cancelled.', 'detail-cancelled');
+});
+
+test('form states', async ({ openApp }) => {
+  const page = await openApp({
+    user: await createTestUser({ isLinked: true }),
+    path: '/meetup/new',
+  });
+  await captureWithText(page, 'Pick place', 'form');
+  await pressButton(page, 'Create meetup');
+  await captureWithText(page, 'Pick a public place', 'form-invalid');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Dune, first half only');
+  await page.getByRole('tab', { name: 'Online' }).click();
+  await page.getByRole('textbox', { name: 'Online link' }).fill('https://meet.example.com/dune');
+  await pressButton(page, /^Genre/);
+  await captureWithText(page, 'Sci-Fi', 'form-genre');
+  await page.getByRole('radio', { name: 'Sci-Fi' }).click();
+  await pressButton(page, /^Book/);
+  await page.getByLabel('Search by title or author').fill('dune');
+  await captureWithText(page, 'Frank Herbert', 'form-book');
+  await pressButton(page, 'Dune by Frank Herbert');
+  await failRequests(page, 'createEvent');
+  const releaseRequests = await holdRequests(page, 'createEvent');
+  await pressButton(page, 'Create meetup');
+  await captureScreen(page, 'events-form-submitting');
+  releaseRequests();
+  await captureWithText(page, 'can’t be reached', 'form-error');
+  await goOffline(page);
+  await captureWithText(page, 'Offline.', 'form-offline');
+});
+
+test('form for a suspended host', async ({ openApp }) => {
+  const user = await createTestUser({ isLinked: true, suspendedUntil: Date.now() + 7 * DAY_MS });
+  const page = await openApp({ user, path: '/meetup/new' });
+  await captureWithText(page, 'Your account is suspended', 'form-suspended');
+});
