@@ -65,7 +65,7 @@ export function EventCard({ event, userRole, now, location }: EventCardProps): R
         </View>
         {hasArtwork && <EventArtwork event={event} width={42} />}
       </View>
-      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-2">
+      <View className="min-h-6 flex-row flex-wrap content-center items-center justify-between gap-2">
         <IconText icon={Users}>{attendance}</IconText>
         {badge && <Badge {...badge} />}
       </View>

@@ -30,7 +30,7 @@ export function EventHostLink({
       onPress={() => router.navigate(`/reader/${hostId}`)}
     >
       <Avatar userId={hostId} handle={hostHandle} size={22} />
-      <Text variant="caption" color="secondary" numberOfLines={3} className="shrink">
+      <Text variant="caption" color="secondary" numberOfLines={3} className="min-w-0 shrink">
         {label}
       </Text>
       {hostLevel !== null && <LevelBadge level={hostLevel} />}

@@ -23,7 +23,7 @@ export function useEventMutation<Request>(
   const { firebase } = useSession();
   const queryClient = useQueryClient();
 
-  return useMutation({
+  return useMutation<object, Error, Request>({
     mutationFn: (request: Request) => callFunction(firebase, contract, request),
     onSuccess: () => {
       triggerHaptic('success');
