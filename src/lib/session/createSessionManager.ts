@@ -8,7 +8,6 @@ import type { Unsubscribe } from '../firebase/subscriptions';
 import { getErrorReason } from '../getErrorReason';
 import { reportError } from '../reportError';
 import { KEY_PREFIX } from '../storage/createUserStorage';
-import type { DeviceStorage } from '../storage/DeviceStorage';
 import { readStoredValue, removeStoredValues, writeStoredValue } from '../storage/storedValues';
 import { type ConnectivityStore, watchConnectivity } from './connectivity';
 import { openSession } from './openSession';
