@@ -6,25 +6,35 @@ import { getFunctions } from 'firebase/functions';
 import type { FirebaseClient } from '@/lib/firebase/FirebaseClient';
 
 import { connectToEmulators } from '../../dev/emulators/connectToEmulators';
-import { EMULATOR_FIREBASE_OPTIONS, LOOPBACK_HOST } from '../../dev/emulators/settings';
+import {
+  EMULATOR_FIREBASE_OPTIONS,
+  EMULATOR_PORTS,
+  EMULATOR_PROJECT_ID,
+  LOOPBACK_HOST,
+} from '../../dev/emulators/settings';
 import { adminAuth } from './admin';
 import { createUniqueId } from './factories';
 
 // Makes the React Native build of Firestore stream over Node's fetch.
 const FIRESTORE_SETTINGS = { useFetchStreams: true, experimentalAutoDetectLongPolling: false };
+const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.functions}/${EMULATOR_PROJECT_ID}/us-central1`;
 
+/** Uses the Admin SDK's project. Callables always go to the one project that serves them. */
 export function createTestFirebaseClient(
   appName = createUniqueId('app'),
   persistence = inMemoryPersistence,
 ): FirebaseClient {
-  const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, appName);
+  const projectId = process.env.GCLOUD_PROJECT;
+  const app = initializeApp({ ...EMULATOR_FIREBASE_OPTIONS, projectId }, appName);
   const firebase = {
     auth: initializeAuth(app, { persistence }),
     firestore: initializeFirestore(app, FIRESTORE_SETTINGS),
     functions: getFunctions(app),
   };
   connectToEmulators(firebase, LOOPBACK_HOST);
-  return firebase;
+  return projectId === EMULATOR_PROJECT_ID
+    ? firebase
+    : { ...firebase, functions: getFunctions(app, FUNCTIONS_URL) };
 }
 
 export async function signInAs(firebase: FirebaseClient, uid: string) {
