@@ -1,5 +1,5 @@
 import type { ListEntry } from '@inkgrove/domain';
-import { AggregateQuery, Query } from 'firebase-admin/firestore';
+import { Query } from 'firebase-admin/firestore';
 
 import { publishListEntry } from '../../functions/src/social/publishListEntry';
 import { adminFirestore, readFields } from '../support/admin';
@@ -108,7 +108,7 @@ test('an imported batch is counted once and creates no feed item', async () => {
   );
   await writeListEntries(entries);
   await waitForProfile(actor, { wantCount: 2, readingCount: 1, readCount: 1 });
-  const countSpy = jest.spyOn(AggregateQuery.prototype, 'get');
+  const countSpy = jest.spyOn(Query.prototype, 'count');
 
   for (const { bookId } of entries) {
     await publishListEntry({ before: null, after: await readListEntry(actor, bookId) });

@@ -73,15 +73,16 @@ test.each([
   'a %s deep link opens from a cold start, through Welcome and when signed in',
   async (target, createTarget, expectedText) => {
     const { id } = await createTarget();
-    const deepLink = createDeepLink(target, id);
+    // `renderRouter` takes a path; on a phone, Expo Router strips the scheme itself.
+    const path = createDeepLink(target, id).replace('inkgrove://', '/');
 
-    const app = await renderApp({ initialUrl: deepLink });
+    const app = await renderApp({ initialUrl: path });
     await pressByLabel('Continue anonymously');
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     await pressByLabel('Back');
     expect(await screen.findByText('Join a room to start talking.')).toBeOnTheScreen();
 
-    await app.restart(deepLink);
+    await app.restart(path);
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(app.getPathname()).toBe(`/${target}/${id}`);
   },
