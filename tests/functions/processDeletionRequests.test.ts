@@ -11,7 +11,11 @@ import {
 import { startDeletion } from '../../functions/src/deletion/startDeletion';
 import { countDocuments, getMessageCollection } from '../../functions/src/lib/documents';
 import { adminFirestore, readFields } from '../support/admin';
-import { createStoredUser, listNotifications } from '../support/createTestEvent';
+import {
+  createStoredUser,
+  listNotifications,
+  listParticipantIds,
+} from '../support/createTestEvent';
 import { createTestMessages, createTestRoom, readStoredMessages } from '../support/createTestRoom';
 import { populateUserData } from '../support/deletion/populateUserData';
 import { listRetentions, scanDatabase } from '../support/deletion/scanDatabase';

@@ -77,16 +77,17 @@ function createMatcher(): Obscenity.RegExpMatcher {
   });
 }
 
-function getMatcher(): Obscenity.RegExpMatcher {
+function findSlurs(text: string): Obscenity.MatchPayload[] {
   cachedMatcher ??= createMatcher();
-  return cachedMatcher;
+  // An underscore separates the words of a handle, but is no word boundary to the matcher.
+  return cachedMatcher.getAllMatches(text.replaceAll('_', ' '));
 }
 
 export function containsSlur(text: string): boolean {
-  return getMatcher().hasMatch(text);
+  return findSlurs(text).length > 0;
 }
 
 /** Replaces each slur with asterisks. */
 export function maskSlurs(text: string): string {
-  return censor.applyTo(text, getMatcher().getAllMatches(text));
+  return censor.applyTo(text, findSlurs(text));
 }

@@ -97,18 +97,18 @@ export function DeleteDataScreen(): ReactElement {
           <ListRow
             icon={MessagesSquare}
             title="Your messages"
-            subtitle={`Shown as “${DELETED_READER_HANDLE}”, with no link to you`}
+            subtitle={`Shown as “${DELETED_READER_HANDLE}”`}
           />
         )}
         <ListRow
           icon={BookPlus}
           title="Books you added and meetup titles"
-          subtitle="Other readers keep them, with no link to you"
+          subtitle="Kept with no link to you"
         />
         <ListRow
           icon={Flag}
           title="Reports by or about you"
-          subtitle={`Seen only by moderators, for up to ${MODERATION_RETENTION_DAYS} days`}
+          subtitle={`Kept for moderators, up to ${MODERATION_RETENTION_DAYS} days`}
         />
       </ListGroup>
     </ScrollScreen>

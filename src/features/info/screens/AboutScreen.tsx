@@ -17,7 +17,7 @@ const SECTIONS: InfoSection[] = [
     title: 'Books',
     paragraphs: [
       'The catalog was compiled, and its genres labelled, by a language model, so it can hold mistakes. Covers are drawn by the app.',
-      'Titles, years and page counts were checked against goodbooks-10k by Zygmunt Zając (CC BY-SA 4.0), Open Library and Wikidata (CC0), Wikipedia (CC BY-SA 4.0) and the Post45 Data Collective (CC BY 4.0).',
+      'Page counts come from goodbooks-10k by Zygmunt Zając (CC BY-SA 4.0). Titles and years were also checked against Open Library and Wikidata (CC0), Wikipedia (CC BY-SA 4.0) and the Post45 Data Collective (CC BY 4.0).',
     ],
   },
   {
@@ -47,7 +47,7 @@ export function AboutScreen(): ReactElement {
   return (
     <InfoPage
       title="About"
-      introduction="Book rooms without spoilers, a list that keeps your page, and readers to meet. It is built with the help of this open data."
+      introduction="Book rooms without spoilers, a list that keeps your page, and readers to meet. Built with the open data credited below."
       sections={SECTIONS}
     >
       <View className="items-center gap-2 py-4">

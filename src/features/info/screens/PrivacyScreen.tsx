@@ -28,7 +28,7 @@ const SECTIONS: InfoSection[] = [
     icon: BookOpen,
     title: 'Your list',
     paragraphs: [
-      'Your books, progress, ratings and reviews stay until you delete your data, also for a book you removed. Your list visibility decides who sees them, on your profile and in your followers’ feeds. An anonymous reader’s list is seen by nobody else.',
+      'Your books, progress, ratings and reviews stay until you delete your data, even for a book you removed. Your list visibility decides who sees them, on your profile and in your followers’ feeds. An anonymous reader’s list is seen by nobody else.',
     ],
   },
   {
@@ -57,14 +57,14 @@ const SECTIONS: InfoSection[] = [
     icon: Flag,
     title: 'Reports and moderation',
     paragraphs: [
-      `A report holds who sent it, their note, and a copy of the content with its author. Reports, hidden content and moderators’ decisions are kept for up to ${MODERATION_RETENTION_DAYS} days after the last report or decision, also if you delete your data.`,
+      `A report holds who sent it, their note, and a copy of the content with its author. Reports, hidden content and moderators’ decisions are kept for up to ${MODERATION_RETENTION_DAYS} days after the last report or decision, even if you delete your data.`,
     ],
   },
   {
     icon: Clock,
     title: 'Short-lived records',
     paragraphs: [
-      'A sign-in code works for 10 minutes. To limit abuse, a scrambled form of your e-mail and network address is counted for 24 hours.',
+      'A sign-in code works for 10 minutes. To limit abuse, a scrambled form of your e-mail and network address is kept for up to 24 hours.',
       `After a deletion, your account’s id is kept for ${DELETION_RECORD_RETENTION_DAYS} days as proof. Clearing an expired record can take one more day.`,
     ],
   },
