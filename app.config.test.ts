@@ -6,8 +6,8 @@ function setEnvironment(variables: Record<string, string>) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('an Android production build without a map key fails to configure', () => {
-  setEnvironment({ EAS_BUILD_PROFILE: 'production', EAS_BUILD_PLATFORM: 'android' });
+test.each(['preview', 'production'])('an Android %s build needs a map key', (profile) => {
+  setEnvironment({ EAS_BUILD_PROFILE: profile, EAS_BUILD_PLATFORM: 'android' });
 
   expect(createExpoConfig).toThrow('GOOGLE_MAPS_ANDROID_API_KEY must be set');
 });
@@ -25,4 +25,32 @@ test('the map key reaches the maps plugin and is reported to the app', () => {
 
   expect(plugins).toContainEqual(['react-native-maps', { androidGoogleMapsApiKey: 'map-key' }]);
   expect(extra).toEqual({ hasAndroidMapKey: true });
+});
+
+test('a local build without a map key leaves the check to Gradle', () => {
+  setEnvironment({});
+
+  expect(createExpoConfig().plugins).toContain('./plugins/withReleaseMapKeyCheck');
+});
+
+test('only an approximate foreground location is requested', () => {
+  const { android, ios, plugins } = createExpoConfig();
+
+  expect(android?.blockedPermissions).toContain('android.permission.ACCESS_FINE_LOCATION');
+  expect(android?.blockedPermissions).toContain('android.permission.ACCESS_BACKGROUND_LOCATION');
+  expect(ios?.infoPlist).toMatchObject({ NSLocationDefaultAccuracyReduced: true });
+  expect(plugins).toContainEqual([
+    'expo-location',
+    expect.objectContaining({
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+    }),
+  ]);
+});
+
+test('neither the camera nor the microphone is requested', () => {
+  expect(createExpoConfig().plugins).toContainEqual([
+    'expo-image-picker',
+    expect.objectContaining({ cameraPermission: false, microphonePermission: false }),
+  ]);
 });

@@ -4,17 +4,14 @@ const APPLICATION_ID = 'app.inkgrove';
 // The theme's `background` token. Expo evaluates this file without the app's modules.
 const BACKGROUND_COLOR = '#09090b';
 
-/** Android's map crashes without a key, so only a store build insists on one. */
+/** A debug build runs without maps. Every EAS profile is a release build, which needs the key. */
 function readAndroidMapKey(): string | undefined {
   const mapKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
   if (mapKey) {
     return mapKey;
   }
-  if (
-    process.env.EAS_BUILD_PROFILE === 'production' &&
-    process.env.EAS_BUILD_PLATFORM === 'android'
-  ) {
-    throw new Error('GOOGLE_MAPS_ANDROID_API_KEY must be set for an Android production build');
+  if (process.env.EAS_BUILD_PLATFORM === 'android') {
+    throw new Error('GOOGLE_MAPS_ANDROID_API_KEY must be set for an Android release build');
   }
   return undefined;
 }
@@ -39,6 +36,8 @@ export default function createExpoConfig(): ExpoConfig {
     },
     android: {
       package: APPLICATION_ID,
+      // A backup would keep the refresh token and the cached data after a sign-out or deletion.
+      allowBackup: false,
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon.png',
         monochromeImage: './assets/images/adaptive-icon-monochrome.png',
@@ -48,6 +47,9 @@ export default function createExpoConfig(): ExpoConfig {
         'android.permission.ACCESS_FINE_LOCATION',
         'android.permission.ACCESS_BACKGROUND_LOCATION',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        // The system's photo and document pickers grant access to the chosen file.
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
     },
     plugins: [
@@ -79,6 +81,7 @@ export default function createExpoConfig(): ExpoConfig {
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
+      './plugins/withReleaseMapKeyCheck',
       ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 256 }],
     ],
     extra: { hasAndroidMapKey: androidMapKey !== undefined },
