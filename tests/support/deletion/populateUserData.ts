@@ -1,7 +1,6 @@
 // Runs the callables and trigger handlers in this process, so it works in a project without triggers.
 import {
   DAY_MS,
-  getBookRoomId,
   getModerationCaseId,
   getReactionId,
   type ReportTarget,
@@ -15,7 +14,6 @@ import { updateReactionCount } from '../../../functions/src/chat/updateReactionC
 import { removeAttendee } from '../../../functions/src/events/removeAttendee';
 import { resolveReport } from '../../../functions/src/moderation/resolveReport';
 import { submitReport } from '../../../functions/src/moderation/submitReport';
-import { createBookRoom } from '../../../functions/src/rooms/createBookRoom';
 import { syncRoomMembership } from '../../../functions/src/rooms/syncRoomMembership';
 import { publishListEntry } from '../../../functions/src/social/publishListEntry';
 import { syncFollow } from '../../../functions/src/social/syncFollow';
@@ -28,12 +26,11 @@ import { createTestListEntry } from '../listEntries';
 import { runCallable } from '../runCallable';
 import { buildFinishedFields } from '../socialFactories';
 
-async function populateBookRoom(user: User, peer: User) {
+async function populateBookAndRoom(user: User, peer: User) {
   const request = buildCustomBookRequest({ cover: { jpegBase64: SAMPLE_COVER_BASE64 } });
   const { bookId } = request;
-  const roomId = getBookRoomId(bookId);
   await runCallable(createCustomBook, user, request);
-  await runCallable(createBookRoom, user, { bookId });
+  const { id: roomId } = await createTestRoom();
   await addRoomMember(roomId, user.id);
   await syncRoomMembership({ roomId, userId: user.id });
 
@@ -106,5 +103,9 @@ export async function populateUserData(user: User) {
   await populateFeed(user, peer);
   const entry = await populateFeed(peer, user);
   await populateModeration(user, peer, { type: 'review', id: entry.id });
-  return { peer, ...(await populateBookRoom(user, peer)), ...(await populateEvents(user, peer)) };
+  return {
+    peer,
+    ...(await populateBookAndRoom(user, peer)),
+    ...(await populateEvents(user, peer)),
+  };
 }
