@@ -54,3 +54,10 @@ test('neither the camera nor the microphone is requested', () => {
     expect.objectContaining({ cameraPermission: false, microphonePermission: false }),
   ]);
 });
+
+test('the motion text that App Store Connect requires is present', () => {
+  expect(createExpoConfig().plugins).toContainEqual([
+    'expo-location',
+    expect.objectContaining({ motionUsagePermission: expect.any(String) }),
+  ]);
+});

@@ -77,7 +77,8 @@ export default function createExpoConfig(): ExpoConfig {
             'Inkgrove uses your approximate area, about 1 km across, to show meetups near you. Your exact location never leaves your phone.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never shown. expo-location links Core Motion, so App Store Connect requires the key.
+          motionUsagePermission: 'Inkgrove does not read your motion or fitness activity.',
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
