@@ -7,7 +7,7 @@ import { bookSchema, MAX_AUTHOR_LENGTH, MAX_TITLE_LENGTH, MAX_TOTAL_PAGES } from
 import { bookCoverSchema } from './bookCover';
 
 export const MAX_CUSTOM_BOOKS_PER_DAY = 50;
-export const MAX_BOOK_YEAR = 2100;
+const MAX_BOOK_YEAR = 2100;
 
 /** A `books/{id}` document. */
 export const customBookSchema = bookSchema.extend({
@@ -59,7 +59,7 @@ export const customBookFormSchema = customBookFieldsSchema.extend({
 });
 export type CustomBookFormValues = z.input<typeof customBookFormSchema>;
 
-export const createCustomBookRequestSchema = customBookFieldsSchema.extend({
+const createCustomBookRequestSchema = customBookFieldsSchema.extend({
   /** Version 4 only, so a request cannot claim the derived id of a catalog or imported book. */
   bookId: z.string().regex(/^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[\da-f]{4}-[\da-f]{12}$/),
   cover: bookCoverSchema.nullable(),

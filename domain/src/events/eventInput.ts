@@ -6,7 +6,7 @@ import { meetingPlaceSchema, timeZoneSchema } from '../geo';
 import { documentIdSchema } from '../schemas';
 import { EVENT_MODES } from './event';
 
-export const MIN_EVENT_TITLE_LENGTH = 5;
+const MIN_EVENT_TITLE_LENGTH = 5;
 export const MAX_EVENT_TITLE_LENGTH = 80;
 export const MAX_EVENT_DESCRIPTION_LENGTH = 2000;
 export const MIN_EVENT_CAPACITY = 2;

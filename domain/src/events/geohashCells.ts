@@ -18,7 +18,7 @@ export function getGeohashCell({ lat, lng }: Coordinates): string {
 }
 
 interface CellSpan {
-  centre: number;
+  center: number;
   /** The value inside the cell that is closest to the origin. */
   nearest: number;
 }
@@ -27,7 +27,7 @@ function listCellSpans(origin: number, cellSize: number, maxOffset: number): Cel
   return Array.from({ length: 2 * maxOffset + 1 }, (_, index) => {
     const start = (Math.floor(origin / cellSize) + index - maxOffset) * cellSize;
     const nearest = Math.min(start + cellSize, Math.max(start, origin));
-    return { centre: start + cellSize / 2, nearest };
+    return { center: start + cellSize / 2, nearest };
   });
 }
 
@@ -42,10 +42,10 @@ function wrapLongitude(lng: number): number {
 export function listNearbyCells(origin: Coordinates): string[] {
   const columns = listCellSpans(origin.lng, CELL_WIDTH_DEGREES, MAX_COLUMN_OFFSET);
   return listCellSpans(origin.lat, CELL_HEIGHT_DEGREES, MAX_ROW_OFFSET)
-    .filter((row) => Math.abs(row.centre) < 90)
+    .filter((row) => Math.abs(row.center) < 90)
     .flatMap((row) =>
       columns.map((column) => ({
-        centre: { lat: row.centre, lng: wrapLongitude(column.centre) },
+        center: { lat: row.center, lng: wrapLongitude(column.center) },
         distanceKm: calculateDistanceKm(origin, {
           lat: row.nearest,
           lng: wrapLongitude(column.nearest),
@@ -55,5 +55,5 @@ export function listNearbyCells(origin: Coordinates): string[] {
     .filter(({ distanceKm }) => distanceKm <= NEARBY_RADIUS_KM)
     .sort((first, second) => first.distanceKm - second.distanceKm)
     .slice(0, MAX_CELL_COUNT)
-    .map(({ centre }) => getGeohashCell(centre));
+    .map(({ center }) => getGeohashCell(center));
 }

@@ -26,7 +26,7 @@ export const MAX_WORLD_TILE_ZOOM = 6;
 /** World tiles have 2 pixels a point, so they stay legible when enlarged by two levels. */
 export const MAX_WORLD_ZOOM = MAX_WORLD_TILE_ZOOM + 2;
 /** How far, in screen points, the camera may leave an area before the map zooms out. */
-export const PAN_MARGIN = 128;
+const PAN_MARGIN = 128;
 
 export function calculateBounds(points: readonly Coordinates[]): GeoBounds {
   return points.reduce(

@@ -7,7 +7,7 @@ import { MAX_VENUE_NAME_LENGTH, VENUE_TYPES } from './venue';
 export const ADDRESS_WARNING =
   'This is an address, not a public venue. Meet somewhere open to everyone.';
 
-function isKnownTimeZone(timeZone: string): boolean {
+export function isKnownTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
     return true;

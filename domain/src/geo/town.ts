@@ -24,7 +24,7 @@ const MIN_TOWN_RADIUS_KM = 3;
 const RESIDENTS_PER_SQUARE_KM = 3000;
 
 /** The town list has no boundaries, so a town is a disc whose area follows its population. */
-export function estimateTownRadiusKm({ population }: Pick<Town, 'population'>): number {
+function estimateTownRadiusKm({ population }: Pick<Town, 'population'>): number {
   return Math.min(MAX_TOWN_RADIUS_KM, Math.sqrt(population / RESIDENTS_PER_SQUARE_KM / Math.PI));
 }
 

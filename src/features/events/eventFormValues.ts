@@ -3,18 +3,18 @@ import {
   type Event,
   type EventInput,
   HOUR_MS,
+  isKnownTimeZone,
+  type MeetingPlace,
   toEventInput,
 } from '@inkgrove/domain';
 import { addDays } from 'date-fns/addDays';
+
+import { getDeviceTimeZone } from '@/lib/getDeviceTimeZone';
 
 const DEFAULT_LEAD_DAY_COUNT = 7;
 const DEFAULT_START_HOUR = 18;
 const DEFAULT_DURATION_MS = 2 * HOUR_MS;
 const DEFAULT_CAPACITY = 12;
-
-function getDeviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
 
 export function createBlankValues(bookId: string | null, now: number): EventInput {
   const startsAt = addDays(now, DEFAULT_LEAD_DAY_COUNT).setHours(DEFAULT_START_HOUR, 0, 0, 0);
@@ -40,4 +40,9 @@ export function createEditValues(event: Event, onlineUrl: string | null): EventI
 
 export function createNextValues(event: Event, onlineUrl: string | null, now: number): EventInput {
   return { ...createEditValues(event, onlineUrl), ...calculateNextOccurrence(event, now) };
+}
+
+/** Substitutes the device's time zone for one that it lacks, which the form could not validate. */
+export function createPlaceValue(place: MeetingPlace): MeetingPlace {
+  return isKnownTimeZone(place.timeZone) ? place : { ...place, timeZone: getDeviceTimeZone() };
 }

@@ -24,6 +24,12 @@ test("an in-person event in the reader's time zone has no label", () => {
   );
 });
 
+test("a time zone that the device lacks falls back to the reader's time", () => {
+  expect(
+    formatEventTimeRange({ ...localTimes, mode: 'in_person', timeZone: 'Europe/Unknown' }),
+  ).toBe('15:00–17:00');
+});
+
 test("an online event shows the reader's time", () => {
   expect(
     formatEventTimeRange({ ...localTimes, mode: 'online', timeZone: 'Australia/Lord_Howe' }),

@@ -10,11 +10,11 @@ import { ListRow } from '@/components/ListRow';
 import { RowSkeletons } from '@/components/RowSkeletons';
 import { useIsOnline } from '@/lib/useIsOnline';
 
-import { openEvent } from '../eventNavigation';
 import { formatEventArea } from '../formatEventArea';
 import { toDisplayDate } from '../formatEventTimes';
 import { useBookEvents } from '../hooks/useBookEvents';
 import { useOpenEventForm } from '../hooks/useOpenEventForm';
+import { openEvent } from '../navigation';
 
 /** Rows for a ListGroup: the upcoming events of a catalog or custom book, and an offer to host one. */
 export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement | null {

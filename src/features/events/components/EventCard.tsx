@@ -13,11 +13,11 @@ import { IconText } from '@/components/IconText';
 import { Text } from '@/components/Text';
 
 import { formatAttendance, getEventBadge } from '../describeAttendance';
-import { openEvent } from '../eventNavigation';
 import type { EventRole } from '../eventRole';
 import { formatEventDate, formatEventTimeRange, toDisplayDate } from '../formatEventTimes';
 import { EventArtwork } from './EventArtwork';
 import { EventDateTile } from './EventDateTile';
+import { openEvent } from '../navigation';
 
 // Below this width, at the default font scale, the text needs the artwork's space.
 const MIN_WINDOW_WIDTH_FOR_ARTWORK = 350;

@@ -17,6 +17,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SelectField } from '@/components/SelectField';
 import { PlacePicker } from '@/features/venues/components/PlacePicker';
 
+import { createPlaceValue } from '../eventFormValues';
 import { EVENT_MODE_LABELS } from '../eventModeLabels';
 import type { EventFieldsProps } from '../hooks/useEventForm';
 
@@ -39,7 +40,8 @@ export function EventLocationFields({ form }: EventFieldsProps): ReactElement {
     }
   }
 
-  function selectPlace(place: MeetingPlace): void {
+  function selectPlace(pickedPlace: MeetingPlace): void {
+    const place = createPlaceValue(pickedPlace);
     preserveWallClock({ place });
     placeField.onChange(place);
     setIsPickerVisible(false);

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { pointerEventStyles } from '@/components/pointerEventStyles';
 import { VenueMap } from '@/features/venues/components/VenueMap';
 
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import type { FilteredEvents } from '../hooks/useFilteredEvents';
 import { EventCard } from './EventCard';
 import { EventFilterBar } from './EventFilterBar';
@@ -25,6 +26,7 @@ export function EventMapView({ events, onShowList }: EventMapViewProps): ReactEl
   const [topInset, setTopInset] = useState(0);
   const [bottomInset, setBottomInset] = useState(0);
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  useAndroidBack(onShowList);
 
   const pins = useMemo(
     () =>

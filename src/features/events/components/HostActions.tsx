@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 
-import { openAttendees, openEventEditor, openNewEvent } from '../eventNavigation';
+import { openAttendees, openEventEditor, openNewEvent } from '../navigation';
 
 interface HostActionsProps {
   event: Event;

@@ -8,8 +8,8 @@ import { OptionsMenu } from '@/components/OptionsMenu';
 import { formatCount } from '@/lib/formatNumbers';
 import { useIsOnline } from '@/lib/useIsOnline';
 
-import { openNewEvent } from '../eventNavigation';
 import { useEventMutation } from '../hooks/useEventMutation';
+import { openNewEvent } from '../navigation';
 
 function confirmCancellation({ attendeeCount, waitlistCount }: Event): Promise<boolean> {
   const readerCount = attendeeCount + waitlistCount;

@@ -1,12 +1,11 @@
 import type { Coordinates, Event } from '@inkgrove/domain';
-import { useQueryClient } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import type { Page, PageCursor } from '@/lib/firebase/fetchDocuments';
 import { type PagedQuery, usePagedQuery } from '@/lib/firebase/usePagedQuery';
 import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
+import { useInvalidateOnFocus } from '@/lib/useInvalidateOnFocus';
 
 import {
   fetchEventsInNearbyCells,
@@ -46,7 +45,6 @@ async function fetchEventPage(
 /** Pages through the events of `filter`, and reloads them when the screen regains the focus. */
 export function useEventList(filter: EventFilter, position: Coordinates | null): PagedQuery<Event> {
   const session = useSession();
-  const queryClient = useQueryClient();
   const query = usePagedQuery({
     queryKey: [...EVENT_LISTS_QUERY_KEY, filter, filter === 'nearby' ? position : null],
     fetchPage: (cursor) => fetchEventPage(session, filter, position, cursor),
@@ -62,14 +60,7 @@ export function useEventList(filter: EventFilter, position: Coordinates | null):
     }
   }, [isNextPageNeeded, loadNextPage]);
 
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.invalidateQueries(
-        { queryKey: EVENT_LISTS_QUERY_KEY },
-        { cancelRefetch: false },
-      );
-    }, [queryClient]),
-  );
+  useInvalidateOnFocus(EVENT_LISTS_QUERY_KEY);
 
   const isSearchingPages = isNextPageNeeded && items.length === 0;
   return {

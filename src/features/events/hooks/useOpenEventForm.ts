@@ -1,8 +1,8 @@
 import { useRequireLinkedAccount } from '@/features/auth/hooks/useRequireLinkedAccount';
 
-import { type NewEventParams, openNewEvent } from '../eventNavigation';
+import { type NewEventParams, openNewEvent } from '../navigation';
 
-export const LINK_PURPOSE = 'host a meetup';
+const LINK_PURPOSE = 'host a meetup';
 
 /** Returns a function that opens the event form, after an offer to link for an anonymous user. */
 export function useOpenEventForm(): (params?: NewEventParams) => void {

@@ -15,7 +15,7 @@ import { EventLoader } from '../components/EventLoader';
 import { EventLoadingScreen } from '../components/EventLoadingScreen';
 import { PrefilledEventForm } from '../components/PrefilledEventForm';
 import { createBlankValues } from '../eventFormValues';
-import type { NewEventParams } from '../eventNavigation';
+import type { NewEventParams } from '../navigation';
 
 export function CreateEventScreen(): ReactElement {
   const { bookId, previousEventId } = useLocalSearchParams<NewEventParams>();

@@ -3,8 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
-import { showToast } from '@/components/toasts';
-import { getErrorMessage } from '@/lib/errorMessages';
+import { showErrorToast } from '@/components/showErrorToast';
 import { runInBackground } from '@/lib/reportError';
 import { useSession } from '@/lib/session/useSession';
 import { useServices } from '@/services/useServices';
@@ -17,10 +16,6 @@ interface LocationSharing {
   position: Coordinates | null;
   enableSharing: () => void;
   disableSharing: () => void;
-}
-
-function showError(error: unknown): void {
-  showToast({ tone: 'error', message: getErrorMessage(error) });
 }
 
 export function useLocationSharing(): LocationSharing {
@@ -43,6 +38,6 @@ export function useLocationSharing(): LocationSharing {
     status: position ? 'on' : inactiveStatus,
     position,
     enableSharing: () => void enableSharing(location),
-    disableSharing: () => void disableSharing().catch(showError),
+    disableSharing: () => void disableSharing().catch(showErrorToast),
   };
 }

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useLocationSharing } from '@/features/location/hooks/useLocationSharing';
+import { getDeviceTimeZone } from '@/lib/getDeviceTimeZone';
 
 import type { GeoData } from './useGeoData';
 
@@ -31,9 +32,9 @@ interface PlaceSelectionState {
   dropPin: (position: Coordinates) => void;
 }
 
-/** Needs no permission: the largest town in the device's time zone is a fair guess. */
+/** Needs no permission: defaults to the largest town in the device's time zone. */
 function findDefaultCenter({ towns, venues }: GeoData): Coordinates {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const timeZone = getDeviceTimeZone();
   return towns.find((town) => town.timeZone === timeZone) ?? venues[0] ?? { lat: 0, lng: 0 };
 }
 
