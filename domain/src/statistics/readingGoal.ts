@@ -2,7 +2,7 @@ import { getDayOfYear } from 'date-fns/getDayOfYear';
 import { getDaysInYear } from 'date-fns/getDaysInYear';
 import { z } from 'zod';
 
-export const MAX_READING_GOAL = 9999;
+const MAX_READING_GOAL = 9999;
 
 const GOAL_ERROR = `Enter a number from 1 to ${MAX_READING_GOAL.toLocaleString('en-US')}`;
 

@@ -31,7 +31,7 @@ export function FileSelectionStep({
   const { files } = useServices();
   const isOnline = useIsOnline();
   const isSuspended = useSuspensionEnd() !== null;
-  const picking = useMutation({
+  const pickMutation = useMutation({
     mutationFn: () => pickLibraryFile(files),
     onSuccess: (file) => onSelect(file),
     gcTime: 0,
@@ -43,15 +43,17 @@ export function FileSelectionStep({
       header={<StackHeader title="Import a library" />}
       footer={
         <>
-          {picking.isError && <Notice tone="danger" message={getFileErrorMessage(picking.error)} />}
+          {pickMutation.isError && (
+            <Notice tone="danger" message={getFileErrorMessage(pickMutation.error)} />
+          )}
           <SuspensionNotice activity="import a library" />
           {!isOnline && <OfflineNotice message="Offline. Importing needs a connection." />}
           <Button
             label="Choose a CSV file"
             icon={FileUp}
-            isLoading={picking.isPending}
+            isLoading={pickMutation.isPending}
             disabled={!isOnline || isSuspended}
-            onPress={() => picking.mutate()}
+            onPress={() => pickMutation.mutate()}
           />
         </>
       }

@@ -51,7 +51,7 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
     ? preview.newEntries.concat(shouldRestore ? preview.restorableEntries : [])
     : [];
   const needsDateOrder = Boolean(preview?.ambiguousDate) && options.dateOrder === undefined;
-  const starting = useMutation({
+  const startMutation = useMutation({
     mutationFn: (selectedEntries: ListEntry[]) => {
       if (listLength + selectedEntries.length > MAX_LIST_ENTRIES) {
         throw new AppError(
@@ -121,7 +121,9 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
       footer={
         preview && (
           <>
-            {starting.isError && <Notice tone="danger" message={getErrorMessage(starting.error)} />}
+            {startMutation.isError && (
+              <Notice tone="danger" message={getErrorMessage(startMutation.error)} />
+            )}
             {needsDateOrder && (
               <Text variant="caption" color="muted" className="text-center">
                 Choose how the dates are written first.
@@ -134,8 +136,8 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
                   : `Import ${formatCount(entries.length, 'book')}`
               }
               disabled={entries.length === 0 || needsDateOrder}
-              isLoading={starting.isPending || isPlaceholderData}
-              onPress={() => starting.mutate(entries)}
+              isLoading={startMutation.isPending || isPlaceholderData}
+              onPress={() => startMutation.mutate(entries)}
             />
           </>
         )

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
 
 import { FileSelectionStep } from '../components/FileSelectionStep';
@@ -9,6 +10,9 @@ import type { LibraryFile } from '../pickLibraryFile';
 export function ImportScreen(): ReactElement {
   const { status } = useLibraryImport();
   const [file, setFile] = useState<LibraryFile | null>(null);
+  const closePreview = (): void => setFile(null);
+  // Android's back button and the back gesture return one step, as the header's button does.
+  usePreventRemove(status === 'idle' && file !== null, closePreview);
 
   if (status !== 'idle') {
     return <ProgressStep />;
@@ -16,5 +20,5 @@ export function ImportScreen(): ReactElement {
   if (file === null) {
     return <FileSelectionStep onSelect={setFile} />;
   }
-  return <PreviewStep file={file} onClose={() => setFile(null)} />;
+  return <PreviewStep file={file} onClose={closePreview} />;
 }

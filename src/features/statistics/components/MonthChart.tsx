@@ -28,16 +28,18 @@ export function MonthChart({ months }: { months: ReadingTotals[] }): ReactElemen
         <Text role="heading" variant="overline" color="muted" className="grow">
           By month
         </Text>
-        <Chip
-          label="Books"
-          isSelected={measure === 'bookCount'}
-          onPress={() => setMeasure('bookCount')}
-        />
-        <Chip
-          label="Pages"
-          isSelected={measure === 'pageCount'}
-          onPress={() => setMeasure('pageCount')}
-        />
+        <View role="radiogroup" aria-label="Chart unit" className="flex-row gap-2">
+          <Chip
+            label="Books"
+            isSelected={measure === 'bookCount'}
+            onPress={() => setMeasure('bookCount')}
+          />
+          <Chip
+            label="Pages"
+            isSelected={measure === 'pageCount'}
+            onPress={() => setMeasure('pageCount')}
+          />
+        </View>
       </View>
       <View className="flex-row items-end">
         {values.map((value, monthIndex) => {
@@ -54,7 +56,8 @@ export function MonthChart({ months }: { months: ReadingTotals[] }): ReactElemen
                 allowFontScaling={false}
                 color="secondary"
                 weight="semibold"
-                className="text-[10px] leading-[14px] tracking-tighter"
+                numberOfLines={1}
+                className="-mx-2 text-[10px] leading-[14px] tracking-tighter"
               >
                 {value > 0 ? formatBarValue(value) : ''}
               </Text>
