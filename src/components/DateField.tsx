@@ -17,8 +17,6 @@ interface DateFieldProps
   value: Date | null;
   onChange: (date: Date) => void;
   placeholder?: string;
-  /** Where the picker starts while `value` is null. Defaults to the current time. */
-  initialDate?: Date;
 }
 
 export function DateField({
@@ -28,7 +26,6 @@ export function DateField({
   minimumDate,
   maximumDate,
   timeZone,
-  initialDate,
   placeholder = 'Choose a date',
   ...fieldProps
 }: DateFieldProps): ReactElement {
@@ -38,7 +35,7 @@ export function DateField({
 
   // Confirming an untouched picker returns its start date, which must therefore be in range.
   function openPicker(): void {
-    const startTime = (value ?? initialDate ?? new Date()).getTime();
+    const startTime = (value ?? new Date()).getTime();
     const minimumTime = minimumDate?.getTime() ?? -Infinity;
     const maximumTime = maximumDate?.getTime() ?? Infinity;
     setPickerDate(new Date(Math.min(maximumTime, Math.max(minimumTime, startTime))));

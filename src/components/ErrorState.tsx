@@ -8,7 +8,6 @@ interface ErrorStateProps {
   title?: string;
   message: string;
   onRetry: () => void;
-  isRetrying?: boolean;
   secondaryAction?: ButtonAction;
   className?: string;
 }
@@ -16,7 +15,6 @@ interface ErrorStateProps {
 export function ErrorState({
   title = 'This didn’t load',
   onRetry,
-  isRetrying,
   ...emptyStateProps
 }: ErrorStateProps): ReactElement {
   return (
@@ -24,7 +22,7 @@ export function ErrorState({
       icon={CloudOff}
       tone="danger"
       title={title}
-      action={{ label: 'Try again', onPress: onRetry, isLoading: isRetrying }}
+      action={{ label: 'Try again', onPress: onRetry }}
       {...emptyStateProps}
     />
   );

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -12,6 +12,7 @@ import { IconText } from './IconText';
 import { mergeClassNames } from './mergeClassNames';
 import { Text } from './Text';
 import { triggerHaptic } from './triggerHaptic';
+import { useAnnouncement } from './useAnnouncement';
 
 const SHAKE_OFFSETS = [-8, 8, -5, 5, 0];
 
@@ -37,10 +38,11 @@ export function Field({
   const offset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
+  useAnnouncement(error);
+
   useEffect(() => {
     if (error) {
       triggerHaptic('error');
-      AccessibilityInfo.announceForAccessibility(error);
       offset.set(withSequence(...SHAKE_OFFSETS.map((x) => withTiming(x, { duration: 50 }))));
     }
   }, [error, offset]);

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { CoverArtwork } from './cover/CoverArtwork';
 import { getCoverDesign, type CoverIdentity } from './cover/getCoverDesign';
 
-export interface CoverBook extends CoverIdentity {
+interface CoverBook extends CoverIdentity {
   title: string;
   author: string;
 }

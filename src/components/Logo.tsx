@@ -7,12 +7,7 @@ import { logoPaths } from '@/theme/logoPaths';
 
 import { Text } from './Text';
 
-interface LogoProps {
-  size?: number;
-  hasWordmark?: boolean;
-}
-
-export function Logo({ size = 26, hasWordmark = true }: LogoProps): ReactElement {
+export function Logo({ size = 26 }: { size?: number }): ReactElement {
   return (
     <View accessible role="img" aria-label="Inkgrove" className="flex-row items-center gap-2">
       <Svg width={size} height={size} viewBox="0 0 100 100">
@@ -23,16 +18,15 @@ export function Logo({ size = 26, hasWordmark = true }: LogoProps): ReactElement
           fillRule="evenodd"
         />
       </Svg>
-      {hasWordmark && (
-        <Text
-          allowFontScaling={false}
-          color="primary"
-          weight="extrabold"
-          style={{ fontSize: size * 0.72, lineHeight: size }}
-        >
-          Inkgrove
-        </Text>
-      )}
+
+      <Text
+        allowFontScaling={false}
+        color="primary"
+        weight="extrabold"
+        style={{ fontSize: size * 0.72, lineHeight: size }}
+      >
+        Inkgrove
+      </Text>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import type { IconComponent } from './IconComponent';
 import { mergeClassNames } from './mergeClassNames';
 import { Text } from './Text';
 import { TEXT_COLORS } from './textColors';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { className: 'border-border bg-text/5', color: 'secondary', icon: Info },
@@ -37,10 +38,14 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { color } = TONES[tone];
   const Icon = icon ?? TONES[tone].icon;
+  const isError = tone === 'danger';
+
+  // iOS has no live regions, so an error is announced explicitly.
+  useAnnouncement(isError ? message : null);
 
   return (
     <View
-      aria-live="polite"
+      aria-live={isError ? undefined : 'polite'}
       className={mergeClassNames(
         'flex-row gap-2.5 rounded-field border p-3',
         TONES[tone].className,
@@ -55,7 +60,7 @@ export function Notice({
           </Text>
         ) : null}
         <Text
-          role={tone === 'danger' ? 'alert' : undefined}
+          role={isError ? 'alert' : undefined}
           color={color}
           className="text-[14px] leading-[20px]"
         >

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
+import { FormScrollView } from './FormScrollView';
 import { mergeClassNames } from './mergeClassNames';
 import { renderRefreshControl } from './renderRefreshControl';
 import { Screen, type ScreenProps } from './Screen';
@@ -20,14 +20,13 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactElement {
   return (
     <Screen {...screenProps}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         showsVerticalScrollIndicator={false}
         refreshControl={renderRefreshControl(isRefreshing, onRefresh)}
         contentContainerClassName={mergeClassNames('grow gap-4 px-5 pb-10 pt-1', className)}
       >
         {children}
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ const WEIGHT_CLASS_NAMES = {
 
 export const MAX_FONT_SCALE = 2;
 
-export type TextVariant = keyof typeof VARIANT_CLASS_NAMES;
+type TextVariant = keyof typeof VARIANT_CLASS_NAMES;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
 
-export type ToastTone = 'info' | 'success' | 'error' | 'star';
+type ToastTone = 'info' | 'success' | 'error' | 'star';
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   /** A second, quieter line. */
   detail?: string;

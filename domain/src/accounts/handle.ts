@@ -33,7 +33,7 @@ export function isGeneratedHandle(handle: string): boolean {
   return GENERATED_HANDLE_PATTERN.test(handle);
 }
 
-export function isReservedHandle(handle: string): boolean {
+function isReservedHandle(handle: string): boolean {
   const text = handle.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
   return (
     isGeneratedHandle(handle) ||

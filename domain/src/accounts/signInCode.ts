@@ -6,7 +6,7 @@ export const CODE_RESEND_INTERVAL_SECONDS = 30;
 export const MAX_CODE_ATTEMPTS = 5;
 export const MAX_CODES_PER_EMAIL_PER_DAY = 10;
 export const MAX_CODES_PER_NETWORK_PER_HOUR = 60;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 /** Normalizes, so " Ana@Example.com " and "ana@example.com" are one account. */
 export const emailSchema = z

@@ -6,7 +6,7 @@ export const LIST_VISIBILITIES = ['public', 'followers', 'private'] as const;
 export type ListVisibility = (typeof LIST_VISIBILITIES)[number];
 
 /** The fields of `users/{uid}` that its owner writes. */
-export const userSettingsSchema = z.object({
+const userSettingsSchema = z.object({
   locationEnabled: z.boolean(),
   approxLat: z.number().nullable(),
   approxLng: z.number().nullable(),

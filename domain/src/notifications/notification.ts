@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { timestampSchema } from '../schemas';
 
-export const NOTIFICATION_TYPES = [
+const NOTIFICATION_TYPES = [
   'new_follower',
   'message_reply',
   'event_updated',

@@ -7,7 +7,7 @@ export interface TextBox {
   minFontSize: number;
 }
 
-export interface FittedText {
+interface FittedText {
   lines: string[];
   fontSize: number;
 }

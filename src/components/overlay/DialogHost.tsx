@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { cancelAllDialogs, dialogStore } from '@/components/dialogs';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 import { DialogPanel } from './DialogPanel';
 import { Portal } from './Portal';
@@ -12,11 +12,7 @@ export function DialogHost(): ReactElement | null {
 
   useEffect(() => cancelAllDialogs, []);
 
-  useEffect(() => {
-    if (request) {
-      AccessibilityInfo.announceForAccessibility(request.title);
-    }
-  }, [request]);
+  useAnnouncement(request?.title);
 
   if (!request) {
     return null;

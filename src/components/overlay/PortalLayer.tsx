@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 
+import { useAndroidBack } from '@/components/useAndroidBack';
 import { OVERLAY_EXIT_DURATION_MS, OVERLAY_SPRING } from '@/theme/motion';
 
 import type { PortalEntry } from './portalStore';
@@ -30,18 +31,7 @@ export function PortalLayer({
     return () => clearTimeout(timer);
   }, [id, isOpen, onExited, progress]);
 
-  // BackHandler calls the newest listener first, so a re-render must not subscribe again.
-  const handleBackPress = useEffectEvent(() => {
-    onRequestClose();
-    return true;
-  });
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isOpen) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isOpen]);
+  useAndroidBack(onRequestClose, isOpen);
 
   return (
     <View

@@ -1,10 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/FormScrollView';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useBottomInset } from '@/components/useBottomInset';
 import { MIN_TOUCH_TARGET } from '@/theme/layout';
 
@@ -52,6 +54,8 @@ export function SheetPanel({
   const [contentHeight, setContentHeight] = useState(0);
   const isScrollable = contentHeight > viewportHeight + 1;
 
+  useAnnouncement(title ?? label);
+
   return (
     <View role="dialog" aria-label={title ?? label} className="flex-1">
       <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end">
@@ -75,10 +79,9 @@ export function SheetPanel({
                 {subtitle ? <Text color="muted">{subtitle}</Text> : null}
               </View>
             </GestureDetector>
-            <ScrollView
+            <FormScrollView
               className="shrink grow-0"
               alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
               onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
               onContentSizeChange={(_width, height) => setContentHeight(height)}
             >
@@ -92,7 +95,7 @@ export function SheetPanel({
                   {children}
                 </View>
               </GestureDetector>
-            </ScrollView>
+            </FormScrollView>
             {footer ? <View className="gap-2 px-5 pt-4">{footer}</View> : null}
           </View>
         </Animated.View>

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import Star from 'lucide-react-native/icons/star';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -16,6 +16,7 @@ import { pointerEventStyles } from '@/components/pointerEventStyles';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
 import { dismissToast, type Toast } from '@/components/toasts';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { colors } from '@/theme/colors';
 import { shadows } from '@/theme/layout';
 import { OVERLAY_EXIT_DURATION_MS, OVERLAY_SPRING } from '@/theme/motion';
@@ -46,8 +47,9 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
     transform: [{ translateY: 16 * (1 - progress.get()) }],
   }));
 
+  useAnnouncement(detail ? `${message}. ${detail}` : message);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(detail ? `${message}. ${detail}` : message);
     progress.set(withSpring(1, OVERLAY_SPRING));
     const timers = [
       setTimeout(
@@ -57,7 +59,7 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
       setTimeout(() => dismissToast(id), durationMs + OVERLAY_EXIT_DURATION_MS),
     ];
     return () => timers.forEach((timer) => clearTimeout(timer));
-  }, [id, message, detail, durationMs, progress]);
+  }, [id, durationMs, progress]);
 
   function dismissAndRun(callback: () => void): void {
     dismissToast(id);

@@ -17,8 +17,9 @@ export function createDragToCloseGesture(
     .onUpdate((event) => {
       dragOffset.set(Math.max(0, event.translationY));
     })
-    .onEnd((event) => {
-      const shouldClose = event.translationY > CLOSE_DISTANCE || event.velocityY > CLOSE_VELOCITY;
+    .onEnd((event, isCompleted) => {
+      const shouldClose =
+        isCompleted && (event.translationY > CLOSE_DISTANCE || event.velocityY > CLOSE_VELOCITY);
       if (shouldClose) {
         scheduleOnRN(onClose);
       }

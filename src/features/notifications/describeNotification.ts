@@ -1,6 +1,6 @@
 import type { Notification } from '@inkgrove/domain';
 
-export interface NotificationDescription {
+interface NotificationDescription {
   title: string;
   body: string;
   /** The route that opens on a tap. */

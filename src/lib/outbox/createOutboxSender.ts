@@ -20,7 +20,7 @@ export interface OutboxConnection {
   fetchAccountStatus: () => Promise<AccountStatus>;
 }
 
-export interface OutboxSender {
+interface OutboxSender {
   /** Sends the pending operations in order. Does nothing while a flush is running. */
   flush: () => void;
   isInFlight: (operation: Operation) => boolean;

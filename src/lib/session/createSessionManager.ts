@@ -24,7 +24,7 @@ export type SessionState =
   | { status: 'failed'; error: unknown }
   | { status: 'ready'; session: Session };
 
-export type SessionServices = Pick<
+type SessionServices = Pick<
   Services,
   'firebase' | 'deviceStorage' | 'connectivity' | 'covers' | 'files'
 >;

@@ -5,7 +5,7 @@ import { reportError } from '../reportError';
 import type { DeviceStorage } from './DeviceStorage';
 
 /** Stored with every value. Raising it requires a migration from the previous version here. */
-export const DEVICE_FORMAT_VERSION = 1;
+const DEVICE_FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.literal(DEVICE_FORMAT_VERSION), value: z.unknown() });
 

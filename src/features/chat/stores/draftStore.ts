@@ -6,7 +6,7 @@ import { createPersistedStore } from '@/lib/storage/createPersistedStore';
 import { memoizePerRoom } from './memoizePerRoom';
 
 const draftSchema = z.object({ body: z.string(), replyToId: z.string().nullable() });
-export type Draft = z.infer<typeof draftSchema>;
+type Draft = z.infer<typeof draftSchema>;
 
 export const EMPTY_DRAFT: Draft = { body: '', replyToId: null };
 

@@ -1,6 +1,6 @@
 import type { ErrorReason, Message } from '@inkgrove/domain';
 
-export type DeliveryState = 'pending' | 'sent' | 'failed';
+type DeliveryState = 'pending' | 'sent' | 'failed';
 
 export interface TimelineEntry {
   message: Message;

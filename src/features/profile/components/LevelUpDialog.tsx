@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Portal } from '@/components/overlay/Portal';
 import { triggerHaptic } from '@/components/triggerHaptic';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 
 import { LevelUpPanel } from './LevelUpPanel';
@@ -13,12 +13,13 @@ export function LevelUpDialog(): ReactElement | null {
   const [acknowledgedLevel, setAcknowledgedLevel] = useState(level);
   const isOpen = level > acknowledgedLevel;
 
+  useAnnouncement(isOpen ? `You reached level ${level}` : null);
+
   useEffect(() => {
     if (isOpen) {
       triggerHaptic('success');
-      AccessibilityInfo.announceForAccessibility(`You reached level ${level}`);
     }
-  }, [isOpen, level]);
+  }, [isOpen]);
 
   if (!isOpen) {
     return null;

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 
+import { CardCarousel } from '@/components/CardCarousel';
 import { getCoverFrame } from '@/components/getCoverFrame';
 import { Notice } from '@/components/Notice';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -15,7 +16,6 @@ import { useIsOnline } from '@/lib/useIsOnline';
 
 import { NEW_BOOK_ROOM_ACTION } from '../openRoom';
 import { BOOK_ROOM_CARD_WIDTH, BookRoomCard } from './BookRoomCard';
-import { CardCarousel } from './CardCarousel';
 
 interface ActiveRoomSectionProps {
   query: PagedQuery<Room>;

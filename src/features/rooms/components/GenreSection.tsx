@@ -2,9 +2,9 @@ import { GENRES, type Room } from '@inkgrove/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { CardCarousel } from '@/components/CardCarousel';
 import { SectionHeader } from '@/components/SectionHeader';
 
-import { CardCarousel } from './CardCarousel';
 import { GenreCard } from './GenreCard';
 
 export function GenreSection({ rooms, now }: { rooms: Room[]; now: number }): ReactElement {

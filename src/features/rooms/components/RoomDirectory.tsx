@@ -42,6 +42,7 @@ export function RoomDirectory({ now }: { now: number }): ReactElement {
       }
       refreshControl={renderRefreshControl(activeRooms.isRefreshing, refreshRooms)}
       keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -1,7 +1,8 @@
-import { AppError, type ErrorReason, MAX_JOINED_ROOMS } from '@inkgrove/domain';
+import { AppError, MAX_JOINED_ROOMS } from '@inkgrove/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { showRollbackToast } from '@/components/showRollbackToast';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
 import { createPersistedStore } from '@/lib/storage/createPersistedStore';
@@ -24,7 +25,6 @@ export interface MembershipState {
   /** Includes queued changes. Null until the device cache or the server has answered. */
   joinTimes: JoinTimes | null;
   error: unknown;
-  lastRejection: { reason: ErrorReason } | null;
   joinRoom: (roomId: string) => Promise<void>;
   leaveRoom: (roomId: string) => Promise<void>;
 }
@@ -47,7 +47,6 @@ function createMembershipStore(session: Session): StoreApi<MembershipState> {
   const store: StoreApi<MembershipState> = createStore<MembershipState>(() => ({
     joinTimes: null,
     error: null,
-    lastRejection: null,
     joinRoom,
     leaveRoom: (roomId) => queue.enqueueOperation(roomId, { roomId, joinedAt: null }),
   }));
@@ -71,7 +70,7 @@ function createMembershipStore(session: Session): StoreApi<MembershipState> {
     },
     onDelivered: (change) =>
       cache.getState().updateValue((joinTimes) => applyChange(joinTimes, change)),
-    onRolledBack: (_change, reason) => store.setState({ lastRejection: { reason } }),
+    onRolledBack: (_change, reason) => showRollbackToast('Your rooms weren’t updated', reason),
   });
 
   async function joinRoom(roomId: string): Promise<void> {
