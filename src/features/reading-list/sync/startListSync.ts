@@ -49,10 +49,11 @@ export function startListSync(
         isComplete: checkpoint.isComplete || isLastPage,
       }),
     );
-    if (isLastPage) {
-      setStatus({ isComplete: true, isSynced: true, syncError: null });
-    } else {
+    if (!isLastPage) {
       restartListener();
+    } else if (pendingIds.size === 0) {
+      // A pending write hides its document's server version until the next snapshot.
+      setStatus({ isComplete: true, isSynced: true, syncError: null });
     }
   }
 
