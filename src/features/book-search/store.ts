@@ -1,8 +1,7 @@
 import { AppError, type Book, bookSchema, type CustomBookFields } from '@inkgrove/domain';
 
-import { showToast } from '@/components/toasts';
+import { showRollbackToast } from '@/components/showRollbackToast';
 import { getReadingListStore } from '@/features/reading-list/store';
-import { ERROR_MESSAGES } from '@/lib/errorMessages';
 import type { OperationQueue } from '@/lib/outbox/openOutbox';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
@@ -20,11 +19,7 @@ function createCustomBookQueue(session: Session): OperationQueue<Book> {
     payloadSchema: bookSchema,
     send: (book) => uploadCustomBook(session, book),
     onRolledBack: async (book, reason) => {
-      showToast({
-        tone: 'error',
-        message: ERROR_MESSAGES[reason],
-        detail: `“${book.title}” wasn’t added.`,
-      });
+      showRollbackToast(`“${book.title}” wasn’t added`, reason);
       await session.covers.deleteCover(book.id);
       await getReadingListStore(session).getState().removeEntry(book.id);
     },

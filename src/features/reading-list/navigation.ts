@@ -4,6 +4,6 @@ export function openBookDetail(bookId: string): void {
   router.navigate(`/book/${bookId}`);
 }
 
-export function openBookSearch(): void {
-  router.navigate('/books/search');
+export function openBookSearch(query?: string): void {
+  router.navigate({ pathname: '/books/search', params: query === undefined ? {} : { query } });
 }

@@ -17,7 +17,7 @@ import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
 
 import { createListCache } from './sync/createListCache';
-import { createListEditHandler, type RejectedEdit } from './sync/createListEditHandler';
+import { createListEditHandler } from './sync/createListEditHandler';
 import { createPreviewWriter, type ListPreview, readListPreview } from './sync/listPreview';
 import { type ListSync, startListSync, type SyncStatus } from './sync/startListSync';
 
@@ -34,7 +34,6 @@ export interface ReadingListState extends SyncStatus {
   isLoaded: boolean;
   /** What My List draws until `isLoaded`. */
   preview: ListPreview | null;
-  lastRejectedEdit: RejectedEdit | null;
   /** The segment of My List that the reader chose or last added a book to. */
   selectedStatus: ListStatus | null;
   selectStatus: (status: ListStatus) => void;
@@ -55,7 +54,6 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     isSynced: false,
     syncError: null,
     preview: null,
-    lastRejectedEdit: null,
     selectedStatus: null,
     selectStatus: (selectedStatus) => setState({ selectedStatus }),
     addBook,
@@ -67,11 +65,7 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
   const cache = createListCache(session.storage.cache, publishEntries);
   const schedulePreviewWrite = createPreviewWriter(session, () => store.getState().entries);
   const queue = session.outbox.registerHandler(
-    createListEditHandler(session, {
-      cache,
-      waitUntilLoaded: () => loading,
-      onRejected: (lastRejectedEdit) => store.setState({ lastRejectedEdit }),
-    }),
+    createListEditHandler(session, { cache, waitUntilLoaded: () => loading }),
   );
   const loading = loadList();
   runInBackground('loadList', loading);

@@ -6,12 +6,11 @@ import Flag from 'lucide-react-native/icons/flag';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
+import { runSystemAction } from '@/components/runSystemAction';
 import { Sheet } from '@/components/Sheet';
 import { SheetAction } from '@/components/SheetAction';
-import { showToast } from '@/components/toasts';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { createDeepLink } from '@/lib/createDeepLink';
-import { getErrorMessage } from '@/lib/errorMessages';
 import { useServices } from '@/services/useServices';
 
 import type { BookSheetName } from '../bookSheetName';
@@ -42,9 +41,7 @@ export function BookActionsSheet({
 
   function shareBook(): void {
     onClose();
-    files
-      .shareText(createShareText(book))
-      .catch((error: unknown) => showToast({ tone: 'error', message: getErrorMessage(error) }));
+    runSystemAction(files.shareText(createShareText(book)), 'This book couldn’t be shared.');
   }
 
   function abandonBook(): void {

@@ -17,6 +17,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { useCatalog } from '@/features/books/hooks/useCatalog';
+import { IncompleteListState } from '@/features/reading-list/components/IncompleteListState';
 import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { formatCount } from '@/lib/formatNumbers';
@@ -45,6 +46,7 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
     isPlaceholderData,
   } = useImportPreview(file, options, catalogState.catalog);
   const listLength = useReadingList((state) => state.entries.length);
+  const isListComplete = useReadingList((state) => state.isComplete);
   const { startImport } = useLibraryImport();
 
   const entries = preview
@@ -83,6 +85,11 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
           message="The catalog didn’t load, so your books can’t be matched."
           onRetry={catalogState.retry}
         />
+      );
+    }
+    if (!isListComplete) {
+      return (
+        <IncompleteListState errorMessage="An import needs your whole list, and it hasn’t loaded. Check your connection." />
       );
     }
     if (preview === undefined) {

@@ -25,17 +25,19 @@ interface ListEmptyStateProps {
   status: ListStatus;
   /** A segment that has entries (matching ones during a search), or null. */
   nonEmptyStatus: ListStatus | null;
-  isSearching: boolean;
+  /** The text that the list is searched for, or an empty string. */
+  query: string;
   onSelectStatus: (status: ListStatus) => void;
 }
 
 export function ListEmptyState({
   status,
   nonEmptyStatus,
-  isSearching,
+  query,
   onSelectStatus,
 }: ListEmptyStateProps): ReactElement {
   const isComplete = useReadingList((state) => state.isComplete);
+  const isSearching = query !== '';
 
   if (isSearching && nonEmptyStatus !== null) {
     return (
@@ -55,7 +57,7 @@ export function ListEmptyState({
         icon={SearchX}
         title="Not on your list"
         message="Check the spelling, or add it from the catalog."
-        action={ADD_BOOK_ACTION}
+        action={{ ...ADD_BOOK_ACTION, onPress: () => openBookSearch(query) }}
       />
     );
   }

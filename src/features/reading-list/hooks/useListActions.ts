@@ -1,8 +1,8 @@
 import type { Book, ListStatus } from '@inkgrove/domain';
 import { useMemo } from 'react';
 
+import { showErrorToast } from '@/components/showErrorToast';
 import { showToast } from '@/components/toasts';
-import { getErrorMessage } from '@/lib/errorMessages';
 import { useSession } from '@/lib/session/useSession';
 
 import { type EntryEditor, getReadingListStore, type ReadingListState } from '../store';
@@ -20,7 +20,7 @@ async function reportOutcome(action: Promise<void>): Promise<boolean> {
     await action;
     return true;
   } catch (error) {
-    showToast({ tone: 'error', message: getErrorMessage(error) });
+    showErrorToast(error);
     return false;
   }
 }

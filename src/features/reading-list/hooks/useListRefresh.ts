@@ -24,5 +24,6 @@ export function useListRefresh(): { isRefreshing: boolean; refresh: () => void }
     });
   }, [isRefreshing, store]);
 
-  return { isRefreshing, refresh: () => setIsRefreshing(isOnline) };
+  // No result arrives once the connection is lost.
+  return { isRefreshing: isRefreshing && isOnline, refresh: () => setIsRefreshing(isOnline) };
 }

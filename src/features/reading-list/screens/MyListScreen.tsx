@@ -98,7 +98,7 @@ export function MyListScreen(): ReactElement {
             <ListEmptyState
               status={status}
               nonEmptyStatus={nonEmptyStatus}
-              isSearching={isSearching}
+              query={query}
               onSelectStatus={selectStatus}
             />
           )

@@ -1,34 +1,27 @@
 import {
   applyListEdit,
   calculateUpdatedAt,
-  type ErrorReason,
   type ListEdit,
   listEditSchema,
   type ListEntry,
   mergeListEdits,
 } from '@inkgrove/domain';
 
+import { showRollbackToast } from '@/components/showRollbackToast';
 import type { OperationHandler } from '@/lib/outbox/Operation';
 import type { Session } from '@/lib/session/Session';
 
 import { fetchListEntry, writeListEdit } from '../api';
 import type { ListCache } from './createListCache';
 
-export interface RejectedEdit {
-  /** Null when the device holds no entry for the edit. */
-  bookTitle: string | null;
-  reason: ErrorReason;
-}
-
 interface HandlerDependencies {
   cache: ListCache;
   waitUntilLoaded: () => Promise<unknown>;
-  onRejected: (rejectedEdit: RejectedEdit) => void;
 }
 
 export function createListEditHandler(
   session: Session,
-  { cache, waitUntilLoaded, onRejected }: HandlerDependencies,
+  { cache, waitUntilLoaded }: HandlerDependencies,
 ): OperationHandler<ListEdit> {
   function findCachedEntry({ bookId }: ListEdit): ListEntry | null {
     return cache.entriesByBookId.get(bookId) ?? null;
@@ -64,10 +57,8 @@ export function createListEditHandler(
       return serverEntry.updatedAt > edit.updatedAt ? 'stale' : null;
     },
     onRolledBack: (edit, reason) => {
-      onRejected({
-        bookTitle: (findCachedEntry(edit) ?? edit.newEntry)?.book.title ?? null,
-        reason,
-      });
+      const subject = (findCachedEntry(edit) ?? edit.newEntry)?.book.title ?? 'your list';
+      showRollbackToast(`Your change to ${subject} wasn’t saved`, reason);
     },
   };
 }

@@ -8,24 +8,22 @@ import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
-import { CardSkeletons } from '@/components/CardSkeletons';
 import { Chip } from '@/components/Chip';
-import { ErrorState } from '@/components/ErrorState';
 import { IconText } from '@/components/IconText';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
+import { IncompleteListState } from '@/features/reading-list/components/IncompleteListState';
+import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
 import { formatCount } from '@/lib/formatNumbers';
-import { runInBackground } from '@/lib/reportError';
-import { useIsOnline } from '@/lib/useIsOnline';
 import { useNow } from '@/lib/useNow';
 
 import { GoalCard } from '../components/GoalCard';
 import { YearSummary } from '../components/YearSummary';
 
 export function StatisticsScreen(): ReactElement {
-  const { entries, isComplete, syncError, restartSync } = useReadingList((state) => state);
-  const isOnline = useIsOnline();
+  const entries = useListEntries();
+  const isComplete = useReadingList((state) => state.isComplete);
   const now = useNow(HOUR_MS);
   const currentYear = new Date(now).getFullYear();
   const [year, setYear] = useState(currentYear);
@@ -35,13 +33,8 @@ export function StatisticsScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (!isComplete) {
-      return syncError === null && isOnline ? (
-        <CardSkeletons />
-      ) : (
-        <ErrorState
-          message="Statistics need your whole list, and it hasn’t loaded. Check your connection."
-          onRetry={() => runInBackground('restartSync', restartSync())}
-        />
+      return (
+        <IncompleteListState errorMessage="Statistics need your whole list, and it hasn’t loaded. Check your connection." />
       );
     }
     return (
