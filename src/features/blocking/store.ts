@@ -1,7 +1,8 @@
-import { AppError, type ErrorReason, MAX_BLOCKED_USERS } from '@inkgrove/domain';
+import { AppError, MAX_BLOCKED_USERS } from '@inkgrove/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { showRollbackToast } from '@/components/showRollbackToast';
 import type { Unsubscribe } from '@/lib/firebase/subscriptions';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
@@ -21,7 +22,6 @@ export interface BlockState {
   /** Keeps its identity until its members change. */
   blockedUserIds: ReadonlySet<string>;
   error: unknown;
-  lastRejection: { reason: ErrorReason } | null;
   blockUser: (user: BlockedUser) => Promise<void>;
   unblockUser: (user: BlockedUser) => Promise<void>;
   restartListener: () => void;
@@ -40,7 +40,6 @@ function createBlockStore(session: Session): StoreApi<BlockState> {
     blockedUsers: null,
     blockedUserIds: new Set(),
     error: null,
-    lastRejection: null,
     blockUser: (user) => enqueueChange(user, true),
     unblockUser: (user) => enqueueChange(user, false),
     restartListener,
@@ -60,7 +59,8 @@ function createBlockStore(session: Session): StoreApi<BlockState> {
     // The rules refuse an active user's block only when the blocked user is deleted.
     inspectTarget: ({ isBlocked }) => Promise.resolve(isBlocked ? 'user_not_found' : null),
     onDelivered: (change) => cache.getState().updateValue((users) => applyChange(users, change)),
-    onRolledBack: (_change, reason) => store.setState({ lastRejection: { reason } }),
+    onRolledBack: (_change, reason) =>
+      showRollbackToast('Your blocked readers weren’t updated', reason),
   });
 
   async function enqueueChange({ userId, handle }: BlockedUser, isBlocked: boolean): Promise<void> {

@@ -1,3 +1,4 @@
+import { AppError } from '@inkgrove/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -19,6 +20,8 @@ import { BLOCK_EXPLANATION } from '../hooks/useBlockUser';
 import { useUnblockUser } from '../hooks/useUnblockUser';
 import { getBlockStore } from '../store';
 
+const NO_CACHE_ERROR = new AppError('unreachable', 'the device is offline with no cached blocks');
+
 export function BlockedReadersScreen(): ReactElement {
   const { blockedUsers, error, restartListener } = useStore(getBlockStore(useSession()));
   const unblockUser = useUnblockUser();
@@ -26,13 +29,18 @@ export function BlockedReadersScreen(): ReactElement {
   const items = [...(blockedUsers ?? [])].sort((first, second) =>
     first.handle.localeCompare(second.handle),
   );
-  const isLoading = blockedUsers === null && error === null;
+  const isWaiting = blockedUsers === null && error === null;
 
   return (
     <Screen header={<StackHeader title="Blocked readers" />}>
       {!isOnline && <OfflineNotice message="Offline. Changes sync when you reconnect." />}
       <PagedList
-        query={{ items, error, isLoading, refresh: restartListener }}
+        query={{
+          items,
+          error: isWaiting && !isOnline ? NO_CACHE_ERROR : error,
+          isLoading: isWaiting && isOnline,
+          refresh: restartListener,
+        }}
         keyExtractor={({ userId }) => userId}
         ListHeaderComponent={
           items.length > 0 ? (

@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
 import { pointerEventStyles } from '@/components/pointerEventStyles';
+import { useAndroidBack } from '@/components/useAndroidBack';
 import { VenueMap } from '@/features/venues/components/VenueMap';
 
-import { useAndroidBack } from '../hooks/useAndroidBack';
 import type { FilteredEvents } from '../hooks/useFilteredEvents';
 import { EventCard } from './EventCard';
 import { EventFilterBar } from './EventFilterBar';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
+import { CardCarousel } from '@/components/CardCarousel';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
-import { CardCarousel } from '@/features/rooms/components/CardCarousel';
 
 import { openPublicProfile } from '../navigation';
 

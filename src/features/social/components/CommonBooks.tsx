@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CardCarousel } from '@/components/CardCarousel';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
-import { CardCarousel } from '@/features/rooms/components/CardCarousel';
 import { formatCount } from '@/lib/formatNumbers';
 
 import { MAX_COMPARED_BOOKS, useCommonBooks } from '../hooks/useCommonBooks';

@@ -4,9 +4,9 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
+import { useInvalidateOnFocus } from '@/lib/useInvalidateOnFocus';
 
 import { fetchFollowProfiles, type FollowDirection } from '../api/follows';
-import { useInvalidateOnFocus } from '../hooks/useInvalidateOnFocus';
 import { useProfilePages } from '../hooks/useProfilePages';
 import { FollowOfflineNotice } from './FollowOfflineNotice';
 import { ReaderList } from './ReaderList';
@@ -18,6 +18,8 @@ interface FollowListProps {
   emptyContent: EmptyContent;
 }
 
+const FOLLOWS_QUERY_KEY = ['follows'] as const;
+
 const ANONYMOUS_CONTENT: EmptyContent = {
   title: 'You’re reading anonymously.',
   message: 'Link an account to follow readers and be followed.',
@@ -26,10 +28,10 @@ const ANONYMOUS_CONTENT: EmptyContent = {
 
 export function FollowList({ direction, emptyContent }: FollowListProps): ReactElement {
   const { isAnonymous } = useCurrentUser();
-  const query = useProfilePages([direction], (session, cursor) =>
+  const query = useProfilePages([...FOLLOWS_QUERY_KEY, direction], (session, cursor) =>
     fetchFollowProfiles(session, direction, cursor),
   );
-  useInvalidateOnFocus(direction);
+  useInvalidateOnFocus(FOLLOWS_QUERY_KEY);
 
   return (
     <>

@@ -21,12 +21,14 @@ interface ReaderRowProps {
 export function ReaderRow({ profile, hasMenu = false }: ReaderRowProps): ReactElement {
   const { id, handle, level, readCount } = profile;
   const isOwnProfile = id === useSession().uid;
+  const readCountText = `${formatNumber(readCount)} read`;
 
   return (
     <View className="flex-row items-center">
       <PressableScale
         role="link"
         aria-label={handle}
+        accessibilityHint={`Level ${level}, ${readCountText}`}
         pressedScale={0.985}
         className="flex-1 flex-row items-center gap-2.5 py-2.5 pr-1"
         onPress={() => openPublicProfile(id)}
@@ -38,7 +40,9 @@ export function ReaderRow({ profile, hasMenu = false }: ReaderRowProps): ReactEl
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <LevelBadge level={level} />
-            <Text variant="caption" color="muted">{`${formatNumber(readCount)} read`}</Text>
+            <Text variant="caption" color="muted">
+              {readCountText}
+            </Text>
           </View>
         </View>
       </PressableScale>

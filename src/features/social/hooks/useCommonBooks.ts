@@ -6,7 +6,7 @@ import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 import { useSession } from '@/lib/session/useSession';
 
 import { fetchSharedEntriesByBookId } from '../api/sharedLists';
-import { SHARED_LIST_QUERY_NAME } from './useSharedList';
+import { SHARED_LIST_QUERY_KEY } from './useSharedList';
 
 /** Bounds the comparison at five queries, however long either list is. */
 export const MAX_COMPARED_BOOKS = 150;
@@ -30,7 +30,7 @@ export function useCommonBooks(ownerId: string): CommonBooks {
     [ownEntries],
   );
   const { data: sharedEntries = [] } = useQuery({
-    queryKey: [SHARED_LIST_QUERY_NAME, ownerId, bookIds],
+    queryKey: [...SHARED_LIST_QUERY_KEY, ownerId, bookIds],
     queryFn: () => fetchSharedEntriesByBookId(session, ownerId, bookIds),
     placeholderData: keepPreviousData,
   });

@@ -7,12 +7,12 @@ import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
 import { usePagedQuery } from '@/lib/firebase/usePagedQuery';
 import { getErrorReason } from '@/lib/getErrorReason';
 import { useSession } from '@/lib/session/useSession';
+import { useInvalidateOnFocus } from '@/lib/useInvalidateOnFocus';
 
 import { fetchSharedEntries } from '../api/sharedLists';
-import { useInvalidateOnFocus } from './useInvalidateOnFocus';
 import { useIsFollowing } from './useIsFollowing';
 
-export const SHARED_LIST_QUERY_NAME = 'sharedList';
+export const SHARED_LIST_QUERY_KEY = ['sharedList'] as const;
 
 /** `blocked` means that the viewer blocked the owner. The reverse is reported as `private`. */
 export type ListRestriction = 'private' | 'followers' | 'blocked';
@@ -44,15 +44,15 @@ export function useSharedList(owner: PublicProfile, status: ListStatus): SharedL
   const restriction =
     owner.id === session.uid ? null : findRestriction(owner, { isBlocked, isFollowing });
   const query = usePagedQuery({
-    queryKey: [SHARED_LIST_QUERY_NAME, owner.id, status],
+    queryKey: [...SHARED_LIST_QUERY_KEY, owner.id, status],
     fetchPage: (cursor) => fetchSharedEntries(session, owner.id, status, cursor),
     isEnabled: restriction === null,
   });
-  useInvalidateOnFocus(SHARED_LIST_QUERY_NAME);
+  useInvalidateOnFocus(SHARED_LIST_QUERY_KEY);
 
   useEffect(() => {
     if (restriction !== null) {
-      void queryClient.resetQueries({ queryKey: [SHARED_LIST_QUERY_NAME, owner.id] });
+      void queryClient.resetQueries({ queryKey: [...SHARED_LIST_QUERY_KEY, owner.id] });
     }
   }, [restriction, queryClient, owner.id]);
 
