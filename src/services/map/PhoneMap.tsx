@@ -38,7 +38,12 @@ export function PhoneMap(props: MapProps): ReactElement {
   const [isReady, setIsReady] = useState(false);
 
   const animateToCamera = useEffectEvent(() => {
-    if (camera !== reportedCameraRef.current) {
+    if (camera === reportedCameraRef.current) return;
+    if (IS_ANDROID) {
+      // Google Maps throws on a region while its view has no layout yet; a camera needs none.
+      const center = { latitude: camera.center.lat, longitude: camera.center.lng };
+      mapRef.current?.animateCamera({ center, zoom: camera.zoom });
+    } else {
       mapRef.current?.animateToRegion(convertCameraToRegion(camera, size));
     }
   });

@@ -3,7 +3,7 @@ import type { Region } from 'react-native-maps';
 
 import type { MapCamera, MapSize } from './MapProps';
 
-// Apple Maps has no zoom level, so both platforms are driven by the visible region.
+// Apple Maps has no zoom level, so the zoom is converted to and from the visible region.
 
 export function convertCameraToRegion({ center, zoom }: MapCamera, size: MapSize): Region {
   const { x, y } = projectCoordinates(center, zoom);
