@@ -19,7 +19,7 @@ import { publishListEntry } from '../../../functions/src/social/publishListEntry
 import { syncFollow } from '../../../functions/src/social/syncFollow';
 import { writeDocument } from '../admin';
 import { createStoredUser, createTestBlock, createTestEvent } from '../createTestEvent';
-import { addRoomMember, createTestMessage } from '../createTestRoom';
+import { addRoomMember, createTestMessage, createTestRoom } from '../createTestRoom';
 import { buildCustomBookRequest } from '../customBooks';
 import { createLinkedAccount, createTestFollow } from '../feeds';
 import { createTestListEntry } from '../listEntries';
