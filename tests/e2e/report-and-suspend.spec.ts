@@ -15,7 +15,7 @@ test('a report leads to a suspension, which the moderator undoes', async ({ open
   await createTestMessage(room.id, { author: reporter, body: 'We read this in class.' });
   await createTestMessage(room.id, { author, body: BODY });
 
-  await test.step('a reader reports the message', async () => {
+  await test.step('a reader reports the message, and cannot open the queue', async () => {
     const page = await openApp({ user: reporter, path });
     await page.getByText(BODY).click();
     await page.getByRole('button', { name: 'Report', exact: true }).click();
@@ -24,6 +24,8 @@ test('a report leads to a suspension, which the moderator undoes', async ({ open
     await expectNoSeriousAxeViolations(page);
     await page.getByRole('button', { name: 'Send report' }).click();
     await expect(page.getByText('Report sent')).toBeVisible();
+    await page.goto('/moderation');
+    await expect(page.getByText('For moderators only')).toBeVisible();
   });
 
   const authorPage = await openApp({ user: author, path });
