@@ -92,12 +92,14 @@ service cloud.firestore {
             && isRoundedCoordinate(user.approxLng, 180));
       }
 
-      // Rules have no loop, so the years and the goals are each matched as one joined string.
+      // Rules have no loop, so the years and the goals are each matched as one joined string. The last
+      // condition rejects a goal that is a string of digits.
       function areValidReadingGoals(goals) {
         return goals is map
           && goals.size() <= 100
           && goals.keys().join(',').matches('([0-9]{4}(,[0-9]{4})*)?')
-          && goals.values().join(',').matches('([1-9][0-9]{0,3}(,[1-9][0-9]{0,3})*)?');
+          && goals.values().join(',').matches('([1-9][0-9]{0,3}(,[1-9][0-9]{0,3})*)?')
+          && !goals.values().hasAny(goals.values().join(',').split(','));
       }
 
       function hasValidSettings(user) {

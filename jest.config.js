@@ -14,7 +14,10 @@ const assetTransform = {
 };
 const baseProject = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  setupFiles: ['<rootDir>/dev/emulators/environment.ts'],
+  setupFiles: [
+    '<rootDir>/dev/emulators/environment.ts',
+    '<rootDir>/tests/support/jest/disableKeepAlive.ts',
+  ],
 };
 
 function createNodeProject(displayName, testMatch) {

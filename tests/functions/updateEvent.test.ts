@@ -104,7 +104,12 @@ test.each<[string, Partial<Event>, Partial<EventInput>, string]>([
     { capacity: 2 },
     'capacity_below_attendance',
   ],
-  ['a start moved into the past', {}, { startsAt: Date.now() - HOUR_MS }, 'event_start_in_past'],
+  [
+    'a start moved into the past',
+    {},
+    { startsAt: Date.now() - HOUR_MS, endsAt: Date.now() + HOUR_MS },
+    'event_start_in_past',
+  ],
   ["another host's event", { hostId: 'otherHost' }, {}, 'not_event_host'],
   ['a cancelled event', { status: 'cancelled' }, {}, 'event_cancelled'],
   ['an ended event', { startsAt: Date.now() - DAY_MS }, {}, 'event_ended'],

@@ -90,6 +90,8 @@ test.each([
   { listVisibility: deleteField() },
   { notificationsEnabled: 'yes' },
   { readingGoals: 24 },
+  { readingGoals: { 2026: '12' } },
+  { readingGoals: { 2026: 0 } },
   { locationEnabled: true, approxLat: 41.01234, approxLng: 28.98 },
   { locationEnabled: true, approxLat: 41.01, approxLng: 28.979 },
   { locationEnabled: true, approxLat: 91, approxLng: 28.98 },

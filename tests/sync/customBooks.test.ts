@@ -72,7 +72,7 @@ test('a rejected book leaves the list with its cover, and its reason is shown', 
   await waitUntil(() => getReadingListStore(device.session).getState().entries.length === 0);
   expect(device.covers.savedCovers.size).toBe(0);
   expect(toastStore.getState().toasts).toMatchObject([
-    { message: 'You can’t post while your account is suspended.' },
+    { detail: 'You can’t post while your account is suspended.' },
   ]);
 });
 

@@ -79,13 +79,14 @@ test('extractTiles lets timers run before it finishes', async () => {
   const tiles = Object.fromEntries(
     Array.from({ length: 20 }, (_, y) => [`5/0/${y}`, new Uint8Array(4000)]),
   );
+  const readArchive = createArchiveReader(tiles);
   // Each written file advances the clock by 5 ms.
   const nowSpy = jest.spyOn(Date, 'now').mockImplementation(() => directory.files.size * 5);
   const fileCountAtTimer = new Promise((resolve) =>
     setTimeout(() => resolve(directory.files.size), 0),
   );
 
-  await extractTiles(directory, 'v1', createArchiveReader(tiles));
+  await extractTiles(directory, 'v1', readArchive);
   nowSpy.mockRestore();
 
   expect(await fileCountAtTimer).toBeLessThan(5);
