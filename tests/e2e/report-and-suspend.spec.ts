@@ -40,7 +40,8 @@ test('a report leads to a suspension, which the moderator undoes', async ({ open
     await expect(card).toContainText('We read this in class.');
     await expect(card).toContainText('They keep asking.');
     await card.getByRole('button', { name: 'Suspend user for 7 days' }).click();
-    await expect(card).toBeHidden();
+    await moderatorPage.getByRole('button', { name: 'Suspend', exact: true }).click();
+    await expect(moderatorPage.getByText(author.handle, { exact: true })).toBeHidden();
   });
 
   await test.step('the author sees the end date instead of the composer', async () => {

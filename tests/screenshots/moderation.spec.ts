@@ -79,6 +79,8 @@ test('queue and history', async ({ openApp }) => {
 
   const releaseRequests = await holdRequests(page, 'resolveReport');
   await card.getByRole('button', { name: 'Suspend user for 7 days' }).click();
+  await captureScreen(page, 'moderation-confirmation');
+  await page.getByRole('button', { name: 'Suspend', exact: true }).click();
   await captureScreen(page, 'moderation-submitting');
   releaseRequests();
   await expect(card).toBeHidden();

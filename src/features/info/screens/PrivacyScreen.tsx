@@ -20,7 +20,7 @@ const SECTIONS: InfoSection[] = [
     icon: User,
     title: 'Your account',
     paragraphs: [
-      'Your handle, stars, settings, follows, blocks, rooms, meetups and notifications stay until you delete your data. Signing out doesn’t delete them.',
+      'Your handle, stars, settings, follows, blocks, rooms, meetups and notifications stay until you delete your data. Signing out deletes them only for an anonymous account, and only while you’re online.',
       'If you link an e-mail address, it is used only for sign-in codes, sent through our mail provider. No reader or moderator sees it. Linking also gives you a profile, with your handle, level, stars and counts, that every reader can see.',
     ],
   },

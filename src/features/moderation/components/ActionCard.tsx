@@ -50,6 +50,7 @@ export function ActionCard({ action, now }: ActionCardProps): ReactElement {
           tone={isUndone ? 'neutral' : RESOLUTION_TONES[resolution]}
           label={describeResolution(resolution, moderationCase.target)}
         />
+        {isUndone && <Badge tone="info" label="Undone" />}
       </CardHeading>
       <ReportedContentBubble content={moderationCase.content} />
       <View className="min-h-9 flex-row items-center gap-3">

@@ -7,8 +7,8 @@ import { Text } from '@/components/Text';
 const TARGET_PREFIXES: Record<ReportTarget['type'], string> = {
   message: 'Message in',
   user: 'Reader',
-  event: 'Meetup',
-  book: 'Book',
+  event: 'Meetup:',
+  book: 'Book:',
   review: 'Review of',
 };
 

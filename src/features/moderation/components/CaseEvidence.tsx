@@ -1,4 +1,4 @@
-import type { Message, ModerationCase } from '@inkgrove/domain';
+import { createJpegDataUri, type Message, type ModerationCase } from '@inkgrove/domain';
 import { useQuery } from '@tanstack/react-query';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
@@ -46,9 +46,9 @@ export function CaseEvidence({ moderationCase }: { moderationCase: ModerationCas
       {data?.coverJpegBase64 ? (
         <Image
           alt="The reported book’s cover"
-          source={{ uri: `data:image/jpeg;base64,${data.coverJpegBase64}` }}
+          source={{ uri: createJpegDataUri(data.coverJpegBase64) }}
           resizeMode="contain"
-          className="ml-10 h-48 w-32 rounded-lg"
+          className="ml-10 h-48 w-32 rounded-lg bg-surface-raised"
         />
       ) : null}
       {[...earlierTexts].map((text) => (

@@ -22,7 +22,7 @@ export function ReportedContentBubble({ content }: Pick<ModerationCase, 'content
       <Avatar userId={authorId ?? ''} handle={authorHandle} size={32} />
       <View className="flex-1 gap-1 rounded-2xl rounded-tl bg-surface-raised px-3 py-2.5">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="caption" weight="bold" className="shrink">
+          <Text variant="caption" weight="bold" className="min-w-0 shrink">
             {authorHandle}
           </Text>
           {authorLevel !== null && <LevelBadge level={authorLevel} />}

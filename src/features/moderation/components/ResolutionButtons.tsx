@@ -1,8 +1,10 @@
 import { type ModerationCase, type Resolution, SUSPENSION_DAYS } from '@inkgrove/domain';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { confirmAction } from '@/components/dialogs';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toasts';
 import { useSession } from '@/lib/session/useSession';
@@ -27,6 +29,20 @@ export function ResolutionButtons({
       detail: 'You can undo it in History.',
     });
   });
+
+  // Cards move as their evidence loads, and an undo cannot recall the author's notification.
+  async function confirmSuspension(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      icon: ShieldAlert,
+      title: 'Suspend this reader?',
+      message: `${content.authorHandle} is told at once, and can’t post for ${SUSPENSION_DAYS} days.`,
+      confirmLabel: 'Suspend',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      mutate('suspend');
+    }
+  }
 
   function getButtonProps(resolution: Resolution): Omit<ComponentProps<typeof Button>, 'label'> {
     const isLoading = isPending && variables === resolution;
@@ -59,6 +75,7 @@ export function ResolutionButtons({
           label={`Suspend user for ${SUSPENSION_DAYS} days`}
           variant="danger"
           {...getButtonProps('suspend')}
+          onPress={() => void confirmSuspension()}
         />
       )}
     </View>
