@@ -5,8 +5,9 @@ import { DAY_MS, type User } from '@inkgrove/domain';
 import { awardListEntryStars } from '../../functions/src/reading-list/awardListEntryStars';
 import { readFields } from '../support/admin';
 import { createTestBlock, createTestEvent, listParticipantIds } from '../support/createTestEvent';
+import { addRoomMember } from '../support/createTestRoom';
 import { createTestUser } from '../support/createTestUser';
-import { buildBook } from '../support/factories';
+import { buildBook, createUniqueId } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import { createCodeSubmission, createIncorrectCode, getTokenUid } from '../support/signInCodes';
 
@@ -100,6 +101,32 @@ test('mergeAccount releases the source’s seats', async () => {
   await mergeAccount();
 
   expect(await listParticipantIds('attendances', event.id)).toEqual([]);
+});
+
+test('mergeAccount ends the source’s room memberships', async () => {
+  const { source, mergeAccount } = await createConflict();
+  const roomId = createUniqueId('room');
+  await addRoomMember(roomId, source.uid);
+
+  await mergeAccount();
+
+  expect(await readFields(`roomMembers/${roomId}_${source.uid}`)).toBeNull();
+});
+
+test('mergeAccount erases the source’s location', async () => {
+  const { source, mergeAccount } = await createConflict({
+    locationEnabled: true,
+    approxLat: 41.01,
+    approxLng: 28.98,
+  });
+
+  await mergeAccount();
+
+  expect(await readFields(`users/${source.uid}`)).toMatchObject({
+    locationEnabled: false,
+    approxLat: null,
+    approxLng: null,
+  });
 });
 
 test('mergeAccount records the target on the source, for a later deletion', async () => {

@@ -4,7 +4,7 @@ import { onCall } from 'firebase-functions/https';
 
 import { releaseAllSeats } from '../events/releaseUserSeats';
 import { auth, firestore } from '../lib/admin';
-import { updateDocuments } from '../lib/batches';
+import { deleteDocuments, updateDocuments } from '../lib/batches';
 import { parseRequest } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { getCollection } from '../lib/documents';
@@ -38,10 +38,16 @@ async function mergeUser(source: User, targetId: string): Promise<void> {
   await updateListCounts(targetId);
   const customBooks = getCollection('books').where('createdBy', '==', source.id);
   await updateDocuments(customBooks, { createdBy: targetId });
-  // Nobody can sign in to the source again, so its seats would stay empty.
+  // Nobody can sign in to the source again to leave its events and rooms, or to erase its location.
   await releaseAllSeats(source.id);
-  // Deleting the target then deletes the source too.
-  await getCollection('users').doc(source.id).update({ mergedIntoId: targetId });
+  await deleteDocuments(getCollection('roomMembers').where('userId', '==', source.id));
+  await getCollection('users').doc(source.id).update({
+    locationEnabled: false,
+    approxLat: null,
+    approxLng: null,
+    // Deleting the target then deletes the source too.
+    mergedIntoId: targetId,
+  });
 }
 
 export const mergeAccount = onCall<unknown>(
