@@ -85,3 +85,12 @@ test('a user under deletion gets no StarEvent', async () => {
 
   expect(await readFields(`starEvents/${entry.userId}_add_book_${entry.bookId}`)).toBeNull();
 });
+
+test('an entry that fails its schema earns nothing and causes no retry', async () => {
+  const user = await createTestUser();
+  const entry = await createTestListEntry(user, { startedAt: '2026-02-31' });
+
+  await awardListEntryStars(entry.id);
+
+  expect(await readStars(user)).toBe(0);
+});

@@ -1,11 +1,12 @@
-import { listEarnedStarActions, listEntrySchema } from '@inkgrove/domain';
+import { listEarnedStarActions } from '@inkgrove/domain';
 
-import { getCollection, readDocument } from '../lib/documents';
+import { getCollection } from '../lib/documents';
+import { parseListEntry } from '../lib/parseListEntry';
 import { awardStars } from '../stars/awardStars';
 
 /** Awards what the entry's current state has earned. Safe to repeat. */
 export async function awardListEntryStars(entryId: string): Promise<void> {
-  const entry = await readDocument(getCollection('listEntries').doc(entryId), listEntrySchema);
+  const entry = parseListEntry(await getCollection('listEntries').doc(entryId).get());
   if (entry === null) {
     return;
   }

@@ -1,21 +1,13 @@
-import { listEarnedStarActions, listEntrySchema, type StarAction } from '@inkgrove/domain';
+import { listEarnedStarActions, type StarAction } from '@inkgrove/domain';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { warn } from 'firebase-functions/logger';
 
+import { parseListEntry } from '../lib/parseListEntry';
 import { awardListEntryStars } from './awardListEntryStars';
 
 function listSnapshotActions(snapshot: DocumentSnapshot | undefined): StarAction[] {
-  if (!snapshot?.exists) {
-    return [];
-  }
-  const result = listEntrySchema.safeParse({ ...snapshot.data(), id: snapshot.id });
-  if (!result.success) {
-    // The event's copy never changes, so throwing would retry it for days.
-    warn(`${snapshot.ref.path} fails listEntrySchema: ${result.error.message}`);
-    return [];
-  }
-  return listEarnedStarActions(result.data);
+  const entry = parseListEntry(snapshot);
+  return entry === null ? [] : listEarnedStarActions(entry);
 }
 
 export const awardStarsOnListEntryWritten = onDocumentWritten(

@@ -12,8 +12,8 @@ import { onDocumentWritten } from 'firebase-functions/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
 import { getCollection } from '../lib/documents';
+import { parseListEntry } from '../lib/parseListEntry';
 import { fanOutEntry } from './feeds';
-import { parseListEntry } from './listEntryDocuments';
 import { updateListCounts } from './profileCounts';
 import { recordActivity } from './recordActivity';
 

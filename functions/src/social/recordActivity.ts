@@ -4,7 +4,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { firestore } from '../lib/admin';
 import { getCollection, readDocument } from '../lib/documents';
 import { findUser } from '../lib/users';
-import { findActivityEntry } from './listEntryDocuments';
+import { findActivityEntry } from './findActivityEntry';
 
 /**
  * Keeps the earliest time that matches the entry's current date, so neither a repeated status

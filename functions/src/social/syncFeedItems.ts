@@ -15,7 +15,7 @@ import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { firestore } from '../lib/admin';
 import { getCollection, readDocument } from '../lib/documents';
 import { findUser } from '../lib/users';
-import { findActivityEntry } from './listEntryDocuments';
+import { findActivityEntry } from './findActivityEntry';
 
 const FEED_ITEM_TTL_MS = 365 * DAY_MS;
 

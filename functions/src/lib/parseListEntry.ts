@@ -1,8 +1,6 @@
-import { type Activity, getListEntryId, type ListEntry, listEntrySchema } from '@inkgrove/domain';
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { type ListEntry, listEntrySchema } from '@inkgrove/domain';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
-
-import { getCollection } from '../lib/documents';
 
 /** Treats an invalid entry as missing: a client wrote it, and throwing would retry for days. */
 export function parseListEntry(snapshot: DocumentSnapshot | undefined): ListEntry | null {
@@ -14,12 +12,4 @@ export function parseListEntry(snapshot: DocumentSnapshot | undefined): ListEntr
     warn(`${snapshot.ref.path} fails listEntrySchema: ${result.error.message}`);
   }
   return result.data ?? null;
-}
-
-export async function findActivityEntry(
-  { actorId, bookId }: Activity,
-  transaction: Transaction,
-): Promise<ListEntry | null> {
-  const reference = getCollection('listEntries').doc(getListEntryId(actorId, bookId));
-  return parseListEntry(await transaction.get(reference));
 }
