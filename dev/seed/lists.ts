@@ -9,9 +9,9 @@ import {
   type ListEntryChanges,
 } from '@inkgrove/domain';
 
-import { countListEntries } from '../../functions/src/accounts/countListEntries';
 import { getCollection } from '../../functions/src/lib/documents';
 import { requireUser } from '../../functions/src/lib/users';
+import { updateListCounts } from '../../functions/src/social/profileCounts';
 import { seedActivities } from './activities';
 import { getCatalogBook, listCatalogBooks } from './catalogBooks';
 import { LIST_CONTENTS, type ListContents } from './listContents';
@@ -101,10 +101,6 @@ export async function seedLists(now: number): Promise<void> {
     );
     await seedStars(entries.flatMap(listStarAwards));
     await seedActivities(entries);
-    if (!user.isAnonymous) {
-      await getCollection('publicProfiles')
-        .doc(user.id)
-        .update(await countListEntries(user.id));
-    }
+    await updateListCounts(user.id);
   }
 }
