@@ -60,8 +60,9 @@ test('linking an address that has an account can sign in to it, with the list an
 });
 
 describe('signing out', () => {
-  test('warns an anonymous reader, then leaves nothing on the device', async () => {
-    const app = await renderApp({ user: await createTestUser(), initialUrl: '/settings' });
+  test('warns an anonymous reader, then deletes the account and wipes the device', async () => {
+    const user = await createTestUser();
+    const app = await renderApp({ user, initialUrl: '/settings' });
 
     await pressButton('Sign out');
     expect(await screen.findByText('Your data will be lost')).toBeOnTheScreen();
@@ -69,6 +70,21 @@ describe('signing out', () => {
 
     await screen.findByLabelText('Continue anonymously');
     expect(await app.deviceStorage.getAllKeys()).toEqual([]);
+    expect(await readFields(`users/${user.uid}`)).toBeNull();
+  });
+
+  test('signs an anonymous reader out offline, and says that the account stays', async () => {
+    const user = await createTestUser();
+    const app = await renderApp({ user, initialUrl: '/settings' });
+    await screen.findByLabelText('Sign out');
+    act(() => app.connectivity.setOnline(false));
+
+    await pressButton('Sign out');
+    expect(await screen.findByText(/can’t be deleted while you’re offline/)).toBeOnTheScreen();
+    await pressButton('Sign out anyway');
+
+    await screen.findByLabelText('Continue anonymously');
+    expect(await readFields(`users/${user.uid}`)).toMatchObject({ isAnonymous: true });
   });
 
   test('warns a linked reader of unsent changes', async () => {

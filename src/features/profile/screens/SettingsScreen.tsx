@@ -21,7 +21,7 @@ import { RouteRow } from '../components/RouteRow';
 
 export function SettingsScreen(): ReactElement {
   const user = useCurrentUser();
-  const signOut = useSignOut();
+  const { signOut, isSigningOut } = useSignOut();
 
   return (
     <ScrollScreen header={<StackHeader title="Settings" />} className="gap-5">
@@ -46,7 +46,13 @@ export function SettingsScreen(): ReactElement {
         <RouteRow icon={Info} title="About" path="/info/about" />
       </ListGroup>
       <ListGroup>
-        <ListRow icon={LogOut} title="Sign out" trailing={null} onPress={signOut} />
+        <ListRow
+          icon={LogOut}
+          title={isSigningOut ? 'Signing out…' : 'Sign out'}
+          trailing={null}
+          disabled={isSigningOut}
+          onPress={signOut}
+        />
         <RouteRow icon={Trash} title="Delete my data" isDanger path="/delete-data" />
       </ListGroup>
     </ScrollScreen>
