@@ -34,12 +34,12 @@ async function waitUntilImportEnds(device: TestDevice) {
 test('an import that a restart interrupts resumes by itself', async () => {
   const user = await createTestUser();
   const device = await openTestDevice(user);
-  const { newEntries } = await planGeneratedFile(device, 120);
+  const { newEntries } = await planGeneratedFile(device, 30);
   getLibraryImportStore(device.session).subscribe(({ importedCount }) =>
     device.connectivity.setOnline(importedCount === 0),
   );
   await getImportState(device).startImport(newEntries);
-  await waitUntil(() => getImportState(device).importedCount === 100);
+  await waitUntil(() => getImportState(device).importedCount === 20);
 
   await device.restart();
   device.connectivity.setOnline(true);
@@ -50,7 +50,7 @@ test('an import that a restart interrupts resumes by itself', async () => {
     .where('userId', '==', user.uid)
     .count()
     .get();
-  expect(snapshot.data().count).toBe(120);
+  expect(snapshot.data().count).toBe(30);
 });
 
 test('an import keeps an edit that another device made after the preview', async () => {

@@ -5,7 +5,8 @@ import type { StorageArea } from '@/lib/storage/createUserStorage';
 
 const JOB_KEY = 'import/job';
 const BATCH_KEY_PREFIX = 'import/batch/';
-const MAX_BATCH_ENTRY_COUNT = 100;
+/** The SDK applies a batch in one task, whose duration grows with the square of the count. */
+const MAX_BATCH_ENTRY_COUNT = 20;
 /** Keeps a batch of long reviews far below Android's limit of 2 MB for one value. */
 const MAX_BATCH_REVIEW_LENGTH = 200_000;
 

@@ -33,7 +33,8 @@ import type { Session } from '@/lib/session/Session';
 
 import { type SyncCursor, syncCursorSchema } from './sync/syncCursor';
 
-export const SYNC_PAGE_SIZE = 200;
+/** A page is decoded in one task, during which the app handles no input. */
+export const SYNC_PAGE_SIZE = 50;
 
 export interface ChangedDocument {
   cursor: SyncCursor;
