@@ -4,7 +4,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 
-import { IconText } from '@/components/IconText';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useSession } from '@/lib/session/useSession';
@@ -57,9 +56,7 @@ export function CaseEvidence({ moderationCase }: { moderationCase: ModerationCas
       {reports
         .filter(({ note }) => note !== '')
         .map(({ id, note }) => (
-          <IconText key={id} icon={Flag} color="secondary">
-            “{note}”
-          </IconText>
+          <Notice key={id} icon={Flag} message={`“${note}”`} />
         ))}
       {isError && (
         <Notice
