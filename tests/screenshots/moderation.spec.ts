@@ -83,7 +83,7 @@ test('queue and history', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Suspend', exact: true }).click();
   await captureScreen(page, 'moderation-submitting');
   releaseRequests();
-  await expect(card).toBeHidden();
+  await expect(page.getByText('You can undo it in History.')).toBeVisible();
 
   await page.getByRole('tab', { name: 'History' }).click();
   await scrollToCard(page, 'Decision about night.owl');
