@@ -1,9 +1,10 @@
 import type { Message } from '@inkgrove/domain';
 
+import { setOpenPageSize } from '@/features/rooms/stores/watchLatestMessage';
 import type { Unsubscribe } from '@/lib/firebase/subscriptions';
 import type { Session } from '@/lib/session/Session';
 
-import { type MessagePage, subscribeToMessagePage } from '../api/messages';
+import { MESSAGE_PAGE_SIZE, type MessagePage, subscribeToMessagePage } from '../api/messages';
 import { mergeMessagePage, overlapsMessages } from './mergeMessagePage';
 import type { MessageHistory } from './messageCache';
 
@@ -36,6 +37,7 @@ export function listenToHistory(
     onData: applyLatestPage,
     onError,
   });
+  setOpenPageSize(session, roomId, MESSAGE_PAGE_SIZE);
 
   function stopOlderPages(): void {
     olderPageUnsubscribes.splice(0).forEach((unsubscribe) => unsubscribe());
@@ -90,6 +92,7 @@ export function listenToHistory(
     loadOlderPage,
     stop: () => {
       unsubscribeFromLatestPage();
+      setOpenPageSize(session, roomId, null);
       stopOlderPages();
     },
   };
