@@ -12,8 +12,11 @@ const userSettingsSchema = z.object({
   approxLng: z.number().nullable(),
   listVisibility: z.enum(LIST_VISIBILITIES),
   notificationsEnabled: z.boolean(),
-  /** Books per year, keyed by the four-digit year. */
-  readingGoals: z.record(z.number().int().positive()),
+  /**
+   * Books per year, keyed by the four-digit year. The rules cannot check each value's type, and a
+   * user whose document failed to parse could not be suspended, so an invalid map reads as empty.
+   */
+  readingGoals: z.record(z.number().int().positive()).catch({}),
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 
