@@ -7,6 +7,9 @@ import type { IconComponent } from './IconComponent';
 import { IconIllustration, type IllustrationTone } from './IconIllustration';
 import { mergeClassNames } from './mergeClassNames';
 import { Text } from './Text';
+import { useIsCompactHeight } from './useIsCompactHeight';
+
+const COMPACT_COVER_FAN_WIDTH = 170;
 
 interface EmptyStateProps {
   title: string;
@@ -28,19 +31,37 @@ export function EmptyState({
   secondaryAction,
   className,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactHeight();
+
   return (
-    <View className={mergeClassNames('grow items-center justify-center px-4 py-8', className)}>
-      {icon ? <IconIllustration icon={icon} tone={tone} /> : <CoverFan />}
-      <Text role="heading" variant="heading" className="mt-6 max-w-full text-center">
-        {title}
-      </Text>
-      {message ? (
-        <Text color="muted" className="mt-2 w-full max-w-[300px] text-center">
-          {message}
+    <View
+      className={mergeClassNames(
+        'grow items-center justify-center px-4',
+        isCompact ? 'gap-4 py-3' : 'gap-6 py-8',
+        className,
+      )}
+    >
+      {icon ? (
+        <IconIllustration icon={icon} tone={tone} />
+      ) : (
+        <CoverFan width={isCompact ? COMPACT_COVER_FAN_WIDTH : undefined} />
+      )}
+      <View className="w-full items-center gap-2">
+        <Text
+          role="heading"
+          variant={isCompact ? 'section' : 'heading'}
+          className="max-w-full text-center"
+        >
+          {title}
         </Text>
-      ) : null}
+        {message ? (
+          <Text color="muted" className="w-full max-w-[300px] text-center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
       {(action ?? secondaryAction) && (
-        <View className="mt-6 w-full max-w-[264px] gap-2.5">
+        <View className="w-full max-w-[264px] gap-2.5">
           {action && <Button {...action} />}
           {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
         </View>

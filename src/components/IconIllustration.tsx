@@ -7,12 +7,18 @@ import { coverPalettes } from '@/theme/coverPalettes';
 
 import { drawCircle, drawStar } from './cover/coverShapes';
 import type { IconComponent } from './IconComponent';
+import { useIsCompactHeight } from './useIsCompactHeight';
 
 const TONE_PALETTES = {
   primary: coverPalettes.emerald,
   star: coverPalettes.gold,
   danger: coverPalettes.rose,
   info: coverPalettes.indigo,
+} as const;
+
+const SIZES = {
+  regular: { halo: 160, tile: 76, tileRadius: 24, icon: 34 },
+  compact: { halo: 112, tile: 56, tileRadius: 18, icon: 26 },
 } as const;
 
 const STARS_PATH =
@@ -30,9 +36,14 @@ export function IconIllustration({
   tone = 'primary',
 }: IconIllustrationProps): ReactElement {
   const palette = TONE_PALETTES[tone];
+  const sizes = SIZES[useIsCompactHeight() ? 'compact' : 'regular'];
 
   return (
-    <View aria-hidden className="h-40 w-40 items-center justify-center self-center">
+    <View
+      aria-hidden
+      className="items-center justify-center self-center"
+      style={{ width: sizes.halo, height: sizes.halo }}
+    >
       <View className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox="0 0 160 160">
           <Circle cx={80} cy={80} r={78} fill={palette.accent} fillOpacity={0.06} />
@@ -44,10 +55,15 @@ export function IconIllustration({
         colors={[palette.accent, palette.base]}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
-        className="h-[76px] w-[76px] items-center justify-center overflow-hidden rounded-card"
-        style={{ transform: [{ rotate: '-6deg' }] }}
+        className="items-center justify-center overflow-hidden"
+        style={{
+          width: sizes.tile,
+          height: sizes.tile,
+          borderRadius: sizes.tileRadius,
+          transform: [{ rotate: '-6deg' }],
+        }}
       >
-        <Icon size={34} color={palette.text} />
+        <Icon size={sizes.icon} color={palette.text} />
       </LinearGradient>
     </View>
   );

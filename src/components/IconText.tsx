@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { IconComponent } from './IconComponent';
 import { mergeClassNames } from './mergeClassNames';
-import { Text, type TextProps } from './Text';
+import { MAX_FONT_SCALE, Text, type TextProps } from './Text';
 import { TEXT_COLORS } from './textColors';
+
+const LINE_HEIGHTS = { caption: 18, footnote: 16 } as const;
 
 interface IconTextProps extends TextProps {
   icon: IconComponent;
+  variant?: keyof typeof LINE_HEIGHTS;
 }
 
-/** A line of metadata after a small icon, such as a member count or a time. */
+/** Metadata, such as a member count or a time, after a small icon centred on its first line. */
 export function IconText({
   icon: Icon,
   variant = 'caption',
@@ -18,9 +21,14 @@ export function IconText({
   className,
   ...textProps
 }: IconTextProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+
   return (
     <View className={mergeClassNames('flex-row items-center gap-1.5', className)}>
-      <View>
+      <View
+        className="justify-center self-start"
+        style={{ height: LINE_HEIGHTS[variant] * fontScale }}
+      >
         <Icon size={14} color={TEXT_COLORS[color].value} />
       </View>
       <Text variant={variant} color={color} className="shrink" {...textProps} />

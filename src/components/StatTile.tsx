@@ -7,6 +7,9 @@ import { Card } from './Card';
 import type { IconComponent } from './IconComponent';
 import { Text } from './Text';
 
+/** A longer value overflows a third of a 320-point screen at the heading size. */
+const MAX_LARGE_VALUE_LENGTH = 5;
+
 interface StatTileProps {
   label: string;
   value: number | string;
@@ -27,7 +30,12 @@ export function StatTile({ label, value, icon: Icon, onPress }: StatTileProps): 
       className="flex-1 items-center justify-center px-1 py-3"
     >
       {Icon && <Icon size={18} color={colors.primary} />}
-      <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={formattedValue.length > MAX_LARGE_VALUE_LENGTH ? 'section' : 'heading'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="leading-[30px]"
+      >
         {formattedValue}
       </Text>
       <Text

@@ -3,12 +3,12 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { dialogStore } from '@/components/dialogs';
 import { mergeClassNames } from '@/components/mergeClassNames';
 import { pointerEventStyles } from '@/components/pointerEventStyles';
 import { dismissAllToasts, toastStore } from '@/components/toasts';
 import { useBottomInset } from '@/components/useBottomInset';
 
+import { useIsDialogOpen } from './dialogPresence';
 import { ToastCard } from './ToastCard';
 
 /** Clears the tab bar, a bottom action bar and the chat composer. */
@@ -17,7 +17,7 @@ const BOTTOM_OFFSET = 100;
 /** Toasts move to the top while a dialog is open, so that they never cover its buttons. */
 export function ToastHost(): ReactElement {
   const toasts = useStore(toastStore, (state) => state.toasts);
-  const isDialogOpen = useStore(dialogStore, (state) => state.requests.length > 0);
+  const isDialogOpen = useIsDialogOpen();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
 

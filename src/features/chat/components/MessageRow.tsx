@@ -45,7 +45,7 @@ export const MessageRow = memo(function MessageRow(row: MessageRowData): ReactEl
       <View
         className={mergeClassNames(
           'flex-row gap-2',
-          isOwn ? 'pl-16 pr-3.5' : 'pl-3.5 pr-10',
+          isOwn ? 'pl-16 pr-3.5' : 'pl-3.5 pr-7',
           isFirstInGroup ? 'pt-3' : 'pt-1',
         )}
       >

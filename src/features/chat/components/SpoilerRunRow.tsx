@@ -11,7 +11,7 @@ export function SpoilerRunRow({ messages }: { messages: Message[] }): ReactEleme
   const { expandRun } = useTimelineContext();
   const title = `${formatCount(messages.length, 'message')} from further on`;
   const firstPercent = Math.min(...messages.map(({ progressPercent }) => progressPercent ?? 0));
-  const detail = `The first opens at ${firstPercent}%. Tap to list them.`;
+  const detail = `From ${firstPercent}% on. Tap to list them.`;
   return (
     <PressableScale
       aria-label={title}

@@ -9,8 +9,8 @@ import { StackHeader } from '@/components/StackHeader';
 import { useRoom } from '@/features/rooms/hooks/useRoom';
 import { getErrorMessage } from '@/lib/errorMessages';
 
-import { MessageSkeletons } from '../components/MessageSkeletons';
 import { RoomChat } from '../components/RoomChat';
+import { RoomChatSkeleton } from '../components/RoomChatSkeleton';
 
 function PlaceholderScreen({ children }: { children: ReactNode }): ReactElement {
   return <Screen header={<StackHeader />}>{children}</Screen>;
@@ -27,14 +27,12 @@ function RoomNotFoundScreen(): ReactElement {
 function RoomLoader({ roomId }: { roomId: string }): ReactElement {
   const { room, error, retry } = useRoom(roomId);
   if (room === undefined) {
-    return (
+    return error ? (
       <PlaceholderScreen>
-        {error ? (
-          <ErrorState message={getErrorMessage(error)} onRetry={retry} />
-        ) : (
-          <MessageSkeletons />
-        )}
+        <ErrorState message={getErrorMessage(error)} onRetry={retry} />
       </PlaceholderScreen>
+    ) : (
+      <RoomChatSkeleton />
     );
   }
   return room === null ? <RoomNotFoundScreen /> : <RoomChat room={room} />;

@@ -23,7 +23,7 @@ export function NewBookRoomScreen(): ReactElement {
   return (
     <Screen gradient="indigo" header={<StackHeader title="New book room" actions={progress} />}>
       <Text variant="caption" color="muted" className="px-5 pb-3 text-center">
-        Every book has one room. If yours has it already, you’ll go straight there.
+        Pick a book to start its room. If it already has one, you’ll go straight there.
       </Text>
       {!isOnline && (
         <OfflineNotice message="Offline. Reconnect to open a new room." className="pt-0" />

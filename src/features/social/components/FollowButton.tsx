@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '@/components/Button';
 import { showErrorToast } from '@/components/showErrorToast';
 import { useRequireLinkedAccount } from '@/features/auth/hooks/useRequireLinkedAccount';
+import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
@@ -17,6 +18,7 @@ interface FollowButtonProps extends Pick<ButtonProps, 'size'> {
 
 export function FollowButton({ profile, size }: FollowButtonProps): ReactElement {
   const session = useSession();
+  const { isAnonymous } = useCurrentUser();
   const isOnline = useIsOnline();
   const requireLinkedAccount = useRequireLinkedAccount();
   const follow = useIsFollowing(profile.id);
@@ -26,6 +28,8 @@ export function FollowButton({ profile, size }: FollowButtonProps): ReactElement
     onError: (error) => showErrorToast(error),
   });
   const isFollowing = mutation.isPending ? !mutation.variables : follow.data;
+  // An anonymous user follows nobody, so the button does not wait for the listener.
+  const isFollowStateKnown = isAnonymous || !follow.isLoading;
   const label = isFollowing ? 'Unfollow' : 'Follow';
 
   function toggleFollow(): void {
@@ -43,7 +47,7 @@ export function FollowButton({ profile, size }: FollowButtonProps): ReactElement
       variant={isFollowing ? 'secondary' : 'primary'}
       size={size}
       isLoading={mutation.isPending}
-      disabled={!isOnline || follow.isLoading}
+      disabled={!isOnline || !isFollowStateKnown}
       onPress={toggleFollow}
     />
   );

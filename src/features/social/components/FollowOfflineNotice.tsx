@@ -4,7 +4,5 @@ import { OfflineNotice } from '@/components/OfflineNotice';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 export function FollowOfflineNotice(): ReactElement | null {
-  return useIsOnline() ? null : (
-    <OfflineNotice message="Offline. Reconnect to follow and see updates." />
-  );
+  return useIsOnline() ? null : <OfflineNotice message="Offline. Reconnect to follow readers." />;
 }

@@ -1,5 +1,5 @@
 import { getHandleId } from '@inkgrove/domain';
-import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -28,7 +28,8 @@ export function ReaderSearchResults({
       query={query}
       emptyState={
         <EmptyState
-          icon={Search}
+          icon={SearchX}
+          tone="info"
           title="No readers found"
           message={`No handle starts with “${keyPrefix}”. Anonymous readers don’t appear in search.`}
           action={{ label: 'Back to your feed', onPress: onClear }}
