@@ -53,6 +53,17 @@ describe('create', () => {
     await assertFails(writeBlock(blocker.firestore, overrides));
   });
 
+  test('denies a document id other than {blockerId}_{blockedId}', async () => {
+    await assertFails(
+      setDoc(doc(blocker.firestore, 'blocks', getBlockId(blocked.uid, 'other')), {
+        blockerId: blocker.uid,
+        blockedId: blocked.uid,
+        blockedHandle: blocked.handle,
+        createdAt: serverTimestamp(),
+      }),
+    );
+  });
+
   test('denies blocking oneself', async () => {
     await assertFails(writeBlock(blocker.firestore, { blockedId: blocker.uid }));
   });

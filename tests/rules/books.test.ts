@@ -44,6 +44,13 @@ describe.each(['books', 'bookCovers'])('%s', (collectionId) => {
     await assertFails(getDoc(doc(getFirestoreAs(null), collectionId, await seedCustomBook())));
   });
 
+  test('only a signed-in user gets a document that does not exist', async () => {
+    const { firestore } = await createRulesUser();
+
+    await assertSucceeds(getDoc(doc(firestore, collectionId, 'missing')));
+    await assertFails(getDoc(doc(getFirestoreAs(null), collectionId, 'missing')));
+  });
+
   test('not even the creator writes directly', async () => {
     const { firestore, uid } = await createRulesUser();
     const reference = doc(firestore, collectionId, await seedCustomBook({ createdBy: uid }));
@@ -59,4 +66,12 @@ test('a query on books must exclude hidden ones', async () => {
 
   await assertSucceeds(getDocs(query(books, where('hidden', '==', false), limit(10))));
   await assertFails(getDocs(query(books, limit(10))));
+});
+
+test('a moderator reads the cover of a hidden book', async () => {
+  const { firestore } = await createRulesUser({ isLinked: true, role: 'moderator' });
+
+  await assertSucceeds(
+    getDoc(doc(firestore, 'bookCovers', await seedCustomBook({ hidden: true }))),
+  );
 });

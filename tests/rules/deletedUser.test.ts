@@ -1,5 +1,15 @@
 // The state between `requestDeletion` and its job: the user document is gone, and the rest is not.
-import { deleteDoc, doc, getDoc, setDoc } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  setDoc,
+  where,
+} from 'firebase/firestore';
 
 import { buildListEntry } from '../support/buildListEntry';
 import { writeBlockAs, writeListEntryAs, writeMessageAs } from '../support/clientWrites';
@@ -42,4 +52,18 @@ test('the old token cannot write', async () => {
   await assertFails(writeBlockAs(client, (await createRulesUser()).uid));
   await assertFails(deleteDoc(doc(client.firestore, 'roomMembers', member.id)));
   await assertFails(setDoc(doc(client.firestore, 'users', client.id), toStoredFields(deletedUser)));
+});
+
+test('the old token cannot list its entries', async () => {
+  const entries = collection(getFirestoreAs(deletedUser.id), 'listEntries');
+
+  await assertFails(getDocs(query(entries, where('userId', '==', deletedUser.id), limit(20))));
+});
+
+test.each([
+  ['reactions', `${room.id}_message_${deletedUser.id}`],
+  ['follows', `${deletedUser.id}_other`],
+  ['blocks', `${deletedUser.id}_other`],
+])('the old token cannot delete its document in %s', async (collectionId, documentId) => {
+  await assertFails(deleteDoc(doc(getFirestoreAs(deletedUser.id), collectionId, documentId)));
 });

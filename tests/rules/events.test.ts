@@ -41,6 +41,11 @@ test('a signed-out client cannot read an event', async () => {
   await assertFails(getDoc(doc(getFirestoreAs(null), 'events/visible')));
 });
 
+test('only a signed-in user gets an event that does not exist', async () => {
+  await assertSucceeds(getDoc(doc(getFirestoreAs('reader'), 'events/missing')));
+  await assertFails(getDoc(doc(getFirestoreAs(null), 'events/missing')));
+});
+
 test('a hidden event can be neither read nor listed', async () => {
   const events = collection(getFirestoreAs('reader'), 'events');
 

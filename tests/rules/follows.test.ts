@@ -59,6 +59,18 @@ describe('create', () => {
     await assertFails(writeFollow(follower.firestore, overrides));
   });
 
+  test('denies a document id other than {followerId}_{followeeId}', async () => {
+    const fields = {
+      followerId: follower.uid,
+      followeeId: followee.uid,
+      createdAt: serverTimestamp(),
+    };
+
+    await assertFails(
+      setDoc(getFollowReference(follower.firestore, follower.uid, 'other'), fields),
+    );
+  });
+
   test('denies following oneself', async () => {
     await assertFails(writeFollow(follower.firestore, { followeeId: follower.uid }));
   });

@@ -89,8 +89,42 @@ describe('create', () => {
     ['a book with another id', { book: buildBook() }],
     ['updatedAt one hour ahead', { updatedAt: new Date(Date.now() + HOUR_MS) }],
     ['a syncedAt chosen by the client', { syncedAt: new Date(0) }],
+    ['a finishedAt in month 13', { finishedAt: '2026-13-01' }],
+    ['previousReads as a string', { previousReads: 'twice' }],
+    ['101 previous reads', { previousReads: Array(101).fill({}) }],
+    ['addedAt as a number', { addedAt: 0 }],
+    ['deletedAt as a boolean', { deletedAt: true }],
+    ['isAbandoned as a string', { isAbandoned: 'yes' }],
+    ['hasSpoilers as a string', { hasSpoilers: 'yes' }],
+    ['isImported as a string', { isImported: 'yes' }],
+    ['isImportedAsRead as a string', { isImportedAsRead: 'yes' }],
   ])('denies an entry with %s', async (_description, fields) => {
     await assertFails(createEntry(owner.firestore, buildListEntry({ userId: owner.uid }), fields));
+  });
+
+  test.each([
+    ['an unlisted field', { hidden: false }],
+    ['an underscore in its id', { id: 'a_b' }],
+    ['an unknown source', { source: 'scanned' }],
+    ['an empty title', { title: '' }],
+    ['a title that is a list', { title: ['Dune'] }],
+    ['a title of 301 characters', { title: 'a'.repeat(301) }],
+    ['an author of 201 characters', { author: 'a'.repeat(201) }],
+    ['year as a string', { year: '1965' }],
+    ['a genre of 41 characters', { genre: 'a'.repeat(41) }],
+    ['0 pages', { totalPages: 0 }],
+    ['1.5 pages', { totalPages: 1.5 }],
+    ['hasCover as a string', { hasCover: 'yes' }],
+  ])('denies a book with %s', async (_description, bookFields: object) => {
+    const book = { ...buildBook(), ...bookFields };
+
+    await assertFails(
+      createEntry(
+        owner.firestore,
+        buildListEntry({ userId: owner.uid, book: buildBook({ id: book.id }) }),
+        { book },
+      ),
+    );
   });
 
   test('denies a document id other than {uid}_{bookId}', async () => {
@@ -179,6 +213,12 @@ describe('update', () => {
 
 describe('a suspended owner', () => {
   const suspension = { suspendedUntil: Date.now() + DAY_MS };
+
+  test('cannot create an entry with a rating', async () => {
+    const { firestore, uid } = await createRulesUser(suspension);
+
+    await assertFails(createEntry(firestore, buildListEntry({ userId: uid, rating: 1 })));
+  });
 
   test.each([{ percent: 10 }, { rating: null, review: null }])('can write %j', async (changes) => {
     const { firestore, entry } = await seedOwnedEntry({ rating: 3, review: 'Fine.' }, suspension);

@@ -84,6 +84,9 @@ describe('creating', () => {
     ['a path as replyToId', { replyToId: 'a/b' }],
     ['reaction counts', { reactionCounts: { love: 99 } }],
     ['an extra field', { isPinned: true }],
+    ['an underscore in its id', { id: 'a_b' }],
+    ['hidden set', { hidden: true }],
+    ['isDeleted set', { isDeleted: true }],
   ])('a message with %s is denied', async (_description, overrides) => {
     await assertFails(writeMessage(author, overrides));
   });
@@ -135,6 +138,13 @@ describe('changing', () => {
 
   test.each([
     ['edit the text', {}, { body: 'Edited' }],
+    ['set isDeleted and keep the body', {}, { isDeleted: true }],
+    ['clear the body without isDeleted', {}, { body: '' }],
+    [
+      'change the handle in a tombstone',
+      {},
+      { ...MESSAGE_TOMBSTONE_FIELDS, authorHandle: 'other' },
+    ],
     ['write reaction counts', {}, { reactionCounts: { love: 99 } }],
     ['unhide a message', { hidden: true, body: '' }, { hidden: false }],
     ['restore a tombstone', MESSAGE_TOMBSTONE_FIELDS, { body: 'Restored', isDeleted: false }],

@@ -1,5 +1,16 @@
 import { DAY_MS, getReactionId } from '@inkgrove/domain';
-import { deleteDoc, doc, getDoc, serverTimestamp, setDoc } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+} from 'firebase/firestore';
 
 import { createRulesMember, type RulesUser } from '../support/createRulesMember';
 import { buildMessage, buildRoom } from '../support/createTestRoom';
@@ -46,6 +57,7 @@ test.each([
   ['a message that does not exist', { messageId: 'missing' }],
   ["another user's id", { userId: 'otheruser' }],
   ['an extra field', { weight: 10 }],
+  ['a client time', { createdAt: new Date(0) }],
 ])('a reaction with %s is denied', async (_description, overrides) => {
   await assertFails(writeReaction(await createRulesMember(room.id), overrides));
 });
@@ -80,4 +92,12 @@ test("a member can neither read nor delete another user's reaction", async () =>
 
   await assertFails(getDoc(getReactionReference(member, owner.uid)));
   await assertFails(deleteDoc(getReactionReference(member, owner.uid)));
+});
+
+test('a user lists only their own reactions', async () => {
+  const { firestore, uid } = await createRulesUser();
+  const reactions = query(collection(firestore, 'reactions'), limit(50));
+
+  await assertSucceeds(getDocs(query(reactions, where('userId', '==', uid))));
+  await assertFails(getDocs(query(reactions, where('userId', '==', 'otheruser'))));
 });

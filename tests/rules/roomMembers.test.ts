@@ -59,6 +59,13 @@ test.each([
   await assertFails(writeMembership(user.firestore, user.uid, overrides));
 });
 
+test('a membership under a document id other than {roomId}_{uid} is denied', async () => {
+  const { firestore, uid } = await createRulesUser();
+  const fields = { roomId: room.id, userId: uid, joinedAt: serverTimestamp() };
+
+  await assertFails(setDoc(getMemberReference(firestore, uid, 'book-other'), fields));
+});
+
 test('a user cannot join for another user', async () => {
   const [user, otherUser] = await Promise.all([createRulesUser(), createRulesUser()]);
 

@@ -92,6 +92,8 @@ test.each([
   { readingGoals: 24 },
   { readingGoals: { 2026: '12' } },
   { readingGoals: { 2026: 0 } },
+  { readingGoals: { next: 12 } },
+  { locationEnabled: 'yes' },
   { locationEnabled: true, approxLat: 41.01234, approxLng: 28.98 },
   { locationEnabled: true, approxLat: 41.01, approxLng: 28.979 },
   { locationEnabled: true, approxLat: 91, approxLng: 28.98 },
@@ -100,6 +102,15 @@ test.each([
   const user = await createRulesUser();
 
   await assertFails(updateDoc(doc(user.firestore, 'users', user.uid), settings));
+});
+
+test('the owner cannot write 101 reading goals', async () => {
+  const user = await createRulesUser();
+  const readingGoals = Object.fromEntries(
+    Array.from({ length: 101 }, (_, index) => [2000 + index, 12]),
+  );
+
+  await assertFails(updateDoc(doc(user.firestore, 'users', user.uid), { readingGoals }));
 });
 
 test('the owner cannot turn location off and keep the coordinates', async () => {
