@@ -91,6 +91,7 @@ test('not on the list, not found, error and loading', async ({ openApp }) => {
   const bookPath = `/book/${getCatalogBook('The Hobbit').id}`;
   const page = await openApp({ user: await createTestUser(), path: bookPath });
   await expect(page.getByRole('button', { name: 'Add to Want to read' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Host a meetup' })).toBeVisible();
   await captureScreen(page, 'book-not-on-list');
 
   await page.goto('/book/missing');

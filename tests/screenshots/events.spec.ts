@@ -44,6 +44,24 @@ test.describe('with location on', () => {
   });
 });
 
+test.describe('far from every meetup', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 64.15, longitude: -21.94 } });
+
+  test('empty nearby list and map', async ({ openApp }) => {
+    const user = await createTestUser({
+      locationEnabled: true,
+      approxLat: 64.15,
+      approxLng: -21.94,
+    });
+    const page = await openApp({ user, path: '/meetups' });
+    await selectFilter(page, 'Nearby');
+    await captureWithText(page, 'Create the first meetup.', 'nearby-empty');
+    await pressButton(page, 'Show map');
+    await expect(page.getByTestId('browser-map')).toBeVisible();
+    await captureScreen(page, 'events-map-empty');
+  });
+});
+
 test('list states', async ({ openApp }) => {
   const page = await openApp({ user: { uid: getReaderId('ana') }, path: '/meetups' });
   await captureWithText(page, 'This week', 'list');
@@ -74,8 +92,21 @@ test('detail for a visitor', async ({ openApp }) => {
   await captureWithText(page, 'Join waitlist', 'detail-full');
   await page.goto(`/meetup/${(await createTestEvent({ hidden: true })).id}`);
   await captureWithText(page, 'Meetup not found', 'detail-not-found');
+  await page.goto('/meetup/seed-dune/edit');
+  await captureWithText(page, 'For the host only', 'form-not-host');
   await page.goto('/meetup/new');
   await captureWithText(page, 'Link an account to host', 'form-anonymous');
+});
+
+test('detail, loading and error', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/list' });
+  await expect(page.getByText('Add your first book.')).toBeVisible();
+  await holdRequests(page, 'firestore');
+  await page.goto('/meetup/seed-dune');
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await captureScreen(page, 'events-detail-loading');
+  await goOffline(page);
+  await captureWithText(page, 'Try again', 'detail-error');
 });
 
 test('detail on the waitlist, and its report sheet', async ({ openApp }) => {
@@ -119,6 +150,9 @@ test('host screens with the longest text', async ({ openApp }) => {
   await pressButton(page, 'Check in attendees');
   await pressButton(page, 'Check in Reader-4821');
   await captureWithText(page, '1 of 3 checked in', 'attendees');
+  await pressButton(page, 'Remove deniz.okur');
+  await captureWithText(page, 'Remove deniz.okur?', 'attendees-remove-dialog');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
   await pressButton(page, 'More options');
   await captureWithText(page, 'Schedule next', 'detail-host-menu');
@@ -126,6 +160,17 @@ test('host screens with the longest text', async ({ openApp }) => {
   await captureWithText(page, 'Cancel this meetup?', 'detail-cancel-dialog');
   await pressButton(page, 'Yes, cancel it');
   await captureWithText(page, 'This meetup was cancelled.', 'detail-cancelled');
+});
+
+test('host screens before anyone joins', async ({ openApp }) => {
+  const host = await createTestUser({ isLinked: true });
+  const event = await createTestEvent({ host });
+  const page = await openApp({ user: host, path: `/meetup/${event.id}` });
+  await pressButton(page, 'Attendees');
+  await captureWithText(page, 'Nobody has joined yet', 'attendees-empty');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Edit');
+  await captureWithText(page, 'Save changes', 'form-edit');
 });
 
 test('form states', async ({ openApp }) => {

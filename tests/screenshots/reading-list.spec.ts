@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, test } from '../support/browser/fixtures';
-import { goOffline, holdRequests } from '../support/browser/network';
+import { goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { buildListEntry } from '../support/buildListEntry';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook } from '../support/factories';
@@ -108,6 +108,15 @@ test('empty, then loading, error and offline before a first sync', async ({ open
 
   await goOffline(page);
   await captureScreen(page, 'list-offline-not-synced');
+
+  await goOnline(page);
+  await page.goto('/statistics');
+  await expect(page.getByRole('heading', { name: 'Statistics' })).toBeVisible();
+  await captureScreen(page, 'statistics-loading');
+
+  await goOffline(page);
+  await expect(page.getByText('Statistics need your whole list')).toBeVisible();
+  await captureScreen(page, 'statistics-error');
 });
 
 test('longest text', async ({ openApp }) => {

@@ -17,17 +17,15 @@ export function FinishedCard({ entry, onOpenSheet }: EntrySectionProps): ReactEl
   const editWithUndo = useUndoableEdit();
   return (
     <Card className="gap-2.5">
-      <Text variant="overline" color="muted">
-        You read this
-      </Text>
-      <View className="flex-row items-end justify-between gap-3">
-        <Text variant="headline" className="shrink">
-          {describeReadingDates(entry)}
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="overline" color="muted" className="shrink">
+          You read this
         </Text>
         <Text variant="label" color="primary">
           {entry.percent}%
         </Text>
       </View>
+      <Text variant="headline">{describeReadingDates(entry)}</Text>
       <ProgressBar percent={entry.percent} label="Reading progress" />
       <View className="mt-1.5 flex-row flex-wrap gap-2">
         <Button

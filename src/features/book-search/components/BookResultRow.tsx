@@ -4,11 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { BookRow } from '@/features/books/components/BookRow';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { useListEntry } from '@/features/reading-list/hooks/useListEntry';
+
+import { OnListIndicator } from './OnListIndicator';
 
 /** The row adds its book and opens it; the plus adds it and stays, for adding several. */
 export const BookResultRow = memo(function BookResultRow({ book }: { book: Book }): ReactElement {
@@ -34,7 +35,7 @@ export const BookResultRow = memo(function BookResultRow({ book }: { book: Book 
       onPress={() => void addAndOpenBook()}
       trailing={
         isOnList ? (
-          <Badge label="On your list" className="max-w-[36%]" />
+          <OnListIndicator />
         ) : (
           <IconButton
             icon={Plus}

@@ -45,7 +45,7 @@ export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement | n
       <ListRow
         icon={CalendarPlus}
         title="Host a meetup"
-        subtitle="None is planned for this book yet"
+        subtitle="None is planned yet"
         onPress={() => openEventForm({ bookId })}
       />
     );

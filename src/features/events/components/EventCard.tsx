@@ -5,12 +5,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { IconText } from '@/components/IconText';
 import { Text } from '@/components/Text';
+import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 
 import { formatAttendance, getEventBadge } from '../describeAttendance';
 import type { EventRole } from '../eventRole';
@@ -18,9 +19,6 @@ import { formatEventDate, formatEventTimeRange, toDisplayDate } from '../formatE
 import { EventArtwork } from './EventArtwork';
 import { EventDateTile } from './EventDateTile';
 import { openEvent } from '../navigation';
-
-// Below this width, at the default font scale, the text needs the artwork's space.
-const MIN_WINDOW_WIDTH_FOR_ARTWORK = 350;
 
 interface EventCardProps {
   event: Event;
@@ -31,8 +29,7 @@ interface EventCardProps {
 }
 
 export function EventCard({ event, userRole, now, location }: EventCardProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const hasArtwork = width / fontScale >= MIN_WINDOW_WIDTH_FOR_ARTWORK;
+  const isCompact = useIsCompactLayout();
   const badge = getEventBadge(event, userRole, now);
   const weekday = format(toDisplayDate(event, event.startsAt), 'EEE');
   const timeRange = formatEventTimeRange(event);
@@ -63,7 +60,7 @@ export function EventCard({ event, userRole, now, location }: EventCardProps): R
             {location}
           </IconText>
         </View>
-        {hasArtwork && <EventArtwork event={event} width={42} />}
+        {!isCompact && <EventArtwork event={event} width={42} />}
       </View>
       <View className="min-h-6 flex-row flex-wrap content-center items-center justify-between gap-2">
         <IconText icon={Users}>{attendance}</IconText>

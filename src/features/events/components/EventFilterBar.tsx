@@ -3,7 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { mergeClassNames } from '@/components/mergeClassNames';
 import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
+import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 
 import { type EventFilter, isOwnEventFilter, type OwnEventFilter } from '../eventFilters';
 
@@ -28,6 +30,9 @@ export function EventFilterBar({
   trailing,
 }: EventFilterBarProps): ReactElement {
   const isOwnFilter = isOwnEventFilter(filter);
+  const isCompact = useIsCompactLayout();
+  const isDense = isCompact && Boolean(trailing);
+  const chipClassName = isDense ? 'px-2.5' : undefined;
 
   return (
     <View className="gap-2">
@@ -37,29 +42,40 @@ export function EventFilterBar({
           role="radiogroup"
           aria-label="Filter meetups"
           showsHorizontalScrollIndicator={false}
-          contentContainerClassName="items-center gap-2 py-1 pl-5 pr-2"
+          contentContainerClassName={mergeClassNames(
+            'items-center py-1',
+            isDense ? 'gap-1 pl-3.5 pr-1' : 'gap-2 pl-5 pr-2',
+          )}
         >
-          <Chip label="All" isSelected={filter === 'all'} onPress={() => onChange('all')} />
+          <Chip
+            label="All"
+            className={chipClassName}
+            isSelected={filter === 'all'}
+            onPress={() => onChange('all')}
+          />
           {hasNearby && (
             <Chip
               label="Nearby"
-              icon={trailing ? undefined : Navigation}
+              className={chipClassName}
+              icon={trailing || isCompact ? undefined : Navigation}
               isSelected={filter === 'nearby'}
               onPress={() => onChange('nearby')}
             />
           )}
           <Chip
             label="Online"
+            className={chipClassName}
             isSelected={filter === 'online'}
             onPress={() => onChange('online')}
           />
           <Chip
             label="Mine"
+            className={chipClassName}
             isSelected={isOwnFilter}
             onPress={() => onChange(isOwnFilter ? filter : 'going')}
           />
         </ScrollView>
-        {trailing}
+        {trailing && <View className={isDense ? 'pr-3.5' : 'pr-5'}>{trailing}</View>}
       </View>
       {isOwnFilter && (
         <SegmentedControl

@@ -30,9 +30,7 @@ export function EventFormFooter({
   return (
     <>
       <SuspensionNotice activity="create or edit meetups" />
-      {isOffline && (
-        <OfflineNotice message="Offline. Reconnect to save this meetup." className="py-0" />
-      )}
+      {isOffline && <OfflineNotice message="Offline. Reconnect to save." className="py-0" />}
       {saveError && !isOffline && <Notice tone="danger" message={getErrorMessage(saveError)} />}
       {hasFieldErrors && (
         <Text variant="caption" color="danger" className="text-center">

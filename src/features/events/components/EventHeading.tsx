@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
+import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 
 import { EVENT_MODE_LABELS } from '../eventModeLabels';
 import { EventArtwork } from './EventArtwork';
@@ -17,25 +18,31 @@ interface EventHeadingProps {
 }
 
 export function EventHeading({ event, now }: EventHeadingProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const hostLink = <EventHostLink event={event} />;
+
   return (
-    <View className="flex-row items-start gap-4">
-      <EventArtwork event={event} width={80} />
-      <View className="flex-1 gap-1.5">
-        <View className="flex-row flex-wrap gap-1.5">
-          <Badge label={EVENT_MODE_LABELS[event.mode]} />
-          {event.genre !== null && <Badge label={GENRE_LABELS[event.genre]} tone="neutral" />}
-          {getEventPhase(event, now) === 'started' && (
-            <Badge label="Happening now" tone="warning" />
-          )}
+    <View className="gap-3">
+      <View className="flex-row items-start gap-4">
+        <EventArtwork event={event} width={isCompact ? 56 : 80} />
+        <View className="flex-1 gap-1.5">
+          <View className="flex-row flex-wrap gap-1.5">
+            <Badge label={EVENT_MODE_LABELS[event.mode]} />
+            {event.genre !== null && <Badge label={GENRE_LABELS[event.genre]} tone="neutral" />}
+            {getEventPhase(event, now) === 'started' && (
+              <Badge label="Happening now" tone="warning" />
+            )}
+          </View>
+          <Text
+            role="heading"
+            variant={event.title.length > LONG_TITLE_LENGTH ? 'section' : 'heading'}
+          >
+            {event.title}
+          </Text>
+          {!isCompact && hostLink}
         </View>
-        <Text
-          role="heading"
-          variant={event.title.length > LONG_TITLE_LENGTH ? 'section' : 'heading'}
-        >
-          {event.title}
-        </Text>
-        <EventHostLink event={event} />
       </View>
+      {isCompact && hostLink}
     </View>
   );
 }

@@ -18,7 +18,7 @@ const TEXTS_BY_FILTER: Record<EventFilter, { title: string; message: string }> =
   },
   nearby: {
     title: NO_EVENTS_TITLE,
-    message: `Nothing is planned within ${NEARBY_RADIUS_KM} km of you yet.`,
+    message: `Nothing is planned within ${NEARBY_RADIUS_KM} km yet.`,
   },
   online: { title: NO_EVENTS_TITLE, message: 'Nothing is planned online yet.' },
   going: { title: 'No plans yet', message: 'Meetups you join appear here.' },

@@ -60,9 +60,7 @@ export function EventMapView({ events, onShowList }: EventMapViewProps): ReactEl
           filter={filter}
           hasNearby={position !== null}
           onChange={setFilter}
-          trailing={
-            <IconButton icon={List} label="Show list" className="mr-5" onPress={onShowList} />
-          }
+          trailing={<IconButton icon={List} label="Show list" onPress={onShowList} />}
         />
       </View>
       <View

@@ -49,14 +49,6 @@ export function ImportSummary({
 
   return (
     <View className="gap-2.5">
-      <View className="flex-row gap-2.5">
-        {renderShelfTile('want', Bookmark)}
-        {renderShelfTile('reading', BookOpen)}
-      </View>
-      <View className="flex-row gap-2.5">
-        {renderShelfTile('read', BookCheck)}
-        {renderShelfTile('abandoned', BookX)}
-      </View>
       <ListGroup>
         <ListRow
           icon={FileText}
@@ -79,6 +71,18 @@ export function ImportSummary({
           />
         )}
       </ListGroup>
+      {entries.length > 0 && (
+        <>
+          <View className="flex-row gap-2.5">
+            {renderShelfTile('want', Bookmark)}
+            {renderShelfTile('reading', BookOpen)}
+          </View>
+          <View className="flex-row gap-2.5">
+            {renderShelfTile('read', BookCheck)}
+            {renderShelfTile('abandoned', BookX)}
+          </View>
+        </>
+      )}
       <IconText icon={Info}>
         Imports earn no stars and stay out of feeds. Ratings and reviews follow your list
         visibility. Private notes are not imported.

@@ -44,7 +44,7 @@ export function ProgressStep(): ReactElement {
           <Text variant="caption" color="muted" className="text-center">
             {progressText}
           </Text>
-          {!isOnline && <OfflineNotice message="Offline. It carries on when you reconnect." />}
+          {!isOnline && <OfflineNotice message="Offline. Reconnect to carry on." />}
         </View>
       )}
       {status === 'failed' && (

@@ -65,7 +65,7 @@ export function ListEmptyState({
     return (
       <EmptyState
         icon={WifiOff}
-        title="Your list isn’t on this phone yet"
+        title="Your list isn’t here yet"
         message="It loads once you’re back online. You can add books now."
         action={ADD_BOOK_ACTION}
       />

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { getCoverPalette } from '@/components/getCoverPalette';
 import { Text } from '@/components/Text';
 import { BookCover } from '@/features/books/components/BookCover';
 
@@ -24,7 +25,13 @@ export const ListEntryRow = memo(function ListEntryRow({
       className="flex-row items-center rounded-[20px] p-0"
       onPress={() => openBookDetail(book.id)}
     >
-      <BookCover book={book} width={COVER_WIDTH} borderRadius={0} />
+      {/* The cover's colour fills the column when large text makes the row taller than it. */}
+      <View
+        className="justify-center self-stretch"
+        style={{ backgroundColor: getCoverPalette(book).base }}
+      >
+        <BookCover book={book} width={COVER_WIDTH} borderRadius={0} />
+      </View>
       <View className="flex-1 gap-2 px-3.5 py-2.5">
         <View>
           <Text variant="headline" numberOfLines={2} className="leading-[20px]">

@@ -1,20 +1,22 @@
 import type { ListEntry } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { getCoverPalette } from '@/components/getCoverPalette';
 import { Glow } from '@/components/Glow';
+import { mergeClassNames } from '@/components/mergeClassNames';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
+import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { BookCover } from '@/features/books/components/BookCover';
 
 import { openBookDetail } from '../navigation';
 import { EntryProgress } from './EntryProgress';
 
-const MAX_COVER_WIDTH = 104;
-const MAX_COVER_WIDTH_RATIO = 0.26;
+const COVER_WIDTH = 102;
+const COMPACT_COVER_WIDTH = 76;
 
 interface ReadingNowCardProps {
   entry: ListEntry;
@@ -23,16 +25,18 @@ interface ReadingNowCardProps {
 
 export function ReadingNowCard({ entry, onUpdateProgress }: ReadingNowCardProps): ReactElement {
   const { book } = entry;
-  const coverWidth = Math.min(
-    MAX_COVER_WIDTH,
-    Math.round(useWindowDimensions().width * MAX_COVER_WIDTH_RATIO),
-  );
+  const isCompact = useIsCompactLayout();
   return (
-    <Card className="flex-row items-center gap-5 rounded-[28px] border-border-strong py-[18px] pl-5">
+    <Card
+      className={mergeClassNames(
+        'flex-row items-center rounded-[28px] border-border-strong py-[18px]',
+        isCompact ? 'gap-3.5' : 'gap-5 pl-5',
+      )}
+    >
       <Glow color={getCoverPalette(book).accent} />
       <PressableScale aria-label="Open book details" onPress={() => openBookDetail(book.id)}>
         <View style={{ transform: [{ rotate: '-4deg' }] }}>
-          <BookCover book={book} width={coverWidth} />
+          <BookCover book={book} width={isCompact ? COMPACT_COVER_WIDTH : COVER_WIDTH} />
         </View>
       </PressableScale>
       <View className="flex-1 gap-2.5">
@@ -44,7 +48,11 @@ export function ReadingNowCard({ entry, onUpdateProgress }: ReadingNowCardProps)
           <View className="mb-1.5 self-start rounded-full bg-text/15 px-2.5 py-1">
             <Text variant="overline">Reading now</Text>
           </View>
-          <Text variant="section" numberOfLines={3} className="leading-[24px]">
+          <Text
+            variant={isCompact ? 'headline' : 'section'}
+            numberOfLines={3}
+            className="leading-[24px]"
+          >
             {book.title}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={1}>

@@ -1,8 +1,8 @@
 import { countFinishedBooks } from '@inkgrove/domain';
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { formatCount, formatNumber } from '@/lib/formatNumbers';
 import { useSession } from '@/lib/session/useSession';
 import { useNow } from '@/lib/useNow';
@@ -10,11 +10,9 @@ import { useNow } from '@/lib/useNow';
 import { useListEntries } from './useListEntries';
 import { useReadingList } from './useReadingList';
 
-const MIN_FULL_TEXT_WIDTH = 360;
-
 /** Returns a line such as "3 of 24 books this year". */
 export function useGoalSummary(): string {
-  const { width } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const year = new Date(useNow()).getFullYear();
   const goal = useStore(useSession().userStore, (user) => user.readingGoals[year]);
   const entries = useListEntries();
@@ -25,7 +23,7 @@ export function useGoalSummary(): string {
   );
 
   if (goal !== undefined) {
-    const goalText = width < MIN_FULL_TEXT_WIDTH ? formatNumber(goal) : formatCount(goal, 'book');
+    const goalText = isCompact ? formatNumber(goal) : formatCount(goal, 'book');
     return `${formatNumber(finishedCount)} of ${goalText} this year`;
   }
   return finishedCount === 0

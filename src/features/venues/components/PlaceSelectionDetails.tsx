@@ -34,10 +34,7 @@ export function PlaceSelectionDetails({
   if (!selection) {
     return (
       <>
-        <ListRow
-          title="Meet somewhere public"
-          subtitle="Search for a place, or tap the map to drop a pin."
-        />
+        <ListRow title="Meet somewhere public" subtitle="Search, or tap the map to drop a pin." />
         <NearbyVenues venues={venues} origin={mapCenter} maxCount={2} onSelect={onSelect} />
       </>
     );
