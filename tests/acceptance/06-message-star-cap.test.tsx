@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@inkgrove/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { processNewMessage } from '../../functions/src/chat/processNewMessage';
@@ -9,8 +10,19 @@ import {
   readStoredMessages,
   waitForStars,
 } from '../support/createTestRoom';
+import { waitUntil } from '../support/waitUntil';
 
 const JOIN_STARS = 2;
+const TEST_TIMEOUT_MS = 2 * MINUTE_MS;
+
+// The cap resets at midnight UTC by the server's clock, so the test must not span that time.
+beforeAll(
+  () =>
+    waitUntil(() => DAY_MS - (Date.now() % DAY_MS) > TEST_TIMEOUT_MS, {
+      timeoutMs: 2 * TEST_TIMEOUT_MS,
+    }),
+  2 * TEST_TIMEOUT_MS,
+);
 
 test('the 11th message of a day leaves the stars unchanged', async () => {
   const room = await createTestRoom();

@@ -105,6 +105,25 @@ test('the message cap does not limit other actions', async () => {
   expect(await readStars(uid)).toBe(12);
 });
 
+test('add_book has no daily cap', async () => {
+  const { uid } = await createTestUser();
+
+  for (let index = 0; index < 11; index += 1) {
+    await awardStars(buildAward(uid, { occurredAt: LAST_MINUTE_OF_DAY }));
+  }
+
+  expect(await readStars(uid)).toBe(11);
+});
+
+test('other actions do not count toward the message cap', async () => {
+  const uid = await createUserWithMessageStars(9);
+  await awardStars(buildAward(uid, { action: 'join_room', occurredAt: LAST_MINUTE_OF_DAY }));
+
+  await awardMessage(uid);
+
+  expect(await readStars(uid)).toBe(12);
+});
+
 test('awardStars writes nothing for a user under deletion', async () => {
   const uid = createUniqueId('user');
 

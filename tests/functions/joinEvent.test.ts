@@ -28,7 +28,7 @@ test('joinEvent gives an anonymous user one seat, however often it is retried', 
 // This runs the callable's transaction directly: the emulator starts a process per concurrent call.
 test('20 simultaneous joins for 5 seats admit exactly 5', async () => {
   const event = await createTestEvent({ capacity: 5 });
-  const users = await Promise.all(Array.from({ length: 20 }, createStoredUser));
+  const users = await Promise.all(Array.from({ length: 20 }, () => createStoredUser()));
 
   const results = await Promise.allSettled(
     users.map(({ id }) => reserveSeat({ eventId: event.id, userId: id })),

@@ -6,6 +6,7 @@ import { FakeFileService } from '../../dev/fakes/FakeFileService';
 import { adminFirestore, readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createTestCustomBook } from '../support/customBooks';
+import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
@@ -17,10 +18,6 @@ const REFUSED_PICKS = [
   ['permission_denied', /Allow access in Settings/],
 ] as const;
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByLabelText(name));
-}
-
 test('the catalog is first read by Book Search, where a failure can be retried', async () => {
   const files = new FakeFileService();
   const readAssetText = jest.spyOn(files, 'readAssetText').mockRejectedValueOnce(new Error('EIO'));
@@ -30,7 +27,7 @@ test('the catalog is first read by Book Search, where a failure can be retried',
 
   fireEvent.press(screen.getByText('Add book'));
   await screen.findByText('Catalog unreachable; add the book yourself.');
-  await pressButton('Try again');
+  await pressByLabel('Try again');
 
   expect(await screen.findByText('Pride and Prejudice')).toBeOnTheScreen();
 });
@@ -42,7 +39,7 @@ test("another reader's book is added with its cover, which is deleted once the b
   const user = await createTestUser();
   const app = await renderApp({ user, initialUrl: `/books/search?query=${title}` });
   await screen.findByLabelText(`Cover of ${title}`);
-  await pressButton(`Add ${title}`);
+  await pressByLabel(`Add ${title}`);
   await screen.findByText('On your list');
   await waitUntil(() => readFields(`listEntries/${user.uid}_${bookId}`));
 
@@ -59,8 +56,8 @@ test('an existing match is offered before a custom book is created', async () =>
   await renderApp({ user, initialUrl: '/books/new?title=kurk%20mantolu%20madonna' });
   fireEvent.changeText(await screen.findByLabelText('Author'), 'Sabahattin Ali');
 
-  await pressButton('Add to Want to read');
-  await pressButton('Yes, use this book');
+  await pressByLabel('Add to Want to read');
+  await pressByLabel('Yes, use this book');
 
   const bookId = createBookId('Kürk Mantolu Madonna', 'Sabahattin Ali');
   expect(await waitUntil(() => readFields(`listEntries/${user.uid}_${bookId}`))).toMatchObject({
@@ -75,7 +72,7 @@ test('each refused photo shows its reason and keeps the form', async () => {
 
   for (const [pickResult, expectedMessage] of REFUSED_PICKS) {
     app.covers.pickResult = pickResult;
-    await pressButton('Add a cover');
+    await pressByLabel('Add a cover');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Salt');

@@ -1,15 +1,9 @@
-import { randomInt } from 'node:crypto';
-
 import { formatUtcDate, type Notification, STAR_POINTS, type StarEvent } from '@inkgrove/domain';
 
 import { createUniqueId } from './factories';
 
-const CONSONANTS = 'bcdhjmpqvwxz';
-
-/** Consonants only, so that the random part never spells a word that `handleSchema` rejects. */
 export function createUniqueHandle() {
-  const letters = Array.from({ length: 14 }, () => CONSONANTS[randomInt(CONSONANTS.length)]);
-  return `owl.${letters.join('')}`;
+  return createUniqueId('owl.');
 }
 
 export function buildStarEvent(overrides: Partial<StarEvent> & { userId: string }): StarEvent {

@@ -53,8 +53,8 @@ export async function createTestEvent({
 }
 
 /** Creates an account without a client, for a participant who calls nothing. */
-export async function createStoredUser() {
-  const user = buildUser();
+export async function createStoredUser(overrides: Partial<User> = {}) {
+  const user = buildUser(overrides);
   await createAccount(user, createUniqueEmail());
   return user;
 }

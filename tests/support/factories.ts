@@ -1,5 +1,5 @@
 // Valid documents in their parsed form. Every default id is unique, as tests share one database.
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import {
   type Book,
@@ -11,8 +11,12 @@ import {
   type User,
 } from '@inkgrove/domain';
 
+// No vowels, and no digits, which `containsSlur` reads as letters, so an id never matches a slur.
+const ID_ALPHABET = 'bcdhjmpqvwxz';
+
 export function createUniqueId(prefix = 'id') {
-  return `${prefix}${randomBytes(6).toString('hex')}`;
+  const letters = Array.from({ length: 12 }, () => ID_ALPHABET[randomInt(ID_ALPHABET.length)]);
+  return `${prefix}${letters.join('')}`;
 }
 
 export function createUniqueEmail() {

@@ -1,16 +1,14 @@
 import { type FeedItem, feedItemSchema, type User } from '@inkgrove/domain';
 
-import { createAccount } from '../../dev/seed/createAccount';
 import { getCollection, readDocuments } from '../../functions/src/lib/documents';
 import { readFields, writeDocument } from './admin';
-import { buildUser, createUniqueEmail } from './factories';
+import { createStoredUser } from './createTestEvent';
 import { buildFollow } from './socialFactories';
 import { waitUntil } from './waitUntil';
 
 /** Creates a linked account without a client. */
 export async function createLinkedAccount(overrides: Partial<User> = {}) {
-  const user = buildUser({ isAnonymous: false, ...overrides });
-  await createAccount(user, createUniqueEmail());
+  const user = await createStoredUser({ isAnonymous: false, ...overrides });
   return { ...user, uid: user.id };
 }
 

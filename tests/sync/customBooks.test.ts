@@ -69,11 +69,13 @@ test('a rejected book leaves the list with its cover, and its reason is shown', 
 
   await addCustomBook(device.session, buildDraft());
 
-  await waitUntil(() => getReadingListStore(device.session).getState().entries.length === 0);
-  expect(device.covers.savedCovers.size).toBe(0);
-  expect(toastStore.getState().toasts).toMatchObject([
-    { detail: 'You can’t post while your account is suspended.' },
-  ]);
+  await waitUntil(() => {
+    expect(getReadingListStore(device.session).getState().entries).toEqual([]);
+    expect(device.covers.savedCovers.size).toBe(0);
+    expect(toastStore.getState().toasts).toMatchObject([
+      { detail: 'You can’t post while your account is suspended.' },
+    ]);
+  });
 });
 
 test("another reader's book is found by folded prefixes of its title and author", async () => {

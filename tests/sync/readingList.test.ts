@@ -122,8 +122,8 @@ test.each([
   const user = await createTestUser();
   const { bookId } = await createTestListEntry(user);
   const device = await openOfflineDevice(user);
-  const wrongTime = Date.now() + offsetMs;
-  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(wrongTime);
+  const skewedTime = Date.now() + offsetMs;
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(skewedTime);
   await setPage(device, bookId, 150);
   nowSpy.mockRestore();
 
