@@ -1,7 +1,8 @@
-import { DEFAULT_USER_SETTINGS, userSettingsSchema } from './user';
+import { buildUser } from '../../../tests/support/factories';
+import { userSchema } from './user';
 
 test('invalid readingGoals do not make the user unreadable', () => {
-  const settings = { ...DEFAULT_USER_SETTINGS, readingGoals: { 2026: '1,2' } };
+  const user = { ...buildUser(), readingGoals: { 2026: '1,2' } };
 
-  expect(userSettingsSchema.parse(settings).readingGoals).toEqual({});
+  expect(userSchema.parse(user).readingGoals).toEqual({});
 });
