@@ -7,14 +7,11 @@ import { createTestUser } from '../support/createTestUser';
 import { createUniqueEmail, createUniqueId } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import { readSignInCode } from '../support/readSignInCode';
+import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
 import { createIncorrectCode } from '../support/signInCodes';
 import { enterCode, submitEmail, submitEmailAndCode } from '../support/submitEmailAndCode';
 import { waitUntil } from '../support/waitUntil';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(name));
-}
 
 describe('signing in', () => {
   test('an incorrect code keeps the form open, and the correct one signs in', async () => {
@@ -48,12 +45,12 @@ test('linking an address that has an account can sign in to it, with the list an
   const [owner, user] = await Promise.all([createTestUser({ isLinked: true }), createTestUser()]);
   await createTestListEntry(user, { status: 'read' });
   await renderApp({ user, initialUrl: '/settings' });
-  await pressButton('Link account');
+  await pressByLabel('Link account');
   await submitEmailAndCode(owner.email);
 
-  await pressButton('Sign in and copy my list');
+  await pressByLabel('Sign in and copy my list');
 
-  await pressButton('Profile');
+  await pressByLabel('Profile');
   expect(await screen.findByText(owner.handle)).toBeOnTheScreen();
   expect(await screen.findByLabelText('1 Read')).toBeOnTheScreen();
   expect(screen.getByLabelText('Level 1, 0 stars')).toBeOnTheScreen();
@@ -64,9 +61,9 @@ describe('signing out', () => {
     const user = await createTestUser();
     const app = await renderApp({ user, initialUrl: '/settings' });
 
-    await pressButton('Sign out');
+    await pressByLabel('Sign out');
     expect(await screen.findByText('Your data will be lost')).toBeOnTheScreen();
-    await pressButton('Sign out anyway');
+    await pressByLabel('Sign out anyway');
 
     await screen.findByLabelText('Continue anonymously');
     expect(await app.deviceStorage.getAllKeys()).toEqual([]);
@@ -79,9 +76,9 @@ describe('signing out', () => {
     await screen.findByLabelText('Sign out');
     act(() => app.connectivity.setOnline(false));
 
-    await pressButton('Sign out');
+    await pressByLabel('Sign out');
     expect(await screen.findByText(/can’t be deleted while you’re offline/)).toBeOnTheScreen();
-    await pressButton('Sign out anyway');
+    await pressByLabel('Sign out anyway');
 
     await screen.findByLabelText('Continue anonymously');
     expect(await readFields(`users/${user.uid}`)).toMatchObject({ isAnonymous: true });
@@ -97,7 +94,7 @@ describe('signing out', () => {
     await screen.findByLabelText('Undo');
     await app.restart('/settings');
 
-    await pressButton('Sign out');
+    await pressByLabel('Sign out');
 
     expect(await screen.findByText(/1 unsent change will be lost/)).toBeOnTheScreen();
   });
@@ -111,7 +108,7 @@ test('an award shows a toast and the level-up, and enters the star history', asy
   await Promise.all([screen.findByText('+1 star · Added a book'), createTestListEntry(user)]);
 
   expect(await screen.findByText('You reached level 2')).toBeOnTheScreen();
-  await pressButton('Keep going');
+  await pressByLabel('Keep going');
   expect(await screen.findByText('100 stars to level 3')).toBeOnTheScreen();
   expect(await screen.findByText('The Salt Orchard')).toBeOnTheScreen();
 });
@@ -131,11 +128,11 @@ describe('notifications', () => {
     await writeDocument(`notifications/${reply.id}`, reply);
     const app = await renderApp({ user });
 
-    await pressButton('Notifications, 1 unread');
+    await pressByLabel('Notifications, 1 unread');
     await waitUntil(
       async () => (await readFields(`notifications/${notification.id}`))?.readAt !== null,
     );
-    await pressButton(/Meetup cancelled, Gothic night/);
+    await pressByLabel(/Meetup cancelled, Gothic night/);
 
     await waitFor(() => expect(app.getPathname()).toBe(`/meetup/${notification.subjectId}`));
   });

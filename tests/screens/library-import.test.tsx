@@ -3,11 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestUser } from '../support/createTestUser';
 import { readLibraryFixture } from '../support/libraryFiles';
 import { createTestListEntry } from '../support/listEntries';
+import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false, busy: false }));
-}
 
 async function pickFile(text: string, sizeInBytes?: number) {
   const app = await renderApp({ user: await createTestUser(), initialUrl: '/import' });

@@ -1,13 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestUser } from '../support/createTestUser';
+import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 
 const ADDRESS_WARNING = 'This is an address, not a public venue. Meet somewhere open to everyone.';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openPlacePicker(services = {}) {
   await renderApp({
