@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -61,6 +62,8 @@ function createPhoneProject(displayName, preset, testMatch) {
 const SCREEN_TESTS = ['<rootDir>/tests/{acceptance,screens}/**/*.test.tsx'];
 
 module.exports = {
+  // More workers would only queue up in the emulators, which they all share.
+  maxWorkers: Math.min(3, availableParallelism()),
   // A function's first call starts a worker, and a contended transaction can take 30 s.
   testTimeout: 120_000,
   // The Firebase SDKs keep retry timers running after their apps are deleted.
