@@ -21,6 +21,18 @@ test('Welcome', async ({ openApp }) => {
   await captureScreen(page, 'auth-welcome-offline');
 });
 
+test('an account that fails to open', async ({ openApp }) => {
+  const page = await openApp();
+  await failRequests(page, 'createUser');
+  const releaseRequests = await holdRequests(page, 'createUser');
+  await page.getByRole('button', { name: 'Continue anonymously' }).click();
+  await captureScreen(page, 'auth-welcome-submitting');
+
+  releaseRequests();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'auth-session-error');
+});
+
 test('e-mail step', async ({ openApp }) => {
   const page = await openApp({ path: '/sign-in' });
   await submitEmail(page, 'ana@example');

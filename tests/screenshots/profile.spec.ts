@@ -107,6 +107,11 @@ test('handle form', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Save handle' }).click();
   await expect(page.getByText('This handle is reserved')).toBeVisible();
   await captureScreen(page, 'profile-handle-reserved');
+
+  await page.getByRole('textbox', { name: 'Your handle' }).fill('night.owl');
+  await goOffline(page);
+  await expect(page.getByText('Offline. Connect to continue.')).toBeVisible();
+  await captureScreen(page, 'profile-handle-offline');
 });
 
 for (const [state, fields, buttonName] of [

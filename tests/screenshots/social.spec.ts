@@ -96,9 +96,29 @@ for (const [name, userId, text] of [
 ] as const) {
   test(`profile, ${name}`, async ({ openApp }) => {
     const page = await openApp({ user: SEEDED_USER, path: `/reader/${userId}` });
-    await captureWhenVisible(page, text, `profile-${name}`);
+    await expect(page.getByText(text).first()).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Follow /, disabled: true })).toBeHidden();
+    await captureScreen(page, `social-profile-${name}`);
   });
 }
+
+test('reader lists, loading, empty and offline', async ({ openApp }) => {
+  const page = await openApp({ user: await createLinkedAccount(), path: '/blocked' });
+  await captureWhenVisible(page, 'You haven’t blocked anyone.', 'blocked-readers-empty');
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+
+  const releaseRequests = await holdRequests(page);
+  await pressButton(page, 'Following');
+  await captureScreen(page, 'social-following-loading');
+  releaseRequests();
+  await captureWhenVisible(page, 'You don’t follow anyone yet.', 'following-empty');
+  await pressButton(page, 'Back');
+
+  await goOffline(page);
+  await pressButton(page, 'Followers');
+  await captureWhenVisible(page, 'Try again', 'followers-offline');
+});
 
 test('an anonymous reader, loading and empty', async ({ openApp }) => {
   const page = await openApp({ user: await createTestUser() });
@@ -116,6 +136,9 @@ test('an anonymous reader, loading and empty', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Follow mira.margins' })).toBeEnabled();
   await captureScreen(page, 'social-suggestions');
+  await pressButton(page, 'Follow mira.margins');
+  await captureWhenVisible(page, 'Link an account to follow readers', 'follow-anonymous');
+  await pressButton(page, 'Not now');
   await holdRequests(page);
   await page.getByRole('link', { name: 'mira.margins' }).click();
   await captureScreen(page, 'social-profile-loading');

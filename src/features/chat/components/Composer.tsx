@@ -2,7 +2,7 @@ import { containsContactDetails, messageBodySchema, type Room } from '@inkgrove/
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement, Ref } from 'react';
-import { type TextInput, View } from 'react-native';
+import { type TextInput, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BaseTextInput } from '@/components/BaseTextInput';
@@ -23,6 +23,9 @@ import { ReplyPreview } from './ReplyPreview';
 /** A longer draft takes the whole width, and the progress chip moves below it. */
 const MAX_INLINE_LENGTH = 40;
 
+/** Above this font scale, the placeholder and the progress chip do not fit on one line. */
+const MAX_INLINE_FONT_SCALE = 1.2;
+
 interface ComposerProps {
   room: Room;
   inputRef: Ref<TextInput>;
@@ -34,7 +37,8 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
   const session = useSession();
   const { body, replyToId } = useStore(getDraftStore(session, room.id), (state) => state.value);
   const { progressPercent, isFirstTime, toggleSharing } = useProgressSharing(room);
-  const isInline = body.length <= MAX_INLINE_LENGTH;
+  const { fontScale } = useWindowDimensions();
+  const isInline = fontScale <= MAX_INLINE_FONT_SCALE && body.length <= MAX_INLINE_LENGTH;
 
   async function sendDraft(): Promise<void> {
     if (!containsContactDetails(body) || (await confirmContactDetails())) {
@@ -77,7 +81,7 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
               label={progressPercent === null ? 'No spoilers' : `At ${progressPercent}%`}
               accessibilityHint="Changes whether your message carries your progress in the book"
               hitSlop={8}
-              className="mb-2 mr-2 min-h-[30px] max-w-[50%] border-0 bg-surface-raised px-2.5"
+              className="mb-2 mr-2 min-h-[30px] border-0 bg-surface-raised px-2.5"
               onPress={toggleSharing ?? onSetProgress}
             />
           )}

@@ -7,6 +7,7 @@ import { OfflineNotice } from '@/components/OfflineNotice';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { TabHeader } from '@/components/TabHeader';
+import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { NotificationsButton } from '@/features/notifications/components/NotificationsButton';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { useNow } from '@/lib/useNow';
@@ -17,7 +18,10 @@ import { getGreeting } from '../getGreeting';
 import { useRefetchRoomsOnFocus } from '../hooks/useRefetchRoomsOnFocus';
 import { NEW_BOOK_ROOM_ACTION } from '../openRoom';
 
+const SEARCH_LABEL = 'Search books and genres';
+
 export function RoomsScreen(): ReactElement {
+  const isCompact = useIsCompactLayout();
   const [queryText, setQueryText] = useState('');
   const isOnline = useIsOnline();
   const now = useNow();
@@ -38,7 +42,8 @@ export function RoomsScreen(): ReactElement {
       <SearchField
         value={queryText}
         onChangeText={setQueryText}
-        placeholder="Search books and genres"
+        aria-label={SEARCH_LABEL}
+        placeholder={isCompact ? 'Search rooms' : SEARCH_LABEL}
         maxLength={MAX_TITLE_LENGTH}
         className="mx-5 mb-2.5"
       />

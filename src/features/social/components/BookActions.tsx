@@ -16,7 +16,7 @@ export function BookActions({ book }: { book: Book }): ReactElement {
   const { openBookRoom, openingBookId } = useOpenBookRoom();
 
   return (
-    <View className="mt-1 flex-row flex-wrap gap-2">
+    <View className="mt-1 flex-row flex-wrap gap-x-1.5 gap-y-2">
       {isOnOwnList ? (
         <Button
           label="On your list"
@@ -24,7 +24,7 @@ export function BookActions({ book }: { book: Book }): ReactElement {
           icon={Check}
           variant="text"
           size="small"
-          className="bg-primary/15 px-3.5"
+          className="bg-primary/15 px-3"
           onPress={() => openBookDetail(book.id)}
         />
       ) : (
@@ -34,6 +34,7 @@ export function BookActions({ book }: { book: Book }): ReactElement {
           icon={Plus}
           variant="outline"
           size="small"
+          className="px-3"
           onPress={() => void addBook(book)}
         />
       )}
@@ -43,6 +44,7 @@ export function BookActions({ book }: { book: Book }): ReactElement {
           aria-label={`${book.title} room`}
           variant="outline"
           size="small"
+          className="px-3"
           isLoading={openingBookId !== null}
           onPress={() => openBookRoom(book)}
         />

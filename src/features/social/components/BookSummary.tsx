@@ -1,17 +1,15 @@
 import type { Book } from '@inkgrove/domain';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 
 import { BookActions } from './BookActions';
 import { BookCoverLink } from './BookCoverLink';
 
-/** The window width, at a font scale of 1, from which both actions fit beside the cover. */
-const INLINE_ACTIONS_MIN_WIDTH = 370;
-
 /** Another reader's book: its cover, beside `children` and the viewer's actions. */
 export function BookSummary({ book, children }: PropsWithChildren<{ book: Book }>): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const hasInlineActions = width / fontScale >= INLINE_ACTIONS_MIN_WIDTH;
+  const isCompact = useIsCompactLayout();
 
   return (
     <View className="gap-2">
@@ -19,10 +17,10 @@ export function BookSummary({ book, children }: PropsWithChildren<{ book: Book }
         <BookCoverLink book={book} />
         <View className="flex-1 gap-1 self-center">
           {children}
-          {hasInlineActions && <BookActions book={book} />}
+          {!isCompact && <BookActions book={book} />}
         </View>
       </View>
-      {!hasInlineActions && <BookActions book={book} />}
+      {isCompact && <BookActions book={book} />}
     </View>
   );
 }

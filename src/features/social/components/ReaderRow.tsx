@@ -1,6 +1,6 @@
 import type { PublicProfile } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { LevelBadge } from '@/components/LevelBadge';
@@ -13,6 +13,9 @@ import { openPublicProfile } from '../navigation';
 import { FollowButton } from './FollowButton';
 import { ReaderMenu } from './ReaderMenu';
 
+/** Multiplied by the font scale. With less width, the buttons wrap below the handle. */
+const LINK_MIN_WIDTH = 130;
+
 interface ReaderRowProps {
   profile: PublicProfile;
   hasMenu?: boolean;
@@ -21,16 +24,18 @@ interface ReaderRowProps {
 export function ReaderRow({ profile, hasMenu = false }: ReaderRowProps): ReactElement {
   const { id, handle, level, readCount } = profile;
   const isOwnProfile = id === useSession().uid;
+  const { fontScale } = useWindowDimensions();
   const readCountText = `${formatNumber(readCount)} read`;
 
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row flex-wrap items-center justify-end">
       <PressableScale
         role="link"
         aria-label={handle}
         accessibilityHint={`Level ${level}, ${readCountText}`}
         pressedScale={0.985}
         className="flex-1 flex-row items-center gap-2.5 py-2.5 pr-1"
+        style={{ minWidth: LINK_MIN_WIDTH * fontScale }}
         onPress={() => openPublicProfile(id)}
       >
         <Avatar userId={id} handle={handle} size={40} />
@@ -46,12 +51,14 @@ export function ReaderRow({ profile, hasMenu = false }: ReaderRowProps): ReactEl
           </View>
         </View>
       </PressableScale>
-      {!isOwnProfile && <FollowButton profile={profile} size="small" />}
-      {hasMenu && (
-        <View className="-mr-3">
-          <ReaderMenu profile={profile} variant="muted" />
-        </View>
-      )}
+      <View className="flex-row items-center">
+        {!isOwnProfile && <FollowButton profile={profile} size="small" />}
+        {hasMenu && (
+          <View className="-mr-3">
+            <ReaderMenu profile={profile} variant="muted" />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
