@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { NotFoundState } from '@/components/NotFoundState';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
-import { ERROR_MESSAGES } from '@/lib/errorMessages';
 import { useSession } from '@/lib/session/useSession';
 
 import { useEvent } from '../hooks/useEvent';
@@ -37,7 +36,7 @@ export function EventLoader({
       {event === null ? (
         <NotFoundState title="Meetup not found" />
       ) : (
-        <NotFoundState title="For the host only" message={ERROR_MESSAGES.not_event_host} />
+        <NotFoundState title="For the host only" message="Another reader hosts this meetup." />
       )}
     </ScrollScreen>
   );

@@ -53,7 +53,11 @@ export function ImportSummary({
         <ListRow
           icon={FileText}
           title={fileName}
-          subtitle={`${formatCount(entries.length, 'book')} to add, ${formatNumber(catalogCount)} found in our catalog`}
+          subtitle={
+            entries.length === 0
+              ? 'Nothing new to import'
+              : `${formatCount(entries.length, 'book')} to add, ${formatNumber(catalogCount)} found in our catalog`
+          }
         />
         {plan.existingCount > 0 && (
           <ListRow

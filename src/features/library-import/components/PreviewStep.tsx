@@ -52,7 +52,8 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
   const entries = preview
     ? preview.newEntries.concat(shouldRestore ? preview.restorableEntries : [])
     : [];
-  const needsDateOrder = Boolean(preview?.ambiguousDate) && options.dateOrder === undefined;
+  const needsDateOrder =
+    entries.length > 0 && Boolean(preview?.ambiguousDate) && options.dateOrder === undefined;
   const startMutation = useMutation({
     mutationFn: (selectedEntries: ListEntry[]) => {
       if (listLength + selectedEntries.length > MAX_LIST_ENTRIES) {
@@ -136,16 +137,16 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
                 Choose how the dates are written first.
               </Text>
             )}
-            <Button
-              label={
-                entries.length === 0
-                  ? 'Nothing new to import'
-                  : `Import ${formatCount(entries.length, 'book')}`
-              }
-              disabled={entries.length === 0 || needsDateOrder}
-              isLoading={startMutation.isPending || isPlaceholderData}
-              onPress={() => startMutation.mutate(entries)}
-            />
+            {entries.length === 0 ? (
+              <Button label="Choose another file" variant="secondary" onPress={onClose} />
+            ) : (
+              <Button
+                label={`Import ${formatCount(entries.length, 'book')}`}
+                disabled={needsDateOrder}
+                isLoading={startMutation.isPending || isPlaceholderData}
+                onPress={() => startMutation.mutate(entries)}
+              />
+            )}
           </>
         )
       }

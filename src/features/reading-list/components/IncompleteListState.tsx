@@ -7,13 +7,21 @@ import { runInBackground } from '@/lib/reportError';
 import { useIsListLoading } from '../hooks/useIsListLoading';
 import { useReadingList } from '../hooks/useReadingList';
 
+interface IncompleteListStateProps {
+  errorMessage: string;
+  skeleton?: ReactElement;
+}
+
 /** The loading or error state of a screen that needs the whole list, until `isComplete`. */
-export function IncompleteListState({ errorMessage }: { errorMessage: string }): ReactElement {
+export function IncompleteListState({
+  errorMessage,
+  skeleton = <CardSkeletons />,
+}: IncompleteListStateProps): ReactElement {
   const isLoading = useIsListLoading();
   const restartSync = useReadingList((state) => state.restartSync);
 
   if (isLoading) {
-    return <CardSkeletons />;
+    return skeleton;
   }
   return (
     <ErrorState

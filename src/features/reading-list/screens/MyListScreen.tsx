@@ -88,7 +88,8 @@ export function MyListScreen(): ReactElement {
       />
       <ListOfflineNotice className="pb-3 pt-0" />
       <EntryList
-        key={status}
+        // Another status or query starts at scroll offset 0.
+        key={`${status}:${query}`}
         entries={rowEntries}
         abandonedEntries={status === 'reading' ? sections.abandoned.entries : []}
         isSearching={isSearching}

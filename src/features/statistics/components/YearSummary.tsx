@@ -16,16 +16,28 @@ import { MonthChart } from './MonthChart';
 interface YearSummaryProps {
   year: number;
   statistics: YearStatistics;
+  /** The latest year before `year` in which a book was finished. */
+  earlierYear: number | undefined;
+  onSelectYear: (year: number) => void;
 }
 
-export function YearSummary({ year, statistics }: YearSummaryProps): ReactElement {
+export function YearSummary({
+  year,
+  statistics,
+  earlierYear,
+  onSelectYear,
+}: YearSummaryProps): ReactElement {
   if (statistics.bookCount === 0) {
     return (
       <EmptyState
         icon={ChartColumn}
         title={`No books finished in ${year}`}
         message="Finish one and your months, pages and genres appear here."
-        action={{ label: 'Go to My List', onPress: () => router.dismissTo('/list') }}
+        action={
+          earlierYear === undefined
+            ? { label: 'Go to My List', onPress: () => router.dismissTo('/list') }
+            : { label: `See ${earlierYear}`, onPress: () => onSelectYear(earlierYear) }
+        }
       />
     );
   }

@@ -19,6 +19,7 @@ import { formatCount } from '@/lib/formatNumbers';
 import { useNow } from '@/lib/useNow';
 
 import { GoalCard } from '../components/GoalCard';
+import { StatisticsSkeleton } from '../components/StatisticsSkeleton';
 import { YearSummary } from '../components/YearSummary';
 
 export function StatisticsScreen(): ReactElement {
@@ -34,7 +35,10 @@ export function StatisticsScreen(): ReactElement {
   function renderContent(): ReactElement {
     if (!isComplete) {
       return (
-        <IncompleteListState errorMessage="Statistics need your whole list, and it hasn’t loaded. Check your connection." />
+        <IncompleteListState
+          skeleton={<StatisticsSkeleton />}
+          errorMessage="Statistics need your whole list, and it hasn’t loaded. Check your connection."
+        />
       );
     }
     return (
@@ -59,7 +63,12 @@ export function StatisticsScreen(): ReactElement {
           </ScrollView>
         )}
         <GoalCard year={year} finishedCount={statistics.bookCount} now={now} />
-        <YearSummary year={year} statistics={statistics} />
+        <YearSummary
+          year={year}
+          statistics={statistics}
+          earlierYear={years.find((option) => option < year)}
+          onSelectYear={setYear}
+        />
         {undatedCount > 0 && (
           <IconText icon={Info}>
             Not counted in any year: {formatCount(undatedCount, 'book')} without a finish date.
