@@ -1,10 +1,13 @@
 import { type Event, getEventPlace, isEventOpen } from '@inkgrove/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 
 import type { EventRole } from '../eventRole';
 import { formatEventDate, formatEventTimeRange } from '../formatEventTimes';
@@ -27,7 +30,20 @@ export function EventLogisticsCard({
 }: EventLogisticsCardProps): ReactElement {
   const onlineUrl = useOnlineUrl(event, userRole === 'host' || userRole === 'attendee');
   const { addToCalendar } = useEventSharing(event);
+  const isCompact = useIsCompactLayout();
   const place = getEventPlace(event);
+  const handleAdd = (): void => addToCalendar(onlineUrl.data ?? null);
+  const calendarButton = isCompact ? (
+    <IconButton icon={CalendarPlus} label="Add to calendar" size="small" onPress={handleAdd} />
+  ) : (
+    <Button
+      label="Add"
+      aria-label="Add to calendar"
+      variant="outline"
+      size="small"
+      onPress={handleAdd}
+    />
+  );
 
   return (
     <ListGroup>
@@ -35,17 +51,7 @@ export function EventLogisticsCard({
         icon={Calendar}
         title={formatEventDate(event, now)}
         subtitle={formatEventTimeRange(event)}
-        trailing={
-          isEventOpen(event, now) && (
-            <Button
-              label="Add"
-              aria-label="Add to calendar"
-              variant="outline"
-              size="small"
-              onPress={() => addToCalendar(onlineUrl.data ?? null)}
-            />
-          )
-        }
+        trailing={isEventOpen(event, now) && calendarButton}
       />
       {place ? <EventVenueSection place={place} /> : <EventLinkRow onlineUrl={onlineUrl} />}
     </ListGroup>
