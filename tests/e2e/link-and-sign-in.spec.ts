@@ -1,16 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { createUniqueHandle } from '../support/accountFactories';
+import { clickButton } from '../support/browser/clickButton';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { submitEmailAndCode } from '../support/browser/signInForm';
 import { createTestUser } from '../support/createTestUser';
 import { createUniqueEmail } from '../support/factories';
 import { expireResendInterval } from '../support/signInCodes';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
@@ -27,43 +24,43 @@ test('a reader who links, signs out and signs in finds the same list and stars',
   await test.step('start anonymously and earn a star', async () => {
     await expect(page.getByRole('button', { name: 'Continue anonymously' })).toBeVisible();
     await expectNoSeriousAxeViolations(page);
-    await pressButton(page, 'Continue anonymously');
+    await clickButton(page, 'Continue anonymously');
     await openTab(page, 'My List');
-    await pressButton(page, 'Add book');
+    await clickButton(page, 'Add book');
     await page.getByRole('searchbox').fill('Frankenstein');
-    await pressButton(page, 'Add Frankenstein');
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Add Frankenstein');
+    await clickButton(page, 'Back');
     await openTab(page, 'Profile');
     await expect(page.getByLabel('Level 1, 1 star')).toBeVisible();
   });
 
   await test.step('link by a mailed code, after trying an address that has an account', async () => {
-    await pressButton(page, 'Link account');
+    await clickButton(page, 'Link account');
     await submitEmailAndCode(page, otherUser.email);
-    await pressButton(page, 'Use another address');
+    await clickButton(page, 'Use another address');
     await submitEmailAndCode(page, email);
   });
 
   await test.step('make the list private and choose a handle', async () => {
-    await pressButton(page, 'List visibility');
+    await clickButton(page, 'List visibility');
     await page.getByRole('radio', { name: 'Private' }).click();
-    await pressButton(page, 'Choose a handle');
+    await clickButton(page, 'Choose a handle');
     await page.getByRole('textbox', { name: 'Your handle' }).fill(otherUser.handle);
-    await pressButton(page, 'Save handle');
+    await clickButton(page, 'Save handle');
     await expect(page.getByText('That handle is taken.')).toBeVisible();
     await page.getByRole('textbox', { name: 'Your handle' }).fill(expectedHandle);
-    await pressButton(page, 'Save handle');
+    await clickButton(page, 'Save handle');
   });
 
   await test.step('sign out', async () => {
-    await pressButton(page, 'Settings');
-    await pressButton(page, 'Sign out');
+    await clickButton(page, 'Settings');
+    await clickButton(page, 'Sign out');
     await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
   });
 
   await test.step('sign in with another spelling of the address', async () => {
     await expireResendInterval(email);
-    await pressButton(page, 'Sign in / Create account');
+    await clickButton(page, 'Sign in / Create account');
     await submitEmailAndCode(page, ` ${email.toUpperCase()} `);
   });
 

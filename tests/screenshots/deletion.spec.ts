@@ -1,7 +1,7 @@
 import { captureScreen } from '../support/browser/captureScreen';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
-import { failRequests, goOffline, goOnline } from '../support/browser/network';
+import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
 
 test('delete my data', async ({ openApp }) => {
@@ -26,8 +26,12 @@ test('delete my data', async ({ openApp }) => {
   await captureScreen(page, 'deletion-error');
 
   await restoreRequests();
+  const releaseRequests = await holdRequests(page, 'requestDeletion');
   await deleteButton.click();
   await confirmButton.click();
+  await captureScreen(page, 'deletion-submitting');
+
+  releaseRequests();
   await expect(page.getByText('Your account is deleted.')).toBeVisible();
   await captureScreen(page, 'deletion-done');
 });

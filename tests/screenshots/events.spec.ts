@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { getReaderId } from '../../dev/seed/readers';
 import { captureScreen } from '../support/browser/captureScreen';
+import { clickButton } from '../support/browser/clickButton';
 import { expect, test } from '../support/browser/fixtures';
 import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { createTestEvent } from '../support/createTestEvent';
@@ -11,10 +12,6 @@ import { createTestUser } from '../support/createTestUser';
 import { buildUser } from '../support/factories';
 
 test.use({ timezoneId: 'Europe/Istanbul' });
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 function selectFilter(page: Page, name: string) {
   return page.getByRole('radio', { name }).click();
@@ -37,7 +34,7 @@ test.describe('with location on', () => {
     const page = await openApp({ user, path: '/meetups' });
     await selectFilter(page, 'Nearby');
     await captureWithText(page, / km$/, 'nearby');
-    await pressButton(page, 'Show map');
+    await clickButton(page, 'Show map');
     await captureWithText(page, /^1 of \d+\+?$/, 'map');
     await selectFilter(page, 'Online');
     await captureWithText(page, 'no pin on the map', 'map-online');
@@ -56,7 +53,7 @@ test.describe('far from every meetup', () => {
     const page = await openApp({ user, path: '/meetups' });
     await selectFilter(page, 'Nearby');
     await captureWithText(page, 'Create the first meetup.', 'nearby-empty');
-    await pressButton(page, 'Show map');
+    await clickButton(page, 'Show map');
     await expect(page.getByTestId('browser-map')).toBeVisible();
     await captureScreen(page, 'events-map-empty');
   });
@@ -78,7 +75,7 @@ test('list states', async ({ openApp }) => {
   await captureWithText(page, 'Host a meetup', 'list-empty');
   await page.getByRole('tab', { name: 'Past' }).click();
   await captureWithText(page, 'An evening at Thornfield', 'list-past');
-  await pressButton(page, /^An evening at Thornfield/);
+  await clickButton(page, /^An evening at Thornfield/);
   await captureWithText(page, 'You earned', 'detail-ended');
 });
 
@@ -112,10 +109,10 @@ test('detail, loading and error', async ({ openApp }) => {
 test('detail on the waitlist, and its report sheet', async ({ openApp }) => {
   const event = await createTestEvent({ capacity: 8, attendeeCount: 8, genre: 'horror' });
   const page = await openApp({ user: await createTestUser(), path: `/meetup/${event.id}` });
-  await pressButton(page, 'Join waitlist');
+  await clickButton(page, 'Join waitlist');
   await captureWithText(page, 'You’re on the waitlist', 'detail-waitlisted');
-  await pressButton(page, 'More options');
-  await pressButton(page, 'Report meetup');
+  await clickButton(page, 'More options');
+  await clickButton(page, 'Report meetup');
   await captureWithText(page, 'Report this meetup', 'detail-report');
 });
 
@@ -145,20 +142,20 @@ test('host screens with the longest text', async ({ openApp }) => {
   await selectFilter(page, 'Mine');
   await page.getByRole('tab', { name: 'Hosting' }).click();
   await captureWithText(page, event.title, 'list-long');
-  await pressButton(page, /^The exceedingly/);
+  await clickButton(page, /^The exceedingly/);
   await captureWithText(page, 'Check in attendees', 'detail-host-long');
-  await pressButton(page, 'Check in attendees');
-  await pressButton(page, 'Check in Reader-4821');
+  await clickButton(page, 'Check in attendees');
+  await clickButton(page, 'Check in Reader-4821');
   await captureWithText(page, '1 of 3 checked in', 'attendees');
-  await pressButton(page, 'Remove deniz.okur');
+  await clickButton(page, 'Remove deniz.okur');
   await captureWithText(page, 'Remove deniz.okur?', 'attendees-remove-dialog');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'More options');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'More options');
   await captureWithText(page, 'Schedule next', 'detail-host-menu');
-  await pressButton(page, 'Cancel meetup');
+  await clickButton(page, 'Cancel meetup');
   await captureWithText(page, 'Cancel this meetup?', 'detail-cancel-dialog');
-  await pressButton(page, 'Yes, cancel it');
+  await clickButton(page, 'Yes, cancel it');
   await captureWithText(page, 'This meetup was cancelled.', 'detail-cancelled');
 });
 
@@ -166,10 +163,10 @@ test('host screens before anyone joins', async ({ openApp }) => {
   const host = await createTestUser({ isLinked: true });
   const event = await createTestEvent({ host });
   const page = await openApp({ user: host, path: `/meetup/${event.id}` });
-  await pressButton(page, 'Attendees');
+  await clickButton(page, 'Attendees');
   await captureWithText(page, 'Nobody has joined yet', 'attendees-empty');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Edit');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Edit');
   await captureWithText(page, 'Save changes', 'form-edit');
 });
 
@@ -179,21 +176,21 @@ test('form states', async ({ openApp }) => {
     path: '/meetup/new',
   });
   await captureWithText(page, 'Pick place', 'form');
-  await pressButton(page, 'Create meetup');
+  await clickButton(page, 'Create meetup');
   await captureWithText(page, 'Pick a public place', 'form-invalid');
   await page.getByRole('textbox', { name: 'Title' }).fill('Dune, first half only');
   await page.getByRole('tab', { name: 'Online' }).click();
   await page.getByRole('textbox', { name: 'Online link' }).fill('https://meet.example.com/dune');
-  await pressButton(page, /^Genre/);
+  await clickButton(page, /^Genre/);
   await captureWithText(page, 'Sci-Fi', 'form-genre');
   await page.getByRole('radio', { name: 'Sci-Fi' }).click();
-  await pressButton(page, /^Book/);
+  await clickButton(page, /^Book/);
   await page.getByLabel('Search by title or author').fill('dune');
   await captureWithText(page, 'Frank Herbert', 'form-book');
-  await pressButton(page, 'Dune by Frank Herbert');
+  await clickButton(page, 'Dune by Frank Herbert');
   await failRequests(page, 'createEvent');
   const releaseRequests = await holdRequests(page, 'createEvent');
-  await pressButton(page, 'Create meetup');
+  await clickButton(page, 'Create meetup');
   await captureScreen(page, 'events-form-submitting');
   releaseRequests();
   await captureWithText(page, 'can’t be reached', 'form-error');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/browser/captureScreen';
+import { clickButton } from '../support/browser/clickButton';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { createTestUser } from '../support/createTestUser';
@@ -9,18 +10,14 @@ async function createHostOptions() {
   return { user: await createTestUser({ isLinked: true }), path: '/meetup/new' };
 }
 
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 async function selectSearchResult(page: Page, name: string) {
   await page.getByRole('searchbox').fill(name);
-  await pressButton(page, name);
+  await clickButton(page, name);
 }
 
 test('place picker: start, search, address, venue and dropped pin', async ({ openApp }) => {
   const page = await openApp(await createHostOptions());
-  await pressButton(page, /Pick place/);
+  await clickButton(page, /Pick place/);
   await expect(page.getByTestId('browser-map')).toBeVisible();
   await captureScreen(page, 'place-picker');
 
@@ -36,7 +33,7 @@ test('place picker: start, search, address, venue and dropped pin', async ({ ope
   await captureScreen(page, 'place-picker-address');
   await expectNoSeriousAxeViolations(page);
 
-  await pressButton(page, 'Museum: SALT Galata');
+  await clickButton(page, 'Museum: SALT Galata');
   await expect(page.getByText('Museum · Karaköy, Istanbul')).toBeVisible();
   await captureScreen(page, 'place-picker-venue');
 
@@ -45,14 +42,14 @@ test('place picker: start, search, address, venue and dropped pin', async ({ ope
   await captureScreen(page, 'place-picker-dropped-pin');
 
   await page.getByLabel('Name of the place').fill('12 Elm Street');
-  await pressButton(page, 'Use this place');
+  await clickButton(page, 'Use this place');
   await expect(page.getByText(/This is an address/)).toBeVisible();
   await captureScreen(page, 'place-picker-invalid-name');
 });
 
 test('place picker: an inland city, its region and an unlisted town', async ({ openApp }) => {
   const page = await openApp(await createHostOptions());
-  await pressButton(page, /Pick place/);
+  await clickButton(page, /Pick place/);
   await expect(page.getByTestId('browser-map')).toBeVisible();
 
   await selectSearchResult(page, 'Neues Museum');
@@ -71,11 +68,11 @@ test('place picker: the venue list and the tiles fail to load', async ({ openApp
   await page.route(/venues.*inkdata/, (route) => route.abort(), { times: 1 });
   await page.route(/inktiles/, (route) => route.abort());
 
-  await pressButton(page, /Pick place/);
+  await clickButton(page, /Pick place/);
   await expect(page.getByText('We couldn’t open the list of places.')).toBeVisible();
   await captureScreen(page, 'place-picker-error');
 
-  await pressButton(page, 'Try again');
+  await clickButton(page, 'Try again');
   await expect(page.getByRole('button', { name: 'Reload map' })).toBeVisible();
   await captureScreen(page, 'map-error');
 });

@@ -150,6 +150,10 @@ test('report sheet, and the queue for a reader', async ({ openApp }) => {
   await captureScreen(page, 'moderation-report-offline');
 
   await goOnline(page);
+  await holdRequests(page, 'createReport');
+  await sendButton.click();
+  await captureScreen(page, 'moderation-report-submitting');
+
   await page.goto('/moderation');
   await expect(page.getByText('For moderators only')).toBeVisible();
   await captureScreen(page, 'moderation-not-allowed');

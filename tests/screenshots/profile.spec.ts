@@ -6,7 +6,7 @@ import { writeDocument } from '../support/admin';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
-import { goOffline, holdRequests } from '../support/browser/network';
+import { goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
 import { createTestListEntry } from '../support/listEntries';
 
@@ -112,6 +112,11 @@ test('handle form', async ({ openApp }) => {
   await goOffline(page);
   await expect(page.getByText('Offline. Connect to continue.')).toBeVisible();
   await captureScreen(page, 'profile-handle-offline');
+
+  await goOnline(page);
+  await holdRequests(page, 'changeHandle');
+  await page.getByRole('button', { name: 'Save handle' }).click();
+  await captureScreen(page, 'profile-handle-submitting');
 });
 
 for (const [state, fields, buttonName] of [

@@ -52,3 +52,18 @@ test('rooms: none joined, loading, offline and a new room', async ({ openApp }) 
   await expect(page.getByRole('button', { name: /^Jane Eyre by/ })).toBeVisible();
   await captureScreen(page, 'rooms-new-offline');
 });
+
+for (const listName of ['active', 'genres']) {
+  test(`the ${listName} list, loading and offline`, async ({ openApp }) => {
+    const page = await openApp({ user: await createTestUser() });
+    await expect(page.getByText('Join a room to start talking.')).toBeVisible();
+
+    await holdRequests(page);
+    await page.goto(`/rooms/${listName}`);
+    await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+    await captureScreen(page, `rooms-${listName}-loading`);
+
+    await goOffline(page);
+    await captureScreen(page, `rooms-${listName}-offline`);
+  });
+}

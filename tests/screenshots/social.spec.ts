@@ -5,9 +5,10 @@ import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { getReaderId } from '../../dev/seed/readers';
 import { writeDocument } from '../support/admin';
 import { captureScreen } from '../support/browser/captureScreen';
+import { clickButton } from '../support/browser/clickButton';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
-import { goOffline, holdRequests } from '../support/browser/network';
+import { goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook } from '../support/factories';
 import { createLinkedAccount, createTestFollow } from '../support/feeds';
@@ -38,10 +39,6 @@ async function captureWhenVisible(page: Page, text: string | RegExp, name: strin
   await captureScreen(page, `social-${name}`);
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
 test('feed, online and offline', async ({ openApp }) => {
   const user = await createLinkedAccount();
   for (const [index, [actorHandle, title, fields]] of FEED_CONTENTS.entries()) {
@@ -70,7 +67,7 @@ test('search and Following', async ({ openApp }) => {
   await captureWhenVisible(page, 'Unfollow', 'search');
   await page.getByRole('searchbox').fill('zzz');
   await captureWhenVisible(page, 'No readers found', 'search-empty');
-  await pressButton(page, 'Clear search');
+  await clickButton(page, 'Clear search');
 
   await page.getByRole('link', { name: 'Following' }).click();
   await captureWhenVisible(page, 'Unfollow', 'following');
@@ -84,7 +81,7 @@ test('a shared list', async ({ openApp }) => {
   await page.getByRole('tab', { name: /^Read \d/ }).click();
   await page.getByText(/^Fourth time through/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'social-profile-reviews');
-  await pressButton(page, 'Report review');
+  await clickButton(page, 'Report review');
   await captureWhenVisible(page, /^Spam/, 'report-review');
 });
 
@@ -105,19 +102,21 @@ for (const [name, userId, text] of [
 test('reader lists, loading, empty and offline', async ({ openApp }) => {
   const page = await openApp({ user: await createLinkedAccount(), path: '/blocked' });
   await captureWhenVisible(page, 'You haven’t blocked anyone.', 'blocked-readers-empty');
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await page.getByRole('tab', { name: 'Profile' }).click();
 
   const releaseRequests = await holdRequests(page);
-  await pressButton(page, 'Following');
+  await clickButton(page, 'Following');
   await captureScreen(page, 'social-following-loading');
   releaseRequests();
   await captureWhenVisible(page, 'You don’t follow anyone yet.', 'following-empty');
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
 
   await goOffline(page);
-  await pressButton(page, 'Followers');
+  await clickButton(page, 'Followers');
   await captureWhenVisible(page, 'Try again', 'followers-offline');
+  await goOnline(page);
+  await captureWhenVisible(page, 'No followers yet.', 'followers-empty');
 });
 
 test('an anonymous reader, loading and empty', async ({ openApp }) => {
@@ -131,14 +130,14 @@ test('an anonymous reader, loading and empty', async ({ openApp }) => {
 
   await page.getByRole('link', { name: 'Following' }).click();
   await captureWhenVisible(page, 'You’re reading anonymously.', 'following-anonymous');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Find readers');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Find readers');
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Follow mira.margins' })).toBeEnabled();
   await captureScreen(page, 'social-suggestions');
-  await pressButton(page, 'Follow mira.margins');
+  await clickButton(page, 'Follow mira.margins');
   await captureWhenVisible(page, 'Link an account to follow readers', 'follow-anonymous');
-  await pressButton(page, 'Not now');
+  await clickButton(page, 'Not now');
   await holdRequests(page);
   await page.getByRole('link', { name: 'mira.margins' }).click();
   await captureScreen(page, 'social-profile-loading');
@@ -161,15 +160,15 @@ test('extreme content and blocking', async ({ openApp }) => {
   await captureWhenVisible(page, 'Read more', 'feed-extreme');
 
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, 'Followers');
+  await clickButton(page, 'Followers');
   await expect(page.getByRole('button', { name: `Follow ${LONG_HANDLE}` })).toBeEnabled();
   await captureScreen(page, 'social-followers');
   await page.getByRole('link', { name: LONG_HANDLE }).click();
   await expect(page.getByText('For followers only.')).toBeVisible();
-  await pressButton(page, `More options for ${LONG_HANDLE}`);
-  await pressButton(page, `Block ${LONG_HANDLE}`);
+  await clickButton(page, `More options for ${LONG_HANDLE}`);
+  await clickButton(page, `Block ${LONG_HANDLE}`);
   await captureWhenVisible(page, /They aren’t told/, 'block-dialog');
-  await pressButton(page, 'Block');
+  await clickButton(page, 'Block');
   await captureWhenVisible(page, 'You blocked this reader.', 'profile-blocked');
   await page.goto('/blocked');
   await captureWhenVisible(page, 'Unblock', 'blocked-readers');
