@@ -4,6 +4,7 @@ import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import type { FirebaseClient } from '@/lib/firebase/FirebaseClient';
+import { createFirestoreSettings } from '@/services/firebase/createFirestoreSettings';
 
 import { connectToEmulators } from '../../dev/emulators/connectToEmulators';
 import {
@@ -28,7 +29,7 @@ export function createTestFirebaseClient(
   const app = initializeApp({ ...EMULATOR_FIREBASE_OPTIONS, projectId }, appName);
   const firebase = {
     auth: initializeAuth(app, { persistence }),
-    firestore: initializeFirestore(app, FIRESTORE_SETTINGS),
+    firestore: initializeFirestore(app, { ...createFirestoreSettings(), ...FIRESTORE_SETTINGS }),
     functions: getFunctions(app),
   };
   connectToEmulators(firebase, LOOPBACK_HOST);

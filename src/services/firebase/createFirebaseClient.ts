@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth, type Persistence } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import type { FirebaseClient } from '@/lib/firebase/FirebaseClient';
+
+import { createFirestoreSettings } from './createFirestoreSettings';
 
 export function createFirebaseClient(
   options: FirebaseOptions,
@@ -13,7 +15,7 @@ export function createFirebaseClient(
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, createFirestoreSettings()),
     functions: getFunctions(app),
   };
 }
