@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import type { ListEntry, ReadingDates } from '../reading-list/listEntry';
+import { forEachInSlices } from '../search/forEachInSlices';
 import { type Column, COLUMN_HEADERS, COLUMNS } from './columns';
 import { getShelf, SHELF_LABELS } from './importedEntry';
 import { UNKNOWN_DATE } from './splitDateRanges';
@@ -39,10 +40,29 @@ function formatCells(entry: ListEntry): Record<Column, string | number | null> {
   };
 }
 
+function formatLine(getCell: (column: Column) => string | number | null): string {
+  return Papa.unparse([COLUMNS.map(getCell)], { quotes: true });
+}
+
+function formatEntryLine(entry: ListEntry): string {
+  const cells = formatCells(entry);
+  return formatLine((column) => cells[column]);
+}
+
+function joinEntryLines(entryLines: string[]): string {
+  const headerLine = formatLine((column) => COLUMN_HEADERS[column][0]);
+  // Excel reads a file as UTF-8 only when it starts with the byte order mark.
+  return Papa.BYTE_ORDER_MARK + [headerLine, ...entryLines].join('\r\n');
+}
+
 /** Returns a CSV that `parseLibraryExport` reads back without loss. */
 export function formatLibraryExport(entries: readonly ListEntry[]): string {
-  const fields = COLUMNS.map((column) => COLUMN_HEADERS[column][0]);
-  const data = entries.map(formatCells).map((cells) => COLUMNS.map((column) => cells[column]));
-  // Excel reads a file as UTF-8 only when it starts with the byte order mark.
-  return Papa.BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { quotes: true });
+  return joinEntryLines(entries.map(formatEntryLine));
+}
+
+/** `formatLibraryExport` for a screen: it yields to the event loop between rows. */
+export async function formatLibraryExportInSlices(entries: readonly ListEntry[]): Promise<string> {
+  const entryLines: string[] = [];
+  await forEachInSlices(entries, (entry) => entryLines.push(formatEntryLine(entry)));
+  return joinEntryLines(entryLines);
 }

@@ -1,4 +1,4 @@
-import { formatLibraryExport, formatLocalDate, sortListEntries } from '@inkgrove/domain';
+import { formatLibraryExportInSlices, formatLocalDate, sortListEntries } from '@inkgrove/domain';
 
 import { showErrorToast } from '@/components/showErrorToast';
 import { showToast } from '@/components/toasts';
@@ -24,12 +24,9 @@ export function useExportLibrary(): () => void {
       showToast({ message: 'Your list is empty, so there is nothing to export.' });
       return;
     }
-    files
-      .shareFile({
-        name: `inkgrove-library-${formatLocalDate(session.clock.getTime())}.csv`,
-        mimeType: 'text/csv',
-        text: formatLibraryExport(sortListEntries(entries, 'title')),
-      })
+    const name = `inkgrove-library-${formatLocalDate(session.clock.getTime())}.csv`;
+    formatLibraryExportInSlices(sortListEntries(entries, 'title'))
+      .then((text) => files.shareFile({ name, mimeType: 'text/csv', text }))
       .catch(showErrorToast);
   };
 }
