@@ -25,9 +25,8 @@ const RULES = readFileSync(path.join(__dirname, '../../firestore.rules'), 'utf8'
 
 /** Affects only this file's own project. */
 async function loadRules(content: string) {
-  const { FIRESTORE_EMULATOR_HOST, GCLOUD_PROJECT } = process.env;
   const response = await fetch(
-    `http://${FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${GCLOUD_PROJECT}:securityRules`,
+    `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${process.env.GCLOUD_PROJECT}:securityRules`,
     { method: 'PUT', body: JSON.stringify({ rules: { files: [{ content }] } }) },
   );
   expect(response.status).toBe(200);
