@@ -142,3 +142,17 @@ test('the host checks in an attendee', async () => {
 
   expect(await screen.findByText('Checked in')).toBeOnTheScreen();
 });
+
+test('the handle of a linked attendee opens their profile', async () => {
+  const [host, attendee] = await Promise.all([
+    createTestUser({ isLinked: true }),
+    createTestUser({ isLinked: true }),
+  ]);
+  const event = await createTestEvent({ host, attendees: [attendee] });
+  const app = await renderApp({ user: host, initialUrl: `/meetup/${event.id}/attendees` });
+
+  await pressByLabel(attendee.handle);
+
+  await screen.findByLabelText(`Follow ${attendee.handle}`);
+  expect(app.getPathname()).toBe(`/reader/${attendee.uid}`);
+});

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestUser } from '../support/createTestUser';
+import { buildBook } from '../support/factories';
 import { readLibraryFixture } from '../support/libraryFiles';
 import { createTestListEntry } from '../support/listEntries';
 import { pressButton } from '../support/pressButton';
@@ -69,4 +70,16 @@ test('a yearly goal set in Statistics counts the books finished this year', asyn
   expect(
     await screen.findByRole('progressbar', { name: 'Goal progress' }),
   ).toHaveAccessibilityValue({ now: 25 });
+});
+
+test('Export my list shares a CSV file of the list', async () => {
+  const user = await createTestUser();
+  await createTestListEntry(user, { book: buildBook({ title: 'Kindred' }) });
+  const app = await renderApp({ user, initialUrl: '/list' });
+  await screen.findByRole('tab', { name: 'Want to read 1' });
+  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+
+  await pressButton('Export my list');
+
+  await waitFor(() => expect(app.files.sharedFiles[0]?.text).toContain('"Kindred"'));
 });

@@ -1,5 +1,6 @@
 import {
   type CodeSubmission,
+  emptyObjectSchema,
   mergeAccountContract,
   requestCodeContract,
   requestDeletionContract,
@@ -9,7 +10,9 @@ import {
 import { signInAnonymously, signInWithCustomToken } from 'firebase/auth';
 
 import { callFunction } from '@/lib/firebase/callFunction';
+import { fetchDocument } from '@/lib/firebase/fetchDocuments';
 import type { FirebaseClient } from '@/lib/firebase/FirebaseClient';
+import { getDocumentReference } from '@/lib/firebase/references';
 import type { Session } from '@/lib/session/Session';
 import { fetchUser } from '@/lib/session/userDocument';
 
@@ -48,4 +51,10 @@ export async function mergeAccount(
 ): Promise<void> {
   const { token } = await callFunction(firebase, mergeAccountContract, submission);
   await signInWithCustomToken(firebase.auth, token);
+}
+
+/** Only a linked account has a public profile, and an embedded handle does not say which kind it is. */
+export async function hasPublicProfile({ firebase }: Session, userId: string): Promise<boolean> {
+  const reference = getDocumentReference(firebase, 'publicProfiles', userId);
+  return (await fetchDocument(reference, emptyObjectSchema)) !== null;
 }

@@ -3,16 +3,15 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ListRow } from '@/components/ListRow';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { PagedList } from '@/components/PagedList';
 import { RowSkeletons } from '@/components/RowSkeletons';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
+import { ProfileLinkRow } from '@/features/auth/components/ProfileLinkRow';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
@@ -50,9 +49,9 @@ export function BlockedReadersScreen(): ReactElement {
           ) : null
         }
         renderItem={({ item }) => (
-          <ListRow
-            title={item.handle}
-            leading={<Avatar {...item} size={44} />}
+          <ProfileLinkRow
+            userId={item.userId}
+            handle={item.handle}
             trailing={
               <Button
                 label="Unblock"

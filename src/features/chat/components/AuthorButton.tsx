@@ -1,14 +1,11 @@
 import type { Message } from '@inkgrove/domain';
-import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { PressableScale } from '@/components/PressableScale';
+import { useOpenProfileIfLinked } from '@/features/auth/hooks/useOpenProfileIfLinked';
 import { reportError } from '@/lib/reportError';
-import { useSession } from '@/lib/session/useSession';
 
-import { hasPublicProfile } from '../api/authors';
 import { useTimelineContext } from '../hooks/useTimelineContext';
 
 interface AuthorButtonProps extends Pick<
@@ -21,8 +18,7 @@ interface AuthorButtonProps extends Pick<
 
 /** A tap opens the author's profile, or Block and Report when there is none to open. */
 export function AuthorButton({ message, ...viewProps }: AuthorButtonProps): ReactElement {
-  const session = useSession();
-  const queryClient = useQueryClient();
+  const openProfileIfLinked = useOpenProfileIfLinked();
   const { openAuthorActions } = useTimelineContext();
   const { authorId } = message;
   if (authorId === null) {
@@ -30,15 +26,10 @@ export function AuthorButton({ message, ...viewProps }: AuthorButtonProps): Reac
   }
 
   async function openAuthor(userId: string): Promise<void> {
-    const isLinked = await queryClient
-      .fetchQuery({
-        queryKey: ['hasPublicProfile', userId],
-        queryFn: () => hasPublicProfile(session, userId),
-      })
-      .catch((error: unknown) => reportError('hasPublicProfile', error));
-    if (isLinked === true) {
-      router.navigate(`/reader/${userId}`);
-    } else {
+    const isOpened = await openProfileIfLinked(userId).catch((error: unknown) =>
+      reportError('openProfileIfLinked', error),
+    );
+    if (isOpened !== true) {
       openAuthorActions(message);
     }
   }

@@ -9,11 +9,10 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/dialogs';
 import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
+import { ProfileLinkRow } from '@/features/auth/components/ProfileLinkRow';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { colors } from '@/theme/colors';
 
@@ -52,10 +51,10 @@ export function ParticipantRow({
   }
 
   return (
-    <ListRow
-      leading={<Avatar userId={userId} handle={handle} />}
-      title={handle}
-      subtitle={checkedIn === true ? 'Checked in' : null}
+    <ProfileLinkRow
+      userId={userId}
+      handle={handle}
+      subtitle={checkedIn === true ? 'Checked in' : undefined}
       trailing={
         <View className="flex-row items-center gap-2">
           {checkedIn === true && <CircleCheck size={24} color={colors.primaryText} />}
