@@ -1,12 +1,12 @@
-import { type Book, getBookRoomId, type Room } from '@inkgrove/domain';
+import type { Book, Room } from '@inkgrove/domain';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { BookMeetupRows } from '@/features/events/components/BookMeetupRows';
+import { useBookRoom } from '@/features/rooms/hooks/useBookRoom';
 import { useOpenBookRoom } from '@/features/rooms/hooks/useOpenBookRoom';
-import { useRoom } from '@/features/rooms/hooks/useRoom';
 import { formatCount } from '@/lib/formatNumbers';
 
 function describeRoom(room: Room | null | undefined): string {
@@ -20,7 +20,7 @@ function describeRoom(room: Room | null | undefined): string {
 
 /** The book's room and its upcoming meetups. */
 export function BookCommunity({ book }: { book: Book }): ReactElement {
-  const { room } = useRoom(getBookRoomId(book.id));
+  const room = useBookRoom(book.id);
   const { openBookRoom, openingBookId } = useOpenBookRoom();
   const isOpening = openingBookId !== null;
   return (
