@@ -7,7 +7,7 @@ import { createUserStorage } from '../storage/createUserStorage';
 import type { DeviceStorage } from '../storage/DeviceStorage';
 import { openServerClock } from './openServerClock';
 import type { Session } from './Session';
-import { fetchOrCreateUser, fetchUser, subscribeToUser } from './userDocument';
+import { fetchOrCreateUser, fetchUser, isUserDeleted, subscribeToUser } from './userDocument';
 
 const USER_KEY = 'user';
 
@@ -37,6 +37,13 @@ export async function openSession(options: SessionOptions): Promise<Session> {
     runInBackground('cacheUser', storage.cache.write(USER_KEY, user));
   }
 
+  // Ending the session loses an anonymous account for good, so one snapshot is not enough.
+  async function confirmDeletion(): Promise<void> {
+    if ((await isUserDeleted(firebase, uid)) && !isDisposed) {
+      onUserDeleted();
+    }
+  }
+
   function resumeWhenOnline(): void {
     if (connectivity.getState().isOnline) {
       runInBackground('clock.synchronize', clock.synchronize());
@@ -50,7 +57,8 @@ export async function openSession(options: SessionOptions): Promise<Session> {
     outbox.close,
     connectivity.subscribe(resumeWhenOnline),
     subscribeToUser(firebase, uid, {
-      onData: (user) => (user === null ? onUserDeleted() : storeUser(user)),
+      onData: (user) =>
+        user === null ? runInBackground('confirmDeletion', confirmDeletion()) : storeUser(user),
       onError: (error) => reportError('subscribeToUser', error),
     }),
   ];

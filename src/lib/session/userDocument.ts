@@ -5,7 +5,7 @@ import {
   userSchema,
   type UserSettings,
 } from '@inkgrove/domain';
-import { updateDoc } from 'firebase/firestore';
+import { runTransaction, updateDoc } from 'firebase/firestore';
 
 import { callFunction } from '../firebase/callFunction';
 import { fetchDocument } from '../firebase/fetchDocuments';
@@ -30,6 +30,14 @@ export async function fetchOrCreateUser(firebase: FirebaseClient, uid: string): 
     throw new AppError('user_not_found', `users/${uid} does not exist after createUser`);
   }
   return createdUser;
+}
+
+/** A transaction reads past the SDK's cache, which can report a document with a local write as missing. */
+export function isUserDeleted(firebase: FirebaseClient, uid: string): Promise<boolean> {
+  return runTransaction(firebase.firestore, async (transaction) => {
+    const snapshot = await transaction.get(getDocumentReference(firebase, 'users', uid));
+    return !snapshot.exists();
+  });
 }
 
 export function subscribeToUser(
