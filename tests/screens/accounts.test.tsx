@@ -12,6 +12,7 @@ import { renderApp } from '../support/renderApp';
 import { createIncorrectCode } from '../support/signInCodes';
 import { enterCode, submitEmail, submitEmailAndCode } from '../support/submitEmailAndCode';
 import { waitUntil } from '../support/waitUntil';
+import { waitUntilUserIsLive } from '../support/waitUntilUserIsLive';
 
 describe('signing in', () => {
   test('an incorrect code keeps the form open, and the correct one signs in', async () => {
@@ -140,6 +141,7 @@ describe('notifications', () => {
   test('a push message shows a banner until the toggle is turned off', async () => {
     const app = await renderApp({ user: await createTestUser(), initialUrl: '/settings' });
     await waitFor(() => expect(app.push.calls).toContain('register'));
+    await waitUntilUserIsLive(app.firebase);
     act(() => app.push.emitTestNotification({ type: 'event_cancelled' }));
     expect(screen.getByText('Meetup cancelled')).toBeOnTheScreen();
 
