@@ -1,7 +1,9 @@
-import { GENRES } from '@inkgrove/domain';
+import { DAY_MS, GENRES } from '@inkgrove/domain';
 import type { Page } from '@playwright/test';
 
+import { adminFirestore } from '../support/admin';
 import { captureScreen } from '../support/browser/captureScreen';
+import { clickButton } from '../support/browser/clickButton';
 import { expect, test } from '../support/browser/fixtures';
 import { goOffline, goOnline } from '../support/browser/network';
 import { buildListEntry } from '../support/buildListEntry';
@@ -86,4 +88,33 @@ test('statistics', async ({ openApp }) => {
 test('unknown link', async ({ openApp }) => {
   const page = await openApp({ path: '/no-such-page' });
   await captureAfterText(page, 'Page not found', 'page-not-found');
+});
+
+test('an import that a suspension stops', async ({ openApp }) => {
+  const user = await createTestUser();
+  const page = await openApp({ user, path: '/import' });
+  await pickFile(page, readLibraryFixture('goodreads'));
+  await expect(page.getByRole('button', { name: 'Import 5 books' })).toBeVisible();
+  await adminFirestore
+    .doc(`users/${user.uid}`)
+    .update({ suspendedUntil: new Date(Date.now() + DAY_MS) });
+
+  await clickButton(page, 'Import 5 books');
+  await captureAfterText(page, 'Stopped at', 'import-failed');
+
+  await clickButton(page, 'Cancel the rest');
+  await captureAfterText(page, 'You can’t import a library', 'import-suspended');
+});
+
+test('render error', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/profile' });
+  await expect(page.getByRole('button', { name: 'Statistics' })).toBeVisible();
+  await page.evaluate(() => {
+    Date.prototype.getFullYear = () => {
+      throw new Error('injected render error');
+    };
+  });
+
+  await clickButton(page, 'Statistics');
+  await captureAfterText(page, 'This screen stopped working', 'render-error');
 });
