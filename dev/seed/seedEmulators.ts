@@ -34,6 +34,10 @@ function printTestLogins(): void {
 }
 
 async function seedEmulators(): Promise<void> {
+  if (process.env.SKIP_SEED === '1') {
+    console.log('SKIP_SEED=1: sign in with any address; the code is printed in this terminal.');
+    return;
+  }
   if (!(await isSeeded())) {
     console.log('Seeding the database…');
     await seedCommunity(Date.now());
