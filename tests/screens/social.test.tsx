@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createDeepLink } from '@/lib/createDeepLink';
+import { createDeepLink } from '@/lib/detailPaths';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { createTestBlock, createTestEvent } from '../support/createTestEvent';

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { getDetailPath } from '@/lib/detailPaths';
+
 /** The parameters that prefill the form for a new event. */
 export type NewEventParams = {
   bookId?: string;
@@ -8,15 +10,15 @@ export type NewEventParams = {
 };
 
 export function openEvent(eventId: string): void {
-  router.navigate(`/meetup/${eventId}`);
+  router.navigate(getDetailPath('meetup', eventId));
 }
 
 export function openEventEditor(eventId: string): void {
-  router.navigate(`/meetup/${eventId}/edit`);
+  router.navigate(`${getDetailPath('meetup', eventId)}/edit`);
 }
 
 export function openAttendees(eventId: string): void {
-  router.navigate(`/meetup/${eventId}/attendees`);
+  router.navigate(`${getDetailPath('meetup', eventId)}/attendees`);
 }
 
 export function openNewEvent(params: NewEventParams): void {

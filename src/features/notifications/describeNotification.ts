@@ -1,5 +1,7 @@
 import type { Notification } from '@inkgrove/domain';
 
+import { getDetailPath } from '@/lib/detailPaths';
+
 interface NotificationDescription {
   title: string;
   body: string;
@@ -15,20 +17,23 @@ function joinWords(words: string[]): string {
 export function describeNotification(notification: Notification): NotificationDescription {
   const { type, subjectId, subjectTitle, changedFields } = notification;
   const actorHandle = notification.actorHandle ?? 'A reader';
-  const meetup = { body: subjectTitle ?? 'A meetup you joined', path: `/meetup/${subjectId}` };
+  const meetup = {
+    body: subjectTitle ?? 'A meetup you joined',
+    path: getDetailPath('meetup', subjectId),
+  };
 
   switch (type) {
     case 'new_follower':
       return {
         title: `${actorHandle} follows you`,
         body: 'See their profile',
-        path: `/reader/${subjectId}`,
+        path: getDetailPath('reader', subjectId),
       };
     case 'message_reply':
       return {
         title: `${actorHandle} replied to you`,
         body: `In ${subjectTitle ?? 'one of your rooms'}`,
-        path: `/room/${subjectId}`,
+        path: getDetailPath('room', subjectId),
       };
     case 'event_updated':
       return {

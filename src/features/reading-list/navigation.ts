@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 
+import { getDetailPath } from '@/lib/detailPaths';
+
 export function openBookDetail(bookId: string): void {
-  router.navigate(`/book/${bookId}`);
+  router.navigate(getDetailPath('book', bookId));
 }
 
 export function openBookSearch(query?: string): void {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { ButtonAction } from '@/components/Button';
+import { getDetailPath } from '@/lib/detailPaths';
 
 export const NEW_BOOK_ROOM_ACTION: ButtonAction = {
   label: 'New book room',
@@ -8,5 +9,5 @@ export const NEW_BOOK_ROOM_ACTION: ButtonAction = {
 };
 
 export function openRoom(roomId: string): void {
-  router.navigate(`/room/${roomId}`);
+  router.navigate(getDetailPath('room', roomId));
 }

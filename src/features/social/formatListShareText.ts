@@ -7,7 +7,7 @@ import {
   type User,
 } from '@inkgrove/domain';
 
-import { createDeepLink } from '@/lib/createDeepLink';
+import { createDeepLink } from '@/lib/detailPaths';
 import { formatNumber } from '@/lib/formatNumbers';
 
 import { STATUS_PRIORITY } from './statusPriority';

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 
+import { getDetailPath } from '@/lib/detailPaths';
+
 export function openPublicProfile(userId: string): void {
-  router.navigate(`/reader/${userId}`);
+  router.navigate(getDetailPath('reader', userId));
 }
 
 export function openSuggestedReaders(): void {

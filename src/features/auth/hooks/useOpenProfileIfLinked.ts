@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
+import { getDetailPath } from '@/lib/detailPaths';
 import { useSession } from '@/lib/session/useSession';
 
 import { hasPublicProfile } from '../api';
@@ -16,7 +17,7 @@ export function useOpenProfileIfLinked(): (userId: string) => Promise<boolean> {
       queryFn: () => hasPublicProfile(session, userId),
     });
     if (isLinked) {
-      router.navigate(`/reader/${userId}`);
+      router.navigate(getDetailPath('reader', userId));
     }
     return isLinked;
   };

@@ -10,7 +10,7 @@ import { runSystemAction } from '@/components/runSystemAction';
 import { Sheet } from '@/components/Sheet';
 import { SheetAction } from '@/components/SheetAction';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
-import { createDeepLink } from '@/lib/createDeepLink';
+import { createDeepLink } from '@/lib/detailPaths';
 import { useServices } from '@/services/useServices';
 
 import type { BookSheetName } from '../bookSheetName';

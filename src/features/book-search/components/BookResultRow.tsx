@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { BookRow } from '@/features/books/components/BookRow';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { useListEntry } from '@/features/reading-list/hooks/useListEntry';
+import { getDetailPath } from '@/lib/detailPaths';
 
 import { OnListIndicator } from './OnListIndicator';
 
@@ -24,7 +25,7 @@ export const BookResultRow = memo(function BookResultRow({ book }: { book: Book 
 
   async function addAndOpenBook(): Promise<void> {
     if (await addBook(book)) {
-      router.navigate(`/book/${book.id}`);
+      router.navigate(getDetailPath('book', book.id));
     }
   }
 

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useMembership } from '@/features/rooms/hooks/useMembership';
-import { createDeepLink } from '@/lib/createDeepLink';
+import { createDeepLink, getDetailPath } from '@/lib/detailPaths';
 import { useServices } from '@/services/useServices';
 
 import { useSpoilerProtection } from '../hooks/useSpoilerProtection';
@@ -31,7 +31,7 @@ export function RoomOptionsSheet({
       isVisible: room.bookId !== null,
       icon: BookOpen,
       title: 'About this book',
-      runAction: () => router.navigate(`/book/${room.bookId}`),
+      runAction: () => router.navigate(getDetailPath('book', room.bookId)),
     },
     {
       isVisible: true,

@@ -12,6 +12,7 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
+import { getDetailPath } from '@/lib/detailPaths';
 
 import { formatAvailability } from '../describeAttendance';
 
@@ -43,7 +44,7 @@ export function EventAbout({ event, now }: EventAboutProps): ReactElement {
             icon={BookOpen}
             title={book.title}
             subtitle={book.author}
-            onPress={() => router.navigate(`/book/${book.id}`)}
+            onPress={() => router.navigate(getDetailPath('book', book.id))}
           />
         </ListGroup>
       )}

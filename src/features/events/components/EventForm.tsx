@@ -16,6 +16,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { createId } from '@/lib/createId';
+import { getDetailPath } from '@/lib/detailPaths';
 
 import { useEventForm } from '../hooks/useEventForm';
 import { useEventMutation } from '../hooks/useEventMutation';
@@ -66,7 +67,7 @@ export function EventForm({
     if (storedEvent) {
       navigateBack();
     } else {
-      router.replace(`/meetup/${eventId}`);
+      router.replace(getDetailPath('meetup', eventId));
     }
   }
 

@@ -6,6 +6,7 @@ import { Avatar } from '@/components/Avatar';
 import { LevelBadge } from '@/components/LevelBadge';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
+import { getDetailPath } from '@/lib/detailPaths';
 
 export function EventHostLink({
   event: { hostId, hostHandle, hostLevel },
@@ -27,7 +28,7 @@ export function EventHostLink({
       aria-label={label}
       hitSlop={11}
       className="max-w-full flex-row items-center gap-1.5 self-start"
-      onPress={() => router.navigate(`/reader/${hostId}`)}
+      onPress={() => router.navigate(getDetailPath('reader', hostId))}
     >
       <Avatar userId={hostId} handle={hostHandle} size={22} />
       <Text variant="caption" color="secondary" numberOfLines={3} className="min-w-0 shrink">

@@ -1,7 +1,7 @@
 import { createCalendarFile, type Event } from '@inkgrove/domain';
 
 import { runSystemAction } from '@/components/runSystemAction';
-import { createDeepLink } from '@/lib/createDeepLink';
+import { createDeepLink } from '@/lib/detailPaths';
 import { useServices } from '@/services/useServices';
 
 import { formatShareText } from '../formatShareText';

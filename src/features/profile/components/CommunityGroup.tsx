@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
+import { getDetailPath } from '@/lib/detailPaths';
 
 import { RouteRow } from './RouteRow';
 
@@ -15,7 +16,11 @@ export function CommunityGroup({ user }: { user: User }): ReactElement {
       {user.role === 'moderator' && (
         <RouteRow icon={ShieldCheck} title="Moderator queue" path="/moderation" />
       )}
-      <RouteRow icon={CircleUserRound} title="Public profile" path={`/reader/${user.id}`} />
+      <RouteRow
+        icon={CircleUserRound}
+        title="Public profile"
+        path={getDetailPath('reader', user.id)}
+      />
       <RouteRow icon={Users} title="Followers" path="/followers" />
       <RouteRow icon={UserRoundCheck} title="Following" path="/following" />
     </ListGroup>

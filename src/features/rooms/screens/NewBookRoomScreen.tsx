@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { BookPicker } from '@/features/books/components/BookPicker';
+import { getDetailPath } from '@/lib/detailPaths';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { colors } from '@/theme/colors';
 
@@ -15,7 +16,7 @@ import { useOpenBookRoom } from '../hooks/useOpenBookRoom';
 export function NewBookRoomScreen(): ReactElement {
   const isOnline = useIsOnline();
   const { openBookRoom, openingBookId } = useOpenBookRoom((roomId) =>
-    router.replace(`/room/${roomId}`),
+    router.replace(getDetailPath('room', roomId)),
   );
   const progress = openingBookId !== null && (
     <ActivityIndicator aria-label="Opening the room" color={colors.primaryText} />

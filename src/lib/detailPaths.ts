@@ -1,0 +1,10 @@
+/** The first path segment of each screen that shows one entity. */
+type DetailScreen = 'book' | 'meetup' | 'reader' | 'room';
+
+export function getDetailPath(screen: DetailScreen, id: string): string {
+  return `/${screen}/${encodeURIComponent(id)}`;
+}
+
+export function createDeepLink(screen: DetailScreen, id: string): string {
+  return `inkgrove:/${getDetailPath(screen, id)}`;
+}
