@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { connectToRoom, getHistoryBodies } from '../support/chatDevices';
 import { renderRoom, submitMessage } from '../support/chatScreen';
-import { createTestMember, createTestRoom } from '../support/createTestRoom';
 import { openTestDevice } from '../support/openTestDevice';
+import { createTestMember, createTestRoom } from '../support/rooms';
 import { waitUntil } from '../support/waitUntil';
 
 test('a message sent offline is pending, then sent and seen by another member after reconnecting', async () => {

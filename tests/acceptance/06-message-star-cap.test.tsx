@@ -4,12 +4,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { processNewMessage } from '../../functions/src/chat/processNewMessage';
 import { readFields } from '../support/admin';
 import { renderRoom, submitMessage } from '../support/chatScreen';
-import {
-  createTestMember,
-  createTestRoom,
-  readStoredMessages,
-  waitForStars,
-} from '../support/createTestRoom';
+import { createTestMember, createTestRoom, readStoredMessages } from '../support/rooms';
+import { waitUntilStarsEqual } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
 const JOIN_STARS = 2;
@@ -30,7 +26,7 @@ test('the 11th message of a day leaves the stars unchanged', async () => {
   await renderRoom(user, room.id);
   for (let messageCount = 1; messageCount <= 10; messageCount++) {
     await submitMessage(`Message ${messageCount}`);
-    await waitForStars(user, JOIN_STARS + messageCount);
+    await waitUntilStarsEqual(user, JOIN_STARS + messageCount);
   }
 
   await submitMessage('Message 11');

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestEvent, listParticipantIds } from '../support/createTestEvent';
 import { createTestUser } from '../support/createTestUser';
+import { createTestEvent, listParticipantIds } from '../support/events';
 import { buildUser } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 

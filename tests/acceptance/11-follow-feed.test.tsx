@@ -2,14 +2,17 @@ import { changeStatus } from '@inkgrove/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBook } from '../support/factories';
-import { createLinkedAccount } from '../support/feeds';
 import { getListState } from '../support/listDevices';
 import { openTestDevice } from '../support/openTestDevice';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
+import { createStoredUser } from '../support/users';
 
 test('A follows B, B marks a book read, and the feed of A shows "B finished [title]"', async () => {
-  const [userA, userB] = await Promise.all([createLinkedAccount(), createLinkedAccount()]);
+  const [userA, userB] = await Promise.all([
+    createStoredUser({ isLinked: true }),
+    createStoredUser({ isLinked: true }),
+  ]);
   const book = buildBook({ title: 'Jane Eyre' });
   const listOfB = getListState(await openTestDevice(userB));
   await listOfB.addBook(book);

@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderRoom } from '../support/chatScreen';
-import { createStoredUser } from '../support/createTestEvent';
-import { createTestMessage, createTestRoom } from '../support/createTestRoom';
-import { createLinkedAccount } from '../support/feeds';
+import { testCleanup } from '../support/cleanup';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
-import { testCleanup } from '../support/cleanup';
+import { createTestMessage, createTestRoom } from '../support/rooms';
+import { createStoredUser } from '../support/users';
 
 test('after a deletion, the profile is not found and old messages show "Deleted reader"', async () => {
   const [user, otherUser, room] = await Promise.all([
-    createLinkedAccount(),
+    createStoredUser({ isLinked: true }),
     createStoredUser(),
     createTestRoom(),
   ]);

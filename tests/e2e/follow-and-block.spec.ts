@@ -2,14 +2,17 @@ import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { readFields } from '../support/admin';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
-import { createLinkedAccount } from '../support/feeds';
+import { buildFinishedFields } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
-import { buildFinishedFields } from '../support/socialFactories';
+import { createStoredUser } from '../support/users';
 
 test('a reader finds and follows another, sees a finished book, blocks and unblocks', async ({
   openApp,
 }) => {
-  const [user, other] = await Promise.all([createLinkedAccount(), createLinkedAccount()]);
+  const [user, other] = await Promise.all([
+    createStoredUser({ isLinked: true }),
+    createStoredUser({ isLinked: true }),
+  ]);
   const { handle } = other;
   await createTestListEntry(other, {
     ...buildFinishedFields(),

@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { createUniqueHandle } from '../support/accountFactories';
 import { clickButton } from '../support/browser/clickButton';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { submitEmailAndCode } from '../support/browser/signInForm';
 import { createTestUser } from '../support/createTestUser';
-import { createUniqueEmail } from '../support/factories';
+import { createUniqueEmail, createUniqueHandle } from '../support/factories';
 import { expireResendInterval } from '../support/signInCodes';
 
 function openTab(page: Page, name: string) {

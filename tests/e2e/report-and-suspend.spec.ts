@@ -1,8 +1,8 @@
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { scrollToCard } from '../support/browser/scrollToCard';
-import { createTestMember, createTestMessage, createTestRoom } from '../support/createTestRoom';
 import { createTestUser } from '../support/createTestUser';
+import { createTestMember, createTestMessage, createTestRoom } from '../support/rooms';
 
 const BODY = 'Which school do you go to?';
 

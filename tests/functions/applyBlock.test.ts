@@ -1,33 +1,28 @@
 import { applyBlock } from '../../functions/src/social/applyBlock';
 import { readFields } from '../support/admin';
-import {
-  createTestBlock,
-  createTestEvent,
-  listNotifications,
-  listParticipantIds,
-} from '../support/createTestEvent';
+import { createTestEvent, listParticipantIds } from '../support/events';
+import { buildFinishedFields } from '../support/factories';
+import { createTestListEntry } from '../support/listEntries';
 import {
   createFollowedActor,
-  createLinkedAccount,
+  createTestBlock,
   createTestFollow,
-  waitForFeed,
-  waitForProfile,
-} from '../support/feeds';
-import { createTestListEntry } from '../support/listEntries';
-import { buildFinishedFields } from '../support/socialFactories';
+  waitUntilFeedMatches,
+} from '../support/social';
+import { createStoredUser, listNotifications, waitUntilProfileMatches } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
 test('a block ends the follows in both directions and withdraws the feed items', async () => {
   const { actor, follower } = await createFollowedActor();
   await createTestFollow(actor, follower);
   await createTestListEntry(actor, buildFinishedFields());
-  await waitForFeed(follower, [{ action: 'finished' }]);
-  await waitForProfile(actor, { followerCount: 1, followingCount: 1 });
+  await waitUntilFeedMatches(follower, [{ action: 'finished' }]);
+  await waitUntilProfileMatches(actor, { followerCount: 1, followingCount: 1 });
 
   await createTestBlock(actor, follower);
 
-  await waitForFeed(follower, []);
-  await waitForProfile(actor, { followerCount: 0, followingCount: 0 });
+  await waitUntilFeedMatches(follower, []);
+  await waitUntilProfileMatches(actor, { followerCount: 0, followingCount: 0 });
 });
 
 test("a block deletes the blocker's notifications from the blocked user", async () => {
@@ -40,7 +35,10 @@ test("a block deletes the blocker's notifications from the blocked user", async 
 });
 
 test("a block releases each user's seat at the other's event, without a notification", async () => {
-  const [blocker, blocked] = await Promise.all([createLinkedAccount(), createLinkedAccount()]);
+  const [blocker, blocked] = await Promise.all([
+    createStoredUser({ isLinked: true }),
+    createStoredUser({ isLinked: true }),
+  ]);
   const events = await Promise.all([
     createTestEvent({ host: blocker, attendees: [blocked] }),
     createTestEvent({ host: blocked, attendees: [blocker] }),

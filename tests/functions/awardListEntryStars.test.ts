@@ -5,13 +5,10 @@ import { readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createUniqueId } from '../support/factories';
 import { createTestListEntry, writeListEntries } from '../support/listEntries';
+import { readStars } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
 const READ = { status: 'read', percent: 100 } as const;
-
-async function readStars(user: { uid: string }) {
-  return (await readFields(`users/${user.uid}`))?.stars;
-}
 
 /** Stores each version in turn and runs the award for it, so that no assertion waits on a trigger. */
 async function awardVersions(entry: ListEntry, versions: Partial<ListEntry>[]) {

@@ -1,8 +1,9 @@
 import { DAY_MS } from '@inkgrove/domain';
 
 import { readFields } from '../support/admin';
-import { createStoredUser, createTestEvent, listNotifications } from '../support/createTestEvent';
 import { createTestUser } from '../support/createTestUser';
+import { createTestEvent } from '../support/events';
+import { createStoredUser, listNotifications } from '../support/users';
 
 test('cancelEvent notifies attendees and the waitlist once, also after a retry', async () => {
   const [host, attendee, waitlistedUser] = await Promise.all([

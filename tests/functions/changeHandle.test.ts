@@ -1,8 +1,8 @@
 import { DAY_MS } from '@inkgrove/domain';
 
-import { createUniqueHandle } from '../support/accountFactories';
 import { readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
+import { createUniqueHandle } from '../support/factories';
 
 function createLinkedUser() {
   return createTestUser({ isLinked: true, handle: createUniqueHandle() });

@@ -1,8 +1,9 @@
 import { type Event, HOUR_MS, MINUTE_MS } from '@inkgrove/domain';
 
 import { readFields } from '../support/admin';
-import { createStoredUser, createTestEvent } from '../support/createTestEvent';
 import { createTestUser } from '../support/createTestUser';
+import { createTestEvent } from '../support/events';
+import { createStoredUser } from '../support/users';
 
 async function createCheckIn(overrides: Partial<Event> & { attendees?: [] }) {
   const [host, attendee] = await Promise.all([

@@ -3,9 +3,9 @@ import { DAY_MS, type CustomBook, type Room } from '@inkgrove/domain';
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { ensureGenreRooms } from '../../functions/src/rooms/ensureGenreRooms';
 import { adminFirestore, readFields, writeDocument } from '../support/admin';
-import { addRoomMember } from '../support/createTestRoom';
 import { createTestUser, type TestUser } from '../support/createTestUser';
 import { buildBook } from '../support/factories';
+import { addRoomMember } from '../support/rooms';
 import { waitUntil } from '../support/waitUntil';
 
 async function createCustomBook(overrides: Partial<CustomBook> = {}) {

@@ -3,7 +3,8 @@ import { createBookId, DAY_MS } from '@inkgrove/domain';
 import { SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
 import { adminFirestore, readFields, writeDocument } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
-import { buildCustomBookRequest, createTestCustomBook } from '../support/customBooks';
+import { createTestCustomBook } from '../support/customBooks';
+import { buildCustomBookRequest } from '../support/factories';
 
 /** Returns the sample cover with its first `searchHex` bytes replaced. */
 function editCover(searchHex: string, replacementHex: string) {

@@ -4,9 +4,9 @@ import { DAY_MS, type EventInput } from '@inkgrove/domain';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { adminFirestore, readFields } from '../support/admin';
-import { createTestEvent } from '../support/createTestEvent';
 import { createTestUser, type TestUser } from '../support/createTestUser';
-import { buildEventInput } from '../support/eventFactories';
+import { createTestEvent } from '../support/events';
+import { buildEventInput } from '../support/factories';
 
 async function callCreateEvent(
   user: TestUser,

@@ -2,8 +2,9 @@ import type { User } from '@inkgrove/domain';
 
 import { createNotification } from '../../functions/src/notifications/createNotification';
 import { adminFirestore } from '../support/admin';
-import { createTestBlock, listNotifications } from '../support/createTestEvent';
 import { createTestUser } from '../support/createTestUser';
+import { createTestBlock } from '../support/social';
+import { listNotifications } from '../support/users';
 
 async function createParticipants(recipientFields: Partial<User> = {}) {
   const [recipient, actor] = await Promise.all([

@@ -2,9 +2,8 @@ import { DAY_MS, type ReportTarget } from '@inkgrove/domain';
 import { doc, getDoc, updateDoc } from 'firebase/firestore';
 
 import { adminFirestore, writeDocument } from '../support/admin';
-import { createTestEvent } from '../support/createTestEvent';
 import { createTestUser, type TestUser } from '../support/createTestUser';
-import { createLinkedAccount, createTestFollow } from '../support/feeds';
+import { createTestEvent } from '../support/events';
 import { createTestListEntry } from '../support/listEntries';
 import {
   createMessageTarget,
@@ -14,6 +13,8 @@ import {
   readCase,
   readTarget,
 } from '../support/moderation';
+import { createTestFollow } from '../support/social';
+import { createStoredUser } from '../support/users';
 
 let reporter: TestUser;
 
@@ -65,7 +66,8 @@ test('a report keeps its copy of an event, with the link, after an edit', async 
 });
 
 test('a case about a user holds no e-mail address or location', async () => {
-  const { id, handle } = await createLinkedAccount({
+  const { id, handle } = await createStoredUser({
+    isLinked: true,
     locationEnabled: true,
     approxLat: 41.01,
     approxLng: 28.98,
@@ -84,7 +86,7 @@ test('a case about a user holds no e-mail address or location', async () => {
 });
 
 test('a review on a followers-only list is reportable only by a follower', async () => {
-  const owner = await createLinkedAccount({ listVisibility: 'followers' });
+  const owner = await createStoredUser({ isLinked: true, listVisibility: 'followers' });
   const { id } = await createTestListEntry(owner, { review: 'Buy followers' });
 
   await expect(sendReport({ type: 'review', id })).rejects.toMatchObject({

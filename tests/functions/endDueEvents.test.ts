@@ -3,7 +3,8 @@ import { DAY_MS, HOUR_MS } from '@inkgrove/domain';
 
 import { endDueEvents } from '../../functions/src/events/endDueEvents';
 import { adminFirestore, readFields } from '../support/admin';
-import { createStoredUser, createTestEvent, listNotifications } from '../support/createTestEvent';
+import { createTestEvent } from '../support/events';
+import { createStoredUser, listNotifications } from '../support/users';
 
 test('overlapping and repeated runs end an event with 2 attendees and award 15 stars once', async () => {
   const host = await createStoredUser();

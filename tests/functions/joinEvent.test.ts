@@ -2,13 +2,10 @@ import { DAY_MS } from '@inkgrove/domain';
 
 import { reserveSeat } from '../../functions/src/events/reserveSeat';
 import { readFields } from '../support/admin';
-import {
-  createStoredUser,
-  createTestBlock,
-  createTestEvent,
-  listParticipantIds,
-} from '../support/createTestEvent';
 import { createTestUser } from '../support/createTestUser';
+import { createTestEvent, listParticipantIds } from '../support/events';
+import { createTestBlock } from '../support/social';
+import { createStoredUser } from '../support/users';
 
 test('joinEvent gives an anonymous user one seat, however often it is retried', async () => {
   const event = await createTestEvent();

@@ -1,15 +1,11 @@
 import { DAY_MS } from '@inkgrove/domain';
 
 import { readFields } from '../support/admin';
-import {
-  createStoredUser,
-  createTestBlock,
-  createTestEvent,
-  listNotifications,
-  listParticipantIds,
-} from '../support/createTestEvent';
 import { createTestUser } from '../support/createTestUser';
+import { createTestEvent, listParticipantIds } from '../support/events';
 import { buildUser } from '../support/factories';
+import { createTestBlock } from '../support/social';
+import { createStoredUser, listNotifications } from '../support/users';
 
 test('leaveEvent frees one seat, however often it is retried', async () => {
   const user = await createTestUser();

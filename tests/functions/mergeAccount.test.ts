@@ -4,12 +4,13 @@ import { DAY_MS, type User } from '@inkgrove/domain';
 
 import { awardListEntryStars } from '../../functions/src/reading-list/awardListEntryStars';
 import { readFields } from '../support/admin';
-import { createTestBlock, createTestEvent, listParticipantIds } from '../support/createTestEvent';
-import { addRoomMember } from '../support/createTestRoom';
 import { createTestUser } from '../support/createTestUser';
+import { createTestEvent, listParticipantIds } from '../support/events';
 import { buildBook, createUniqueId } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
+import { addRoomMember } from '../support/rooms';
 import { createCodeSubmission, createIncorrectCode, getTokenUid } from '../support/signInCodes';
+import { createTestBlock } from '../support/social';
 
 async function createConflict(sourceFields: Partial<User> = {}, targetFields: Partial<User> = {}) {
   const [source, target] = await Promise.all([

@@ -1,13 +1,19 @@
 import { doc, updateDoc } from 'firebase/firestore';
 
 import { syncHandleCopies } from '../../functions/src/accounts/syncHandleCopies';
-import { buildNotification, createUniqueHandle } from '../support/accountFactories';
 import { adminFirestore, readFields, writeDocument } from '../support/admin';
-import { buildMessage } from '../support/createTestRoom';
 import { createTestUser } from '../support/createTestUser';
-import { buildAttendance, buildEvent, buildWaitlistEntry } from '../support/eventFactories';
-import { createUniqueId } from '../support/factories';
-import { buildBlock, buildFeedItem } from '../support/socialFactories';
+import {
+  buildAttendance,
+  buildBlock,
+  buildEvent,
+  buildFeedItem,
+  buildMessage,
+  buildNotification,
+  buildWaitlistEntry,
+  createUniqueHandle,
+  createUniqueId,
+} from '../support/factories';
 import { waitUntil } from '../support/waitUntil';
 
 test('a visibility change reaches the public profile', async () => {

@@ -11,15 +11,12 @@ import {
 import { startDeletion } from '../../functions/src/deletion/startDeletion';
 import { countDocuments, getMessageCollection } from '../../functions/src/lib/documents';
 import { adminFirestore, readFields } from '../support/admin';
-import {
-  createStoredUser,
-  listNotifications,
-  listParticipantIds,
-} from '../support/createTestEvent';
-import { createTestMessages, createTestRoom, readStoredMessages } from '../support/createTestRoom';
 import { populateUserData } from '../support/deletion/populateUserData';
 import { listRetentions, scanDatabase } from '../support/deletion/scanDatabase';
+import { listParticipantIds } from '../support/events';
 import { buildUser, createUniqueEmail } from '../support/factories';
+import { createTestMessages, createTestRoom, readStoredMessages } from '../support/rooms';
+import { createStoredUser, listNotifications } from '../support/users';
 
 /** A new collection fails the type check until it is listed here, and so covered by the scan. */
 const HOLDS_IDENTIFIER: Record<CollectionId | 'messages', boolean> = {

@@ -3,29 +3,16 @@ import { DAY_MS, type Message, MINUTE_MS } from '@inkgrove/domain';
 import { processNewMessage } from '../../functions/src/chat/processNewMessage';
 import { requireUser } from '../../functions/src/lib/users';
 import { findRoom } from '../../functions/src/rooms/roomDocuments';
-import { adminFirestore } from '../support/admin';
-import {
-  createTestMessage,
-  createTestMessages,
-  createTestRoom,
-  waitForStars,
-} from '../support/createTestRoom';
 import { createTestUser } from '../support/createTestUser';
 import { createUniqueId } from '../support/factories';
+import { createTestMessage, createTestMessages, createTestRoom } from '../support/rooms';
+import { listNotifications, waitUntilStarsEqual } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
 async function processInOrder(messages: Message[]) {
   for (const { roomId, id } of messages) {
     await processNewMessage(roomId, id);
   }
-}
-
-async function readNotifications(userId: string) {
-  const { docs } = await adminFirestore
-    .collection('notifications')
-    .where('userId', '==', userId)
-    .get();
-  return docs.map((document) => document.data());
 }
 
 test('a new message awards 1 star', async () => {
@@ -61,7 +48,7 @@ test('the star cap starts again on the next UTC day', async () => {
   const [room, author] = await Promise.all([createTestRoom(), createTestUser()]);
   for (let index = 1; index <= 10; index++) {
     await createTestMessage(room.id, { author, sentAt: Date.now() - DAY_MS });
-    await waitForStars(author, index);
+    await waitUntilStarsEqual(author, index);
   }
 
   await processInOrder([await createTestMessage(room.id, { author })]);
@@ -97,7 +84,7 @@ test('a reply notifies the quoted author once, without its text', async () => {
 
   await processInOrder([reply, reply]);
 
-  const notifications = await readNotifications(quotedAuthor.uid);
+  const notifications = await listNotifications(quotedAuthor.uid);
   expect(notifications).toMatchObject([
     { type: 'message_reply', actorId: author.uid, subjectId: room.id, subjectTitle: room.name },
   ]);
@@ -110,5 +97,5 @@ test('a reply to an own message notifies nobody', async () => {
 
   await processInOrder([await createTestMessage(room.id, { author, replyToId: quotedMessage.id })]);
 
-  expect(await readNotifications(author.uid)).toEqual([]);
+  expect(await listNotifications(author.uid)).toEqual([]);
 });

@@ -3,10 +3,10 @@ import { Query } from 'firebase-admin/firestore';
 
 import { publishListEntry } from '../../functions/src/social/publishListEntry';
 import { adminFirestore, readFields } from '../support/admin';
-import { buildListEntry } from '../support/buildListEntry';
-import { createFollowedActor, readFeed, waitForFeed, waitForProfile } from '../support/feeds';
+import { buildFinishedFields, buildListEntry, buildStartedFields } from '../support/factories';
 import { createTestListEntry, readListEntry, writeListEntries } from '../support/listEntries';
-import { buildFinishedFields, buildStartedFields } from '../support/socialFactories';
+import { createFollowedActor, readFeed, waitUntilFeedMatches } from '../support/social';
+import { waitUntilProfileMatches } from '../support/users';
 
 async function editEntry(before: ListEntry, changes: Partial<ListEntry>) {
   const after = { ...before, ...changes, updatedAt: before.updatedAt + 1 };
@@ -17,7 +17,7 @@ async function editEntry(before: ListEntry, changes: Partial<ListEntry>) {
 async function createPublishedEntry() {
   const { actor, follower } = await createFollowedActor();
   const entry = await createTestListEntry(actor, buildFinishedFields());
-  await waitForFeed(follower, [{ action: 'finished' }]);
+  await waitUntilFeedMatches(follower, [{ action: 'finished' }]);
   return { actor, follower, entry };
 }
 
@@ -29,11 +29,11 @@ test('starting and finishing a book each reach the follower, and update the coun
   const entry = await createTestListEntry(actor, buildStartedFields());
   await editEntry(entry, buildFinishedFields());
 
-  await waitForFeed(follower, [
+  await waitUntilFeedMatches(follower, [
     { action: 'finished', actorHandle: actor.handle, book: entry.book },
     { action: 'started', createdAt: entry.updatedAt },
   ]);
-  await waitForProfile(actor, { wantCount: 0, readingCount: 0, readCount: 1 });
+  await waitUntilProfileMatches(actor, { wantCount: 0, readingCount: 0, readCount: 1 });
 });
 
 test('a later review updates the item without moving it', async () => {
@@ -41,7 +41,7 @@ test('a later review updates the item without moving it', async () => {
 
   await editEntry(entry, { rating: 4.5, review: 'Worth it.', hasSpoilers: true });
 
-  await waitForFeed(follower, [
+  await waitUntilFeedMatches(follower, [
     { rating: 4.5, review: 'Worth it.', hasSpoilers: true, createdAt: entry.updatedAt },
   ]);
 });
@@ -55,7 +55,7 @@ test.each<[string, Partial<ListEntry>]>([
 
   await editEntry(entry, changes);
 
-  await waitForFeed(follower, []);
+  await waitUntilFeedMatches(follower, []);
 });
 
 test('going private withdraws past items, and sharing again restores them', async () => {
@@ -63,12 +63,12 @@ test('going private withdraws past items, and sharing again restores them', asyn
   const userReference = adminFirestore.doc(`users/${actor.uid}`);
 
   await userReference.update({ listVisibility: 'private' });
-  await waitForFeed(follower, []);
+  await waitUntilFeedMatches(follower, []);
   await publishListEntry({ before: null, after: entry });
   expect(await readFeed(follower)).toEqual([]);
 
   await userReference.update({ listVisibility: 'public' });
-  await waitForFeed(follower, [{ createdAt: entry.updatedAt }]);
+  await waitUntilFeedMatches(follower, [{ createdAt: entry.updatedAt }]);
 });
 
 test('repeated status changes, handled twice and in reverse, leave one item at its first time', async () => {
@@ -86,7 +86,7 @@ test('repeated status changes, handled twice and in reverse, leave one item at i
   }
 
   expect(await readFeed(follower)).toMatchObject([{ createdAt: entry.updatedAt }]);
-  await waitForProfile(actor, { wantCount: 0, readCount: 1 });
+  await waitUntilProfileMatches(actor, { wantCount: 0, readCount: 1 });
 });
 
 test('a page update runs no query', async () => {
@@ -107,7 +107,7 @@ test('an imported batch is counted once and creates no feed item', async () => {
     buildListEntry({ userId: actor.uid, isImported: true, ...fields }),
   );
   await writeListEntries(entries);
-  await waitForProfile(actor, { wantCount: 2, readingCount: 1, readCount: 1 });
+  await waitUntilProfileMatches(actor, { wantCount: 2, readingCount: 1, readCount: 1 });
   const countSpy = jest.spyOn(Query.prototype, 'count');
 
   for (const { bookId } of entries) {

@@ -1,11 +1,7 @@
-import {
-  createStoredUser,
-  createTestEvent,
-  listNotifications,
-  listParticipantIds,
-} from '../support/createTestEvent';
 import { createTestUser } from '../support/createTestUser';
+import { createTestEvent, listParticipantIds } from '../support/events';
 import { buildUser } from '../support/factories';
+import { createStoredUser, listNotifications } from '../support/users';
 
 test('removeAttendee notifies the attendee and gives the seat to the waitlist', async () => {
   const [host, attendee, next] = await Promise.all([

@@ -9,13 +9,12 @@ import { onRoomBookUpdated } from '../../functions/src/rooms/syncBookRoom';
 import { applyBlock } from '../../functions/src/social/applyBlock';
 import { publishListEntry } from '../../functions/src/social/publishListEntry';
 import { adminFirestore, readFields, writeDocument } from '../support/admin';
-import { buildListEntry } from '../support/buildListEntry';
-import { createStoredUser, createTestEvent } from '../support/createTestEvent';
-import { createTestRoom } from '../support/createTestRoom';
-import { buildBook } from '../support/factories';
-import { createFollowedActor, readFeed } from '../support/feeds';
+import { createTestEvent } from '../support/events';
+import { buildBlock, buildBook, buildListEntry, buildStartedFields } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
-import { buildBlock, buildStartedFields } from '../support/socialFactories';
+import { createTestRoom } from '../support/rooms';
+import { createFollowedActor, readFeed } from '../support/social';
+import { createStoredUser } from '../support/users';
 
 /** Applies every write first, and then delivers their events in reverse order, twice. */
 async function deliverReversedEvents(

@@ -1,22 +1,16 @@
 import { getReactionId } from '@inkgrove/domain';
 
-import { adminAuth, readFields, writeDocument } from '../support/admin';
-import { createTestMember, createTestMessage, createTestRoom } from '../support/createTestRoom';
+import { adminAuth, readFields, waitUntilFieldsMatch, writeDocument } from '../support/admin';
 import { createTestUser, type TestUser } from '../support/createTestUser';
-import { buildCustomBookRequest } from '../support/customBooks';
-import { createLinkedAccount, createTestFollow, waitForProfile } from '../support/feeds';
+import { buildCustomBookRequest } from '../support/factories';
 import { createMessageTarget, readTarget } from '../support/moderation';
-import { waitUntil } from '../support/waitUntil';
+import { createTestMember, createTestMessage, createTestRoom } from '../support/rooms';
+import { createTestFollow } from '../support/social';
+import { createStoredUser, waitUntilProfileMatches } from '../support/users';
 
 async function deleteAccount(user: TestUser, shouldEraseMessages = false) {
   await user.callFunction('requestDeletion', { shouldEraseMessages });
-  await waitForFields(`deletionRequests/${user.uid}`, { status: 'done' });
-}
-
-function waitForFields(documentPath: string, expectedFields: object) {
-  return waitUntil(async () =>
-    expect(await readFields(documentPath)).toMatchObject(expectedFields),
-  );
+  await waitUntilFieldsMatch(`deletionRequests/${user.uid}`, { status: 'done' });
 }
 
 describe('after a deletion', () => {
@@ -56,14 +50,14 @@ describe('after a deletion', () => {
 test('a deletion corrects the follower count of a followed user', async () => {
   const [user, followee] = await Promise.all([
     createTestUser({ isLinked: true }),
-    createLinkedAccount(),
+    createStoredUser({ isLinked: true }),
   ]);
   await createTestFollow(user, followee);
-  await waitForProfile(followee, { followerCount: 1 });
+  await waitUntilProfileMatches(followee, { followerCount: 1 });
 
   await deleteAccount(user);
 
-  await waitForProfile(followee, { followerCount: 0 });
+  await waitUntilProfileMatches(followee, { followerCount: 0 });
 });
 
 test('a deletion corrects member and reaction counts', async () => {
@@ -78,13 +72,13 @@ test('a deletion corrects member and reaction counts', async () => {
     type: 'love',
     createdAt: Date.now(),
   });
-  await waitForFields(`rooms/${roomId}`, { memberCount: 1 });
-  await waitForFields(messagePath, { reactionCounts: { love: 1 } });
+  await waitUntilFieldsMatch(`rooms/${roomId}`, { memberCount: 1 });
+  await waitUntilFieldsMatch(messagePath, { reactionCounts: { love: 1 } });
 
   await deleteAccount(user);
 
-  await waitForFields(`rooms/${roomId}`, { memberCount: 0 });
-  await waitForFields(messagePath, { reactionCounts: { love: 0 } });
+  await waitUntilFieldsMatch(`rooms/${roomId}`, { memberCount: 0 });
+  await waitUntilFieldsMatch(messagePath, { reactionCounts: { love: 0 } });
 });
 
 test('an anonymous user who chooses to erase messages leaves tombstones', async () => {

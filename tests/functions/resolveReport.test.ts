@@ -2,12 +2,11 @@ import type { ReportTarget } from '@inkgrove/domain';
 
 import { getTargetReference } from '../../functions/src/moderation/moderationDocuments';
 import { adminFirestore } from '../support/admin';
-import { createStoredUser, createTestEvent, listNotifications } from '../support/createTestEvent';
 import { createTestUser, type TestUser } from '../support/createTestUser';
 import { createTestCustomBook } from '../support/customBooks';
-import { createLinkedAccount } from '../support/feeds';
+import { createTestEvent } from '../support/events';
+import { createUniqueHandle } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
-import { createUniqueHandle } from '../support/accountFactories';
 import {
   createMessageTarget,
   createTestReport,
@@ -19,6 +18,7 @@ import {
   resolveCase,
   undoAction,
 } from '../support/moderation';
+import { createStoredUser, listNotifications } from '../support/users';
 
 const VISIBLE_MESSAGE = { hidden: false, body: 'Free e-books' };
 const HIDDEN_MESSAGE = { hidden: true, body: '' };
@@ -30,7 +30,7 @@ beforeAll(async () => {
 });
 
 async function createReviewTarget(): Promise<ReportTarget> {
-  const owner = await createLinkedAccount({ listVisibility: 'public' });
+  const owner = await createStoredUser({ isLinked: true, listVisibility: 'public' });
   const { id } = await createTestListEntry(owner, { rating: 4, review: 'Buy followers' });
   return { type: 'review', id };
 }
@@ -61,7 +61,7 @@ describe('Hide and its undo', () => {
   });
 
   test('a user gets a generated handle, then the original', async () => {
-    const { id, handle } = await createLinkedAccount();
+    const { id, handle } = await createStoredUser({ isLinked: true });
 
     await expectHideAndUndo(
       { type: 'user', id },

@@ -5,16 +5,16 @@ import { collection, getDocs, limit, query, setLogLevel } from 'firebase/firesto
 
 import { readFields } from '../support/admin';
 import { writeBlockAs, writeListEntryAs, writeMessageAs } from '../support/clientWrites';
-import { createStoredUser, listNotifications } from '../support/createTestEvent';
-import { createTestMember, createTestRoom } from '../support/createTestRoom';
 import { createTestUser, type TestUser } from '../support/createTestUser';
-import { buildEventInput } from '../support/eventFactories';
+import { buildEventInput } from '../support/factories';
 import {
   createMessageTarget,
   readTarget,
   reportAndResolve,
   undoAction,
 } from '../support/moderation';
+import { createTestMember, createTestRoom } from '../support/rooms';
+import { createStoredUser, listNotifications } from '../support/users';
 
 let moderator: TestUser;
 

@@ -1,42 +1,43 @@
 import { syncFollow } from '../../functions/src/social/syncFollow';
 import { adminFirestore, readFields } from '../support/admin';
-import { listNotifications } from '../support/createTestEvent';
+import { buildFinishedFields } from '../support/factories';
+import { createTestListEntry } from '../support/listEntries';
 import {
   createFollowedActor,
-  createLinkedAccount,
   createTestFollow,
   readFeed,
-  waitForFeed,
-  waitForProfile,
-} from '../support/feeds';
-import { createTestListEntry } from '../support/listEntries';
-import { buildFinishedFields } from '../support/socialFactories';
+  waitUntilFeedMatches,
+} from '../support/social';
+import { createStoredUser, listNotifications, waitUntilProfileMatches } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
 test('a follow backfills the feed and updates both counts', async () => {
-  const [actor, follower] = await Promise.all([createLinkedAccount(), createLinkedAccount()]);
+  const [actor, follower] = await Promise.all([
+    createStoredUser({ isLinked: true }),
+    createStoredUser({ isLinked: true }),
+  ]);
   const entry = await createTestListEntry(actor, buildFinishedFields());
   await waitUntil(() => readFields(`activities/${entry.id}_finished`));
 
   await createTestFollow(follower, actor);
 
-  await waitForFeed(follower, [{ bookId: entry.bookId, createdAt: entry.updatedAt }]);
-  await waitForProfile(actor, { followerCount: 1, followingCount: 0 });
-  await waitForProfile(follower, { followerCount: 0, followingCount: 1 });
+  await waitUntilFeedMatches(follower, [{ bookId: entry.bookId, createdAt: entry.updatedAt }]);
+  await waitUntilProfileMatches(actor, { followerCount: 1, followingCount: 0 });
+  await waitUntilProfileMatches(follower, { followerCount: 0, followingCount: 1 });
 });
 
 test('an unfollow withdraws the items, and a late follow event does not restore them', async () => {
   const { actor, follower, follow } = await createFollowedActor();
   await createTestListEntry(actor, buildFinishedFields());
-  await waitForFeed(follower, [{ action: 'finished' }]);
+  await waitUntilFeedMatches(follower, [{ action: 'finished' }]);
 
   await adminFirestore.doc(`follows/${follow.id}`).delete();
-  await waitForFeed(follower, []);
+  await waitUntilFeedMatches(follower, []);
   await syncFollow(follow);
 
   expect(await readFeed(follower)).toEqual([]);
-  await waitForProfile(actor, { followerCount: 0 });
-  await waitForProfile(follower, { followingCount: 0 });
+  await waitUntilProfileMatches(actor, { followerCount: 0 });
+  await waitUntilProfileMatches(follower, { followingCount: 0 });
 });
 
 test('following again, with a repeated event, counts and notifies once', async () => {
@@ -49,5 +50,5 @@ test('following again, with a repeated event, counts and notifies once', async (
   expect(await listNotifications(actor.uid)).toMatchObject([
     { type: 'new_follower', actorHandle: follower.handle, subjectId: follower.uid },
   ]);
-  await waitForProfile(actor, { followerCount: 1 });
+  await waitUntilProfileMatches(actor, { followerCount: 1 });
 });

@@ -1,15 +1,8 @@
 import { syncRoomMembership } from '../../functions/src/rooms/syncRoomMembership';
-import { adminFirestore, readFields } from '../support/admin';
-import { addRoomMember, createTestMember, createTestRoom } from '../support/createTestRoom';
+import { adminFirestore, readFields, waitUntilFieldsMatch } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createUniqueId } from '../support/factories';
-import { waitUntil } from '../support/waitUntil';
-
-function waitForMemberCount(roomId: string, memberCount: number) {
-  return waitUntil(async () =>
-    expect(await readFields(`rooms/${roomId}`)).toMatchObject({ memberCount }),
-  );
-}
+import { addRoomMember, createTestMember, createTestRoom } from '../support/rooms';
 
 test('concurrent joins are all counted', async () => {
   const room = await createTestRoom();
@@ -18,15 +11,15 @@ test('concurrent joins are all counted', async () => {
     Array.from({ length: 5 }, () => addRoomMember(room.id, createUniqueId('user'))),
   );
 
-  await waitForMemberCount(room.id, 5);
+  await waitUntilFieldsMatch(`rooms/${room.id}`, { memberCount: 5 });
 });
 
 test('leaving and joining again awards the 2 stars once', async () => {
   const room = await createTestRoom();
   const user = await createTestMember(room.id);
-  await waitForMemberCount(room.id, 1);
+  await waitUntilFieldsMatch(`rooms/${room.id}`, { memberCount: 1 });
   await adminFirestore.doc(`roomMembers/${room.id}_${user.uid}`).delete();
-  await waitForMemberCount(room.id, 0);
+  await waitUntilFieldsMatch(`rooms/${room.id}`, { memberCount: 0 });
 
   await addRoomMember(room.id, user.uid);
   await syncRoomMembership({ roomId: room.id, userId: user.uid });

@@ -8,15 +8,10 @@ import {
 } from '@inkgrove/domain';
 
 import { readFields } from '../support/admin';
-import {
-  createStoredUser,
-  createTestEvent,
-  listNotifications,
-  listParticipantIds,
-  TEST_ONLINE_URL,
-} from '../support/createTestEvent';
 import { createTestUser, type TestUser } from '../support/createTestUser';
-import { TEST_PLACE } from '../support/eventFactories';
+import { createTestEvent, listParticipantIds } from '../support/events';
+import { TEST_ONLINE_URL, TEST_PLACE } from '../support/factories';
+import { createStoredUser, listNotifications } from '../support/users';
 
 let host: TestUser;
 

@@ -2,9 +2,9 @@ import { getReactionId, type Message, type ReactionType } from '@inkgrove/domain
 
 import { updateReactionCount } from '../../functions/src/chat/updateReactionCount';
 import { adminFirestore, readFields, writeDocument } from '../support/admin';
-import { createTestMessage } from '../support/createTestRoom';
 import { createTestUser } from '../support/createTestUser';
 import { createUniqueId } from '../support/factories';
+import { createTestMessage } from '../support/rooms';
 import { waitUntil } from '../support/waitUntil';
 
 const roomId = createUniqueId('room');
@@ -27,7 +27,7 @@ function readMessage(messageId: string) {
   return readFields(`rooms/${roomId}/messages/${messageId}`);
 }
 
-function waitForCounts(message: Message, reactionCounts: Message['reactionCounts']) {
+function waitUntilCountsMatch(message: Message, reactionCounts: Message['reactionCounts']) {
   return waitUntil(async () =>
     expect(await readMessage(message.id)).toMatchObject({ reactionCounts }),
   );
@@ -40,13 +40,13 @@ test('the counts follow added, changed and removed reactions', async () => {
     writeReaction(message, 'first', 'love'),
     writeReaction(message, 'second', 'love'),
   ]);
-  await waitForCounts(message, { love: 2 });
+  await waitUntilCountsMatch(message, { love: 2 });
 
   await writeReaction(message, 'first', 'laugh');
-  await waitForCounts(message, { love: 1, laugh: 1 });
+  await waitUntilCountsMatch(message, { love: 1, laugh: 1 });
 
   await adminFirestore.doc(getReactionPath(message, 'second')).delete();
-  await waitForCounts(message, { love: 0, laugh: 1 });
+  await waitUntilCountsMatch(message, { love: 0, laugh: 1 });
 });
 
 test('a reaction awards no stars', async () => {
@@ -54,7 +54,7 @@ test('a reaction awards no stars', async () => {
 
   await writeReaction(message, user.uid, 'like');
 
-  await waitForCounts(message, { like: 1 });
+  await waitUntilCountsMatch(message, { like: 1 });
   expect(await readFields(`users/${user.uid}`)).toMatchObject({ stars: 0 });
 });
 

@@ -11,7 +11,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { buildAttendance, buildEvent, buildWaitlistEntry } from '../support/eventFactories';
+import { buildAttendance, buildEvent, buildWaitlistEntry } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,

@@ -11,10 +11,14 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { buildListEntry } from '../support/buildListEntry';
 import { writeBlockAs, writeListEntryAs, writeMessageAs } from '../support/clientWrites';
-import { buildRoom, buildRoomMember } from '../support/createTestRoom';
-import { buildUser } from '../support/factories';
+import {
+  buildFollow,
+  buildListEntry,
+  buildRoom,
+  buildRoomMember,
+  buildUser,
+} from '../support/factories';
 import {
   assertFails,
   createRulesUser,
@@ -22,7 +26,6 @@ import {
   seedDocument,
   toStoredFields,
 } from '../support/rules';
-import { buildFollow } from '../support/socialFactories';
 
 const deletedUser = buildUser({ isAnonymous: false });
 const room = buildRoom();

@@ -1,6 +1,6 @@
 import { collection, doc, getDoc, getDocs, setDoc } from 'firebase/firestore';
 
-import { buildAttendance, buildEvent, buildWaitlistEntry } from '../support/eventFactories';
+import { buildAttendance, buildEvent, buildWaitlistEntry } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,

@@ -11,7 +11,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { buildEvent } from '../support/eventFactories';
+import { buildEvent } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,

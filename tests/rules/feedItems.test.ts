@@ -11,6 +11,7 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { buildFeedItem } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
@@ -18,7 +19,6 @@ import {
   seedDocument,
   toStoredFields,
 } from '../support/rules';
-import { buildFeedItem } from '../support/socialFactories';
 
 const item = buildFeedItem({ userId: 'follower', actorId: 'actor' });
 

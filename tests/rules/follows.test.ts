@@ -13,8 +13,8 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { buildBlock } from '../support/factories';
 import { assertFails, assertSucceeds, createRulesUser, seedDocument } from '../support/rules';
-import { buildBlock } from '../support/socialFactories';
 
 const createLinkedUser = () => createRulesUser({ isLinked: true });
 let follower: Awaited<ReturnType<typeof createLinkedUser>>;

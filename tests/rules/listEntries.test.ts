@@ -21,8 +21,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { buildListEntry } from '../support/buildListEntry';
-import { buildBook, createUniqueId } from '../support/factories';
+import { buildBook, buildListEntry, createUniqueId } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,

@@ -10,7 +10,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { buildListEntry } from '../support/buildListEntry';
+import { buildBlock, buildFollow, buildListEntry } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
@@ -18,7 +18,6 @@ import {
   getFirestoreAs,
   seedDocument,
 } from '../support/rules';
-import { buildBlock, buildFollow } from '../support/socialFactories';
 
 const VIEWERS = [
   'owner',

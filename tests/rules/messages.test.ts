@@ -12,13 +12,14 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 
-import { createRulesMember, type RulesUser } from '../support/createRulesMember';
-import { buildMessage, buildRoom } from '../support/createTestRoom';
+import { buildMessage, buildRoom } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
+  createRulesMember,
   createRulesUser,
   getFirestoreAs,
+  type RulesUser,
   seedDocument,
   toStoredFields,
 } from '../support/rules';

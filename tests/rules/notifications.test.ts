@@ -13,7 +13,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { buildNotification } from '../support/accountFactories';
+import { buildNotification } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,

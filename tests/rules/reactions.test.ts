@@ -12,9 +12,15 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { createRulesMember, type RulesUser } from '../support/createRulesMember';
-import { buildMessage, buildRoom } from '../support/createTestRoom';
-import { assertFails, assertSucceeds, createRulesUser, seedDocument } from '../support/rules';
+import { buildMessage, buildRoom } from '../support/factories';
+import {
+  assertFails,
+  assertSucceeds,
+  createRulesMember,
+  createRulesUser,
+  type RulesUser,
+  seedDocument,
+} from '../support/rules';
 
 const room = buildRoom();
 const message = buildMessage(room.id);

@@ -13,12 +13,11 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { createRulesMember } from '../support/createRulesMember';
-import { buildRoom } from '../support/createTestRoom';
-import { createUniqueId } from '../support/factories';
+import { buildRoom, createUniqueId } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
+  createRulesMember,
   createRulesUser,
   getFirestoreAs,
   seedDocument,

@@ -10,7 +10,7 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 
-import { buildRoom } from '../support/createTestRoom';
+import { buildRoom } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,

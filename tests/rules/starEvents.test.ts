@@ -13,7 +13,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { buildStarEvent } from '../support/accountFactories';
+import { buildStarEvent } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,

@@ -1,15 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildNotification } from '../support/accountFactories';
 import { readFields, writeDocument } from '../support/admin';
-import { createTestBlock } from '../support/createTestEvent';
 import { createTestUser } from '../support/createTestUser';
-import { createUniqueEmail, createUniqueId } from '../support/factories';
+import { buildNotification, createUniqueEmail, createUniqueId } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
-import { readSignInCode } from '../support/readSignInCode';
 import { pressByLabel } from '../support/pressByLabel';
+import { readSignInCode } from '../support/readSignInCode';
 import { renderApp } from '../support/renderApp';
 import { createIncorrectCode } from '../support/signInCodes';
+import { createTestBlock } from '../support/social';
 import { enterCode, submitEmail, submitEmailAndCode } from '../support/submitEmailAndCode';
 import { waitUntil } from '../support/waitUntil';
 import { waitUntilUserIsLive } from '../support/waitUntilUserIsLive';

@@ -2,17 +2,17 @@ import { type ListEntry, MINUTE_MS } from '@inkgrove/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderRoom, typeMessage } from '../support/chatScreen';
-import {
-  addRoomMember,
-  createTestMessage,
-  createTestMessages,
-  createTestRoom,
-} from '../support/createTestRoom';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook } from '../support/factories';
 import { createTestListEntry, writeListEntries } from '../support/listEntries';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
+import {
+  addRoomMember,
+  createTestMessage,
+  createTestMessages,
+  createTestRoom,
+} from '../support/rooms';
 import { waitUntil } from '../support/waitUntil';
 
 const READING_AT_42: Partial<ListEntry> = { status: 'reading', percent: 42, currentPage: 126 };

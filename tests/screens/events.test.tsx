@@ -3,13 +3,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeLocationService } from '../../dev/fakes/FakeLocationService';
 import { getCollection, readDocuments } from '../../functions/src/lib/documents';
-import { createStoredUser, createTestEvent, TEST_ONLINE_URL } from '../support/createTestEvent';
 import { createTestUser } from '../support/createTestUser';
-import { buildVenueFields, createIsolatedPosition } from '../support/eventFactories';
-import { createUniqueId } from '../support/factories';
+import { createTestEvent } from '../support/events';
+import {
+  buildVenueFields,
+  createIsolatedPosition,
+  createUniqueId,
+  TEST_ONLINE_URL,
+} from '../support/factories';
 import { pickDate } from '../support/pickDate';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
+import { createStoredUser } from '../support/users';
 
 async function renderEventDetail(overrides: Partial<Event>) {
   const [user, event] = await Promise.all([createTestUser(), createTestEvent(overrides)]);

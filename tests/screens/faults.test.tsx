@@ -9,16 +9,16 @@ import { router } from 'expo-router';
 import { writeDocument } from '../support/admin';
 import { readDeviceText } from '../support/chatDevices';
 import { renderRoom, submitMessage } from '../support/chatScreen';
+import { createTestUser } from '../support/createTestUser';
+import { createTestListEntry } from '../support/listEntries';
+import { pressByLabel } from '../support/pressByLabel';
+import { renderApp, type TestServices } from '../support/renderApp';
 import {
   addRoomMember,
   createTestMessage,
   createTestRoom,
   readStoredMessages,
-} from '../support/createTestRoom';
-import { createTestUser } from '../support/createTestUser';
-import { createTestListEntry } from '../support/listEntries';
-import { pressByLabel } from '../support/pressByLabel';
-import { renderApp, type TestServices } from '../support/renderApp';
+} from '../support/rooms';
 import { waitUntil } from '../support/waitUntil';
 
 const RULES = readFileSync(path.join(__dirname, '../../firestore.rules'), 'utf8');

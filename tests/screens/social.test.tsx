@@ -3,17 +3,18 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createDeepLink } from '@/lib/detailPaths';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
-import { createTestBlock, createTestEvent } from '../support/createTestEvent';
-import { createTestRoom } from '../support/createTestRoom';
 import { createTestUser } from '../support/createTestUser';
-import { createLinkedAccount } from '../support/feeds';
+import { createTestEvent } from '../support/events';
+import { buildStartedFields } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
-import { buildStartedFields } from '../support/socialFactories';
+import { createTestRoom } from '../support/rooms';
+import { createTestBlock } from '../support/social';
+import { createStoredUser } from '../support/users';
 
 async function createPublicList() {
-  const owner = await createLinkedAccount({ listVisibility: 'public' });
+  const owner = await createStoredUser({ isLinked: true, listVisibility: 'public' });
   const entry = await createTestListEntry(owner, {
     ...buildStartedFields(),
     review: 'Better the second time.',
@@ -40,7 +41,10 @@ describe('Public Profile', () => {
   });
 
   test('a blocked user sees a private list, and a generic error on Follow', async () => {
-    const [{ owner }, user] = await Promise.all([createPublicList(), createLinkedAccount()]);
+    const [{ owner }, user] = await Promise.all([
+      createPublicList(),
+      createStoredUser({ isLinked: true }),
+    ]);
     await createTestBlock(owner, user);
     await renderApp({ user, initialUrl: `/reader/${owner.uid}` });
 
@@ -65,7 +69,7 @@ describe('Public Profile', () => {
 });
 
 test.each([
-  ['reader', () => createLinkedAccount(), 'For followers only.'],
+  ['reader', () => createStoredUser({ isLinked: true }), 'For followers only.'],
   ['room', () => createTestRoom(), 'Join room'],
   ['book', () => getCatalogBook('Dune'), /Frank Herbert/],
   ['meetup', () => createTestEvent({ description: 'Bring a poem.' }), 'Bring a poem.'],

@@ -12,15 +12,11 @@ import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSerious
 import { expect, test } from '../support/browser/fixtures';
 import { goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { sendChatMessage } from '../support/browser/sendChatMessage';
-import {
-  addRoomMember,
-  createTestMessage,
-  createTestRoom,
-  waitForStars,
-} from '../support/createTestRoom';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook, buildUser } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
+import { addRoomMember, createTestMessage, createTestRoom } from '../support/rooms';
+import { waitUntilStarsEqual } from '../support/users';
 
 const elif = buildUser({ handle: 'elif.reads', stars: 400 });
 const marcus = buildUser({ handle: 'marcus_k', stars: 150 });
@@ -31,7 +27,7 @@ async function createReaderInRoom(title = 'Frankenstein') {
   const [room, user] = await Promise.all([createTestRoom(book), createTestUser()]);
   await addRoomMember(room.id, user.uid);
   await createTestListEntry(user, { book, status: 'reading', percent: 42, currentPage: 126 });
-  await waitForStars(user, 3);
+  await waitUntilStarsEqual(user, 3);
   let sentAt = Date.now() - 7 * DAY_MS;
   const addMessage = (options: Parameters<typeof createTestMessage>[1]) =>
     createTestMessage(room.id, { sentAt: (sentAt += MINUTE_MS), ...options });
@@ -59,7 +55,7 @@ test('chat: a conversation, its sheets and offline', async ({ openApp }) => {
     replyToId: quoted.id,
   });
   await addMessage({ author: marcus, progressPercent: 78 });
-  await waitForStars(user, 4);
+  await waitUntilStarsEqual(user, 4);
   const page = await openApp({ user, path });
   await expect(page.getByText('Spoilers hidden past your 42%')).toBeVisible();
   await expect(page.getByText('Written at 78%')).toBeVisible();

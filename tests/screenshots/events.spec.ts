@@ -7,8 +7,8 @@ import { captureScreen } from '../support/browser/captureScreen';
 import { clickButton } from '../support/browser/clickButton';
 import { expect, test } from '../support/browser/fixtures';
 import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
-import { createTestEvent } from '../support/createTestEvent';
 import { createTestUser } from '../support/createTestUser';
+import { createTestEvent } from '../support/events';
 import { buildUser } from '../support/factories';
 
 test.use({ timezoneId: 'Europe/Istanbul' });

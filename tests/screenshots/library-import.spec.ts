@@ -6,9 +6,8 @@ import { captureScreen } from '../support/browser/captureScreen';
 import { clickButton } from '../support/browser/clickButton';
 import { expect, test } from '../support/browser/fixtures';
 import { goOffline, goOnline } from '../support/browser/network';
-import { buildListEntry } from '../support/buildListEntry';
 import { createTestUser } from '../support/createTestUser';
-import { buildBook } from '../support/factories';
+import { buildBook, buildListEntry } from '../support/factories';
 import { readLibraryFixture } from '../support/libraryFiles';
 import { writeListEntries } from '../support/listEntries';
 

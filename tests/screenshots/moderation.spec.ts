@@ -1,24 +1,24 @@
 import { MINUTE_MS } from '@inkgrove/domain';
 
+import { SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
 import { getReaderId } from '../../dev/seed/readers';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { scrollToCard } from '../support/browser/scrollToCard';
-import { createTestEvent } from '../support/createTestEvent';
-import { createTestMessage, createTestRoom } from '../support/createTestRoom';
 import { createTestUser } from '../support/createTestUser';
-import { createLinkedAccount } from '../support/feeds';
+import { createTestEvent } from '../support/events';
+import { buildCustomBookRequest } from '../support/factories';
 import { createTestReport, reportAndResolve, undoAction } from '../support/moderation';
-import { buildCustomBookRequest } from '../support/customBooks';
-import { SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
+import { createTestMessage, createTestRoom } from '../support/rooms';
+import { createStoredUser } from '../support/users';
 
 async function createReportedConversation() {
   const room = await createTestRoom();
   const [author, reader] = await Promise.all([
-    createLinkedAccount({ handle: 'night.owl' }),
-    createLinkedAccount({ handle: 'juniper' }),
+    createStoredUser({ isLinked: true, handle: 'night.owl' }),
+    createStoredUser({ isLinked: true, handle: 'juniper' }),
   ]);
   await createTestMessage(room.id, {
     author: reader,
@@ -38,7 +38,7 @@ async function createReportedConversation() {
 
 test('queue and history', async ({ openApp }) => {
   const moderator = await createTestUser({ isLinked: true, role: 'moderator', handle: 'hazel' });
-  const host = await createLinkedAccount({ handle: 'W'.repeat(20) });
+  const host = await createStoredUser({ isLinked: true, handle: 'W'.repeat(20) });
   const creator = await createTestUser({ isLinked: true, handle: 'cheap.followers' });
   const book = buildCustomBookRequest({
     title: 'Get 10,000 followers',

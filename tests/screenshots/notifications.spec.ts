@@ -1,12 +1,12 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Notification } from '@inkgrove/domain';
 
-import { buildNotification } from '../support/accountFactories';
 import { writeDocument } from '../support/admin';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { goOffline, holdRequests } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
+import { buildNotification } from '../support/factories';
 
 const LONG_TITLE =
   'Monsters, makers and mothers: an evening with Mary Shelley and Mary Wollstonecraft';

@@ -1,13 +1,13 @@
 import { DAY_MS } from '@inkgrove/domain';
 
 import { getReaderId } from '../../dev/seed/readers';
-import { buildStarEvent } from '../support/accountFactories';
 import { writeDocument } from '../support/admin';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
+import { buildStarEvent } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 
 test('Profile, anonymous', async ({ openApp }) => {

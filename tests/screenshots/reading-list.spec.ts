@@ -5,9 +5,8 @@ import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, test } from '../support/browser/fixtures';
 import { goOffline, goOnline, holdRequests } from '../support/browser/network';
-import { buildListEntry } from '../support/buildListEntry';
 import { createTestUser } from '../support/createTestUser';
-import { buildBook } from '../support/factories';
+import { buildBook, buildListEntry } from '../support/factories';
 import { writeListEntries } from '../support/listEntries';
 
 const TODAY = formatLocalDate(Date.now());

@@ -10,9 +10,9 @@ import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSerious
 import { expect, test } from '../support/browser/fixtures';
 import { goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
-import { buildBook } from '../support/factories';
-import { createLinkedAccount, createTestFollow } from '../support/feeds';
-import { buildFeedItem } from '../support/socialFactories';
+import { buildBook, buildFeedItem } from '../support/factories';
+import { createTestFollow } from '../support/social';
+import { createStoredUser } from '../support/users';
 
 const SEEDED_USER = { uid: getReaderId('ana') };
 const LONG_HANDLE = 'W'.repeat(20);
@@ -40,7 +40,7 @@ async function captureWhenVisible(page: Page, text: string | RegExp, name: strin
 }
 
 test('feed, online and offline', async ({ openApp }) => {
-  const user = await createLinkedAccount();
+  const user = await createStoredUser({ isLinked: true });
   for (const [index, [actorHandle, title, fields]] of FEED_CONTENTS.entries()) {
     const createdAt = Date.now() - index * 9 * HOUR_MS - 20 * MINUTE_MS;
     await writeFeedItem({
@@ -100,7 +100,10 @@ for (const [name, userId, text] of [
 }
 
 test('reader lists, loading, empty and offline', async ({ openApp }) => {
-  const page = await openApp({ user: await createLinkedAccount(), path: '/blocked' });
+  const page = await openApp({
+    user: await createStoredUser({ isLinked: true }),
+    path: '/blocked',
+  });
   await captureWhenVisible(page, 'You haven’t blocked anyone.', 'blocked-readers-empty');
   await clickButton(page, 'Back');
   await page.getByRole('tab', { name: 'Profile' }).click();
@@ -145,8 +148,8 @@ test('an anonymous reader, loading and empty', async ({ openApp }) => {
 
 test('extreme content and blocking', async ({ openApp }) => {
   const [user, follower] = await Promise.all([
-    createLinkedAccount(),
-    createLinkedAccount({ handle: LONG_HANDLE, stars: 123_456 }),
+    createStoredUser({ isLinked: true }),
+    createStoredUser({ isLinked: true, handle: LONG_HANDLE, stars: 123_456 }),
   ]);
   await createTestFollow(follower, user);
   await writeFeedItem({

@@ -1,7 +1,10 @@
 import '../../dev/emulators/environment';
 
+import assert from 'node:assert/strict';
+
 import { toStoredFields } from '../../dev/seed/toStoredFields';
 import { auth, firestore } from '../../functions/src/lib/admin';
+import { waitUntil } from './waitUntil';
 
 export { auth as adminAuth, firestore as adminFirestore };
 
@@ -14,4 +17,12 @@ export async function writeDocument(documentPath: string, document: object) {
 export async function readFields(documentPath: string) {
   const snapshot = await firestore.doc(documentPath).get();
   return snapshot.data() ?? null;
+}
+
+/** Waits until each of `expectedFields` equals the stored field. Works without Jest's `expect`. */
+export function waitUntilFieldsMatch(documentPath: string, expectedFields: object) {
+  return waitUntil(async () => {
+    const fields = await readFields(documentPath);
+    assert.deepEqual(fields, { ...fields, ...expectedFields });
+  });
 }

@@ -2,10 +2,7 @@
 import { serializeListEntry, type User } from '@inkgrove/domain';
 import { doc, type Firestore, serverTimestamp, setDoc } from 'firebase/firestore';
 
-import { buildListEntry } from './buildListEntry';
-import { buildMessage } from './createTestRoom';
-
-import { buildBlock } from './socialFactories';
+import { buildBlock, buildListEntry, buildMessage } from './factories';
 
 type Client = User & { firestore: Firestore };
 

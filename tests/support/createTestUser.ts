@@ -1,27 +1,14 @@
-import type { User } from '@inkgrove/domain';
 import { httpsCallable } from 'firebase/functions';
 
-import { createAccount } from '../../dev/seed/createAccount';
 import { fileCleanup } from './cleanup';
-import { buildUser, createUniqueEmail } from './factories';
 import { closeFirebaseClient, createTestFirebaseClient, signInAs } from './testFirebaseClient';
+import { createStoredUser, type StoredUserOptions } from './users';
 
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
 
-interface TestUserOptions extends Partial<User> {
-  isLinked?: boolean;
-  email?: string;
-}
-
 /** Creates an account in the emulators, anonymous by default, with a client signed in to it. */
-export async function createTestUser({
-  isLinked = false,
-  email = createUniqueEmail(),
-  ...overrides
-}: TestUserOptions = {}) {
-  const user = buildUser({ isAnonymous: !isLinked, ...overrides });
-  await createAccount(user, email);
-
+export async function createTestUser(options?: StoredUserOptions) {
+  const user = await createStoredUser(options);
   const firebase = createTestFirebaseClient();
   fileCleanup.addTask(() => closeFirebaseClient(firebase));
   await signInAs(firebase, user.id);
@@ -34,5 +21,5 @@ export async function createTestUser({
     return result.data;
   }
 
-  return { ...user, uid: user.id, email, firebase, firestore: firebase.firestore, callFunction };
+  return { ...user, firebase, firestore: firebase.firestore, callFunction };
 }

@@ -7,7 +7,7 @@ import {
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { adminFirestore, readFields } from './admin';
-import { buildListEntry } from './buildListEntry';
+import { buildListEntry } from './factories';
 
 /** Writes the entries in one batch, bypassing the rules. Triggers fire. */
 export async function writeListEntries(entries: ListEntry[]) {

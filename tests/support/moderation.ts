@@ -7,15 +7,15 @@ import {
   type User,
 } from '@inkgrove/domain';
 
-import { adminFirestore, readFields } from './admin';
-import { createStoredUser } from './createTestEvent';
-import { createTestMessage } from './createTestRoom';
-import type { TestUser } from './createTestUser';
-import { createUniqueId } from './factories';
-import { testCleanup } from './cleanup';
 import { readDocuments } from '../../functions/src/lib/documents';
 import { getTargetReference } from '../../functions/src/moderation/moderationDocuments';
 import { submitReport } from '../../functions/src/moderation/submitReport';
+import { adminFirestore, readFields } from './admin';
+import { testCleanup } from './cleanup';
+import type { TestUser } from './createTestUser';
+import { createUniqueId } from './factories';
+import { createTestMessage } from './rooms';
+import { createStoredUser } from './users';
 
 /** Stores a message outside any room, so that its trigger writes nothing. */
 export async function createMessageTarget(author?: User) {

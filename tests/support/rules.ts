@@ -4,11 +4,16 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import type { User } from '@inkgrove/domain';
 import { doc, type Firestore, setDoc, setLogLevel } from 'firebase/firestore';
 
 import { toStoredFields } from '../../dev/seed/toStoredFields';
-import { buildPublicProfile, buildUser, createUniqueId } from './factories';
+import {
+  buildPublicProfile,
+  buildRoomMember,
+  buildUser,
+  createUniqueId,
+  type UserOptions,
+} from './factories';
 
 export { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 export { toStoredFields };
@@ -43,16 +48,22 @@ export function seedDocument(documentPath: string, document: object) {
   );
 }
 
+export type RulesUser = Awaited<ReturnType<typeof createRulesUser>>;
+
 /** Stores a user, with a public profile when linked, and returns it with its client. */
-export async function createRulesUser({
-  isLinked = false,
-  ...overrides
-}: Partial<User> & { isLinked?: boolean } = {}) {
-  const user = buildUser({ isAnonymous: !isLinked, ...overrides });
+export async function createRulesUser(options?: UserOptions) {
+  const user = buildUser(options);
   await seedDocument(`users/${user.id}`, user);
   if (!user.isAnonymous) {
     await seedDocument(`publicProfiles/${user.id}`, buildPublicProfile(user));
   }
   const claims = user.role === 'moderator' ? { role: user.role } : {};
   return { ...user, uid: user.id, firestore: getFirestoreAs(user.id, claims) };
+}
+
+export async function createRulesMember(roomId: string, options?: UserOptions) {
+  const user = await createRulesUser(options);
+  const member = buildRoomMember(roomId, user.uid);
+  await seedDocument(`roomMembers/${member.id}`, member);
+  return user;
 }

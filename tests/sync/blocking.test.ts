@@ -2,28 +2,31 @@ import { toastStore } from '@/components/toasts';
 import { getBlockStore } from '@/features/blocking/store';
 
 import { readFields } from '../support/admin';
-import { createTestBlock } from '../support/createTestEvent';
-import { createLinkedAccount } from '../support/feeds';
 import { openTestDevice, type TestDevice } from '../support/openTestDevice';
+import { createTestBlock } from '../support/social';
+import { createStoredUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
 function getBlockState(device: TestDevice) {
   return getBlockStore(device.session).getState();
 }
 
-function waitForBlockedIds(device: TestDevice, expectedIds: string[]) {
+function waitUntilBlockedIdsEqual(device: TestDevice, expectedIds: string[]) {
   return waitUntil(() => expect([...getBlockState(device).blockedUserIds]).toEqual(expectedIds));
 }
 
 test('an offline block applies at once, survives a restart and reaches the server', async () => {
-  const [user, other] = await Promise.all([createLinkedAccount(), createLinkedAccount()]);
+  const [user, other] = await Promise.all([
+    createStoredUser({ isLinked: true }),
+    createStoredUser({ isLinked: true }),
+  ]);
   const device = await openTestDevice(user);
   device.connectivity.setOnline(false);
 
   await getBlockState(device).blockUser({ userId: other.uid, handle: other.handle });
   expect([...getBlockState(device).blockedUserIds]).toEqual([other.uid]);
   await device.restart();
-  await waitForBlockedIds(device, [other.uid]);
+  await waitUntilBlockedIdsEqual(device, [other.uid]);
   device.connectivity.setOnline(true);
 
   const block = await waitUntil(() => readFields(`blocks/${user.uid}_${other.uid}`));
@@ -31,19 +34,22 @@ test('an offline block applies at once, survives a restart and reaches the serve
 });
 
 test('a block from another device is cached for an offline start', async () => {
-  const [user, other] = await Promise.all([createLinkedAccount(), createLinkedAccount()]);
+  const [user, other] = await Promise.all([
+    createStoredUser({ isLinked: true }),
+    createStoredUser({ isLinked: true }),
+  ]);
   const device = await openTestDevice(user);
   await createTestBlock(user, other);
-  await waitForBlockedIds(device, [other.uid]);
+  await waitUntilBlockedIdsEqual(device, [other.uid]);
 
   device.connectivity.setOnline(false);
   await device.restart();
 
-  await waitForBlockedIds(device, [other.uid]);
+  await waitUntilBlockedIdsEqual(device, [other.uid]);
 });
 
 test('a block of a deleted user is rolled back with its reason', async () => {
-  const device = await openTestDevice(await createLinkedAccount());
+  const device = await openTestDevice(await createStoredUser({ isLinked: true }));
 
   await getBlockState(device).blockUser({ userId: 'deleted', handle: 'Reader-4821' });
 
@@ -51,5 +57,5 @@ test('a block of a deleted user is rolled back with its reason', async () => {
     message: 'Your blocked readers weren’t updated',
     detail: 'This reader was not found.',
   });
-  await waitForBlockedIds(device, []);
+  await waitUntilBlockedIdsEqual(device, []);
 });

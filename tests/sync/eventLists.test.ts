@@ -8,9 +8,9 @@ import {
   fetchPastEvents,
 } from '@/features/events/api/ownEvents';
 
-import { createTestEvent } from '../support/createTestEvent';
 import { createTestUser } from '../support/createTestUser';
-import { buildVenueFields, createIsolatedPosition } from '../support/eventFactories';
+import { createTestEvent } from '../support/events';
+import { buildVenueFields, createIsolatedPosition } from '../support/factories';
 import { openTestDevice } from '../support/openTestDevice';
 
 async function openUserSession() {

@@ -2,9 +2,9 @@ import { createFeedPager, type FeedSnapshot } from '@/features/social/createFeed
 
 import { writeDocuments } from '../../dev/seed/writeDocuments';
 import { adminFirestore } from '../support/admin';
-import { createLinkedAccount } from '../support/feeds';
+import { buildFeedItem } from '../support/factories';
 import { openTestDevice } from '../support/openTestDevice';
-import { buildFeedItem } from '../support/socialFactories';
+import { createStoredUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
 const feedItems = adminFirestore.collection('feedItems');
@@ -20,7 +20,7 @@ async function writeFeedItems(userId: string, count: number, createdAt: number) 
 }
 
 async function openFeed(itemCount: number) {
-  const user = await createLinkedAccount();
+  const user = await createStoredUser({ isLinked: true });
   const itemIds = await writeFeedItems(user.uid, itemCount, 1000);
   const { session } = await openTestDevice(user);
   const { subscribe, loadNextPage } = createFeedPager(session);
@@ -28,42 +28,42 @@ async function openFeed(itemCount: number) {
   const onError = jest.fn();
   session.onDispose(subscribe({ onData: (snapshot) => snapshots.push(snapshot), onError }));
 
-  async function waitForItems(expectedIds: string[]) {
+  async function waitUntilItemIdsEqual(expectedIds: string[]) {
     await waitUntil(() => expect(snapshots.at(-1)?.items.map(({ id }) => id)).toEqual(expectedIds));
     expect(onError).not.toHaveBeenCalled();
   }
 
-  await waitForItems(itemIds.slice(0, 20));
-  return { user, itemIds, loadNextPage, waitForItems };
+  await waitUntilItemIdsEqual(itemIds.slice(0, 20));
+  return { user, itemIds, loadNextPage, waitUntilItemIdsEqual };
 }
 
 test('loads the items of 45 actors in pages of 20', async () => {
-  const { itemIds, loadNextPage, waitForItems } = await openFeed(45);
+  const { itemIds, loadNextPage, waitUntilItemIdsEqual } = await openFeed(45);
 
   loadNextPage();
   loadNextPage();
-  await waitForItems(itemIds.slice(0, 40));
+  await waitUntilItemIdsEqual(itemIds.slice(0, 40));
 
   loadNextPage();
-  await waitForItems(itemIds);
+  await waitUntilItemIdsEqual(itemIds);
 });
 
 test('more than a page of new items leaves no gap between loaded pages', async () => {
-  const { user, itemIds, loadNextPage, waitForItems } = await openFeed(25);
+  const { user, itemIds, loadNextPage, waitUntilItemIdsEqual } = await openFeed(25);
   loadNextPage();
-  await waitForItems(itemIds);
+  await waitUntilItemIdsEqual(itemIds);
 
   const newItemIds = await writeFeedItems(user.uid, 22, 2000);
 
-  await waitForItems([...newItemIds, ...itemIds.slice(0, 18)]);
+  await waitUntilItemIdsEqual([...newItemIds, ...itemIds.slice(0, 18)]);
 });
 
 test.each([3, 22])('a withdrawn item at index %i disappears', async (withdrawnIndex) => {
-  const { itemIds, loadNextPage, waitForItems } = await openFeed(25);
+  const { itemIds, loadNextPage, waitUntilItemIdsEqual } = await openFeed(25);
   loadNextPage();
-  await waitForItems(itemIds);
+  await waitUntilItemIdsEqual(itemIds);
 
   await adminFirestore.doc(`feedItems/${itemIds[withdrawnIndex]}`).delete();
 
-  await waitForItems(itemIds.filter((_, index) => index !== withdrawnIndex));
+  await waitUntilItemIdsEqual(itemIds.filter((_, index) => index !== withdrawnIndex));
 });

@@ -14,23 +14,23 @@ async function openLocationDevice(settings: typeof SHARING_ON | typeof SHARING_O
   const device = await openTestDevice(user);
   const location = new FakeLocationService();
   location.isPermissionGranted = settings.locationEnabled;
-  const waitForStoredFields = (expectedFields: object) =>
+  const waitUntilUserMatches = (expectedFields: object) =>
     waitUntil(async () =>
       expect(await readFields(`users/${user.uid}`)).toMatchObject(expectedFields),
     );
-  return { device, location, store: getLocationStore(device.session), waitForStoredFields };
+  return { device, location, store: getLocationStore(device.session), waitUntilUserMatches };
 }
 
 test('turning sharing off erases the stored coordinates', async () => {
-  const { store, waitForStoredFields } = await openLocationDevice(SHARING_ON);
+  const { store, waitUntilUserMatches } = await openLocationDevice(SHARING_ON);
 
   await store.getState().disableSharing();
 
-  await waitForStoredFields(SHARING_OFF);
+  await waitUntilUserMatches(SHARING_OFF);
 });
 
 test('turning sharing off offline applies at once and reaches the server after a restart', async () => {
-  const { device, store, waitForStoredFields } = await openLocationDevice(SHARING_ON);
+  const { device, store, waitUntilUserMatches } = await openLocationDevice(SHARING_ON);
   device.connectivity.setOnline(false);
 
   await store.getState().disableSharing();
@@ -43,27 +43,27 @@ test('turning sharing off offline applies at once and reaches the server after a
 
   device.connectivity.setOnline(true);
 
-  await waitForStoredFields(SHARING_OFF);
+  await waitUntilUserMatches(SHARING_OFF);
 });
 
 test('a revoked permission erases the coordinates without a prompt', async () => {
-  const { location, store, waitForStoredFields } = await openLocationDevice(SHARING_ON);
+  const { location, store, waitUntilUserMatches } = await openLocationDevice(SHARING_ON);
   location.isPermissionGranted = false;
 
   await store.getState().refreshSharing(location);
 
   expect(store.getState()).toMatchObject({ position: null, failure: 'denied' });
   expect(location.permissionRequestCount).toBe(0);
-  await waitForStoredFields(SHARING_OFF);
+  await waitUntilUserMatches(SHARING_OFF);
 });
 
 test('a device that moved stores its new rounded position', async () => {
-  const { location, store, waitForStoredFields } = await openLocationDevice(SHARING_ON);
+  const { location, store, waitUntilUserMatches } = await openLocationDevice(SHARING_ON);
   location.position = { lat: 52.51631, lng: 13.37771 };
 
   await store.getState().refreshSharing(location);
 
-  await waitForStoredFields({ approxLat: 52.52, approxLng: 13.38 });
+  await waitUntilUserMatches({ approxLat: 52.52, approxLng: 13.38 });
 });
 
 test('a granted permission alone does not turn sharing on', async () => {

@@ -15,15 +15,11 @@ import {
   sendText,
   waitUntilMessagesSent,
 } from '../support/chatDevices';
-import {
-  createTestMember,
-  createTestRoom,
-  readStoredMessages,
-  waitForStars,
-} from '../support/createTestRoom';
 import { createTestUser } from '../support/createTestUser';
 import { openTestDevice } from '../support/openTestDevice';
+import { createTestMember, createTestRoom, readStoredMessages } from '../support/rooms';
 import { signInAs } from '../support/testFirebaseClient';
+import { waitUntilStarsEqual } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
 const JOIN_STARS = 2;
@@ -46,7 +42,7 @@ async function expectDelivery(
   const messages = await readStoredMessages(roomId);
   expect(messages.map(({ body }) => body)).toEqual(expectedBodies);
 
-  await waitForStars(user, JOIN_STARS + expectedMessageStars);
+  await waitUntilStarsEqual(user, JOIN_STARS + expectedMessageStars);
   await Promise.all(messages.map(({ id }) => processNewMessage(roomId, id)));
   expect(await readFields(`users/${user.uid}`)).toMatchObject({
     stars: JOIN_STARS + expectedMessageStars,
@@ -60,7 +56,7 @@ async function queueOffline({ roomId, device }: Sender, bodies: string[]) {
   }
 }
 
-function waitForFailure({ device }: Sender) {
+function waitUntilMessageFails({ device }: Sender) {
   return waitUntil(
     () => getQueuedMessages(device).find(({ failureReason }) => failureReason !== null) ?? null,
   );
@@ -148,7 +144,7 @@ test('a change of account during a flush sends nothing as the wrong user', async
   const nextUser = await createTestMember(roomId);
   // The rate limit holds the rest of the queue, so that the change always happens in mid-flush.
   await sendText(device, roomId, 'Sent before the change');
-  await waitForStars(user, JOIN_STARS + 1);
+  await waitUntilStarsEqual(user, JOIN_STARS + 1);
   await adminFirestore
     .doc(`users/${user.uid}`)
     .update({ rateLimitedUntil: new Date(Date.now() + DAY_MS) });
@@ -207,7 +203,7 @@ test('a message queued before a suspension fails with that reason and keeps its 
 
   sender.device.connectivity.setOnline(true);
 
-  expect(await waitForFailure(sender)).toMatchObject({
+  expect(await waitUntilMessageFails(sender)).toMatchObject({
     failureReason: 'account_suspended',
     payload: { body: 'First' },
   });
@@ -216,7 +212,7 @@ test('a message queued before a suspension fails with that reason and keeps its 
 test('a failed message is delivered once after two taps on Retry', async () => {
   const sender = await openMemberDevice({ suspendedUntil: Date.now() + DAY_MS });
   await sendText(sender.device, sender.roomId, 'First');
-  const { targetId } = await waitForFailure(sender);
+  const { targetId } = await waitUntilMessageFails(sender);
   await adminFirestore.doc(`users/${sender.user.uid}`).update({ suspendedUntil: null });
 
   await getMessageQueue(sender.device.session).retryOperation(targetId);

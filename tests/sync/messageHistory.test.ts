@@ -12,14 +12,14 @@ import {
   sendText,
   waitUntilMessagesSent,
 } from '../support/chatDevices';
+import { createTestUser } from '../support/createTestUser';
+import { openTestDevice, type TestDevice } from '../support/openTestDevice';
 import {
   addRoomMember,
   createTestMessage,
   createTestMessages,
   createTestRoom,
-} from '../support/createTestRoom';
-import { createTestUser } from '../support/createTestUser';
-import { openTestDevice, type TestDevice } from '../support/openTestDevice';
+} from '../support/rooms';
 import { waitUntil } from '../support/waitUntil';
 
 async function openMemberDevice(roomId: string) {

@@ -1,10 +1,10 @@
 import { getNotificationsStore } from '@/features/notifications/store';
 import { createFirestorePushService } from '@/services/push/createFirestorePushService';
 
-import { buildNotification } from '../support/accountFactories';
 import { writeDocument } from '../support/admin';
 import { testCleanup } from '../support/cleanup';
 import { createTestUser } from '../support/createTestUser';
+import { buildNotification } from '../support/factories';
 import { openTestDevice } from '../support/openTestDevice';
 import { waitUntil } from '../support/waitUntil';
 

@@ -3,17 +3,17 @@ import { fetchSharedEntriesByBookId } from '@/features/social/api/sharedLists';
 
 import { createTestUser } from '../support/createTestUser';
 import { createUniqueId } from '../support/factories';
-import { createLinkedAccount } from '../support/feeds';
 import { createTestListEntry } from '../support/listEntries';
 import { openTestDevice } from '../support/openTestDevice';
+import { createStoredUser } from '../support/users';
 
 test('search matches the start of linked handles in any case', async () => {
   const prefix = createUniqueId('a.b');
   const [anonymous] = await Promise.all([
     createTestUser({ handle: `${prefix}_3` }),
-    createLinkedAccount({ handle: `${prefix.toUpperCase()}_2` }),
-    createLinkedAccount({ handle: `${prefix}_1` }),
-    createLinkedAccount({ handle: `x${prefix}_` }),
+    createStoredUser({ isLinked: true, handle: `${prefix.toUpperCase()}_2` }),
+    createStoredUser({ isLinked: true, handle: `${prefix}_1` }),
+    createStoredUser({ isLinked: true, handle: `x${prefix}_` }),
   ]);
   const { session } = await openTestDevice(anonymous);
 
@@ -23,10 +23,10 @@ test('search matches the start of linked handles in any case', async () => {
 });
 
 test('books in common are found past the 30 values of one query', async () => {
-  const owner = await createLinkedAccount({ listVisibility: 'public' });
+  const owner = await createStoredUser({ isLinked: true, listVisibility: 'public' });
   const [entry] = await Promise.all([createTestListEntry(owner), createTestListEntry(owner)]);
   const otherBookIds = Array.from({ length: 30 }, () => createUniqueId('book'));
-  const { session } = await openTestDevice(await createLinkedAccount());
+  const { session } = await openTestDevice(await createStoredUser({ isLinked: true }));
 
   const entries = await fetchSharedEntriesByBookId(session, owner.uid, [
     ...otherBookIds,

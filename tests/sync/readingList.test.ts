@@ -4,9 +4,8 @@ import { dismissAllToasts, toastStore } from '@/components/toasts';
 import { getReadingListStore, type ReadingListState } from '@/features/reading-list/store';
 
 import { adminFirestore } from '../support/admin';
-import { buildListEntry } from '../support/buildListEntry';
 import { createTestUser } from '../support/createTestUser';
-import { buildBook } from '../support/factories';
+import { buildBook, buildListEntry } from '../support/factories';
 import { getListState, waitUntilListLoaded, waitUntilListSynced } from '../support/listDevices';
 import { createTestListEntry, readListEntry, writeListEntries } from '../support/listEntries';
 import { openTestDevice, type TestDevice } from '../support/openTestDevice';

@@ -3,8 +3,8 @@ import { doc, serverTimestamp, writeBatch } from 'firebase/firestore';
 
 import { getReadingListStore } from '@/features/reading-list/store';
 
-import { buildListEntry } from '../support/buildListEntry';
 import { createTestUser } from '../support/createTestUser';
+import { buildListEntry } from '../support/factories';
 import { openTestDevice } from '../support/openTestDevice';
 import { createRulesUser } from '../support/rules';
 import { waitUntil } from '../support/waitUntil';

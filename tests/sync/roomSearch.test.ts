@@ -3,10 +3,10 @@ import { matchesRoomQuery } from '@inkgrove/domain';
 import { searchRooms } from '@/features/rooms/searchRooms';
 
 import { ensureGenreRooms } from '../../functions/src/rooms/ensureGenreRooms';
-import { createTestRoom } from '../support/createTestRoom';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook, createUniqueId } from '../support/factories';
 import { openTestDevice } from '../support/openTestDevice';
+import { createTestRoom } from '../support/rooms';
 
 async function openSession() {
   return (await openTestDevice(await createTestUser())).session;

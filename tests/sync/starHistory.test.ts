@@ -1,8 +1,8 @@
 import { fetchStarEventPage } from '@/features/profile/api';
 
-import { buildStarEvent } from '../support/accountFactories';
 import { writeDocument } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
+import { buildStarEvent } from '../support/factories';
 import { openTestDevice } from '../support/openTestDevice';
 
 test('the star history has pages of 30, newest first', async () => {

@@ -1,4 +1,4 @@
-import { buildEvent } from '../../../tests/support/eventFactories';
+import { buildEvent } from '../../../tests/support/factories';
 import { createCalendarFile } from './createCalendarFile';
 import type { Event } from './event';
 import { fromWallClock } from './timeZones';

@@ -1,4 +1,4 @@
-import { buildEventInput, TEST_PLACE } from '../../../tests/support/eventFactories';
+import { buildEventInput, TEST_PLACE } from '../../../tests/support/factories';
 import { listNotifiableChanges, toEditableEventFields } from './eventFields';
 
 const inPersonInput = buildEventInput();

@@ -1,4 +1,4 @@
-import { buildEventInput, TEST_PLACE } from '../../../tests/support/eventFactories';
+import { buildEventInput, TEST_PLACE } from '../../../tests/support/factories';
 import { DAY_MS } from '../durations';
 import { eventInputSchema } from './eventInput';
 

@@ -1,4 +1,4 @@
-import { buildListEntry } from '../../../tests/support/buildListEntry';
+import { buildListEntry } from '../../../tests/support/factories';
 import {
   calculateProgressPercent,
   changeProgress,

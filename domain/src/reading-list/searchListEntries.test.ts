@@ -1,5 +1,4 @@
-import { buildListEntry } from '../../../tests/support/buildListEntry';
-import { buildBook } from '../../../tests/support/factories';
+import { buildBook, buildListEntry } from '../../../tests/support/factories';
 import { searchListEntries } from './searchListEntries';
 
 const entries = [

@@ -1,4 +1,4 @@
-import { buildListEntry } from '../../../tests/support/buildListEntry';
+import { buildListEntry } from '../../../tests/support/factories';
 import { abandonReading, changeStatus, startReread } from './statusChanges';
 
 const TODAY = '2026-03-14';

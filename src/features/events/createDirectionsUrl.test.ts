@@ -1,4 +1,4 @@
-import { TEST_PLACE } from '../../../tests/support/eventFactories';
+import { TEST_PLACE } from '../../../tests/support/factories';
 import { createDirectionsUrl } from './createDirectionsUrl';
 
 test.each([

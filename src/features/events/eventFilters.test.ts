@@ -1,6 +1,6 @@
 import { DAY_MS, type Event } from '@inkgrove/domain';
 
-import { buildEvent, buildVenueFields } from '../../../tests/support/eventFactories';
+import { buildEvent, buildVenueFields } from '../../../tests/support/factories';
 import { type EventSelection, selectVisibleEvents } from './eventFilters';
 
 function listVisibleIds(events: Event[], overrides: Partial<EventSelection>) {

@@ -1,4 +1,4 @@
-import { buildEvent } from '../../../tests/support/eventFactories';
+import { buildEvent } from '../../../tests/support/factories';
 import { groupEvents } from './groupEvents';
 
 test('groupEvents titles the first event of each section', () => {

@@ -1,7 +1,6 @@
 import type { ListEntry } from '@inkgrove/domain';
 
-import { buildListEntry } from '../../../tests/support/buildListEntry';
-import { buildBook } from '../../../tests/support/factories';
+import { buildBook, buildListEntry } from '../../../tests/support/factories';
 import { formatListShareText } from './formatListShareText';
 
 const USER = { id: 'ana1', handle: 'ana_reads', isAnonymous: false };

@@ -18,13 +18,13 @@ import { syncRoomMembership } from '../../../functions/src/rooms/syncRoomMembers
 import { publishListEntry } from '../../../functions/src/social/publishListEntry';
 import { syncFollow } from '../../../functions/src/social/syncFollow';
 import { writeDocument } from '../admin';
-import { createStoredUser, createTestBlock, createTestEvent } from '../createTestEvent';
-import { addRoomMember, createTestMessage, createTestRoom } from '../createTestRoom';
-import { buildCustomBookRequest } from '../customBooks';
-import { createLinkedAccount, createTestFollow } from '../feeds';
+import { createTestEvent } from '../events';
+import { buildCustomBookRequest, buildFinishedFields } from '../factories';
 import { createTestListEntry } from '../listEntries';
+import { addRoomMember, createTestMessage, createTestRoom } from '../rooms';
 import { runCallable } from '../runCallable';
-import { buildFinishedFields } from '../socialFactories';
+import { createTestBlock, createTestFollow } from '../social';
+import { createStoredUser } from '../users';
 
 async function populateBookAndRoom(user: User, peer: User) {
   const request = buildCustomBookRequest({ cover: { jpegBase64: SAMPLE_COVER_BASE64 } });
@@ -61,7 +61,7 @@ async function populateFeed(follower: User, actor: User) {
 }
 
 async function populateEvents(user: User, peer: User) {
-  const host = await createLinkedAccount();
+  const host = await createStoredUser({ isLinked: true });
   const pastFields = { status: 'ended', startsAt: Date.now() - DAY_MS } as const;
   const hostedEvent = await createTestEvent({
     host: user,
@@ -87,7 +87,7 @@ async function populateModeration(user: User, peer: User, target: ReportTarget) 
   await submitReport({ ...form, target: { type: 'user', id: peer.id } }, user.id);
   await submitReport({ ...form, target: { type: 'user', id: user.id } }, peer.id);
   await submitReport({ ...form, target }, peer.id);
-  const moderator = await createLinkedAccount({ role: 'moderator' });
+  const moderator = await createStoredUser({ isLinked: true, role: 'moderator' });
   await runCallable(resolveReport, moderator, {
     caseId: getModerationCaseId(target),
     resolution: 'hide',
@@ -96,7 +96,7 @@ async function populateModeration(user: User, peer: User, target: ReportTarget) 
 
 /** Gives a linked user data in every collection that can refer to a user. */
 export async function populateUserData(user: User) {
-  const peer = await createLinkedAccount();
+  const peer = await createStoredUser({ isLinked: true });
   const blockedUser = await createStoredUser();
   await createTestBlock(user, blockedUser);
   await createTestBlock(blockedUser, user);

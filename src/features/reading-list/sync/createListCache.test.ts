@@ -3,7 +3,7 @@ import type { ListEntry } from '@inkgrove/domain';
 import { createUserStorage } from '@/lib/storage/createUserStorage';
 
 import { FakeDeviceStorage } from '../../../../dev/fakes/FakeDeviceStorage';
-import { buildListEntry } from '../../../../tests/support/buildListEntry';
+import { buildListEntry } from '../../../../tests/support/factories';
 import { createListCache } from './createListCache';
 
 const CHECKPOINT = { cursor: { syncedAt: 1000, id: 'ana_last' }, isComplete: true };

@@ -1,14 +1,7 @@
-import {
-  type Block,
-  type FeedItem,
-  type Follow,
-  formatLocalDate,
-  getBlockId,
-  getFollowId,
-  type ListEntry,
-} from '@inkgrove/domain';
+import { type Block, type FeedItem, type Follow, getBlockId, getFollowId } from '@inkgrove/domain';
 
-import { buildBook, createUniqueId } from './factories';
+import { buildBook } from './books';
+import { createUniqueId } from './ids';
 
 export function buildFollow(followerId: string, followeeId: string): Follow {
   return { id: getFollowId(followerId, followeeId), followerId, followeeId, createdAt: Date.now() };
@@ -40,12 +33,4 @@ export function buildFeedItem(overrides: Partial<FeedItem> & { userId: string })
     createdAt: Date.now(),
     ...overrides,
   };
-}
-
-export function buildStartedFields(): Partial<ListEntry> {
-  return { status: 'reading', startedAt: formatLocalDate(Date.now()), finishedAt: null };
-}
-
-export function buildFinishedFields(): Partial<ListEntry> {
-  return { status: 'read', percent: 100, finishedAt: formatLocalDate(Date.now()) };
 }

@@ -14,7 +14,9 @@ import {
   type WaitlistEntry,
 } from '@inkgrove/domain';
 
-import { createUniqueId } from './factories';
+import { createUniqueId } from './ids';
+
+export const TEST_ONLINE_URL = 'https://meet.example.com/readers';
 
 export const TEST_PLACE: MeetingPlace = {
   name: 'Beyazıt Devlet Kütüphanesi',
@@ -34,7 +36,7 @@ export function buildEventInput(overrides: Partial<EventInput> = {}): EventInput
     genre: null,
     mode: 'in_person',
     place: TEST_PLACE,
-    onlineUrl: 'https://meet.example.com/readers',
+    onlineUrl: TEST_ONLINE_URL,
     startsAt,
     endsAt: startsAt + 2 * HOUR_MS,
     timeZone: 'UTC',

@@ -1,10 +1,7 @@
 import { type Event, HOUR_MS, type User } from '@inkgrove/domain';
 
-import { createAccount } from '../../dev/seed/createAccount';
 import { adminFirestore, writeDocument } from './admin';
-import { buildAttendance, buildEvent, buildWaitlistEntry } from './eventFactories';
-import { buildUser, createUniqueEmail } from './factories';
-import { buildBlock } from './socialFactories';
+import { buildAttendance, buildEvent, buildWaitlistEntry, TEST_ONLINE_URL } from './factories';
 
 type Participant = Pick<User, 'id' | 'handle'>;
 
@@ -14,8 +11,6 @@ interface TestEventOptions extends Partial<Event> {
   /** In queue order. */
   waitlistedUsers?: Participant[];
 }
-
-export const TEST_ONLINE_URL = 'https://meet.example.com/readers';
 
 /** Stores an event with its link, attendances and waitlist, bypassing the callables. */
 export async function createTestEvent({
@@ -52,13 +47,6 @@ export async function createTestEvent({
   return event;
 }
 
-/** Creates an account without a client, for a participant who calls nothing. */
-export async function createStoredUser(overrides: Partial<User> = {}) {
-  const user = buildUser(overrides);
-  await createAccount(user, createUniqueEmail());
-  return user;
-}
-
 /** Returns the user ids of an event's attendances or waitlist entries, in joining order. */
 export async function listParticipantIds(
   collectionId: 'attendances' | 'waitlistEntries',
@@ -70,17 +58,4 @@ export async function listParticipantIds(
     .orderBy('joinedAt')
     .get();
   return snapshot.docs.map((document): string => document.get('userId'));
-}
-
-export async function listNotifications(userId: string) {
-  const snapshot = await adminFirestore
-    .collection('notifications')
-    .where('userId', '==', userId)
-    .get();
-  return snapshot.docs.map((document) => document.data());
-}
-
-export function createTestBlock(blocker: Participant, blocked: Participant) {
-  const block = buildBlock(blocker.id, blocked.id);
-  return writeDocument(`blocks/${block.id}`, block);
 }

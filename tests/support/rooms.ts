@@ -1,57 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
-import {
-  type Book,
-  createBookRoomFields,
-  createMessageFields,
-  getBookRoomId,
-  getRoomMemberId,
-  type Message,
-  messageSchema,
-  type Room,
-  type RoomMember,
-  SECOND_MS,
-  type User,
-} from '@inkgrove/domain';
+import { type Book, messageSchema, type Room, SECOND_MS, STAR_POINTS } from '@inkgrove/domain';
 
 import { toStoredFields } from '../../dev/seed/toStoredFields';
 import { getMessageCollection, readDocuments } from '../../functions/src/lib/documents';
-import { adminFirestore, readFields, writeDocument } from './admin';
+import { adminFirestore, writeDocument } from './admin';
 import { createTestUser } from './createTestUser';
-import { buildBook, buildUser } from './factories';
-import { waitUntil } from './waitUntil';
-
-type MessageOptions = Partial<Message> & { author?: Pick<User, 'id' | 'handle' | 'level'> };
-
-export function buildRoom(book: Book = buildBook(), overrides: Partial<Room> = {}): Room {
-  return {
-    ...createBookRoomFields(book),
-    id: getBookRoomId(book.id),
-    memberCount: 0,
-    lastMessageAt: null,
-    createdAt: Date.now(),
-    ...overrides,
-  };
-}
-
-export function buildRoomMember(roomId: string, userId: string, joinedAt = Date.now()): RoomMember {
-  return { id: getRoomMemberId(roomId, userId), roomId, userId, joinedAt };
-}
-
-export function buildMessage(
-  roomId: string,
-  { author = buildUser(), ...overrides }: MessageOptions = {},
-): Message {
-  const id = randomUUID();
-  const fields = {
-    id,
-    roomId,
-    body: 'The second chapter changed my mind.',
-    replyToId: null,
-    progressPercent: null,
-  };
-  return { ...createMessageFields(fields, author), id, sentAt: Date.now(), ...overrides };
-}
+import {
+  buildMessage,
+  buildRoom,
+  buildRoomMember,
+  type MessageOptions,
+  type UserOptions,
+} from './factories';
+import { waitUntilStarsEqual } from './users';
 
 export async function createTestRoom(book?: Book, overrides?: Partial<Room>) {
   const room = buildRoom(book, overrides);
@@ -64,18 +24,11 @@ export async function addRoomMember(roomId: string, userId: string, joinedAt?: n
   await writeDocument(`roomMembers/${member.id}`, member);
 }
 
-export function waitForStars(user: { uid: string }, expectedStars: number) {
-  return waitUntil(async () => (await readFields(`users/${user.uid}`))?.stars === expectedStars);
-}
-
-/** Creates a user who has joined the room and received its 2 stars. */
-export async function createTestMember(
-  roomId: string,
-  options?: Parameters<typeof createTestUser>[0],
-) {
+/** Creates a user who has joined the room and received the stars for it. */
+export async function createTestMember(roomId: string, options?: UserOptions) {
   const user = await createTestUser(options);
   await addRoomMember(roomId, user.uid);
-  await waitForStars(user, user.stars + 2);
+  await waitUntilStarsEqual(user, user.stars + STAR_POINTS.join_room);
   return user;
 }
 

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type Book,
+  createBookRoomFields,
+  createMessageFields,
+  getBookRoomId,
+  getRoomMemberId,
+  type Message,
+  type Room,
+  type RoomMember,
+  type User,
+} from '@inkgrove/domain';
+
+import { buildBook } from './books';
+import { buildUser } from './users';
+
+export type MessageOptions = Partial<Message> & { author?: Pick<User, 'id' | 'handle' | 'level'> };
+
+export function buildRoom(book: Book = buildBook(), overrides: Partial<Room> = {}): Room {
+  return {
+    ...createBookRoomFields(book),
+    id: getBookRoomId(book.id),
+    memberCount: 0,
+    lastMessageAt: null,
+    createdAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export function buildRoomMember(roomId: string, userId: string, joinedAt = Date.now()): RoomMember {
+  return { id: getRoomMemberId(roomId, userId), roomId, userId, joinedAt };
+}
+
+export function buildMessage(
+  roomId: string,
+  { author = buildUser(), ...overrides }: MessageOptions = {},
+): Message {
+  const id = randomUUID();
+  const fields = {
+    id,
+    roomId,
+    body: 'The second chapter changed my mind.',
+    replyToId: null,
+    progressPercent: null,
+  };
+  return { ...createMessageFields(fields, author), id, sentAt: Date.now(), ...overrides };
+}

@@ -1,0 +1,36 @@
+import { type FeedItem, feedItemSchema } from '@inkgrove/domain';
+
+import { getCollection, readDocuments } from '../../functions/src/lib/documents';
+import { writeDocument } from './admin';
+import { buildBlock, buildFollow } from './factories';
+import { createStoredUser } from './users';
+import { waitUntil } from './waitUntil';
+
+export function createTestBlock(blocker: { id: string }, blocked: { id: string }) {
+  const block = buildBlock(blocker.id, blocked.id);
+  return writeDocument(`blocks/${block.id}`, block);
+}
+
+export async function createTestFollow(follower: { uid: string }, followee: { uid: string }) {
+  const follow = buildFollow(follower.uid, followee.uid);
+  await writeDocument(`follows/${follow.id}`, follow);
+  return follow;
+}
+
+export async function createFollowedActor() {
+  const [actor, follower] = await Promise.all([
+    createStoredUser({ isLinked: true }),
+    createStoredUser({ isLinked: true }),
+  ]);
+  return { actor, follower, follow: await createTestFollow(follower, actor) };
+}
+
+/** Returns the stored feed, newest item first. */
+export function readFeed(user: { uid: string }) {
+  const query = getCollection('feedItems').where('userId', '==', user.uid);
+  return readDocuments(query.orderBy('createdAt', 'desc'), feedItemSchema);
+}
+
+export function waitUntilFeedMatches(user: { uid: string }, expectedItems: Partial<FeedItem>[]) {
+  return waitUntil(async () => expect(await readFeed(user)).toMatchObject(expectedItems));
+}
