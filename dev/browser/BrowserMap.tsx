@@ -1,11 +1,13 @@
 import { Overlay, Map as PigeonMap } from 'pigeon-maps';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { MapMarker, MapProps } from '@/services/map/MapProps';
 import { usePreparedTiles } from '@/services/map/usePreparedTiles';
 
 import { BrowserTile, loadTileImages, TileImagesContext } from './browserTiles';
+import { previewSettingsStore } from './previewSettingsStore';
 
 function formatTilePath(x: number, y: number, zoom: number): string {
   return `${zoom}/${x}/${y}`;
@@ -44,6 +46,8 @@ function renderMarker({
 export function BrowserMap(props: MapProps): ReactElement {
   const { camera, size, isInteractive, onCameraChange, onPress } = props;
   const tileImages = usePreparedTiles(loadTileImages, props.onError);
+  const hasRenderError = useStore(previewSettingsStore, (settings) => settings.hasMapRenderError);
+  if (hasRenderError) throw new Error('BrowserMap failed because hasMapRenderError is set');
   if (!tileImages) return props.loadingPlaceholder;
 
   return (

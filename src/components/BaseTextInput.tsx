@@ -1,14 +1,13 @@
-import { useLayoutEffect, useReducer, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { use, useLayoutEffect, useReducer, type ReactElement } from 'react';
 
+import type { NativeTextInputProps } from '@/services/text/TextService';
+import { TextServiceContext } from '@/services/text/TextServiceContext';
 import { colors } from '@/theme/colors';
 
 import { mergeClassNames } from './mergeClassNames';
 import { MAX_FONT_SCALE } from './Text';
 
-export interface BaseTextInputProps extends TextInputProps {
-  ref?: Ref<TextInput>;
-}
+export type BaseTextInputProps = NativeTextInputProps;
 
 function replaceText(_previousText: string | null, nextText: string | null): string | null {
   return nextText;
@@ -21,6 +20,7 @@ export function BaseTextInput({
   className,
   ...inputProps
 }: BaseTextInputProps): ReactElement {
+  const { TextInput } = use(TextServiceContext);
   // Inside a Portal, `value` arrives one commit after the keystroke. Rendering the typed text for
   // that commit stops TextInput from restoring the old value and moving the cursor.
   const [pendingText, setPendingText] = useReducer(replaceText, null);

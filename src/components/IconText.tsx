@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { IconComponent } from './IconComponent';
 import { mergeClassNames } from './mergeClassNames';
-import { MAX_FONT_SCALE, Text, type TextProps } from './Text';
+import { Text, type TextProps } from './Text';
 import { TEXT_COLORS } from './textColors';
+import { useFontScale } from './useFontScale';
 
 const LINE_HEIGHTS = { caption: 18, footnote: 16 } as const;
 
@@ -21,7 +22,7 @@ export function IconText({
   className,
   ...textProps
 }: IconTextProps): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
 
   return (
     <View className={mergeClassNames('flex-row items-center gap-1.5', className)}>

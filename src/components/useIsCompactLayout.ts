@@ -1,9 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useFontScale } from './useFontScale';
+
 const MIN_REGULAR_WIDTH = 360;
 
 /** Returns true when a narrow window or a large font scale leaves little width for text. */
 export function useIsCompactLayout(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return useWindowDimensions().width / useFontScale() < MIN_REGULAR_WIDTH;
 }

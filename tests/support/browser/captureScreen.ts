@@ -7,6 +7,7 @@ import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './viewports';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 // A spinner never settles, so the last attempt is kept as it is.
 const MAX_ATTEMPT_COUNT = 5;
+const LARGE_FONT_SCALE = 1.5;
 
 /** Captures until two frames match, since a resize takes several layout passes. */
 async function captureStableFrame(page: Page, fileName: string) {
@@ -21,9 +22,19 @@ async function captureStableFrame(page: Page, fileName: string) {
   }
 }
 
-/** Writes screenshots/<name>.png at 390 points wide and screenshots/<name>-320.png at 320. */
+function setFontScale(page: Page, fontScale: number) {
+  return page.evaluate((settings) => window.configurePreview(settings), { fontScale });
+}
+
+/**
+ * Writes three files to screenshots/: <name>.png at 390 points wide, <name>-large-text.png at
+ * the same width and 150% font scale, and <name>-320.png at 320 points wide.
+ */
 export async function captureScreen(page: Page, name: string) {
   await captureStableFrame(page, `${name}.png`);
+  await setFontScale(page, LARGE_FONT_SCALE);
+  await captureStableFrame(page, `${name}-large-text.png`);
+  await setFontScale(page, 1);
   await page.setViewportSize(SMALL_PHONE_VIEWPORT);
   await captureStableFrame(page, `${name}-${SMALL_PHONE_VIEWPORT.width}.png`);
   await page.setViewportSize(PHONE_VIEWPORT);
