@@ -1,5 +1,10 @@
 const SLICE_DURATION_MS = 25;
 
+/** Lets touches and renders run between the slices of a long computation. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 /** Like `Array.forEach`, but yields to the event loop every 25 ms so that input is handled. */
 export async function forEachInSlices<Item>(
   items: Iterable<Item>,
@@ -10,7 +15,7 @@ export async function forEachInSlices<Item>(
   for (const item of items) {
     callback(item, index++);
     if (Date.now() >= sliceEndTime) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceEndTime = Date.now() + SLICE_DURATION_MS;
     }
   }

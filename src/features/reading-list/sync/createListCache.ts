@@ -1,8 +1,7 @@
-import { countSchema, type ListEntry, listEntrySchema } from '@inkgrove/domain';
+import { countSchema, type ListEntry, listEntrySchema, yieldToEventLoop } from '@inkgrove/domain';
 import { z } from 'zod';
 
 import type { StorageArea } from '@/lib/storage/createUserStorage';
-import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 
 import { createEntryChunks } from './createEntryChunks';
 import { syncCursorSchema } from './syncCursor';

@@ -1,4 +1,0 @@
-/** Lets touches and renders run between the slices of a long computation. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
