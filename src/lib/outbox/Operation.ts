@@ -29,8 +29,8 @@ export interface OperationHandler<Payload extends object = object> {
   send(payload: Payload): Promise<void>;
   /** Re-reads the target after `permission-denied`. Returns null when the target explains nothing. */
   inspectTarget?(payload: Payload): Promise<'duplicate' | 'stale' | ErrorReason | null>;
-  /** Coalesces a new operation into a waiting one with the same `targetId`. */
-  mergePayloads?(queuedPayload: Payload, nextPayload: Payload): Payload;
+  /** Coalesces a new operation into a waiting one with the same `targetId`. Null keeps both. */
+  mergePayloads?(queuedPayload: Payload, nextPayload: Payload): Payload | null;
   /** Awaited before the operation leaves the queue. */
   onDelivered?(payload: Payload, outcome: DeliveryOutcome): Promise<void> | void;
   /** When defined, a rejected operation is removed and this is called; otherwise it stays as failed. */

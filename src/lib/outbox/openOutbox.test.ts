@@ -146,6 +146,16 @@ test('operations on one target coalesce', async () => {
   expect(outbox.getSentTexts()).toEqual(['ab']);
 });
 
+test('operations on one target stay separate when mergePayloads returns null', async () => {
+  const outbox = await openTestOutbox({ mergePayloads: () => null });
+  await outbox.enqueueText('a', 'target');
+  await outbox.enqueueText('b', 'target');
+
+  await outbox.flushOnline();
+
+  expect(outbox.getSentTexts()).toEqual(['a', 'b']);
+});
+
 test('full storage rejects a new operation and keeps the earlier ones', async () => {
   const outbox = await openTestOutbox();
   await outbox.enqueueText('first');

@@ -76,11 +76,11 @@ export async function openOutbox(
       store,
       enqueueOperation: (targetId, payload) => {
         const queued = findLatest(targetId);
-        if (handler.mergePayloads && queued?.failureReason === null && !sender.isInFlight(queued)) {
-          return saveAndFlush({
-            ...queued,
-            payload: handler.mergePayloads(queued.payload, payload),
-          });
+        if (queued?.failureReason === null && !sender.isInFlight(queued)) {
+          const mergedPayload = handler.mergePayloads?.(queued.payload, payload);
+          if (mergedPayload) {
+            return saveAndFlush({ ...queued, payload: mergedPayload });
+          }
         }
         return saveAndFlush({
           sequence: log.allocateSequence(),
