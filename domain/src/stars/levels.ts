@@ -1,7 +1,7 @@
 /** The stars at which levels 1 to 6 begin. */
 export const LEVEL_THRESHOLDS = [0, 50, 150, 400, 1000, 2500] as const;
 
-export interface LevelProgress {
+interface LevelProgress {
   level: number;
   /** Null at the highest level. */
   starsToNextLevel: number | null;

@@ -1,5 +1,5 @@
 import type { CallableContract } from '@inkgrove/domain';
-import { type CallableFunction, onCall } from 'firebase-functions/https';
+import { type CallableFunction, type CallableOptions, onCall } from 'firebase-functions/https';
 
 import { createError } from './createError';
 
@@ -23,8 +23,9 @@ export function parseRequest<Request>(
 export function createCallable<Request, Response>(
   contract: CallableContract<Request, Response>,
   handleRequest: (request: Request, uid: string) => Promise<Response>,
+  options: CallableOptions = {},
 ): CallableFunction<unknown, Promise<Response>> {
-  return onCall<unknown, Promise<Response>>(async ({ auth, data }) => {
+  return onCall<unknown, Promise<Response>>(options, async ({ auth, data }) => {
     if (auth === undefined) {
       throw createError(
         'unauthenticated',

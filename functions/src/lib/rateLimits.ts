@@ -13,7 +13,7 @@ export interface RateLimit {
   reason: ErrorReason;
 }
 
-export interface RateLimitCounter {
+interface RateLimitCounter {
   count: number;
   expiresAt: number;
   /** These add a write to the transaction; call them after the transaction's last read. */
