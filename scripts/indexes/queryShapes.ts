@@ -1,6 +1,6 @@
 import type { CollectionId } from '@inkgrove/domain';
 
-export interface QueryShape {
+interface QueryShape {
   /** The fields of `==` and `in` filters. */
   where?: string[];
   /** As "field" or "field desc". A range filter implies an ascending order on its field. */
@@ -61,6 +61,7 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
   handles: [],
   hiddenContent: [],
   listEntries: [
+    { where: ['bookId'] },
     { where: ['userId'] },
     { where: ['userId', 'syncedAt'] },
     { where: ['userId'], orderBy: ['syncedAt'] },
