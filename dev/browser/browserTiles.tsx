@@ -10,12 +10,9 @@ import {
   useMemo,
 } from 'react';
 
-import { forEachArchiveTile } from '@/services/map/forEachArchiveTile';
+import { parseTileArchive, type TileImages } from '@/services/map/tileArchive';
 
 import tileArchiveAsset from '../../assets/map/world.inktiles';
-
-/** PNG images by `zoom/x/y`. */
-type TileImages = Map<string, Uint8Array>;
 
 /** react-native-maps looks this many levels up for a tile to enlarge. */
 const MAX_PARENT_DEPTH = 3;
@@ -24,11 +21,7 @@ export const TileImagesContext = createContext<TileImages>(new Map());
 
 export async function loadTileImages(): Promise<TileImages> {
   const response = await fetch(Asset.fromModule(tileArchiveAsset).uri);
-  const images: TileImages = new Map();
-  await forEachArchiveTile(new Uint8Array(await response.arrayBuffer()), (tilePath, image) =>
-    images.set(tilePath, image),
-  );
-  return images;
+  return parseTileArchive(new Uint8Array(await response.arrayBuffer()));
 }
 
 function getTileBackground(images: TileImages, tilePath: string): CSSProperties {

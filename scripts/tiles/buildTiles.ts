@@ -6,9 +6,11 @@ import {
   calculateBounds,
   forEachInSlices,
   type MapArea,
+  MAX_MAP_ZOOM,
   MAX_WORLD_TILE_ZOOM,
 } from '@inkgrove/domain';
-import { zipSync } from 'fflate';
+
+import { serializeTileArchive, type TileImages } from '@/services/map/tileArchive';
 
 import { groupBy } from '../lib/groupBy';
 import { runScript } from '../lib/runScript';
@@ -24,20 +26,17 @@ import { readStreetExtract, type StreetExtract } from './readStreetExtract';
 
 const DEFAULT_OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/map');
 const MAX_CITY_ZOOM = 14;
-const MAX_EXTRACT_ZOOM = 15;
 /**
  * The map enlarges a parent up to 3 levels above a missing tile. These levels lie within that
  * reach of a complete one, so they omit their single-colour tiles.
  */
 const SPARSE_ZOOMS = [MAX_WORLD_TILE_ZOOM, 9, 10, 12, 13];
-/** A fixed time makes the archive reproducible. */
-const ENTRY_TIME = '2020-01-01T00:00';
 
 function listAreas(extracts: StreetExtract[]): MapArea[] {
   const cities = [...groupBy(readBaseVenueRows(), ({ city }) => city).values()];
   return [
     ...cities.map((venues) => ({ ...calculateBounds(venues), maxZoom: MAX_CITY_ZOOM })),
-    ...extracts.map(({ bounds }) => ({ ...bounds, maxZoom: MAX_EXTRACT_ZOOM })),
+    ...extracts.map(({ bounds }) => ({ ...bounds, maxZoom: MAX_MAP_ZOOM })),
   ];
 }
 
@@ -51,7 +50,7 @@ runScript(async () => {
   const tiles = listTiles(areas);
   const getFeatures = createTileSource(readPackageFeatures(), readSchematicFeatures(), extracts);
 
-  const images: Record<string, Uint8Array> = {};
+  const images: TileImages = new Map();
   const imagesBySvg = new Map<string, TileImage>();
   // resvg frees an image's native memory only when the event loop runs.
   await forEachInSlices(tiles, (tile, index) => {
@@ -60,12 +59,11 @@ runScript(async () => {
     const image = imagesBySvg.get(svg) ?? rasterizeTile(svg);
     imagesBySvg.set(svg, image);
     if (!image.isSingleColor || !SPARSE_ZOOMS.includes(tile.zoom)) {
-      images[formatTilePath(tile)] = image.png;
+      images.set(formatTilePath(tile), image.png);
     }
   });
 
-  // PNG data is already compressed, and stored entries cost the phone no decompression.
-  const archive = zipSync(images, { level: 0, mtime: ENTRY_TIME });
+  const archive = serializeTileArchive(images);
   const archivePath = path.join(values['output-directory'], 'world.inktiles');
   writeFileAtomically(archivePath, archive);
   writeFileAtomically(
@@ -73,7 +71,5 @@ runScript(async () => {
     `${JSON.stringify(areas, null, 2)}\n`,
   );
   const megabytes = (archive.length / 1e6).toFixed(1);
-  console.log(
-    `Wrote ${Object.keys(images).length} tiles (${megabytes} MB) to ${path.relative('.', archivePath)}`,
-  );
+  console.log(`Wrote ${images.size} tiles (${megabytes} MB) to ${path.relative('.', archivePath)}`);
 });

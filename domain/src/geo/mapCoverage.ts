@@ -22,6 +22,8 @@ export interface MapRectangle {
 }
 
 export const MIN_MAP_ZOOM = 2;
+/** The zoom of an area with streets, which is the most detailed kind. */
+export const MAX_MAP_ZOOM = 15;
 export const MAX_WORLD_TILE_ZOOM = 6;
 /** World tiles have 2 pixels a point, so they stay legible when enlarged by two levels. */
 export const MAX_WORLD_ZOOM = MAX_WORLD_TILE_ZOOM + 2;

@@ -1,4 +1,6 @@
-import { forEachArchiveTile } from './forEachArchiveTile';
+import { forEachInSlices } from '@inkgrove/domain';
+
+import { parseTileArchive } from './tileArchive';
 
 /** A directory on the device. Paths are relative to it. */
 export interface TileDirectory {
@@ -18,9 +20,9 @@ export async function extractTiles(
   const endMarker = `${version}.completed`;
   if (directory.hasFile(startMarker) && directory.hasFile(endMarker)) return;
 
-  const archive = await readArchive();
+  const images = parseTileArchive(await readArchive());
   directory.removeAllFiles();
   directory.writeFile(startMarker, Uint8Array.of(1));
-  await forEachArchiveTile(archive, directory.writeFile);
+  await forEachInSlices(images, ([tilePath, image]) => directory.writeFile(tilePath, image));
   directory.writeFile(endMarker, Uint8Array.of(1));
 }
