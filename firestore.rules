@@ -274,6 +274,10 @@ service cloud.firestore {
       }
     }
 
+    match /roomChanges/{roomId} {
+      allow read: if isSignedIn();
+    }
+
     match /roomMembers/{memberId} {
       function isValidOwnMembership(member) {
         return hasExactKeys(member, ['roomId', 'userId', 'joinedAt'])

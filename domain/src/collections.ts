@@ -22,6 +22,7 @@ export type CollectionId =
   | 'rateLimits'
   | 'reactions'
   | 'reports'
+  | 'roomChanges'
   | 'roomMembers'
   | 'rooms'
   | 'signInCodes'

@@ -98,6 +98,7 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
     { where: ['caseId', 'status'] },
     { where: ['caseId', 'status', 'content.authorId'] },
   ],
+  roomChanges: [{ where: ['roomId'], orderBy: ['changedAt'] }],
   roomMembers: [{ where: ['roomId'] }, { where: ['userId'] }],
   rooms: [
     { where: ['kind'] },
