@@ -31,7 +31,7 @@ export function RoomOptionsSheet({
       isVisible: room.bookId !== null,
       icon: BookOpen,
       title: 'About this book',
-      runAction: () => router.navigate(getDetailPath('book', room.bookId)),
+      runAction: () => room.bookId && router.navigate(getDetailPath('book', room.bookId)),
     },
     {
       isVisible: true,
