@@ -1,4 +1,4 @@
-import { DAY_MS, DEFAULT_USER_SETTINGS, type User } from '@inkgrove/domain';
+import { createDefaultUser, DAY_MS, type User } from '@inkgrove/domain';
 
 import { createAccount } from './createAccount';
 
@@ -39,19 +39,12 @@ export function getReaderEmail(name: ReaderName): string {
 
 export async function seedReaders(now: number): Promise<void> {
   for (const name of READER_NAMES) {
-    const user: User = {
-      ...DEFAULT_USER_SETTINGS,
+    const user = createDefaultUser({
       id: getReaderId(name),
+      handle: READERS[name].handle,
       isAnonymous: false,
-      role: 'reader',
-      stars: 0,
-      level: 1,
-      suspendedUntil: null,
-      rateLimitedUntil: null,
-      handleChangedAt: null,
       createdAt: now - ACCOUNT_AGE_DAYS * DAY_MS,
-      ...READERS[name],
-    };
-    await createAccount(user, getReaderEmail(name));
+    });
+    await createAccount({ ...user, ...READERS[name] }, getReaderEmail(name));
   }
 }

@@ -20,7 +20,7 @@ const userSettingsSchema = z.object({
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 
-export const DEFAULT_USER_SETTINGS: UserSettings = {
+const DEFAULT_USER_SETTINGS: UserSettings = {
   locationEnabled: false,
   approxLat: null,
   approxLng: null,
@@ -39,9 +39,27 @@ export const userSchema = userSettingsSchema.extend({
   suspendedUntil: timestampSchema.nullable(),
   rateLimitedUntil: timestampSchema.nullable(),
   handleChangedAt: timestampSchema.nullable(),
+  /** Written by the server after each join and leave. Absent before the first. */
+  membershipsChangedAt: timestampSchema.optional(),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
+
+/** Returns a new user: a level 1 reader with the default settings. */
+export function createDefaultUser(
+  fields: Pick<User, 'id' | 'handle' | 'isAnonymous' | 'createdAt'>,
+): User {
+  return {
+    ...DEFAULT_USER_SETTINGS,
+    role: 'reader',
+    stars: 0,
+    level: 1,
+    suspendedUntil: null,
+    rateLimitedUntil: null,
+    handleChangedAt: null,
+    ...fields,
+  };
+}
 
 export function isSuspended(user: Pick<User, 'suspendedUntil'>, now: number): boolean {
   return user.suspendedUntil !== null && user.suspendedUntil > now;

@@ -9,7 +9,7 @@ export const SUSPENSION_DAYS = 7;
 export const MODERATION_RETENTION_DAYS = 180;
 
 /** The server's copy of a target, which later edits and deletions do not change. */
-export const reportedContentSchema = z.object({
+const reportedContentSchema = z.object({
   /** Null when the author's account was already deleted. */
   authorId: z.string().nullable(),
   authorHandle: z.string(),

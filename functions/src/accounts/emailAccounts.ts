@@ -10,7 +10,7 @@ import { findUser } from '../lib/users';
 const emailAccountSchema = z.object({ userId: z.string() });
 
 /** The id is an unkeyed hash, so rotating SIGN_IN_CODE_KEY loses no account. */
-export function getEmailAccountReference(email: string): DocumentReference {
+function getEmailAccountReference(email: string): DocumentReference {
   return getCollection('emailAccounts').doc(createHash('sha256').update(email).digest('hex'));
 }
 

@@ -1,4 +1,4 @@
-import { DEFAULT_USER_SETTINGS, type User } from '@inkgrove/domain';
+import { createDefaultUser, type User } from '@inkgrove/domain';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { getCollection } from '../lib/documents';
@@ -7,24 +7,14 @@ import { getHandleReference } from './handles';
 /** Creates a user with the default settings and reserves `handle`, which must be unused. */
 export function insertUser(
   transaction: Transaction,
-  { id, handle, isAnonymous }: Pick<User, 'id' | 'handle' | 'isAnonymous'>,
+  identity: Pick<User, 'id' | 'handle' | 'isAnonymous'>,
 ): User {
-  const fields: Omit<User, 'id'> = {
-    ...DEFAULT_USER_SETTINGS,
-    handle,
-    isAnonymous,
-    role: 'reader',
-    stars: 0,
-    level: 1,
-    suspendedUntil: null,
-    rateLimitedUntil: null,
-    handleChangedAt: null,
-    createdAt: Date.now(),
-  };
-  transaction.create(getHandleReference(handle), { userId: id });
+  const user = createDefaultUser({ ...identity, createdAt: Date.now() });
+  const { id, createdAt, ...fields } = user;
+  transaction.create(getHandleReference(user.handle), { userId: id });
   transaction.create(getCollection('users').doc(id), {
     ...fields,
-    createdAt: Timestamp.fromMillis(fields.createdAt),
+    createdAt: Timestamp.fromMillis(createdAt),
   });
-  return { ...fields, id };
+  return user;
 }

@@ -1,11 +1,10 @@
 import { mergeAccountContract, type User } from '@inkgrove/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import { onCall } from 'firebase-functions/https';
 
 import { releaseAllSeats } from '../events/releaseUserSeats';
 import { auth, firestore } from '../lib/admin';
 import { deleteDocuments, updateDocuments } from '../lib/batches';
-import { parseRequest } from '../lib/createCallable';
+import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { getCollection } from '../lib/documents';
 import { requireUser } from '../lib/users';
@@ -50,14 +49,10 @@ async function mergeUser(source: User, targetId: string): Promise<void> {
   });
 }
 
-export const mergeAccount = onCall<unknown>(
-  { secrets: [signInCodeKey], timeoutSeconds: 300 },
-  async (request) => {
-    if (request.auth === undefined) {
-      throw createError('unauthenticated', 'unauthenticated', 'mergeAccount requires an ID token');
-    }
-    const submission = parseRequest(mergeAccountContract, request.data);
-    const source = await requireUser(request.auth.uid);
+export const mergeAccount = createCallable(
+  mergeAccountContract,
+  async (submission, uid) => {
+    const source = await requireUser(uid);
     if (!source.isAnonymous) {
       throw createError(
         'failed-precondition',
@@ -74,4 +69,5 @@ export const mergeAccount = onCall<unknown>(
     await mergeUser(source, target.id);
     return { token: await auth.createCustomToken(target.id) };
   },
+  { secrets: [signInCodeKey], timeoutSeconds: 300 },
 );

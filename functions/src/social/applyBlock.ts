@@ -18,7 +18,10 @@ function deleteFollow(followerId: string, followeeId: string, blockedAt: number)
   });
 }
 
-/** Ends the follows and seats between two users, and clears the blocker's notices. Safe to repeat. */
+/**
+ * Ends the follows and seats between two users, and deletes the blocker's notifications from the
+ * blocked user. Safe to repeat.
+ */
 export async function applyBlock({
   blockerId,
   blockedId,

@@ -41,7 +41,7 @@ const PAGE_SIZE = 10;
 const MAX_REPORTS_PER_CASE = 10;
 const NEIGHBOR_COUNT = 2;
 
-export interface CaseDetails {
+interface CaseDetails {
   reports: Report[];
   earlierMessages: Message[];
   laterMessages: Message[];

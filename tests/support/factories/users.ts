@@ -1,6 +1,6 @@
 import {
   calculateLevel,
-  DEFAULT_USER_SETTINGS,
+  createDefaultUser,
   formatUtcDate,
   getHandleId,
   type Notification,
@@ -17,20 +17,13 @@ export type UserOptions = Partial<User> & { isLinked?: boolean };
 
 /** Returns an anonymous user unless `isLinked` is set. */
 export function buildUser({ isLinked = false, ...overrides }: UserOptions = {}): User {
-  return {
-    ...DEFAULT_USER_SETTINGS,
+  const user = createDefaultUser({
     id: createUniqueId('user'),
     handle: createUniqueId('ana_'),
     isAnonymous: !isLinked,
-    role: 'reader',
-    stars: 0,
-    level: calculateLevel(overrides.stars ?? 0),
-    suspendedUntil: null,
-    rateLimitedUntil: null,
-    handleChangedAt: null,
     createdAt: Date.now(),
-    ...overrides,
-  };
+  });
+  return { ...user, level: calculateLevel(overrides.stars ?? 0), ...overrides };
 }
 
 export function buildPublicProfile(user: User): PublicProfile {

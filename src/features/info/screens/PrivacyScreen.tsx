@@ -1,4 +1,5 @@
 import {
+  CODE_LIFETIME_MINUTES,
   DELETED_READER_HANDLE,
   DELETION_RECORD_RETENTION_DAYS,
   MODERATION_RETENTION_DAYS,
@@ -64,7 +65,7 @@ const SECTIONS: InfoSection[] = [
     icon: Clock,
     title: 'Short-lived records',
     paragraphs: [
-      'A sign-in code works for 10 minutes. To limit abuse, a scrambled form of your e-mail and network address is kept for up to 24 hours.',
+      `A sign-in code works for ${CODE_LIFETIME_MINUTES} minutes. To limit abuse, a scrambled form of your e-mail and network address is kept for up to 24 hours.`,
       `After a deletion, your account’s id is kept for ${DELETION_RECORD_RETENTION_DAYS} days as proof. Clearing an expired record can take one more day.`,
     ],
   },

@@ -19,11 +19,7 @@ import { MODERATION_QUERY_KEY } from '../hooks/useModerationMutation';
 import { ActionCard } from './ActionCard';
 import { CaseCard } from './CaseCard';
 
-const LIST_PROPS = {
-  gap: 12,
-  skeleton: <CardSkeletons />,
-  keyExtractor: ({ id }: { id: string }) => id,
-};
+const LIST_PROPS = { gap: 12, skeleton: <CardSkeletons /> };
 
 export function ModerationLists(): ReactElement {
   const session = useSession();
