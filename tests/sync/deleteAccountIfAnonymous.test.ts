@@ -1,4 +1,4 @@
-import { deleteAccountIfAnonymous } from '@/features/auth/api';
+import { deleteAccountIfAnonymous } from '@/features/deletion/api';
 
 import { readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';

@@ -3,7 +3,6 @@ import {
   emptyObjectSchema,
   mergeAccountContract,
   requestCodeContract,
-  requestDeletionContract,
   verifyCodeContract,
   type VerifyCodeResponse,
 } from '@inkgrove/domain';
@@ -14,18 +13,9 @@ import { fetchDocument } from '@/lib/firebase/fetchDocuments';
 import type { FirebaseClient } from '@/lib/firebase/FirebaseClient';
 import { getDocumentReference } from '@/lib/firebase/references';
 import type { Session } from '@/lib/session/Session';
-import { fetchUser } from '@/lib/session/userDocument';
 
 export async function startAnonymousAccount(firebase: FirebaseClient): Promise<void> {
   await signInAnonymously(firebase.auth);
-}
-
-/** Reads the server's user first, because the device's copy can be older than a link. */
-export async function deleteAccountIfAnonymous({ firebase, uid }: Session): Promise<void> {
-  const user = await fetchUser(firebase, uid);
-  if (user?.isAnonymous) {
-    await callFunction(firebase, requestDeletionContract, { shouldEraseMessages: false });
-  }
 }
 
 export async function requestCode(firebase: FirebaseClient, email: string): Promise<void> {

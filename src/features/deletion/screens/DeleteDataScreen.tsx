@@ -33,7 +33,7 @@ export function DeleteDataScreen(): ReactElement {
   const [shouldEraseMessages, setShouldEraseMessages] = useState(false);
   const deletion = useMutation({
     mutationFn: async () => {
-      await requestDeletion(session, shouldEraseMessages);
+      await requestDeletion(session, { shouldEraseMessages });
       await signOut();
       showToast({ tone: 'success', message: 'Your account is deleted.' });
     },

@@ -13,11 +13,11 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
-import { useSignOut } from '@/features/auth/hooks/useSignOut';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 
 import { PreferenceGroup } from '../components/PreferenceGroup';
 import { RouteRow } from '../components/RouteRow';
+import { useSignOut } from '../hooks/useSignOut';
 
 export function SettingsScreen(): ReactElement {
   const user = useCurrentUser();

@@ -4,12 +4,11 @@ import LogOut from 'lucide-react-native/icons/log-out';
 
 import { chooseAction } from '@/components/dialogs';
 import { showErrorToast } from '@/components/showErrorToast';
+import { deleteAccountIfAnonymous } from '@/features/deletion/api';
 import { formatCount } from '@/lib/formatNumbers';
 import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
 import { useSessionManager } from '@/lib/session/useSessionManager';
-
-import { deleteAccountIfAnonymous } from '../api';
 
 function confirmSignOut(session: Session, isOnline: boolean): Promise<'link' | 'sign_out' | null> {
   const unsentCount = session.outbox.store.getState().operations.length;
