@@ -1,7 +1,5 @@
-import { AppError } from '@inkgrove/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -12,37 +10,25 @@ import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { ProfileLinkRow } from '@/features/auth/components/ProfileLinkRow';
-import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
+import { useBlockedUsers } from '../hooks/useBlockedUsers';
 import { BLOCK_EXPLANATION } from '../hooks/useBlockUser';
 import { useUnblockUser } from '../hooks/useUnblockUser';
-import { getBlockStore } from '../store';
-
-const NO_CACHE_ERROR = new AppError('unreachable', 'the device is offline with no cached blocks');
 
 export function BlockedReadersScreen(): ReactElement {
-  const { blockedUsers, error, restartListener } = useStore(getBlockStore(useSession()));
+  const query = useBlockedUsers();
   const unblockUser = useUnblockUser();
   const isOnline = useIsOnline();
-  const items = [...(blockedUsers ?? [])].sort((first, second) =>
-    first.handle.localeCompare(second.handle),
-  );
-  const isWaiting = blockedUsers === null && error === null;
 
   return (
     <Screen header={<StackHeader title="Blocked readers" />}>
       {!isOnline && <OfflineNotice message="Offline. Changes sync when you reconnect." />}
       <PagedList
-        query={{
-          items,
-          error: isWaiting && !isOnline ? NO_CACHE_ERROR : error,
-          isLoading: isWaiting && isOnline,
-          refresh: restartListener,
-        }}
+        query={query}
         keyExtractor={({ userId }) => userId}
         ListHeaderComponent={
-          items.length > 0 ? (
+          query.items.length > 0 ? (
             <Text variant="caption" color="muted" className="py-2">
               {BLOCK_EXPLANATION}
             </Text>
