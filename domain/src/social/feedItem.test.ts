@@ -1,6 +1,6 @@
 import { buildListEntry } from '../../../tests/support/factories';
 import type { ActivityAction } from './activity';
-import { createFeedItem } from './feedItem';
+import { calculateFeedPercent, createFeedItem } from './feedItem';
 
 function createItem(action: ActivityAction, review: string) {
   const entry = buildListEntry({ userId: 'ana', rating: 4.25, review, hasSpoilers: true });
@@ -22,4 +22,13 @@ test('a started item carries no rating or review', () => {
 
 test('a review is truncated after 2,000 code points', () => {
   expect(createItem('finished', '📚'.repeat(2001)).review).toBe(`${'📚'.repeat(2000)}…`);
+});
+
+test.each([
+  [24, 0],
+  [25, 25],
+  [99, 75],
+  [100, 100],
+])('calculateFeedPercent rounds %i down to %i', (percent, expectedPercent) => {
+  expect(calculateFeedPercent({ percent })).toBe(expectedPercent);
 });

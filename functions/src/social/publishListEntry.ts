@@ -1,5 +1,6 @@
 import {
   ACTIVITY_ACTIONS,
+  calculateFeedPercent,
   findNewActivity,
   getActionDate,
   isImportWrite,
@@ -28,7 +29,7 @@ function selectFeedFields(entry: ListEntry | null): object | null {
     return null;
   }
   const { book, rating, review, hasSpoilers } = entry;
-  return { dates, book, rating, review, hasSpoilers };
+  return { dates, percent: calculateFeedPercent(entry), book, rating, review, hasSpoilers };
 }
 
 /** The entries of one batch share `syncedAt`. The lowest id passes, whatever was edited since. */
@@ -65,7 +66,10 @@ async function updateFeeds(write: ListEntryWrite, entry: ListEntry): Promise<voi
   await fanOutEntry(entry);
 }
 
-/** Updates the owner's public counts and the followers' feeds. A page update reads nothing. */
+/**
+ * Updates the owner's public counts and the followers' feeds. A page update reads nothing unless it
+ * crosses a multiple of `FEED_PERCENT_STEP`.
+ */
 export async function publishListEntry(write: ListEntryWrite): Promise<void> {
   const entry = write.after ?? write.before;
   if (entry !== null) {

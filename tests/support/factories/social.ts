@@ -27,6 +27,7 @@ export function buildFeedItem(overrides: Partial<FeedItem> & { userId: string })
     action: 'finished',
     bookId: book.id,
     book,
+    percent: 100,
     rating: null,
     review: null,
     hasSpoilers: false,

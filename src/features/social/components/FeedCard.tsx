@@ -12,6 +12,7 @@ import { formatCount } from '@/lib/formatNumbers';
 
 import { openPublicProfile } from '../navigation';
 import { BookSummary } from './BookSummary';
+import { FeedProgress } from './FeedProgress';
 import { SharedReview } from './SharedReview';
 
 interface FeedCardProps {
@@ -25,8 +26,22 @@ function describeBook({ genre, totalPages }: Book): string {
     .join(' · ');
 }
 
+function renderDetail({ action, book, percent, rating }: FeedItem): ReactElement {
+  if (action === 'started') {
+    return <FeedProgress percent={percent} bookTitle={book.title} />;
+  }
+  if (rating !== null) {
+    return <RatingDisplay rating={rating} />;
+  }
+  return (
+    <Text variant="footnote" color="muted">
+      {describeBook(book)}
+    </Text>
+  );
+}
+
 export const FeedCard = memo(function FeedCard({ item, timeLabel }: FeedCardProps): ReactElement {
-  const { actorId, actorHandle, action, book, rating } = item;
+  const { actorId, actorHandle, action, book } = item;
 
   return (
     <Card className="gap-3">
@@ -55,13 +70,7 @@ export const FeedCard = memo(function FeedCard({ item, timeLabel }: FeedCardProp
         <Text variant="caption" color="secondary" numberOfLines={2}>
           {book.author}
         </Text>
-        {rating === null ? (
-          <Text variant="footnote" color="muted">
-            {describeBook(book)}
-          </Text>
-        ) : (
-          <RatingDisplay rating={rating} />
-        )}
+        {renderDetail(item)}
       </BookSummary>
       <SharedReview authorId={actorId} source={item} />
     </Card>

@@ -1,11 +1,12 @@
 import type { PublicProfile } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { LevelBadge } from '@/components/LevelBadge';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
+import { useFontScale } from '@/components/useFontScale';
 import { formatNumber } from '@/lib/formatNumbers';
 import { useSession } from '@/lib/session/useSession';
 
@@ -24,7 +25,7 @@ interface ReaderRowProps {
 export function ReaderRow({ profile, hasMenu = false }: ReaderRowProps): ReactElement {
   const { id, handle, level, readCount } = profile;
   const isOwnProfile = id === useSession().uid;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const readCountText = `${formatNumber(readCount)} read`;
 
   return (

@@ -1,22 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
-import { StackHeader } from '@/components/StackHeader';
-
-import { FollowList } from '../components/FollowList';
+import { FollowListLayout } from '../components/FollowListLayout';
 import { openSuggestedReaders } from '../navigation';
 
+const EMPTY_CONTENT = {
+  title: 'You don’t follow anyone yet.',
+  message: 'Follow readers to see what they start and finish.',
+  action: { label: 'Find readers', onPress: openSuggestedReaders },
+};
+
 export function FollowingScreen(): ReactElement {
-  return (
-    <Screen header={<StackHeader title="Following" />}>
-      <FollowList
-        direction="following"
-        emptyContent={{
-          title: 'You don’t follow anyone yet.',
-          message: 'Follow readers to see what they start and finish.',
-          action: { label: 'Find readers', onPress: openSuggestedReaders },
-        }}
-      />
-    </Screen>
-  );
+  return <FollowListLayout title="Following" direction="following" emptyContent={EMPTY_CONTENT} />;
 }

@@ -3,6 +3,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useInvalidateOnFocus } from '@/lib/useInvalidateOnFocus';
 
@@ -13,7 +15,8 @@ import { ReaderList } from './ReaderList';
 
 type EmptyContent = ComponentProps<typeof EmptyState>;
 
-interface FollowListProps {
+interface FollowListLayoutProps {
+  title: string;
   direction: FollowDirection;
   emptyContent: EmptyContent;
 }
@@ -26,7 +29,11 @@ const ANONYMOUS_CONTENT: EmptyContent = {
   action: { label: 'Link account', onPress: () => router.push('/link-account') },
 };
 
-export function FollowList({ direction, emptyContent }: FollowListProps): ReactElement {
+export function FollowListLayout({
+  title,
+  direction,
+  emptyContent,
+}: FollowListLayoutProps): ReactElement {
   const { isAnonymous } = useCurrentUser();
   const query = useProfilePages([...FOLLOWS_QUERY_KEY, direction], (session, cursor) =>
     fetchFollowProfiles(session, direction, cursor),
@@ -34,7 +41,7 @@ export function FollowList({ direction, emptyContent }: FollowListProps): ReactE
   useInvalidateOnFocus(FOLLOWS_QUERY_KEY);
 
   return (
-    <>
+    <Screen header={<StackHeader title={title} />}>
       <FollowOfflineNotice />
       <ReaderList
         query={query}
@@ -43,6 +50,6 @@ export function FollowList({ direction, emptyContent }: FollowListProps): ReactE
           <EmptyState icon={Users} {...(isAnonymous ? ANONYMOUS_CONTENT : emptyContent)} />
         }
       />
-    </>
+    </Screen>
   );
 }
