@@ -134,13 +134,13 @@ test('a second report by one user about one target is rejected', async () => {
   });
 });
 
-test('a user can report neither themselves nor their own message', async () => {
-  const expectedError = { details: { reason: 'report_own_content' } };
-
-  await expect(sendReport({ type: 'user', id: reporter.uid })).rejects.toMatchObject(expectedError);
-  await expect(sendReport(await createMessageTarget(reporter))).rejects.toMatchObject(
-    expectedError,
-  );
+test.each([
+  ['themselves', () => ({ type: 'user', id: reporter.uid }) as const],
+  ['their own message', () => createMessageTarget(reporter)],
+])('a user cannot report %s', async (_description, createTarget) => {
+  await expect(sendReport(await createTarget())).rejects.toMatchObject({
+    details: { reason: 'report_own_content' },
+  });
 });
 
 test.each([
@@ -148,7 +148,7 @@ test.each([
   ['an unknown reason', { reason: 'boring' }, 'invalid_request'],
   ['a note of 501 characters', { note: 'a'.repeat(501) }, 'invalid_request'],
   ['a message without roomId', { target: { type: 'message', id: 'message1' } }, 'invalid_request'],
-])('createReport rejects %s', async (_name, fields, reason) => {
+])('createReport rejects %s', async (_description, fields, reason) => {
   await expect(sendReport({ type: 'book', id: 'missing' }, fields)).rejects.toMatchObject({
     details: { reason },
   });

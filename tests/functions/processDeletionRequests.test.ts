@@ -176,7 +176,7 @@ test('the schedule finishes a job that was interrupted halfway through 2,000 mes
   expect(await listRetentions(user)).toEqual(EXPECTED_RETENTIONS);
 });
 
-test('a repeated job frees a seat once and sends each notice once', async () => {
+test('a repeated job frees a seat once and sends each notification once', async () => {
   const user = await createPopulatedUser();
   await startDeletion(user.id, false);
   await processDeletionRequest(user.id, Date.now());

@@ -4,16 +4,16 @@ import '../support/deletion/separateProject';
 
 import { toStoredFields } from '../../dev/seed/toStoredFields';
 import { onUserUpdated } from '../../functions/src/accounts/onUserUpdated';
-import { awardStarsOnListEntryWritten } from '../../functions/src/reading-list/awardStarsOnListEntryWritten';
+import { onListEntryWritten } from '../../functions/src/reading-list/onListEntryWritten';
 import { onRoomBookUpdated } from '../../functions/src/rooms/syncBookRoom';
 import { applyBlock } from '../../functions/src/social/applyBlock';
 import { publishListEntry } from '../../functions/src/social/publishListEntry';
 import { adminFirestore, readFields, writeDocument } from '../support/admin';
 import { createTestEvent } from '../support/events';
-import { buildBlock, buildBook, buildListEntry, buildStartedFields } from '../support/factories';
+import { buildBook, buildListEntry, buildStartedFields } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import { createTestRoom } from '../support/rooms';
-import { createFollowedActor, readFeed } from '../support/social';
+import { createFollowedActor, createTestBlock, readFeed } from '../support/social';
 import { createStoredUser } from '../support/users';
 
 /** Applies every write first, and then delivers their events in reverse order, twice. */
@@ -69,12 +69,12 @@ describe('onUserUpdated', () => {
   });
 });
 
-test('awardStarsOnListEntryWritten awards adding and finishing once', async () => {
+test('onListEntryWritten awards adding and finishing once', async () => {
   const user = await createStoredUser();
   const entry = buildListEntry({ userId: user.id });
 
   await deliverReversedEvents(
-    awardStarsOnListEntryWritten,
+    onListEntryWritten,
     `listEntries/${entry.id}`,
     { entryId: entry.id },
     [entry, { status: 'read', percent: 100 }],
@@ -104,8 +104,7 @@ test('a block event that arrives twice releases one seat', async () => {
     createStoredUser(),
   ]);
   const event = await createTestEvent({ host, attendees: [blockedUser, otherUser] });
-  const block = buildBlock(host.id, blockedUser.id);
-  await writeDocument(`blocks/${block.id}`, block);
+  const block = await createTestBlock(host, blockedUser);
 
   await applyBlock(block);
   await applyBlock(block);

@@ -159,17 +159,25 @@ test.each([
   });
 });
 
-test('an undo reopens the case, and cannot be repeated', async () => {
+test('an undo reopens the case and its report', async () => {
   const target = await createMessageTarget();
   const action = await reportAndResolve(moderator, target, 'hide');
 
+  await undoAction(moderator, action);
+
+  expect(await readCase(target)).toMatchObject({ reasonCounts: { spam: 1 } });
+  expect(await listReports(target)).toMatchObject([{ status: 'open' }]);
+});
+
+test('a repeated undo is rejected and counts no report twice', async () => {
+  const target = await createMessageTarget();
+  const action = await reportAndResolve(moderator, target, 'hide');
   await undoAction(moderator, action);
 
   await expect(undoAction(moderator, action)).rejects.toMatchObject({
     details: { reason: 'report_already_resolved' },
   });
   expect(await readCase(target)).toMatchObject({ reasonCounts: { spam: 1 } });
-  expect(await listReports(target)).toMatchObject([{ status: 'open' }]);
 });
 
 test('a resolved case cannot be resolved again', async () => {
@@ -181,24 +189,33 @@ test('a resolved case cannot be resolved again', async () => {
   });
 });
 
-test('a moderator neither resolves nor undoes a case about their own message', async () => {
-  const author = await createTestUser({ isLinked: true, role: 'moderator' });
-  const target = await createMessageTarget(author);
+describe('a moderator whose own message is reported', () => {
   const expectedError = { details: { reason: 'report_about_moderator' } };
 
-  await expect(reportAndResolve(author, target, 'dismiss')).rejects.toMatchObject(expectedError);
-  await expect(
-    undoAction(author, await resolveCase(moderator, target, 'hide')),
-  ).rejects.toMatchObject(expectedError);
+  test('cannot resolve the case', async () => {
+    const target = await createMessageTarget(moderator);
+
+    await expect(reportAndResolve(moderator, target, 'dismiss')).rejects.toMatchObject(
+      expectedError,
+    );
+  });
+
+  test('cannot undo the decision', async () => {
+    const author = await createTestUser({ isLinked: true, role: 'moderator' });
+    const action = await reportAndResolve(moderator, await createMessageTarget(author), 'hide');
+
+    await expect(undoAction(author, action)).rejects.toMatchObject(expectedError);
+  });
 });
 
-test('a former moderator whose token has the claim neither resolves nor undoes', async () => {
+test.each([
+  ['resolveReport', { caseId: 'case1', resolution: 'hide' }],
+  ['undoModerationAction', { actionId: 'action1' }],
+])('%s rejects a former moderator whose token has the claim', async (name, request) => {
   const user = await createTestUser({ isLinked: true, role: 'moderator' });
   await adminFirestore.doc(`users/${user.uid}`).update({ role: 'reader' });
-  const expectedError = { details: { reason: 'not_moderator' } };
 
-  await expect(reportAndResolve(user, await createMessageTarget(), 'hide')).rejects.toMatchObject(
-    expectedError,
-  );
-  await expect(undoAction(user, { id: 'action1' })).rejects.toMatchObject(expectedError);
+  await expect(user.callFunction(name, request)).rejects.toMatchObject({
+    details: { reason: 'not_moderator' },
+  });
 });

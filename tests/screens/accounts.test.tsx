@@ -1,17 +1,21 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
 
-import { readFields, writeDocument } from '../support/admin';
+import { readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
-import { buildNotification, createUniqueEmail, createUniqueId } from '../support/factories';
+import { createUniqueEmail, createUniqueId } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import { pressByLabel } from '../support/pressByLabel';
 import { readSignInCode } from '../support/readSignInCode';
 import { renderApp } from '../support/renderApp';
 import { createIncorrectCode } from '../support/signInCodes';
-import { createTestBlock } from '../support/social';
+import { createTestBlock, createTestNotification } from '../support/social';
 import { enterCode, submitEmail, submitEmailAndCode } from '../support/submitEmailAndCode';
+import { createStoredUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 import { waitUntilUserIsLive } from '../support/waitUntilUserIsLive';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 describe('signing in', () => {
   test('an incorrect code keeps the form open, and the correct one signs in', async () => {
@@ -28,6 +32,26 @@ describe('signing in', () => {
     await enterCode(code);
 
     expect(await screen.findByText('Join a room to start talking.')).toBeOnTheScreen();
+  });
+
+  test('"Paste code" submits the code in a copied line of the mail', async () => {
+    const email = createUniqueEmail();
+    await renderApp({ initialUrl: '/sign-in' });
+    await submitEmail(email);
+    const copiedText = `Your Inkgrove sign-in code is ${await readSignInCode(email)}`;
+    jest.mocked(getStringAsync).mockResolvedValueOnce(copiedText);
+
+    await pressByLabel('Paste code');
+
+    expect(await screen.findByText('Join a room to start talking.')).toBeOnTheScreen();
+  });
+
+  test('resending is disabled behind a countdown after a code is sent', async () => {
+    await renderApp({ initialUrl: '/sign-in' });
+
+    await submitEmail(createUniqueEmail());
+
+    expect(await screen.findByRole('button', { name: /^Resend in \d+ s$/ })).toBeDisabled();
   });
 
   test('a failed send offers "Try again" and keeps the address', async () => {
@@ -114,32 +138,48 @@ test('an award shows a toast and the level-up, and enters the star history', asy
 });
 
 describe('notifications', () => {
-  test('the badge omits a blocked actor, the screen marks the rest read, and a tap opens the subject', async () => {
+  async function createNotifiedUser() {
     const user = await createTestUser();
-    const notification = buildNotification({ userId: user.uid });
-    await writeDocument(`notifications/${notification.id}`, notification);
-    const blockedUser = await createTestUser();
+    const notification = await createTestNotification({ userId: user.uid });
+    return { user, notification };
+  }
+
+  test('the badge omits a notification from a blocked reader', async () => {
+    const [{ user }, blockedUser] = await Promise.all([createNotifiedUser(), createStoredUser()]);
     await createTestBlock(user, blockedUser);
-    const reply = buildNotification({
+    await createTestNotification({
       userId: user.uid,
       type: 'message_reply',
       actorId: blockedUser.uid,
     });
-    await writeDocument(`notifications/${reply.id}`, reply);
-    const app = await renderApp({ user });
 
-    await pressByLabel('Notifications, 1 unread');
-    await waitUntil(
-      async () => (await readFields(`notifications/${notification.id}`))?.readAt !== null,
+    await renderApp({ user });
+
+    expect(await screen.findByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
+  });
+
+  test('opening the screen marks a notification read', async () => {
+    const { user, notification } = await createNotifiedUser();
+
+    await renderApp({ user, initialUrl: '/notifications' });
+
+    await waitUntil(async () =>
+      expect((await readFields(`notifications/${notification.id}`))?.readAt).not.toBeNull(),
     );
+  });
+
+  test('a tap on a notification opens its subject', async () => {
+    const { user, notification } = await createNotifiedUser();
+    const app = await renderApp({ user, initialUrl: '/notifications' });
+
     await pressByLabel(/Meetup cancelled, Gothic night/);
 
-    await waitFor(() => expect(app.getPathname()).toBe(`/meetup/${notification.subjectId}`));
+    await waitUntil(() => expect(app.getPathname()).toBe(`/meetup/${notification.subjectId}`));
   });
 
   test('a push message shows a banner until the toggle is turned off', async () => {
     const app = await renderApp({ user: await createTestUser(), initialUrl: '/settings' });
-    await waitFor(() => expect(app.push.calls).toContain('register'));
+    await waitUntil(() => expect(app.push.calls).toContain('register'));
     await waitUntilUserIsLive(app.firebase);
     act(() => app.push.emitTestNotification({ type: 'event_cancelled' }));
     expect(screen.getByText('Meetup cancelled')).toBeOnTheScreen();

@@ -1,17 +1,20 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createDeepLink } from '@/lib/detailPaths';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
+import { readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent } from '../support/events';
 import { buildStartedFields } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
+import { pressButton } from '../support/pressButton';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
 import { createTestRoom } from '../support/rooms';
-import { createTestBlock } from '../support/social';
+import { createTestBlock, createTestFeedItem } from '../support/social';
 import { createStoredUser } from '../support/users';
+import { waitUntil } from '../support/waitUntil';
 
 async function createPublicList() {
   const owner = await createStoredUser({ isLinked: true, listVisibility: 'public' });
@@ -22,10 +25,29 @@ async function createPublicList() {
   return { owner, entry };
 }
 
-async function pressFollow(handle: string) {
-  await waitFor(() => expect(screen.getByLabelText(`Follow ${handle}`)).toBeEnabled());
-  fireEvent.press(screen.getByLabelText(`Follow ${handle}`));
-}
+test('a started feed card shows the progress as a lower bound', async () => {
+  const user = await createStoredUser({ isLinked: true });
+  await createTestFeedItem({ userId: user.uid, action: 'started', percent: 50 });
+
+  await renderApp({ user, initialUrl: '/readers' });
+
+  expect(await screen.findByLabelText('Progress in The Salt Orchard')).toHaveAccessibilityValue({
+    now: 50,
+  });
+  expect(screen.getByText('At least 50% read')).toBeOnTheScreen();
+});
+
+test('Blocked readers lists a blocked reader and unblocks them', async () => {
+  const [user, blockedUser] = await Promise.all([createStoredUser(), createStoredUser()]);
+  const block = await createTestBlock(user, blockedUser);
+  await renderApp({ user, initialUrl: '/blocked' });
+
+  await pressByLabel(`Unblock ${block.blockedHandle}`);
+  await pressByLabel('Unblock');
+
+  expect(await screen.findByText('You haven’t blocked anyone.')).toBeOnTheScreen();
+  await waitUntil(async () => expect(await readFields(`blocks/${block.id}`)).toBeNull());
+});
 
 describe('Public Profile', () => {
   test('an anonymous user browses a public list, and Follow offers to link', async () => {
@@ -35,7 +57,7 @@ describe('Public Profile', () => {
 
     expect(await screen.findByText('Better the second time.')).toBeOnTheScreen();
     expect(await screen.findByText('1 book in common')).toBeOnTheScreen();
-    await pressFollow(owner.handle);
+    await pressButton(`Follow ${owner.handle}`);
 
     expect(await screen.findByText('Link an account to follow readers')).toBeOnTheScreen();
   });
@@ -49,7 +71,7 @@ describe('Public Profile', () => {
     await renderApp({ user, initialUrl: `/reader/${owner.uid}` });
 
     expect(await screen.findByText('This list is private.')).toBeOnTheScreen();
-    await pressFollow(owner.handle);
+    await pressButton(`Follow ${owner.handle}`);
 
     expect(await screen.findByText('Something went wrong on our side.')).toBeOnTheScreen();
     expect(screen.queryByText(/block/i)).toBeNull();

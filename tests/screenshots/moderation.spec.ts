@@ -2,10 +2,12 @@ import { MINUTE_MS } from '@inkgrove/domain';
 
 import { SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
 import { getReaderId } from '../../dev/seed/readers';
+import { adminFirestore } from '../support/admin';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
+import { replaceQueryField } from '../support/browser/replaceQueryField';
 import { scrollToCard } from '../support/browser/scrollToCard';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent } from '../support/events';
@@ -93,18 +95,30 @@ test('queue and history', async ({ openApp }) => {
   await captureScreen(page, 'moderation-offline');
 });
 
+test('evidence with an earlier version, and evidence that fails to load', async ({ openApp }) => {
+  const moderator = await createTestUser({ isLinked: true, role: 'moderator' });
+  const host = await createStoredUser({ isLinked: true, handle: 'late.edits' });
+  const event = await createTestEvent({ host, description: 'Send me a photo before you join.' });
+  const target = { type: 'event', id: event.id } as const;
+  await createTestReport(target, { reason: 'unsafe' });
+  await adminFirestore.doc(`events/${event.id}`).update({ description: 'Everyone is welcome.' });
+  await createTestReport(target, { reason: 'unsafe' });
+  const page = await openApp({ user: moderator, path: '/moderation' });
+  const cardName = `Reports about ${host.handle}`;
+  await expect(await scrollToCard(page, cardName)).toContainText('Earlier version');
+  await captureScreen(page, 'moderation-earlier-version');
+
+  // The rules deny a query of reports that does not filter by author.
+  await replaceQueryField(page, 'reports', 'content.authorId');
+  await page.reload();
+  await expect(await scrollToCard(page, cardName)).toContainText('didn’t load');
+  await captureScreen(page, 'moderation-evidence-error');
+});
+
 test('queue loading, empty and failed', async ({ openApp }) => {
   const page = await openApp({ user: { uid: getReaderId('noor') }, path: '/profile' });
   await expect(page.getByRole('button', { name: 'Moderator queue' })).toBeVisible();
-  // The seeded queue is never empty, but a query ordered by a missing field matches nothing.
-  await page.route(/Listen\/channel/, (route) => {
-    const postData = route.request().postData() ?? '';
-    return route.fallback(
-      postData.includes('moderation')
-        ? { postData: postData.replaceAll('createdAt', 'missingField') }
-        : {},
-    );
-  });
+  await replaceQueryField(page, 'moderation', 'createdAt');
   await page.route(/runAggregationQuery/, (route) => route.abort());
   const releaseRequests = await holdRequests(page, 'firestore');
   await page.getByRole('button', { name: 'Moderator queue' }).click();

@@ -1,12 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Notification } from '@inkgrove/domain';
 
-import { writeDocument } from '../support/admin';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { goOffline, holdRequests } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
-import { buildNotification } from '../support/factories';
+import { createTestNotification } from '../support/social';
 
 const LONG_TITLE =
   'Monsters, makers and mothers: an evening with Mary Shelley and Mary Wollstonecraft';
@@ -27,19 +26,14 @@ const NOTIFICATIONS_BY_AGE: [number, Partial<Notification>][] = [
   [40 * DAY_MS, { type: 'account_suspended', readAt: 1 }],
 ];
 
-function writeNotification(fields: Partial<Notification> & { userId: string }) {
-  const notification = buildNotification(fields);
-  return writeDocument(`notifications/${notification.id}`, notification);
-}
-
 test('notifications of every type', async ({ openApp }) => {
   const user = await createTestUser();
   for (const [ageMs, fields] of NOTIFICATIONS_BY_AGE) {
-    await writeNotification({ ...fields, userId: user.uid, createdAt: Date.now() - ageMs });
+    await createTestNotification({ ...fields, userId: user.uid, createdAt: Date.now() - ageMs });
   }
   const page = await openApp({ user });
   await expect(page.getByRole('button', { name: 'Notifications, 2 unread' })).toBeVisible();
-  await writeNotification({ userId: user.uid, type: 'new_follower', actorHandle: 'marcus_k' });
+  await createTestNotification({ userId: user.uid, type: 'new_follower', actorHandle: 'marcus_k' });
   const banner = page.getByRole('button', { name: 'marcus_k follows you', exact: true });
   await expect(banner).toBeVisible();
   await captureScreen(page, 'notifications-banner');

@@ -3,15 +3,15 @@ import type { Page } from '@playwright/test';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { getReaderId } from '../../dev/seed/readers';
-import { writeDocument } from '../support/admin';
 import { captureScreen } from '../support/browser/captureScreen';
 import { clickButton } from '../support/browser/clickButton';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { goOffline, goOnline, holdRequests } from '../support/browser/network';
+import { replaceQueryField } from '../support/browser/replaceQueryField';
 import { createTestUser } from '../support/createTestUser';
-import { buildBook, buildFeedItem } from '../support/factories';
-import { createTestFollow } from '../support/social';
+import { buildBook } from '../support/factories';
+import { createTestFeedItem, createTestFollow } from '../support/social';
 import { createStoredUser } from '../support/users';
 
 const SEEDED_USER = { uid: getReaderId('ana') };
@@ -23,16 +23,11 @@ const FEED_CONTENTS: [string, string, Partial<FeedItem>][] = [
     'Jane Eyre',
     { actorLevel: 4, rating: 4.5, review: 'I did not expect to laugh this often.' },
   ],
-  ['marcus_k', 'The Hobbit', { actorLevel: 3, action: 'started' }],
+  ['marcus_k', 'The Hobbit', { actorLevel: 3, action: 'started', percent: 25 }],
   ['tomoko', 'Piranesi', { rating: 5, review: 'The journals were his.', hasSpoilers: true }],
-  ['ana.b', 'Dune', { action: 'started' }],
+  ['ana.b', 'Dune', { action: 'started', percent: 0 }],
   ['devon', 'Circe', {}],
 ];
-
-function writeFeedItem(fields: Parameters<typeof buildFeedItem>[0]) {
-  const item = buildFeedItem(fields);
-  return writeDocument(`feedItems/${item.id}`, item);
-}
 
 async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -43,7 +38,7 @@ test('feed, online and offline', async ({ openApp }) => {
   const user = await createStoredUser({ isLinked: true });
   for (const [index, [actorHandle, title, fields]] of FEED_CONTENTS.entries()) {
     const createdAt = Date.now() - index * 9 * HOUR_MS - 20 * MINUTE_MS;
-    await writeFeedItem({
+    await createTestFeedItem({
       ...fields,
       userId: user.uid,
       actorHandle,
@@ -122,6 +117,51 @@ test('reader lists, loading, empty and offline', async ({ openApp }) => {
   await captureWhenVisible(page, 'No followers yet.', 'followers-empty');
 });
 
+test('Blocked readers, with no cache and no answer', async ({ openApp }) => {
+  const page = await openApp({ user: await createStoredUser(), path: '/blocked' });
+  await expect(page.getByText('You haven’t blocked anyone.')).toBeVisible();
+  await page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.includes('/cache/blocking/'))
+      .forEach((key) => localStorage.removeItem(key)),
+  );
+  await holdRequests(page, 'firestore');
+  await page.clock.install();
+  await page.reload();
+  await captureWhenVisible(page, 'Blocked readers', 'blocked-readers-loading');
+
+  await page.clock.fastForward('00:20');
+  await captureWhenVisible(page, 'Try again', 'blocked-readers-error');
+});
+
+test('an offline feed, and no readers to suggest', async ({ openApp }) => {
+  const page = await openApp({ user: await createStoredUser({ isLinked: true }) });
+  await expect(page.getByText('Join a room to start talking.')).toBeVisible();
+  await replaceQueryField(page, 'publicProfiles', 'stars');
+  await goOffline(page);
+  await page.getByRole('tab', { name: 'Readers' }).click();
+  await captureWhenVisible(page, 'Try again', 'feed-error');
+
+  await goOnline(page);
+  await captureWhenVisible(page, 'Meet readers in a room', 'feed-empty-no-suggestions');
+  await clickButton(page, 'Find readers');
+  await captureWhenVisible(page, 'No public lists yet.', 'suggestions-empty');
+});
+
+test('a shared list with no books', async ({ openApp }) => {
+  const owner = await createStoredUser({
+    isLinked: true,
+    handle: 'new.leaf',
+    listVisibility: 'public',
+  });
+  const page = await openApp({ user: SEEDED_USER, path: `/reader/${owner.uid}` });
+  await expect(page.getByRole('button', { name: `Follow ${owner.handle}` })).toBeEnabled();
+  await captureWhenVisible(page, 'Between books.', 'profile-empty');
+
+  await clickButton(page, `More options for ${owner.handle}`);
+  await captureWhenVisible(page, `Report ${owner.handle}`, 'profile-menu');
+});
+
 test('an anonymous reader, loading and empty', async ({ openApp }) => {
   const page = await openApp({ user: await createTestUser() });
   await expect(page.getByText('Join a room to start talking.')).toBeVisible();
@@ -152,7 +192,7 @@ test('extreme content and blocking', async ({ openApp }) => {
     createStoredUser({ isLinked: true, handle: LONG_HANDLE, stars: 123_456 }),
   ]);
   await createTestFollow(follower, user);
-  await writeFeedItem({
+  await createTestFeedItem({
     userId: user.uid,
     actorHandle: LONG_HANDLE,
     book: buildBook({ title: 'A very long title '.repeat(16), author: 'Long Name '.repeat(20) }),

@@ -2,13 +2,14 @@ import { type FeedItem, feedItemSchema } from '@inkgrove/domain';
 
 import { getCollection, readDocuments } from '../../functions/src/lib/documents';
 import { writeDocument } from './admin';
-import { buildBlock, buildFollow } from './factories';
+import { buildBlock, buildFeedItem, buildFollow, buildNotification } from './factories';
 import { createStoredUser } from './users';
 import { waitUntil } from './waitUntil';
 
-export function createTestBlock(blocker: { id: string }, blocked: { id: string }) {
+export async function createTestBlock(blocker: { id: string }, blocked: { id: string }) {
   const block = buildBlock(blocker.id, blocked.id);
-  return writeDocument(`blocks/${block.id}`, block);
+  await writeDocument(`blocks/${block.id}`, block);
+  return block;
 }
 
 export async function createTestFollow(follower: { uid: string }, followee: { uid: string }) {
@@ -33,4 +34,16 @@ export function readFeed(user: { uid: string }) {
 
 export function waitUntilFeedMatches(user: { uid: string }, expectedItems: Partial<FeedItem>[]) {
   return waitUntil(async () => expect(await readFeed(user)).toMatchObject(expectedItems));
+}
+
+export async function createTestNotification(overrides: Parameters<typeof buildNotification>[0]) {
+  const notification = buildNotification(overrides);
+  await writeDocument(`notifications/${notification.id}`, notification);
+  return notification;
+}
+
+export async function createTestFeedItem(overrides: Parameters<typeof buildFeedItem>[0]) {
+  const item = buildFeedItem(overrides);
+  await writeDocument(`feedItems/${item.id}`, item);
+  return item;
 }

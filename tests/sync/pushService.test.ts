@@ -1,18 +1,16 @@
 import { getNotificationsStore } from '@/features/notifications/store';
 import { createFirestorePushService } from '@/services/push/createFirestorePushService';
 
-import { writeDocument } from '../support/admin';
 import { testCleanup } from '../support/cleanup';
 import { createTestUser } from '../support/createTestUser';
-import { buildNotification } from '../support/factories';
 import { openTestDevice } from '../support/openTestDevice';
+import { createTestNotification } from '../support/social';
 import { waitUntil } from '../support/waitUntil';
 
 /** Registers the shipped service on a device that already has one unread notification. */
 async function registerPushService() {
   const { session } = await openTestDevice(await createTestUser());
-  const earlierNotification = buildNotification({ userId: session.uid, createdAt: 1000 });
-  await writeDocument(`notifications/${earlierNotification.id}`, earlierNotification);
+  await createTestNotification({ userId: session.uid, createdAt: 1000 });
 
   const push = createFirestorePushService(session.firebase);
   const receivedTitles: (string | null)[] = [];
@@ -25,8 +23,7 @@ async function registerPushService() {
   await waitUntil(() => store.getState().unreadNotifications.length === 1);
 
   async function sendNotification(subjectTitle: string) {
-    const notification = buildNotification({ userId: session.uid, subjectTitle });
-    await writeDocument(`notifications/${notification.id}`, notification);
+    const notification = await createTestNotification({ userId: session.uid, subjectTitle });
     await waitUntil(() => store.getState().unreadNotifications[0]?.id === notification.id);
   }
   return { receivedTitles, unregister, sendNotification };
