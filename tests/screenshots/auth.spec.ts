@@ -5,6 +5,7 @@ import { captureScreen } from '../support/browser/captureScreen';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { failRequests, goOffline, holdRequests } from '../support/browser/network';
+import { removeStorageEntries } from '../support/browser/removeStorageEntries';
 import { enterCode, submitEmail, submitEmailAndCode } from '../support/browser/signInForm';
 import { createTestUser } from '../support/createTestUser';
 import { createUniqueEmail } from '../support/factories';
@@ -31,6 +32,15 @@ test('an account that fails to open', async ({ openApp }) => {
   releaseRequests();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'auth-session-error');
+});
+
+test('Welcome after a sign-in has expired', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser({ isLinked: true }) });
+  await expect(page.getByText('Join a room to start talking.')).toBeVisible();
+  await removeStorageEntries(page, 'firebase:authUser');
+  await page.reload();
+  await expect(page.getByText(/^Your sign-in has expired/)).toBeVisible();
+  await captureScreen(page, 'auth-welcome-expired');
 });
 
 test('e-mail step', async ({ openApp }) => {
@@ -89,6 +99,13 @@ test('sign-out warning', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'auth-sign-out');
+});
+
+test('sign-out confirmation of a linked reader', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser({ isLinked: true }), path: '/settings' });
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'auth-sign-out-linked');
 });
 
 test('sign-in mail', async ({ page }) => {

@@ -8,6 +8,7 @@ import { clickButton } from '../support/browser/clickButton';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { goOffline, goOnline, holdRequests } from '../support/browser/network';
+import { removeStorageEntries } from '../support/browser/removeStorageEntries';
 import { replaceQueryField } from '../support/browser/replaceQueryField';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook } from '../support/factories';
@@ -120,11 +121,7 @@ test('reader lists, loading, empty and offline', async ({ openApp }) => {
 test('Blocked readers, with no cache and no answer', async ({ openApp }) => {
   const page = await openApp({ user: await createStoredUser(), path: '/blocked' });
   await expect(page.getByText('You haven’t blocked anyone.')).toBeVisible();
-  await page.evaluate(() =>
-    Object.keys(localStorage)
-      .filter((key) => key.includes('/cache/blocking/'))
-      .forEach((key) => localStorage.removeItem(key)),
-  );
+  await removeStorageEntries(page, '/cache/blocking/');
   await holdRequests(page, 'firestore');
   await page.clock.install();
   await page.reload();

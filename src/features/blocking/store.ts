@@ -56,7 +56,7 @@ function createBlockStore(session: Session): StoreApi<BlockState> {
     payloadSchema: blockChangeSchema,
     send: ({ userId, handle, isBlocked }) =>
       isBlocked ? writeBlock(session, userId, handle) : deleteBlock(session, userId),
-    // The rules refuse an active user's block only when the blocked user is deleted.
+    // The rules deny an active user's block only when the blocked user is deleted.
     inspectTarget: ({ isBlocked }) => Promise.resolve(isBlocked ? 'user_not_found' : null),
     onDelivered: (change) => cache.getState().updateValue((users) => applyChange(users, change)),
     onRolledBack: (_change, reason) =>
