@@ -1,7 +1,7 @@
 import { calculateLevelProgress } from '@inkgrove/domain';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
@@ -14,7 +14,7 @@ import { Text } from '@/components/Text';
 import { formatCount } from '@/lib/formatNumbers';
 import { colors } from '@/theme/colors';
 
-const PANEL_SIZE = { width: '100%', maxWidth: 340 } as const;
+const PANEL_SIZE = { width: '100%', maxWidth: 340, maxHeight: '85%' } as const;
 
 export function LevelUpPanel({
   stars,
@@ -36,25 +36,27 @@ export function LevelUpPanel({
     <View role="alertdialog" aria-label={title} className="flex-1 items-center justify-center px-6">
       <Backdrop label="Close dialog" onPress={onClose} />
       <Animated.View style={[PANEL_SIZE, panelStyle]}>
-        <View className="gap-2 overflow-hidden rounded-sheet border border-star/30 bg-surface p-6">
+        <View className="shrink overflow-hidden rounded-sheet border border-star/30 bg-surface">
           <Glow color={colors.star} origin="right" opacity={0.3} />
-          <Animated.View style={illustrationStyle}>
-            <IconIllustration icon={Star} tone="star" />
-          </Animated.View>
-          <Text
-            role="heading"
-            variant="heading"
-            maxFontSizeMultiplier={1.3}
-            className="mt-2 text-center"
-          >
-            {title}
-          </Text>
-          <Text color="muted" maxFontSizeMultiplier={1.5} className="text-center">
-            {starsToNextLevel === null
-              ? 'That’s the highest there is. Thank you for making this place what it is.'
-              : `Your new badge shows beside your name. ${formatCount(starsToNextLevel, 'more star')} to the next one.`}
-          </Text>
-          <Button label="Keep going" onPress={onClose} className="mt-4" />
+          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6">
+            <Animated.View style={illustrationStyle}>
+              <IconIllustration icon={Star} tone="star" />
+            </Animated.View>
+            <Text
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={1.3}
+              className="mt-2 text-center"
+            >
+              {title}
+            </Text>
+            <Text color="muted" maxFontSizeMultiplier={1.5} className="text-center">
+              {starsToNextLevel === null
+                ? 'That’s the highest there is. Thank you for making this place what it is.'
+                : `Your new badge shows beside your name. ${formatCount(starsToNextLevel, 'more star')} to the next one.`}
+            </Text>
+            <Button label="Keep going" onPress={onClose} className="mt-4" />
+          </ScrollView>
         </View>
       </Animated.View>
     </View>
