@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, TextInput, type TextProps, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { NativeTextInputProps, TextService } from '@/services/text/TextService';
+import type { TextInputPropsWithRef, TextService } from '@/services/text/TextService';
 
 import { previewSettingsStore } from './previewSettingsStore';
 
@@ -35,7 +35,7 @@ function BrowserText(props: TextProps): ReactElement {
   return <Text {...props} style={[useScaledStyle(props), props.style]} />;
 }
 
-function BrowserTextInput(props: NativeTextInputProps): ReactElement {
+function BrowserTextInput(props: TextInputPropsWithRef): ReactElement {
   return <TextInput {...props} style={[useScaledStyle(props), props.style]} />;
 }
 

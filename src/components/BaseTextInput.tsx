@@ -1,13 +1,13 @@
 import { use, useLayoutEffect, useReducer, type ReactElement } from 'react';
 
-import type { NativeTextInputProps } from '@/services/text/TextService';
+import type { TextInputPropsWithRef } from '@/services/text/TextService';
 import { TextServiceContext } from '@/services/text/TextServiceContext';
 import { colors } from '@/theme/colors';
 
 import { mergeClassNames } from './mergeClassNames';
 import { MAX_FONT_SCALE } from './Text';
 
-export type BaseTextInputProps = NativeTextInputProps;
+export type BaseTextInputProps = TextInputPropsWithRef;
 
 function replaceText(_previousText: string | null, nextText: string | null): string | null {
   return nextText;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from './Card';
 import { mergeClassNames } from './mergeClassNames';
 import { Skeleton } from './Skeleton';
-import { SkeletonGroup } from './SkeletonGroup';
+import { SkeletonList } from './SkeletonList';
 
 interface CardSkeletonsProps {
   count?: number;
@@ -13,20 +13,18 @@ interface CardSkeletonsProps {
 
 export function CardSkeletons({ count = 3, className }: CardSkeletonsProps): ReactElement {
   return (
-    <SkeletonGroup className={mergeClassNames('gap-3', className)}>
-      {Array.from({ length: count }, (_, index) => (
-        <Card key={index} className="gap-4" style={{ opacity: 1 - (0.7 * index) / count }}>
-          <View className="flex-row items-center gap-3">
-            <Skeleton className="h-16 w-14 rounded-field" />
-            <View className="flex-1 gap-2">
-              <Skeleton className="h-4 w-4/5" />
-              <Skeleton className="h-3 w-1/2" />
-              <Skeleton className="h-3 w-3/5" />
-            </View>
+    <SkeletonList count={count} className={mergeClassNames('gap-3', className)}>
+      <Card className="gap-4">
+        <View className="flex-row items-center gap-3">
+          <Skeleton className="h-16 w-14 rounded-field" />
+          <View className="flex-1 gap-2">
+            <Skeleton className="h-4 w-4/5" />
+            <Skeleton className="h-3 w-1/2" />
+            <Skeleton className="h-3 w-3/5" />
           </View>
-          <Skeleton className="h-4 w-2/5" />
-        </Card>
-      ))}
-    </SkeletonGroup>
+        </View>
+        <Skeleton className="h-4 w-2/5" />
+      </Card>
+    </SkeletonList>
   );
 }

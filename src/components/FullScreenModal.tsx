@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Portal } from './overlay/Portal';
 import { useOverlayProgress } from './overlay/useOverlayProgress';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ModalPanelProps {
   /** The accessible name. */
@@ -22,6 +23,8 @@ function ModalPanel({ label, children }: ModalPanelProps): ReactElement {
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(0, 1 - progress.get()) * height }],
   }));
+
+  useAnnouncement(label);
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, slideStyle]}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Skeleton } from './Skeleton';
-import { SkeletonGroup } from './SkeletonGroup';
+import { SkeletonList } from './SkeletonList';
 
 const LEADING_CLASS_NAMES = {
   cover: 'h-[66px] w-11 rounded-md',
@@ -22,20 +22,14 @@ export function RowSkeletons({
   className,
 }: RowSkeletonsProps): ReactElement {
   return (
-    <SkeletonGroup className={className}>
-      {Array.from({ length: count }, (_, index) => (
-        <View
-          key={index}
-          className="flex-row items-center gap-3 py-2"
-          style={{ opacity: 1 - (0.7 * index) / count }}
-        >
-          <Skeleton className={LEADING_CLASS_NAMES[leading]} />
-          <View className="flex-1 gap-2">
-            <Skeleton className={index % 2 === 0 ? 'h-4 w-3/5' : 'h-4 w-4/5'} />
-            <Skeleton className="h-3 w-2/5" />
-          </View>
+    <SkeletonList count={count} className={className}>
+      <View className="flex-row items-center gap-3 py-2">
+        <Skeleton className={LEADING_CLASS_NAMES[leading]} />
+        <View className="flex-1 gap-2">
+          <Skeleton className="h-4 w-3/4" />
+          <Skeleton className="h-3 w-2/5" />
         </View>
-      ))}
-    </SkeletonGroup>
+      </View>
+    </SkeletonList>
   );
 }

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-interface SkeletonGroupProps {
+export interface SkeletonGroupProps {
   label?: string;
   className?: string;
   children: ReactNode;

@@ -9,6 +9,8 @@ import { Text } from './Text';
 
 /** A longer value overflows a third of a 320-point screen at the heading size. */
 const MAX_LARGE_VALUE_LENGTH = 5;
+/** Keeps the texts of adjacent tiles at one size, which shrinking each to fit would not. */
+const MAX_TILE_FONT_SCALE = 1.25;
 
 interface StatTileProps {
   label: string;
@@ -34,6 +36,7 @@ export function StatTile({ label, value, icon: Icon, onPress }: StatTileProps): 
         variant={formattedValue.length > MAX_LARGE_VALUE_LENGTH ? 'section' : 'heading'}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
         className="leading-[30px]"
       >
         {formattedValue}
@@ -43,6 +46,7 @@ export function StatTile({ label, value, icon: Icon, onPress }: StatTileProps): 
         color="muted"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
         className="tracking-[0.6px]"
       >
         {label}

@@ -59,7 +59,11 @@ export function TabBarButton({
             isActive && 'bg-primary/15',
           )}
         >
-          <Icon size={23} color={isActive ? colors.primary : colors.textMuted} />
+          <Icon
+            size={23}
+            strokeWidth={isActive ? 2.4 : 2}
+            color={isActive ? colors.primary : colors.textMuted}
+          />
         </View>
       )}
       <Text

@@ -37,6 +37,7 @@ export function TextField({
     characterLimit === undefined
       ? undefined
       : `${formatNumber(value.length)}/${formatNumber(characterLimit)}`;
+  const focusIconColor = isFocused ? colors.primaryText : colors.textMuted;
 
   return (
     <Field label={label} error={error} hint={hint} counter={counter} className={className}>
@@ -48,7 +49,7 @@ export function TextField({
           editable === false && 'opacity-60',
         )}
       >
-        {Icon && <Icon size={20} color={isFocused ? colors.primaryText : colors.textMuted} />}
+        {Icon && <Icon size={20} color={error ? colors.danger : focusIconColor} />}
         <BaseTextInput
           aria-label={label}
           textAlignVertical={multiline ? 'top' : 'center'}

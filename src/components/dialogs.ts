@@ -8,8 +8,8 @@ interface DialogContent {
   message?: string;
   icon?: IconComponent;
   isDestructive?: boolean;
-  /** Defaults to "Cancel"; `null` removes the button. */
-  cancelLabel?: string | null;
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
 }
 
 interface DialogAction<Value> {

@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-const COMPACT_HEIGHT = 740;
+import { useFontScale } from './useFontScale';
 
-/** True on a short window, where artwork shrinks so that the buttons stay visible. */
+const MIN_REGULAR_HEIGHT = 740;
+
+/** Returns true when a short window or a large font scale leaves little height for artwork. */
 export function useIsCompactHeight(): boolean {
-  return useWindowDimensions().height < COMPACT_HEIGHT;
+  return useWindowDimensions().height / useFontScale() < MIN_REGULAR_HEIGHT;
 }

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { NotFoundState } from '@/components/NotFoundState';
-import { Screen } from '@/components/Screen';
+import { ScrollScreen } from '@/components/ScrollScreen';
 
 export function NotFoundScreen(): ReactElement {
   return (
-    <Screen gradient="forest" className="justify-center px-5">
+    <ScrollScreen gradient="forest">
       <NotFoundState
         title="Page not found"
         message="That link doesn’t lead anywhere in Inkgrove."
       />
-    </Screen>
+    </ScrollScreen>
   );
 }

@@ -5,7 +5,7 @@ import { watchMessageCache } from '@/features/chat/stores/watchMessageCache';
 import { getLibraryImportStore } from '@/features/library-import/store';
 import { getLocationStore } from '@/features/location/store';
 import { getReadingListStore } from '@/features/reading-list/store';
-import { getRoomSummaryStore } from '@/features/rooms/stores/roomSummaryStore';
+import { syncJoinedRooms } from '@/features/rooms/stores/syncJoinedRooms';
 import type { Session } from '@/lib/session/Session';
 
 /** Creates the stores that can hold unfinished work, so that it resumes before their screens open. */
@@ -15,7 +15,7 @@ export function startSessionStores(session: Session): void {
   getCustomBookQueue(session);
   getLibraryImportStore(session);
   getLocationStore(session);
-  getRoomSummaryStore(session);
+  syncJoinedRooms(session);
   getMessageQueue(session);
   watchMessageCache(session);
 }

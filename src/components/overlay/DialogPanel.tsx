@@ -59,14 +59,12 @@ export function DialogPanel({ request }: { request: DialogRequest }): ReactEleme
               {buttons.map((button) => (
                 <Button key={button.label} {...button} className="min-h-[50px]" />
               ))}
-              {cancelLabel !== null && (
-                <Button
-                  label={cancelLabel}
-                  variant="secondary"
-                  className="min-h-[50px]"
-                  onPress={onCancel}
-                />
-              )}
+              <Button
+                label={cancelLabel}
+                variant="secondary"
+                className="min-h-[50px]"
+                onPress={onCancel}
+              />
             </View>
           </ScrollView>
         </View>
