@@ -13,7 +13,7 @@ import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { createDeepLink } from '@/lib/detailPaths';
 import { useServices } from '@/services/useServices';
 
-import type { BookSheetName } from '../bookSheetName';
+import type { BookSheetName } from '../EntrySectionProps';
 
 interface BookActionsSheetProps {
   book: Book;

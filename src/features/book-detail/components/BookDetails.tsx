@@ -16,7 +16,7 @@ import { PageCountSheet } from '@/features/reading-list/components/PageCountShee
 import { ReviewSheet } from '@/features/reading-list/components/ReviewSheet';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 
-import type { BookSheetName } from '../bookSheetName';
+import type { BookSheetName } from '../EntrySectionProps';
 import { useIsReportable } from '../hooks/useIsReportable';
 import { BookActionsSheet } from './BookActionsSheet';
 import { BookCommunity } from './BookCommunity';

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { getCoverFrame } from '@/components/getCoverFrame';
 import { Text } from '@/components/Text';
 import { BookCover } from '@/features/books/components/BookCover';
+import { describeBook } from '@/features/books/describeBook';
 import { formatCount } from '@/lib/formatNumbers';
 import { shadows } from '@/theme/layout';
 
@@ -18,8 +19,6 @@ interface BookHeroProps {
 }
 
 export function BookHero({ book, totalPages }: BookHeroProps): ReactElement {
-  const year = book.year !== null && book.year < 0 ? `${-book.year} BCE` : book.year;
-  const facts = [book.author, year, totalPages && formatCount(totalPages, 'page')];
   return (
     <View className="items-center pb-1">
       <View style={[getCoverFrame(HERO_COVER_WIDTH), { boxShadow: shadows.raised }]}>
@@ -33,7 +32,8 @@ export function BookHero({ book, totalPages }: BookHeroProps): ReactElement {
         {book.title}
       </Text>
       <Text color="muted" className="mt-0.5 max-w-full text-center">
-        {facts.filter((fact) => fact !== null).join(' · ')}
+        {describeBook(book)}
+        {totalPages !== null && ` · ${formatCount(totalPages, 'page')}`}
       </Text>
     </View>
   );

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { describeReadingDates } from '@/features/reading-list/describeEntry';
 
 import { useUndoableEdit } from '../hooks/useUndoableEdit';
-import type { EntrySectionProps } from '../bookSheetName';
+import type { EntrySectionProps } from '../EntrySectionProps';
 
 export function FinishedCard({ entry, onOpenSheet }: EntrySectionProps): ReactElement {
   const editWithUndo = useUndoableEdit();

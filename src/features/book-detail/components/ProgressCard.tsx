@@ -10,7 +10,7 @@ import { ProgressFields } from '@/features/reading-list/components/ProgressField
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { useProgressForm } from '@/features/reading-list/hooks/useProgressForm';
 
-import type { EntrySectionProps } from '../bookSheetName';
+import type { EntrySectionProps } from '../EntrySectionProps';
 
 export function ProgressCard({ entry, onOpenSheet }: EntrySectionProps): ReactElement {
   const { editEntry } = useListActions();

@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { RatingDisplay } from '@/features/reading-list/components/RatingDisplay';
 import { ReviewText } from '@/features/reading-list/components/ReviewText';
 
-import type { EntrySectionProps } from '../bookSheetName';
+import type { EntrySectionProps } from '../EntrySectionProps';
 
 export function ReviewCard({ entry, onOpenSheet }: EntrySectionProps): ReactElement | null {
   const { rating, review, hasSpoilers } = entry;

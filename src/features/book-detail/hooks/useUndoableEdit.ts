@@ -6,7 +6,7 @@ import type { EntryEditor } from '@/features/reading-list/store';
 
 type UndoableEdit = (entry: ListEntry, getChanges: EntryEditor, message: string) => Promise<void>;
 
-/** For the edits that take a book out of Read: one stray tap must not cost its finish date. */
+/** Offers Undo after an edit that leaves the status Read, since such an edit clears `finishedAt`. */
 export function useUndoableEdit(): UndoableEdit {
   const { editEntry } = useListActions();
   return async (entry, getChanges, message) => {

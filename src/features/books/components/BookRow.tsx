@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
 
+import { describeBook } from '../describeBook';
 import { BookCover } from './BookCover';
 
 const COVER_WIDTH = 54;
@@ -37,7 +38,7 @@ export function BookRow({
             {book.title}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={2}>
-            {book.year === null ? book.author : `${book.author} · ${book.year}`}
+            {describeBook(book)}
           </Text>
         </View>
       </PressableScale>

@@ -1,0 +1,9 @@
+import type { Book } from '@inkgrove/domain';
+
+/** Returns the author and, where it is known, the year: "Homer · 700 BCE". */
+export function describeBook({ author, year }: Pick<Book, 'author' | 'year'>): string {
+  if (year === null) {
+    return author;
+  }
+  return `${author} · ${year < 0 ? `${-year} BCE` : year}`;
+}
