@@ -15,14 +15,14 @@ const GENRE_COLUMNS = ['genre', 'genres'];
 // A spreadsheet writes 1463 as "1,463", "1.463", "1 463" or "1463.0".
 const INTEGER_CELL = /^(-?\d+(?:[., ]\d{3})?)(?:[.,]00?)?$/;
 
-export interface BookListRow {
+interface BookListRow {
   rowNumber: number;
   /** The `id` cell; `record.book.id` is always derived from the title and author. */
   storedId: string;
   record: CatalogRecord;
 }
 
-export interface BookList {
+interface BookList {
   rows: BookListRow[];
   /** One message for each rejected row. */
   rejections: string[];

@@ -8,7 +8,7 @@ export interface TermIndex {
   /** One string per item, such as "| the hobbit | jrr tolkien |", so each test is an `includes`. */
   texts: string[];
   vocabulary: Vocabulary;
-  /** Spares the first keystroke a walk over thousands of terms. */
+  /** Avoids traversing thousands of terms for a one-character query. */
   postingListsByInitial: Map<string, number[]>;
 }
 

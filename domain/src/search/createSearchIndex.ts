@@ -3,7 +3,7 @@ import { findMatches, type MatchOptions } from './findMatches';
 import { listQueryCorrections, listQuerySpellings } from './listQueryCorrections';
 import { tokenizeSearchText } from './tokenizeSearchText';
 
-export interface SearchOptions<Item> {
+interface SearchOptions<Item> {
   limit: number;
   /**
    * Orders matches by this value, lowest first, in place of relevance. It runs once per

@@ -8,7 +8,7 @@ import type { Session } from '@/lib/session/Session';
 
 import { uploadCustomBook } from './api';
 
-export interface CustomBookDraft extends CustomBookFields {
+interface CustomBookDraft extends CustomBookFields {
   id: string;
   coverBase64: string | null;
 }

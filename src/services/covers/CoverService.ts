@@ -1,6 +1,6 @@
 import type { PhotoMetadata } from '@inkgrove/domain';
 
-export interface PickedPhoto extends PhotoMetadata {
+interface PickedPhoto extends PhotoMetadata {
   uri: string;
 }
 

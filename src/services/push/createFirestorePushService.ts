@@ -24,12 +24,12 @@ export function createFirestorePushService(firebase: FirebaseClient): PushServic
   return {
     register: () => {
       let stopDelivery: Unsubscribe | null = null;
-      const stopWatchingAuth = onAuthStateChanged(firebase.auth, (user) => {
+      const unsubscribeFromAuth = onAuthStateChanged(firebase.auth, (user) => {
         stopDelivery?.();
         stopDelivery = user && startDelivery(user.uid);
       });
       return () => {
-        stopWatchingAuth();
+        unsubscribeFromAuth();
         stopDelivery?.();
       };
     },

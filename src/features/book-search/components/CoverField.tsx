@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 
+import { getCoverFrame } from '@/components/getCoverFrame';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { PressableScale } from '@/components/PressableScale';
@@ -21,6 +22,10 @@ const COVER_ERROR_MESSAGES: Record<CoverError, string> = {
   permission_denied:
     'Inkgrove can’t open your photos. Allow access in Settings, or add the book without a cover.',
 };
+
+const COVER_FRAME = getCoverFrame(132);
+/** Larger text would overflow the frame. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 const SETTINGS_ACTION = {
   label: 'Open Settings',
@@ -44,18 +49,20 @@ export function CoverField({
           aria-busy={isPicking}
           disabled={isPicking}
           onPress={() => void pickCover()}
-          className="w-[132px] overflow-hidden rounded-[10px] bg-surface"
+          className="overflow-hidden bg-surface"
+          style={COVER_FRAME}
         >
           {isCoverShown ? (
-            <View className="h-[198px]">
-              <Image
-                accessibilityIgnoresInvertColors
-                source={{ uri: createJpegDataUri(coverBase64) }}
-                style={StyleSheet.absoluteFill}
-              />
-            </View>
+            <Image
+              accessibilityIgnoresInvertColors
+              source={{ uri: createJpegDataUri(coverBase64) }}
+              style={StyleSheet.absoluteFill}
+            />
           ) : (
-            <View className="min-h-[198px] items-center justify-center gap-1 rounded-[10px] border border-dashed border-text-muted/50 p-2">
+            <View
+              className="items-center justify-center gap-1 border border-dashed border-text-muted/50 p-2"
+              style={COVER_FRAME}
+            >
               <View className="h-8 justify-center">
                 {isPicking ? (
                   <ActivityIndicator aria-hidden color={colors.primaryText} />
@@ -63,10 +70,19 @@ export function CoverField({
                   <ImagePlus size={30} color={colors.primaryText} />
                 )}
               </View>
-              <Text weight="bold" className="text-center text-[14px]">
+              <Text
+                weight="bold"
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                className="text-center text-[14px]"
+              >
                 Add a cover
               </Text>
-              <Text variant="footnote" color="muted" className="text-center">
+              <Text
+                variant="footnote"
+                color="muted"
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                className="text-center"
+              >
                 {`JPEG or PNG\nup to ${MAX_COVER_PHOTO_MEGABYTES} MB`}
               </Text>
             </View>
