@@ -8,6 +8,15 @@ function createTestStorage() {
   return { deviceStorage, ...createUserStorage(deviceStorage, 'ana') };
 }
 
+/** Only evicting the cache makes room for a longer draft. */
+async function createFullStorage() {
+  const storage = createTestStorage();
+  await storage.cache.write('rooms', 'x'.repeat(100));
+  await storage.data.write('draft', 'Chapter');
+  storage.deviceStorage.capacity = storage.deviceStorage.calculateSize();
+  return storage;
+}
+
 beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation();
 });
@@ -30,13 +39,27 @@ test.each(['{"version":1,"val', '{"version":1,"value":7}', '{"version":2,"value"
 );
 
 test('a data write evicts the cache when storage is full', async () => {
-  const { deviceStorage, cache, data } = createTestStorage();
-  await cache.write('rooms', 'x'.repeat(100));
-  deviceStorage.capacity = deviceStorage.calculateSize();
+  const { deviceStorage, data } = await createFullStorage();
 
   await data.write('draft', 'Chapter five');
 
   expect(await deviceStorage.getAllKeys()).toEqual(['inkgrove/ana/data/draft']);
+});
+
+test('a write that is repeated after eviction does not replace a later write', async () => {
+  const { data } = await createFullStorage();
+
+  await Promise.all([data.write('draft', 'Chapter five'), data.write('draft', 'Act')]);
+
+  expect(await data.read('draft', z.string())).toBe('Act');
+});
+
+test('a write that is repeated after eviction does not undo a later removal', async () => {
+  const { data } = await createFullStorage();
+
+  await Promise.all([data.write('draft', 'Chapter five'), data.remove('draft')]);
+
+  expect(await data.read('draft', z.string())).toBeNull();
 });
 
 test('a closed storage writes nothing', async () => {

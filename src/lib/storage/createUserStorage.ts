@@ -26,6 +26,7 @@ export interface UserStorage {
 export function createUserStorage(deviceStorage: DeviceStorage, uid: string): UserStorage {
   const cachePrefix = `${KEY_PREFIX}${uid}/cache/`;
   const dataPrefix = `${KEY_PREFIX}${uid}/data/`;
+  const pendingChangesByKey = new Map<string, Promise<void>>();
   let isClosed = false;
   let isCacheEnabled = true;
 
@@ -53,12 +54,29 @@ export function createUserStorage(deviceStorage: DeviceStorage, uid: string): Us
     }
   }
 
+  /** Orders the changes of one key, so that a write repeated after eviction replaces no later one. */
+  async function enqueueChange(key: string, applyChange: () => Promise<void>): Promise<void> {
+    const applyUnlessClosed = (): Promise<void> => (isClosed ? Promise.resolve() : applyChange());
+    const previousChange = pendingChangesByKey.get(key);
+    const change =
+      previousChange?.then(applyUnlessClosed, applyUnlessClosed) ?? applyUnlessClosed();
+    pendingChangesByKey.set(key, change);
+    try {
+      await change;
+    } finally {
+      if (pendingChangesByKey.get(key) === change) {
+        pendingChangesByKey.delete(key);
+      }
+    }
+  }
+
   function createArea(areaPrefix: string, writeValue: StorageArea['write']): StorageArea {
     return {
       read: (key, schema) => readStoredValue(deviceStorage, areaPrefix + key, schema),
-      write: (key, value) => (isClosed ? Promise.resolve() : writeValue(areaPrefix + key, value)),
+      write: (key, value) =>
+        enqueueChange(areaPrefix + key, () => writeValue(areaPrefix + key, value)),
       remove: (key) =>
-        isClosed ? Promise.resolve() : deviceStorage.multiRemove([areaPrefix + key]),
+        enqueueChange(areaPrefix + key, () => deviceStorage.multiRemove([areaPrefix + key])),
       listKeys: async (keyPrefix) =>
         (await deviceStorage.getAllKeys())
           .filter((key) => key.startsWith(areaPrefix + keyPrefix))
