@@ -1,4 +1,9 @@
-import { calculateDistanceKm, isPublicVenue, meetingPlaceSchema } from '@inkgrove/domain';
+import {
+  calculateDistanceKm,
+  isKnownTimeZone,
+  isPublicVenue,
+  meetingPlaceSchema,
+} from '@inkgrove/domain';
 
 import { groupBy } from '../lib/groupBy';
 import { readTownList } from '../towns/townList';
@@ -7,7 +12,8 @@ import { readBaseVenueRows } from './readVenueList';
 
 const rows = readBaseVenueRows();
 const cities = [...groupBy(rows, ({ city }) => city).values()];
-const venues = createVenues(rows, readTownList());
+const towns = readTownList();
+const venues = createVenues(rows, towns);
 
 test('the list has at least 600 public venues in at least 60 cities', () => {
   expect(venues.filter(isPublicVenue).length).toBeGreaterThanOrEqual(600);
@@ -30,6 +36,12 @@ test('every public venue is a valid meeting place', () => {
   expect(
     venues.filter((venue) => isPublicVenue(venue) && !meetingPlaceSchema.safeParse(venue).success),
   ).toEqual([]);
+});
+
+test('every town has a known time zone', () => {
+  const timeZones = new Set(towns.map(({ timeZone }) => timeZone));
+
+  expect([...timeZones].filter((timeZone) => !isKnownTimeZone(timeZone))).toEqual([]);
 });
 
 test.each([

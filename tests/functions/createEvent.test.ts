@@ -84,6 +84,7 @@ test.each<[string, Partial<EventInput>, string]>([
   ['an http link', { mode: 'online', onlineUrl: 'http://meet.example.com' }, 'invalid_request'],
   ['a slur in the title', { title: 'No retards allowed' }, 'contains_slur'],
   ['capacity 201', { capacity: 201 }, 'invalid_request'],
+  ['an unknown time zone', { mode: 'online', timeZone: 'Mars/Olympus' }, 'invalid_request'],
   ['an unknown book', { bookId: randomUUID() }, 'book_not_found'],
 ])('createEvent rejects %s', async (_, overrides, reason) => {
   const host = await createTestUser({ isLinked: true });

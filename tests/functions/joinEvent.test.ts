@@ -1,10 +1,11 @@
 import { DAY_MS } from '@inkgrove/domain';
 
-import { reserveSeat } from '../../functions/src/events/reserveSeat';
+import { joinEvent } from '../../functions/src/events/joinEvent';
 import { readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent, listParticipantIds } from '../support/events';
 import { createTestBlock } from '../support/social';
+import { runCallable } from '../support/runCallable';
 import { createStoredUser } from '../support/users';
 
 test('joinEvent gives an anonymous user one seat, however often it is retried', async () => {
@@ -22,13 +23,13 @@ test('joinEvent gives an anonymous user one seat, however often it is retried', 
   });
 });
 
-// This runs the callable's transaction directly: the emulator starts a process per concurrent call.
+// The callable runs in this process: the emulator would run only 3 of the calls at a time.
 test('20 simultaneous joins for 5 seats admit exactly 5', async () => {
   const event = await createTestEvent({ capacity: 5 });
   const users = await Promise.all(Array.from({ length: 20 }, () => createStoredUser()));
 
   const results = await Promise.allSettled(
-    users.map(({ id }) => reserveSeat({ eventId: event.id, userId: id })),
+    users.map((user) => runCallable(joinEvent, user, { eventId: event.id })),
   );
 
   const rejections = results.filter((result) => result.status === 'rejected');

@@ -70,6 +70,15 @@ describe('place picker', () => {
     expect(screen.getByText('Tromsø')).toBeOnTheScreen();
   });
 
+  test('a tap on a town label drops a pin there', async () => {
+    await openPlacePicker();
+    await selectSearchResult('tromso', 'Tromsø');
+
+    await pressButton('Finnsnes');
+
+    expect(await screen.findByText(/^Finnsnes · The pin is only rough/)).toBeOnTheScreen();
+  });
+
   test('leaving with a typed name asks first', async () => {
     await openPlacePicker();
     await pressButton('Map centre');

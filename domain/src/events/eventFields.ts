@@ -8,7 +8,7 @@ type VenueFields = Pick<
   Event,
   'venueName' | 'venueType' | 'venueArea' | 'venueLat' | 'venueLng' | 'geohash'
 >;
-export type EditableEventFields = Omit<EventInput, 'place' | 'onlineUrl'> & VenueFields;
+type EditableEventFields = Omit<EventInput, 'place' | 'onlineUrl'> & VenueFields;
 
 export function countFreeSeats(event: Pick<Event, 'capacity' | 'attendeeCount'>): number {
   return Math.max(0, event.capacity - event.attendeeCount);

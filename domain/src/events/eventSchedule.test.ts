@@ -30,6 +30,10 @@ test.each([
   expect(isCheckInOpen(event, Date.parse(now))).toBe(expected);
 });
 
+test('isCheckInOpen is false for a cancelled event', () => {
+  expect(isCheckInOpen({ ...event, status: 'cancelled' }, event.startsAt)).toBe(false);
+});
+
 test('calculateNextOccurrence keeps 19:30 in Berlin across the change to summer time', () => {
   expect(calculateNextOccurrence(event, Date.parse('2026-03-20'))).toEqual({
     startsAt: Date.parse('2026-03-31T17:30Z'),

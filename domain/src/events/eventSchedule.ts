@@ -8,10 +8,11 @@ const CHECK_IN_LEAD_MS = 30 * MINUTE_MS;
 const CHECK_IN_GRACE_MS = DAY_MS;
 
 export type EventTimes = Pick<Event, 'startsAt' | 'endsAt'>;
+type EventSchedule = EventTimes & Pick<Event, 'status'>;
 export type EventPhase = 'upcoming' | 'started' | 'ended' | 'cancelled';
 
 /** Goes by `endsAt`, since the job that sets `status` to ended can be late. */
-export function getEventPhase(event: EventTimes & Pick<Event, 'status'>, now: number): EventPhase {
+export function getEventPhase(event: EventSchedule, now: number): EventPhase {
   if (event.status !== 'scheduled') {
     return event.status;
   }
@@ -22,12 +23,16 @@ export function getEventPhase(event: EventTimes & Pick<Event, 'status'>, now: nu
 }
 
 /** An open event can be joined, left, edited and cancelled. */
-export function isEventOpen(event: EventTimes & Pick<Event, 'status'>, now: number): boolean {
+export function isEventOpen(event: EventSchedule, now: number): boolean {
   return event.status === 'scheduled' && now < event.endsAt;
 }
 
-export function isCheckInOpen({ startsAt, endsAt }: EventTimes, now: number): boolean {
-  return now >= startsAt - CHECK_IN_LEAD_MS && now <= endsAt + CHECK_IN_GRACE_MS;
+export function isCheckInOpen({ startsAt, endsAt, status }: EventSchedule, now: number): boolean {
+  return (
+    status !== 'cancelled' &&
+    now >= startsAt - CHECK_IN_LEAD_MS &&
+    now <= endsAt + CHECK_IN_GRACE_MS
+  );
 }
 
 /** Returns the first later week, after `now`, with the same weekday, local time and duration. */

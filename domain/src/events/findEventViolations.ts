@@ -3,7 +3,7 @@ import { containsSlur } from '../moderation/slurs';
 import type { Event } from './event';
 import type { EventInput } from './eventInput';
 
-export interface EventViolation {
+interface EventViolation {
   field: keyof EventInput;
   reason: ErrorReason;
 }

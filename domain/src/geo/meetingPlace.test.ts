@@ -19,7 +19,7 @@ test.each([
   { type: 'other', name: '12 Elm Street' },
   { name: ' ' },
   { lat: 91 },
-  { timeZone: 'Mars/Olympus' },
+  { timeZone: '' },
 ])('meetingPlaceSchema rejects %j', (fields) => {
   expect(meetingPlaceSchema.safeParse({ ...PLACE, ...fields }).success).toBe(false);
 });

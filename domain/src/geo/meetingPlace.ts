@@ -7,17 +7,10 @@ import { MAX_VENUE_NAME_LENGTH, VENUE_TYPES } from './venue';
 export const ADDRESS_WARNING =
   'This is an address, not a public venue. Meet somewhere open to everyone.';
 
-export function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
+const MAX_TIME_ZONE_LENGTH = 64;
 
-/** An IANA time zone name. */
-export const timeZoneSchema = z.string().refine(isKnownTimeZone, 'Unknown time zone');
+/** An IANA name. The server checks that it exists, since an older phone lacks the newer ones. */
+export const timeZoneSchema = z.string().min(1).max(MAX_TIME_ZONE_LENGTH);
 
 const venueNameSchema = z
   .string()

@@ -1,7 +1,7 @@
 import type { Coordinates } from './coordinates';
 
 /** A Web Mercator position in screen points from the north-west corner of the world. */
-export interface MapPoint {
+interface MapPoint {
   x: number;
   y: number;
 }

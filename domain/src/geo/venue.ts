@@ -16,7 +16,7 @@ export const VENUE_TYPES = [
   'home',
 ] as const;
 export type VenueType = (typeof VENUE_TYPES)[number];
-export type PublicVenueType = Exclude<VenueType, 'address' | 'home'>;
+type PublicVenueType = Exclude<VenueType, 'address' | 'home'>;
 
 export interface Venue extends Coordinates {
   name: string;

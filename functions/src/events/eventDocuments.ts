@@ -5,7 +5,7 @@ import { createError } from '../lib/createError';
 import { getCollection, readDocument } from '../lib/documents';
 
 /** The collections with one document per event and user. */
-export type ParticipantCollectionId = 'attendances' | 'waitlistEntries' | 'eventRemovals';
+type ParticipantCollectionId = 'attendances' | 'waitlistEntries' | 'eventRemovals';
 
 export function getEventReference(eventId: string): DocumentReference {
   return getCollection('events').doc(eventId);

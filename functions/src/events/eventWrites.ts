@@ -3,6 +3,7 @@ import {
   type Event,
   type EventInput,
   findEventViolations,
+  isKnownTimeZone,
   toEditableEventFields,
   type User,
 } from '@inkgrove/domain';
@@ -39,8 +40,13 @@ export async function createEventFields(
     const { field, reason } = violation;
     throw createError('invalid-argument', reason, `input.${field} violates ${reason}`);
   }
+  const fields = toEditableEventFields(input);
+  if (!isKnownTimeZone(fields.timeZone)) {
+    const message = `timeZone must be an IANA name, got "${fields.timeZone}"`;
+    throw createError('invalid-argument', 'invalid_request', message);
+  }
   return {
-    ...toEditableEventFields(input),
+    ...fields,
     startsAt: Timestamp.fromMillis(input.startsAt),
     endsAt: Timestamp.fromMillis(input.endsAt),
     book: await resolveBook(input.bookId, storedEvent),

@@ -3,8 +3,6 @@ import {
   type Event,
   type EventInput,
   HOUR_MS,
-  isKnownTimeZone,
-  type MeetingPlace,
   toEventInput,
 } from '@inkgrove/domain';
 import { addDays } from 'date-fns/addDays';
@@ -40,9 +38,4 @@ export function createEditValues(event: Event, onlineUrl: string | null): EventI
 
 export function createNextValues(event: Event, onlineUrl: string | null, now: number): EventInput {
   return { ...createEditValues(event, onlineUrl), ...calculateNextOccurrence(event, now) };
-}
-
-/** Substitutes the device's time zone for one that it lacks, which the form could not validate. */
-export function createPlaceValue(place: MeetingPlace): MeetingPlace {
-  return isKnownTimeZone(place.timeZone) ? place : { ...place, timeZone: getDeviceTimeZone() };
 }

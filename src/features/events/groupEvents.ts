@@ -6,7 +6,7 @@ import { toDisplayDate } from './formatEventTimes';
 
 const THIS_WEEK_DAY_COUNT = 7;
 
-export interface EventListItem {
+interface EventListItem {
   event: Event;
   /** Set on the first event of each section. */
   sectionTitle: string | null;

@@ -29,14 +29,15 @@ const MAX_FRAME_ZOOM = 13;
 export const ZOOM_TOLERANCE = 0.1;
 const WORLD_CAMERA: MapCamera = { center: { lat: 30, lng: 15 }, zoom: MIN_MAP_ZOOM };
 
-function shiftCenter({ center, zoom }: MapCamera, offsetY: number): Coordinates {
-  const { x, y } = projectCoordinates(center, zoom);
+/** Returns the position that is drawn `offsetY` points below `position`. */
+export function shiftPosition(position: Coordinates, zoom: number, offsetY: number): Coordinates {
+  const { x, y } = projectCoordinates(position, zoom);
   return unprojectPoint({ x, y: y + offsetY }, zoom);
 }
 
 /** Returns the position in the middle of the uncovered part of the map. */
 export function getVisibleCenter(camera: MapCamera, { top, bottom }: MapInsets): Coordinates {
-  return shiftCenter(camera, (top - bottom) / 2);
+  return shiftPosition(camera.center, camera.zoom, (top - bottom) / 2);
 }
 
 /** Puts `position` in the middle of the uncovered part, at the allowed zoom closest to `zoom`. */
@@ -46,10 +47,7 @@ export function centerCamera(
   { insets, areas }: MapViewport,
 ): MapCamera {
   const allowedZoom = Math.max(MIN_MAP_ZOOM, Math.min(zoom, getMaxZoom(areas, position)));
-  const center = shiftCenter(
-    { center: position, zoom: allowedZoom },
-    (insets.bottom - insets.top) / 2,
-  );
+  const center = shiftPosition(position, allowedZoom, (insets.bottom - insets.top) / 2);
   return { center, zoom: allowedZoom };
 }
 

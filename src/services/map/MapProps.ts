@@ -32,6 +32,7 @@ export interface MapProps {
   /** The map moves here whenever this differs from the last camera it reported. */
   camera: MapCamera;
   minZoom: number;
+  /** A map may let a gesture exceed this; the caller then passes a `camera` within it. */
   maxZoom: number;
   markers: MapMarker[];
   isInteractive: boolean;

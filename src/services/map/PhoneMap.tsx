@@ -1,14 +1,18 @@
-import { TILE_SIZE_IN_PIXELS } from '@inkgrove/domain';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { MAX_MAP_ZOOM, TILE_SIZE_IN_PIXELS } from '@inkgrove/domain';
+import { Fragment, type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import MapView, { type MapPressEvent, Marker, type Region, UrlTile } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapCamera, MapMarker, MapProps } from './MapProps';
-import { convertCameraToRegion, convertRegionToCamera } from './mapRegion';
+import {
+  convertBoundsToCamera,
+  convertCameraToRegion,
+  convertRegionToCamera,
+  toGoogleCamera,
+} from './mapRegion';
 import { prepareTileDirectory } from './prepareTileDirectory';
 import { usePreparedTiles } from './usePreparedTiles';
-
-const IS_ANDROID = Platform.OS === 'android';
 
 function renderMarker(marker: MapMarker): ReactElement {
   return (
@@ -30,30 +34,44 @@ function renderMarker(marker: MapMarker): ReactElement {
   );
 }
 
+/**
+ * On Android, react-native-maps 1.27 overwrites the marker at an index instead of inserting before
+ * it, and later removes the wrong one or crashes. So a new set of markers replaces all of them.
+ */
+function renderMarkers(markers: MapMarker[]): ReactElement {
+  const groupKey = Platform.OS === 'android' ? markers.map(({ key }) => key).join() : 'markers';
+  return <Fragment key={groupKey}>{markers.map(renderMarker)}</Fragment>;
+}
+
 export function PhoneMap(props: MapProps): ReactElement {
   const { camera, size, isInteractive } = props;
+  const isAndroid = Platform.OS === 'android';
   const tileDirectoryUri = usePreparedTiles(prepareTileDirectory, props.onError);
   const mapRef = useRef<MapView>(null);
   const reportedCameraRef = useRef<MapCamera | null>(null);
   const [isReady, setIsReady] = useState(false);
+  const isMotionReduced = useReducedMotion();
 
-  const animateToCamera = useEffectEvent(() => {
+  const moveToCamera = useEffectEvent(() => {
     if (camera === reportedCameraRef.current) return;
-    if (IS_ANDROID) {
-      // Google Maps throws on a region while its view has no layout yet; a camera needs none.
-      const center = { latitude: camera.center.lat, longitude: camera.center.lng };
-      mapRef.current?.animateCamera({ center, zoom: camera.zoom });
+    if (!isAndroid) {
+      const durationMs = isMotionReduced ? 0 : undefined;
+      mapRef.current?.animateToRegion(convertCameraToRegion(camera, size), durationMs);
+    } else if (isMotionReduced) {
+      mapRef.current?.setCamera(toGoogleCamera(camera));
     } else {
-      mapRef.current?.animateToRegion(convertCameraToRegion(camera, size));
+      mapRef.current?.animateCamera(toGoogleCamera(camera));
     }
   });
   useEffect(() => {
-    if (isReady) animateToCamera();
+    if (isReady) moveToCamera();
   }, [isReady, camera.center.lat, camera.center.lng, camera.zoom]);
 
   function handleRegionChange(region: Region): void {
     if (!isReady) return;
-    reportedCameraRef.current = convertRegionToCamera(region, size);
+    reportedCameraRef.current = isAndroid
+      ? convertBoundsToCamera(region, size)
+      : convertRegionToCamera(region, size);
     props.onCameraChange(reportedCameraRef.current);
   }
 
@@ -69,12 +87,15 @@ export function PhoneMap(props: MapProps): ReactElement {
     <MapView
       ref={mapRef}
       style={size}
-      initialRegion={convertCameraToRegion(camera, size)}
-      mapType={IS_ANDROID ? 'none' : 'standard'}
+      initialCamera={isAndroid ? toGoogleCamera(camera) : undefined}
+      initialRegion={isAndroid ? undefined : convertCameraToRegion(camera, size)}
+      mapType={isAndroid ? 'none' : 'standard'}
       userInterfaceStyle="dark"
       // On iOS these props measure and set zoom on different scales; the caller's clamp applies.
-      minZoomLevel={IS_ANDROID ? props.minZoom : undefined}
-      maxZoomLevel={IS_ANDROID ? props.maxZoom : undefined}
+      minZoomLevel={isAndroid ? props.minZoom : undefined}
+      // Not `props.maxZoom`: Android runs a camera command before the props of the same render,
+      // so the limit of the previous area would stop a move into a city.
+      maxZoomLevel={isAndroid ? MAX_MAP_ZOOM : undefined}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
@@ -93,7 +114,7 @@ export function PhoneMap(props: MapProps): ReactElement {
         offlineMode
         shouldReplaceMapContent
       />
-      {props.markers.map(renderMarker)}
+      {renderMarkers(props.markers)}
     </MapView>
   );
 }

@@ -1,4 +1,4 @@
-import { convertCameraToRegion, convertRegionToCamera } from './mapRegion';
+import { convertBoundsToCamera, convertCameraToRegion, convertRegionToCamera } from './mapRegion';
 
 const SIZE = { width: 512, height: 512 };
 
@@ -18,4 +18,10 @@ test.each([45, -315])('a longitude span of %d° is zoom 4', (longitudeDelta) => 
   const region = { latitude: 0, longitude: 179, latitudeDelta: 40, longitudeDelta };
 
   expect(convertRegionToCamera(region, SIZE)).toEqual({ center: { lat: 0, lng: 179 }, zoom: 4 });
+});
+
+test('the middle of a view from the equator to 66.5° north is at 41° north', () => {
+  const region = { latitude: 33.257, longitude: 45, latitudeDelta: 66.514, longitudeDelta: 90 };
+
+  expect(convertBoundsToCamera(region, SIZE).center.lat).toBeCloseTo(40.98, 1);
 });

@@ -1,10 +1,14 @@
 import { projectCoordinates, TILE_SIZE, unprojectPoint } from '@inkgrove/domain';
-import type { Region } from 'react-native-maps';
+import type { Camera, Region } from 'react-native-maps';
 
 import type { MapCamera, MapSize } from './MapProps';
 
-// Apple Maps has no zoom level, so the zoom is converted to and from the visible region.
+/** Google Maps throws on a region while its view has no layout yet; a camera needs none. */
+export function toGoogleCamera({ center, zoom }: MapCamera): Camera {
+  return { center: { latitude: center.lat, longitude: center.lng }, zoom, heading: 0, pitch: 0 };
+}
 
+/** Apple Maps has no zoom level, so it is given the region to show. */
 export function convertCameraToRegion({ center, zoom }: MapCamera, size: MapSize): Region {
   const { x, y } = projectCoordinates(center, zoom);
   const north = unprojectPoint({ x, y: y - size.height / 2 }, zoom).lat;
@@ -26,4 +30,13 @@ export function convertRegionToCamera(region: Region, size: MapSize): MapCamera 
     center: { lat: region.latitude, lng: region.longitude },
     zoom: Math.log2((360 * size.width) / (TILE_SIZE * longitudeDelta)),
   };
+}
+
+/** Android centres its region between the edge latitudes, which is not the middle of the view. */
+export function convertBoundsToCamera(region: Region, size: MapSize): MapCamera {
+  const { latitude, longitude: lng, latitudeDelta } = region;
+  const top = projectCoordinates({ lat: latitude + latitudeDelta / 2, lng }, 0);
+  const bottom = projectCoordinates({ lat: latitude - latitudeDelta / 2, lng }, 0);
+  const { lat } = unprojectPoint({ x: top.x, y: (top.y + bottom.y) / 2 }, 0);
+  return convertRegionToCamera({ ...region, latitude: lat }, size);
 }

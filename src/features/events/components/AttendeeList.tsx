@@ -50,7 +50,7 @@ export function AttendeeList({ event }: { event: Event }): ReactElement {
   const liveWaitlist = useParticipants(WAITLIST_ENTRIES, event.id);
   const attendances = liveAttendances.data ?? [];
   const isOpen = isEventOpen(event, now);
-  const canCheckIn = event.status !== 'cancelled' && isCheckInOpen(event, now);
+  const canCheckIn = isCheckInOpen(event, now);
 
   const header = (
     <View className="gap-1 pb-2">

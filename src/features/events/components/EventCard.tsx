@@ -16,9 +16,9 @@ import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { formatAttendance, getEventBadge } from '../describeAttendance';
 import type { EventRole } from '../eventRole';
 import { formatEventDate, formatEventTimeRange, toDisplayDate } from '../formatEventTimes';
+import { openEvent } from '../navigation';
 import { EventArtwork } from './EventArtwork';
 import { EventDateTile } from './EventDateTile';
-import { openEvent } from '../navigation';
 
 interface EventCardProps {
   event: Event;

@@ -17,7 +17,6 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SelectField } from '@/components/SelectField';
 import { PlacePicker } from '@/features/venues/components/PlacePicker';
 
-import { createPlaceValue } from '../eventFormValues';
 import { EVENT_MODE_LABELS } from '../eventModeLabels';
 import type { EventFieldsProps } from '../hooks/useEventForm';
 
@@ -40,8 +39,7 @@ export function EventLocationFields({ form }: EventFieldsProps): ReactElement {
     }
   }
 
-  function selectPlace(pickedPlace: MeetingPlace): void {
-    const place = createPlaceValue(pickedPlace);
+  function selectPlace(place: MeetingPlace): void {
     preserveWallClock({ place });
     placeField.onChange(place);
     setIsPickerVisible(false);

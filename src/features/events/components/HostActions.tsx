@@ -16,13 +16,12 @@ export function HostActions({ event, now }: HostActionsProps): ReactElement {
   const secondAction = isEventOpen(event, now)
     ? { label: 'Edit', icon: Pencil, onPress: () => openEventEditor(event.id) }
     : { label: 'Schedule next', onPress: () => openNewEvent({ previousEventId: event.id }) };
-  const canCheckIn = event.status !== 'cancelled' && isCheckInOpen(event, now);
 
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button variant="secondary" className="grow px-4" {...secondAction} />
       <Button
-        label={canCheckIn ? 'Check in attendees' : 'Attendees'}
+        label={isCheckInOpen(event, now) ? 'Check in attendees' : 'Attendees'}
         className="grow px-4"
         onPress={() => openAttendees(event.id)}
       />

@@ -18,6 +18,7 @@ interface LocationSharing {
   disableSharing: () => void;
 }
 
+/** Also reads the permission and the position again, on mount and on a return to the foreground. */
 export function useLocationSharing(): LocationSharing {
   const { location } = useServices();
   const { position, isLocating, failure, enableSharing, disableSharing, refreshSharing } = useStore(

@@ -99,7 +99,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     ),
     ...userPositions.map(createUserMarker),
     ...landmarks.map((venue) => createLandmarkMarker(venue, props.onSelectLandmark)),
-    ...townLabels.map(createTownMarker),
+    ...townLabels.map((label) => createTownMarker(label, zoom, props.onPressMap)),
   ];
 
   return (

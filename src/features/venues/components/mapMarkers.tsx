@@ -9,6 +9,7 @@ import { colors } from '@/theme/colors';
 
 import { getLocationKey } from '../getLocationKey';
 import { LANDMARK_BOX, type TownLabel } from '../layOutMapLabels';
+import { shiftPosition } from '../mapCamera';
 import type { PinCluster } from '../mapPin';
 import { VENUE_TYPE_ICONS, VENUE_TYPE_LABELS } from '../venueTypes';
 
@@ -88,7 +89,12 @@ export function createLandmarkMarker(venue: Venue, onSelect?: (venue: Venue) => 
   };
 }
 
-export function createTownMarker({ town, size, offsetY }: TownLabel): MapMarker {
+/** A phone's marker takes every tap on it, so the label passes on a press at its own centre. */
+export function createTownMarker(
+  { town, size, offsetY }: TownLabel,
+  zoom: number,
+  onPressMap?: (position: Coordinates) => void,
+): MapMarker {
   const isMajorCity = town.population >= MIN_MAJOR_CITY_POPULATION;
   return {
     key: `town:${getLocationKey(town)}:${offsetY}`,
@@ -97,6 +103,7 @@ export function createTownMarker({ town, size, offsetY }: TownLabel): MapMarker 
     offsetY,
     zIndex: Z_INDEXES.town,
     label: town.name,
+    onPress: onPressMap && (() => onPressMap(shiftPosition(town, zoom, offsetY))),
     content: (
       <Text
         allowFontScaling={false}
