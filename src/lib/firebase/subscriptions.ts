@@ -1,7 +1,13 @@
 import type { Schema } from '@inkgrove/domain';
-import { type DocumentReference, onSnapshot, type Query } from 'firebase/firestore';
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  onSnapshot,
+  type Query,
+  type QuerySnapshot,
+} from 'firebase/firestore';
 
-import { calculateBackoffMs } from '../calculateBackoffMs';
+import { listenWithRetry } from './listenWithRetry';
 import { parseSnapshot, parseSnapshots } from './parseSnapshot';
 
 // Both subscriptions skip `fromCache` snapshots: offline, the SDK emits empty or partial ones.
@@ -21,52 +27,27 @@ export interface QueryObserver<Item> {
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-/** A Firestore listener ends after an error, so this starts it again with a backoff. */
-function listenWithRetry(
-  startListener: (onListenerError: (error: unknown) => void) => Unsubscribe,
-  onError: (error: unknown) => void,
-): Unsubscribe {
-  let failureCount = 0;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let stopListener = startListener(handleListenerError);
-
-  function handleListenerError(error: unknown): void {
-    failureCount += 1;
-    retryTimer = setTimeout(() => {
-      stopListener = startListener(handleListenerError);
-    }, calculateBackoffMs(failureCount));
-    onError(error);
-  }
-
-  return () => {
-    clearTimeout(retryTimer);
-    stopListener();
-  };
-}
-
 /** Emits null when the document does not exist. */
 export function subscribeToDocument<Value>(
   reference: DocumentReference,
   schema: Schema<Value>,
   { onData, onError }: Observer<Value | null>,
 ): Unsubscribe {
-  return listenWithRetry(
-    (onListenerError) =>
-      onSnapshot(reference, LISTEN_OPTIONS, {
-        next: (snapshot) => {
-          if (snapshot.metadata.fromCache) {
-            return;
-          }
-          try {
-            onData(snapshot.exists() ? parseSnapshot(snapshot, schema) : null);
-          } catch (error) {
-            onError(error);
-          }
-        },
-        error: onListenerError,
-      }),
-    onError,
-  );
+  function handleSnapshot(snapshot: DocumentSnapshot): void {
+    if (snapshot.metadata.fromCache) {
+      return;
+    }
+    try {
+      onData(snapshot.exists() ? parseSnapshot(snapshot, schema) : null);
+    } catch (error) {
+      onError(error);
+    }
+  }
+
+  return listenWithRetry((observer) => onSnapshot(reference, LISTEN_OPTIONS, observer), {
+    next: handleSnapshot,
+    error: onError,
+  });
 }
 
 /** Emits the whole result. An unchanged document keeps its object identity between emissions. */
@@ -75,27 +56,28 @@ export function subscribeToQuery<Item>(
   schema: Schema<Item>,
   { onData, onError }: QueryObserver<Item>,
 ): Unsubscribe {
-  return listenWithRetry((onListenerError) => {
-    const parseResultsById = new Map<string, Item[]>();
-    return onSnapshot(limitedQuery, LISTEN_OPTIONS, {
-      next: (snapshot) => {
-        for (const { type, doc } of snapshot.docChanges()) {
-          if (type === 'removed') {
-            parseResultsById.delete(doc.id);
-          } else {
-            parseResultsById.set(doc.id, parseSnapshots([doc], schema));
-          }
-        }
-        if (snapshot.metadata.fromCache) {
-          return;
-        }
-        const { docs } = snapshot;
-        onData(
-          docs.flatMap(({ id }) => parseResultsById.get(id) ?? []),
-          new Set(docs.filter(({ metadata }) => metadata.hasPendingWrites).map(({ id }) => id)),
-        );
-      },
-      error: onListenerError,
-    });
-  }, onError);
+  const parseResultsById = new Map<string, Item[]>();
+
+  function handleSnapshot(snapshot: QuerySnapshot): void {
+    for (const { type, doc } of snapshot.docChanges()) {
+      if (type === 'removed') {
+        parseResultsById.delete(doc.id);
+      } else {
+        parseResultsById.set(doc.id, parseSnapshots([doc], schema));
+      }
+    }
+    if (snapshot.metadata.fromCache) {
+      return;
+    }
+    const { docs } = snapshot;
+    onData(
+      docs.flatMap(({ id }) => parseResultsById.get(id) ?? []),
+      new Set(docs.filter(({ metadata }) => metadata.hasPendingWrites).map(({ id }) => id)),
+    );
+  }
+
+  return listenWithRetry((observer) => onSnapshot(limitedQuery, LISTEN_OPTIONS, observer), {
+    next: handleSnapshot,
+    error: onError,
+  });
 }
