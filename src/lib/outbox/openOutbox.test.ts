@@ -1,4 +1,4 @@
-import { AppError, type User } from '@inkgrove/domain';
+import { AppError, DAY_MS, MINUTE_MS, type User } from '@inkgrove/domain';
 import { z } from 'zod';
 
 import { FakeDeviceStorage } from '../../../dev/fakes/FakeDeviceStorage';
@@ -33,7 +33,7 @@ async function openTestOutbox(
     enqueueText: (text: string, targetId = text) => queue.enqueueOperation(targetId, { text }),
     getSentTexts: () => send.mock.calls.map(([{ text }]) => text),
     getOperations: () => queue.store.getState().operations,
-    flushOnline: async (durationMs = 600_000) => {
+    flushOnline: async (durationMs = 10 * MINUTE_MS) => {
       state.isOnline = true;
       outbox.flush();
       await jest.advanceTimersByTimeAsync(durationMs);
@@ -98,7 +98,7 @@ test('the queue continues after three rejections of one operation', async () => 
 
 test('a suspension becomes the failure reason', async () => {
   const outbox = await openTestOutbox();
-  outbox.state.user = buildUser({ suspendedUntil: Date.now() + 86_400_000 });
+  outbox.state.user = buildUser({ suspendedUntil: Date.now() + DAY_MS });
   outbox.send.mockRejectedValue(PERMISSION_ERROR);
   await outbox.enqueueText('first');
 
@@ -132,6 +132,30 @@ test('a rejected resend whose target exists counts as delivered', async () => {
   await outbox.flushOnline();
 
   expect(onDelivered.mock.calls).toEqual([[{ text: 'first' }, 'duplicate']]);
+});
+
+test('a handler with onRolledBack receives the reason, and the operation leaves the queue', async () => {
+  const onRolledBack = jest.fn();
+  const outbox = await openTestOutbox({ onRolledBack });
+  outbox.send.mockRejectedValue(PERMISSION_ERROR);
+  await outbox.enqueueText('first');
+
+  await outbox.flushOnline();
+
+  expect(onRolledBack.mock.calls).toEqual([[{ text: 'first' }, 'permission_denied']]);
+  expect(outbox.getOperations()).toEqual([]);
+});
+
+test('an operation is not coalesced into one that is being sent', async () => {
+  const outbox = await openTestOutbox({ mergePayloads: (_queued, next) => next });
+  outbox.send.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  await outbox.enqueueText('a', 'target');
+  await outbox.flushOnline(50);
+
+  await outbox.enqueueText('b', 'target');
+  await outbox.flushOnline();
+
+  expect(outbox.getSentTexts()).toEqual(['a', 'b']);
 });
 
 test('operations on one target coalesce', async () => {
