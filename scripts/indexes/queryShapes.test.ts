@@ -1,4 +1,7 @@
+import path from 'node:path';
+
 import { fieldOverrides, indexes } from '../../firestore.indexes.json';
+import { findSourceQueries, type SourceQuery } from './findSourceQueries';
 import { QUERY_SHAPES } from './queryShapes';
 
 const queries = Object.entries(QUERY_SHAPES).flatMap(([collectionId, shapes]) =>
@@ -48,6 +51,28 @@ function matchesSingleFieldIndexes(query: Query) {
     fields.every((field) => hasSingleFieldIndex(query, field))
   );
 }
+
+/** Compares with the collection that the expression names, or with all when it names none. */
+function isListedQuery({ baseText, where, orderBy }: SourceQuery) {
+  const collections = Object.entries(QUERY_SHAPES);
+  const namedCollections = collections.filter(([id]) => baseText.split(/\W/).includes(id));
+  // A range filter takes the direction of an explicit order on its field.
+  const orderFields = orderBy.filter((field) => !orderBy.includes(`${field} desc`));
+  return (namedCollections.length > 0 ? namedCollections : collections)
+    .flatMap(([, shapes]) => shapes)
+    .some(
+      (shape) =>
+        where.every((field) => shape.where?.includes(field)) &&
+        orderFields.every((field) => shape.orderBy?.includes(field)),
+    );
+}
+
+test.each(['src', 'functions/src'])('QUERY_SHAPES lists the queries in %s', (directory) => {
+  const sourceQueries = findSourceQueries(path.join(__dirname, '../..', directory));
+
+  expect(sourceQueries).not.toEqual([]);
+  expect(sourceQueries.filter((query) => !isListedQuery(query))).toEqual([]);
+});
 
 test('every query has an index', () => {
   const unindexedQueries = queries.filter(
