@@ -1,8 +1,11 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { build, context, type BuildOptions, type Plugin } from 'esbuild';
+
+import { build, type BuildOptions, context, type Plugin } from 'esbuild';
+
 import functionsPackage from '../../functions/package.json';
+import { runScript } from '../lib/runScript';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'functions/lib');
@@ -60,7 +63,4 @@ async function buildFunctions(): Promise<void> {
   }
 }
 
-buildFunctions().catch((error: unknown) => {
-  console.error(String(error));
-  process.exitCode = 1;
-});
+runScript(buildFunctions);

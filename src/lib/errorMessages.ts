@@ -51,7 +51,6 @@ export const ERROR_MESSAGES: Record<ErrorReason, string> = {
   room_limit: `You can open ${MAX_NEW_ROOMS_PER_DAY} new rooms a day. Try again tomorrow.`,
   joined_room_limit: `You can be in up to ${MAX_JOINED_ROOMS} rooms. Leave one to join another.`,
   not_room_member: 'Join the room to send messages.',
-  message_not_found: 'This message is no longer here.',
 
   event_not_found: 'This meetup was not found.',
   event_full: 'This meetup is full.',
