@@ -1,7 +1,7 @@
 import { awardStars, type StarAward } from '../../functions/src/stars/awardStars';
-import { adminFirestore, readFields } from '../support/admin';
-import { createTestUser } from '../support/createTestUser';
+import { readFields } from '../support/admin';
 import { createUniqueId } from '../support/factories';
+import { createStoredUser, listStarEvents, readStars } from '../support/users';
 
 const LAST_MINUTE_OF_DAY = Date.UTC(2026, 2, 1, 23, 59);
 
@@ -20,23 +20,11 @@ function awardMessage(userId: string, occurredAt = LAST_MINUTE_OF_DAY) {
 }
 
 async function createUserWithMessageStars(messageCount: number) {
-  const { uid } = await createTestUser();
+  const { uid } = await createStoredUser();
   for (let index = 0; index < messageCount; index += 1) {
     await awardMessage(uid);
   }
   return uid;
-}
-
-async function readStars(userId: string) {
-  return (await readFields(`users/${userId}`))?.stars;
-}
-
-async function listStarEvents(userId: string) {
-  const { docs } = await adminFirestore
-    .collection('starEvents')
-    .where('userId', '==', userId)
-    .get();
-  return docs.map((document) => document.data());
 }
 
 test.each([
@@ -47,16 +35,16 @@ test.each([
   ['attend_event', 10],
   ['host_event', 15],
 ] as const)('awardStars gives %s %i stars and records the event', async (action, points) => {
-  const { uid } = await createTestUser();
+  const { uid } = await createStoredUser();
 
   await awardStars(buildAward(uid, { action }));
 
-  expect(await readStars(uid)).toBe(points);
+  expect(await readStars({ uid })).toBe(points);
   expect(await listStarEvents(uid)).toMatchObject([{ action, points, targetTitle: 'Dune' }]);
 });
 
 test('awardStars raises the level on the user and the public profile', async () => {
-  const { uid } = await createTestUser({ isLinked: true, stars: 49 });
+  const { uid } = await createStoredUser({ isLinked: true, stars: 49 });
 
   await awardStars(buildAward(uid));
 
@@ -65,7 +53,7 @@ test('awardStars raises the level on the user and the public profile', async () 
 });
 
 test('awardStars creates no public profile for an anonymous user', async () => {
-  const { uid } = await createTestUser();
+  const { uid } = await createStoredUser();
 
   await awardStars(buildAward(uid));
 
@@ -73,12 +61,12 @@ test('awardStars creates no public profile for an anonymous user', async () => {
 });
 
 test('awardStars awards a target once when run twice at the same time', async () => {
-  const { uid } = await createTestUser();
+  const { uid } = await createStoredUser();
   const award = buildAward(uid, { action: 'finish_book' });
 
   await Promise.all([awardStars(award), awardStars(award)]);
 
-  expect(await readStars(uid)).toBe(5);
+  expect(await readStars({ uid })).toBe(5);
 });
 
 test('awardStars gives one star to two concurrent messages after the 9th of a day', async () => {
@@ -86,7 +74,7 @@ test('awardStars gives one star to two concurrent messages after the 9th of a da
 
   await Promise.all([awardMessage(uid), awardMessage(uid)]);
 
-  expect(await readStars(uid)).toBe(10);
+  expect(await readStars({ uid })).toBe(10);
 });
 
 test('the message cap resets at midnight UTC', async () => {
@@ -94,7 +82,7 @@ test('the message cap resets at midnight UTC', async () => {
 
   await awardMessage(uid, Date.UTC(2026, 2, 2));
 
-  expect(await readStars(uid)).toBe(11);
+  expect(await readStars({ uid })).toBe(11);
 });
 
 test('the message cap does not limit other actions', async () => {
@@ -102,17 +90,17 @@ test('the message cap does not limit other actions', async () => {
 
   await awardStars(buildAward(uid, { action: 'join_room', occurredAt: LAST_MINUTE_OF_DAY }));
 
-  expect(await readStars(uid)).toBe(12);
+  expect(await readStars({ uid })).toBe(12);
 });
 
 test('add_book has no daily cap', async () => {
-  const { uid } = await createTestUser();
+  const { uid } = await createStoredUser();
 
   for (let index = 0; index < 11; index += 1) {
     await awardStars(buildAward(uid, { occurredAt: LAST_MINUTE_OF_DAY }));
   }
 
-  expect(await readStars(uid)).toBe(11);
+  expect(await readStars({ uid })).toBe(11);
 });
 
 test('other actions do not count toward the message cap', async () => {
@@ -121,7 +109,7 @@ test('other actions do not count toward the message cap', async () => {
 
   await awardMessage(uid);
 
-  expect(await readStars(uid)).toBe(12);
+  expect(await readStars({ uid })).toBe(12);
 });
 
 test('awardStars writes nothing for a user under deletion', async () => {

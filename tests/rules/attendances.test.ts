@@ -1,22 +1,9 @@
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
-
 import { buildAttendance, buildEvent, buildWaitlistEntry } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
+  createRulesClient,
   createRulesUser,
-  getFirestoreAs,
   seedDocument,
   toStoredFields,
 } from '../support/rules';
@@ -34,60 +21,56 @@ describe.each([
   ['attendances', buildAttendance],
   ['waitlistEntries', buildWaitlistEntry],
 ])('%s', (collectionId, buildDocument) => {
-  function getReference(uid: string | null, ownerId: string) {
-    return doc(getFirestoreAs(uid), collectionId, `event_${ownerId}`);
-  }
+  const ownerPath = `${collectionId}/event_owner`;
+  const absentPath = `${collectionId}/event_stranger`;
 
-  function listDocuments(uid: string, field: string, value: string) {
-    return getDocs(
-      query(collection(getFirestoreAs(uid), collectionId), where(field, '==', value), limit(200)),
-    );
+  function listDocumentsAs(uid: string, filters: Record<string, string>) {
+    return createRulesClient(uid).listDocuments(collectionId, filters);
   }
 
   beforeAll(async () => {
-    await seedDocument(`${collectionId}/event_owner`, buildDocument(event, 'owner'));
+    await seedDocument(ownerPath, buildDocument(event, 'owner'));
     await seedDocument(`${collectionId}/event_peer`, buildDocument(event, 'peer'));
   });
 
   test.each(['owner', 'host'])('the %s reads a document', async (uid) => {
-    await assertSucceeds(getDoc(getReference(uid, 'owner')));
+    await assertSucceeds(createRulesClient(uid).getDocument(ownerPath));
   });
 
   test.each(['peer', 'stranger', null])(
     "the uid %s cannot read another user's document",
     async (uid) => {
-      await assertFails(getDoc(getReference(uid, 'owner')));
+      await assertFails(createRulesClient(uid).getDocument(ownerPath));
     },
   );
 
-  test('a user learns that their own document is absent, and nobody else does', async () => {
-    await assertSucceeds(getDoc(getReference('stranger', 'stranger')));
-    await assertFails(getDoc(getReference('peer', 'stranger')));
+  test('only its user gets a document that does not exist', async () => {
+    await assertSucceeds(createRulesClient('stranger').getDocument(absentPath));
+    await assertFails(createRulesClient('peer').getDocument(absentPath));
   });
 
   test('a user lists their own documents only', async () => {
-    await assertSucceeds(listDocuments('owner', 'userId', 'owner'));
-    await assertFails(listDocuments('peer', 'userId', 'owner'));
+    await assertSucceeds(listDocumentsAs('owner', { userId: 'owner' }));
+    await assertFails(listDocumentsAs('peer', { userId: 'owner' }));
   });
 
   test("only the host lists an event's documents", async () => {
-    await assertSucceeds(listDocuments('host', 'hostId', 'host'));
-    await assertFails(listDocuments('peer', 'hostId', 'host'));
-    await assertFails(listDocuments('peer', 'eventId', 'event'));
+    await assertSucceeds(listDocumentsAs('host', { hostId: 'host' }));
+    await assertFails(listDocumentsAs('peer', { hostId: 'host' }));
+    await assertFails(listDocumentsAs('peer', { eventId: 'event' }));
   });
 
   test('a user cannot create their own document', async () => {
-    await assertFails(
-      setDoc(
-        getReference('stranger', 'stranger'),
-        toStoredFields(buildDocument(event, 'stranger')),
-      ),
-    );
+    const fields = toStoredFields(buildDocument(event, 'stranger'));
+
+    await assertFails(createRulesClient('stranger').setDocument(absentPath, fields));
   });
 
   test.each(['owner', 'host'])('the %s can neither update nor delete a document', async (uid) => {
-    await assertFails(updateDoc(getReference(uid, 'owner'), { checkedIn: true }));
-    await assertFails(updateDoc(getReference(uid, 'owner'), { joinedAt: new Date(0) }));
-    await assertFails(deleteDoc(getReference(uid, 'owner')));
+    const client = createRulesClient(uid);
+
+    await assertFails(client.updateDocument(ownerPath, { checkedIn: true }));
+    await assertFails(client.updateDocument(ownerPath, { joinedAt: new Date(0) }));
+    await assertFails(client.deleteDocument(ownerPath));
   });
 });

@@ -1,22 +1,17 @@
 import { getBlockId } from '@inkgrove/domain';
+import { serverTimestamp } from 'firebase/firestore';
+
 import {
-  collection,
-  deleteDoc,
-  doc,
-  type Firestore,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  serverTimestamp,
-  setDoc,
-  where,
-} from 'firebase/firestore';
+  assertFails,
+  assertSucceeds,
+  createRulesClient,
+  createRulesUser,
+  type RulesClient,
+  type RulesUser,
+} from '../support/rules';
 
-import { assertFails, assertSucceeds, createRulesUser, getFirestoreAs } from '../support/rules';
-
-let blocker: Awaited<ReturnType<typeof createRulesUser>>;
-let blocked: typeof blocker;
+let blocker: RulesUser;
+let blocked: RulesUser;
 let blockPath: string;
 
 beforeEach(async () => {
@@ -24,24 +19,23 @@ beforeEach(async () => {
   blockPath = `blocks/${getBlockId(blocker.uid, blocked.uid)}`;
 });
 
-function writeBlock(firestore: Firestore, overrides = {}) {
-  const fields = {
+function buildBlockFields() {
+  return {
     blockerId: blocker.uid,
     blockedId: blocked.uid,
     blockedHandle: blocked.handle,
     createdAt: serverTimestamp(),
-    ...overrides,
   };
-  return setDoc(doc(firestore, 'blocks', getBlockId(fields.blockerId, fields.blockedId)), fields);
 }
 
-function listBlocks(firestore: Firestore, field: string, userId: string) {
-  return getDocs(query(collection(firestore, 'blocks'), where(field, '==', userId), limit(20)));
+function writeBlock(client: RulesClient, overrides = {}) {
+  const fields = { ...buildBlockFields(), ...overrides };
+  return client.setDocument(`blocks/${getBlockId(fields.blockerId, fields.blockedId)}`, fields);
 }
 
 describe('create', () => {
   test('allows a block between anonymous users', async () => {
-    await assertSucceeds(writeBlock(blocker.firestore));
+    await assertSucceeds(writeBlock(blocker));
   });
 
   test.each([
@@ -50,53 +44,46 @@ describe('create', () => {
     ['a client time', { createdAt: new Date(0) }],
     ['an extra field', { note: 'spam' }],
   ])('denies %s', async (_description, overrides) => {
-    await assertFails(writeBlock(blocker.firestore, overrides));
+    await assertFails(writeBlock(blocker, overrides));
   });
 
   test('denies a document id other than {blockerId}_{blockedId}', async () => {
-    await assertFails(
-      setDoc(doc(blocker.firestore, 'blocks', getBlockId(blocked.uid, 'other')), {
-        blockerId: blocker.uid,
-        blockedId: blocked.uid,
-        blockedHandle: blocked.handle,
-        createdAt: serverTimestamp(),
-      }),
-    );
+    await assertFails(blocker.setDocument(`blocks/${blocked.uid}_other`, buildBlockFields()));
   });
 
   test('denies blocking oneself', async () => {
-    await assertFails(writeBlock(blocker.firestore, { blockedId: blocker.uid }));
+    await assertFails(writeBlock(blocker, { blockedId: blocker.uid }));
   });
 
   test("denies a block in another user's name", async () => {
-    await assertFails(writeBlock(blocked.firestore));
+    await assertFails(writeBlock(blocked));
   });
 
   test('denies a user under deletion', async () => {
-    await assertFails(writeBlock(getFirestoreAs('deleted'), { blockerId: 'deleted' }));
+    await assertFails(writeBlock(createRulesClient('deleted'), { blockerId: 'deleted' }));
   });
 });
 
 describe('an existing block', () => {
-  beforeEach(() => writeBlock(blocker.firestore));
+  beforeEach(() => writeBlock(blocker));
 
   test('can be resent by the outbox', async () => {
-    await assertSucceeds(writeBlock(blocker.firestore));
+    await assertSucceeds(writeBlock(blocker));
   });
 
   test('is readable by the blocker', async () => {
-    await assertSucceeds(getDoc(doc(blocker.firestore, blockPath)));
-    await assertSucceeds(listBlocks(blocker.firestore, 'blockerId', blocker.uid));
+    await assertSucceeds(blocker.getDocument(blockPath));
+    await assertSucceeds(blocker.listDocuments('blocks', { blockerId: blocker.uid }));
   });
 
   test('is closed to the blocked user', async () => {
-    await assertFails(getDoc(doc(blocked.firestore, blockPath)));
-    await assertFails(listBlocks(blocked.firestore, 'blockedId', blocked.uid));
-    await assertFails(listBlocks(blocked.firestore, 'blockerId', blocker.uid));
+    await assertFails(blocked.getDocument(blockPath));
+    await assertFails(blocked.listDocuments('blocks', { blockedId: blocked.uid }));
+    await assertFails(blocked.listDocuments('blocks', { blockerId: blocker.uid }));
   });
 
   test('is deleted only by the blocker', async () => {
-    await assertFails(deleteDoc(doc(blocked.firestore, blockPath)));
-    await assertSucceeds(deleteDoc(doc(blocker.firestore, blockPath)));
+    await assertFails(blocked.deleteDocument(blockPath));
+    await assertSucceeds(blocker.deleteDocument(blockPath));
   });
 });

@@ -1,22 +1,9 @@
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
-
 import { buildBook } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
+  createRulesClient,
   createRulesUser,
-  getFirestoreAs,
   seedDocument,
 } from '../support/rules';
 
@@ -29,49 +16,51 @@ async function seedCustomBook({ createdBy = 'creator', hidden = false } = {}) {
 
 describe.each(['books', 'bookCovers'])('%s', (collectionId) => {
   test('any user reads the document of a visible book', async () => {
-    const { firestore } = await createRulesUser();
+    const user = await createRulesUser();
 
-    await assertSucceeds(getDoc(doc(firestore, collectionId, await seedCustomBook())));
+    await assertSucceeds(user.getDocument(`${collectionId}/${await seedCustomBook()}`));
   });
 
   test('a user cannot read the document of a hidden book', async () => {
-    const { firestore } = await createRulesUser();
+    const user = await createRulesUser();
 
-    await assertFails(getDoc(doc(firestore, collectionId, await seedCustomBook({ hidden: true }))));
+    await assertFails(
+      user.getDocument(`${collectionId}/${await seedCustomBook({ hidden: true })}`),
+    );
   });
 
   test('a signed-out client cannot read', async () => {
-    await assertFails(getDoc(doc(getFirestoreAs(null), collectionId, await seedCustomBook())));
+    await assertFails(
+      createRulesClient(null).getDocument(`${collectionId}/${await seedCustomBook()}`),
+    );
   });
 
   test('only a signed-in user gets a document that does not exist', async () => {
-    const { firestore } = await createRulesUser();
+    const user = await createRulesUser();
 
-    await assertSucceeds(getDoc(doc(firestore, collectionId, 'missing')));
-    await assertFails(getDoc(doc(getFirestoreAs(null), collectionId, 'missing')));
+    await assertSucceeds(user.getDocument(`${collectionId}/missing`));
+    await assertFails(createRulesClient(null).getDocument(`${collectionId}/missing`));
   });
 
   test('not even the creator writes directly', async () => {
-    const { firestore, uid } = await createRulesUser();
-    const reference = doc(firestore, collectionId, await seedCustomBook({ createdBy: uid }));
+    const user = await createRulesUser();
+    const documentPath = `${collectionId}/${await seedCustomBook({ createdBy: user.uid })}`;
 
-    await assertFails(setDoc(doc(firestore, collectionId, 'new'), { createdBy: uid }));
-    await assertFails(updateDoc(reference, { title: 'Other' }));
-    await assertFails(deleteDoc(reference));
+    await assertFails(user.setDocument(`${collectionId}/new`, { createdBy: user.uid }));
+    await assertFails(user.updateDocument(documentPath, { title: 'Other' }));
+    await assertFails(user.deleteDocument(documentPath));
   });
 });
 
 test('a query on books must exclude hidden ones', async () => {
-  const books = collection((await createRulesUser()).firestore, 'books');
+  const user = await createRulesUser();
 
-  await assertSucceeds(getDocs(query(books, where('hidden', '==', false), limit(10))));
-  await assertFails(getDocs(query(books, limit(10))));
+  await assertSucceeds(user.listDocuments('books', { hidden: false }));
+  await assertFails(user.listDocuments('books'));
 });
 
 test('a moderator reads the cover of a hidden book', async () => {
-  const { firestore } = await createRulesUser({ isLinked: true, role: 'moderator' });
+  const user = await createRulesUser({ isLinked: true, role: 'moderator' });
 
-  await assertSucceeds(
-    getDoc(doc(firestore, 'bookCovers', await seedCustomBook({ hidden: true }))),
-  );
+  await assertSucceeds(user.getDocument(`bookCovers/${await seedCustomBook({ hidden: true })}`));
 });

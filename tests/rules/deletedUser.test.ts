@@ -1,15 +1,4 @@
 // The state between `requestDeletion` and its job: the user document is gone, and the rest is not.
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  setDoc,
-  where,
-} from 'firebase/firestore';
 
 import { writeBlockAs, writeListEntryAs, writeMessageAs } from '../support/clientWrites';
 import {
@@ -21,8 +10,8 @@ import {
 } from '../support/factories';
 import {
   assertFails,
+  createRulesClient,
   createRulesUser,
-  getFirestoreAs,
   seedDocument,
   toStoredFields,
 } from '../support/rules';
@@ -43,24 +32,24 @@ test('neither a follower nor the old token reads the list', async () => {
   const follow = buildFollow(follower.uid, deletedUser.id);
   await seedDocument(`follows/${follow.id}`, follow);
 
-  await assertFails(getDoc(doc(follower.firestore, 'listEntries', entry.id)));
-  await assertFails(getDoc(doc(getFirestoreAs(deletedUser.id), 'listEntries', entry.id)));
+  await assertFails(follower.getDocument(`listEntries/${entry.id}`));
+  await assertFails(createRulesClient(deletedUser.id).getDocument(`listEntries/${entry.id}`));
 });
 
 test('the old token cannot write', async () => {
-  const client = { ...deletedUser, firestore: getFirestoreAs(deletedUser.id) };
+  const client = { ...deletedUser, ...createRulesClient(deletedUser.id) };
 
   await assertFails(writeMessageAs(client, room.id));
   await assertFails(writeListEntryAs(client));
   await assertFails(writeBlockAs(client, (await createRulesUser()).uid));
-  await assertFails(deleteDoc(doc(client.firestore, 'roomMembers', member.id)));
-  await assertFails(setDoc(doc(client.firestore, 'users', client.id), toStoredFields(deletedUser)));
+  await assertFails(client.deleteDocument(`roomMembers/${member.id}`));
+  await assertFails(client.setDocument(`users/${client.id}`, toStoredFields(deletedUser)));
 });
 
 test('the old token cannot list its entries', async () => {
-  const entries = collection(getFirestoreAs(deletedUser.id), 'listEntries');
-
-  await assertFails(getDocs(query(entries, where('userId', '==', deletedUser.id), limit(20))));
+  await assertFails(
+    createRulesClient(deletedUser.id).listDocuments('listEntries', { userId: deletedUser.id }),
+  );
 });
 
 test.each([
@@ -68,5 +57,7 @@ test.each([
   ['follows', `${deletedUser.id}_other`],
   ['blocks', `${deletedUser.id}_other`],
 ])('the old token cannot delete its document in %s', async (collectionId, documentId) => {
-  await assertFails(deleteDoc(doc(getFirestoreAs(deletedUser.id), collectionId, documentId)));
+  await assertFails(
+    createRulesClient(deletedUser.id).deleteDocument(`${collectionId}/${documentId}`),
+  );
 });

@@ -1,16 +1,19 @@
-import { collection, doc, getDoc, getDocs, setDoc } from 'firebase/firestore';
-
-import { buildAttendance, buildEvent, buildWaitlistEntry } from '../support/factories';
+import {
+  buildAttendance,
+  buildEvent,
+  buildWaitlistEntry,
+  TEST_ONLINE_URL,
+} from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
+  createRulesClient,
   createRulesUser,
-  getFirestoreAs,
   seedDocument,
 } from '../support/rules';
 
 function readOnlineUrl(uid: string | null, eventId = 'visible') {
-  return getDoc(doc(getFirestoreAs(uid), 'eventOnlineUrls', eventId));
+  return createRulesClient(uid).getDocument(`eventOnlineUrls/${eventId}`);
 }
 
 beforeAll(async () => {
@@ -20,7 +23,7 @@ beforeAll(async () => {
   for (const id of ['visible', 'hidden']) {
     const event = buildEvent({ id, hostId: 'host', mode: 'online', hidden: id === 'hidden' });
     await seedDocument(`events/${id}`, event);
-    await seedDocument(`eventOnlineUrls/${id}`, { url: 'https://meet.example.com/readers' });
+    await seedDocument(`eventOnlineUrls/${id}`, { url: TEST_ONLINE_URL });
     await seedDocument(`attendances/${id}_attendee`, buildAttendance(event, 'attendee'));
     await seedDocument(`waitlistEntries/${id}_waitlisted`, buildWaitlistEntry(event, 'waitlisted'));
   }
@@ -39,11 +42,13 @@ test("a hidden event's link is unreadable by an attendee", async () => {
 });
 
 test('links cannot be listed', async () => {
-  await assertFails(getDocs(collection(getFirestoreAs('host'), 'eventOnlineUrls')));
+  await assertFails(createRulesClient('host').listDocuments('eventOnlineUrls'));
 });
 
 test('the host cannot write a link directly', async () => {
-  const reference = doc(getFirestoreAs('host'), 'eventOnlineUrls/visible');
-
-  await assertFails(setDoc(reference, { url: 'http://meet.example.com' }));
+  await assertFails(
+    createRulesClient('host').setDocument('eventOnlineUrls/visible', {
+      url: 'http://meet.example.com',
+    }),
+  );
 });

@@ -1,22 +1,9 @@
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
-
 import { buildEvent } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
+  createRulesClient,
   createRulesUser,
-  getFirestoreAs,
   seedDocument,
   toStoredFields,
 } from '../support/rules';
@@ -31,41 +18,41 @@ beforeAll(async () => {
 });
 
 test('an anonymous user reads and lists visible events', async () => {
-  const events = collection(getFirestoreAs('reader'), 'events');
+  const client = createRulesClient('reader');
 
-  await assertSucceeds(getDoc(doc(events, 'visible')));
-  await assertSucceeds(getDocs(query(events, where('hidden', '==', false), limit(20))));
+  await assertSucceeds(client.getDocument('events/visible'));
+  await assertSucceeds(client.listDocuments('events', { hidden: false }));
 });
 
 test('a signed-out client cannot read an event', async () => {
-  await assertFails(getDoc(doc(getFirestoreAs(null), 'events/visible')));
+  await assertFails(createRulesClient(null).getDocument('events/visible'));
 });
 
 test('only a signed-in user gets an event that does not exist', async () => {
-  await assertSucceeds(getDoc(doc(getFirestoreAs('reader'), 'events/missing')));
-  await assertFails(getDoc(doc(getFirestoreAs(null), 'events/missing')));
+  await assertSucceeds(createRulesClient('reader').getDocument('events/missing'));
+  await assertFails(createRulesClient(null).getDocument('events/missing'));
 });
 
 test('a hidden event can be neither read nor listed', async () => {
-  const events = collection(getFirestoreAs('reader'), 'events');
+  const client = createRulesClient('reader');
 
-  await assertFails(getDoc(doc(events, 'hidden')));
-  await assertFails(getDocs(query(events, limit(20))));
+  await assertFails(client.getDocument('events/hidden'));
+  await assertFails(client.listDocuments('events'));
 });
 
 test.each(['host', 'reader'])('the %s cannot write an event directly', async (uid) => {
-  const events = collection(getFirestoreAs(uid), 'events');
+  const client = createRulesClient(uid);
 
-  await assertFails(setDoc(doc(events, 'new'), toStoredFields({ ...event, hostId: uid })));
-  await assertFails(updateDoc(doc(events, 'visible'), { attendeeCount: 2 }));
-  await assertFails(updateDoc(doc(events, 'visible'), { title: 'Another title' }));
-  await assertFails(deleteDoc(doc(events, 'visible')));
+  await assertFails(client.setDocument('events/new', toStoredFields({ ...event, hostId: uid })));
+  await assertFails(client.updateDocument('events/visible', { attendeeCount: 2 }));
+  await assertFails(client.updateDocument('events/visible', { title: 'Another title' }));
+  await assertFails(client.deleteDocument('events/visible'));
 });
 
 test.each(['host', 'reader'])('the %s can neither read nor delete a removal', async (uid) => {
   await seedDocument('eventRemovals/visible_reader', { eventId: 'visible', userId: 'reader' });
-  const removal = doc(getFirestoreAs(uid), 'eventRemovals/visible_reader');
+  const client = createRulesClient(uid);
 
-  await assertFails(getDoc(removal));
-  await assertFails(deleteDoc(removal));
+  await assertFails(client.getDocument('eventRemovals/visible_reader'));
+  await assertFails(client.deleteDocument('eventRemovals/visible_reader'));
 });

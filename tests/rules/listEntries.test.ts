@@ -6,41 +6,30 @@ import {
   serializeListEntry,
   type User,
 } from '@inkgrove/domain';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  type Firestore,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  serverTimestamp,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore';
 
 import { buildBook, buildListEntry, createUniqueId } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
+  createRulesClient,
   createRulesUser,
-  getFirestoreAs,
+  type RulesClient,
+  type RulesUser,
   seedDocument,
 } from '../support/rules';
 
-function createEntry(firestore: Firestore, entry: ListEntry, storedFields: object = {}) {
-  return setDoc(doc(firestore, 'listEntries', entry.id), {
+function createEntry(client: RulesClient, entry: ListEntry, storedFields: object = {}) {
+  return client.setDocument(`listEntries/${entry.id}`, {
     ...serializeListEntry(entry, serverTimestamp()),
     ...storedFields,
   });
 }
 
-function updateEntry(firestore: Firestore, entry: ListEntry, changes: Partial<ListEntry>) {
+function updateEntry(client: RulesClient, entry: ListEntry, changes: Partial<ListEntry>) {
   const fields = { updatedAt: entry.updatedAt + 1, ...changes };
-  return updateDoc(
-    doc(firestore, 'listEntries', entry.id),
+  return client.updateDocument(
+    `listEntries/${entry.id}`,
     serializeListEntry(fields, serverTimestamp()),
   );
 }
@@ -52,11 +41,11 @@ async function seedOwnedEntry(
   const owner = await createRulesUser(userOverrides);
   const entry = buildListEntry({ userId: owner.uid, ...overrides });
   await seedDocument(`listEntries/${entry.id}`, entry);
-  return { firestore: owner.firestore, entry };
+  return { owner, entry };
 }
 
 describe('create', () => {
-  let owner: Awaited<ReturnType<typeof createRulesUser>>;
+  let owner: RulesUser;
 
   beforeAll(async () => {
     owner = await createRulesUser();
@@ -69,9 +58,7 @@ describe('create', () => {
     ['20,000 pages', { totalPages: 20_000 }],
     ['updatedAt one minute ahead', { updatedAt: new Date(Date.now() + MINUTE_MS) }],
   ])('allows the owner an entry with %s', async (_description, fields) => {
-    await assertSucceeds(
-      createEntry(owner.firestore, buildListEntry({ userId: owner.uid }), fields),
-    );
+    await assertSucceeds(createEntry(owner, buildListEntry({ userId: owner.uid }), fields));
   });
 
   test.each([
@@ -98,7 +85,7 @@ describe('create', () => {
     ['isImported as a string', { isImported: 'yes' }],
     ['isImportedAsRead as a string', { isImportedAsRead: 'yes' }],
   ])('denies an entry with %s', async (_description, fields) => {
-    await assertFails(createEntry(owner.firestore, buildListEntry({ userId: owner.uid }), fields));
+    await assertFails(createEntry(owner, buildListEntry({ userId: owner.uid }), fields));
   });
 
   test.each([
@@ -118,48 +105,42 @@ describe('create', () => {
     const book = { ...buildBook(), ...bookFields };
 
     await assertFails(
-      createEntry(
-        owner.firestore,
-        buildListEntry({ userId: owner.uid, book: buildBook({ id: book.id }) }),
-        { book },
-      ),
+      createEntry(owner, buildListEntry({ userId: owner.uid, book: buildBook({ id: book.id }) }), {
+        book,
+      }),
     );
   });
 
   test('denies a document id other than {uid}_{bookId}', async () => {
     await assertFails(
-      createEntry(owner.firestore, buildListEntry({ userId: owner.uid, id: `${owner.uid}_other` })),
+      createEntry(owner, buildListEntry({ userId: owner.uid, id: `${owner.uid}_other` })),
     );
   });
 
   test("denies an entry on another user's list", async () => {
     const otherUser = await createRulesUser();
 
-    await assertFails(createEntry(otherUser.firestore, buildListEntry({ userId: owner.uid })));
+    await assertFails(createEntry(otherUser, buildListEntry({ userId: owner.uid })));
   });
 
   test('denies a user under deletion', async () => {
     const userId = createUniqueId('user');
 
-    await assertFails(createEntry(getFirestoreAs(userId), buildListEntry({ userId })));
+    await assertFails(createEntry(createRulesClient(userId), buildListEntry({ userId })));
   });
 });
 
 describe('update', () => {
   test('allows a repeated write with the stored updatedAt', async () => {
-    const { firestore, entry } = await seedOwnedEntry();
+    const { owner, entry } = await seedOwnedEntry();
 
-    await assertSucceeds(
-      updateEntry(firestore, entry, { percent: 10, updatedAt: entry.updatedAt }),
-    );
+    await assertSucceeds(updateEntry(owner, entry, { percent: 10, updatedAt: entry.updatedAt }));
   });
 
   test('denies a write older than the stored updatedAt', async () => {
-    const { firestore, entry } = await seedOwnedEntry();
+    const { owner, entry } = await seedOwnedEntry();
 
-    await assertFails(
-      updateEntry(firestore, entry, { percent: 10, updatedAt: entry.updatedAt - 1 }),
-    );
+    await assertFails(updateEntry(owner, entry, { percent: 10, updatedAt: entry.updatedAt - 1 }));
   });
 
   test.each(['reader', 'moderator'] as const)(
@@ -168,45 +149,45 @@ describe('update', () => {
       const { entry } = await seedOwnedEntry();
       const otherUser = await createRulesUser({ isLinked: true, role });
 
-      await assertFails(updateEntry(otherUser.firestore, entry, { percent: 10 }));
+      await assertFails(updateEntry(otherUser, entry, { percent: 10 }));
     },
   );
 
   test('allows a tombstone', async () => {
-    const { firestore, entry } = await seedOwnedEntry();
+    const { owner, entry } = await seedOwnedEntry();
 
-    await assertSucceeds(updateEntry(firestore, entry, { deletedAt: Date.now() }));
+    await assertSucceeds(updateEntry(owner, entry, { deletedAt: Date.now() }));
   });
 
   test('denies deleting the document', async () => {
-    const { firestore, entry } = await seedOwnedEntry();
+    const { owner, entry } = await seedOwnedEntry();
 
-    await assertFails(deleteDoc(doc(firestore, 'listEntries', entry.id)));
+    await assertFails(owner.deleteDocument(`listEntries/${entry.id}`));
   });
 
   test.each(['isImported', 'isImportedAsRead'])(
     'denies clearing %s, also on a tombstone',
     async (field) => {
-      const { firestore, entry } = await seedOwnedEntry({
+      const { owner, entry } = await seedOwnedEntry({
         isImported: true,
         isImportedAsRead: true,
         deletedAt: 1000,
       });
 
-      await assertFails(updateEntry(firestore, entry, { deletedAt: null, [field]: false }));
+      await assertFails(updateEntry(owner, entry, { deletedAt: null, [field]: false }));
     },
   );
 
   test('allows an import over a tombstone', async () => {
-    const { firestore, entry } = await seedOwnedEntry({ deletedAt: 1000 });
+    const { owner, entry } = await seedOwnedEntry({ deletedAt: 1000 });
 
-    await assertSucceeds(createEntry(firestore, { ...entry, deletedAt: null, isImported: true }));
+    await assertSucceeds(createEntry(owner, { ...entry, deletedAt: null, isImported: true }));
   });
 
   test('denies an import over an entry added in the app', async () => {
-    const { firestore, entry } = await seedOwnedEntry();
+    const { owner, entry } = await seedOwnedEntry();
 
-    await assertFails(createEntry(firestore, { ...entry, isImported: true }));
+    await assertFails(createEntry(owner, { ...entry, isImported: true }));
   });
 });
 
@@ -214,44 +195,42 @@ describe('a suspended owner', () => {
   const suspension = { suspendedUntil: Date.now() + DAY_MS };
 
   test('cannot create an entry with a rating', async () => {
-    const { firestore, uid } = await createRulesUser(suspension);
+    const owner = await createRulesUser(suspension);
 
-    await assertFails(createEntry(firestore, buildListEntry({ userId: uid, rating: 1 })));
+    await assertFails(createEntry(owner, buildListEntry({ userId: owner.uid, rating: 1 })));
   });
 
   test.each([{ percent: 10 }, { rating: null, review: null }])('can write %j', async (changes) => {
-    const { firestore, entry } = await seedOwnedEntry({ rating: 3, review: 'Fine.' }, suspension);
+    const { owner, entry } = await seedOwnedEntry({ rating: 3, review: 'Fine.' }, suspension);
 
-    await assertSucceeds(updateEntry(firestore, entry, changes));
+    await assertSucceeds(updateEntry(owner, entry, changes));
   });
 
   test.each([{ rating: 1 }, { review: 'Changed my mind.' }])(
     'cannot publish %j',
     async (changes) => {
-      const { firestore, entry } = await seedOwnedEntry({ rating: 3, review: 'Fine.' }, suspension);
+      const { owner, entry } = await seedOwnedEntry({ rating: 3, review: 'Fine.' }, suspension);
 
-      await assertFails(updateEntry(firestore, entry, changes));
+      await assertFails(updateEntry(owner, entry, changes));
     },
   );
 });
 
 describe('read', () => {
   test('allows the owner to list tombstones', async () => {
-    const { firestore, entry } = await seedOwnedEntry(
+    const { owner, entry } = await seedOwnedEntry(
       { deletedAt: 1000 },
       { listVisibility: 'private' },
     );
 
-    const snapshot = await getDocs(
-      query(collection(firestore, 'listEntries'), where('userId', '==', entry.userId), limit(200)),
-    );
+    const snapshot = await owner.listDocuments('listEntries', { userId: owner.uid });
 
     expect(snapshot.docs.map(({ id }) => id)).toEqual([entry.id]);
   });
 
   test('allows the owner to get an entry that does not exist', async () => {
-    const { firestore, uid } = await createRulesUser();
+    const owner = await createRulesUser();
 
-    await assertSucceeds(getDoc(doc(firestore, 'listEntries', `${uid}_missing`)));
+    await assertSucceeds(owner.getDocument(`listEntries/${owner.uid}_missing`));
   });
 });

@@ -1,21 +1,12 @@
-import type { ListVisibility } from '@inkgrove/domain';
-import {
-  collection,
-  doc,
-  type Firestore,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  where,
-} from 'firebase/firestore';
+import type { ListEntry, ListVisibility } from '@inkgrove/domain';
 
 import { buildBlock, buildFollow, buildListEntry } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
+  createRulesClient,
   createRulesUser,
-  getFirestoreAs,
+  type RulesClient,
   seedDocument,
 } from '../support/rules';
 
@@ -47,7 +38,7 @@ async function seedList(
   return entry;
 }
 
-async function createViewerClients(ownerId: string): Promise<Record<Viewer, Firestore>> {
+async function createViewerClients(ownerId: string): Promise<Record<Viewer, RulesClient>> {
   const createLinkedUser = () => createRulesUser({ isLinked: true });
   const [follower, followee, stranger, blocked, blocker, anonymous] = await Promise.all([
     createLinkedUser(),
@@ -68,25 +59,20 @@ async function createViewerClients(ownerId: string): Promise<Record<Viewer, Fire
     ...blocks.map((block) => seedDocument(`blocks/${block.id}`, block)),
   ]);
   return {
-    owner: getFirestoreAs(ownerId),
-    follower: follower.firestore,
-    followee: followee.firestore,
-    stranger: stranger.firestore,
-    anonymous: anonymous.firestore,
-    blocked: blocked.firestore,
-    blocker: blocker.firestore,
-    'signed-out': getFirestoreAs(null),
+    owner: createRulesClient(ownerId),
+    follower,
+    followee,
+    stranger,
+    anonymous,
+    blocked,
+    blocker,
+    'signed-out': createRulesClient(null),
   };
 }
 
-function listEntries(firestore: Firestore, filters: Record<string, unknown>) {
-  const constraints = Object.entries(filters).map(([field, value]) => where(field, '==', value));
-  return getDocs(query(collection(firestore, 'listEntries'), ...constraints, limit(20)));
-}
-
 describe.each(ALLOWED_VIEWERS)('listVisibility %s', (listVisibility, allowedViewers) => {
-  let entry: Awaited<ReturnType<typeof seedList>>;
-  let clients: Record<Viewer, Firestore>;
+  let entry: ListEntry;
+  let clients: Record<Viewer, RulesClient>;
 
   beforeAll(async () => {
     entry = await seedList(listVisibility);
@@ -99,34 +85,36 @@ describe.each(ALLOWED_VIEWERS)('listVisibility %s', (listVisibility, allowedView
     const assertOutcome = isAllowed ? assertSucceeds : assertFails;
 
     test(`get is ${outcome}`, async () => {
-      await assertOutcome(getDoc(doc(clients[viewer], 'listEntries', entry.id)));
+      await assertOutcome(clients[viewer].getDocument(`listEntries/${entry.id}`));
     });
 
     test(`list is ${outcome}`, async () => {
-      await assertOutcome(listEntries(clients[viewer], { userId: entry.userId, deletedAt: null }));
+      await assertOutcome(
+        clients[viewer].listDocuments('listEntries', { userId: entry.userId, deletedAt: null }),
+      );
     });
   });
 });
 
 test("an anonymous owner's list is closed even when set to public", async () => {
   const { id, userId } = await seedList('public', { isLinked: false });
-  const { firestore } = await createRulesUser({ isLinked: true });
+  const user = await createRulesUser({ isLinked: true });
 
-  await assertFails(getDoc(doc(firestore, 'listEntries', id)));
-  await assertFails(listEntries(firestore, { userId, deletedAt: null }));
+  await assertFails(user.getDocument(`listEntries/${id}`));
+  await assertFails(user.listDocuments('listEntries', { userId, deletedAt: null }));
 });
 
 test('the tombstones of a public list are closed', async () => {
   const { id, userId } = await seedList('public', { deletedAt: Date.now() });
-  const { firestore } = await createRulesUser({ isLinked: true });
+  const user = await createRulesUser({ isLinked: true });
 
-  await assertFails(getDoc(doc(firestore, 'listEntries', id)));
-  await assertFails(listEntries(firestore, { userId }));
+  await assertFails(user.getDocument(`listEntries/${id}`));
+  await assertFails(user.listDocuments('listEntries', { userId }));
 });
 
 test('a query across owners is denied', async () => {
   const { bookId } = await seedList('public');
-  const { firestore } = await createRulesUser({ isLinked: true });
+  const user = await createRulesUser({ isLinked: true });
 
-  await assertFails(listEntries(firestore, { bookId, deletedAt: null }));
+  await assertFails(user.listDocuments('listEntries', { bookId, deletedAt: null }));
 });

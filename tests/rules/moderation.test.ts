@@ -1,26 +1,15 @@
 import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
-
-import {
   assertFails,
   assertSucceeds,
+  createRulesClient,
   createRulesUser,
-  getFirestoreAs,
+  type RulesClient,
+  type RulesUser,
   seedDocument,
 } from '../support/rules';
 
-let moderator: Awaited<ReturnType<typeof createRulesUser>>;
-let reporter: typeof moderator;
+let moderator: RulesUser;
+let reporter: RulesUser;
 
 beforeAll(async () => {
   moderator = await createRulesUser({ isLinked: true, role: 'moderator' });
@@ -32,14 +21,8 @@ describe.each(['reports', 'moderationCases', 'moderationActions', 'hiddenContent
   (collectionId) => {
     const documentPath = `${collectionId}/record1`;
 
-    function listRecords({ firestore }: typeof moderator) {
-      return getDocs(
-        query(
-          collection(firestore, collectionId),
-          where('content.authorId', '==', 'author1'),
-          limit(10),
-        ),
-      );
+    function listRecords(client: RulesClient) {
+      return client.listDocuments(collectionId, { 'content.authorId': 'author1' });
     }
 
     beforeAll(() =>
@@ -47,35 +30,35 @@ describe.each(['reports', 'moderationCases', 'moderationActions', 'hiddenContent
     );
 
     test('a moderator gets and lists', async () => {
-      await assertSucceeds(getDoc(doc(moderator.firestore, documentPath)));
+      await assertSucceeds(moderator.getDocument(documentPath));
       await assertSucceeds(listRecords(moderator));
     });
 
     test('the reporter neither gets nor lists', async () => {
-      await assertFails(getDoc(doc(reporter.firestore, documentPath)));
+      await assertFails(reporter.getDocument(documentPath));
       await assertFails(listRecords(reporter));
     });
 
     test('an unauthenticated client cannot read', async () => {
-      await assertFails(getDoc(doc(getFirestoreAs(null), documentPath)));
+      await assertFails(createRulesClient(null).getDocument(documentPath));
     });
 
     test('the claim without the stored role cannot read', async () => {
       await assertFails(
-        getDoc(doc(getFirestoreAs(reporter.uid, { role: 'moderator' }), documentPath)),
+        createRulesClient(reporter.uid, { role: 'moderator' }).getDocument(documentPath),
       );
     });
 
     test('the stored role without the claim cannot read', async () => {
-      await assertFails(getDoc(doc(getFirestoreAs(moderator.uid), documentPath)));
+      await assertFails(createRulesClient(moderator.uid).getDocument(documentPath));
     });
 
     test('a moderator cannot write', async () => {
       await assertFails(
-        setDoc(doc(moderator.firestore, collectionId, 'record2'), { reporterId: moderator.uid }),
+        moderator.setDocument(`${collectionId}/record2`, { reporterId: moderator.uid }),
       );
-      await assertFails(updateDoc(doc(moderator.firestore, documentPath), { status: 'dismissed' }));
-      await assertFails(deleteDoc(doc(moderator.firestore, documentPath)));
+      await assertFails(moderator.updateDocument(documentPath, { status: 'dismissed' }));
+      await assertFails(moderator.deleteDocument(documentPath));
     });
   },
 );
@@ -86,5 +69,5 @@ test('a moderator cannot read a report about their own content', async () => {
     content: { authorId: moderator.uid },
   });
 
-  await assertFails(getDoc(doc(moderator.firestore, 'reports/record3')));
+  await assertFails(moderator.getDocument('reports/record3'));
 });

@@ -1,16 +1,5 @@
 import { DAY_MS, getReactionId } from '@inkgrove/domain';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  serverTimestamp,
-  setDoc,
-  where,
-} from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore';
 
 import { buildMessage, buildRoom } from '../support/factories';
 import {
@@ -30,8 +19,8 @@ beforeAll(async () => {
   await seedDocument(`rooms/${room.id}/messages/${message.id}`, message);
 });
 
-function getReactionReference(caller: RulesUser, userId = caller.uid, messageId = message.id) {
-  return doc(caller.firestore, 'reactions', getReactionId(room.id, messageId, userId));
+function getReactionPath(userId: string, messageId = message.id) {
+  return `reactions/${getReactionId(room.id, messageId, userId)}`;
 }
 
 function buildReactionFields(userId: string) {
@@ -46,7 +35,7 @@ function buildReactionFields(userId: string) {
 
 function writeReaction(caller: RulesUser, overrides = {}) {
   const fields = { ...buildReactionFields(caller.uid), ...overrides };
-  return setDoc(getReactionReference(caller, fields.userId, fields.messageId), fields);
+  return caller.setDocument(getReactionPath(fields.userId, fields.messageId), fields);
 }
 
 test('a member creates, changes, reads and deletes their reaction', async () => {
@@ -54,8 +43,8 @@ test('a member creates, changes, reads and deletes their reaction', async () => 
 
   await assertSucceeds(writeReaction(member));
   await assertSucceeds(writeReaction(member, { type: 'laugh' }));
-  await assertSucceeds(getDoc(getReactionReference(member)));
-  await assertSucceeds(deleteDoc(getReactionReference(member)));
+  await assertSucceeds(member.getDocument(getReactionPath(member.uid)));
+  await assertSucceeds(member.deleteDocument(getReactionPath(member.uid)));
 });
 
 test.each([
@@ -72,10 +61,7 @@ test('a second reaction under another document id is denied', async () => {
   const member = await createRulesMember(room.id);
 
   await assertFails(
-    setDoc(
-      doc(member.firestore, 'reactions', `second_${member.uid}`),
-      buildReactionFields(member.uid),
-    ),
+    member.setDocument(`reactions/second_${member.uid}`, buildReactionFields(member.uid)),
   );
 });
 
@@ -96,14 +82,13 @@ test("a member can neither read nor delete another user's reaction", async () =>
   ]);
   await writeReaction(owner);
 
-  await assertFails(getDoc(getReactionReference(member, owner.uid)));
-  await assertFails(deleteDoc(getReactionReference(member, owner.uid)));
+  await assertFails(member.getDocument(getReactionPath(owner.uid)));
+  await assertFails(member.deleteDocument(getReactionPath(owner.uid)));
 });
 
 test('a user lists only their own reactions', async () => {
-  const { firestore, uid } = await createRulesUser();
-  const reactions = query(collection(firestore, 'reactions'), limit(50));
+  const user = await createRulesUser();
 
-  await assertSucceeds(getDocs(query(reactions, where('userId', '==', uid))));
-  await assertFails(getDocs(query(reactions, where('userId', '==', 'otheruser'))));
+  await assertSucceeds(user.listDocuments('reactions', { userId: user.uid }));
+  await assertFails(user.listDocuments('reactions', { userId: 'otheruser' }));
 });

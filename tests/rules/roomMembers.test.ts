@@ -1,25 +1,14 @@
 import { getRoomMemberId } from '@inkgrove/domain';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  type Firestore,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  serverTimestamp,
-  setDoc,
-  where,
-} from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore';
 
 import { buildRoom, createUniqueId } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
+  createRulesClient,
   createRulesMember,
   createRulesUser,
-  getFirestoreAs,
+  type RulesClient,
   seedDocument,
 } from '../support/rules';
 
@@ -27,25 +16,19 @@ const room = buildRoom();
 
 beforeAll(() => seedDocument(`rooms/${room.id}`, room));
 
-function getMemberReference(firestore: Firestore, userId: string, roomId = room.id) {
-  return doc(firestore, 'roomMembers', getRoomMemberId(roomId, userId));
+function getMemberPath(userId: string, roomId = room.id) {
+  return `roomMembers/${getRoomMemberId(roomId, userId)}`;
 }
 
-function writeMembership(firestore: Firestore, userId: string, overrides = {}) {
+function writeMembership(client: RulesClient, userId: string, overrides = {}) {
   const fields = { roomId: room.id, userId, joinedAt: serverTimestamp(), ...overrides };
-  return setDoc(getMemberReference(firestore, userId, fields.roomId), fields);
-}
-
-function listMemberships(firestore: Firestore, fieldName: string, value: string) {
-  return getDocs(
-    query(collection(firestore, 'roomMembers'), where(fieldName, '==', value), limit(100)),
-  );
+  return client.setDocument(getMemberPath(userId, fields.roomId), fields);
 }
 
 test('an anonymous user joins a room', async () => {
   const user = await createRulesUser();
 
-  await assertSucceeds(writeMembership(user.firestore, user.uid));
+  await assertSucceeds(writeMembership(user, user.uid));
 });
 
 test.each([
@@ -55,32 +38,32 @@ test.each([
 ])('a membership with %s is denied', async (_description, overrides) => {
   const user = await createRulesUser();
 
-  await assertFails(writeMembership(user.firestore, user.uid, overrides));
+  await assertFails(writeMembership(user, user.uid, overrides));
 });
 
 test('a membership under a document id other than {roomId}_{uid} is denied', async () => {
-  const { firestore, uid } = await createRulesUser();
-  const fields = { roomId: room.id, userId: uid, joinedAt: serverTimestamp() };
+  const user = await createRulesUser();
+  const fields = { roomId: room.id, userId: user.uid, joinedAt: serverTimestamp() };
 
-  await assertFails(setDoc(getMemberReference(firestore, uid, 'book-other'), fields));
+  await assertFails(user.setDocument(getMemberPath(user.uid, 'book-other'), fields));
 });
 
 test('a user cannot join for another user', async () => {
   const [user, otherUser] = await Promise.all([createRulesUser(), createRulesUser()]);
 
-  await assertFails(writeMembership(user.firestore, otherUser.uid));
+  await assertFails(writeMembership(user, otherUser.uid));
 });
 
 test('the token of a deleted user cannot join', async () => {
   const uid = createUniqueId('user');
 
-  await assertFails(writeMembership(getFirestoreAs(uid), uid));
+  await assertFails(writeMembership(createRulesClient(uid), uid));
 });
 
 test('a member lists their own memberships', async () => {
   const member = await createRulesMember(room.id);
 
-  await assertSucceeds(listMemberships(member.firestore, 'userId', member.uid));
+  await assertSucceeds(member.listDocuments('roomMembers', { userId: member.uid }));
 });
 
 test("a member cannot read the room's other members", async () => {
@@ -89,18 +72,18 @@ test("a member cannot read the room's other members", async () => {
     createRulesMember(room.id),
   ]);
 
-  await assertFails(getDoc(getMemberReference(member.firestore, otherMember.uid)));
-  await assertFails(listMemberships(member.firestore, 'roomId', room.id));
+  await assertFails(member.getDocument(getMemberPath(otherMember.uid)));
+  await assertFails(member.listDocuments('roomMembers', { roomId: room.id }));
 });
 
 test('a member leaves', async () => {
   const member = await createRulesMember(room.id);
 
-  await assertSucceeds(deleteDoc(getMemberReference(member.firestore, member.uid)));
+  await assertSucceeds(member.deleteDocument(getMemberPath(member.uid)));
 });
 
 test('a user cannot remove another member', async () => {
   const [user, member] = await Promise.all([createRulesUser(), createRulesMember(room.id)]);
 
-  await assertFails(deleteDoc(getMemberReference(user.firestore, member.uid)));
+  await assertFails(user.deleteDocument(getMemberPath(member.uid)));
 });

@@ -1,21 +1,9 @@
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  setDoc,
-  updateDoc,
-} from 'firebase/firestore';
-
 import { buildRoom } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
+  createRulesClient,
   createRulesUser,
-  getFirestoreAs,
   seedDocument,
   toStoredFields,
 } from '../support/rules';
@@ -26,34 +14,56 @@ const roomPath = `rooms/${room.id}`;
 beforeAll(() => seedDocument(roomPath, room));
 
 test('an anonymous user gets and lists rooms', async () => {
-  const { firestore } = await createRulesUser();
+  const user = await createRulesUser();
 
-  await assertSucceeds(getDoc(doc(firestore, roomPath)));
-  await assertSucceeds(getDocs(query(collection(firestore, 'rooms'), limit(10))));
+  await assertSucceeds(user.getDocument(roomPath));
+  await assertSucceeds(user.listDocuments('rooms'));
 });
 
 test('a signed-out client cannot get a room', async () => {
-  await assertFails(getDoc(doc(getFirestoreAs(null), roomPath)));
+  await assertFails(createRulesClient(null).getDocument(roomPath));
 });
 
 test('a user cannot create a room', async () => {
-  const { firestore } = await createRulesUser({ isLinked: true });
+  const user = await createRulesUser({ isLinked: true });
   const newRoom = buildRoom();
 
-  await assertFails(setDoc(doc(firestore, 'rooms', newRoom.id), toStoredFields(newRoom)));
+  await assertFails(user.setDocument(`rooms/${newRoom.id}`, toStoredFields(newRoom)));
 });
 
 test.each([{ memberCount: 99 }, { lastMessageAt: new Date(0) }, { name: 'Renamed' }])(
   'a user cannot write %j to a room',
   async (fields) => {
-    const { firestore } = await createRulesUser({ isLinked: true });
+    const user = await createRulesUser({ isLinked: true });
 
-    await assertFails(updateDoc(doc(firestore, roomPath), fields));
+    await assertFails(user.updateDocument(roomPath, fields));
   },
 );
 
 test('a moderator cannot delete a room', async () => {
-  const { firestore } = await createRulesUser({ isLinked: true, role: 'moderator' });
+  const user = await createRulesUser({ isLinked: true, role: 'moderator' });
 
-  await assertFails(deleteDoc(doc(firestore, roomPath)));
+  await assertFails(user.deleteDocument(roomPath));
+});
+
+describe('roomChanges', () => {
+  const changePath = `roomChanges/${room.id}`;
+  const change = { roomId: room.id, changedAt: new Date(0) };
+
+  beforeAll(() => seedDocument(changePath, change));
+
+  test('only a signed-in user lists them', async () => {
+    const user = await createRulesUser();
+
+    await assertSucceeds(user.listDocuments('roomChanges', { roomId: room.id }));
+    await assertFails(createRulesClient(null).listDocuments('roomChanges', { roomId: room.id }));
+  });
+
+  test('a user cannot write one', async () => {
+    const user = await createRulesUser();
+
+    await assertFails(user.setDocument('roomChanges/new', change));
+    await assertFails(user.updateDocument(changePath, { changedAt: new Date() }));
+    await assertFails(user.deleteDocument(changePath));
+  });
 });

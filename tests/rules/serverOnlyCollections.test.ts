@@ -1,17 +1,4 @@
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
-
-import { assertFails, createRulesUser, seedDocument } from '../support/rules';
+import { assertFails, createRulesUser, type RulesUser, seedDocument } from '../support/rules';
 
 // The client is a moderator and the document carries its uid: the most access any client has.
 describe.each([
@@ -24,34 +11,35 @@ describe.each([
   'eventRemovals',
 ])('%s', (collectionId) => {
   const createModerator = () => createRulesUser({ isLinked: true, role: 'moderator' });
-  let user: Awaited<ReturnType<typeof createModerator>>;
+  let user: RulesUser;
 
   beforeAll(async () => {
     user = await createModerator();
-    await seedDocument(`${collectionId}/${user.uid}`, { userId: user.uid });
+    await seedDocument(`${collectionId}/${user.uid}`, { userId: user.uid, actorId: user.uid });
   });
 
   test('denies get', async () => {
-    await assertFails(getDoc(doc(user.firestore, collectionId, user.uid)));
+    await assertFails(user.getDocument(`${collectionId}/${user.uid}`));
   });
 
   test('denies list', async () => {
-    const documents = collection(user.firestore, collectionId);
-
-    await assertFails(getDocs(query(documents, where('userId', '==', user.uid), limit(1))));
+    await assertFails(user.listDocuments(collectionId, { userId: user.uid }));
   });
 
   test('denies create', async () => {
-    const { uid, firestore } = await createModerator();
+    const otherUser = await createModerator();
+    const { uid } = otherUser;
 
-    await assertFails(setDoc(doc(firestore, collectionId, uid), { userId: uid }));
+    await assertFails(
+      otherUser.setDocument(`${collectionId}/${uid}`, { userId: uid, actorId: uid }),
+    );
   });
 
   test('denies update', async () => {
-    await assertFails(updateDoc(doc(user.firestore, collectionId, user.uid), { count: 0 }));
+    await assertFails(user.updateDocument(`${collectionId}/${user.uid}`, { count: 0 }));
   });
 
   test('denies delete', async () => {
-    await assertFails(deleteDoc(doc(user.firestore, collectionId, user.uid)));
+    await assertFails(user.deleteDocument(`${collectionId}/${user.uid}`));
   });
 });

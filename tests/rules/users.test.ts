@@ -1,30 +1,19 @@
-import {
-  collection,
-  deleteDoc,
-  deleteField,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  setDoc,
-  Timestamp,
-  updateDoc,
-} from 'firebase/firestore';
+import { HOUR_MS, MINUTE_MS } from '@inkgrove/domain';
+import { deleteField, Timestamp } from 'firebase/firestore';
 
 import { buildUser } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
+  createRulesClient,
   createRulesUser,
-  getFirestoreAs,
   toStoredFields,
 } from '../support/rules';
 
 test('the owner reads the user document', async () => {
   const user = await createRulesUser();
 
-  await assertSucceeds(getDoc(doc(user.firestore, 'users', user.uid)));
+  await assertSucceeds(user.getDocument(`users/${user.uid}`));
 });
 
 test.each(['reader', 'moderator'] as const)(
@@ -33,20 +22,20 @@ test.each(['reader', 'moderator'] as const)(
     const owner = await createRulesUser();
     const otherUser = await createRulesUser({ isLinked: true, role });
 
-    await assertFails(getDoc(doc(otherUser.firestore, 'users', owner.uid)));
+    await assertFails(otherUser.getDocument(`users/${owner.uid}`));
   },
 );
 
 test('a signed-out client cannot read a user document', async () => {
   const owner = await createRulesUser();
 
-  await assertFails(getDoc(doc(getFirestoreAs(null), 'users', owner.uid)));
+  await assertFails(createRulesClient(null).getDocument(`users/${owner.uid}`));
 });
 
 test('a user cannot list users', async () => {
   const user = await createRulesUser();
 
-  await assertFails(getDocs(query(collection(user.firestore, 'users'), limit(10))));
+  await assertFails(user.listDocuments('users'));
 });
 
 test.each([
@@ -59,7 +48,7 @@ test.each([
 ])('the owner writes the settings %j', async (settings) => {
   const user = await createRulesUser();
 
-  await assertSucceeds(updateDoc(doc(user.firestore, 'users', user.uid), settings));
+  await assertSucceeds(user.updateDocument(`users/${user.uid}`, settings));
 });
 
 test.each([
@@ -73,15 +62,15 @@ test.each([
 ])('the owner cannot write the server field %j', async (fields) => {
   const user = await createRulesUser();
 
-  await assertFails(updateDoc(doc(user.firestore, 'users', user.uid), fields));
+  await assertFails(user.updateDocument(`users/${user.uid}`, fields));
 });
 
 test.each(['suspendedUntil', 'rateLimitedUntil', 'handleChangedAt'])(
   'the owner cannot clear %s',
   async (field) => {
-    const user = await createRulesUser({ [field]: Date.now() + 60_000 });
+    const user = await createRulesUser({ [field]: Date.now() + MINUTE_MS });
 
-    await assertFails(updateDoc(doc(user.firestore, 'users', user.uid), { [field]: null }));
+    await assertFails(user.updateDocument(`users/${user.uid}`, { [field]: null }));
   },
 );
 
@@ -101,7 +90,7 @@ test.each([
 ])('the owner cannot write the invalid settings %j', async (settings) => {
   const user = await createRulesUser();
 
-  await assertFails(updateDoc(doc(user.firestore, 'users', user.uid), settings));
+  await assertFails(user.updateDocument(`users/${user.uid}`, settings));
 });
 
 test('the owner cannot write 101 reading goals', async () => {
@@ -110,21 +99,19 @@ test('the owner cannot write 101 reading goals', async () => {
     Array.from({ length: 101 }, (_, index) => [2000 + index, 12]),
   );
 
-  await assertFails(updateDoc(doc(user.firestore, 'users', user.uid), { readingGoals }));
+  await assertFails(user.updateDocument(`users/${user.uid}`, { readingGoals }));
 });
 
 test('the owner cannot turn location off and keep the coordinates', async () => {
   const user = await createRulesUser({ locationEnabled: true, approxLat: 41.01, approxLng: 28.98 });
 
-  await assertFails(updateDoc(doc(user.firestore, 'users', user.uid), { locationEnabled: false }));
+  await assertFails(user.updateDocument(`users/${user.uid}`, { locationEnabled: false }));
 });
 
 test('a suspended owner writes settings', async () => {
-  const user = await createRulesUser({ suspendedUntil: Date.now() + 3_600_000 });
+  const user = await createRulesUser({ suspendedUntil: Date.now() + HOUR_MS });
 
-  await assertSucceeds(
-    updateDoc(doc(user.firestore, 'users', user.uid), { listVisibility: 'private' }),
-  );
+  await assertSucceeds(user.updateDocument(`users/${user.uid}`, { listVisibility: 'private' }));
 });
 
 test.each(['reader', 'moderator'] as const)(
@@ -133,20 +120,20 @@ test.each(['reader', 'moderator'] as const)(
     const owner = await createRulesUser();
     const otherUser = await createRulesUser({ isLinked: true, role });
 
-    await assertFails(
-      updateDoc(doc(otherUser.firestore, 'users', owner.uid), { listVisibility: 'public' }),
-    );
+    await assertFails(otherUser.updateDocument(`users/${owner.uid}`, { listVisibility: 'public' }));
   },
 );
 
 test('a client cannot create its user document', async () => {
   const user = buildUser();
 
-  await assertFails(setDoc(doc(getFirestoreAs(user.id), 'users', user.id), toStoredFields(user)));
+  await assertFails(
+    createRulesClient(user.id).setDocument(`users/${user.id}`, toStoredFields(user)),
+  );
 });
 
 test('the owner cannot delete the user document', async () => {
   const user = await createRulesUser();
 
-  await assertFails(deleteDoc(doc(user.firestore, 'users', user.uid)));
+  await assertFails(user.deleteDocument(`users/${user.uid}`));
 });

@@ -4,7 +4,21 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, type Firestore, setDoc, setLogLevel } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  type DocumentData,
+  type Firestore,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  setDoc,
+  setLogLevel,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
 
 import { toStoredFields } from '../../dev/seed/toStoredFields';
 import {
@@ -31,14 +45,33 @@ beforeAll(async () => {
 
 afterAll(() => environment.cleanup());
 
+export type RulesClient = ReturnType<typeof createRulesClient>;
+
 /** Returns a client authenticated as `uid`, or an unauthenticated one for null. */
-export function getFirestoreAs(uid: string | null, claims: Record<string, unknown> = {}) {
+export function createRulesClient(uid: string | null, claims: Record<string, unknown> = {}) {
   const context =
     uid === null
       ? environment.unauthenticatedContext()
       : environment.authenticatedContext(uid, claims);
   // The library returns a compat instance, which the modular functions accept.
-  return context.firestore() as unknown as Firestore;
+  const firestore = context.firestore() as unknown as Firestore;
+
+  return {
+    firestore,
+    getDocument: (documentPath: string) => getDoc(doc(firestore, documentPath)),
+    /** Each entry of `filters` is an equality filter. */
+    listDocuments: (collectionPath: string, filters: Record<string, unknown> = {}) => {
+      const constraints = Object.entries(filters).map(([field, value]) =>
+        where(field, '==', value),
+      );
+      return getDocs(query(collection(firestore, collectionPath), ...constraints, limit(20)));
+    },
+    setDocument: (documentPath: string, fields: DocumentData) =>
+      setDoc(doc(firestore, documentPath), fields),
+    updateDocument: (documentPath: string, fields: DocumentData) =>
+      updateDoc(doc(firestore, documentPath), fields),
+    deleteDocument: (documentPath: string) => deleteDoc(doc(firestore, documentPath)),
+  };
 }
 
 /** Writes a parsed document, bypassing the rules. */
@@ -58,7 +91,7 @@ export async function createRulesUser(options?: UserOptions) {
     await seedDocument(`publicProfiles/${user.id}`, buildPublicProfile(user));
   }
   const claims = user.role === 'moderator' ? { role: user.role } : {};
-  return { ...user, uid: user.id, firestore: getFirestoreAs(user.id, claims) };
+  return { ...user, uid: user.id, ...createRulesClient(user.id, claims) };
 }
 
 export async function createRulesMember(roomId: string, options?: UserOptions) {
