@@ -1,24 +1,11 @@
-import { DAY_MS, type CustomBook, type Room } from '@inkgrove/domain';
+import { DAY_MS, type Room } from '@inkgrove/domain';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { ensureGenreRooms } from '../../functions/src/rooms/ensureGenreRooms';
 import { adminFirestore, readFields, writeDocument } from '../support/admin';
 import { createTestUser, type TestUser } from '../support/createTestUser';
-import { buildBook } from '../support/factories';
-import { addRoomMember } from '../support/rooms';
+import { addRoomMember, writeCustomBook } from '../support/rooms';
 import { waitUntil } from '../support/waitUntil';
-
-async function createCustomBook(overrides: Partial<CustomBook> = {}) {
-  const book = {
-    ...buildBook({ source: 'custom' }),
-    createdBy: 'creator',
-    createdAt: Date.now(),
-    hidden: false,
-    ...overrides,
-  };
-  await writeDocument(`books/${book.id}`, book);
-  return book;
-}
 
 async function createBookRoom(user: TestUser, bookId: string) {
   const { room } = await user.callFunction<{ room: Room }>('createBookRoom', { bookId });
@@ -39,7 +26,7 @@ test("createBookRoom returns a catalog book's room", async () => {
 });
 
 test('two users who create a room at once get the same room', async () => {
-  const book = await createCustomBook();
+  const book = await writeCustomBook();
   const users = await Promise.all([createTestUser(), createTestUser()]);
 
   const [firstRoom, secondRoom] = await Promise.all(
@@ -59,7 +46,7 @@ test('createBookRoom rejects an unknown book', async () => {
 });
 
 test('createBookRoom rejects a suspended user', async () => {
-  const book = await createCustomBook();
+  const book = await writeCustomBook();
   const user = await createTestUser({ suspendedUntil: Date.now() + DAY_MS });
 
   await expect(createBookRoom(user, book.id)).rejects.toMatchObject({
@@ -73,15 +60,15 @@ test('createBookRoom rejects the 31st room of a day', async () => {
     count: 29,
     expiresAt: Date.now() + DAY_MS,
   });
-  await createBookRoom(user, (await createCustomBook()).id);
+  await createBookRoom(user, (await writeCustomBook()).id);
 
-  await expect(createBookRoom(user, (await createCustomBook()).id)).rejects.toMatchObject({
+  await expect(createBookRoom(user, (await writeCustomBook()).id)).rejects.toMatchObject({
     details: { reason: 'room_limit' },
   });
 });
 
 test("a room follows its custom book's title, without the creator's uid", async () => {
-  const book = await createCustomBook();
+  const book = await writeCustomBook();
   const room = await createBookRoom(await createTestUser(), book.id);
 
   await adminFirestore.doc(`books/${book.id}`).update({ title: 'Corrected' });
@@ -96,7 +83,7 @@ test("a room follows its custom book's title, without the creator's uid", async 
 });
 
 test('hiding a custom book deletes its room', async () => {
-  const book = await createCustomBook();
+  const book = await writeCustomBook();
   const room = await createBookRoom(await createTestUser(), book.id);
 
   await adminFirestore.doc(`books/${book.id}`).update({ hidden: true });
@@ -105,7 +92,7 @@ test('hiding a custom book deletes its room', async () => {
 });
 
 test('a room that is created again counts its earlier members', async () => {
-  const book = await createCustomBook();
+  const book = await writeCustomBook();
   const user = await createTestUser();
   await addRoomMember(`book-${book.id}`, user.uid);
 

@@ -5,6 +5,7 @@ import { getMessageCollection, readDocuments } from '../../functions/src/lib/doc
 import { adminFirestore, writeDocument } from './admin';
 import { createTestUser } from './createTestUser';
 import {
+  buildBook,
   buildMessage,
   buildRoom,
   buildRoomMember,
@@ -12,6 +13,18 @@ import {
   type UserOptions,
 } from './factories';
 import { waitUntilStarsEqual } from './users';
+
+/** Stores a custom book directly, for a test of its room. */
+export async function writeCustomBook() {
+  const book = buildBook({ source: 'custom' });
+  await writeDocument(`books/${book.id}`, {
+    ...book,
+    createdBy: 'creator',
+    createdAt: Date.now(),
+    hidden: false,
+  });
+  return book;
+}
 
 export async function createTestRoom(book?: Book, overrides?: Partial<Room>) {
   const room = buildRoom(book, overrides);

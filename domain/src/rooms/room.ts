@@ -21,6 +21,10 @@ export const roomSchema = z.object({
 });
 export type Room = z.infer<typeof roomSchema>;
 
+/** When a room's document or messages last changed. It outlives a deleted room. */
+export const roomChangeSchema = z.object({ roomId: z.string(), changedAt: timestampSchema });
+export type RoomChange = z.infer<typeof roomChangeSchema>;
+
 export const roomMemberSchema = z.object({
   id: z.string(),
   roomId: z.string(),

@@ -8,9 +8,10 @@ import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { firestore } from '../lib/admin';
 import { getCollection, readDocument } from '../lib/documents';
+import { markRoomChanged } from './markRoomChanged';
 
 /** Copies a custom book's edits to its room, and deletes the room of a hidden book. */
-export async function syncBookRoom(bookId: string): Promise<void> {
+async function syncBookRoom(bookId: string): Promise<void> {
   const reference = getCollection('rooms').doc(getBookRoomId(bookId));
   await firestore.runTransaction(async (transaction) => {
     if (!(await transaction.get(reference)).exists) {
@@ -28,6 +29,8 @@ export async function syncBookRoom(bookId: string): Promise<void> {
       transaction.update(reference, { ...createBookRoomFields(bookSchema.parse(book)) });
     }
   });
+  // Also without a room: a retried trigger may have deleted it in its first attempt.
+  await markRoomChanged(reference.id);
 }
 
 export const onRoomBookUpdated = onDocumentUpdated(

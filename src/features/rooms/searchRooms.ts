@@ -5,7 +5,8 @@ import type { Session } from '@/lib/session/Session';
 import { fetchRoomsById, fetchRoomsByPrefix, MAX_ROOM_SEARCH_RESULTS } from './api/rooms';
 
 /** A room, or a catalog book that has none. */
-export type RoomSearchResult = { id: string; room: Room } | { id: string; book: Book };
+export type RoomSearchResult =
+  { id: string; room: Room; isUnread?: boolean } | { id: string; book: Book };
 
 /**
  * `catalogBooks` are the catalog's matches for `queryText`, which bring typo tolerance and ranking.

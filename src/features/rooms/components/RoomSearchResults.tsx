@@ -27,7 +27,7 @@ export function RoomSearchResults({
       query={query}
       renderItem={({ item }) =>
         'room' in item ? (
-          <RoomRow room={item.room} now={now} />
+          <RoomRow room={item.room} isUnread={item.isUnread} now={now} />
         ) : (
           <BookWithoutRoomRow book={item.book} />
         )

@@ -7,10 +7,11 @@ import { fetchBookRoomPage, ROOMS_QUERY_KEY } from '../api/rooms';
 
 const PAGE_SIZE = 10;
 
-export function useActiveBookRooms(): PagedQuery<Room> {
+export function useActiveBookRooms(isEnabled = true): PagedQuery<Room> {
   const session = useSession();
   return usePagedQuery({
     queryKey: [ROOMS_QUERY_KEY, 'active'],
     fetchPage: (cursor) => fetchBookRoomPage(session, PAGE_SIZE, cursor),
+    isEnabled,
   });
 }

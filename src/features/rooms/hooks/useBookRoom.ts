@@ -1,23 +1,32 @@
 import { getBookRoomId, type Room } from '@inkgrove/domain';
 import { useQuery } from '@tanstack/react-query';
 
+import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
+import { useInvalidateOnFocus } from '@/lib/useInvalidateOnFocus';
 
 import { fetchRoomsById, ROOMS_QUERY_KEY } from '../api/rooms';
-import { useRefetchRoomsOnFocus } from './useRefetchRoomsOnFocus';
+
+const BOOK_ROOM_QUERY_KEY = [ROOMS_QUERY_KEY, 'book'];
+
+interface BookRoomQuery {
+  queryKey: string[];
+  queryFn: () => Promise<Room | null>;
+}
 
 /**
- * Returns null when the book has no room, and undefined while that is unknown. This is a one-off
- * read: the SDK would share a listener with the room's screen, which would then start from
- * "not found" for a room that was just created.
+ * This is a one-off read: the SDK would share a listener with the room's screen, which would then
+ * start from "not found" for a room that was just created.
  */
-export function useBookRoom(bookId: string): Room | null | undefined {
-  const session = useSession();
-  useRefetchRoomsOnFocus();
-  const { data } = useQuery({
-    queryKey: [ROOMS_QUERY_KEY, 'book', bookId],
+export function createBookRoomQuery(session: Session, bookId: string): BookRoomQuery {
+  return {
+    queryKey: [...BOOK_ROOM_QUERY_KEY, bookId],
     queryFn: async () => (await fetchRoomsById(session, [getBookRoomId(bookId)]))[0] ?? null,
-    staleTime: 0,
-  });
-  return data;
+  };
+}
+
+/** Returns null when the book has no room, and undefined while that is unknown. */
+export function useBookRoom(bookId: string): Room | null | undefined {
+  useInvalidateOnFocus(BOOK_ROOM_QUERY_KEY);
+  return useQuery(createBookRoomQuery(useSession(), bookId)).data;
 }

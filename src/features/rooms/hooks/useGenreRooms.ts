@@ -6,7 +6,7 @@ import { useSession } from '@/lib/session/useSession';
 import { fetchGenreRooms, ROOMS_QUERY_KEY } from '../api/rooms';
 
 /** Returns the genre rooms as one page, in the order of GENRES. */
-export function useGenreRooms(): PagedQuery<Room> {
+export function useGenreRooms(isEnabled = true): PagedQuery<Room> {
   const session = useSession();
   return usePagedQuery({
     queryKey: [ROOMS_QUERY_KEY, 'genres'],
@@ -17,5 +17,6 @@ export function useGenreRooms(): PagedQuery<Room> {
         nextCursor: null,
       };
     },
+    isEnabled,
   });
 }

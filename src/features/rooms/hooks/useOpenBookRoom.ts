@@ -4,9 +4,10 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { showErrorToast } from '@/components/showErrorToast';
 import { useSession } from '@/lib/session/useSession';
 
-import { createBookRoom, fetchRoomsById, ROOMS_QUERY_KEY } from '../api/rooms';
+import { createBookRoom, ROOMS_QUERY_KEY } from '../api/rooms';
 import { openRoom } from '../openRoom';
 import { getRoomSummaryStore } from '../stores/roomSummaryStore';
+import { createBookRoomQuery } from './useBookRoom';
 
 interface BookRoomOpener {
   /** Creates the book's room unless it exists, and navigates to it. */
@@ -20,8 +21,8 @@ export function useOpenBookRoom(navigateToRoom = openRoom): BookRoomOpener {
   const mutation = useMutation({
     // The read spares an existing room the callable's cold start.
     mutationFn: async (bookId: string) => {
-      const existingRooms = await fetchRoomsById(session, [getBookRoomId(bookId)]);
-      if (existingRooms.length === 0) {
+      const existingRoom = await queryClient.ensureQueryData(createBookRoomQuery(session, bookId));
+      if (existingRoom === null) {
         await createBookRoom(session, bookId);
         await queryClient.invalidateQueries({ queryKey: [ROOMS_QUERY_KEY], refetchType: 'none' });
       }

@@ -11,7 +11,7 @@ import { ROOMS_QUERY_KEY } from '../api/rooms';
 import { type RoomSearchResult, searchRooms } from '../searchRooms';
 import { useJoinedRooms } from './useJoinedRooms';
 
-/** Searches all rooms and the catalog; offline, it searches the joined rooms. */
+/** Searches all rooms and the catalog, joined rooms first; offline, it searches the joined rooms. */
 export function useRoomSearch(queryText: string): PagedListQuery<RoomSearchResult> {
   const session = useSession();
   const isOnline = useIsOnline();
@@ -31,9 +31,19 @@ export function useRoomSearch(queryText: string): PagedListQuery<RoomSearchResul
   });
   const refresh = (): void => void refetch();
 
+  const joinedResults = joinedRooms.map((joinedRoom) => ({
+    id: joinedRoom.room.id,
+    ...joinedRoom,
+  }));
   if (!isOnline) {
-    const matches = joinedRooms.filter(({ room }) => matchesRoomQuery(room, queryText));
-    return { items: matches.map(({ room }) => ({ id: room.id, room })), refresh };
+    return {
+      items: joinedResults.filter(({ room }) => matchesRoomQuery(room, queryText)),
+      refresh,
+    };
   }
-  return { items: data, error, isLoading: isPending, refresh };
+  const items = [
+    ...joinedResults.filter(({ id }) => data.some((result) => result.id === id)),
+    ...data.filter(({ id }) => !joinedResults.some((result) => result.id === id)),
+  ];
+  return { items, error, isLoading: isPending, refresh };
 }

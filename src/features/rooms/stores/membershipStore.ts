@@ -5,14 +5,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { showRollbackToast } from '@/components/showRollbackToast';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
-import { createPersistedStore } from '@/lib/storage/createPersistedStore';
 
-import {
-  createMembership,
-  deleteMembership,
-  fetchMembership,
-  subscribeToMemberships,
-} from '../api/memberships';
+import { createMembership, deleteMembership, fetchMembership } from '../api/memberships';
+import { getMembershipCache, syncMemberships } from './syncMemberships';
 
 /** The time of joining, by room id. */
 type JoinTimes = Record<string, number>;
@@ -21,7 +16,7 @@ type JoinTimes = Record<string, number>;
 const membershipChangeSchema = z.object({ roomId: z.string(), joinedAt: z.number().nullable() });
 type MembershipChange = z.infer<typeof membershipChangeSchema>;
 
-export interface MembershipState {
+interface MembershipState {
   /** Includes queued changes. Null until the device cache or the server has answered. */
   joinTimes: JoinTimes | null;
   error: unknown;
@@ -50,12 +45,7 @@ function createMembershipStore(session: Session): StoreApi<MembershipState> {
     joinRoom,
     leaveRoom: (roomId) => queue.enqueueOperation(roomId, { roomId, joinedAt: null }),
   }));
-  const cache = createPersistedStore(
-    session.storage.cache,
-    'rooms/joinTimes',
-    z.record(z.number()).nullable(),
-    null,
-  );
+  const cache = getMembershipCache(session);
   // Changes do not coalesce: a message queued between a join and a leave needs the membership.
   const queue = session.outbox.registerHandler<MembershipChange>({
     kind: 'room_membership',
@@ -69,7 +59,9 @@ function createMembershipStore(session: Session): StoreApi<MembershipState> {
       return (await fetchMembership(session, roomId)) === null ? 'room_not_found' : 'duplicate';
     },
     onDelivered: (change) =>
-      cache.getState().updateValue((joinTimes) => applyChange(joinTimes, change)),
+      cache
+        .getState()
+        .updateValue((value) => ({ ...value, joinTimes: applyChange(value.joinTimes, change) })),
     onRolledBack: (_change, reason) => showRollbackToast('Your rooms weren’t updated', reason),
   });
 
@@ -86,21 +78,15 @@ function createMembershipStore(session: Session): StoreApi<MembershipState> {
 
   function publishJoinTimes(): void {
     const changes = queue.store.getState().operations.map(({ payload }) => payload);
-    store.setState({ joinTimes: changes.reduce(applyChange, cache.getState().value) });
+    const { isLoaded, value } = cache.getState();
+    if (isLoaded) {
+      store.setState({ joinTimes: changes.reduce(applyChange, value.joinTimes) });
+    }
   }
 
   cache.subscribe(publishJoinTimes);
   queue.store.subscribe(publishJoinTimes);
-  session.onDispose(
-    subscribeToMemberships(session, {
-      onData: (memberships) => {
-        const entries = memberships.map(({ roomId, joinedAt }) => [roomId, joinedAt] as const);
-        cache.getState().updateValue(() => Object.fromEntries(entries));
-        store.setState({ error: null });
-      },
-      onError: (error) => store.setState({ error }),
-    }),
-  );
+  syncMemberships(session, (error) => store.setState({ error }));
   return store;
 }
 
