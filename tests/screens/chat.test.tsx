@@ -1,7 +1,7 @@
 import { type ListEntry, MINUTE_MS } from '@inkgrove/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderRoom, typeMessage } from '../support/chatScreen';
+import { renderRoom, submitMessage, typeMessage } from '../support/chatScreen';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook } from '../support/factories';
 import { createTestListEntry, writeListEntries } from '../support/listEntries';
@@ -12,6 +12,7 @@ import {
   createTestMessage,
   createTestMessages,
   createTestRoom,
+  readStoredMessages,
 } from '../support/rooms';
 import { waitUntil } from '../support/waitUntil';
 
@@ -33,13 +34,25 @@ function expectTextAbsent(pattern: RegExp) {
   ).toBe(0);
 }
 
-test('offline and after a restart, an unread room opens with its cache, its draft and a marked gap', async () => {
+test('opening an unread room clears its mark', async () => {
+  const { roomId, user } = await createMemberInRoom();
+  await createTestMessage(roomId, { body: 'Anyone here?' });
+  await renderApp({ user });
+
+  await pressByLabel(/, New messages, /);
+  await screen.findByText('Anyone here?');
+  await pressByLabel('Back');
+
+  await screen.findByText('Your rooms');
+  await waitUntil(() => expect(screen.queryByText('New messages')).toBeNull());
+});
+
+test('offline and after a restart, a room marks the messages that its cache lacks', async () => {
   const { roomId, user } = await createMemberInRoom();
   await createTestMessage(roomId, { body: 'Anyone here?' });
   const app = await renderApp({ user });
   await pressByLabel(/, New messages, /);
   await screen.findByText('Anyone here?');
-  await typeMessage('A draft');
   await pressByLabel('Back');
   await waitUntil(() => screen.queryByText('New messages') === null);
   await createTestMessage(roomId);
@@ -50,8 +63,44 @@ test('offline and after a restart, an unread room opens with its cache, its draf
   await pressByLabel(/, New messages, /);
 
   expect(await screen.findByText('Anyone here?')).toBeOnTheScreen();
-  expect(await screen.findByDisplayValue('A draft')).toBeOnTheScreen();
   expect(screen.getByText('Newer messages load when you reconnect')).toBeOnTheScreen();
+});
+
+describe('the composer', () => {
+  test('keeps its draft through a restart', async () => {
+    const { roomId, user } = await createMemberInRoom();
+    const app = await renderRoom(user, roomId);
+    await typeMessage('A draft');
+    await screen.findByDisplayValue('A draft');
+
+    await app.restart(`/room/${roomId}`);
+
+    expect(await screen.findByDisplayValue('A draft')).toBeOnTheScreen();
+  });
+
+  test('cannot send 1,001 characters', async () => {
+    const { roomId, user } = await createMemberInRoom();
+    await renderRoom(user, roomId);
+
+    await typeMessage('a'.repeat(1001));
+
+    expect(await screen.findByText('Too long to send: 1,001 / 1,000 characters')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Send')).toBeDisabled();
+  });
+
+  test('sends without the progress after a tap on its label', async () => {
+    const { book, roomId, user } = await createMemberInRoom();
+    await createTestListEntry(user, { book, ...READING_AT_42 });
+    await renderRoom(user, roomId);
+
+    await pressByLabel('At 42%');
+    await screen.findByLabelText('No spoilers');
+    await submitMessage('Nothing about the plot');
+
+    await waitUntil(async () =>
+      expect(await readStoredMessages(roomId)).toMatchObject([{ progressPercent: null }]),
+    );
+  });
 });
 
 test('blocking an author removes their message and its quote', async () => {

@@ -54,11 +54,12 @@ function getMessageReference(session: Session, { roomId, id }: MessageKey): Docu
   return doc(getMessageCollection(session, roomId), id);
 }
 
-/** Listens to the page that precedes `cursor`, or to the latest page when `cursor` is null. */
+/** Listens to the `pageSize` messages that precede `cursor`, or to the latest when `cursor` is null. */
 export function subscribeToMessagePage(
   session: Session,
   roomId: string,
   cursor: Message | null,
+  pageSize: number,
   { onData, onError }: Observer<MessagePage>,
 ): Unsubscribe {
   const pageQuery = query(
@@ -66,14 +67,14 @@ export function subscribeToMessagePage(
     orderBy('sentAt', 'desc'),
     orderBy(documentId(), 'desc'),
     ...(cursor ? [startAfter(Timestamp.fromMillis(cursor.sentAt), cursor.id)] : []),
-    limit(MESSAGE_PAGE_SIZE),
+    limit(pageSize),
   );
   return subscribeToQuery(pageQuery, pageItemSchema, {
     onData: (items, pendingIds) => {
       const messages = items
         .filter((item) => item !== null)
         .filter(({ id, isDeleted }) => isDeleted || !pendingIds.has(id));
-      onData({ messages, pendingIds, isFull: items.length === MESSAGE_PAGE_SIZE });
+      onData({ messages, pendingIds, isFull: items.length === pageSize });
     },
     onError,
   });

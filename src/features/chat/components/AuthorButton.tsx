@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { PressableScale } from '@/components/PressableScale';
+import { triggerHaptic } from '@/components/triggerHaptic';
 import { useOpenProfileIfLinked } from '@/features/auth/hooks/useOpenProfileIfLinked';
 import { reportError } from '@/lib/reportError';
 
@@ -38,7 +39,10 @@ export function AuthorButton({ message, ...viewProps }: AuthorButtonProps): Reac
     <PressableScale
       aria-label={`${message.authorHandle}, level ${message.authorLevel}`}
       onPress={() => void openAuthor(authorId)}
-      onLongPress={() => openAuthorActions(message)}
+      onLongPress={() => {
+        triggerHaptic('medium');
+        openAuthorActions(message);
+      }}
       {...viewProps}
     />
   );

@@ -2,7 +2,7 @@ import { containsContactDetails, messageBodySchema, type Room } from '@inkgrove/
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement, Ref } from 'react';
-import { type TextInput, useWindowDimensions, View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BaseTextInput } from '@/components/BaseTextInput';
@@ -11,6 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { IconText } from '@/components/IconText';
 import { mergeClassNames } from '@/components/mergeClassNames';
 import { showErrorToast } from '@/components/showErrorToast';
+import { useFontScale } from '@/components/useFontScale';
 import { useSession } from '@/lib/session/useSession';
 
 import { confirmContactDetails } from '../confirmContactDetails';
@@ -37,7 +38,7 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
   const session = useSession();
   const { body, replyToId } = useStore(getDraftStore(session, room.id), (state) => state.value);
   const { progressPercent, isFirstTime, toggleSharing } = useProgressSharing(room);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isInline = fontScale <= MAX_INLINE_FONT_SCALE && body.length <= MAX_INLINE_LENGTH;
 
   async function sendDraft(): Promise<void> {

@@ -11,8 +11,8 @@ import { showToast } from '@/components/toasts';
 import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
 
+import { writeMessageTombstone } from '../api/messages';
 import { useSafetyActions } from '../hooks/useSafetyActions';
-import { getHistoryStore } from '../stores/historyStore';
 import type { MessageRowData } from '../timeline/buildTimelineRows';
 import { getMessageText } from '../timeline/getMessageText';
 import { ReactionPicker } from './ReactionPicker';
@@ -40,7 +40,7 @@ async function confirmAndDeleteMessage(session: Session, message: Message): Prom
     isDestructive: true,
   });
   if (isConfirmed) {
-    await getHistoryStore(session, message.roomId).getState().deleteMessage(message.id);
+    await writeMessageTombstone(session, message);
   }
 }
 

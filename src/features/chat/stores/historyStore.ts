@@ -1,4 +1,4 @@
-import { type Message, MESSAGE_TOMBSTONE_FIELDS } from '@inkgrove/domain';
+import type { Message } from '@inkgrove/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getMembershipStore, isRoomJoined } from '@/features/rooms/stores/membershipStore';
@@ -6,7 +6,6 @@ import type { Unsubscribe } from '@/lib/firebase/subscriptions';
 import { runInBackground } from '@/lib/reportError';
 import type { Session } from '@/lib/session/Session';
 
-import { writeMessageTombstone } from '../api/messages';
 import { type HistoryListener, type LiveHistory, listenToHistory } from './listenToHistory';
 import { memoizePerRoom } from './memoizePerRoom';
 import { readCachedHistory, truncateToLatestPage, writeCachedHistory } from './messageCache';
@@ -17,7 +16,6 @@ export interface HistoryState extends LiveHistory {
   loadOlderPage: () => void;
   restartListener: () => void;
   addDeliveredMessage: (message: Message) => Promise<void>;
-  deleteMessage: (messageId: string) => Promise<void>;
   rewriteCache: () => Promise<void>;
 }
 
@@ -37,7 +35,6 @@ function createHistoryStore(session: Session, roomId: string): StoreApi<HistoryS
     loadOlderPage: () => listener?.loadOlderPage(),
     restartListener,
     addDeliveredMessage,
-    deleteMessage,
     rewriteCache,
   }));
 
@@ -80,16 +77,6 @@ function createHistoryStore(session: Session, roomId: string): StoreApi<HistoryS
     if (![...messages, ...deliveredMessages].some(({ id }) => id === message.id)) {
       store.setState({ deliveredMessages: [...deliveredMessages, message] });
     }
-  }
-
-  async function deleteMessage(messageId: string): Promise<void> {
-    await writeMessageTombstone(session, { roomId, id: messageId });
-    // No listener reports a message that newer ones have pushed out of the latest page.
-    store.setState(({ messages }) => ({
-      messages: messages.map((message) =>
-        message.id === messageId ? { ...message, ...MESSAGE_TOMBSTONE_FIELDS } : message,
-      ),
-    }));
   }
 
   async function rewriteCache(): Promise<void> {

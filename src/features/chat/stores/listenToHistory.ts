@@ -5,6 +5,7 @@ import type { Unsubscribe } from '@/lib/firebase/subscriptions';
 import type { Session } from '@/lib/session/Session';
 
 import { MESSAGE_PAGE_SIZE, type MessagePage, subscribeToMessagePage } from '../api/messages';
+import { createOverflowListener } from './createOverflowListener';
 import { mergeMessagePage, overlapsMessages } from './mergeMessagePage';
 import type { MessageHistory } from './messageCache';
 
@@ -25,7 +26,7 @@ export interface HistoryListener {
   stop: () => void;
 }
 
-/** Keeps `target` current with one listener for the latest page and one for each older page. */
+/** Keeps `target` current: its latest page, the messages that leave that page, and each older page. */
 export function listenToHistory(
   session: Session,
   roomId: string,
@@ -33,14 +34,26 @@ export function listenToHistory(
 ): HistoryListener {
   const olderPageUnsubscribes: Unsubscribe[] = [];
   const onError = (error: unknown): void => target.setState({ error });
-  const unsubscribeFromLatestPage = subscribeToMessagePage(session, roomId, null, {
-    onData: applyLatestPage,
+  const overflowListener = createOverflowListener(session, roomId, {
+    onPage: (page, cursor) =>
+      target.setState({ messages: mergeMessagePage(target.getState().messages, page, cursor) }),
     onError,
   });
+  const unsubscribeFromLatestPage = subscribeToMessagePage(
+    session,
+    roomId,
+    null,
+    MESSAGE_PAGE_SIZE,
+    {
+      onData: applyLatestPage,
+      onError,
+    },
+  );
   setOpenPageSize(session, roomId, MESSAGE_PAGE_SIZE);
 
   function stopOlderPages(): void {
     olderPageUnsubscribes.splice(0).forEach((unsubscribe) => unsubscribe());
+    overflowListener.reset();
   }
 
   function mergePage(page: MessagePage, cursor: Message | null): Partial<LiveHistory> {
@@ -58,6 +71,7 @@ export function listenToHistory(
     if (!isContinuation) {
       stopOlderPages();
     }
+    overflowListener.setLatestPage(page.messages);
     target.setState({
       ...(isContinuation
         ? mergePage(page, null)
@@ -75,7 +89,7 @@ export function listenToHistory(
       return;
     }
     target.setState({ isLoadingOlder: true });
-    const unsubscribe = subscribeToMessagePage(session, roomId, cursor, {
+    const unsubscribe = subscribeToMessagePage(session, roomId, cursor, MESSAGE_PAGE_SIZE, {
       onData: (page) => {
         const isLastRequested = olderPageUnsubscribes.at(-1) === unsubscribe;
         target.setState({

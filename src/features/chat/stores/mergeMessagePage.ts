@@ -1,7 +1,7 @@
 import type { Message } from '@inkgrove/domain';
 
 /** Follows the query's order: `sentAt`, then the document id. */
-function isOlder(message: Message, other: Message): boolean {
+export function isOlder(message: Message, other: Message): boolean {
   return message.sentAt === other.sentAt ? message.id < other.id : message.sentAt < other.sentAt;
 }
 
