@@ -34,6 +34,7 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
   eventOnlineUrls: [],
   eventRemovals: [{ where: ['eventId'] }, { where: ['userId'] }],
   events: [
+    { where: ['bookId'] },
     { where: ['hostId'] },
     { where: ['isFinalizationPending'] },
     { where: ['status'], orderBy: ['endsAt'] },
