@@ -5,8 +5,7 @@ import { readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createUniqueId } from '../support/factories';
 import { createTestListEntry, writeListEntries } from '../support/listEntries';
-import { readStars } from '../support/users';
-import { waitUntil } from '../support/waitUntil';
+import { readStars, waitUntilStarsEqual } from '../support/users';
 
 const READ = { status: 'read', percent: 100 } as const;
 
@@ -21,7 +20,7 @@ async function awardVersions(entry: ListEntry, versions: Partial<ListEntry>[]) {
 async function createAwardedEntry(overrides: Partial<ListEntry>, expectedStars: number) {
   const user = await createTestUser();
   const entry = await createTestListEntry(user, overrides);
-  await waitUntil(async () => expect(await readStars(user)).toBe(expectedStars));
+  await waitUntilStarsEqual(user, expectedStars);
   return { user, entry };
 }
 
@@ -30,7 +29,7 @@ test('the trigger awards 1 star for adding and 5 more for finishing', async () =
 
   await writeListEntries([{ ...entry, ...READ }]);
 
-  await waitUntil(async () => expect(await readStars(user)).toBe(6));
+  await waitUntilStarsEqual(user, 6);
 });
 
 test('the trigger awards only the 5 stars for finishing a book imported as reading', async () => {
@@ -38,7 +37,7 @@ test('the trigger awards only the 5 stars for finishing a book imported as readi
 
   await writeListEntries([{ ...entry, ...READ }]);
 
-  await waitUntil(async () => expect(await readStars(user)).toBe(5));
+  await waitUntilStarsEqual(user, 5);
 });
 
 test('removing, re-adding and finishing a book again earns nothing twice', async () => {

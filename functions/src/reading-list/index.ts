@@ -1,1 +1,2 @@
-export { awardStarsOnListEntryWritten } from './awardStarsOnListEntryWritten';
+export { onListedBookUpdated } from './onListedBookUpdated';
+export { onListEntryWritten } from './onListEntryWritten';

@@ -1,0 +1,24 @@
+import { customBookSchema, redactHiddenBook } from '@inkgrove/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
+
+import { firestore } from '../lib/admin';
+import { getCollection, readDocument } from '../lib/documents';
+import { parseListEntry } from '../lib/parseListEntry';
+
+/** Redacts or restores the entry's copy of a custom book, by the book's current state. */
+export function syncEntryBook(entryId: string): Promise<void> {
+  const reference = getCollection('listEntries').doc(entryId);
+  return firestore.runTransaction(async (transaction) => {
+    const entry = parseListEntry(await transaction.get(reference));
+    if (entry === null) {
+      return;
+    }
+    const bookReference = getCollection('books').doc(entry.bookId);
+    const customBook = await readDocument(bookReference, customBookSchema, transaction);
+    const book = customBook && redactHiddenBook(customBook);
+    if (book !== null && !isDeepStrictEqual(book, entry.book)) {
+      transaction.update(reference, { book, syncedAt: FieldValue.serverTimestamp() });
+    }
+  });
+}
