@@ -16,14 +16,33 @@ function buildEdit(overrides: Partial<ListEdit>): ListEdit {
 }
 
 test('mergeListEdits keeps the new entry and the latest value of each field', () => {
-  const earlierEdit = buildEdit({ newEntry: entry, changes: { rating: 3, totalPages: 320 } });
-  const laterEdit = buildEdit({ changes: { rating: 5 }, updatedAt: 3000 });
+  const earlierEdit = buildEdit({ newEntry: entry, changes: { percent: 30, totalPages: 320 } });
+  const laterEdit = buildEdit({ changes: { percent: 50 }, updatedAt: 3000 });
 
   expect(mergeListEdits(earlierEdit, laterEdit)).toEqual({
     bookId: entry.bookId,
     newEntry: entry,
-    changes: { rating: 5, totalPages: 320 },
+    changes: { percent: 50, totalPages: 320 },
     updatedAt: 3000,
+  });
+});
+
+test.each([
+  [{ percent: 30 }, { rating: 5 }],
+  [{ review: 'Slow start.' }, { percent: 30 }],
+])('mergeListEdits does not merge %j with %j', (earlierChanges, laterChanges) => {
+  expect(
+    mergeListEdits(buildEdit({ changes: earlierChanges }), buildEdit({ changes: laterChanges })),
+  ).toBeNull();
+});
+
+test('mergeListEdits merges two review edits', () => {
+  const earlierEdit = buildEdit({ changes: { review: 'She did it.' } });
+  const laterEdit = buildEdit({ changes: { hasSpoilers: true } });
+
+  expect(mergeListEdits(earlierEdit, laterEdit)?.changes).toEqual({
+    review: 'She did it.',
+    hasSpoilers: true,
   });
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type ListEntry, listEntryChangesSchema, listEntrySchema } from './listEntry';
+import { type ListEntry, listEntryChangesSchema, listEntrySchema, reviewSchema } from './listEntry';
 
 /** One queued write to a list entry. */
 export const listEditSchema = z.object({
@@ -12,7 +12,15 @@ export const listEditSchema = z.object({
 });
 export type ListEdit = z.infer<typeof listEditSchema>;
 
-export function mergeListEdits(earlierEdit: ListEdit, laterEdit: ListEdit): ListEdit {
+function isReviewEdit({ newEntry, changes }: ListEdit): boolean {
+  return newEntry === null && Object.keys(changes).every((field) => field in reviewSchema.shape);
+}
+
+/** Returns null when only one edit is a review, whose rejection must not roll back the other. */
+export function mergeListEdits(earlierEdit: ListEdit, laterEdit: ListEdit): ListEdit | null {
+  if (isReviewEdit(earlierEdit) !== isReviewEdit(laterEdit)) {
+    return null;
+  }
   return {
     ...laterEdit,
     newEntry: earlierEdit.newEntry ?? laterEdit.newEntry,
