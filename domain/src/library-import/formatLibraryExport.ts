@@ -1,11 +1,17 @@
 import Papa from 'papaparse';
 
+import { getBookTextKeys } from '../reading-list/getBookTextKeys';
 import type { ListEntry, ReadingDates } from '../reading-list/listEntry';
-import { forEachInSlices } from '../search/forEachInSlices';
+import { sortListEntries } from '../reading-list/sortListEntries';
+import { forEachInSlices, yieldToEventLoop } from '../search/forEachInSlices';
 import { type Column, COLUMN_HEADERS, COLUMNS } from './columns';
-import { getShelf, SHELF_LABELS } from './importedEntry';
+import { getShelf, SHELF_LABELS } from '../reading-list/shelf';
 import { UNKNOWN_DATE } from './splitDateRanges';
 import { escapeSpreadsheetText } from './spreadsheetText';
+
+/** The rows that are formatted and joined in one task. */
+const PAGE_SIZE = 250;
+const LINE_BREAK = '\r\n';
 
 function formatFlag(isSet: boolean): string {
   return isSet ? 'true' : '';
@@ -49,20 +55,19 @@ function formatEntryLine(entry: ListEntry): string {
   return formatLine((column) => cells[column]);
 }
 
-function joinEntryLines(entryLines: string[]): string {
-  const headerLine = formatLine((column) => COLUMN_HEADERS[column][0]);
+/** Returns a CSV, ordered by title, that `parseLibraryExport` reads back without loss. */
+export async function formatLibraryExport(entries: readonly ListEntry[]): Promise<string> {
+  // Caches the sort keys, which take longer to compute than to sort.
+  await forEachInSlices(entries, ({ book }) => getBookTextKeys(book));
+  await yieldToEventLoop();
+  const sortedEntries = sortListEntries(entries, 'title');
+
+  const pages = [formatLine((column) => COLUMN_HEADERS[column][0])];
+  for (let startIndex = 0; startIndex < sortedEntries.length; startIndex += PAGE_SIZE) {
+    await yieldToEventLoop();
+    const pageEntries = sortedEntries.slice(startIndex, startIndex + PAGE_SIZE);
+    pages.push(pageEntries.map(formatEntryLine).join(LINE_BREAK));
+  }
   // Excel reads a file as UTF-8 only when it starts with the byte order mark.
-  return Papa.BYTE_ORDER_MARK + [headerLine, ...entryLines].join('\r\n');
-}
-
-/** Returns a CSV that `parseLibraryExport` reads back without loss. */
-export function formatLibraryExport(entries: readonly ListEntry[]): string {
-  return joinEntryLines(entries.map(formatEntryLine));
-}
-
-/** `formatLibraryExport` for a screen: it yields to the event loop between rows. */
-export async function formatLibraryExportInSlices(entries: readonly ListEntry[]): Promise<string> {
-  const entryLines: string[] = [];
-  await forEachInSlices(entries, (entry) => entryLines.push(formatEntryLine(entry)));
-  return joinEntryLines(entryLines);
+  return Papa.BYTE_ORDER_MARK + pages.join(LINE_BREAK);
 }

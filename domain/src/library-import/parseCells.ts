@@ -47,6 +47,7 @@ export function parseIntegerCell(
     return null;
   }
   const digits = cell
+    .normalize('NFKC')
     .trim()
     .replace(/[.,]0{1,2}$/, '')
     .replace(/[\s.,'’](?=\d{3}$)/, '');
@@ -61,20 +62,24 @@ export function parseIntegerCell(
 
 /** Returns null for an empty cell and for 0, which is how Goodreads writes "not rated". */
 export function parseRatingCell(cell: string): number | null {
-  const rating = Number(cell.replace(',', '.'));
+  const rating = Number(cell.normalize('NFKC').replace(',', '.'));
   if (!(rating >= 0 && rating <= MAX_RATING)) {
     throw new LibraryRowError(`rating ${quoteCell(cell)} is not a number from 0 to ${MAX_RATING}`);
   }
   return rating === 0 ? null : rating;
 }
 
-/** Any text but a form of "no" is true, so that an unfamiliar spelling never uncovers a spoiler. */
+/** Any text but a form of "no" is true, so that an unfamiliar spelling never reveals a spoiler. */
 export function parseFlagCell(cell: string): boolean {
   return !/^(|0|n|no|f|false)$/i.test(cell.trim());
 }
 
+/** A control character counts as whitespace: it is invisible, but would prevent a catalog match. */
 export function collapseWhitespace(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 function decodeEntity(entity: string, name: string): string {

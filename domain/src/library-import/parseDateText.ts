@@ -3,7 +3,7 @@ import { DAY_MS } from '../durations';
 export type DateOrder = 'day_first' | 'month_first';
 
 /** A date's YYYY-MM-DD value under each order; null where that order gives no calendar date. */
-export type DateCandidates = Record<DateOrder, string | null>;
+type DateCandidates = Record<DateOrder, string | null>;
 
 const MONTH_PREFIXES = [
   'jan',
@@ -69,6 +69,7 @@ function createCandidates(date: string | null): DateCandidates {
 /** A year or month without a day gives its first day. A time of day is ignored. */
 export function parseDateText(dateText: string): DateCandidates {
   const text = dateText
+    .normalize('NFKC')
     .trim()
     .toLowerCase()
     .replace(TIME_SUFFIX, '')

@@ -108,16 +108,41 @@ describe('files saved by a spreadsheet', () => {
     '2024/3/14 0:00',
     '20240314',
     '45365',
+    '２０２４／３／１４',
   ])('the date %s is 14 March 2024', (dateText) => {
     expect(parseEntry({ 'Date Read': dateText })?.finishedAt).toBe('2024-03-14');
   });
 
-  test('a rating can have a decimal comma', () => {
-    expect(parseEntry({ 'My Rating': '4,25' })?.rating).toBe(4.25);
+  test.each(['4,25', '４．２５'])('the rating %s is 4.25', (cell) => {
+    expect(parseEntry({ 'My Rating': cell })?.rating).toBe(4.25);
   });
 
-  test.each(['1,216', '1.216', '1 216', '1216.0'])('the page count %s is 1216', (cell) => {
-    expect(parseEntry({ 'Number of Pages': cell })?.totalPages).toBe(1216);
+  test('a control character after a title does not keep its series suffix', () => {
+    expect(parseEntry({ Title: 'Dune (Dune, #1)\u0000' })?.title).toBe('Dune');
+  });
+
+  test.each(['1,216', '1.216', '1 216', '1216.0', '１２１６'])(
+    'the page count %s is 1216',
+    (cell) => {
+      expect(parseEntry({ 'Number of Pages': cell })?.totalPages).toBe(1216);
+    },
+  );
+});
+
+describe('an Inkgrove export that a spreadsheet changed', () => {
+  const bookCells = {
+    'Inkgrove Book Id': '0b0e7a52-6f1c-4d0a-9c57-3a1f5d2e8b44',
+    'Inkgrove Book Source': 'catalog',
+  };
+
+  test('a review of only spaces is no review', () => {
+    expect(parseEntry({ ...bookCells, 'My Review': ' ' })?.review).toBeNull();
+  });
+
+  test('the book source can have another case', () => {
+    const entry = parseEntry({ ...bookCells, 'Inkgrove Book Source': 'Catalog' });
+
+    expect(entry?.exportedBook?.source).toBe('catalog');
   });
 });
 
@@ -222,6 +247,15 @@ describe('invalid input', () => {
     expect(parseLibraryExport(text).rejectedRows[0]?.lineNumber).toBe(5);
   });
 
+  test('a line number is right after 1,000 rows with line breaks', () => {
+    const validRows = Array.from({ length: 1000 }, () => ({ 'My Review': 'one\n"two"' }));
+
+    const { entries, rejectedRows } = parseLibraryExport(createFile(...validRows, { Title: '' }));
+
+    expect(entries).toHaveLength(1000);
+    expect(rejectedRows).toMatchObject([{ lineNumber: 2002 }]);
+  });
+
   test.each([
     ['', 'This file is empty.'],
     ['PK\u0003\u0004 workbook.xml', 'This file has no row of column names.'],
@@ -231,11 +265,11 @@ describe('invalid input', () => {
       'Title,Author,Exclusive Shelf\n"Emma,Jane Austen,read\nDune,Frank Herbert,read',
       'Line 2 has a quotation mark that isn’t closed.',
     ],
-  ])('the file %j is refused with its cause', (text, expectedMessage) => {
+  ])('the file %j is rejected with its cause', (text, expectedMessage) => {
     expect(() => parseLibraryExport(text)).toThrow(expectedMessage);
   });
 
-  test('a file with more books than a list holds is refused', () => {
+  test('a file with more books than a list holds is rejected', () => {
     expect(() => parseLibraryExport(generateGoodreadsFile(20_001))).toThrow(
       'This file has 20,001 books. A list holds up to 20,000.',
     );

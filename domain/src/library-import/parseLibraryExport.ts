@@ -1,11 +1,12 @@
 import { forEachInSlices } from '../search/forEachInSlices';
-import type { ImportedEntry, RejectedRow, Shelf } from './importedEntry';
+import type { Shelf } from '../reading-list/shelf';
+import type { ImportedEntry, RejectedRow } from './importedEntry';
 import { LibraryRowError } from './importErrors';
+import { iterateLibraryRows, type LibraryRow } from './iterateLibraryRows';
 import { collapseWhitespace } from './parseCells';
 import { type DateOrder, parseDateText } from './parseDateText';
 import { parseLibraryRow } from './parseLibraryRow';
 import { listDateTexts } from './parseRowDates';
-import { type LibraryRow, readLibraryRows } from './readLibraryRows';
 import { findStandardShelf, proposeShelf } from './shelves';
 
 export interface LibraryParseOptions {
@@ -106,7 +107,7 @@ function createLibraryParser(options: LibraryParseOptions): LibraryParser {
 
 /** Parses a Goodreads, StoryGraph or Inkgrove CSV. Throws LibraryFileError for an unusable file. */
 export function parseLibraryExport(text: string, options: LibraryParseOptions = {}): LibraryExport {
-  const rows = readLibraryRows(text);
+  const rows = [...iterateLibraryRows(text)];
   const parser = createLibraryParser(options);
   rows.forEach(parser.inspectDates);
   rows.forEach(parser.parseRow);
@@ -118,7 +119,8 @@ export async function parseLibraryExportInSlices(
   text: string,
   options: LibraryParseOptions,
 ): Promise<LibraryExport> {
-  const rows = readLibraryRows(text);
+  const rows: LibraryRow[] = [];
+  await forEachInSlices(iterateLibraryRows(text), (row) => rows.push(row));
   const parser = createLibraryParser(options);
   await forEachInSlices(rows, parser.inspectDates);
   await forEachInSlices(rows, parser.parseRow);

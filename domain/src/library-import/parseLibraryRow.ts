@@ -7,8 +7,10 @@ import {
 } from '../books/book';
 import { MAX_REVIEW_LENGTH } from '../reading-list/listEntry';
 import { normalizeSearchText } from '../search/normalizeSearchText';
-import { getShelfFields, type ImportedEntry, type Shelf } from './importedEntry';
+import { getShelfFields, type Shelf } from '../reading-list/shelf';
+import type { ImportedEntry } from './importedEntry';
 import { LibraryRowError } from './importErrors';
+import type { LibraryRow } from './iterateLibraryRows';
 import {
   collapseWhitespace,
   convertReviewHtml,
@@ -20,7 +22,6 @@ import {
 } from './parseCells';
 import type { DateOrder } from './parseDateText';
 import { parseRowDates } from './parseRowDates';
-import type { LibraryRow } from './readLibraryRows';
 import { unescapeSpreadsheetText } from './spreadsheetText';
 
 const MAX_ABSOLUTE_YEAR = 9999;
@@ -38,7 +39,7 @@ function readOwnTexts({ getCell }: LibraryRow): RowTexts {
     title: unescapeSpreadsheetText(getCell('title').trim()),
     author: unescapeSpreadsheetText(getCell('author').trim()),
     volumeNumber: null,
-    review: unescapeSpreadsheetText(getCell('review')),
+    review: unescapeSpreadsheetText(getCell('review').trim()),
     hasSpoilers: parseFlagCell(getCell('hasSpoilers')),
   };
 }
@@ -71,8 +72,8 @@ function parseExportedBook(
   const { data } = exportedBookSchema.safeParse({
     ...fields,
     id: getCell('bookId').trim(),
-    source: getCell('bookSource').trim(),
-    genre: getCell('genre').trim() || null,
+    source: getCell('bookSource').trim().toLowerCase(),
+    genre: getCell('genre').trim().toLowerCase() || null,
     totalPages: parsePageCount(getCell('bookPages')),
     hasCover: parseFlagCell(getCell('hasCover')),
   });

@@ -1,9 +1,10 @@
 import { MAX_PREVIOUS_READS, type ReadingDates } from '../reading-list/listEntry';
-import type { ImportedEntry, Shelf } from './importedEntry';
+import type { Shelf } from '../reading-list/shelf';
+import type { ImportedEntry } from './importedEntry';
 import { LibraryRowError } from './importErrors';
+import type { LibraryRow } from './iterateLibraryRows';
 import { quoteCell } from './parseCells';
 import { type DateOrder, parseDateText } from './parseDateText';
-import type { LibraryRow } from './readLibraryRows';
 import { splitDateRanges } from './splitDateRanges';
 
 const ISO_INSTANT = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;

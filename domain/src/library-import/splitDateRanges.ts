@@ -4,7 +4,7 @@ import { isDateText } from './parseDateText';
 export const UNKNOWN_DATE = 'unknown';
 
 /** An empty string is a missing date. */
-export interface DateRangeText {
+interface DateRangeText {
   start: string;
   end: string;
 }

@@ -73,6 +73,11 @@ export const listEntryChangesSchema = listEntrySchema
   .partial();
 export type ListEntryChanges = z.infer<typeof listEntryChangesSchema>;
 
+/** A suspended user cannot write an entry that gains either. */
+export function hasRatingOrReview({ rating, review }: Review): boolean {
+  return rating !== null || review !== null;
+}
+
 export function getListEntryId(userId: string, bookId: string): string {
   return `${userId}_${bookId}`;
 }

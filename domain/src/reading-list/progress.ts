@@ -2,7 +2,7 @@ import type { ListEntry, ListEntryChanges } from './listEntry';
 
 export type ProgressUnit = 'pages' | 'percent';
 
-export interface Progress {
+interface Progress {
   unit: ProgressUnit;
   value: number;
 }

@@ -1,29 +1,29 @@
 import { getBookTextKeys } from './getBookTextKeys';
 import type { ListEntry } from './listEntry';
 
-export type ListSortOrder = 'recent' | 'title' | 'author' | 'length' | 'rating';
+export const LIST_SORT_ORDERS = ['recent', 'title', 'author', 'length', 'rating'] as const;
+export type ListSortOrder = (typeof LIST_SORT_ORDERS)[number];
 
-type Comparator = (first: ListEntry, second: ListEntry) => number;
+type SortKey = string | number;
 
-function compareStrings(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
+/** Orders numbers by value and strings by code unit, both ascending. */
+function compareSortKeys(first: SortKey, second: SortKey): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
 }
 
-function getActivityTime(entry: ListEntry): number {
-  return entry.status === 'reading' ? entry.updatedAt : entry.addedAt;
-}
-
-const COMPARATORS: Record<ListSortOrder, Comparator> = {
-  recent: (first, second) =>
-    compareStrings(second.finishedAt ?? '', first.finishedAt ?? '') ||
-    getActivityTime(second) - getActivityTime(first),
-  title: (first, second) =>
-    compareStrings(getBookTextKeys(first.book).titleKey, getBookTextKeys(second.book).titleKey),
-  author: (first, second) =>
-    compareStrings(getBookTextKeys(first.book).authorKey, getBookTextKeys(second.book).authorKey),
-  length: (first, second) =>
-    (first.totalPages ?? Number.MAX_SAFE_INTEGER) - (second.totalPages ?? Number.MAX_SAFE_INTEGER),
-  rating: (first, second) => (second.rating ?? 0) - (first.rating ?? 0),
+/** A key, and a second one for the entries that share it. */
+const KEY_GETTERS: Record<ListSortOrder, (entry: ListEntry) => [SortKey, SortKey]> = {
+  recent: ({ finishedAt, status, updatedAt, addedAt }) => [
+    finishedAt === null ? Infinity : -Date.parse(finishedAt),
+    status === 'reading' ? -updatedAt : -addedAt,
+  ],
+  title: ({ book }) => [getBookTextKeys(book).titleKey, 0],
+  author: ({ book }) => [getBookTextKeys(book).authorKey, 0],
+  length: ({ totalPages }) => [totalPages ?? Infinity, 0],
+  rating: ({ rating }) => [-(rating ?? 0), 0],
 };
 
 /**
@@ -34,8 +34,14 @@ export function sortListEntries(
   entries: readonly ListEntry[],
   sortOrder: ListSortOrder,
 ): ListEntry[] {
-  const compare = COMPARATORS[sortOrder];
-  return [...entries].sort(
-    (first, second) => compare(first, second) || compareStrings(first.bookId, second.bookId),
-  );
+  const getKeys = KEY_GETTERS[sortOrder];
+  return entries
+    .map((entry) => ({ entry, keys: getKeys(entry) }))
+    .sort(
+      (first, second) =>
+        compareSortKeys(first.keys[0], second.keys[0]) ||
+        compareSortKeys(first.keys[1], second.keys[1]) ||
+        compareSortKeys(first.entry.bookId, second.entry.bookId),
+    )
+    .map(({ entry }) => entry);
 }

@@ -3,10 +3,10 @@ import {
   groupListEntries,
   type ListEntry,
   listEntrySchema,
-  type ListGroup,
   type ListSortOrder,
   type ListStatus,
   searchListEntries,
+  type Shelf,
   sortListEntries,
 } from '@inkgrove/domain';
 import { z } from 'zod';
@@ -26,7 +26,7 @@ export const listSectionsSchema = z.object({
 export type ListSections = z.infer<typeof listSectionsSchema>;
 
 export function mapGroups<Value>(
-  groups: Record<ListGroup, Value>,
+  groups: Record<Shelf, Value>,
   mapGroup: (value: Value) => ListSection,
 ): ListSections {
   return {
@@ -41,10 +41,16 @@ function createSection(entries: readonly ListEntry[]): ListSection {
   return { count: entries.length, entries };
 }
 
+/** Reading starts with the last edited entry in every order, for the "Reading now" card. */
 export function createListSections(entries: ListEntry[], sortOrder: ListSortOrder): ListSections {
-  return mapGroups(groupListEntries(entries), (group) =>
+  const groups = groupListEntries(entries);
+  const [latestEntry, ...otherEntries] = sortListEntries(groups.reading, 'recent');
+  const sections = mapGroups({ ...groups, reading: otherEntries }, (group) =>
     createSection(sortListEntries(group, sortOrder)),
   );
+  return latestEntry === undefined
+    ? sections
+    : { ...sections, reading: createSection([latestEntry, ...sections.reading.entries]) };
 }
 
 export function searchListSections(sections: ListSections, query: string): ListSections {

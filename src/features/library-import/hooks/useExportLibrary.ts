@@ -1,4 +1,4 @@
-import { formatLibraryExportInSlices, formatLocalDate, sortListEntries } from '@inkgrove/domain';
+import { formatLibraryExport, formatLocalDate } from '@inkgrove/domain';
 
 import { showErrorToast } from '@/components/showErrorToast';
 import { showToast } from '@/components/toasts';
@@ -25,7 +25,7 @@ export function useExportLibrary(): () => void {
       return;
     }
     const name = `inkgrove-library-${formatLocalDate(session.clock.getTime())}.csv`;
-    formatLibraryExportInSlices(sortListEntries(entries, 'title'))
+    formatLibraryExport(entries)
       .then((text) => files.shareFile({ name, mimeType: 'text/csv', text }))
       .catch(showErrorToast);
   };

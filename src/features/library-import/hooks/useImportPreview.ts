@@ -13,7 +13,7 @@ import { useSession } from '@/lib/session/useSession';
 
 import type { LibraryFile } from '../pickLibraryFile';
 
-export type ImportPreview = LibraryExport & ImportPlan;
+type ImportPreview = LibraryExport & ImportPlan;
 
 /** Waits for `catalog` and for the whole list, since both decide what each row becomes. */
 export function useImportPreview(

@@ -1,11 +1,10 @@
-import Papa from 'papaparse';
-
 import { MAX_LIST_ENTRIES } from '../reading-list/listEntry';
 import { type Column, COLUMN_HEADERS, COLUMNS } from './columns';
 import { LibraryFileError } from './importErrors';
+import { iterateCsvRows } from './iterateCsvRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_ROWS_BEFORE_HEADER = 50;
+const MAX_HEADER_LINE_NUMBER = 50;
 const REQUIRED_COLUMNS: Column[] = ['title', 'author', 'shelf'];
 
 export interface LibraryRow {
@@ -19,7 +18,7 @@ export interface LibraryRow {
 
 interface Header {
   delimiter: string;
-  rowIndex: number;
+  lineNumber: number;
   cells: string[];
   indexesByColumn: Map<Column, number>;
 }
@@ -40,20 +39,23 @@ function mapColumns(cells: string[]): Map<Column, number> {
   );
 }
 
+function listHeaderCandidates(text: string, delimiter: string): Header[] {
+  const candidates: Header[] = [];
+  for (const { lineNumber, cells } of iterateCsvRows(text, delimiter)) {
+    if (lineNumber > MAX_HEADER_LINE_NUMBER) {
+      break;
+    }
+    candidates.push({ delimiter, lineNumber, cells, indexesByColumn: mapColumns(cells) });
+  }
+  return candidates;
+}
+
 /** Returns the row, under any delimiter, that names the most columns. */
 function findHeader(text: string): Header {
-  const [header] = DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(text, { delimiter, preview: MAX_ROWS_BEFORE_HEADER }).data.map(
-      (cells, rowIndex): Header => ({
-        delimiter,
-        rowIndex,
-        cells,
-        indexesByColumn: mapColumns(cells),
-      }),
-    ),
-  ).sort(
+  const [header] = DELIMITERS.flatMap((delimiter) => listHeaderCandidates(text, delimiter)).sort(
     (first, second) =>
-      second.indexesByColumn.size - first.indexesByColumn.size || first.rowIndex - second.rowIndex,
+      second.indexesByColumn.size - first.indexesByColumn.size ||
+      first.lineNumber - second.lineNumber,
   );
 
   if (header === undefined || header.indexesByColumn.size === 0) {
@@ -69,57 +71,44 @@ function findHeader(text: string): Header {
   return header;
 }
 
-function calculateLineNumbers(rows: string[][]): number[] {
-  let nextLineNumber = 1;
-  return rows.map((cells) => {
-    const lineNumber = nextLineNumber;
-    nextLineNumber += cells.join('').split('\n').length;
-    return lineNumber;
-  });
-}
-
 function hasText(cells: string[]): boolean {
   return cells.some((cell) => cell.trim() !== '');
 }
 
-/** Returns the rows below the header, without empty rows and repeats of the header. */
-export function readLibraryRows(fileText: string): LibraryRow[] {
-  const text = fileText.replace(/\r\n?/g, '\n');
+function requireImportableRowCount(rowCount: number): void {
+  if (rowCount === 0) {
+    throw new LibraryFileError('This file has column names but no books.');
+  }
+  if (rowCount > MAX_LIST_ENTRIES) {
+    throw new LibraryFileError(
+      `This file has ${rowCount.toLocaleString('en-US')} books. A list holds up to ${MAX_LIST_ENTRIES.toLocaleString('en-US')}.`,
+    );
+  }
+}
+
+/** Yields the rows below the header, without empty rows and repeats of the header. */
+export function* iterateLibraryRows(fileText: string): Generator<LibraryRow> {
+  const text = fileText.replace(/\uFEFF/g, '').replace(/\r\n?/g, '\n');
   if (text.trim() === '') {
     throw new LibraryFileError('This file is empty.');
   }
   const header = findHeader(text);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
-  const lineNumbers = calculateLineNumbers(data);
+  let rowCount = 0;
 
-  // A stray quote joins the rows after it into one cell, so none of them can be trusted.
-  const quoteError = errors.find(({ type }) => type === 'Quotes');
-  if (quoteError !== undefined) {
-    throw new LibraryFileError(
-      `Line ${lineNumbers[quoteError.row ?? 0] ?? 1} has a quotation mark that isn’t closed.`,
-    );
-  }
-
-  const rows = data.flatMap((cells, rowIndex): LibraryRow[] => {
-    const isHeader = cells.every((cell, index) => cell === header.cells[index]);
-    if (rowIndex < header.rowIndex || isHeader || !hasText(cells)) {
-      return [];
+  for (const { lineNumber, cells, hasQuoteError } of iterateCsvRows(text, header.delimiter)) {
+    // A stray quote joins the rows after it into one cell, so none of them can be trusted.
+    if (hasQuoteError) {
+      throw new LibraryFileError(`Line ${lineNumber} has a quotation mark that isn’t closed.`);
     }
-    return [
-      {
-        lineNumber: lineNumbers[rowIndex] ?? 1,
+    const isHeader = cells.every((cell, index) => cell === header.cells[index]);
+    if (lineNumber > header.lineNumber && !isHeader && hasText(cells)) {
+      rowCount += 1;
+      yield {
+        lineNumber,
         hasExtraCells: hasText(cells.slice(header.cells.length)),
         getCell: (column) => cells[header.indexesByColumn.get(column) ?? -1] ?? '',
-      },
-    ];
-  });
-  if (rows.length === 0) {
-    throw new LibraryFileError('This file has column names but no books.');
+      };
+    }
   }
-  if (rows.length > MAX_LIST_ENTRIES) {
-    throw new LibraryFileError(
-      `This file has ${rows.length.toLocaleString('en-US')} books. A list holds up to ${MAX_LIST_ENTRIES.toLocaleString('en-US')}.`,
-    );
-  }
-  return rows;
+  requireImportableRowCount(rowCount);
 }
