@@ -11,7 +11,10 @@ import { createTestListEntry, readListEntry, writeListEntries } from '../support
 import { openTestDevice, type TestDevice } from '../support/openTestDevice';
 import { waitUntil } from '../support/waitUntil';
 
-afterEach(dismissAllToasts);
+afterEach(() => {
+  dismissAllToasts();
+  jest.restoreAllMocks();
+});
 
 /** Returns a device that has synced the user's list and then lost its connection. */
 async function openOfflineDevice(user: { uid: string }) {
@@ -26,13 +29,17 @@ function reconnectDevice(device: TestDevice) {
   return waitUntilListSynced(device);
 }
 
+function readFirstListState(device: TestDevice) {
+  return new Promise<ReadingListState>((resolve) =>
+    getReadingListStore(device.session).subscribe(resolve),
+  );
+}
+
 function setPage(device: TestDevice, bookId: string, value: number) {
   return getListState(device).editEntry(bookId, (entry, today) =>
     changeProgress(entry, { unit: 'pages', value }, today),
   );
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test('an offline edit survives a restart and reaches the server', async () => {
   const user = await createTestUser();
@@ -114,6 +121,18 @@ test('a rejected edit rolls back with its reason', async () => {
   });
 });
 
+test('a rejected review does not roll back a queued progress edit', async () => {
+  const user = await createTestUser({ suspendedUntil: Date.now() + DAY_MS });
+  const { bookId } = await createTestListEntry(user);
+  const device = await openOfflineDevice(user);
+  await setPage(device, bookId, 150);
+  await getListState(device).editEntry(bookId, () => ({ review: 'Unpublishable.' }));
+
+  await reconnectDevice(device);
+
+  expect(await readListEntry(user, bookId)).toMatchObject({ currentPage: 150, review: null });
+});
+
 test.each([
   ['ahead', DAY_MS],
   ['behind', -DAY_MS],
@@ -179,13 +198,28 @@ test('a cold start offline has the counts and first rows before the whole list',
   const device = await openOfflineDevice(user);
   await device.restart();
 
-  const firstState = await new Promise<ReadingListState>((resolve) =>
-    getReadingListStore(device.session).subscribe(resolve),
-  );
+  const firstState = await readFirstListState(device);
 
   expect(firstState).toMatchObject({
     isLoaded: false,
     preview: { sections: { read: { count: 9 } } },
   });
   expect(firstState.preview?.sections.read.entries).toHaveLength(8);
+});
+
+test('the sort order survives a restart and orders the preview', async () => {
+  const user = await createTestUser();
+  await createTestListEntry(user, { book: buildBook({ title: 'Beloved' }), addedAt: 1 });
+  await createTestListEntry(user, { book: buildBook({ title: 'Kindred' }), addedAt: 2 });
+  const device = await openOfflineDevice(user);
+
+  getListState(device).selectSortOrder('title');
+  await device.restart();
+
+  const { sortOrder, preview } = await readFirstListState(device);
+  expect(sortOrder).toBe('title');
+  expect(preview?.sections.want.entries).toMatchObject([
+    { book: { title: 'Beloved' } },
+    { book: { title: 'Kindred' } },
+  ]);
 });

@@ -1,15 +1,18 @@
 import {
+  AppError,
   applyListEdit,
   type Book,
   createAddEdit,
   createChangeEdit,
   formatLocalDate,
+  LIST_SORT_ORDERS,
   type ListEntry,
   type ListEntryChanges,
+  type ListSortOrder,
   type ListStatus,
-  AppError,
   MAX_LIST_ENTRIES,
 } from '@inkgrove/domain';
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { runInBackground } from '@/lib/reportError';
@@ -20,6 +23,8 @@ import { createListCache } from './sync/createListCache';
 import { createListEditHandler } from './sync/createListEditHandler';
 import { createPreviewWriter, type ListPreview, readListPreview } from './sync/listPreview';
 import { type ListSync, startListSync, type SyncStatus } from './sync/startListSync';
+
+const SORT_ORDER_KEY = 'list/sortOrder';
 
 /** `today` is the reader's local date, as YYYY-MM-DD. */
 export type EntryEditor = (entry: ListEntry, today: string) => ListEntryChanges;
@@ -37,6 +42,9 @@ export interface ReadingListState extends SyncStatus {
   /** The segment of My List that the reader chose or last added a book to. */
   selectedStatus: ListStatus | null;
   selectStatus: (status: ListStatus) => void;
+  /** Stored on the device. */
+  sortOrder: ListSortOrder;
+  selectSortOrder: (sortOrder: ListSortOrder) => void;
   /** Does nothing for a book that is on the list. */
   addBook: (book: Book, status?: ListStatus) => Promise<void>;
   editEntry: (bookId: string, getChanges: EntryEditor) => Promise<void>;
@@ -56,6 +64,8 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     preview: null,
     selectedStatus: null,
     selectStatus: (selectedStatus) => setState({ selectedStatus }),
+    sortOrder: 'recent',
+    selectSortOrder,
     addBook,
     editEntry,
     removeEntry: (bookId) => editEntry(bookId, () => ({ deletedAt: session.clock.getTime() })),
@@ -63,7 +73,7 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     restartSync: async () => (await loading).restartListener(),
   }));
   const cache = createListCache(session.storage.cache, publishEntries);
-  const schedulePreviewWrite = createPreviewWriter(session, () => store.getState().entries);
+  const schedulePreviewWrite = createPreviewWriter(session, store.getState);
   const queue = session.outbox.registerHandler(
     createListEditHandler(session, { cache, waitUntilLoaded: () => loading }),
   );
@@ -86,11 +96,23 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
   }
 
   async function loadList(): Promise<ListSync> {
-    store.setState({ preview: await readListPreview(session) });
+    const [preview, sortOrder] = await Promise.all([
+      readListPreview(session),
+      session.storage.data.read(SORT_ORDER_KEY, z.enum(LIST_SORT_ORDERS)),
+    ]);
+    store.setState({ preview, sortOrder: sortOrder ?? 'recent' });
     await cache.loadEntries();
     queue.store.subscribe(publishEntries);
     publishEntries();
     return startListSync(session, cache, store.setState);
+  }
+
+  function selectSortOrder(sortOrder: ListSortOrder): void {
+    store.setState({ sortOrder });
+    runInBackground('writeSortOrder', session.storage.data.write(SORT_ORDER_KEY, sortOrder));
+    if (store.getState().isLoaded) {
+      schedulePreviewWrite();
+    }
   }
 
   async function addBook(book: Book, status: ListStatus = 'want'): Promise<void> {

@@ -1,3 +1,4 @@
+import { SHELF_LABELS } from '@inkgrove/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
@@ -22,7 +23,7 @@ export function AbandonedGroupToggle({
   return (
     <ListRow
       icon={CirclePause}
-      title="Did not finish"
+      title={SHELF_LABELS.abandoned}
       subtitle={formatCount(count, 'book')}
       aria-expanded={isExpanded}
       trailing={<Chevron size={20} color={colors.textMuted} />}

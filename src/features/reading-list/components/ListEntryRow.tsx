@@ -1,4 +1,4 @@
-import type { ListEntry } from '@inkgrove/domain';
+import { type ListEntry, MAX_RATING } from '@inkgrove/domain';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -18,10 +18,12 @@ export const ListEntryRow = memo(function ListEntryRow({
 }: {
   entry: ListEntry;
 }): ReactElement {
-  const { book } = entry;
+  const { book, status, rating, percent } = entry;
+  const summary =
+    status === 'read' && rating !== null ? `rated ${rating} of ${MAX_RATING}` : `${percent}%`;
   return (
     <Card
-      aria-label={`${book.title} by ${book.author}, ${describeProgress(entry)}, ${entry.percent}%`}
+      aria-label={`${book.title} by ${book.author}, ${describeProgress(entry)}, ${summary}`}
       className="flex-row items-center rounded-[20px] p-0"
       onPress={() => openBookDetail(book.id)}
     >

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
 import { TabHeader } from '@/components/TabHeader';
+import { useAndroidBack } from '@/components/useAndroidBack';
 
 import { useGoalSummary } from '../hooks/useGoalSummary';
 import { openBookSearch } from '../navigation';
@@ -25,6 +26,8 @@ export function MyListHeader({
 }: MyListHeaderProps): ReactElement {
   const goalSummary = useGoalSummary();
   const isSearchOpen = searchText !== null;
+  useAndroidBack(() => onChangeSearchText(null), isSearchOpen);
+
   return (
     <>
       <TabHeader

@@ -1,4 +1,4 @@
-import type { ListSortOrder } from '@inkgrove/domain';
+import { LIST_SORT_ORDERS, type ListSortOrder } from '@inkgrove/domain';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -7,7 +7,8 @@ import { Button } from '@/components/Button';
 import { RadioRow } from '@/components/RadioRow';
 import { Sheet } from '@/components/Sheet';
 
-const SORT_ORDERS: ListSortOrder[] = ['recent', 'title', 'author', 'length', 'rating'];
+import { useReadingList } from '../hooks/useReadingList';
+
 const SORT_LABELS: Record<ListSortOrder, string> = {
   recent: 'Most recent',
   title: 'Title',
@@ -16,24 +17,21 @@ const SORT_LABELS: Record<ListSortOrder, string> = {
   rating: 'Your rating',
 };
 
-interface SortControlProps {
-  value: ListSortOrder;
-  onChange: (sortOrder: ListSortOrder) => void;
-}
-
-export function SortControl({ value, onChange }: SortControlProps): ReactElement {
+export function SortControl(): ReactElement {
+  const selectedOrder = useReadingList((state) => state.sortOrder);
+  const selectSortOrder = useReadingList((state) => state.selectSortOrder);
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectSortOrder(sortOrder: ListSortOrder): void {
+  function handleSelect(sortOrder: ListSortOrder): void {
     setIsOpen(false);
-    onChange(sortOrder);
+    selectSortOrder(sortOrder);
   }
 
   return (
     <>
       <Button
-        label={SORT_LABELS[value]}
-        aria-label={`Sort: ${SORT_LABELS[value]}`}
+        label={SORT_LABELS[selectedOrder]}
+        aria-label={`Sort: ${SORT_LABELS[selectedOrder]}`}
         icon={ArrowUpDown}
         variant="mutedText"
         size="small"
@@ -42,13 +40,13 @@ export function SortControl({ value, onChange }: SortControlProps): ReactElement
       />
       <Sheet isOpen={isOpen} title="Sort by" onClose={() => setIsOpen(false)}>
         <View role="radiogroup" aria-label="Sort by">
-          {SORT_ORDERS.map((sortOrder) => (
+          {LIST_SORT_ORDERS.map((sortOrder) => (
             <RadioRow
               key={sortOrder}
               title={SORT_LABELS[sortOrder]}
               className="min-h-[52px]"
-              isSelected={sortOrder === value}
-              onSelect={() => selectSortOrder(sortOrder)}
+              isSelected={sortOrder === selectedOrder}
+              onSelect={() => handleSelect(sortOrder)}
             />
           ))}
         </View>

@@ -8,7 +8,7 @@ import { useSession } from '@/lib/session/useSession';
 import { type EntryEditor, getReadingListStore, type ReadingListState } from '../store';
 
 /** Each action resolves to true once stored on the device. On failure it shows the reason. */
-export interface ListActions {
+interface ListActions {
   addBook: (book: Book, status?: ListStatus) => Promise<boolean>;
   editEntry: (bookId: string, getChanges: EntryEditor) => Promise<boolean>;
   /** Offers Undo in a toast. */

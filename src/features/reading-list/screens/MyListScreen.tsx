@@ -1,9 +1,4 @@
-import {
-  LIST_STATUS_LABELS,
-  LIST_STATUSES,
-  type ListSortOrder,
-  sortListEntries,
-} from '@inkgrove/domain';
+import { LIST_STATUS_LABELS, LIST_STATUSES } from '@inkgrove/domain';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
@@ -27,21 +22,17 @@ const MIN_SORTABLE_ROW_COUNT = 3;
 
 export function MyListScreen(): ReactElement {
   const [searchText, setSearchText] = useState<string | null>(null);
-  const [sortOrder, setSortOrder] = useState<ListSortOrder>('recent');
   const [progressBookId, setProgressBookId] = useState<string | null>(null);
   const query = useDeferredValue(searchText?.trim() ?? '');
   const isSearching = query !== '';
-  const sections = useListSections(query, sortOrder);
+  const sections = useListSections(query);
 
   const nonEmptyStatus = findNonEmptyStatus(sections);
   const status = useReadingList((state) => state.selectedStatus) ?? nonEmptyStatus ?? 'want';
   const selectStatus = useReadingList((state) => state.selectStatus);
   const section = sections[status];
-  const [featuredEntry] =
-    status === 'reading' && !isSearching ? sortListEntries(section.entries, 'recent') : [];
-  const rowEntries = featuredEntry
-    ? section.entries.filter((entry) => entry !== featuredEntry)
-    : section.entries;
+  const featuredEntry = status === 'reading' && !isSearching ? section.entries[0] : undefined;
+  const rowEntries = featuredEntry ? section.entries.slice(1) : section.entries;
   const isSortable = rowEntries.length >= MIN_SORTABLE_ROW_COUNT;
 
   const listHeader = (
@@ -57,7 +48,7 @@ export function MyListScreen(): ReactElement {
           <Text variant="overline" color="muted" className="shrink">
             {featuredEntry ? 'Also reading' : formatCount(section.count, 'book')}
           </Text>
-          <SortControl value={sortOrder} onChange={setSortOrder} />
+          <SortControl />
         </View>
       )}
     </View>

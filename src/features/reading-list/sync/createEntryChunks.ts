@@ -5,7 +5,7 @@ const MAX_CHUNK_UNITS = 64;
 const REVIEW_CHARACTERS_PER_UNIT = 1000;
 
 /** Entries partitioned into size-bounded chunks. An entry keeps its chunk until it outgrows it. */
-export interface EntryChunks {
+interface EntryChunks {
   entriesByBookId: ReadonlyMap<string, ListEntry>;
   getChunkCount: () => number;
   getChunk: (chunkIndex: number) => ListEntry[];

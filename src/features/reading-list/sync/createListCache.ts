@@ -14,7 +14,7 @@ const checkpointSchema = z.object({
   /** True once a sync has reached the last page. */
   isComplete: z.boolean(),
 });
-export type SyncCheckpoint = z.infer<typeof checkpointSchema>;
+type SyncCheckpoint = z.infer<typeof checkpointSchema>;
 
 const INITIAL_CHECKPOINT: SyncCheckpoint = { cursor: null, isComplete: false };
 const manifestSchema = z.object({ checkpoint: checkpointSchema, chunkCount: countSchema });

@@ -1,4 +1,9 @@
-import { countFinishedBooks, countSchema, type ListEntry } from '@inkgrove/domain';
+import {
+  countFinishedBooks,
+  countSchema,
+  type ListEntry,
+  type ListSortOrder,
+} from '@inkgrove/domain';
 import { z } from 'zod';
 
 import { runInBackground } from '@/lib/reportError';
@@ -18,9 +23,14 @@ const listPreviewSchema = z.object({
 /** The counts and first rows of My List, under one key whose size does not grow with the list. */
 export type ListPreview = z.infer<typeof listPreviewSchema>;
 
-function createListPreview(listEntries: ListEntry[]): ListPreview {
+interface PreviewSource {
+  entries: ListEntry[];
+  sortOrder: ListSortOrder;
+}
+
+function createListPreview({ entries: listEntries, sortOrder }: PreviewSource): ListPreview {
   return {
-    sections: mapGroups(createListSections(listEntries, 'recent'), ({ count, entries }) => ({
+    sections: mapGroups(createListSections(listEntries, sortOrder), ({ count, entries }) => ({
       count,
       // A row shows no review, and reviews are the only large field.
       entries: entries.slice(0, PREVIEW_ROW_COUNT).map((entry) => ({ ...entry, review: null })),
@@ -33,23 +43,24 @@ export function readListPreview(session: Session): Promise<ListPreview | null> {
   return session.storage.cache.read(PREVIEW_KEY, listPreviewSchema);
 }
 
-/** Returns a function that schedules a write. It is throttled, because each write sorts the list. */
-export function createPreviewWriter(session: Session, getEntries: () => ListEntry[]): () => void {
-  let timer: ReturnType<typeof setTimeout> | null = null;
+/** Returns a function that schedules a write. It is debounced, because each write sorts the list. */
+export function createPreviewWriter(session: Session, getSource: () => PreviewSource): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   function flushPreview(): void {
-    if (timer !== null) {
+    if (timer !== undefined) {
       clearTimeout(timer);
-      timer = null;
+      timer = undefined;
       runInBackground(
         'flushPreview',
-        session.storage.cache.write(PREVIEW_KEY, createListPreview(getEntries())),
+        session.storage.cache.write(PREVIEW_KEY, createListPreview(getSource())),
       );
     }
   }
 
   session.onDispose(flushPreview);
   return () => {
-    timer ??= setTimeout(flushPreview, WRITE_DELAY_MS);
+    clearTimeout(timer);
+    timer = setTimeout(flushPreview, WRITE_DELAY_MS);
   };
 }
