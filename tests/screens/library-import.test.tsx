@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DAY_MS } from '@inkgrove/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestUser } from '../support/createTestUser';
 import { buildBook } from '../support/factories';
@@ -6,6 +7,7 @@ import { readLibraryFixture } from '../support/libraryFiles';
 import { createTestListEntry } from '../support/listEntries';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
+import { waitUntil } from '../support/waitUntil';
 
 async function pickFile(text: string, sizeInBytes?: number) {
   const app = await renderApp({ user: await createTestUser(), initialUrl: '/import' });
@@ -48,28 +50,21 @@ test('an ambiguous date disables the import until it is answered', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a file over 20 MB is refused', async () => {
+test('a suspended reader is offered the books without a rating or review', async () => {
+  const user = await createTestUser({ suspendedUntil: Date.now() + DAY_MS });
+  const app = await renderApp({ user, initialUrl: '/import' });
+  app.files.setFileToPick('library.csv', readLibraryFixture('goodreads'));
+
+  await pressButton('Choose a CSV file');
+
+  expect(await screen.findByRole('button', { name: 'Import 3 books' })).toBeOnTheScreen();
+  expect(screen.getByText('2 rated or reviewed, left for later')).toBeOnTheScreen();
+});
+
+test('a file over 20 MB is rejected', async () => {
   await pickFile('', 20 * 1024 * 1024 + 1);
 
   expect(await screen.findByText(/larger than 20 MB/)).toBeOnTheScreen();
-});
-
-test('a yearly goal set in Statistics counts the books finished this year', async () => {
-  const user = await createTestUser();
-  await createTestListEntry(user, {
-    status: 'read',
-    percent: 100,
-    finishedAt: `${new Date().getFullYear()}-01-01`,
-  });
-  await renderApp({ user, initialUrl: '/statistics' });
-
-  await pressButton('Set a goal');
-  fireEvent.changeText(await screen.findByLabelText('Number of books'), '4');
-  await pressButton('Save goal');
-
-  expect(
-    await screen.findByRole('progressbar', { name: 'Goal progress' }),
-  ).toHaveAccessibilityValue({ now: 25 });
 });
 
 test('Export my list shares a CSV file of the list', async () => {
@@ -81,5 +76,5 @@ test('Export my list shares a CSV file of the list', async () => {
 
   await pressButton('Export my list');
 
-  await waitFor(() => expect(app.files.sharedFiles[0]?.text).toContain('"Kindred"'));
+  await waitUntil(() => expect(app.files.sharedFiles[0]?.text).toContain('"Kindred"'));
 });

@@ -1,5 +1,5 @@
 import { DAY_MS, type ListEntry } from '@inkgrove/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { adminFirestore, writeDocument } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
@@ -97,7 +97,7 @@ test('a rejected rating shows its reason and rolls back', async () => {
   expect(
     await screen.findByText('You can’t post while your account is suspended.'),
   ).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByLabelText('Rated 4 of 5')).toBeNull());
+  await waitUntil(() => expect(screen.queryByLabelText('Rated 4 of 5')).toBeNull());
 });
 
 test('another reader’s custom book opens by deep link and offers Report and Share', async () => {

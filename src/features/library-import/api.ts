@@ -1,10 +1,18 @@
-import { type ListEntry, listEntrySchema, serializeListEntry } from '@inkgrove/domain';
+import {
+  AppError,
+  hasRatingOrReview,
+  isSuspended,
+  type ListEntry,
+  listEntrySchema,
+  serializeListEntry,
+} from '@inkgrove/domain';
 import { serverTimestamp, writeBatch } from 'firebase/firestore';
 
 import { fetchDocument } from '@/lib/firebase/fetchDocuments';
 import { getDocumentReference } from '@/lib/firebase/references';
 import { getErrorReason } from '@/lib/getErrorReason';
 import type { Session } from '@/lib/session/Session';
+import { fetchUser } from '@/lib/session/userDocument';
 
 function commitEntries({ firebase }: Session, entries: ListEntry[]): Promise<void> {
   const batch = writeBatch(firebase.firestore);
@@ -25,13 +33,26 @@ async function isNewerThanStoredEntry({ firebase }: Session, entry: ListEntry): 
   return storedEntry === null || entry.updatedAt > storedEntry.updatedAt;
 }
 
-/** The rules reject the whole batch when one entry has a newer edit; that entry is then left out. */
+async function requireNotSuspended({ firebase, uid, clock }: Session): Promise<void> {
+  const user = await fetchUser(firebase, uid);
+  if (user !== null && isSuspended(user, clock.getTime())) {
+    throw new AppError('account_suspended', `suspended user ${uid} cannot import a review`);
+  }
+}
+
+/**
+ * The rules reject the whole batch when one entry has a newer edit, which is then left out, or
+ * holds a suspended user's rating or review, which throws `account_suspended`.
+ */
 export async function writeImportedEntries(session: Session, entries: ListEntry[]): Promise<void> {
   try {
     await commitEntries(session, entries);
   } catch (error) {
     if (getErrorReason(error) !== 'permission_denied') {
       throw error;
+    }
+    if (entries.some(hasRatingOrReview)) {
+      await requireNotSuspended(session);
     }
     const areNewer = await Promise.all(
       entries.map((entry) => isNewerThanStoredEntry(session, entry)),

@@ -14,7 +14,7 @@ export interface LibraryFile {
   text: string;
 }
 
-/** Returns null when the reader cancels. A file over the limit is refused before it is read. */
+/** Returns null when the reader cancels. A file over the limit is rejected before it is read. */
 export async function pickLibraryFile(files: FileService): Promise<LibraryFile | null> {
   const file = await files.pickFile();
   if (file === null) {

@@ -1,4 +1,4 @@
-import { AppError, isSuspended, type ListEntry } from '@inkgrove/domain';
+import type { ListEntry } from '@inkgrove/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { runInBackground } from '@/lib/reportError';
@@ -15,7 +15,7 @@ import {
   saveImportJob,
 } from './importJobStorage';
 
-export interface ImportProgress {
+interface ImportProgress {
   status: 'idle' | 'running' | 'failed' | 'done';
   importedCount: number;
   totalCount: number;
@@ -26,7 +26,7 @@ export interface LibraryImportState extends ImportProgress {
   /** Resolves once the job is stored on the device, from where it resumes after a restart. */
   startImport: (entries: ListEntry[]) => Promise<void>;
   resumeImport: () => void;
-  /** Forgets a finished or failed import. The entries that it wrote stay on the list. */
+  /** Discards a finished or failed import. The entries that it wrote stay on the list. */
   dismissImport: () => void;
 }
 
@@ -56,10 +56,6 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
       const entries = await readImportBatch(storage, batchIndex);
       if (isDisposed) {
         return;
-      }
-      // An entry can hold a review, which a suspended user cannot publish.
-      if (isSuspended(session.userStore.getState(), session.clock.getTime())) {
-        throw new AppError('account_suspended', `user ${session.uid} is suspended`);
       }
       if (entries !== null) {
         await writeImportedEntries(session, entries);

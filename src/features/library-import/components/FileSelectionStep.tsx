@@ -15,8 +15,6 @@ import { OfflineNotice } from '@/components/OfflineNotice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
-import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
-import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { useServices } from '@/services/useServices';
 
@@ -30,7 +28,6 @@ export function FileSelectionStep({
 }): ReactElement {
   const { files } = useServices();
   const isOnline = useIsOnline();
-  const isSuspended = useSuspensionEnd() !== null;
   const pickMutation = useMutation({
     mutationFn: () => pickLibraryFile(files),
     onSuccess: (file) => onSelect(file),
@@ -46,13 +43,12 @@ export function FileSelectionStep({
           {pickMutation.isError && (
             <Notice tone="danger" message={getFileErrorMessage(pickMutation.error)} />
           )}
-          <SuspensionNotice activity="import a library" />
           {!isOnline && <OfflineNotice message="Offline. Importing needs a connection." />}
           <Button
             label="Choose a CSV file"
             icon={FileUp}
             isLoading={pickMutation.isPending}
-            disabled={!isOnline || isSuspended}
+            disabled={!isOnline}
             onPress={() => pickMutation.mutate()}
           />
         </>

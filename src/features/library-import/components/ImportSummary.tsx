@@ -1,5 +1,5 @@
 import {
-  getShelf,
+  groupListEntries,
   type ImportPlan,
   type ListEntry,
   type Shelf,
@@ -10,6 +10,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import BookX from 'lucide-react-native/icons/book-x';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -29,6 +30,8 @@ interface ImportSummaryProps {
   plan: ImportPlan;
   /** The entries that the import would write. */
   entries: ListEntry[];
+  /** The entries that a suspension excludes. */
+  withheldCount: number;
   shouldRestore: boolean;
   onRestoreChange: (shouldRestore: boolean) => void;
 }
@@ -37,14 +40,15 @@ export function ImportSummary({
   fileName,
   plan,
   entries,
+  withheldCount,
   shouldRestore,
   onRestoreChange,
 }: ImportSummaryProps): ReactElement {
+  const groups = groupListEntries(entries);
   const catalogCount = entries.filter(({ book }) => book.source === 'catalog').length;
 
   function renderShelfTile(shelf: Shelf, icon: IconComponent): ReactElement {
-    const entryCount = entries.filter((entry) => getShelf(entry) === shelf).length;
-    return <StatTile icon={icon} label={SHELF_LABELS[shelf]} value={entryCount} />;
+    return <StatTile icon={icon} label={SHELF_LABELS[shelf]} value={groups[shelf].length} />;
   }
 
   return (
@@ -55,7 +59,7 @@ export function ImportSummary({
           title={fileName}
           subtitle={
             entries.length === 0
-              ? 'Nothing new to import'
+              ? 'No books to add'
               : `${formatCount(entries.length, 'book')} to add, ${formatNumber(catalogCount)} found in our catalog`
           }
         />
@@ -64,6 +68,13 @@ export function ImportSummary({
             icon={Check}
             title={`${formatNumber(plan.existingCount)} already on your list`}
             subtitle="Nothing on your list is changed"
+          />
+        )}
+        {withheldCount > 0 && (
+          <ListRow
+            icon={Clock}
+            title={`${formatNumber(withheldCount)} rated or reviewed, left for later`}
+            subtitle="Import this file again when your suspension ends"
           />
         )}
         {plan.restorableEntries.length > 0 && (

@@ -1,5 +1,6 @@
 import {
   AppError,
+  hasRatingOrReview,
   type LibraryParseOptions,
   type ListEntry,
   MAX_LIST_ENTRIES,
@@ -17,6 +18,8 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { useCatalog } from '@/features/books/hooks/useCatalog';
+import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
+import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { IncompleteListState } from '@/features/reading-list/components/IncompleteListState';
 import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -48,10 +51,14 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
   const listLength = useReadingList((state) => state.entries.length);
   const isListComplete = useReadingList((state) => state.isComplete);
   const { startImport } = useLibraryImport();
+  const isSuspended = useSuspensionEnd() !== null;
 
-  const entries = preview
+  const plannedEntries = preview
     ? preview.newEntries.concat(shouldRestore ? preview.restorableEntries : [])
     : [];
+  // Left out whole: a repeated import adds missing books, but never a review to an existing one.
+  const entries = plannedEntries.filter((entry) => !(isSuspended && hasRatingOrReview(entry)));
+  const withheldCount = plannedEntries.length - entries.length;
   const needsDateOrder =
     entries.length > 0 && Boolean(preview?.ambiguousDate) && options.dateOrder === undefined;
   const startMutation = useMutation({
@@ -105,10 +112,12 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
             onChange={(dateOrder) => setOptions({ ...options, dateOrder })}
           />
         )}
+        {withheldCount > 0 && <SuspensionNotice activity="import ratings or reviews" />}
         <ImportSummary
           fileName={file.name}
           plan={preview}
           entries={entries}
+          withheldCount={withheldCount}
           shouldRestore={shouldRestore}
           onRestoreChange={setShouldRestore}
         />

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,8 +11,10 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
+import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { formatCount, formatNumber } from '@/lib/formatNumbers';
+import { getErrorReason } from '@/lib/getErrorReason';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { useLibraryImport } from '../hooks/useLibraryImport';
@@ -21,6 +24,9 @@ export function ProgressStep(): ReactElement {
     useLibraryImport();
   const isOnline = useIsOnline();
   const progressText = `${formatNumber(importedCount)} of ${formatCount(totalCount, 'book')}`;
+  const isStoppedBySuspension =
+    status === 'failed' && getErrorReason(error) === 'account_suspended';
+  const cancelAction = { label: 'Cancel the rest', onPress: dismissImport };
 
   function openList(): void {
     router.dismissTo('/list');
@@ -47,12 +53,25 @@ export function ProgressStep(): ReactElement {
           {!isOnline && <OfflineNotice message="Offline. Reconnect to carry on." />}
         </View>
       )}
-      {status === 'failed' && (
+      {isStoppedBySuspension && (
+        <>
+          <SuspensionNotice activity="import ratings or reviews" />
+          <EmptyState
+            icon={ShieldAlert}
+            tone="star"
+            title={`Paused at ${progressText}`}
+            message="The rest is saved on this phone, and carries on when you open Inkgrove after your suspension."
+            action={{ label: 'Try again', onPress: resumeImport }}
+            secondaryAction={cancelAction}
+          />
+        </>
+      )}
+      {status === 'failed' && !isStoppedBySuspension && (
         <ErrorState
           title={`Stopped at ${progressText}`}
           message={getErrorMessage(error)}
           onRetry={resumeImport}
-          secondaryAction={{ label: 'Cancel the rest', onPress: dismissImport }}
+          secondaryAction={cancelAction}
         />
       )}
       {status === 'done' && (
