@@ -1,8 +1,8 @@
-import { formatLocalDate, type ListEntry } from '@inkgrove/domain';
-import type { Page } from '@playwright/test';
+import { DAY_MS, formatLocalDate, type ListEntry, type User } from '@inkgrove/domain';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { captureScreen } from '../support/browser/captureScreen';
+import { clickButton } from '../support/browser/clickButton';
 import { expect, test } from '../support/browser/fixtures';
 import { goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
@@ -29,8 +29,11 @@ const LIBRARY: [string, Partial<ListEntry>][] = [
   ['Dracula', {}],
 ];
 
-async function createReader(entries: Partial<ListEntry>[]) {
-  const user = await createTestUser({ readingGoals: { [new Date().getFullYear()]: 24 } });
+async function createReader(entries: Partial<ListEntry>[], userFields: Partial<User> = {}) {
+  const user = await createTestUser({
+    readingGoals: { [new Date().getFullYear()]: 24 },
+    ...userFields,
+  });
   const now = Date.now();
   // Imported entries earn no stars, so no toast covers a screen.
   await writeListEntries(
@@ -45,10 +48,6 @@ function createLibraryReader() {
   return createReader(
     LIBRARY.map(([title, fields]) => ({ book: getCatalogBook(title), ...fields })),
   );
-}
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
 }
 
 test('segments, sort and search', async ({ openApp }) => {
@@ -135,7 +134,36 @@ test('longest text', async ({ openApp }) => {
   await expect(page.getByText('Reading now')).toBeVisible();
   await captureScreen(page, 'list-longest');
 
-  await clickButton(page, 'Open book details');
-  await expect(page.getByLabel('Current page')).toBeVisible();
-  await captureScreen(page, 'book-longest');
+  await clickButton(page, 'Update progress');
+  await captureScreen(page, 'list-progress-longest');
+
+  await page.getByLabel('Current page').fill('');
+  await clickButton(page, 'Save progress');
+  await expect(page.getByText('Enter a whole number')).toBeVisible();
+  await captureScreen(page, 'list-progress-invalid');
+
+  await page.getByLabel('Current page').fill('20000');
+  await clickButton(page, 'Save progress');
+  await clickButton(page, 'Mark as Read');
+  await expect(page.getByLabel('Review (optional)')).toBeVisible();
+  await captureScreen(page, 'list-review-longest');
+});
+
+test('a suspended reader finishes a book without a page count', async ({ openApp }) => {
+  const user = await createReader([{ book: buildBook({ totalPages: null }), status: 'reading' }], {
+    suspendedUntil: Date.now() + DAY_MS,
+  });
+  const page = await openApp({ user, path: '/list' });
+  await clickButton(page, 'Update progress');
+  await captureScreen(page, 'list-progress-percent');
+
+  await page.getByLabel('Percent read').fill('100');
+  await clickButton(page, 'Save progress');
+  await clickButton(page, 'Mark as Read');
+  await expect(page.getByText('Your account is suspended')).toBeVisible();
+  await captureScreen(page, 'list-review-suspended');
+
+  await clickButton(page, 'Close');
+  await page.getByRole('tab', { name: 'Want to read' }).click();
+  await captureScreen(page, 'list-empty-segment');
 });
