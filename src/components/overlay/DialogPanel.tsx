@@ -9,7 +9,6 @@ import { Text } from '@/components/Text';
 import { colors } from '@/theme/colors';
 
 import { Backdrop } from './Backdrop';
-import { useDialogPresence } from './dialogPresence';
 import { useOverlayProgress } from './useOverlayProgress';
 
 const PANEL_SIZE = { width: '100%', maxWidth: 360, maxHeight: '85%' } as const;
@@ -24,7 +23,6 @@ export function DialogPanel({ request }: { request: DialogRequest }): ReactEleme
     cancelLabel = 'Cancel',
     onCancel,
   } = request;
-  useDialogPresence();
   const progress = useOverlayProgress();
   const zoomStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

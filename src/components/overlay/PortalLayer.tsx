@@ -5,6 +5,7 @@ import { useSharedValue, withSpring, withTiming } from 'react-native-reanimated'
 import { useAndroidBack } from '@/components/useAndroidBack';
 import { OVERLAY_EXIT_DURATION_MS, OVERLAY_SPRING } from '@/theme/motion';
 
+import { openOverlayCountStore } from './openOverlayCountStore';
 import type { PortalEntry } from './portalStore';
 import { OverlayProgressContext } from './useOverlayProgress';
 
@@ -24,7 +25,8 @@ export function PortalLayer({
   useEffect(() => {
     if (isOpen) {
       progress.set(withSpring(1, OVERLAY_SPRING));
-      return undefined;
+      openOverlayCountStore.setState((count) => count + 1);
+      return () => openOverlayCountStore.setState((count) => count - 1);
     }
     progress.set(withTiming(0, { duration: OVERLAY_EXIT_DURATION_MS }));
     const timer = setTimeout(() => onExited(id), OVERLAY_EXIT_DURATION_MS);

@@ -8,16 +8,16 @@ import { pointerEventStyles } from '@/components/pointerEventStyles';
 import { dismissAllToasts, toastStore } from '@/components/toasts';
 import { useBottomInset } from '@/components/useBottomInset';
 
-import { useIsDialogOpen } from './dialogPresence';
+import { openOverlayCountStore } from './openOverlayCountStore';
 import { ToastCard } from './ToastCard';
 
 /** Clears the tab bar, a bottom action bar and the chat composer. */
 const BOTTOM_OFFSET = 100;
 
-/** Toasts move to the top while a dialog is open, so that they never cover its buttons. */
+/** Toasts move to the top while a sheet or dialog is open, so that they do not cover its controls. */
 export function ToastHost(): ReactElement {
   const toasts = useStore(toastStore, (state) => state.toasts);
-  const isDialogOpen = useIsDialogOpen();
+  const isOverlayOpen = useStore(openOverlayCountStore, (count) => count > 0);
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
 
@@ -31,7 +31,7 @@ export function ToastHost(): ReactElement {
       <View
         className={mergeClassNames(
           'mt-3 flex-1 items-center gap-2 px-5',
-          isDialogOpen ? 'justify-start' : 'justify-end',
+          isOverlayOpen ? 'justify-start' : 'justify-end',
         )}
         style={[
           pointerEventStyles.boxNone,

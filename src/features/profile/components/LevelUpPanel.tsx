@@ -8,7 +8,6 @@ import { Button } from '@/components/Button';
 import { Glow } from '@/components/Glow';
 import { IconIllustration } from '@/components/IconIllustration';
 import { Backdrop } from '@/components/overlay/Backdrop';
-import { useDialogPresence } from '@/components/overlay/dialogPresence';
 import { useOverlayProgress } from '@/components/overlay/useOverlayProgress';
 import { Text } from '@/components/Text';
 import { formatCount } from '@/lib/formatNumbers';
@@ -25,7 +24,6 @@ export function LevelUpPanel({
 }): ReactElement {
   const { level, starsToNextLevel } = calculateLevelProgress(stars);
   const title = `You reached level ${level}`;
-  useDialogPresence();
   const progress = useOverlayProgress();
   const panelStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const illustrationStyle = useAnimatedStyle(() => ({
