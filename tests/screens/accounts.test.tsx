@@ -28,10 +28,20 @@ describe('signing in', () => {
     expect(
       await screen.findByText('That code isn’t right. Check the latest e-mail.'),
     ).toBeOnTheScreen();
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
     await screen.findByRole('button', { name: 'Continue', disabled: false });
     await enterCode(code);
 
     expect(await screen.findByText('Join a room to start talking.')).toBeOnTheScreen();
+  });
+
+  test('a new account is offered to choose a handle', async () => {
+    await renderApp({ initialUrl: '/sign-in' });
+    await submitEmailAndCode(createUniqueEmail());
+
+    await pressByLabel('Choose a handle');
+
+    expect(await screen.findByLabelText('Your handle')).toBeOnTheScreen();
   });
 
   test('"Paste code" submits the code in a copied line of the mail', async () => {

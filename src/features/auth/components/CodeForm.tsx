@@ -50,6 +50,9 @@ export function CodeForm({ email, onResponse }: CodeFormProps): ReactElement {
       onResponse(await verifyCode(firebase, submission), submission);
     } catch (error) {
       const isCodeRejected = getErrorReason(error).startsWith('code_');
+      if (isCodeRejected) {
+        field.onChange('');
+      }
       setError(isCodeRejected ? 'code' : 'root', { message: getErrorMessage(error) });
     }
   });

@@ -21,7 +21,7 @@ export function CodeInput({ value, error, onChange }: CodeInputProps): ReactElem
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
 
   function handleChangeText(text: string): void {
-    // Typing or pasting after a complete code starts a new one.
+    // A complete code stays after a connection error. Typing or pasting then starts a new one.
     const isNewCode =
       value.length === CODE_LENGTH && text.length > CODE_LENGTH && text.startsWith(value);
     onChange(extractCodeDigits(isNewCode ? text.slice(CODE_LENGTH) : text));

@@ -1,14 +1,14 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { navigateBack } from '@/components/navigateBack';
-import { showToast } from '@/components/toasts';
 import { triggerHaptic } from '@/components/triggerHaptic';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 
 import { EmailCodeFlow } from '../components/EmailCodeFlow';
+import { showSignInToast } from '../showSignInToast';
 
 export function LinkAccountScreen(): ReactElement {
-  const { isAnonymous } = useCurrentUser();
+  const { isAnonymous, handle } = useCurrentUser();
   const [isVerified, setIsVerified] = useState(!isAnonymous);
   // Waits for the user document too, which the action that asked for linking reads.
   const isLinked = isVerified && !isAnonymous;
@@ -16,10 +16,10 @@ export function LinkAccountScreen(): ReactElement {
   useEffect(() => {
     if (isLinked) {
       triggerHaptic('success');
-      showToast({ tone: 'success', message: 'Account linked' });
+      showSignInToast('Account linked', handle);
       navigateBack();
     }
-  }, [isLinked]);
+  }, [isLinked, handle]);
 
   return (
     <EmailCodeFlow
