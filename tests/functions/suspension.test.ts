@@ -65,6 +65,17 @@ test('undoing the later of two suspensions leaves the earlier one', async () => 
   expect(await readSuspensionEnd(user)).toBe(earlierAction.suspendedUntil);
 });
 
+test('only the undo that ends the last suspension notifies the user', async () => {
+  const user = await createStoredUser();
+  const [earlierAction, laterAction] = [await suspendUser(user), await suspendUser(user)];
+
+  await undoAction(moderator, laterAction);
+  await undoAction(moderator, earlierAction);
+
+  const types = (await listNotifications(user.id)).map(({ type }) => type);
+  expect(types.sort()).toEqual(['account_restored', 'account_suspended', 'account_suspended']);
+});
+
 test('a suspended user can delete their data', async () => {
   const user = await createTestUser({ suspendedUntil: Date.now() + DAY_MS });
 

@@ -23,6 +23,7 @@ const NOTIFICATIONS_BY_AGE: [number, Partial<Notification>][] = [
   [3 * DAY_MS, { type: 'event_waitlist_promoted', subjectTitle: 'Poetry in the park', readAt: 1 }],
   [9 * DAY_MS, { type: 'event_cancelled', readAt: 1 }],
   [12 * DAY_MS, { type: 'event_attendee_removed', readAt: 1 }],
+  [38 * DAY_MS, { type: 'account_restored', readAt: 1 }],
   [40 * DAY_MS, { type: 'account_suspended', readAt: 1 }],
 ];
 

@@ -12,6 +12,7 @@ const NOTIFICATION_TYPES = [
   'event_hidden',
   'event_restored',
   'account_suspended',
+  'account_restored',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 

@@ -1,6 +1,7 @@
 import {
   hidesTarget,
   isAutoHidden,
+  isSuspended,
   mergeModerationCases,
   type ModerationAction,
   moderationActionSchema,
@@ -14,6 +15,7 @@ import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { getCollection, readDocument, readDocuments } from '../lib/documents';
 import { findUser } from '../lib/users';
+import { createNotification } from '../notifications/createNotification';
 import { calculateRecordExpiry, findCase, writeCase } from './moderationDocuments';
 import { requireModerator, requireOtherAuthor } from './moderators';
 import { notifyEventAttendees } from './notifyEventAttendees';
@@ -89,16 +91,39 @@ async function revertAction(
   return action;
 }
 
+/** Sends nothing for a suspension that had already ended, or while another one is in force. */
+async function notifyRestoredUser({
+  id,
+  moderationCase,
+  suspendedUntil,
+}: ModerationAction): Promise<void> {
+  const { authorId } = moderationCase.content;
+  const now = Date.now();
+  if (authorId === null || !isSuspended({ suspendedUntil }, now)) {
+    return;
+  }
+  const user = await findUser(authorId);
+  if (user !== null && !isSuspended(user, now)) {
+    await createNotification({
+      userId: authorId,
+      type: 'account_restored',
+      subjectId: authorId,
+      sourceId: id,
+    });
+  }
+}
+
 /** Reverts the action's effects and returns its reports to the queue. */
 export const undoModerationAction = createCallable(
   undoModerationActionContract,
   async ({ actionId }, uid) => {
     const moderator = await requireModerator(uid);
-    const { resolution, moderationCase } = await firestore.runTransaction((transaction) =>
+    const action = await firestore.runTransaction((transaction) =>
       revertAction(transaction, actionId, moderator),
     );
-    const { target } = moderationCase;
-    if (target.type === 'event' && hidesTarget(resolution, target)) {
+    await notifyRestoredUser(action);
+    const { target } = action.moderationCase;
+    if (target.type === 'event' && hidesTarget(action.resolution, target)) {
       await notifyEventAttendees(target.id, 'event_restored', actionId);
     }
     return {};

@@ -34,3 +34,11 @@ test.each<[Notification['changedFields'], string]>([
 ])('describeNotification names the changed fields %j', (changedFields, expectedTitle) => {
   expect(describeNotification({ ...notification, changedFields }).title).toBe(expectedTitle);
 });
+
+test('describeNotification gives the end date of a suspension', () => {
+  const createdAt = new Date('2020-03-01T12:00').getTime();
+
+  expect(describeNotification({ ...notification, type: 'account_suspended', createdAt }).body).toBe(
+    'Until 8 March 2020, for breaking the community rules',
+  );
+});

@@ -1,6 +1,9 @@
-import type { Notification } from '@inkgrove/domain';
+import { DAY_MS, type Notification, SUSPENSION_DAYS } from '@inkgrove/domain';
 
 import { getDetailPath } from '@/lib/detailPaths';
+import { formatDate } from '@/lib/formatDates';
+
+const COMMUNITY_RULES_PATH = '/info/community-rules';
 
 interface NotificationDescription {
   title: string;
@@ -15,7 +18,7 @@ function joinWords(words: string[]): string {
 }
 
 export function describeNotification(notification: Notification): NotificationDescription {
-  const { type, subjectId, subjectTitle, changedFields } = notification;
+  const { type, subjectId, subjectTitle, changedFields, createdAt } = notification;
   const actorHandle = notification.actorHandle ?? 'A reader';
   const meetup = {
     body: subjectTitle ?? 'A meetup you joined',
@@ -50,14 +53,20 @@ export function describeNotification(notification: Notification): NotificationDe
     case 'event_attendee_removed':
       return { ...meetup, title: 'The host removed you from a meetup' };
     case 'event_hidden':
-      return { ...meetup, title: 'A moderator removed this meetup', path: '/info/community-rules' };
+      return { ...meetup, title: 'A moderator removed this meetup', path: COMMUNITY_RULES_PATH };
     case 'event_restored':
       return { ...meetup, title: 'This meetup is back on' };
     case 'account_suspended':
       return {
         title: 'Your account was suspended',
-        body: 'See the community rules',
-        path: '/info/community-rules',
+        body: `Until ${formatDate(createdAt + SUSPENSION_DAYS * DAY_MS)}, for breaking the community rules`,
+        path: COMMUNITY_RULES_PATH,
+      };
+    case 'account_restored':
+      return {
+        title: 'Your suspension was lifted',
+        body: 'You can post again',
+        path: COMMUNITY_RULES_PATH,
       };
   }
 }

@@ -5,6 +5,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Reply from 'lucide-react-native/icons/reply';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
@@ -27,6 +28,7 @@ const ICON_TILES: Record<NotificationType, ComponentProps<typeof IconTile>> = {
   event_hidden: { icon: CalendarX, color: 'danger' },
   event_restored: { icon: CalendarCheck, color: 'primary' },
   account_suspended: { icon: ShieldAlert, color: 'danger' },
+  account_restored: { icon: ShieldCheck, color: 'primary' },
 };
 
 interface NotificationRowProps {
