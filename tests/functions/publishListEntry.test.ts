@@ -36,6 +36,16 @@ test('starting and finishing a book each reach the follower, and update the coun
   await waitUntilProfileMatches(actor, { wantCount: 0, readingCount: 0, readCount: 1 });
 });
 
+test('abandoning a book removes it from the public counts', async () => {
+  const { actor } = await createFollowedActor();
+  const entry = await createTestListEntry(actor, buildStartedFields());
+  await waitUntilProfileMatches(actor, { readingCount: 1 });
+
+  await editEntry(entry, { isAbandoned: true });
+
+  await waitUntilProfileMatches(actor, { readingCount: 0 });
+});
+
 test('a later review updates the item without moving it', async () => {
   const { follower, entry } = await createPublishedEntry();
 

@@ -79,8 +79,11 @@ describe('Public Profile', () => {
 
   test('the owner shares the list with a deep link', async () => {
     const { owner } = await createPublicList();
-    const app = await renderApp({ user: owner, initialUrl: `/reader/${owner.uid}` });
-    await screen.findByText('On your list');
+    const app = await renderApp({ user: owner, initialUrl: '/list' });
+    await screen.findAllByText('The Salt Orchard');
+    await pressByLabel('Profile');
+    await pressByLabel('Public profile');
+    await screen.findByText('Better the second time.');
 
     await pressByLabel('Share my list');
 

@@ -1,5 +1,5 @@
 import { searchProfiles } from '@/features/social/api/profiles';
-import { fetchSharedEntriesByBookId } from '@/features/social/api/sharedLists';
+import { fetchSharedEntries, fetchSharedEntriesByBookId } from '@/features/social/api/sharedLists';
 
 import { createTestUser } from '../support/createTestUser';
 import { createUniqueId } from '../support/factories';
@@ -34,4 +34,15 @@ test('books in common are found past the 30 values of one query', async () => {
   ]);
 
   expect(entries.map(({ id }) => id)).toEqual([entry.id]);
+});
+
+test('a shared list omits an abandoned book', async () => {
+  const owner = await createStoredUser({ isLinked: true, listVisibility: 'public' });
+  const entry = await createTestListEntry(owner, { status: 'reading' });
+  await createTestListEntry(owner, { status: 'reading', isAbandoned: true });
+  const { session } = await openTestDevice(await createStoredUser());
+
+  const { items } = await fetchSharedEntries(session, owner.uid, 'reading', null);
+
+  expect(items.map(({ id }) => id)).toEqual([entry.id]);
 });

@@ -10,10 +10,12 @@ function updateCount(userId: string, field: keyof PublicProfile, query: Query): 
   return reconcileField(reference, field, () => countDocuments(query));
 }
 
+/** Like the shared list, the counts leave out abandoned books. */
 export async function updateListCounts(userId: string): Promise<void> {
+  const entries = queryListEntries(userId).where('isAbandoned', '==', false);
   await Promise.all(
     LIST_STATUSES.map((status) =>
-      updateCount(userId, `${status}Count`, queryListEntries(userId).where('status', '==', status)),
+      updateCount(userId, `${status}Count`, entries.where('status', '==', status)),
     ),
   );
 }

@@ -19,7 +19,7 @@ import { updateListCounts } from './profileCounts';
 import { recordActivity } from './recordActivity';
 
 function getCountedStatus(entry: ListEntry | null): ListStatus | null {
-  return entry?.deletedAt === null ? entry.status : null;
+  return entry?.deletedAt === null && !entry.isAbandoned ? entry.status : null;
 }
 
 /** Returns the values that the entry's feed items depend on, or null when it can have none. */

@@ -36,6 +36,7 @@ export function fetchSharedEntries(
   const statusQuery = query(
     querySharedEntries(session, ownerId),
     where('status', '==', status),
+    where('isAbandoned', '==', false),
     orderBy(ORDER_FIELDS[status], 'desc'),
   );
   return fetchPage(statusQuery, listEntrySchema, ENTRY_PAGE_SIZE, cursor);

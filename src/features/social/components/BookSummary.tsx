@@ -7,9 +7,15 @@ import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { BookActions } from './BookActions';
 import { BookCoverLink } from './BookCoverLink';
 
-/** Another reader's book: its cover, beside `children` and the viewer's actions. */
-export function BookSummary({ book, children }: PropsWithChildren<{ book: Book }>): ReactElement {
+interface BookSummaryProps extends PropsWithChildren {
+  book: Book;
+  hasActions?: boolean;
+}
+
+/** A book's cover, beside `children` and the viewer's actions. */
+export function BookSummary({ book, hasActions = true, children }: BookSummaryProps): ReactElement {
   const isCompact = useIsCompactLayout();
+  const actions = hasActions && <BookActions book={book} />;
 
   return (
     <View className="gap-2">
@@ -17,10 +23,10 @@ export function BookSummary({ book, children }: PropsWithChildren<{ book: Book }
         <BookCoverLink book={book} />
         <View className="flex-1 gap-1 self-center">
           {children}
-          {!isCompact && <BookActions book={book} />}
+          {!isCompact && actions}
         </View>
       </View>
-      {isCompact && <BookActions book={book} />}
+      {isCompact && actions}
     </View>
   );
 }

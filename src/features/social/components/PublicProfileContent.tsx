@@ -15,6 +15,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconText } from '@/components/IconText';
 import { PagedList } from '@/components/PagedList';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { openBookSearch } from '@/features/reading-list/navigation';
 
 import { useSharedList } from '../hooks/useSharedList';
 import { STATUS_PRIORITY } from '../statusPriority';
@@ -39,6 +40,8 @@ const AUDIENCE_LABELS: Record<ListVisibility, string> = {
   followers: 'Only your followers can see your list.',
   private: 'Only you can see your list.',
 };
+
+const ADD_BOOK_ACTION = { label: 'Add book', onPress: () => openBookSearch() };
 
 export function PublicProfileContent({
   profile,
@@ -86,7 +89,11 @@ export function PublicProfileContent({
       skeleton={<CardSkeletons count={2} />}
       emptyState={
         restriction === null ? (
-          <EmptyState icon={BookOpen} title={EMPTY_TITLES[status]} />
+          <EmptyState
+            icon={BookOpen}
+            title={EMPTY_TITLES[status]}
+            action={isOwnProfile ? ADD_BOOK_ACTION : undefined}
+          />
         ) : (
           <ListRestrictionNotice owner={profile} restriction={restriction} />
         )

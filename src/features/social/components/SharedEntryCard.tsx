@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { EntryProgress } from '@/features/reading-list/components/EntryProgress';
+import { useSession } from '@/lib/session/useSession';
 
 import { BookSummary } from './BookSummary';
 import { SharedReview } from './SharedReview';
@@ -14,9 +15,11 @@ export const SharedEntryCard = memo(function SharedEntryCard({
 }: {
   entry: ListEntry;
 }): ReactElement {
+  const isOwnEntry = entry.userId === useSession().uid;
+
   return (
     <Card className="gap-3">
-      <BookSummary book={entry.book}>
+      <BookSummary book={entry.book} hasActions={!isOwnEntry}>
         <View>
           <Text variant="headline" numberOfLines={3}>
             {entry.book.title}
