@@ -20,15 +20,26 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { showToast } from '@/components/toasts';
 import { getErrorMessage } from '@/lib/errorMessages';
+import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useSession } from '@/lib/session/useSession';
 import { useSessionManager } from '@/lib/session/useSessionManager';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { requestDeletion } from '../api';
 
+const ANONYMOUS_DESCRIPTIONS = {
+  account: 'Handle, location, stars and notifications',
+  meetups: 'Your seats are freed',
+};
+const LINKED_DESCRIPTIONS = {
+  account: 'Profile, handle, e-mail address, location, stars and notifications',
+  meetups: 'Your seats are freed. Meetups you host are cancelled, and readers going are told',
+};
+
 export function DeleteDataScreen(): ReactElement {
   const session = useSession();
   const { signOut } = useSessionManager();
+  const descriptions = useCurrentUser().isAnonymous ? ANONYMOUS_DESCRIPTIONS : LINKED_DESCRIPTIONS;
   const isOnline = useIsOnline();
   const [shouldEraseMessages, setShouldEraseMessages] = useState(false);
   const deletion = useMutation({
@@ -76,21 +87,13 @@ export function DeleteDataScreen(): ReactElement {
       }
     >
       <ListGroup title="What goes">
-        <ListRow
-          icon={User}
-          title="Your account"
-          subtitle="Profile, handle, e-mail address, location, stars and notifications"
-        />
+        <ListRow icon={User} title="Your account" subtitle={descriptions.account} />
         <ListRow
           icon={BookOpen}
           title="Your reading"
           subtitle="List, ratings, reviews, rooms, reactions, follows and blocks"
         />
-        <ListRow
-          icon={CalendarX}
-          title="Your meetups"
-          subtitle="Your seats are freed. Meetups you host are cancelled, and readers going are told"
-        />
+        <ListRow icon={CalendarX} title="Your meetups" subtitle={descriptions.meetups} />
       </ListGroup>
       <ListGroup title="What stays">
         {!shouldEraseMessages && (

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import Clock from 'lucide-react-native/icons/clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
@@ -14,7 +13,8 @@ import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { useNow } from '@/lib/useNow';
 
-import { countCases, fetchActionPage, fetchCasePage } from '../api';
+import { fetchActionPage, fetchCasePage } from '../api';
+import { useCaseCount } from '../hooks/useCaseCount';
 import { MODERATION_QUERY_KEY } from '../hooks/useModerationMutation';
 import { ActionCard } from './ActionCard';
 import { CaseCard } from './CaseCard';
@@ -26,10 +26,7 @@ export function ModerationLists(): ReactElement {
   const isOnline = useIsOnline();
   const now = useNow();
   const [segment, setSegment] = useState<'open' | 'history'>('open');
-  const caseCount = useQuery({
-    queryKey: [MODERATION_QUERY_KEY, 'caseCount'],
-    queryFn: () => countCases(session),
-  });
+  const caseCount = useCaseCount();
   const cases = usePagedQuery({
     queryKey: [MODERATION_QUERY_KEY, 'cases'],
     fetchPage: (cursor) => fetchCasePage(session, cursor),

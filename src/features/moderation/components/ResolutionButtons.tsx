@@ -1,4 +1,9 @@
-import { type ModerationCase, type Resolution, SUSPENSION_DAYS } from '@inkgrove/domain';
+import {
+  hidesTarget,
+  type ModerationCase,
+  type Resolution,
+  SUSPENSION_DAYS,
+} from '@inkgrove/domain';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,6 +18,7 @@ import { useIsOnline } from '@/lib/useIsOnline';
 import { resolveReport } from '../api';
 import { describeResolution } from '../describeResolution';
 import { useModerationMutation } from '../hooks/useModerationMutation';
+import { REPORT_TARGET_LABELS } from '../reportLabels';
 
 export function ResolutionButtons({
   moderationCase: { id, target, content },
@@ -32,10 +38,13 @@ export function ResolutionButtons({
 
   // Cards move as their evidence loads, and an undo cannot recall the author's notification.
   async function confirmSuspension(): Promise<void> {
+    const hidingNote = hidesTarget('suspend', target)
+      ? ` The ${REPORT_TARGET_LABELS[target.type]} is hidden too.`
+      : '';
     const isConfirmed = await confirmAction({
       icon: ShieldAlert,
       title: 'Suspend this reader?',
-      message: `${content.authorHandle} is told at once, and can’t post for ${SUSPENSION_DAYS} days.`,
+      message: `${content.authorHandle} is told at once, and can’t post for ${SUSPENSION_DAYS} days.${hidingNote}`,
       confirmLabel: 'Suspend',
       isDestructive: true,
     });

@@ -1,6 +1,4 @@
-import type { User } from '@inkgrove/domain';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -10,16 +8,13 @@ import { getDetailPath } from '@/lib/detailPaths';
 
 import { RouteRow } from './RouteRow';
 
-export function CommunityGroup({ user }: { user: User }): ReactElement {
+export function CommunityGroup({ userId }: { userId: string }): ReactElement {
   return (
     <ListGroup title="Community" className="mt-2">
-      {user.role === 'moderator' && (
-        <RouteRow icon={ShieldCheck} title="Moderator queue" path="/moderation" />
-      )}
       <RouteRow
         icon={CircleUserRound}
         title="Public profile"
-        path={getDetailPath('reader', user.id)}
+        path={getDetailPath('reader', userId)}
       />
       <RouteRow icon={Users} title="Followers" path="/followers" />
       <RouteRow icon={UserRoundCheck} title="Following" path="/following" />

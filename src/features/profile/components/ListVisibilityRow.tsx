@@ -28,7 +28,9 @@ export function ListVisibilityRow({
       <ListRow
         icon={Eye}
         title="List visibility"
-        subtitle={LIST_VISIBILITY_OPTIONS[value].title}
+        subtitle={
+          isAnonymous ? 'Only you, until you link an account' : LIST_VISIBILITY_OPTIONS[value].title
+        }
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet
@@ -52,7 +54,7 @@ export function ListVisibilityRow({
         </View>
         {isAnonymous && (
           <Notice
-            message="Until you link an account, you have no public profile and no followers."
+            message="This applies once you link an account. Until then, nobody else sees your list."
             className="mt-3"
           />
         )}

@@ -27,13 +27,13 @@ export function ProfileStats(): ReactElement {
       />
       <StatTile
         icon={MessagesSquare}
-        label="Rooms"
+        label={roomCount === 1 ? 'Room' : 'Rooms'}
         value={roomCount}
         onPress={() => router.navigate('/')}
       />
       <StatTile
         icon={MapPin}
-        label="Meetups"
+        label={meetupCount === 1 ? 'Meetup' : 'Meetups'}
         value={meetupCount ?? '–'}
         onPress={() => router.navigate('/meetups')}
       />

@@ -13,6 +13,7 @@ import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { CommunityGroup } from '../components/CommunityGroup';
 import { LevelCard } from '../components/LevelCard';
 import { LibraryGroup } from '../components/LibraryGroup';
+import { ModerationGroup } from '../components/ModerationGroup';
 import { PreferenceGroup } from '../components/PreferenceGroup';
 import { ProfileIdentity } from '../components/ProfileIdentity';
 import { ProfileStats } from '../components/ProfileStats';
@@ -33,13 +34,14 @@ export function ProfileScreen(): ReactElement {
       </View>
       <ProfileIdentity user={user} />
       <SuspensionNotice activity="post or create meetups" />
+      {user.role === 'moderator' && <ModerationGroup />}
       <LevelCard
         stars={user.stars}
         action={{ label: 'Star history', onPress: () => router.push('/stars') }}
       />
       <ProfileStats />
       <PreferenceGroup />
-      {!user.isAnonymous && <CommunityGroup user={user} />}
+      {!user.isAnonymous && <CommunityGroup userId={user.id} />}
       <LibraryGroup />
       <ListGroup>
         <RouteRow

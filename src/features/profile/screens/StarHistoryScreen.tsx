@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactElement, useState } from 'react';
 
@@ -8,6 +7,7 @@ import { PagedList } from '@/components/PagedList';
 import { RowSkeletons } from '@/components/RowSkeletons';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
+import { openBookSearch } from '@/features/reading-list/navigation';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useIsOnline } from '@/lib/useIsOnline';
 
@@ -43,7 +43,7 @@ export function StarHistoryScreen(): ReactElement {
             tone="star"
             title="Earn your first star."
             message="Add a book, join a room or say hello. Every star shows up here."
-            action={{ label: 'Add book', onPress: () => router.push('/books/search') }}
+            action={{ label: 'Add book', onPress: () => openBookSearch() }}
           />
         }
       />
