@@ -39,8 +39,15 @@ export async function openSession(options: SessionOptions): Promise<Session> {
 
   // Ending the session loses an anonymous account for good, so one snapshot is not enough.
   async function confirmDeletion(): Promise<void> {
-    if ((await isUserDeleted(firebase, uid)) && !isDisposed) {
-      onUserDeleted();
+    try {
+      if ((await isUserDeleted(firebase, uid)) && !isDisposed) {
+        onUserDeleted();
+      }
+    } catch (error) {
+      // A sign-out during the read makes the rules deny it.
+      if (!isDisposed) {
+        throw error;
+      }
     }
   }
 
