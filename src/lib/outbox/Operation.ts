@@ -23,6 +23,7 @@ export type Operation<Payload extends object = object> = Omit<
 export type DeliveryOutcome = 'sent' | 'duplicate' | 'stale';
 
 export interface OperationHandler<Payload extends object = object> {
+  /** A snake_case noun, such as `list_edit`. Stored with each operation. */
   kind: string;
   payloadSchema: Schema<Payload>;
   /** Must be safe to repeat: an acknowledgement can be lost. */
