@@ -69,6 +69,15 @@ test('awardStars awards a target once when run twice at the same time', async ()
   expect(await readStars({ uid })).toBe(5);
 });
 
+test('awardStars awards one target to each user', async () => {
+  const users = await Promise.all([createStoredUser(), createStoredUser()]);
+  const targetId = createUniqueId('book');
+
+  await Promise.all(users.map(({ uid }) => awardStars(buildAward(uid, { targetId }))));
+
+  expect(await Promise.all(users.map(readStars))).toEqual([1, 1]);
+});
+
 test('awardStars gives one star to two concurrent messages after the 9th of a day', async () => {
   const uid = await createUserWithMessageStars(9);
 

@@ -40,6 +40,7 @@ describe('create', () => {
 
   test.each([
     ['an unknown user', { blockedId: 'missing' }],
+    ['a handle of 2 characters', { blockedHandle: 'ab' }],
     ['a handle of 21 characters', { blockedHandle: 'a'.repeat(21) }],
     ['a client time', { createdAt: new Date(0) }],
     ['an extra field', { note: 'spam' }],

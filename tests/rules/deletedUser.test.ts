@@ -1,9 +1,14 @@
 // The state between `requestDeletion` and its job: the user document is gone, and the rest is not.
 
+import { MESSAGE_TOMBSTONE_FIELDS } from '@inkgrove/domain';
+import { serverTimestamp } from 'firebase/firestore';
+
 import { writeBlockAs, writeListEntryAs, writeMessageAs } from '../support/clientWrites';
 import {
   buildFollow,
   buildListEntry,
+  buildMessage,
+  buildNotification,
   buildRoom,
   buildRoomMember,
   buildUser,
@@ -59,5 +64,25 @@ test.each([
 ])('the old token cannot delete its document in %s', async (collectionId, documentId) => {
   await assertFails(
     createRulesClient(deletedUser.id).deleteDocument(`${collectionId}/${documentId}`),
+  );
+});
+
+test('the old token cannot replace its message with a tombstone', async () => {
+  const message = buildMessage(room.id, { author: deletedUser });
+  const messagePath = `rooms/${room.id}/messages/${message.id}`;
+  await seedDocument(messagePath, message);
+
+  await assertFails(
+    createRulesClient(deletedUser.id).updateDocument(messagePath, MESSAGE_TOMBSTONE_FIELDS),
+  );
+});
+
+test('the old token cannot mark a notification read', async () => {
+  await seedDocument('notifications/unread', buildNotification({ userId: deletedUser.id }));
+
+  await assertFails(
+    createRulesClient(deletedUser.id).updateDocument('notifications/unread', {
+      readAt: serverTimestamp(),
+    }),
   );
 });

@@ -1,6 +1,6 @@
 import {
+  bookSchema,
   DAY_MS,
-  HOUR_MS,
   type ListEntry,
   MINUTE_MS,
   serializeListEntry,
@@ -55,7 +55,9 @@ describe('create', () => {
     ['default values', {}],
     ['a review of 20,000 characters', { review: 'a'.repeat(20_000) }],
     ['a rating of 4.25', { rating: 4.25 }],
-    ['20,000 pages', { totalPages: 20_000 }],
+    ['a rating of 5', { rating: 5 }],
+    ['20,000 pages', { totalPages: 20_000, currentPage: 20_000 }],
+    ['page 0', { currentPage: 0 }],
     ['updatedAt one minute ahead', { updatedAt: new Date(Date.now() + MINUTE_MS) }],
   ])('allows the owner an entry with %s', async (_description, fields) => {
     await assertSucceeds(createEntry(owner, buildListEntry({ userId: owner.uid }), fields));
@@ -67,15 +69,17 @@ describe('create', () => {
     ['percent 101', { percent: 101 }],
     ['status read at 99%', { status: 'read', percent: 99 }],
     ['a negative page', { currentPage: -1 }],
+    ['page 20,001', { currentPage: 20_001 }],
     ['20,001 pages', { totalPages: 20_001 }],
     ['a date that is not YYYY-MM-DD', { startedAt: '14/03/2026' }],
     ['a rating of 0', { rating: 0 }],
     ['a rating of 5.5', { rating: 5.5 }],
     ['a review of 20,001 characters', { review: 'a'.repeat(20_001) }],
     ['a book with another id', { book: buildBook() }],
-    ['updatedAt one hour ahead', { updatedAt: new Date(Date.now() + HOUR_MS) }],
+    ['updatedAt ten minutes ahead', { updatedAt: new Date(Date.now() + 10 * MINUTE_MS) }],
     ['a syncedAt chosen by the client', { syncedAt: new Date(0) }],
     ['a finishedAt in month 13', { finishedAt: '2026-13-01' }],
+    ['a finishedAt on day 32', { finishedAt: '2026-01-32' }],
     ['previousReads as a string', { previousReads: 'twice' }],
     ['101 previous reads', { previousReads: Array(101).fill({}) }],
     ['addedAt as a number', { addedAt: 0 }],
@@ -91,6 +95,7 @@ describe('create', () => {
   test.each([
     ['an unlisted field', { hidden: false }],
     ['an underscore in its id', { id: 'a_b' }],
+    ['an id of 65 characters', { id: 'a'.repeat(65) }],
     ['an unknown source', { source: 'scanned' }],
     ['an empty title', { title: '' }],
     ['a title that is a list', { title: ['Dune'] }],
@@ -109,6 +114,22 @@ describe('create', () => {
         book,
       }),
     );
+  });
+
+  test.each(bookSchema.shape.source.options)('allows a book with the source %s', async (source) => {
+    await assertSucceeds(
+      createEntry(owner, buildListEntry({ userId: owner.uid, book: buildBook({ source }) })),
+    );
+  });
+
+  test('denies an entry that lacks any one field', async () => {
+    const entry = buildListEntry({ userId: owner.uid });
+    const fields = serializeListEntry(entry, serverTimestamp());
+
+    for (const fieldName of Object.keys(fields)) {
+      const { [fieldName]: _omittedValue, ...otherFields } = fields;
+      await assertFails(owner.setDocument(`listEntries/${entry.id}`, otherFields));
+    }
   });
 
   test('denies a document id other than {uid}_{bookId}', async () => {
@@ -153,6 +174,12 @@ describe('update', () => {
     },
   );
 
+  test('allows a rating and a review', async () => {
+    const { owner, entry } = await seedOwnedEntry();
+
+    await assertSucceeds(updateEntry(owner, entry, { rating: 4, review: 'Fine.' }));
+  });
+
   test('allows a tombstone', async () => {
     const { owner, entry } = await seedOwnedEntry();
 
@@ -193,6 +220,12 @@ describe('update', () => {
 
 describe('a suspended owner', () => {
   const suspension = { suspendedUntil: Date.now() + DAY_MS };
+
+  test('can create an entry without a rating', async () => {
+    const owner = await createRulesUser(suspension);
+
+    await assertSucceeds(createEntry(owner, buildListEntry({ userId: owner.uid })));
+  });
 
   test('cannot create an entry with a rating', async () => {
     const owner = await createRulesUser(suspension);

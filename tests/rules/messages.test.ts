@@ -67,6 +67,7 @@ describe('creating', () => {
     ["another user's id", { authorId: 'otheruser' }],
     ['another handle', { authorHandle: 'moderator' }],
     ["a level above the author's", { authorLevel: 3 }],
+    ['level 0', { authorLevel: 0 }],
     ['a client time', { sentAt: new Date() }],
     ["another room's id", { roomId: 'genre-poetry' }],
     ['progress above 100', { progressPercent: 101 }],

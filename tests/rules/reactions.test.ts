@@ -1,4 +1,4 @@
-import { DAY_MS, getReactionId } from '@inkgrove/domain';
+import { DAY_MS, getReactionId, REACTION_TYPES } from '@inkgrove/domain';
 import { serverTimestamp } from 'firebase/firestore';
 
 import { buildMessage, buildRoom } from '../support/factories';
@@ -45,6 +45,10 @@ test('a member creates, changes, reads and deletes their reaction', async () => 
   await assertSucceeds(writeReaction(member, { type: 'laugh' }));
   await assertSucceeds(member.getDocument(getReactionPath(member.uid)));
   await assertSucceeds(member.deleteDocument(getReactionPath(member.uid)));
+});
+
+test.each(REACTION_TYPES)('a member reacts with %s', async (type) => {
+  await assertSucceeds(writeReaction(await createRulesMember(room.id), { type }));
 });
 
 test.each([

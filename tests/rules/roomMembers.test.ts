@@ -60,9 +60,16 @@ test('the token of a deleted user cannot join', async () => {
   await assertFails(writeMembership(createRulesClient(uid), uid));
 });
 
-test('a member lists their own memberships', async () => {
+test('a member cannot rewrite the membership', async () => {
   const member = await createRulesMember(room.id);
 
+  await assertFails(writeMembership(member, member.uid));
+});
+
+test('a member gets and lists their own memberships', async () => {
+  const member = await createRulesMember(room.id);
+
+  await assertSucceeds(member.getDocument(getMemberPath(member.uid)));
   await assertSucceeds(member.listDocuments('roomMembers', { userId: member.uid }));
 });
 

@@ -42,9 +42,10 @@ test.each([
   { listVisibility: 'public' },
   { listVisibility: 'private' },
   { notificationsEnabled: false },
-  { readingGoals: { 2026: 24 } },
+  { readingGoals: { 2026: 24, 2027: 9999 } },
   { locationEnabled: true, approxLat: 41.01, approxLng: 28.98 },
   { locationEnabled: true, approxLat: -33.87, approxLng: -0.07 },
+  { locationEnabled: true, approxLat: -90, approxLng: 180 },
 ])('the owner writes the settings %j', async (settings) => {
   const user = await createRulesUser();
 
@@ -81,11 +82,15 @@ test.each([
   { readingGoals: 24 },
   { readingGoals: { 2026: '12' } },
   { readingGoals: { 2026: 0 } },
+  { readingGoals: { 2026: 10_000 } },
   { readingGoals: { next: 12 } },
   { locationEnabled: 'yes' },
   { locationEnabled: true, approxLat: 41.01234, approxLng: 28.98 },
   { locationEnabled: true, approxLat: 41.01, approxLng: 28.979 },
   { locationEnabled: true, approxLat: 91, approxLng: 28.98 },
+  { locationEnabled: true, approxLat: -91, approxLng: 28.98 },
+  { locationEnabled: true, approxLat: 41.01, approxLng: 181 },
+  { locationEnabled: true, approxLat: null, approxLng: 28.97891 },
   { locationEnabled: false, approxLat: 41.01, approxLng: 28.98 },
 ])('the owner cannot write the invalid settings %j', async (settings) => {
   const user = await createRulesUser();
@@ -93,13 +98,17 @@ test.each([
   await assertFails(user.updateDocument(`users/${user.uid}`, settings));
 });
 
-test('the owner cannot write 101 reading goals', async () => {
+test('the owner writes at most 100 reading goals', async () => {
   const user = await createRulesUser();
-  const readingGoals = Object.fromEntries(
-    Array.from({ length: 101 }, (_, index) => [2000 + index, 12]),
-  );
+  const writeGoals = (goalCount: number) =>
+    user.updateDocument(`users/${user.uid}`, {
+      readingGoals: Object.fromEntries(
+        Array.from({ length: goalCount }, (_, index) => [2000 + index, 12]),
+      ),
+    });
 
-  await assertFails(user.updateDocument(`users/${user.uid}`, { readingGoals }));
+  await assertSucceeds(writeGoals(100));
+  await assertFails(writeGoals(101));
 });
 
 test('the owner cannot turn location off and keep the coordinates', async () => {
