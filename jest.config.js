@@ -10,8 +10,13 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 const BABEL_PACKAGES = '@expo|expo|@react-native|react-native|nativewind|standard-navigation';
 const ES_MODULE_PACKAGES = '@firebase/|firebase/|jose/|lucide-react-native/|uuid/';
 
+const INSTALL_XHR_PATH = '<rootDir>/tests/support/jest/installXmlHttpRequest.ts';
+
 const assetTransform = {
   '\\.(inkdata|inktiles|css)$': '<rootDir>/tests/support/jest/assetPathTransformer.js',
+};
+const esModuleTransform = {
+  [`/node_modules/(${ES_MODULE_PACKAGES})`]: ['@sucrase/jest-plugin', { transforms: ['imports'] }],
 };
 const baseProject = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
@@ -31,6 +36,22 @@ function createNodeProject(displayName, testMatch) {
   };
 }
 
+/**
+ * Loads the React Native builds of the Firebase SDK, which listen over WebChannel. The Node build
+ * listens over gRPC, where the emulator corrupts a stream that two commits notify at once, and
+ * then fails the commits of other tests with UNKNOWN.
+ */
+function createEmulatorProject(displayName, testMatch) {
+  const project = createNodeProject(displayName, testMatch);
+  return {
+    ...project,
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+    transform: { ...esModuleTransform, ...project.transform },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
+    setupFilesAfterEnv: [INSTALL_XHR_PATH, ...project.setupFilesAfterEnv],
+  };
+}
+
 function createPhoneProject(displayName, preset, testMatch) {
   // `watchPlugins` is a global option, which Jest rejects inside a project.
   const { watchPlugins, ...presetOptions } = preset;
@@ -39,20 +60,14 @@ function createPhoneProject(displayName, preset, testMatch) {
     displayName,
     testMatch,
     moduleNameMapper: { ...preset.moduleNameMapper, ...baseProject.moduleNameMapper },
-    transform: {
-      [`/node_modules/(${ES_MODULE_PACKAGES})`]: [
-        '@sucrase/jest-plugin',
-        { transforms: ['imports'] },
-      ],
-      ...preset.transform,
-      ...assetTransform,
-    },
+    transform: { ...esModuleTransform, ...preset.transform, ...assetTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!${BABEL_PACKAGES}|${ES_MODULE_PACKAGES})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
     setupFiles: [...preset.setupFiles, ...baseProject.setupFiles],
     setupFilesAfterEnv: [
+      INSTALL_XHR_PATH,
       '<rootDir>/tests/support/jest/setUpPhone.ts',
       '<rootDir>/tests/support/jest/setUpCleanup.ts',
     ],
@@ -74,7 +89,7 @@ module.exports = {
       '<rootDir>/*.test.ts',
     ]),
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
-    createNodeProject('functions', ['<rootDir>/tests/{functions,sync}/**/*.test.ts']),
+    createEmulatorProject('functions', ['<rootDir>/tests/{functions,sync}/**/*.test.ts']),
     createPhoneProject('ios', iosPreset, [...SCREEN_TESTS, '<rootDir>/src/**/*.test.tsx']),
     createPhoneProject('android', androidPreset, SCREEN_TESTS),
   ],

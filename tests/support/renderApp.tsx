@@ -11,7 +11,12 @@ import { ServicesContext } from '@/services/useServices';
 import { testCleanup } from './cleanup';
 import { createTestServices } from './createTestServices';
 import { createUniqueId } from './factories';
-import { closeFirebaseClient, createTestFirebaseClient, signInAs } from './testFirebaseClient';
+import {
+  closeFirebaseClient,
+  createTestFirebaseClient,
+  flushListenerRemovals,
+  signInAs,
+} from './testFirebaseClient';
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../../src/app');
 
@@ -49,11 +54,11 @@ export async function renderApp({ user, initialUrl = '/', services }: RenderAppO
   const testServices = { ...createTestServices(firebase), ...services };
   let view = renderRoutes(testServices, initialUrl);
 
-  async function closeApp() {
+  testCleanup.addTask(async () => {
     await view.unmountAsync();
+    await flushListenerRemovals(firebase);
     await closeFirebaseClient(firebase);
-  }
-  testCleanup.addTask(closeApp);
+  });
 
   return {
     ...testServices,
@@ -63,7 +68,8 @@ export async function renderApp({ user, initialUrl = '/', services }: RenderAppO
     getPathname: () => view.getPathname(),
     /** Starts the app again with the same fakes, device storage and persisted sign-in. */
     restart: async (url = '/') => {
-      await closeApp();
+      await view.unmountAsync();
+      await closeFirebaseClient(firebase);
       firebase = createTestFirebaseClient(appName, persistence);
       view = renderRoutes({ ...testServices, firebase }, url);
     },

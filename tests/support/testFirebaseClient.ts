@@ -1,6 +1,6 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
-import { initializeFirestore } from 'firebase/firestore';
+import { doc, getDocFromServer, initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import type { FirebaseClient } from '@/lib/firebase/FirebaseClient';
@@ -40,6 +40,15 @@ export function createTestFirebaseClient(
 
 export async function signInAs(firebase: FirebaseClient, uid: string) {
   await signInWithCustomToken(firebase.auth, await adminAuth.createCustomToken(uid));
+}
+
+/**
+ * Resolves once the emulator has removed the listeners that were stopped before this call. It keeps
+ * evaluating those of a connection that closed first, which slows every later write. The rules deny
+ * the read, so it leaves no listener of its own.
+ */
+export async function flushListenerRemovals(firebase: FirebaseClient) {
+  await Promise.allSettled([getDocFromServer(doc(firebase.firestore, 'rateLimits/denied'))]);
 }
 
 export function closeFirebaseClient(firebase: FirebaseClient) {

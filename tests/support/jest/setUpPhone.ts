@@ -19,8 +19,5 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// React Native provides XMLHttpRequest, which Firestore uses for counts and transactions.
-globalThis.XMLHttpRequest = jest.requireActual('xhr2');
-
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 throttleIntervals();

@@ -1,0 +1,2 @@
+// React Native provides XMLHttpRequest, which Firestore uses for counts and transactions.
+globalThis.XMLHttpRequest = jest.requireActual('xhr2');
