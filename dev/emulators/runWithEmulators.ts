@@ -18,6 +18,7 @@ const DATA_DIRECTORY = 'dev/.data/emulators';
 const LAN_CONFIG_PATH = 'firebase.lan.json';
 const PARAMETERS_PATH = 'dev/emulators/parameters.env';
 const SECRETS_PATH = 'dev/emulators/secrets.env';
+const PRELOAD_PATH = path.resolve('dev/emulators/muteFunctionDebugLogs.js');
 
 const DEFAULT_ENVIRONMENT = {
   // These four keep Expo, the Firebase CLI and the Admin SDK from waiting for the internet.
@@ -45,9 +46,10 @@ function writeLanConfig(): void {
 }
 
 function runFirebaseCli(cliArguments: string[]): Promise<number> {
+  const nodeOptions = `${process.env.NODE_OPTIONS ?? ''} --require "${PRELOAD_PATH}"`;
   const child = spawn('firebase', cliArguments, {
     stdio: 'inherit',
-    env: { ...DEFAULT_ENVIRONMENT, ...process.env },
+    env: { ...DEFAULT_ENVIRONMENT, ...process.env, NODE_OPTIONS: nodeOptions },
   });
   // The terminal sends Ctrl-C to the CLI itself. A second signal would abort its clean shutdown.
   process.on('SIGINT', () => undefined);
