@@ -1,5 +1,6 @@
 import { adminFirestore } from '../support/admin';
 import { chooseCoverPhoto } from '../support/browser/chooseCoverPhoto';
+import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { renderCoverPhoto } from '../support/browser/renderCoverPhoto';
 import { createTestUser } from '../support/createTestUser';
@@ -15,6 +16,7 @@ test('a reader adds a book with a tall photo, and another finds it with a 600 px
   await creatorPage.getByLabel('Author').fill('Mara Ellison');
   await chooseCoverPhoto(creatorPage, renderCoverPhoto(900, 2000));
   await expect(creatorPage.getByRole('button', { name: 'Remove cover' })).toBeVisible();
+  await expectNoSeriousAxeViolations(creatorPage);
   await creatorPage.getByRole('button', { name: 'Add to Want to read' }).click();
   await expect(creatorPage.getByRole('tab', { name: 'Want to read 1' })).toBeVisible();
   const bookQuery = adminFirestore.collection('books').where('title', '==', title);

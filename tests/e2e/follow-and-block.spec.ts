@@ -1,5 +1,6 @@
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { readFields } from '../support/admin';
+import { clickButton } from '../support/browser/clickButton';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { buildFinishedFields } from '../support/factories';
@@ -9,55 +10,56 @@ import { createStoredUser } from '../support/users';
 test('a reader finds and follows another, sees a finished book, blocks and unblocks', async ({
   openApp,
 }) => {
-  const [user, other] = await Promise.all([
+  const [user, otherUser] = await Promise.all([
     createStoredUser({ isLinked: true }),
     createStoredUser({ isLinked: true }),
   ]);
-  const { handle } = other;
-  await createTestListEntry(other, {
+  const { handle } = otherUser;
+  await createTestListEntry(otherUser, {
     ...buildFinishedFields(),
     book: getCatalogBook('Jane Eyre'),
     rating: 4.5,
   });
   const page = await openApp({ user, path: '/readers' });
-  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
 
   await page
     .getByRole('searchbox', { name: 'Search by handle' })
     .fill(handle.slice(0, -1).toUpperCase());
   await page.getByRole('link', { name: handle }).click();
   await expect(page.getByText(`Follow ${handle} to see their books.`)).toBeVisible();
-  await getButton(`Follow ${handle}`).click();
+  await clickButton(page, `Follow ${handle}`);
   await page.getByRole('tab', { name: 'Read 1', exact: true }).click();
   await expect(page.getByRole('img', { name: 'Rated 4.5 of 5' })).toBeVisible();
   await expect(page.getByRole('group', { name: '1 Follower' })).toBeVisible();
   await expectNoSeriousAxeViolations(page);
 
-  await getButton('Back').click();
-  await getButton('Clear search').click();
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Clear search');
   const feedHeadline = page.getByRole('link', { name: `${handle} finished Jane Eyre` });
   await expect(feedHeadline).toBeVisible();
   await expectNoSeriousAxeViolations(page);
-  await getButton('Want to read Jane Eyre').click();
-  await expect(getButton('On your list: Jane Eyre')).toBeVisible();
-  await getButton('Jane Eyre room').click();
-  await expect(getButton('Join room')).toBeVisible();
-  await getButton('Back').click();
+  await clickButton(page, 'Want to read Jane Eyre');
+  await expect(page.getByRole('button', { name: 'On your list: Jane Eyre' })).toBeVisible();
+  await clickButton(page, 'Jane Eyre room');
+  await expect(page.getByRole('button', { name: 'Join room' })).toBeVisible();
+  await clickButton(page, 'Back');
 
   await feedHeadline.click();
-  await getButton(`More options for ${handle}`).click();
-  await getButton(`Block ${handle}`).click();
-  await getButton('Block').click();
+  await clickButton(page, `More options for ${handle}`);
+  await clickButton(page, `Block ${handle}`);
+  await clickButton(page, 'Block');
   await expect(page.getByText('You blocked this reader.')).toBeVisible();
   await expect(page.getByRole('group', { name: '0 Followers' })).toBeVisible();
-  await getButton('Back').click();
+  await clickButton(page, 'Back');
   await expect(page.getByText('See what others are reading.')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await getButton('Settings').click();
-  await getButton('Blocked readers').click();
-  await getButton(`Unblock ${handle}`).click();
-  await getButton('Unblock').click();
+  await clickButton(page, 'Settings');
+  await clickButton(page, 'Blocked readers');
+  await expect(page.getByRole('button', { name: `Unblock ${handle}` })).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  await clickButton(page, `Unblock ${handle}`);
+  await clickButton(page, 'Unblock');
   await expect(page.getByText('You haven’t blocked anyone.')).toBeVisible();
-  await expect.poll(() => readFields(`blocks/${user.uid}_${other.uid}`)).toBeNull();
+  await expect.poll(() => readFields(`blocks/${user.uid}_${otherUser.uid}`)).toBeNull();
 });

@@ -47,6 +47,7 @@ test('a reader who links, signs out and signs in finds the same list and stars',
     await page.getByRole('textbox', { name: 'Your handle' }).fill(otherUser.handle);
     await clickButton(page, 'Save handle');
     await expect(page.getByText('That handle is taken.')).toBeVisible();
+    await expectNoSeriousAxeViolations(page);
     await page.getByRole('textbox', { name: 'Your handle' }).fill(expectedHandle);
     await clickButton(page, 'Save handle');
   });
@@ -60,11 +61,13 @@ test('a reader who links, signs out and signs in finds the same list and stars',
   await test.step('sign in with another spelling of the address', async () => {
     await expireResendInterval(email);
     await clickButton(page, 'Sign in / Create account');
+    await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeVisible();
+    await expectNoSeriousAxeViolations(page);
     await submitEmailAndCode(page, ` ${email.toUpperCase()} `);
   });
 
   await openTab(page, 'Profile');
-  await expect(page.getByText(expectedHandle)).toBeVisible();
+  await expect(page.getByText(expectedHandle, { exact: true })).toBeVisible();
   await expect(page.getByLabel('Level 1, 1 star')).toBeVisible();
   await expect(page.getByRole('button', { name: 'List visibility' })).toContainText('Private');
   await expectNoSeriousAxeViolations(page);

@@ -1,3 +1,4 @@
+import { clickButton } from '../support/browser/clickButton';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { createTestUser } from '../support/createTestUser';
@@ -9,65 +10,65 @@ test('a host creates, edits and cancels a meetup, and the attendee is notified',
     user: await createTestUser({ isLinked: true }),
     path: '/meetups',
   });
-  const getHostButton = (name: string | RegExp) =>
-    hostPage.getByRole('button', { name, exact: true });
 
   async function pickStart(localDateTime: string) {
-    await getHostButton(/^Starts/).click();
+    await clickButton(hostPage, /^Starts/);
     await hostPage.getByLabel('Date and time').fill(localDateTime);
-    await getHostButton('Done').click();
+    await clickButton(hostPage, 'Done');
   }
 
   await test.step('the host creates an in-person meetup', async () => {
-    await getHostButton('Create event').click();
+    await clickButton(hostPage, 'Create event');
     await hostPage.getByRole('textbox', { name: 'Title' }).fill('Gothic night');
     await pickStart('2098-04-28T19:30');
-    await getHostButton('Place, Pick place').click();
+    await clickButton(hostPage, 'Place, Pick place');
     await hostPage.getByLabel('Search places').fill('salt galata');
-    await getHostButton(/^SALT Galata/)
-      .first()
-      .click();
-    await getHostButton('Use this place').click();
-    await expect(getHostButton('Place, SALT Galata')).toBeVisible();
-    await getHostButton('Create meetup').click();
+    await clickButton(hostPage, /^SALT Galata/);
+    await expect(hostPage.getByRole('button', { name: 'Use this place' })).toBeVisible();
+    await expectNoSeriousAxeViolations(hostPage);
+    await clickButton(hostPage, 'Use this place');
+    await expect(hostPage.getByRole('button', { name: 'Place, SALT Galata' })).toBeVisible();
+    await expectNoSeriousAxeViolations(hostPage);
+    await clickButton(hostPage, 'Create meetup');
 
     await expect(hostPage.getByRole('heading', { name: 'Gothic night' })).toBeVisible();
     await expect(hostPage.getByText(/^19:30–21:30/)).toBeVisible();
   });
 
-  const readerPage = await openApp({
+  const attendeePage = await openApp({
     user: await createTestUser(),
     path: new URL(hostPage.url()).pathname,
   });
 
   await test.step('a reader joins from the link', async () => {
-    await readerPage.getByRole('button', { name: 'Join', exact: true }).click();
+    await clickButton(attendeePage, 'Join');
 
-    await expect(readerPage.getByText('You’re going')).toBeVisible();
+    await expect(attendeePage.getByText('You’re going')).toBeVisible();
     await expect(hostPage.getByText('1 of 12 going · 11 seats left')).toBeVisible();
-    await expectNoSeriousAxeViolations(readerPage);
+    await expectNoSeriousAxeViolations(attendeePage);
   });
 
   await test.step('the host moves the start', async () => {
-    await getHostButton('Edit').click();
+    await clickButton(hostPage, 'Edit');
     await pickStart('2098-04-28T20:00');
-    await getHostButton('Save changes').click();
+    await clickButton(hostPage, 'Save changes');
 
-    await expect(readerPage.getByText(/^20:00–22:00/)).toBeVisible();
+    await expect(attendeePage.getByText(/^20:00–22:00/)).toBeVisible();
   });
 
   await test.step('the host cancels', async () => {
-    await getHostButton('More options').click();
-    await getHostButton('Cancel meetup').click();
-    await getHostButton('Yes, cancel it').click();
+    await clickButton(hostPage, 'More options');
+    await clickButton(hostPage, 'Cancel meetup');
+    await clickButton(hostPage, 'Yes, cancel it');
 
-    await expect(readerPage.getByText('This meetup was cancelled.')).toBeVisible();
+    await expect(attendeePage.getByText('This meetup was cancelled.')).toBeVisible();
   });
 
   await test.step('the reader has both notices', async () => {
-    await readerPage.goto('/notifications');
+    await attendeePage.goto('/notifications');
 
-    await expect(readerPage.getByText('Meetup has a new time').first()).toBeVisible();
-    await expect(readerPage.getByText('Meetup cancelled').first()).toBeVisible();
+    await expect(attendeePage.getByText('Meetup has a new time').first()).toBeVisible();
+    await expect(attendeePage.getByText('Meetup cancelled').first()).toBeVisible();
+    await expectNoSeriousAxeViolations(attendeePage);
   });
 });

@@ -39,6 +39,7 @@ test('a report leads to a suspension, which the moderator undoes', async ({ open
     await expect(card).toContainText(BODY);
     await expect(card).toContainText('We read this in class.');
     await expect(card).toContainText('They keep asking.');
+    await expectNoSeriousAxeViolations(moderatorPage);
     await card.getByRole('button', { name: 'Suspend user for 7 days' }).click();
     await moderatorPage.getByRole('button', { name: 'Suspend', exact: true }).click();
     await expect(moderatorPage.getByText(author.handle, { exact: true })).toBeHidden();

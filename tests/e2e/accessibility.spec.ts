@@ -1,0 +1,97 @@
+// Covers the screens that no journey opens. The journeys run axe on the screens that they visit.
+import type { Page } from '@playwright/test';
+
+import { clickButton } from '../support/browser/clickButton';
+import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../support/browser/fixtures';
+import { createTestEvent } from '../support/events';
+import { buildFinishedFields, buildUser, createUniqueId } from '../support/factories';
+import { createTestListEntry } from '../support/listEntries';
+import { createFollowedActor } from '../support/social';
+import { createStoredUser, waitUntilStarsEqual } from '../support/users';
+
+const HEADING_BY_PATH = {
+  '/rooms/genres': 'Genre rooms',
+  '/rooms/new': 'New book room',
+  '/suggested-readers': 'Readers to follow',
+  '/settings': 'Settings',
+  '/delete-data': 'What stays',
+  '/info/help': 'Help',
+  '/no-such-page': 'Page not found',
+};
+
+test.describe.configure({ mode: 'parallel' });
+
+async function expectAccessibleScreen(page: Page, heading: string) {
+  await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
+  await expect(page.getByRole('status', { name: /^Loading/ })).toHaveCount(0);
+  await expectNoSeriousAxeViolations(page);
+}
+
+for (const [path, heading] of Object.entries(HEADING_BY_PATH)) {
+  test(`${path} has no serious axe violation`, async ({ openApp }) => {
+    const page = await openApp({ user: await createStoredUser({ isLinked: true }), path });
+
+    await expectAccessibleScreen(page, heading);
+  });
+}
+
+test('the meetup list, map and attendees have no serious axe violation', async ({ openApp }) => {
+  const host = await createStoredUser({ isLinked: true });
+  const attendee = buildUser();
+  const event = await createTestEvent({
+    title: createUniqueId('Meetup'),
+    host,
+    attendees: [attendee],
+  });
+  const page = await openApp({ user: host, path: '/meetups' });
+  const eventCard = page.getByRole('button', { name: event.title });
+
+  await page.getByRole('radio', { name: 'Mine' }).click();
+  await page.getByRole('tab', { name: 'Hosting' }).click();
+  await expect(eventCard).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+
+  await clickButton(page, 'Show map');
+  await expect(page.getByRole('button', { name: `Pin: ${event.title}` })).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+
+  await page.goto(`/meetup/${event.id}/attendees`);
+  await expect(page.getByText(attendee.handle)).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+});
+
+test('star history and statistics have no serious axe violation', async ({ openApp }) => {
+  const user = await createStoredUser();
+  await createTestListEntry(user, buildFinishedFields());
+  await waitUntilStarsEqual(user, 6);
+  const page = await openApp({ user, path: '/profile' });
+
+  await clickButton(page, 'Star history');
+  await expect(page.getByText(/^Added a book/)).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Statistics');
+  await expectAccessibleScreen(page, 'By month');
+});
+
+test('the follower list has no serious axe violation', async ({ openApp }) => {
+  const { actor, follower } = await createFollowedActor();
+  const page = await openApp({ user: actor, path: '/followers' });
+
+  await expect(page.getByRole('link', { name: follower.handle })).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+});
+
+test('the library import and its preview have no serious axe violation', async ({ openApp }) => {
+  const page = await openApp({ user: await createStoredUser(), path: '/import' });
+  await expectAccessibleScreen(page, 'Import a library');
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Choose a CSV file');
+  await (await fileChooser).setFiles('tests/fixtures/goodreads.csv');
+
+  await expect(page.getByRole('button', { name: /^Import \d+ books$/ })).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+});
