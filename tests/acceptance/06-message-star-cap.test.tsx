@@ -2,10 +2,14 @@ import { DAY_MS, MINUTE_MS } from '@inkgrove/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { processNewMessage } from '../../functions/src/chat/processNewMessage';
-import { readFields } from '../support/admin';
 import { renderRoom, submitMessage } from '../support/chatScreen';
-import { createTestMember, createTestRoom, readStoredMessages } from '../support/rooms';
-import { waitUntilStarsEqual } from '../support/users';
+import {
+  createTestMember,
+  createTestMessage,
+  createTestRoom,
+  readStoredMessages,
+} from '../support/rooms';
+import { readStars, waitUntilStarsEqual } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
 const JOIN_STARS = 2;
@@ -23,11 +27,11 @@ beforeAll(
 test('the 11th message of a day leaves the stars unchanged', async () => {
   const room = await createTestRoom();
   const user = await createTestMember(room.id);
-  await renderRoom(user, room.id);
   for (let messageCount = 1; messageCount <= 10; messageCount++) {
-    await submitMessage(`Message ${messageCount}`);
+    await createTestMessage(room.id, { author: user, body: `Message ${messageCount}` });
     await waitUntilStarsEqual(user, JOIN_STARS + messageCount);
   }
+  await renderRoom(user, room.id);
 
   await submitMessage('Message 11');
 
@@ -36,7 +40,7 @@ test('the 11th message of a day leaves the stars unchanged', async () => {
   await Promise.all(
     (await readStoredMessages(room.id)).map(({ id }) => processNewMessage(room.id, id)),
   );
-  expect(await readFields(`users/${user.uid}`)).toMatchObject({ stars: 12 });
+  expect(await readStars(user)).toBe(12);
   fireEvent.press(screen.getByLabelText('Back'));
   fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
   expect(await screen.findByLabelText('Level 1, 12 stars')).toBeOnTheScreen();

@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { readFields } from '../support/admin';
+import { readFields, waitUntilFieldsMatch } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { renderApp } from '../support/renderApp';
-import { waitUntil } from '../support/waitUntil';
 
 test('location on at 41.01234, 28.97891 stores 41.01, 28.98', async () => {
   const user = await createTestUser();
@@ -12,7 +11,7 @@ test('location on at 41.01234, 28.97891 stores 41.01, 28.98', async () => {
 
   fireEvent.press(await screen.findByRole('switch', { name: 'Location sharing' }));
 
-  await waitUntil(async () => (await readFields(`users/${user.uid}`))?.locationEnabled === true);
+  await waitUntilFieldsMatch(`users/${user.uid}`, { locationEnabled: true });
   expect(await readFields(`users/${user.uid}`)).toMatchObject({
     approxLat: 41.01,
     approxLng: 28.98,

@@ -1,12 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createUniqueEmail } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { submitEmailAndCode } from '../support/submitEmailAndCode';
 
 test('Create event asks an anonymous user to link an account, and then opens the form', async () => {
-  const app = await renderApp({ user: await createTestUser(), initialUrl: '/meetups' });
+  const user = await createTestUser();
+  const app = await renderApp({ user, initialUrl: '/meetups' });
 
   fireEvent.press(await screen.findByLabelText('Create event'));
 
@@ -18,4 +20,5 @@ test('Create event asks an anonymous user to link an account, and then opens the
 
   expect(await screen.findByText('New meetup')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Create meetup' })).toBeEnabled();
+  expect(await readFields(`users/${user.uid}`)).toMatchObject({ isAnonymous: false });
 });

@@ -27,7 +27,7 @@ test('after a deletion, the profile is not found and old messages show "Deleted 
 
   // Closes the first app, since only one can be rendered at a time.
   await testCleanup.runTasks();
-  const otherApp = await renderRoom({ uid: otherUser.id }, room.id);
+  const otherApp = await renderRoom(otherUser, room.id);
   expect(await screen.findByLabelText(/^Deleted reader: I loved the ending\./)).toBeOnTheScreen();
   await otherApp.restart(`/reader/${user.uid}`);
   expect(await screen.findByText('Reader not found')).toBeOnTheScreen();
