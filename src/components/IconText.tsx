@@ -30,7 +30,7 @@ export function IconText({
         className="justify-center self-start"
         style={{ height: LINE_HEIGHTS[variant] * fontScale }}
       >
-        <Icon size={14} color={TEXT_COLORS[color].value} />
+        <Icon size={14 * fontScale} color={TEXT_COLORS[color].value} />
       </View>
       <Text variant={variant} color={color} className="shrink" {...textProps} />
     </View>

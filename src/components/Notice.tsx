@@ -11,6 +11,7 @@ import { mergeClassNames } from './mergeClassNames';
 import { Text } from './Text';
 import { TEXT_COLORS } from './textColors';
 import { useAnnouncement } from './useAnnouncement';
+import { useFontScale } from './useFontScale';
 
 const TONES = {
   info: { className: 'border-border bg-text/5', color: 'secondary', icon: Info },
@@ -38,6 +39,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { color } = TONES[tone];
   const Icon = icon ?? TONES[tone].icon;
+  const fontScale = useFontScale();
   const isError = tone === 'danger';
 
   // iOS has no live regions, so an error is announced explicitly.
@@ -52,7 +54,7 @@ export function Notice({
         className,
       )}
     >
-      <Icon size={20} color={TEXT_COLORS[color].value} />
+      <Icon size={20 * fontScale} color={TEXT_COLORS[color].value} />
       <View className="flex-1 gap-0.5">
         {title ? (
           <Text variant="label" color={color}>

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -47,6 +48,8 @@ export function PagedList<Item>({
     refresh,
     loadNextPage,
   } = query;
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
 
   function renderPlaceholder(): ReactElement | null {
     if (isLoading) {
@@ -74,6 +77,7 @@ export function PagedList<Item>({
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={renderFooter()}

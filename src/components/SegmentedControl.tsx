@@ -15,7 +15,7 @@ export interface SegmentOption<Value extends string> {
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly SegmentOption<Value>[];
-  value: Value | null;
+  value: Value;
   onChange: (value: Value) => void;
   /** The accessible name of the group. */
   label?: string;
