@@ -18,10 +18,12 @@ import { useListActions } from '@/features/reading-list/hooks/useListActions';
 
 import type { BookSheetName } from '../EntrySectionProps';
 import { useIsReportable } from '../hooks/useIsReportable';
+import { AddBookButtons } from './AddBookButtons';
 import { BookActionsSheet } from './BookActionsSheet';
 import { BookCommunity } from './BookCommunity';
 import { BookHero } from './BookHero';
 import { FinishedCard } from './FinishedCard';
+import { GenreRoomsLink } from './GenreRoomsLink';
 import { PreviousReadsCard } from './PreviousReadsCard';
 import { ProgressCard } from './ProgressCard';
 import { ReadingDatesSheet } from './ReadingDatesSheet';
@@ -39,6 +41,7 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
   const isReportable = useIsReportable(book);
   const [sheetName, setSheetName] = useState<BookSheetName | null>(null);
   const closeSheet = (): void => setSheetName(null);
+  const openReviewSheet = (): void => setSheetName('review');
   const StatusCard = entry?.status === 'read' ? FinishedCard : ProgressCard;
 
   async function removeAndGoBack(): Promise<void> {
@@ -71,9 +74,11 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
     >
       <BookHero book={book} totalPages={(entry ?? book).totalPages} />
       <ListOfflineNotice className="py-0" />
-      <StatusControl book={book} entry={entry} onMarkedRead={() => setSheetName('review')} />
-      {entry && (
+      {entry === null ? (
+        <AddBookButtons book={book} onMarkedRead={openReviewSheet} />
+      ) : (
         <>
+          <StatusControl entry={entry} onMarkedRead={openReviewSheet} />
           <StatusCard entry={entry} onOpenSheet={setSheetName} />
           <ReviewCard entry={entry} onOpenSheet={setSheetName} />
           <PreviousReadsCard reads={entry.previousReads} />
@@ -82,7 +87,7 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
           {sheetName === 'review' && <ReviewSheet entry={entry} onClose={closeSheet} />}
         </>
       )}
-      {canHaveRoom(book) && <BookCommunity book={book} />}
+      {canHaveRoom(book) ? <BookCommunity book={book} /> : <GenreRoomsLink />}
       {entry && (
         <Button
           label="Remove from my list"

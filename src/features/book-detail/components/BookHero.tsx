@@ -11,6 +11,7 @@ import { shadows } from '@/theme/layout';
 
 export const HERO_COVER_WIDTH = 128;
 const MAX_HEADING_TITLE_LENGTH = 60;
+const NO_BREAK_SPACE = '\u00a0';
 
 interface BookHeroProps {
   book: Book;
@@ -33,7 +34,8 @@ export function BookHero({ book, totalPages }: BookHeroProps): ReactElement {
       </Text>
       <Text color="muted" className="mt-0.5 max-w-full text-center">
         {describeBook(book)}
-        {totalPages !== null && ` · ${formatCount(totalPages, 'page')}`}
+        {totalPages !== null &&
+          ` · ${formatCount(totalPages, 'page').replace(' ', NO_BREAK_SPACE)}`}
       </Text>
     </View>
   );

@@ -1,5 +1,4 @@
 import {
-  type Book,
   changeStatus,
   LIST_STATUS_LABELS,
   LIST_STATUSES,
@@ -17,22 +16,18 @@ import { useUndoableEdit } from '../hooks/useUndoableEdit';
 const STATUS_OPTIONS = LIST_STATUSES.map((value) => ({ value, label: LIST_STATUS_LABELS[value] }));
 
 interface StatusControlProps {
-  book: Book;
-  entry: ListEntry | null;
+  entry: ListEntry;
   onMarkedRead: () => void;
 }
 
-/** Changes the status, or adds the book with it. */
-export function StatusControl({ book, entry, onMarkedRead }: StatusControlProps): ReactElement {
-  const { addBook, editEntry } = useListActions();
+export function StatusControl({ entry, onMarkedRead }: StatusControlProps): ReactElement {
+  const { editEntry } = useListActions();
   const editWithUndo = useUndoableEdit();
 
   async function selectStatus(status: ListStatus): Promise<void> {
     const getChanges: EntryEditor = (current, today) => changeStatus(current, status, today);
-    if (entry?.status !== 'read') {
-      const isSaved = await (entry === null
-        ? addBook(book, status)
-        : editEntry(book.id, getChanges));
+    if (entry.status !== 'read') {
+      const isSaved = await editEntry(entry.bookId, getChanges);
       if (isSaved && status === 'read') {
         onMarkedRead();
       }
@@ -45,7 +40,7 @@ export function StatusControl({ book, entry, onMarkedRead }: StatusControlProps)
     <SegmentedControl
       label="Status"
       options={STATUS_OPTIONS}
-      value={entry?.status ?? null}
+      value={entry.status}
       onChange={(status) => void selectStatus(status)}
     />
   );
