@@ -34,7 +34,7 @@ export function BookRow({
       >
         <BookCover book={book} width={COVER_WIDTH} />
         <View className="flex-1 gap-0.5">
-          <Text variant="headline" numberOfLines={2}>
+          <Text variant="headline" numberOfLines={3}>
             {book.title}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={2}>

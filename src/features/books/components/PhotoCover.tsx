@@ -1,6 +1,6 @@
 import type { Book } from '@inkgrove/domain';
 import { type ReactElement, useState } from 'react';
-import { Image } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { GeneratedCover } from '@/components/GeneratedCover';
 import { getCoverFrame } from '@/components/getCoverFrame';
@@ -14,7 +14,7 @@ export interface BookCoverProps {
   borderRadius?: number;
 }
 
-/** Falls back to the generated cover while the photo is missing, hidden or unreadable. */
+/** Falls back to the generated cover when the photo is missing, hidden or unreadable. */
 export function PhotoCover(props: BookCoverProps): ReactElement {
   const { book, width, borderRadius } = props;
   const uri = useCoverUri(book.id);
@@ -24,13 +24,18 @@ export function PhotoCover(props: BookCoverProps): ReactElement {
     return <GeneratedCover {...props} />;
   }
   const frame = getCoverFrame(width);
+  const style = { ...frame, borderRadius: borderRadius ?? frame.borderRadius };
+  // A generated cover here would flash before every photo.
+  if (uri === undefined) {
+    return <View className="bg-surface-raised" style={style} />;
+  }
   return (
     <Image
       aria-label={`Cover of ${book.title}`}
       accessibilityIgnoresInvertColors
       source={{ uri }}
       resizeMode="cover"
-      style={{ ...frame, borderRadius: borderRadius ?? frame.borderRadius }}
+      style={style}
       onError={() => setUnreadableUri(uri)}
     />
   );

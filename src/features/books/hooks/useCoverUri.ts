@@ -20,14 +20,17 @@ async function loadCoverUri(session: Session, bookId: string): Promise<string | 
   return session.covers.findCoverUri(bookId);
 }
 
-/** Returns null until the photo is on the device, and for a book that a moderator hid. */
-export function useCoverUri(bookId: string): string | null {
+/** Returns undefined while loading, and null for a missing photo or a hidden book. */
+export function useCoverUri(bookId: string): string | null | undefined {
   const session = useSession();
   const isHidden = useCustomBook(bookId).data === 'hidden';
-  const { data: uri = null } = useQuery({
+  const { data: uri = null, isPending } = useQuery({
     queryKey: ['coverUri', bookId],
     queryFn: () => loadCoverUri(session, bookId),
     enabled: !isHidden,
   });
-  return isHidden ? null : uri;
+  if (isHidden) {
+    return null;
+  }
+  return isPending ? undefined : uri;
 }
