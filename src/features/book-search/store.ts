@@ -15,7 +15,7 @@ interface CustomBookDraft extends CustomBookFields {
 
 function createCustomBookQueue(session: Session): OperationQueue<Book> {
   return session.outbox.registerHandler({
-    kind: 'createCustomBook',
+    kind: 'custom_book',
     payloadSchema: bookSchema,
     send: (book) => uploadCustomBook(session, book),
     onRolledBack: async (book, reason) => {

@@ -28,7 +28,6 @@ export function AddCustomBookScreen(): ReactElement {
       header={<StackHeader title="Add your own book" />}
       footer={
         <>
-          <SuspensionNotice activity="add your own books" />
           {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
           {!isOnline && (
             <OfflineNotice message="Offline. Your book syncs later." className="px-0 py-0" />
@@ -42,6 +41,7 @@ export function AddCustomBookScreen(): ReactElement {
         </>
       }
     >
+      <SuspensionNotice activity="add your own books" />
       <CoverField {...coverPicker} />
       <CustomBookTextFields form={form} />
       <IconText icon={Info}>Other readers can find books you add.</IconText>
