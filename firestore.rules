@@ -60,8 +60,9 @@ service cloud.firestore {
       return isCaller(parts[parts.size() - 1]);
     }
 
-    function hasExactKeys(data, keys) {
-      return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
+    // A missing field needs no check here: reading it is an error, which denies the request.
+    function hasOnlyKeys(data, keys) {
+      return data.keys().hasOnly(keys);
     }
 
     function getChangedKeys() {
@@ -143,7 +144,7 @@ service cloud.firestore {
       }
 
       function isValidBook(book) {
-        return hasExactKeys(book, [
+        return hasOnlyKeys(book, [
             'id', 'source', 'title', 'author', 'year', 'genre', 'totalPages', 'hasCover'
           ])
           && isClientId(book.id)
@@ -183,7 +184,7 @@ service cloud.firestore {
       }
 
       function isValidOwnEntry(entry) {
-        return hasExactKeys(entry, [
+        return hasOnlyKeys(entry, [
             'userId', 'bookId', 'book', 'status', 'totalPages', 'currentPage', 'percent',
             'startedAt', 'finishedAt', 'previousReads', 'isAbandoned', 'rating', 'review',
             'hasSpoilers', 'isImported', 'isImportedAsRead', 'addedAt', 'updatedAt', 'syncedAt',
@@ -239,7 +240,7 @@ service cloud.firestore {
 
       match /messages/{messageId} {
         function isValidMessage(message) {
-          return hasExactKeys(message, [
+          return hasOnlyKeys(message, [
               'roomId', 'authorId', 'authorHandle', 'authorLevel', 'body', 'sentAt', 'hidden',
               'isDeleted', 'replyToId', 'progressPercent', 'reactionCounts'
             ])
@@ -280,7 +281,7 @@ service cloud.firestore {
 
     match /roomMembers/{memberId} {
       function isValidOwnMembership(member) {
-        return hasExactKeys(member, ['roomId', 'userId', 'joinedAt'])
+        return hasOnlyKeys(member, ['roomId', 'userId', 'joinedAt'])
           && isActiveCaller(member.userId)
           && memberId == member.roomId + '_' + member.userId
           && member.joinedAt == request.time
@@ -295,9 +296,8 @@ service cloud.firestore {
 
     match /reactions/{reactionId} {
       function isValidOwnReaction(reaction) {
-        return hasExactKeys(reaction, ['roomId', 'messageId', 'userId', 'type', 'createdAt'])
+        return hasOnlyKeys(reaction, ['roomId', 'messageId', 'userId', 'type', 'createdAt'])
           && isCaller(reaction.userId)
-          && isClientId(reaction.messageId)
           && reactionId == reaction.roomId + '_' + reaction.messageId + '_' + reaction.userId
           && reaction.type in ['love', 'like', 'laugh', 'insight', 'sad']
           && reaction.createdAt == request.time
@@ -337,9 +337,8 @@ service cloud.firestore {
 
     match /follows/{followId} {
       function isValidOwnFollow(follow) {
-        return hasExactKeys(follow, ['followerId', 'followeeId', 'createdAt'])
+        return hasOnlyKeys(follow, ['followerId', 'followeeId', 'createdAt'])
           && isCaller(follow.followerId)
-          && isClientId(follow.followeeId)
           && followId == follow.followerId + '_' + follow.followeeId
           && follow.followerId != follow.followeeId
           && follow.createdAt == request.time
@@ -356,9 +355,8 @@ service cloud.firestore {
 
     match /blocks/{blockId} {
       function isValidOwnBlock(block) {
-        return hasExactKeys(block, ['blockerId', 'blockedId', 'blockedHandle', 'createdAt'])
+        return hasOnlyKeys(block, ['blockerId', 'blockedId', 'blockedHandle', 'createdAt'])
           && isActiveCaller(block.blockerId)
-          && isClientId(block.blockedId)
           && blockId == block.blockerId + '_' + block.blockedId
           && block.blockerId != block.blockedId
           && isText(block.blockedHandle, 3, 20)
