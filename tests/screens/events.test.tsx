@@ -44,13 +44,19 @@ test('the online link appears on joining and disappears on leaving', async () =>
   expect(await screen.findByText('The link is shown to readers who join')).toBeOnTheScreen();
 });
 
-test('Add to calendar and Share open the share sheet', async () => {
-  const { app, event } = await renderEventDetail({ startsAt: Date.parse('2098-04-28T16:30Z') });
+test('Add to calendar shares an .ics file with the start in UTC', async () => {
+  const { app } = await renderEventDetail({ startsAt: Date.parse('2098-04-28T16:30Z') });
 
   await pressByLabel('Add to calendar');
-  await pressByLabel('Share meetup');
 
   expect(app.files.sharedFiles[0]?.text).toContain('DTSTART:20980428T163000Z');
+});
+
+test("Share meetup shares the venue's time and the deep link", async () => {
+  const { app, event } = await renderEventDetail({ startsAt: Date.parse('2098-04-28T16:30Z') });
+
+  await pressByLabel('Share meetup');
+
   expect(app.files.sharedTexts[0]).toContain('28 April, 19:30 Istanbul time');
   expect(app.files.sharedTexts[0]).toContain(`inkgrove://meetup/${event.id}`);
 });
@@ -133,6 +139,24 @@ test('Schedule next prefills the form a week later at the same local time', asyn
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Monsters and makers');
   expect(screen.getByRole('button', { name: 'Starts, Mon 5 May 2098, 19:30' })).toBeOnTheScreen();
+});
+
+test('Schedule next offers the same weekday of the next month', async () => {
+  const host = await createTestUser({ isLinked: true });
+  const event = await createTestEvent({ host, startsAt: Date.parse('2098-04-28T16:30Z') });
+  await renderApp({ user: host, initialUrl: `/meetup/new?previousEventId=${event.id}` });
+
+  await pressByLabel('Mon 26 May');
+
+  expect(await screen.findByLabelText('Starts, Mon 26 May 2098, 19:30')).toBeOnTheScreen();
+});
+
+test("Profile's meetup count opens the user's own meetups", async () => {
+  await renderApp({ user: await createTestUser(), initialUrl: '/profile' });
+
+  fireEvent.press(await screen.findByRole('button', { name: /0 Meetups/ }));
+
+  expect(await screen.findByText('No plans yet')).toBeOnTheScreen();
 });
 
 test('the host checks in an attendee', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestUser } from '../support/createTestUser';
 import { pressButton } from '../support/pressButton';
@@ -98,5 +98,5 @@ test('a denied location permission leaves sharing off and offers the system sett
   await pressButton('Open settings');
 
   expect(screen.getByRole('switch', { name: 'Location sharing' })).not.toBeChecked();
-  await waitFor(() => expect(app.location.settingsOpenCount).toBe(1));
+  expect(app.location.settingsOpenCount).toBe(1);
 });

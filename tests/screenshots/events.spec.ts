@@ -36,6 +36,10 @@ test.describe('with location on', () => {
     await captureWithText(page, / km$/, 'nearby');
     await clickButton(page, 'Show map');
     await captureWithText(page, /^1 of \d+\+?$/, 'map');
+    await goOffline(page);
+    await captureWithText(page, 'Offline.', 'map-offline');
+    await selectFilter(page, 'Mine');
+    await captureWithText(page, 'Try again', 'map-load-error');
     await selectFilter(page, 'Online');
     await captureWithText(page, 'no pin on the map', 'map-online');
   });
@@ -119,6 +123,8 @@ test('detail on the waitlist, and its report sheet', async ({ openApp }) => {
 test('detail for an attendee', async ({ openApp }) => {
   const page = await openApp({ user: { uid: getReaderId('theo') }, path: '/meetup/seed-dune' });
   await captureWithText(page, 'Open link', 'detail-going');
+  await clickButton(page, 'Leave');
+  await captureWithText(page, 'Leave this meetup?', 'detail-leave-dialog');
 });
 
 test('host screens with the longest text', async ({ openApp }) => {
@@ -142,6 +148,9 @@ test('host screens with the longest text', async ({ openApp }) => {
   await selectFilter(page, 'Mine');
   await page.getByRole('tab', { name: 'Hosting' }).click();
   await captureWithText(page, event.title, 'list-long');
+  await clickButton(page, 'Show map');
+  await expect(page.getByTestId('browser-map')).toBeVisible();
+  await captureScreen(page, 'events-map-long');
   await clickButton(page, /^The exceedingly/);
   await captureWithText(page, 'Check in attendees', 'detail-host-long');
   await clickButton(page, 'Check in attendees');
@@ -150,6 +159,9 @@ test('host screens with the longest text', async ({ openApp }) => {
   await clickButton(page, 'Remove deniz.okur');
   await captureWithText(page, 'Remove deniz.okur?', 'attendees-remove-dialog');
   await clickButton(page, 'Cancel');
+  await goOffline(page);
+  await captureWithText(page, 'Offline.', 'attendees-offline');
+  await goOnline(page);
   await clickButton(page, 'Back');
   await clickButton(page, 'More options');
   await captureWithText(page, 'Schedule next', 'detail-host-menu');
@@ -168,6 +180,8 @@ test('host screens before anyone joins', async ({ openApp }) => {
   await clickButton(page, 'Back');
   await clickButton(page, 'Edit');
   await captureWithText(page, 'Save changes', 'form-edit');
+  await page.goto(`/meetup/new?previousEventId=${event.id}`);
+  await captureWithText(page, 'When is the next one?', 'form-next');
 });
 
 test('form states', async ({ openApp }) => {

@@ -3,9 +3,9 @@ import { type Coordinates, DAY_MS, type Event, HOUR_MS } from '@inkgrove/domain'
 import { fetchEventsInNearbyCells } from '@/features/events/api/eventLists';
 import {
   fetchHostedEvents,
-  fetchJoinedEvents,
   fetchOwnEventCount,
   fetchPastEvents,
+  fetchPlannedEvents,
 } from '@/features/events/api/ownEvents';
 
 import { createTestUser } from '../support/createTestUser';
@@ -54,7 +54,11 @@ test("a user's events are split into going, hosting and past", async () => {
     createTestEvent({ title: 'Hosted earlier', host: user, startsAt: Date.now() - 2 * DAY_MS }),
   ]);
 
-  expect(listTitles(await fetchJoinedEvents(session, null))).toEqual(['Joined', 'Waitlisted']);
+  expect(listTitles(await fetchPlannedEvents(session, null))).toEqual([
+    'Joined',
+    'Waitlisted',
+    'Hosted',
+  ]);
   expect(listTitles(await fetchHostedEvents(session, null))).toEqual(['Hosted']);
   expect(listTitles(await fetchPastEvents(session, null))).toEqual([
     'Joined earlier',

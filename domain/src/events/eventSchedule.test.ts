@@ -1,4 +1,9 @@
-import { calculateNextOccurrence, getEventPhase, isCheckInOpen } from './eventSchedule';
+import {
+  calculateNextOccurrence,
+  getEventPhase,
+  isCheckInOpen,
+  listNextOccurrences,
+} from './eventSchedule';
 
 const event = {
   status: 'scheduled',
@@ -45,4 +50,19 @@ test('calculateNextOccurrence skips the weeks that have passed', () => {
   const { startsAt } = calculateNextOccurrence(event, Date.parse('2026-04-22'));
 
   expect(startsAt).toBe(Date.parse('2026-04-28T17:30Z'));
+});
+
+test.each([
+  ['a second Sunday', '2027-01-10', '2027-01-10', ['2027-01-17', '2027-01-24', '2027-02-14']],
+  ['a fifth Sunday', '2027-01-31', '2027-01-31', ['2027-02-07', '2027-02-14', '2027-02-28']],
+  ['a second Sunday, weeks later', '2027-01-10', '2027-02-01', ['2027-02-07', '2027-02-14']],
+])('listNextOccurrences after %s', (_, startDate, today, expectedDates) => {
+  const startsAt = Date.parse(`${startDate}T15:00Z`);
+  const previousEvent = { startsAt, endsAt: startsAt + 1, timeZone: 'UTC' };
+
+  const occurrences = listNextOccurrences(previousEvent, Date.parse(today));
+
+  expect(occurrences.map((times) => new Date(times.startsAt).toISOString())).toEqual(
+    expectedDates.map((date) => `${date}T15:00:00.000Z`),
+  );
 });

@@ -1,5 +1,5 @@
 import { parseTowns, serializeTowns } from './geoFiles';
-import { searchTowns } from './townSearch';
+import { findTownsInQuery, searchTowns } from './townSearch';
 
 const TOWN = { lat: 0, lng: 0, population: 0, timeZone: 'UTC' };
 const TOWNS = parseTowns(
@@ -13,4 +13,13 @@ test.each([
   ['?', []],
 ])('searchTowns("%s") gives %j', (query, expectedNames) => {
   expect(searchTowns(TOWNS, query).map(({ name }) => name)).toEqual(expectedNames);
+});
+
+test.each([
+  ['Bath central library', ['Bath']],
+  ['library, tromso', ['Tromsø']],
+  ['bathing house', []],
+  ['?', []],
+])('findTownsInQuery("%s") gives %j', (query, expectedNames) => {
+  expect(findTownsInQuery(TOWNS, query).map(({ name }) => name)).toEqual(expectedNames);
 });

@@ -18,3 +18,11 @@ export function searchTowns(towns: readonly SearchableTown[], query: string): To
     ...matches.filter(({ searchName }) => searchName !== prefix),
   ].slice(0, MAX_RESULT_COUNT);
 }
+
+/** Returns the towns whose whole name is a run of words in `query`, as in "Leeds library". */
+export function findTownsInQuery(towns: readonly SearchableTown[], query: string): Town[] {
+  const text = ` ${normalizeSearchText(query)} `;
+  return towns
+    .filter(({ searchName }) => text.includes(searchName) && text.includes(` ${searchName} `))
+    .slice(0, MAX_RESULT_COUNT);
+}

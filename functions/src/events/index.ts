@@ -4,5 +4,6 @@ export { createEvent } from './createEvent';
 export { endEventsOnSchedule } from './endEventsOnSchedule';
 export { joinEvent } from './joinEvent';
 export { leaveEvent } from './leaveEvent';
+export { onEventBookUpdated } from './onEventBookUpdated';
 export { removeAttendee } from './removeAttendee';
 export { updateEvent } from './updateEvent';

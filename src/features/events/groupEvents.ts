@@ -19,9 +19,11 @@ function getSectionTitle(event: Event, now: number): string {
   if (event.startsAt <= now) {
     return 'Happening now';
   }
-  return differenceInCalendarDays(event.startsAt, now) <= THIS_WEEK_DAY_COUNT
-    ? 'This week'
-    : 'Later';
+  const dayCount = differenceInCalendarDays(event.startsAt, now);
+  if (dayCount === 0) {
+    return 'Today';
+  }
+  return dayCount < THIS_WEEK_DAY_COUNT ? 'This week' : 'Later';
 }
 
 /** `events` must be in display order. */

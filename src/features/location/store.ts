@@ -33,7 +33,7 @@ function getStoredPosition({ approxLat, approxLng }: User): Coordinates | null {
 function createLocationStore(session: Session): StoreApi<LocationState> {
   // Writes go through the outbox, so that sharing can be turned off without a connection.
   const queue = session.outbox.registerHandler({
-    kind: 'sharedPosition',
+    kind: 'shared_position',
     payloadSchema,
     send: ({ position }) => saveSharedPosition(session, position),
     mergePayloads: (_queuedPayload, nextPayload) => nextPayload,

@@ -19,6 +19,7 @@ import { fetchEvent } from './eventDocuments';
 import { EVENT_PAGE_SIZE, queryVisibleEvents } from './eventLists';
 import {
   ATTENDANCES,
+  type ParticipantCollection,
   queryOwnParticipations,
   queryUpcomingParticipations,
   WAITLIST_ENTRIES,
@@ -51,20 +52,30 @@ export function fetchHostedEvents(session: Session, cursor: PageCursor): Promise
   return fetchPage(hostedEvents, eventSchema, EVENT_PAGE_SIZE, cursor);
 }
 
-/** The first page also holds the events on whose waitlist the user is. */
-export async function fetchJoinedEvents(
+async function fetchParticipatedEvents(
+  session: Session,
+  collection: ParticipantCollection,
+  cursor: PageCursor,
+): Promise<Page<Event>> {
+  const participations = queryUpcomingParticipations(session, collection);
+  const page = await fetchPage(participations, sortKeySchema, EVENT_PAGE_SIZE, cursor);
+  return { ...page, items: await fetchEventsByIds(session, page.items) };
+}
+
+/** Pages through the joined events. The first page adds the next waitlisted and hosted ones. */
+export async function fetchPlannedEvents(
   session: Session,
   cursor: PageCursor,
 ): Promise<Page<Event>> {
-  const collections = cursor === null ? [ATTENDANCES, WAITLIST_ENTRIES] : [ATTENDANCES];
-  const pages = await Promise.all(
-    collections.map(async (collection) => {
-      const participations = queryUpcomingParticipations(session, collection);
-      const page = await fetchPage(participations, sortKeySchema, EVENT_PAGE_SIZE, cursor);
-      return { ...page, items: await fetchEventsByIds(session, page.items) };
-    }),
-  );
-  return { items: pages.flatMap(({ items }) => items), nextCursor: pages[0]?.nextCursor ?? null };
+  if (cursor !== null) {
+    return fetchParticipatedEvents(session, ATTENDANCES, cursor);
+  }
+  const [joined, waitlisted, hosted] = await Promise.all([
+    fetchParticipatedEvents(session, ATTENDANCES, null),
+    fetchParticipatedEvents(session, WAITLIST_ENTRIES, null),
+    fetchHostedEvents(session, null),
+  ]);
+  return { ...joined, items: [...joined.items, ...waitlisted.items, ...hosted.items] };
 }
 
 /** Merges the hosted and the joined events that have ended, latest first. */

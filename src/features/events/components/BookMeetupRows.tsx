@@ -45,7 +45,7 @@ export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement | n
       <ListRow
         icon={CalendarPlus}
         title="Host a meetup"
-        subtitle="None is planned yet"
+        subtitle="No meetup for this book yet"
         onPress={() => openEventForm({ bookId })}
       />
     );

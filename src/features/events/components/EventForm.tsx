@@ -23,6 +23,7 @@ import { useEventMutation } from '../hooks/useEventMutation';
 import { EventCapacityField } from './EventCapacityField';
 import { EventFormFooter } from './EventFormFooter';
 import { EventLocationFields } from './EventLocationFields';
+import { EventOccurrenceField } from './EventOccurrenceField';
 import { EventTimeFields } from './EventTimeFields';
 import { EventTopicFields } from './EventTopicFields';
 
@@ -32,6 +33,8 @@ interface EventFormProps {
   initialBook: Book | null;
   /** The event to update, or null to create one. */
   storedEvent: Event | null;
+  /** The event that "Schedule next" repeats. */
+  previousEvent?: Event;
 }
 
 const CREATE_VARIANT = {
@@ -51,6 +54,7 @@ export function EventForm({
   initialValues,
   initialBook,
   storedEvent,
+  previousEvent,
 }: EventFormProps): ReactElement {
   const { title, submitLabel, successMessage, contract } = storedEvent
     ? UPDATE_VARIANT
@@ -90,6 +94,7 @@ export function EventForm({
         />
       }
     >
+      {previousEvent && <EventOccurrenceField form={form} previousEvent={previousEvent} />}
       <FormTextField
         control={form.control}
         name="title"

@@ -21,7 +21,7 @@ const TEXTS_BY_FILTER: Record<EventFilter, { title: string; message: string }> =
     message: `Nothing is planned within ${NEARBY_RADIUS_KM} km yet.`,
   },
   online: { title: NO_EVENTS_TITLE, message: 'Nothing is planned online yet.' },
-  going: { title: 'No plans yet', message: 'Meetups you join appear here.' },
+  going: { title: 'No plans yet', message: 'Meetups you join or host appear here.' },
   hosting: { title: 'Host a meetup', message: 'Meetups you create appear here.' },
   past: {
     title: 'No past meetups',

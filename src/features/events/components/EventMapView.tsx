@@ -5,9 +5,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { pointerEventStyles } from '@/components/pointerEventStyles';
 import { useAndroidBack } from '@/components/useAndroidBack';
 import { VenueMap } from '@/features/venues/components/VenueMap';
+import { useIsOnline } from '@/lib/useIsOnline';
 
 import type { FilteredEvents } from '../hooks/useFilteredEvents';
 import { EventCard } from './EventCard';
@@ -23,6 +25,7 @@ interface EventMapViewProps {
 export function EventMapView({ events, onShowList }: EventMapViewProps): ReactElement {
   const { filter, setFilter, position, query, getRole, now } = events;
   const safeAreaInsets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const [topInset, setTopInset] = useState(0);
   const [bottomInset, setBottomInset] = useState(0);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -62,6 +65,7 @@ export function EventMapView({ events, onShowList }: EventMapViewProps): ReactEl
           onChange={setFilter}
           trailing={<IconButton icon={List} label="Show list" onPress={onShowList} />}
         />
+        {!isOnline && pins.length > 0 && <OfflineNotice />}
       </View>
       <View
         className="absolute inset-x-0 bottom-0 gap-2 px-3.5 pb-8"

@@ -1,4 +1,4 @@
-import { type EventTimes, getEventTimeZone } from '@inkgrove/domain';
+import { getEventTimeZone } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
@@ -6,7 +6,7 @@ import { DateField } from '@/components/DateField';
 import { useNow } from '@/lib/useNow';
 
 import { formatTimeZoneLabel } from '../formatEventTimes';
-import type { EventFieldsProps } from '../hooks/useEventForm';
+import { type EventFieldsProps, setEventTimes } from '../hooks/useEventForm';
 
 export function EventTimeFields({ form }: EventFieldsProps): ReactElement {
   const { control } = form;
@@ -18,12 +18,9 @@ export function EventTimeFields({ form }: EventFieldsProps): ReactElement {
   });
   const timeZone = getEventTimeZone({ mode, place, timeZone: hostTimeZone });
   const timeZoneLabel = formatTimeZoneLabel({ mode, startsAt, endsAt, timeZone });
-
-  function setTimes(times: EventTimes): void {
-    form.setValue('startsAt', times.startsAt, { shouldDirty: true });
-    form.setValue('endsAt', times.endsAt, { shouldDirty: true });
-    void form.trigger(['startsAt', 'endsAt']);
-  }
+  const hint = timeZoneLabel === null ? undefined : `Times are the venue’s: ${timeZoneLabel}.`;
+  // An error replaces the hint, but a start can be past only in the venue's time zone.
+  const startError = errors.startsAt && [errors.startsAt.message, hint].filter(Boolean).join(' ');
 
   return (
     <>
@@ -33,10 +30,13 @@ export function EventTimeFields({ form }: EventFieldsProps): ReactElement {
         value={new Date(startsAt)}
         minimumDate={new Date(Math.min(now, startsAt))}
         timeZone={timeZone}
-        hint={timeZoneLabel === null ? undefined : `Times are the venue’s: ${timeZoneLabel}.`}
-        error={errors.startsAt?.message}
+        hint={hint}
+        error={startError}
         onChange={(date) =>
-          setTimes({ startsAt: date.getTime(), endsAt: date.getTime() + endsAt - startsAt })
+          setEventTimes(form, {
+            startsAt: date.getTime(),
+            endsAt: date.getTime() + endsAt - startsAt,
+          })
         }
       />
       <DateField
@@ -46,7 +46,7 @@ export function EventTimeFields({ form }: EventFieldsProps): ReactElement {
         minimumDate={new Date(Math.min(startsAt, endsAt))}
         timeZone={timeZone}
         error={errors.endsAt?.message}
-        onChange={(date) => setTimes({ startsAt, endsAt: date.getTime() })}
+        onChange={(date) => setEventTimes(form, { startsAt, endsAt: date.getTime() })}
       />
     </>
   );

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 
 import { confirmAction } from '@/components/dialogs';
 import { OptionsMenu } from '@/components/OptionsMenu';
-import { formatCount } from '@/lib/formatNumbers';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { useEventMutation } from '../hooks/useEventMutation';
@@ -13,8 +12,8 @@ import { openNewEvent } from '../navigation';
 
 function confirmCancellation({ attendeeCount, waitlistCount }: Event): Promise<boolean> {
   const readerCount = attendeeCount + waitlistCount;
-  const noticeText =
-    readerCount > 0 ? `We’ll tell the ${formatCount(readerCount, 'reader')} who joined. ` : '';
+  const readers = readerCount === 1 ? 'reader' : `${readerCount} readers`;
+  const noticeText = readerCount > 0 ? `We’ll tell the ${readers} who joined. ` : '';
   return confirmAction({
     title: 'Cancel this meetup?',
     message: `${noticeText}This can’t be undone.`,

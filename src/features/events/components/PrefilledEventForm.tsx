@@ -34,6 +34,7 @@ export function PrefilledEventForm({ event, purpose }: PrefilledEventFormProps):
       initialValues={createNextValues(event, onlineUrl ?? null, now)}
       initialBook={event.book}
       storedEvent={null}
+      previousEvent={event}
     />
   );
 }

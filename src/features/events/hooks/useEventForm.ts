@@ -3,6 +3,7 @@ import {
   type Event,
   type EventInput,
   eventInputSchema,
+  type EventTimes,
   findEventViolations,
 } from '@inkgrove/domain';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -12,6 +13,12 @@ import { useSession } from '@/lib/session/useSession';
 
 export interface EventFieldsProps {
   form: UseFormReturn<EventInput>;
+}
+
+export function setEventTimes(form: UseFormReturn<EventInput>, times: EventTimes): void {
+  form.setValue('startsAt', times.startsAt, { shouldDirty: true });
+  form.setValue('endsAt', times.endsAt, { shouldDirty: true });
+  void form.trigger(['startsAt', 'endsAt']);
 }
 
 /** Validates as the callables do. `storedEvent` is null for a new event. */

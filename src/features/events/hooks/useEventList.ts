@@ -12,7 +12,7 @@ import {
   fetchOnlineEvents,
   fetchScheduledEvents,
 } from '../api/eventLists';
-import { fetchHostedEvents, fetchJoinedEvents, fetchPastEvents } from '../api/ownEvents';
+import { fetchHostedEvents, fetchPastEvents, fetchPlannedEvents } from '../api/ownEvents';
 import type { EventFilter } from '../eventFilters';
 import { EVENT_LISTS_QUERY_KEY } from '../eventQueryKeys';
 import { useVisibleEvents } from './useVisibleEvents';
@@ -23,7 +23,7 @@ const MIN_VISIBLE_COUNT = 6;
 const PAGE_FETCHERS = {
   all: fetchScheduledEvents,
   online: fetchOnlineEvents,
-  going: fetchJoinedEvents,
+  going: fetchPlannedEvents,
   hosting: fetchHostedEvents,
   past: fetchPastEvents,
 };

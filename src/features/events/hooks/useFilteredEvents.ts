@@ -1,12 +1,14 @@
 import type { Coordinates, Event } from '@inkgrove/domain';
-import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useLocationSharing } from '@/features/location/hooks/useLocationSharing';
 import type { PagedQuery } from '@/lib/firebase/usePagedQuery';
+import { useSession } from '@/lib/session/useSession';
 import { useNow } from '@/lib/useNow';
 
 import type { EventFilter } from '../eventFilters';
 import type { EventRole } from '../eventRole';
+import { getEventFilterStore } from '../store';
 import { useEventList } from './useEventList';
 import { useEventRoles } from './useEventRoles';
 
@@ -23,7 +25,7 @@ export interface FilteredEvents {
 
 export function useFilteredEvents(): FilteredEvents {
   const { position } = useLocationSharing();
-  const [selectedFilter, setFilter] = useState<EventFilter>('all');
+  const { filter: selectedFilter, setFilter } = useStore(getEventFilterStore(useSession()));
   const filter = selectedFilter === 'nearby' && position === null ? 'all' : selectedFilter;
   const query = useEventList(filter, position);
   const getRole = useEventRoles();

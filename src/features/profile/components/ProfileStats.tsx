@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { StatTile } from '@/components/StatTile';
 import { useMeetupCount } from '@/features/events/hooks/useMeetupCount';
+import { useOpenOwnEvents } from '@/features/events/hooks/useOpenOwnEvents';
 import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 import { useJoinedRoomCount } from '@/features/rooms/hooks/useJoinedRoomCount';
 
@@ -16,6 +17,7 @@ export function ProfileStats(): ReactElement {
   const readCount = useMemo(() => groupListEntries(entries).read.length, [entries]);
   const roomCount = useJoinedRoomCount();
   const meetupCount = useMeetupCount();
+  const openOwnEvents = useOpenOwnEvents();
 
   return (
     <View className="flex-row gap-2.5">
@@ -35,7 +37,7 @@ export function ProfileStats(): ReactElement {
         icon={MapPin}
         label={meetupCount === 1 ? 'Meetup' : 'Meetups'}
         value={meetupCount ?? '–'}
-        onPress={() => router.navigate('/meetups')}
+        onPress={openOwnEvents}
       />
     </View>
   );

@@ -17,6 +17,7 @@ import { getLocationKey } from '../getLocationKey';
 import { VENUE_TYPE_ICONS, VENUE_TYPE_LABELS } from '../venueTypes';
 
 interface NearbyVenuesProps {
+  title: string;
   venues: readonly Venue[];
   origin: Coordinates;
   maxCount: number;
@@ -26,6 +27,7 @@ interface NearbyVenuesProps {
 const MAX_DISTANCE_KM = 15;
 
 export function NearbyVenues({
+  title,
   venues,
   origin,
   maxCount,
@@ -41,7 +43,7 @@ export function NearbyVenues({
   return (
     <View className="pt-2">
       <Text role="heading" variant="overline" color="muted">
-        Public places close by
+        {title}
       </Text>
       {nearbyVenues.map((venue) => (
         <ListRow

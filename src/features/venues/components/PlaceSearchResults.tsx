@@ -72,6 +72,13 @@ export function PlaceSearchResults({
         paddingHorizontal: SCREEN_PADDING,
         paddingBottom: bottomInset + SCREEN_PADDING,
       }}
+      ListHeaderComponent={
+        results.length > 0 ? (
+          <Text variant="caption" color="muted" className="py-1">
+            Distances are from the middle of the map.
+          </Text>
+        ) : null
+      }
       ListEmptyComponent={isIndexing ? <RowSkeletons leading="icon" /> : emptyState}
       ListFooterComponent={
         results.length > 0 ? (

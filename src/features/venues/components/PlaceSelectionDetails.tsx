@@ -35,7 +35,13 @@ export function PlaceSelectionDetails({
     return (
       <>
         <ListRow title="Meet somewhere public" subtitle="Search, or tap the map to drop a pin." />
-        <NearbyVenues venues={venues} origin={mapCenter} maxCount={2} onSelect={onSelect} />
+        <NearbyVenues
+          title="Near the middle of the map"
+          venues={venues}
+          origin={mapCenter}
+          maxCount={2}
+          onSelect={onSelect}
+        />
       </>
     );
   }
@@ -53,7 +59,13 @@ export function PlaceSelectionDetails({
       {!isPublicVenue(venue) && (
         <>
           <Notice tone="warning" message={ADDRESS_WARNING} className="mb-2" />
-          <NearbyVenues venues={venues} origin={venue} maxCount={1} onSelect={onSelect} />
+          <NearbyVenues
+            title="Public places close by"
+            venues={venues}
+            origin={venue}
+            maxCount={1}
+            onSelect={onSelect}
+          />
         </>
       )}
     </>

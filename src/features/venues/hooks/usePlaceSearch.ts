@@ -1,6 +1,7 @@
 import {
   type Coordinates,
   createVenueIndex,
+  findTownsInQuery,
   searchTowns,
   searchVenues,
   type Town,
@@ -28,10 +29,10 @@ export function usePlaceSearch(
     staleTime: 'static',
   });
 
-  const results = useMemo(
-    () =>
-      venueIndex ? [...searchVenues(venueIndex, query, origin), ...searchTowns(towns, query)] : [],
-    [venueIndex, towns, query, origin],
-  );
+  const results = useMemo(() => {
+    if (!venueIndex || query.trim() === '') return [];
+    const matches = [...searchVenues(venueIndex, query, origin), ...searchTowns(towns, query)];
+    return matches.length > 0 ? matches : findTownsInQuery(towns, query);
+  }, [venueIndex, towns, query, origin]);
   return { results, isIndexing: venueIndex === undefined };
 }
