@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { useSession } from '@/lib/session/useSession';
 
 import { fetchCaseDetails } from '../api';
+import { listEarlierVersions } from '../listEarlierVersions';
 import { ReportedContentBubble } from './ReportedContentBubble';
 
 function renderNeighborMessage({ id, authorHandle, body }: Message): ReactElement {
@@ -33,9 +34,6 @@ export function CaseEvidence({ moderationCase }: { moderationCase: ModerationCas
     queryFn: () => fetchCaseDetails(session, moderationCase),
   });
   const reports = data?.reports ?? [];
-  const earlierTexts = new Set(
-    reports.map((report) => report.content.text).filter((text) => text !== content.text),
-  );
 
   return (
     <>
@@ -50,7 +48,7 @@ export function CaseEvidence({ moderationCase }: { moderationCase: ModerationCas
           className="ml-10 h-48 w-32 rounded-lg bg-surface-raised"
         />
       ) : null}
-      {[...earlierTexts].map((text) => (
+      {listEarlierVersions(content, reports).map((text) => (
         <Notice key={text} title="Earlier version" message={text} />
       ))}
       {reports

@@ -79,7 +79,7 @@ export function ModerationLists(): ReactElement {
             <EmptyState
               icon={Clock}
               tone="info"
-              title="No decisions yet"
+              title="No decisions yet."
               message="Each decision appears here and can be undone."
             />
           }

@@ -65,7 +65,7 @@ function OpenReportSheet({
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <View className="gap-3">
+      <View className="gap-3 pt-2">
         <Field label="Reason" error={fieldState.error?.message}>
           <View role="radiogroup" aria-label="Reason">
             {REPORT_REASONS.map((reason) => (
