@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { DAY_MS } from '@inkgrove/domain';
 
 import { renderCodeMail } from '../../functions/src/accounts/renderCodeMail';
@@ -73,9 +75,13 @@ test('code step', async ({ openApp }) => {
   await page.clock.setSystemTime(Date.now() + 30_000);
   await page.getByRole('button', { name: 'Resend code' }).click();
   await expect(page.getByText('New code sent')).toBeVisible();
-  await holdRequests(page, 'verifyCode');
+  const releaseRequests = await holdRequests(page, 'verifyCode');
   await enterCode(page, await readSignInCode(email));
   await captureScreen(page, 'auth-code-submitting');
+
+  releaseRequests();
+  await expect(page.getByRole('button', { name: 'Choose a handle' })).toBeVisible();
+  await captureScreen(page, 'auth-signed-in');
 });
 
 test('linking and its conflict', async ({ openApp }) => {
@@ -110,5 +116,6 @@ test('sign-out confirmation of a linked reader', async ({ openApp }) => {
 
 test('sign-in mail', async ({ page }) => {
   await page.setContent(renderCodeMail('042917').html);
-  await captureScreen(page, 'auth-mail');
+  // `captureScreen` changes the app's font scale, and this page is not the app.
+  await page.screenshot({ path: path.join(__dirname, '../../screenshots/auth-mail.png') });
 });

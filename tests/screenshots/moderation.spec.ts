@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '@inkgrove/domain';
 
-import { SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
 import { getReaderId } from '../../dev/seed/readers';
-import { adminFirestore } from '../support/admin';
+import { adminFirestore, writeDocument } from '../support/admin';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
+import { renderCoverPhoto } from '../support/browser/renderCoverPhoto';
 import { replaceQueryField } from '../support/browser/replaceQueryField';
 import { scrollToCard } from '../support/browser/scrollToCard';
 import { createTestUser } from '../support/createTestUser';
@@ -42,11 +42,12 @@ test('queue and history', async ({ openApp }) => {
   const moderator = await createTestUser({ isLinked: true, role: 'moderator', handle: 'hazel' });
   const host = await createStoredUser({ isLinked: true, handle: 'W'.repeat(20) });
   const creator = await createTestUser({ isLinked: true, handle: 'cheap.followers' });
-  const book = buildCustomBookRequest({
-    title: 'Get 10,000 followers',
-    cover: { jpegBase64: SAMPLE_COVER_BASE64 },
-  });
+  const book = buildCustomBookRequest({ title: 'Get 10,000 followers' });
   await creator.callFunction('createCustomBook', book);
+  // Chromium draws this PNG although it is labelled a JPEG.
+  await writeDocument(`bookCovers/${book.bookId}`, {
+    jpegBase64: renderCoverPhoto(600, 900).toString('base64'),
+  });
   const event = await createTestEvent({
     host,
     title: 'W'.repeat(80),
@@ -117,9 +118,11 @@ test('evidence with an earlier version, and evidence that fails to load', async 
 
 test('queue loading, empty and failed', async ({ openApp }) => {
   const page = await openApp({ user: { uid: getReaderId('noor') }, path: '/profile' });
+  // The seeded count would contradict the empty queue.
+  await page.route(/runAggregationQuery/, (route) => route.abort());
+  await page.reload();
   await expect(page.getByRole('button', { name: 'Moderator queue' })).toBeVisible();
   await replaceQueryField(page, 'moderation', 'createdAt');
-  await page.route(/runAggregationQuery/, (route) => route.abort());
   const releaseRequests = await holdRequests(page, 'firestore');
   await page.getByRole('button', { name: 'Moderator queue' }).click();
   await captureScreen(page, 'moderation-loading');

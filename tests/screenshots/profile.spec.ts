@@ -23,6 +23,9 @@ test('Profile, anonymous', async ({ openApp }) => {
 
 test('Profile and Settings, moderator', async ({ openApp }) => {
   const page = await openApp({ user: { uid: getReaderId('noor') }, path: '/profile' });
+  await expect(page.getByText(/^\d+ open$/)).toBeVisible();
+  await captureScreen(page, 'profile-moderator');
+
   await page.getByRole('button', { name: 'Account and help' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'profile-rows');
 

@@ -140,7 +140,7 @@ test('an offline feed, and no readers to suggest', async ({ openApp }) => {
   await captureWhenVisible(page, 'Try again', 'feed-error');
 
   await goOnline(page);
-  await captureWhenVisible(page, 'Meet readers in a room', 'feed-empty-no-suggestions');
+  await captureWhenVisible(page, 'Browse rooms', 'feed-empty-no-suggestions');
   await clickButton(page, 'Find readers');
   await captureWhenVisible(page, 'No public lists yet.', 'suggestions-empty');
 });

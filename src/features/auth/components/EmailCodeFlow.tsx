@@ -63,7 +63,7 @@ export function EmailCodeFlow({
       {(step.name === 'code' || step.name === 'verified') && (
         <>
           <AuthHeading title="Check your e-mail">
-            We sent a code to <Text weight="semibold">{email}</Text>. It works for{' '}
+            We sent a code to<Text weight="semibold">{`\n${email}\n`}</Text>It works for{' '}
             {CODE_LIFETIME_MINUTES} minutes. If you don’t see it, look in spam.
           </AuthHeading>
           <CodeForm email={email} onResponse={handleResponse} />

@@ -6,11 +6,16 @@ import { Avatar } from '@/components/Avatar';
 import { CardCarousel } from '@/components/CardCarousel';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
+import { useFontScale } from '@/components/useFontScale';
 
 import { openPublicProfile } from '../navigation';
 
+/** Grows with the font scale. */
+const ITEM_WIDTH = 62;
+
 /** Lists the actors of the loaded feed items, latest first, which costs no further read. */
 export function ActorCarousel({ items }: { items: readonly FeedItem[] }): ReactElement {
+  const fontScale = useFontScale();
   const itemsByActorId = new Map(items.map((item) => [item.actorId, item]));
 
   return (
@@ -23,7 +28,8 @@ export function ActorCarousel({ items }: { items: readonly FeedItem[] }): ReactE
           <PressableScale
             role="link"
             aria-label={actorHandle}
-            className="w-[62px] items-center gap-1"
+            className="items-center gap-1"
+            style={{ width: ITEM_WIDTH * Math.max(1, fontScale) }}
             onPress={() => openPublicProfile(actorId)}
           >
             <Avatar userId={actorId} handle={actorHandle} size={56} />

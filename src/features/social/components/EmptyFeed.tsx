@@ -15,7 +15,7 @@ import { ReaderRow } from './ReaderRow';
 
 const SUGGESTION_COUNT = 6;
 const BROWSE_ROOMS_ACTION = {
-  label: 'Meet readers in a room',
+  label: 'Browse rooms',
   onPress: () => router.navigate('/'),
 };
 

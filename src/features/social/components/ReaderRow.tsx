@@ -15,7 +15,7 @@ import { FollowButton } from './FollowButton';
 import { ReaderMenu } from './ReaderMenu';
 
 /** Multiplied by the font scale. With less width, the buttons wrap below the handle. */
-const LINK_MIN_WIDTH = 130;
+const LINK_MIN_WIDTH = 150;
 
 interface ReaderRowProps {
   profile: PublicProfile;
@@ -41,9 +41,7 @@ export function ReaderRow({ profile, hasMenu = false }: ReaderRowProps): ReactEl
       >
         <Avatar userId={id} handle={handle} size={40} />
         <View className="flex-1 gap-0.5">
-          <Text variant="label" numberOfLines={2}>
-            {handle}
-          </Text>
+          <Text variant="label">{handle}</Text>
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <LevelBadge level={level} />
             <Text variant="caption" color="muted">

@@ -23,7 +23,7 @@ export function PublicProfileScreen(): ReactElement {
   if (profile) {
     const menu = isOwnProfile ? null : <ReaderMenu profile={profile} />;
     return (
-      <Screen gradient="emerald" header={<StackHeader actions={menu} className="pb-1" />}>
+      <Screen gradient="emerald" header={<StackHeader actions={menu} className="pb-2" />}>
         <FollowOfflineNotice />
         <PublicProfileContent key={userId} profile={profile} isOwnProfile={isOwnProfile} />
       </Screen>

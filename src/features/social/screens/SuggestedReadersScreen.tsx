@@ -23,7 +23,7 @@ export function SuggestedReadersScreen(): ReactElement {
             icon={Users}
             title="No public lists yet."
             message="Readers who make their list public show up here."
-            action={{ label: 'Meet readers in a room', onPress: () => router.dismissTo('/') }}
+            action={{ label: 'Browse rooms', onPress: () => router.dismissTo('/') }}
           />
         }
       />
