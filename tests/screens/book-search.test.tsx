@@ -1,5 +1,5 @@
 import { createBookId } from '@inkgrove/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CORRUPT_PHOTO_URI, SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
 import { FakeFileService } from '../../dev/fakes/FakeFileService';
@@ -11,28 +11,30 @@ import { renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
 const PHOTO = { uri: 'file:///photos/cover.jpg', mimeType: 'image/jpeg', byteCount: 1000 };
-const REFUSED_PICKS = [
-  [{ ...PHOTO, mimeType: 'image/gif' }, /isn’t a JPEG or PNG/],
-  [{ ...PHOTO, byteCount: 6_000_000 }, /larger than 5 MB/],
-  [{ ...PHOTO, uri: CORRUPT_PHOTO_URI }, /couldn’t be opened/],
-  ['permission_denied', /Allow access in Settings/],
-] as const;
 
-test('the catalog is first read by Book Search, where a failure can be retried', async () => {
+test('the catalog is not read at start-up', async () => {
   const files = new FakeFileService();
-  const readAssetText = jest.spyOn(files, 'readAssetText').mockRejectedValueOnce(new Error('EIO'));
+  const readAssetText = jest.spyOn(files, 'readAssetText');
+
   await renderApp({ user: await createTestUser(), initialUrl: '/list', services: { files } });
+
   await screen.findByText('Add your first book.');
   expect(readAssetText).not.toHaveBeenCalled();
+});
 
-  fireEvent.press(screen.getByText('Add book'));
+test('a failed catalog load shows its message and can be retried', async () => {
+  const files = new FakeFileService();
+  jest.spyOn(files, 'readAssetText').mockRejectedValueOnce(new Error('EIO'));
+  const user = await createTestUser();
+  await renderApp({ user, initialUrl: '/books/search', services: { files } });
   await screen.findByText('Catalog unreachable; add the book yourself.');
+
   await pressByLabel('Try again');
 
   expect(await screen.findByText('Pride and Prejudice')).toBeOnTheScreen();
 });
 
-test("another reader's book is added with its cover, which is deleted once the book is hidden", async () => {
+test("the cover of another reader's book is deleted from the device once the book is hidden", async () => {
   const { bookId, title } = await createTestCustomBook({
     cover: { jpegBase64: SAMPLE_COVER_BASE64 },
   });
@@ -47,8 +49,8 @@ test("another reader's book is added with its cover, which is deleted once the b
   await app.restart('/list');
 
   await screen.findByText(title);
-  await waitFor(() => expect(app.covers.savedCovers.size).toBe(0));
-  await waitFor(() => expect(screen.queryByLabelText(`Cover of ${title}`)).not.toBeOnTheScreen());
+  await waitUntil(() => expect(app.covers.savedCovers.size).toBe(0));
+  await waitUntil(() => expect(screen.queryByLabelText(`Cover of ${title}`)).not.toBeOnTheScreen());
 });
 
 test('an existing match is offered before a custom book is created', async () => {
@@ -66,15 +68,18 @@ test('an existing match is offered before a custom book is created', async () =>
   });
 });
 
-test('each refused photo shows its reason and keeps the form', async () => {
+test.each([
+  ['a GIF', { ...PHOTO, mimeType: 'image/gif' }, /isn’t a JPEG or PNG/],
+  ['a 6 MB photo', { ...PHOTO, byteCount: 6_000_000 }, /larger than 5 MB/],
+  ['a corrupt photo', { ...PHOTO, uri: CORRUPT_PHOTO_URI }, /couldn’t be opened/],
+  ['a denied permission', 'permission_denied', /Allow access in Settings/],
+] as const)('%s shows its reason and keeps the form', async (_, pickResult, expectedMessage) => {
   const app = await renderApp({ user: await createTestUser(), initialUrl: '/books/new' });
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Salt');
+  app.covers.pickResult = pickResult;
 
-  for (const [pickResult, expectedMessage] of REFUSED_PICKS) {
-    app.covers.pickResult = pickResult;
-    await pressByLabel('Add a cover');
+  await pressByLabel('Add a cover');
 
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Salt');
-  }
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Salt');
 });

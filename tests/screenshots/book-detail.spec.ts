@@ -1,13 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
 import { DAY_MS, type ListEntry, type User } from '@inkgrove/domain';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, test } from '../support/browser/fixtures';
-import { goOffline } from '../support/browser/network';
+import { LONGEST_BOOK_TEXTS } from '../support/browser/longestBookTexts';
+import { CATALOG_URL_PATTERN, goOffline } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
 import { createTestListEntry } from '../support/listEntries';
-
-const CATALOG_URL_PATTERN = /catalog.*inkdata/;
 
 async function createEntryLink(
   title: string,
@@ -77,6 +78,30 @@ test('did not finish, without a page count, offline', async ({ openApp }) => {
   await expect(page.getByText('Did not finish')).toBeVisible();
   await goOffline(page);
   await captureScreen(page, 'book-did-not-finish-offline');
+});
+
+test('longest texts', async ({ openApp }) => {
+  const page = await openApp(
+    await createEntryLink('Piranesi', {
+      book: { ...getCatalogBook('Piranesi'), ...LONGEST_BOOK_TEXTS },
+      status: 'reading',
+      totalPages: 20_000,
+      currentPage: 18_888,
+      percent: 94,
+    }),
+  );
+  await expect(page.getByLabel('Current page')).toBeVisible();
+  await captureScreen(page, 'book-longest');
+
+  await page.getByRole('button', { name: 'Remove from my list' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'book-longest-end');
+});
+
+test('imported book outside the catalog', async ({ openApp }) => {
+  const book = { ...getCatalogBook('Dune'), id: randomUUID(), source: 'imported' } as const;
+  const page = await openApp(await createEntryLink('Dune', { book, status: 'want' }));
+  await expect(page.getByText('Talk in a genre room')).toBeVisible();
+  await captureScreen(page, 'book-imported');
 });
 
 test('review while suspended', async ({ openApp }) => {

@@ -2,6 +2,8 @@ import type { Page, Route } from '@playwright/test';
 
 import { EMULATOR_PORTS } from '../../../dev/emulators/settings';
 
+export const CATALOG_URL_PATTERN = /catalog.*inkdata/;
+
 /** `target` is "all", "firestore", "functions" or the name of one callable. */
 function createUrlPattern(target: string) {
   const { firestore, functions } = EMULATOR_PORTS;
@@ -34,7 +36,7 @@ export async function failRequests(page: Page, target = 'all') {
   return () => page.unroute(urlPattern, abortRoute);
 }
 
-// Only the back end is cut off. A phone reads bundled assets from its disk, whereas the preview
+// Only requests to the back end fail. A phone reads bundled assets from its disk, whereas the preview
 // fetches them, so `context.setOffline` would break features that work offline.
 const EMULATOR_URL_PATTERN = new RegExp(`:(${Object.values(EMULATOR_PORTS).join('|')})/`);
 

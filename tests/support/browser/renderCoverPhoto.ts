@@ -1,6 +1,6 @@
 import { Resvg } from '@resvg/resvg-js';
 
-/** Returns a PNG of a sunset, to stand for a reader's photo. */
+/** Returns a PNG of a sunset, as a sample cover photo. */
 export function renderCoverPhoto(width: number, height: number) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <rect width="100%" height="100%" fill="wheat"/>
