@@ -60,9 +60,8 @@ service cloud.firestore {
       return isCaller(parts[parts.size() - 1]);
     }
 
-    // A missing field needs no check here: reading it is an error, which denies the request.
-    function hasOnlyKeys(data, keys) {
-      return data.keys().hasOnly(keys);
+    function hasExactKeys(data, keys) {
+      return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
     }
 
     function getChangedKeys() {
@@ -144,7 +143,7 @@ service cloud.firestore {
       }
 
       function isValidBook(book) {
-        return hasOnlyKeys(book, [
+        return hasExactKeys(book, [
             'id', 'source', 'title', 'author', 'year', 'genre', 'totalPages', 'hasCover'
           ])
           && isClientId(book.id)
@@ -184,7 +183,7 @@ service cloud.firestore {
       }
 
       function isValidOwnEntry(entry) {
-        return hasOnlyKeys(entry, [
+        return hasExactKeys(entry, [
             'userId', 'bookId', 'book', 'status', 'totalPages', 'currentPage', 'percent',
             'startedAt', 'finishedAt', 'previousReads', 'isAbandoned', 'rating', 'review',
             'hasSpoilers', 'isImported', 'isImportedAsRead', 'addedAt', 'updatedAt', 'syncedAt',
@@ -240,7 +239,7 @@ service cloud.firestore {
 
       match /messages/{messageId} {
         function isValidMessage(message) {
-          return hasOnlyKeys(message, [
+          return hasExactKeys(message, [
               'roomId', 'authorId', 'authorHandle', 'authorLevel', 'body', 'sentAt', 'hidden',
               'isDeleted', 'replyToId', 'progressPercent', 'reactionCounts'
             ])
@@ -281,7 +280,7 @@ service cloud.firestore {
 
     match /roomMembers/{memberId} {
       function isValidOwnMembership(member) {
-        return hasOnlyKeys(member, ['roomId', 'userId', 'joinedAt'])
+        return hasExactKeys(member, ['roomId', 'userId', 'joinedAt'])
           && isActiveCaller(member.userId)
           && memberId == member.roomId + '_' + member.userId
           && member.joinedAt == request.time
@@ -296,8 +295,9 @@ service cloud.firestore {
 
     match /reactions/{reactionId} {
       function isValidOwnReaction(reaction) {
-        return hasOnlyKeys(reaction, ['roomId', 'messageId', 'userId', 'type', 'createdAt'])
+        return hasExactKeys(reaction, ['roomId', 'messageId', 'userId', 'type', 'createdAt'])
           && isCaller(reaction.userId)
+          && isClientId(reaction.messageId)
           && reactionId == reaction.roomId + '_' + reaction.messageId + '_' + reaction.userId
           && reaction.type in ['love', 'like', 'laugh', 'insight', 'sad']
           && reaction.createdAt == request.time
@@ -337,8 +337,9 @@ service cloud.firestore {
 
     match /follows/{followId} {
       function isValidOwnFollow(follow) {
-        return hasOnlyKeys(follow, ['followerId', 'followeeId', 'createdAt'])
+        return hasExactKeys(follow, ['followerId', 'followeeId', 'createdAt'])
           && isCaller(follow.followerId)
+          && isClientId(follow.followeeId)
           && followId == follow.followerId + '_' + follow.followeeId
           && follow.followerId != follow.followeeId
           && follow.createdAt == request.time
@@ -355,8 +356,9 @@ service cloud.firestore {
 
     match /blocks/{blockId} {
       function isValidOwnBlock(block) {
-        return hasOnlyKeys(block, ['blockerId', 'blockedId', 'blockedHandle', 'createdAt'])
+        return hasExactKeys(block, ['blockerId', 'blockedId', 'blockedHandle', 'createdAt'])
           && isActiveCaller(block.blockerId)
+          && isClientId(block.blockedId)
           && blockId == block.blockerId + '_' + block.blockedId
           && block.blockerId != block.blockedId
           && isText(block.blockedHandle, 3, 20)
