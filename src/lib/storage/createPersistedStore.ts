@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { runInBackground } from '../reportError';
 import type { StorageArea } from './createUserStorage';
 
-export interface PersistedState<Value> {
+interface PersistedState<Value> {
   /** `initialValue` until `isLoaded`. */
   value: Value;
   isLoaded: boolean;
