@@ -7,9 +7,11 @@ import type { IconComponent } from './IconComponent';
 import { IconIllustration, type IllustrationTone } from './IconIllustration';
 import { mergeClassNames } from './mergeClassNames';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
 import { useIsCompactHeight } from './useIsCompactHeight';
 
 const COMPACT_COVER_FAN_WIDTH = 170;
+const MAX_BUTTON_WIDTH = 264;
 
 interface EmptyStateProps {
   title: string;
@@ -32,6 +34,7 @@ export function EmptyState({
   className,
 }: EmptyStateProps): ReactElement {
   const isCompact = useIsCompactHeight();
+  const fontScale = useFontScale();
 
   return (
     <View
@@ -61,7 +64,7 @@ export function EmptyState({
         ) : null}
       </View>
       {(action ?? secondaryAction) && (
-        <View className="w-full max-w-[264px] gap-2.5">
+        <View className="w-full gap-2.5" style={{ maxWidth: MAX_BUTTON_WIDTH * fontScale }}>
           {action && <Button {...action} />}
           {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
         </View>

@@ -49,7 +49,11 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} color={isDanger ? 'danger' : 'primary'} />)}
       <View className="flex-1">
-        <Text variant="label" color={isDanger ? 'danger' : 'default'} numberOfLines={3}>
+        <Text
+          variant="label"
+          color={isDanger ? 'danger' : 'default'}
+          numberOfLines={onPress ? 3 : undefined}
+        >
           {title}
         </Text>
         {subtitle ? (

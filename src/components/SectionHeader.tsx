@@ -20,7 +20,7 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   return (
     <View className={mergeClassNames('min-h-11 flex-row items-center gap-3', className)}>
-      <Text role="heading" variant="section" className="flex-1">
+      <Text role="heading" variant="section" className="flex-1 py-1.5">
         {title}
       </Text>
       {onActionPress && (

@@ -61,7 +61,7 @@ export function SegmentedControl<Value extends string>({
               variant="caption"
               weight="bold"
               color={isSelected ? 'default' : 'muted'}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={1.3}
               className="text-center"
             >
               {formatSegmentLabel(option)}

@@ -6,6 +6,7 @@ import { colors } from '@/theme/colors';
 import { Card } from './Card';
 import type { IconComponent } from './IconComponent';
 import { Text } from './Text';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 /** A longer value overflows a third of a 320-point screen at the heading size. */
 const MAX_LARGE_VALUE_LENGTH = 5;
@@ -22,6 +23,7 @@ interface StatTileProps {
 /** Takes an equal share of a `flex-row` parent. Its accessible name is "value label". */
 export function StatTile({ label, value, icon: Icon, onPress }: StatTileProps): ReactElement {
   const formattedValue = typeof value === 'number' ? formatNumber(value) : value;
+  const longValueVariant = useIsCompactLayout() ? 'headline' : 'section';
 
   return (
     <Card
@@ -33,7 +35,8 @@ export function StatTile({ label, value, icon: Icon, onPress }: StatTileProps): 
     >
       {Icon && <Icon size={18} color={colors.primary} />}
       <Text
-        variant={formattedValue.length > MAX_LARGE_VALUE_LENGTH ? 'section' : 'heading'}
+        variant={formattedValue.length > MAX_LARGE_VALUE_LENGTH ? longValueVariant : 'heading'}
+        weight="extrabold"
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}

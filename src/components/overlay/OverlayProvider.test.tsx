@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -22,7 +22,12 @@ function SheetExample() {
       <Sheet title="Actions" isOpen={sheetName === 'actions'} onClose={closeSheet}>
         <Button label="Edit page" onPress={() => setSheetName('progress')} />
       </Sheet>
-      <Sheet title="Progress" isOpen={sheetName === 'progress'} onClose={closeSheet}>
+      <Sheet
+        title="Progress"
+        subtitle="Frankenstein"
+        isOpen={sheetName === 'progress'}
+        onClose={closeSheet}
+      >
         <TextField
           label="Page"
           value={page}
@@ -87,6 +92,16 @@ test("a controlled input in a sheet shows its owner's filtered value", () => {
   fireEvent.changeText(screen.getByLabelText('Page'), '12a');
 
   expect(screen.getByLabelText('Page')).toHaveDisplayValue('12');
+});
+
+test('a sheet hides its subtitle when the keyboard opens', () => {
+  renderOpenSheet();
+  pressButton('Edit page');
+  expect(screen.getByText('Frankenstein')).toBeOnTheScreen();
+
+  act(() => DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 400 } }));
+
+  expect(screen.queryByText('Frankenstein')).toBeNull();
 });
 
 test.each([

@@ -8,6 +8,7 @@ import { FormScrollView } from '@/components/FormScrollView';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useBottomInset } from '@/components/useBottomInset';
+import { useIsKeyboardVisible } from '@/components/useIsKeyboardVisible';
 import { MIN_TOUCH_TARGET } from '@/theme/layout';
 
 import { Backdrop } from './Backdrop';
@@ -40,6 +41,8 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  // Above the keyboard of a small phone, a full header would leave no height for the input.
+  const isHeaderCollapsed = useIsKeyboardVisible();
   const progress = useOverlayProgress();
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const dragOffset = useSharedValue(0);
@@ -72,11 +75,16 @@ export function SheetPanel({
               <View collapsable={false} className="gap-1 px-5 pb-3 pt-2.5">
                 <View className="h-1 w-10 self-center rounded-full bg-text/25" />
                 {title ? (
-                  <Text role="heading" variant="section" numberOfLines={3} className="mt-3">
+                  <Text
+                    role="heading"
+                    variant="section"
+                    numberOfLines={isHeaderCollapsed ? 1 : 3}
+                    className="mt-3"
+                  >
                     {title}
                   </Text>
                 ) : null}
-                {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+                {subtitle && !isHeaderCollapsed ? <Text color="muted">{subtitle}</Text> : null}
               </View>
             </GestureDetector>
             <FormScrollView
