@@ -4,6 +4,7 @@ import {
   joinEventContract,
   leaveEventContract,
 } from '@inkgrove/domain';
+import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -28,6 +29,7 @@ function confirmLeaving(event: Event): Promise<boolean> {
       event.waitlistCount > 0
         ? 'Your seat goes to the next reader on the waitlist.'
         : 'You can join again while there are seats left.',
+    icon: LogOut,
     confirmLabel: 'Leave meetup',
     cancelLabel: 'Stay',
     isDestructive: true,

@@ -54,7 +54,9 @@ export function AttendeeList({ event }: { event: Event }): ReactElement {
 
   const header = (
     <View className="gap-1 pb-2">
-      <Text variant="section">{event.title}</Text>
+      <Text role="heading" variant="section" numberOfLines={2}>
+        {event.title}
+      </Text>
       <IconText icon={Users}>{formatAvailability(event, now)}</IconText>
       {attendances.length > 0 && (
         <Notice

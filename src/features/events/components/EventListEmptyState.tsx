@@ -1,7 +1,6 @@
 import { NEARBY_RADIUS_KM } from '@inkgrove/domain';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -39,7 +38,7 @@ export function EventListEmptyState({ filter, onBrowse }: EventListEmptyStatePro
   const action =
     filter === 'going' || filter === 'past'
       ? { label: 'Browse meetups', onPress: onBrowse }
-      : { label: 'Create a meetup', icon: Plus, onPress: openEventForm };
+      : { label: 'Create a meetup', onPress: openEventForm };
 
   return (
     <EmptyState

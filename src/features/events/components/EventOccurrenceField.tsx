@@ -22,7 +22,7 @@ export function EventOccurrenceField({
   const startsAt = useWatch({ control: form.control, name: 'startsAt' });
 
   return (
-    <Field label={LABEL} hint="Same weekday and time. You can choose another date below.">
+    <Field label={LABEL} hint="Or choose any other date below.">
       <View role="radiogroup" aria-label={LABEL} className="flex-row flex-wrap gap-2">
         {listNextOccurrences(previousEvent, now).map((times) => (
           <Chip

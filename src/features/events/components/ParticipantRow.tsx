@@ -4,6 +4,7 @@ import {
   removeAttendeeContract,
   type WaitlistEntry,
 } from '@inkgrove/domain';
+import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
@@ -12,6 +13,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/dialogs';
 import { IconButton } from '@/components/IconButton';
+import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { ProfileLinkRow } from '@/features/auth/components/ProfileLinkRow';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { colors } from '@/theme/colors';
@@ -31,6 +33,7 @@ export function ParticipantRow({
 }: ParticipantRowProps): ReactElement {
   const { eventId, userId, handle } = participant;
   const isOffline = !useIsOnline();
+  const isCompact = useIsCompactLayout();
   const checkInMutation = useEventMutation(checkInAttendeeContract);
   const removeMutation = useEventMutation(removeAttendeeContract, {
     successMessage: `${handle} was removed`,
@@ -50,6 +53,24 @@ export function ParticipantRow({
     }
   }
 
+  const checkInLabel = `Check in ${handle}`;
+  const checkInProps = {
+    disabled: isOffline,
+    isLoading: checkInMutation.isPending,
+    onPress: () => checkInMutation.mutate({ eventId, userId }),
+  };
+  const checkInButton = isCompact ? (
+    <IconButton
+      icon={Check}
+      label={checkInLabel}
+      variant="primary"
+      size="small"
+      {...checkInProps}
+    />
+  ) : (
+    <Button label="Check in" aria-label={checkInLabel} size="small" {...checkInProps} />
+  );
+
   return (
     <ProfileLinkRow
       userId={userId}
@@ -58,16 +79,7 @@ export function ParticipantRow({
       trailing={
         <View className="flex-row items-center gap-2">
           {checkedIn === true && <CircleCheck size={24} color={colors.primaryText} />}
-          {checkedIn === false && canCheckIn && (
-            <Button
-              label="Check in"
-              aria-label={`Check in ${handle}`}
-              size="small"
-              disabled={isOffline}
-              isLoading={checkInMutation.isPending}
-              onPress={() => checkInMutation.mutate({ eventId, userId })}
-            />
-          )}
+          {checkedIn === false && canCheckIn && checkInButton}
           {canRemove && (
             <IconButton
               icon={UserMinus}
