@@ -5,32 +5,19 @@ import type { StorageArea } from '@/lib/storage/createUserStorage';
 
 const JOB_KEY = 'import/job';
 const BATCH_KEY_PREFIX = 'import/batch/';
-/** The SDK applies a batch in one task, whose duration grows with the square of the count. */
-const MAX_BATCH_ENTRY_COUNT = 20;
-/** Keeps a batch of long reviews far below Android's limit of 2 MB for one value. */
-const MAX_BATCH_REVIEW_LENGTH = 200_000;
+/**
+ * The SDK applies a batch in one task, whose duration grows with the square of the count. With the
+ * longest reviews, a stored batch stays below Android's limit of 2 MB for one value.
+ */
+const BATCH_SIZE = 10;
 
 const importJobSchema = z.object({ batchSizes: z.array(countSchema) });
 export type ImportJob = z.infer<typeof importJobSchema>;
 
 function splitIntoBatches(entries: ListEntry[]): ListEntry[][] {
-  const batches: ListEntry[][] = [];
-  let reviewLength = 0;
-  for (const entry of entries) {
-    let batch = batches.at(-1);
-    if (
-      !batch ||
-      batch.length === MAX_BATCH_ENTRY_COUNT ||
-      reviewLength > MAX_BATCH_REVIEW_LENGTH
-    ) {
-      batch = [];
-      batches.push(batch);
-      reviewLength = 0;
-    }
-    batch.push(entry);
-    reviewLength += entry.review?.length ?? 0;
-  }
-  return batches;
+  return Array.from({ length: Math.ceil(entries.length / BATCH_SIZE) }, (_, batchIndex) =>
+    entries.slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE),
+  );
 }
 
 /** Writes the job's key last, so that a job is never resumed with batches missing. */

@@ -1,4 +1,4 @@
-import type { ListEntry } from '@inkgrove/domain';
+import { type ListEntry, yieldToEventLoop } from '@inkgrove/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { runInBackground } from '@/lib/reportError';
@@ -53,6 +53,8 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
 
   async function writeBatches({ batchSizes }: ImportJob): Promise<void> {
     for (const [batchIndex, batchSize] of batchSizes.entries()) {
+      // The SDK is still applying the previous batch's acknowledgement in this task.
+      await yieldToEventLoop();
       const entries = await readImportBatch(storage, batchIndex);
       if (isDisposed) {
         return;

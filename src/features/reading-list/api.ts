@@ -33,8 +33,8 @@ import type { Session } from '@/lib/session/Session';
 
 import { type SyncCursor, syncCursorSchema } from './sync/syncCursor';
 
-/** A page is decoded in one task, during which the app handles no input. */
-export const SYNC_PAGE_SIZE = 50;
+/** The SDK decodes and indexes a page in one task, during which the app handles no input. */
+export const SYNC_PAGE_SIZE = 20;
 
 export interface ChangedDocument {
   cursor: SyncCursor;

@@ -37,7 +37,7 @@ export function createListEditHandler(
   }
 
   return {
-    kind: 'editListEntry',
+    kind: 'list_edit',
     payloadSchema: listEditSchema,
     mergePayloads: mergeListEdits,
     send: async (queuedEdit) => {

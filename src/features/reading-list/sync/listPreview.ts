@@ -13,7 +13,7 @@ import { createListSections, listSectionsSchema, mapGroups } from '../listSectio
 
 const PREVIEW_KEY = 'list/preview';
 const PREVIEW_ROW_COUNT = 8;
-const WRITE_DELAY_MS = 500;
+const WRITE_DELAY_MS = 1000;
 
 const listPreviewSchema = z.object({
   sections: listSectionsSchema,

@@ -2,7 +2,8 @@ import { MINUTE_MS, timestampSchema } from '@inkgrove/domain';
 import { z } from 'zod';
 
 const OVERLAP_MS = 5 * MINUTE_MS;
-const MAX_OVERLAP_COUNT = 10;
+/** Must stay well below `SYNC_PAGE_SIZE`: each page of recent writes reads this many again. */
+const MAX_OVERLAP_COUNT = 4;
 
 /** A position in server write order. The id orders a batch, whose documents share `syncedAt`. */
 export const syncCursorSchema = z.object({ syncedAt: timestampSchema, id: z.string() });
