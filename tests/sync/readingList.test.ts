@@ -65,6 +65,16 @@ test('offline edits to one entry coalesce into one operation', async () => {
   expect(device.session.outbox.store.getState().operations).toHaveLength(1);
 });
 
+test('moving the last book out of the selected segment clears the selection', async () => {
+  const device = await openOfflineDevice(await createTestUser());
+  const book = buildBook();
+  await getListState(device).addBook(book);
+
+  await setPage(device, book.id, 10);
+
+  expect(getListState(device).selectedStatus).toBeNull();
+});
+
 test('a stale edit takes the server copy without an error', async () => {
   const user = await createTestUser();
   const entry = await createTestListEntry(user);

@@ -6,6 +6,7 @@ interface BookTextKeys {
   titleKey: string;
   /** The first author's last name, then the full name and the title. */
   authorKey: string;
+  /** Title and author, with a space before every word. */
   searchText: string;
 }
 
@@ -21,7 +22,7 @@ function createBookTextKeys(book: Book): BookTextKeys {
   return {
     titleKey,
     authorKey: `${lastName} ${author} ${titleKey}`,
-    searchText: `${title} ${author}`,
+    searchText: ` ${title} ${author}`,
   };
 }
 

@@ -11,6 +11,8 @@ test.each([
   ['bronte', ['Jane Eyre', 'Wuthering Heights']],
   ['Brontë wuth', ['Wuthering Heights']],
   ['森', ['ノルウェイの森']],
+  ['jan', ['Jane Eyre']],
+  ['eights', []],
   ['dune', []],
   [' ', ['Jane Eyre', 'Wuthering Heights', 'ノルウェイの森']],
 ])('"%s" finds %j', (query, expectedTitles) => {

@@ -2,7 +2,12 @@ import { normalizeSearchText } from '../search/normalizeSearchText';
 import { getBookTextKeys } from './getBookTextKeys';
 import type { ListEntry } from './listEntry';
 
-/** Keeps, in order, the entries whose title or author contains every word of `query`. */
+const LATIN_TERM = /^[a-z\d]/;
+
+/**
+ * Keeps, in order, the entries whose title or author contains every word of `query`. A Latin term
+ * must start a word; others match anywhere, since some scripts do not separate words.
+ */
 export function searchListEntries(
   entries: readonly ListEntry[],
   query: string,
@@ -11,7 +16,9 @@ export function searchListEntries(
   if (normalizedQuery === '') {
     return entries;
   }
-  const terms = normalizedQuery.split(' ');
+  const terms = normalizedQuery
+    .split(' ')
+    .map((term) => (LATIN_TERM.test(term) ? ` ${term}` : term));
   return entries.filter(({ book }) => {
     const { searchText } = getBookTextKeys(book);
     return terms.every((term) => searchText.includes(term));

@@ -39,7 +39,7 @@ export interface ReadingListState extends SyncStatus {
   isLoaded: boolean;
   /** What My List draws until `isLoaded`. */
   preview: ListPreview | null;
-  /** The segment of My List that the reader chose or last added a book to. */
+  /** The segment of My List that the reader chose or last added a book to; null for the default. */
   selectedStatus: ListStatus | null;
   selectStatus: (status: ListStatus) => void;
   /** Stored on the device. */
@@ -136,6 +136,17 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     store.setState({ selectedStatus: status });
   }
 
+  /** My List then opens on a segment that has books. */
+  function deselectEmptiedStatus(previousStatus: ListStatus): void {
+    const { entries, selectedStatus } = store.getState();
+    if (
+      selectedStatus === previousStatus &&
+      !entries.some(({ status }) => status === previousStatus)
+    ) {
+      store.setState({ selectedStatus: null });
+    }
+  }
+
   async function editEntry(bookId: string, getChanges: EntryEditor): Promise<void> {
     await loading;
     const entry = store.getState().entriesByBookId.get(bookId);
@@ -146,6 +157,7 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     const edit = createChangeEdit(entry, getChanges(entry, formatLocalDate(now)), now);
     if (edit !== null) {
       await queue.enqueueOperation(bookId, edit);
+      deselectEmptiedStatus(entry.status);
     }
   }
 
