@@ -14,7 +14,7 @@ export function describeStart({ startedAt, status }: ListEntry): string {
   if (startedAt !== null) {
     return `Started ${formatReadingDate(startedAt)}`;
   }
-  return status === 'want' ? 'Not started' : 'No start date';
+  return status === 'want' ? 'Not started' : 'In progress';
 }
 
 /** "2 January – 9 January", or as much of it as is known. */

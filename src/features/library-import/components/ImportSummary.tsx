@@ -99,8 +99,9 @@ export function ImportSummary({
         </>
       )}
       <IconText icon={Info}>
-        Imports earn no stars and stay out of feeds. Ratings and reviews follow your list
-        visibility. Private notes are not imported.
+        Books that aren’t in our catalog are added too, without a room. Imports earn no stars and
+        stay out of feeds. Ratings and reviews follow your list visibility. Private notes are not
+        imported.
       </IconText>
     </View>
   );

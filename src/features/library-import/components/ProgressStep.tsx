@@ -50,7 +50,7 @@ export function ProgressStep(): ReactElement {
           <Text variant="caption" color="muted" className="text-center">
             {progressText}
           </Text>
-          {!isOnline && <OfflineNotice message="Offline. Reconnect to carry on." />}
+          {!isOnline && <OfflineNotice message="Offline. Import paused." />}
         </View>
       )}
       {isStoppedBySuspension && (

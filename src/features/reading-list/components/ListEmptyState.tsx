@@ -1,5 +1,6 @@
 import { LIST_STATUS_LABELS, type ListStatus } from '@inkgrove/domain';
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
@@ -10,7 +11,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { useReadingList } from '../hooks/useReadingList';
 import { openBookSearch } from '../navigation';
 
-const ADD_BOOK_ACTION: ButtonAction = { label: 'Add book', onPress: openBookSearch };
+const ADD_BOOK_ACTION: ButtonAction = { label: 'Add book', icon: Plus, onPress: openBookSearch };
 
 const EMPTY_SEGMENT_TEXTS: Record<ListStatus, { title: string; message: string }> = {
   want: { title: 'What’s next?', message: 'Books you want to read wait here.' },

@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { getCoverPalette } from '@/components/getCoverPalette';
 import { Text } from '@/components/Text';
 import { BookCover } from '@/features/books/components/BookCover';
+import { colors } from '@/theme/colors';
 
 import { describeProgress } from '../describeEntry';
 import { openBookDetail } from '../navigation';
@@ -30,7 +31,9 @@ export const ListEntryRow = memo(function ListEntryRow({
       {/* The cover's colour fills the column when large text makes the row taller than it. */}
       <View
         className="justify-center self-stretch"
-        style={{ backgroundColor: getCoverPalette(book).base }}
+        style={{
+          backgroundColor: book.hasCover ? colors.surfaceRaised : getCoverPalette(book).base,
+        }}
       >
         <BookCover book={book} width={COVER_WIDTH} borderRadius={0} />
       </View>

@@ -51,7 +51,7 @@ export function ReadingNowCard({ entry, onUpdateProgress }: ReadingNowCardProps)
           <Text
             variant={isCompact ? 'headline' : 'section'}
             numberOfLines={3}
-            className="leading-[24px]"
+            className={isCompact ? 'leading-[20px]' : 'leading-[24px]'}
           >
             {book.title}
           </Text>

@@ -44,12 +44,22 @@ export function YearSummary({
   return (
     <>
       <View className="flex-row gap-2.5">
-        <StatTile icon={BookCheck} label="Books" value={statistics.bookCount} />
+        <StatTile
+          icon={BookCheck}
+          label={statistics.bookCount === 1 ? 'Book' : 'Books'}
+          value={statistics.bookCount}
+        />
         <StatTile icon={FileText} label="Pages" value={statistics.pageCount} />
-        <StatTile icon={Heart} label="Rating" value={statistics.averageRating?.toFixed(1) ?? '–'} />
+        <StatTile
+          icon={Heart}
+          label="Avg rating"
+          value={statistics.averageRating?.toFixed(1) ?? '–'}
+        />
       </View>
       <MonthChart months={statistics.months} />
-      <GenreChart genres={statistics.genres} />
+      {statistics.genres.some(({ genre }) => genre !== null) && (
+        <GenreChart genres={statistics.genres} />
+      )}
     </>
   );
 }
