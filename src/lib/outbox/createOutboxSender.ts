@@ -13,6 +13,8 @@ import type { OperationLog } from './openOperationLog';
 import type { Operation, OperationHandler } from './Operation';
 
 const MAX_REJECTION_COUNT = 3;
+// About 6 minutes of backoff: a server fault usually passes, but must not block the queue for good.
+const MAX_UNKNOWN_ERROR_COUNT = 20;
 
 export interface OutboxConnection {
   /** True while online and authenticated as the outbox's user. */
@@ -62,7 +64,8 @@ export function createOutboxSender(
     reason: ErrorReason,
   ): Promise<number> {
     const rejectionCount = operation.rejectionCount + 1;
-    if (rejectionCount < MAX_REJECTION_COUNT) {
+    const maxCount = reason === 'unknown' ? MAX_UNKNOWN_ERROR_COUNT : MAX_REJECTION_COUNT;
+    if (rejectionCount < maxCount) {
       await log.saveOperation({ ...operation, rejectionCount });
       return calculateBackoffMs(rejectionCount);
     }

@@ -8,6 +8,7 @@ import { openOutbox } from './openOutbox';
 import type { OperationHandler } from './Operation';
 
 const PERMISSION_ERROR = new AppError('permission_denied', 'denied');
+const SERVER_FAULT = { code: 'functions/internal', message: 'INTERNAL' };
 
 async function openTestOutbox(
   overrides: Partial<OperationHandler<{ text: string }>> = {},
@@ -94,6 +95,30 @@ test('the queue continues after three rejections of one operation', async () => 
   await outbox.flushOnline();
 
   expect(outbox.getSentTexts()).toEqual(['first', 'first', 'first', 'second']);
+});
+
+test('an operation outlasts a server fault of five minutes', async () => {
+  const onRolledBack = jest.fn();
+  const outbox = await openTestOutbox({ onRolledBack });
+  outbox.send.mockRejectedValue(SERVER_FAULT);
+  await outbox.enqueueText('first');
+  await outbox.flushOnline(5 * MINUTE_MS);
+
+  outbox.send.mockResolvedValue();
+  await outbox.flushOnline();
+
+  expect(onRolledBack).not.toHaveBeenCalled();
+  expect(outbox.getOperations()).toEqual([]);
+});
+
+test('an operation fails after 20 server faults', async () => {
+  const outbox = await openTestOutbox();
+  outbox.send.mockRejectedValue(SERVER_FAULT);
+  await outbox.enqueueText('first');
+
+  await outbox.flushOnline();
+
+  expect(outbox.getOperations()).toMatchObject([{ rejectionCount: 20, failureReason: 'unknown' }]);
 });
 
 test('a suspension becomes the failure reason', async () => {
