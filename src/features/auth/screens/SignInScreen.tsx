@@ -10,9 +10,7 @@ export function SignInScreen(): ReactElement {
   const sessionManager = useSessionManager();
 
   function announceSignIn(): void {
-    runWhenSessionOpens(sessionManager, ({ handle }) =>
-      showSignInToast(`Signed in as ${handle}`, handle),
-    );
+    runWhenSessionOpens(sessionManager, ({ handle }) => showSignInToast('Signed in', handle));
   }
 
   return (
