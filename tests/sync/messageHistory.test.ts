@@ -122,11 +122,26 @@ describe('a room with one message', () => {
   });
 });
 
-test('a new message in a full page keeps the oldest loaded, and the cache holds the latest 50', async () => {
+test('a new message in a full page drops the oldest', async () => {
+  const { id: roomId } = await createTestRoom();
+  const messages = await createTestMessages(roomId, 50, { authorId: null });
+  const bodies = messages.map(({ body }) => body);
+  const device = await openMemberDevice(roomId);
+  await connectToRoom(device, roomId);
+
+  await createTestMessage(roomId, { body: 'Newest' });
+
+  await waitUntil(() =>
+    expect(getHistoryBodies(device, roomId)).toEqual([...bodies.slice(1), 'Newest']),
+  );
+});
+
+test('after scrolling up, a new message keeps the oldest loaded, and the cache holds the latest 50', async () => {
   const { id: roomId } = await createTestRoom();
   const bodies = (await createTestMessages(roomId, 50)).map(({ body }) => body);
   const device = await openMemberDevice(roomId);
   await connectToRoom(device, roomId);
+  getHistory(device, roomId).retainOverflow();
 
   await createTestMessage(roomId, { body: 'Newest' });
   await waitUntil(() => expect(getHistoryBodies(device, roomId)).toEqual([...bodies, 'Newest']));
@@ -136,7 +151,7 @@ test('a new message in a full page keeps the oldest loaded, and the cache holds 
   expect(getHistory(device, roomId).hasOlder).toBe(true);
 });
 
-describe('a message that newer ones have pushed out of the latest page', () => {
+describe('after scrolling up, a message pushed out of the latest page', () => {
   /** A listener's first snapshot replaces the object of each message that it holds. */
   async function pushOutMessages(device: TestDevice, roomId: string, count: number) {
     const previousMessages = getHistory(device, roomId).messages;
@@ -162,6 +177,7 @@ describe('a message that newer ones have pushed out of the latest page', () => {
     });
     const device = await openMemberDevice(roomId);
     await connectToRoom(device, roomId);
+    getHistory(device, roomId).retainOverflow();
     for (const batchSize of batchSizes) {
       await pushOutMessages(device, roomId, batchSize);
     }

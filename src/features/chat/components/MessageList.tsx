@@ -46,11 +46,12 @@ export function MessageList({ roomId, listRef, onScrollToLatest }: MessageListPr
   }: NativeScrollEvent): void {
     const isScrolledUp = contentOffset.y > AUTOSCROLL_OFFSET;
     setSeenSentAt((previous) => (isScrolledUp ? (previous ?? latestSentAt) : null));
+    if (!isScrolledUp) {
+      return;
+    }
+    history.retainOverflow();
     // `onEndReached` would page through a whole room whose messages collapse to one covered row.
-    if (
-      isScrolledUp &&
-      contentSize.height - layoutMeasurement.height - contentOffset.y < PREFETCH_DISTANCE
-    ) {
+    if (contentSize.height - layoutMeasurement.height - contentOffset.y < PREFETCH_DISTANCE) {
       history.loadOlderPage();
     }
   }

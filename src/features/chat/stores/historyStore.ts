@@ -14,6 +14,7 @@ export interface HistoryState extends LiveHistory {
   /** Listens to the room until every caller has called the returned function. */
   connect: () => Unsubscribe;
   loadOlderPage: () => void;
+  retainOverflow: () => void;
   restartListener: () => void;
   addDeliveredMessage: (message: Message) => Promise<void>;
   rewriteCache: () => Promise<void>;
@@ -33,6 +34,7 @@ function createHistoryStore(session: Session, roomId: string): StoreApi<HistoryS
     error: null,
     connect,
     loadOlderPage: () => listener?.loadOlderPage(),
+    retainOverflow: () => listener?.retainOverflow(),
     restartListener,
     addDeliveredMessage,
     rewriteCache,

@@ -23,6 +23,8 @@ interface HistoryTarget {
 
 export interface HistoryListener {
   loadOlderPage: () => void;
+  /** From now on, keeps the messages that leave the latest page, instead of dropping them. */
+  retainOverflow: () => void;
   stop: () => void;
 }
 
@@ -33,6 +35,7 @@ export function listenToHistory(
   target: HistoryTarget,
 ): HistoryListener {
   const olderPageUnsubscribes: Unsubscribe[] = [];
+  let retainsOverflow = false;
   const onError = (error: unknown): void => target.setState({ error });
   const overflowListener = createOverflowListener(session, roomId, {
     onPage: (page, cursor) =>
@@ -67,11 +70,14 @@ export function listenToHistory(
     const { source, messages, deliveredMessages } = target.getState();
     // Cached messages may have been hidden since, and a page without overlap would leave a gap.
     const isContinuation =
-      source === 'server' && page.isFull && overlapsMessages(page.messages, messages);
+      retainsOverflow &&
+      source === 'server' &&
+      page.isFull &&
+      overlapsMessages(page.messages, messages);
     if (!isContinuation) {
       stopOlderPages();
     }
-    overflowListener.setLatestPage(page.messages);
+    overflowListener.setLatestPage(page);
     target.setState({
       ...(isContinuation
         ? mergePage(page, null)
@@ -88,6 +94,7 @@ export function listenToHistory(
     if (source !== 'server' || !hasOlder || isLoadingOlder || cursor === undefined) {
       return;
     }
+    retainsOverflow = true;
     target.setState({ isLoadingOlder: true });
     const unsubscribe = subscribeToMessagePage(session, roomId, cursor, MESSAGE_PAGE_SIZE, {
       onData: (page) => {
@@ -104,6 +111,9 @@ export function listenToHistory(
 
   return {
     loadOlderPage,
+    retainOverflow: () => {
+      retainsOverflow = true;
+    },
     stop: () => {
       unsubscribeFromLatestPage();
       setOpenPageSize(session, roomId, null);
