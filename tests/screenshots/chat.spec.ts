@@ -34,11 +34,15 @@ async function createReaderInRoom(title = 'Frankenstein') {
   return { user, path: `/room/${room.id}`, addMessage };
 }
 
+async function closeSheet(page: Page) {
+  await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 20, y: 20 } });
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
 async function captureSheet(page: Page, name: string) {
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, name);
-  await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 20, y: 20 } });
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await closeSheet(page);
 }
 
 test('chat: a conversation, its sheets and offline', async ({ openApp }) => {
@@ -92,7 +96,7 @@ test('chat: removed messages, a covered run and the longest texts', async ({ ope
     reactionCounts: { love: 1204, like: 87, laugh: 12, insight: 3, sad: 1 },
   });
   await addMessage({ author: elif, ...MESSAGE_TOMBSTONE_FIELDS });
-  await addMessage({ author: elif, hidden: true, body: '' });
+  await addMessage({ author: user, hidden: true, body: '' });
   await addMessage({ author: marcus, progressPercent: 55 });
   await addMessage({ author: elif, progressPercent: 90 });
   await addMessage({
@@ -111,6 +115,37 @@ test('chat: removed messages, a covered run and the longest texts', async ({ ope
   await page.getByRole('textbox', { name: 'Message' }).fill('A long thought. '.repeat(64));
   await expect(page.getByText(/^Too long to send/)).toBeVisible();
   await captureScreen(page, 'chat-composer-full');
+});
+
+test('chat: shown spoilers, confirmations and a new message below the screen', async ({
+  openApp,
+}) => {
+  const { user, path, addMessage } = await createReaderInRoom();
+  for (let index = 0; index < 6; index++) {
+    await addMessage({ author: elif, body: 'The creature reads more than Victor does.' });
+    await addMessage({ author: marcus, body: 'And argues better, too.', progressPercent: 78 });
+  }
+  await addMessage({ author: user, body: 'He had good teachers.' });
+  const page = await openApp({ user, path });
+  await expect(page.getByText('Spoilers hidden past your 42%')).toBeVisible();
+  await page.getByRole('button', { name: 'Room options' }).click();
+  await page.getByRole('switch', { name: 'Show all messages' }).click();
+  await closeSheet(page);
+  await page.getByRole('log', { name: 'Messages' }).evaluate((list) => list.scrollBy({ top: 200 }));
+  await expect(page.getByRole('button', { name: 'Latest' })).toBeVisible();
+  await addMessage({ author: elif });
+  await expect(page.getByRole('button', { name: '1 new message' })).toBeVisible();
+  await captureScreen(page, 'chat-new-message');
+
+  await page.getByRole('button', { name: /^You: / }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('Delete this message?')).toBeVisible();
+  await captureScreen(page, 'chat-delete-confirmation');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await sendChatMessage(page, 'Write to me at reader@example.com');
+  await expect(page.getByText('Share contact details?')).toBeVisible();
+  await captureScreen(page, 'chat-contact-confirmation');
 });
 
 test('chat: empty, loading, error and not found', async ({ openApp }) => {

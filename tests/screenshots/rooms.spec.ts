@@ -1,9 +1,13 @@
+import { DAY_MS, MAX_AUTHOR_LENGTH, MAX_TITLE_LENGTH } from '@inkgrove/domain';
+
 import { getReaderId } from '../../dev/seed/readers';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
-import { goOffline, holdRequests } from '../support/browser/network';
+import { failRequests, goOffline, holdRequests } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
+import { buildBook } from '../support/factories';
+import { addRoomMember, createTestMessage, createTestRoom } from '../support/rooms';
 
 test('rooms: joined rooms, search and the full lists', async ({ openApp }) => {
   const page = await openApp({ user: { uid: getReaderId('ana') } });
@@ -14,7 +18,7 @@ test('rooms: joined rooms, search and the full lists', async ({ openApp }) => {
   await expectNoSeriousAxeViolations(page);
 
   await page.getByRole('searchbox').fill('austen');
-  await expect(page.getByRole('button', { name: /^Open room for/ }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Start room for/ }).first()).toBeVisible();
   await captureScreen(page, 'rooms-search');
 
   await page.getByRole('searchbox').fill('zzqqzz');
@@ -47,10 +51,51 @@ test('rooms: none joined, loading, offline and a new room', async ({ openApp }) 
   await expect(page.getByText('Book rooms load when you reconnect.')).toBeVisible();
   await captureScreen(page, 'rooms-offline');
 
+  await page.getByRole('searchbox').fill('dune');
+  await expect(page.getByText('No rooms found')).toBeVisible();
+  await captureScreen(page, 'rooms-search-offline');
+
   await page.getByRole('button', { name: 'New book room' }).click();
   await page.getByRole('searchbox', { name: 'Search by title or author' }).fill('bronte');
   await expect(page.getByRole('button', { name: /^Jane Eyre by/ })).toBeVisible();
   await captureScreen(page, 'rooms-new-offline');
+});
+
+test('rooms: the longest title and author', async ({ openApp }) => {
+  const book = buildBook({
+    title: 'The Strange Surprising Adventures '.repeat(9).slice(0, MAX_TITLE_LENGTH),
+    author: 'Wolfgang Amadeus Featherstonehaugh '.repeat(6).slice(0, MAX_AUTHOR_LENGTH),
+  });
+  const [user, readRoom, unreadRoom] = await Promise.all([
+    createTestUser(),
+    createTestRoom(book),
+    createTestRoom(buildBook({ title: 'W'.repeat(MAX_TITLE_LENGTH) })),
+  ]);
+  await addRoomMember(readRoom.id, user.uid, 0);
+  await addRoomMember(unreadRoom.id, user.uid, 0);
+  // An old message keeps the room out of the other screenshots' active rooms.
+  await createTestMessage(unreadRoom.id, { sentAt: Date.now() - 400 * DAY_MS });
+  const page = await openApp({ user });
+  await expect(page.getByText('New messages')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'See all: Active book rooms' })).toBeVisible();
+  await captureScreen(page, 'rooms-extreme');
+});
+
+test('rooms: a new room, and a failed search', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser() });
+  await page.getByRole('button', { name: 'New book room' }).click();
+  await expect(page.getByRole('heading', { name: 'New book room' })).toBeVisible();
+  await captureScreen(page, 'rooms-new');
+
+  await failRequests(page);
+  await page.reload();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'rooms-error');
+
+  await page.getByRole('searchbox').fill('austen');
+  await expect(page.getByRole('heading', { name: 'This didn’t load' })).toBeVisible();
+  await captureScreen(page, 'rooms-search-error');
 });
 
 for (const listName of ['active', 'genres']) {

@@ -1,5 +1,6 @@
 import { isAuthorBlocked, type Room } from '@inkgrove/domain';
 
+import { includeViewerAsMember } from './describeRoom';
 import type { RoomSummary } from './stores/roomSummaryStore';
 
 export interface JoinedRoom {
@@ -25,10 +26,11 @@ export function listJoinedRooms({
   summaries,
 }: JoinedRoomSources): JoinedRoom[] {
   const joinedRooms = Object.entries(joinTimes).flatMap(([roomId, joinedAt]) => {
-    const { room, latestMessage } = summaries[roomId] ?? {};
-    if (!room) {
+    const { room: storedRoom, latestMessage } = summaries[roomId] ?? {};
+    if (!storedRoom) {
       return [];
     }
+    const room = includeViewerAsMember(storedRoom);
     if (!latestMessage || isAuthorBlocked(latestMessage, blockedUserIds)) {
       return [{ room, isUnread: false }];
     }

@@ -12,6 +12,7 @@ import { IconText } from '@/components/IconText';
 import { mergeClassNames } from '@/components/mergeClassNames';
 import { showErrorToast } from '@/components/showErrorToast';
 import { useFontScale } from '@/components/useFontScale';
+import { useIsCompactHeight } from '@/components/useIsCompactHeight';
 import { useSession } from '@/lib/session/useSession';
 
 import { confirmContactDetails } from '../confirmContactDetails';
@@ -39,7 +40,11 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
   const { body, replyToId } = useStore(getDraftStore(session, room.id), (state) => state.value);
   const { progressPercent, isFirstTime, toggleSharing } = useProgressSharing(room);
   const fontScale = useFontScale();
-  const isInline = fontScale <= MAX_INLINE_FONT_SCALE && body.length <= MAX_INLINE_LENGTH;
+  const isShortDraft = body.length <= MAX_INLINE_LENGTH;
+  const isInline = fontScale <= MAX_INLINE_FONT_SCALE && isShortDraft;
+  // On a small phone, a long draft and the notice do not both fit above the keyboard.
+  const isCompactHeight = useIsCompactHeight();
+  const showsNotice = isFirstTime && progressPercent !== null && (isShortDraft || !isCompactHeight);
 
   async function sendDraft(): Promise<void> {
     if (!containsContactDetails(body) || (await confirmContactDetails())) {
@@ -51,7 +56,7 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
   return (
     <View className="gap-2 border-t border-border px-4 py-3">
       {replyToId !== null && <ReplyPreview roomId={room.id} messageId={replyToId} />}
-      {isFirstTime && progressPercent !== null && (
+      {showsNotice && (
         <IconText icon={ShieldCheck} variant="footnote" className="px-1">
           {`The room will see that you’re at ${progressPercent}%. Tap the label to send without it.`}
         </IconText>
@@ -73,14 +78,19 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
             value={body}
             onChangeText={(text) => updateDraft(session, room.id, { body: text })}
             className={mergeClassNames(
-              'max-h-[112px] min-h-[46px] py-3 pl-4 pr-2 leading-[22px]',
+              'min-h-[46px] py-3 pl-4 pr-2 leading-[22px]',
+              isCompactHeight ? 'max-h-[68px]' : 'max-h-[112px]',
               isInline ? 'flex-1' : 'self-stretch',
             )}
           />
           {room.book && (
             <Chip
               label={progressPercent === null ? 'No spoilers' : `At ${progressPercent}%`}
-              accessibilityHint="Changes whether your message carries your progress in the book"
+              accessibilityHint={
+                toggleSharing
+                  ? 'Changes whether your message carries your progress in the book'
+                  : 'Sets your progress in the book'
+              }
               hitSlop={8}
               className="mb-2 mr-2 min-h-[30px] border-0 bg-surface-raised px-2.5"
               onPress={toggleSharing ?? onSetProgress}

@@ -28,9 +28,10 @@ export function MessageBubble({
 }): ReactElement {
   const { message, state, isCovered, isFirstInGroup } = row;
   const { revealMessage, openMessageActions } = useTimelineContext();
+  const isRemoved = isMessageRemoved(message);
 
   function openActions(): void {
-    if (!isMessageRemoved(message)) {
+    if (!isRemoved) {
       triggerHaptic('medium');
       openMessageActions(row);
     }
@@ -52,6 +53,7 @@ export function MessageBubble({
       className={mergeClassNames(
         'max-w-full gap-1 rounded-[18px] px-3 pb-1.5 pt-2',
         isOwn ? OWN_BUBBLE_CLASS_NAMES[state] : 'bg-surface-raised',
+        isRemoved && 'border border-border-strong bg-transparent',
         isFirstInGroup && (isOwn ? 'rounded-tr' : 'rounded-tl'),
       )}
     >
@@ -73,7 +75,7 @@ export function MessageBubble({
           {message.authorLevel !== null && <LevelBadge level={message.authorLevel} />}
         </AuthorButton>
       )}
-      {message.replyToId !== null && !isCovered && !isMessageRemoved(message) && (
+      {message.replyToId !== null && !isCovered && !isRemoved && (
         <MessageQuote
           roomId={message.roomId}
           messageId={message.replyToId}

@@ -14,9 +14,9 @@ import { getMessageText } from '../timeline/getMessageText';
 import { SpoilerCover } from './SpoilerCover';
 
 const DELIVERY_APPEARANCES = {
-  pending: { label: 'Pending', icon: Clock },
-  sent: { label: 'Sent', icon: Check },
-  failed: { label: 'Not sent', icon: CircleAlert },
+  pending: { label: 'Pending', icon: Clock, color: 'ownMessageMuted' },
+  sent: { label: 'Sent', icon: Check, color: 'ownMessageMuted' },
+  failed: { label: 'Not sent', icon: CircleAlert, color: 'danger' },
 } as const;
 
 const ACCESSIBILITY_ACTIONS = [
@@ -42,21 +42,19 @@ export function MessageContent({
   const text = getMessageText(message, isCovered);
   const isRemoved = isMessageRemoved(message);
   const delivery = DELIVERY_APPEARANCES[state];
-  const mutedColor = isOwn ? 'ownMessageMuted' : 'muted';
+  const showsDelivery = isOwn && !isRemoved;
+  const detailColor = showsDelivery ? delivery.color : 'muted';
   const hasProgress = message.progressPercent !== null && !isCovered && !isRemoved;
   const details = `${formatTime(message.sentAt)}${hasProgress ? ` · at ${message.progressPercent}%` : ''}`;
+  const label = `${isOwn ? 'You' : message.authorHandle}: ${text}, ${details}`;
 
   return (
     <View
       accessible
-      role="button"
-      aria-label={
-        isOwn
-          ? `You: ${text}, ${details}, ${delivery.label}`
-          : `${message.authorHandle}: ${text}, ${details}`
-      }
+      role={isRemoved ? 'note' : 'button'}
+      aria-label={showsDelivery ? `${label}, ${delivery.label}` : label}
       accessibilityHint={isCovered ? 'Reveals a possible spoiler' : undefined}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      accessibilityActions={isRemoved ? undefined : ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
         nativeEvent.actionName === 'activate' ? onPress() : onLongPress()
       }
@@ -69,15 +67,15 @@ export function MessageContent({
           className="my-0.5"
         />
       ) : (
-        <Text variant={isRemoved ? 'caption' : 'body'} color={isRemoved ? mutedColor : 'default'}>
+        <Text variant={isRemoved ? 'caption' : 'body'} color={isRemoved ? 'muted' : 'default'}>
           {text}
         </Text>
       )}
       <View className="flex-row items-center justify-end gap-1">
-        <Text color={mutedColor} className="shrink text-[11px] leading-[16px]">
+        <Text color={detailColor} className="shrink text-[11px] leading-[16px]">
           {state === 'sent' ? details : delivery.label}
         </Text>
-        {isOwn && <delivery.icon size={13} color={TEXT_COLORS[mutedColor].value} />}
+        {showsDelivery && <delivery.icon size={13} color={TEXT_COLORS[detailColor].value} />}
       </View>
     </View>
   );

@@ -7,12 +7,14 @@ import { IconButton } from '@/components/IconButton';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { RoomArtwork } from '@/features/rooms/components/RoomArtwork';
-import { formatMemberCount } from '@/features/rooms/describeRoom';
+import { formatMemberCount, includeViewerAsMember } from '@/features/rooms/describeRoom';
+import { useMembership } from '@/features/rooms/hooks/useMembership';
 
 import { RoomOptionsSheet } from './RoomOptionsSheet';
 
 export function RoomHeader({ room }: { room: Room }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { isJoined } = useMembership(room);
   return (
     <>
       <StackHeader
@@ -28,7 +30,7 @@ export function RoomHeader({ room }: { room: Room }): ReactElement {
               {room.name}
             </Text>
             <Text variant="footnote" color="muted">
-              {formatMemberCount(room)}
+              {formatMemberCount(isJoined ? includeViewerAsMember(room) : room)}
             </Text>
           </View>
         </View>

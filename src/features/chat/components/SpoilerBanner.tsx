@@ -57,7 +57,11 @@ export function SpoilerBanner({
   return (
     <BannerButton
       icon={ShieldCheck}
-      label={`Spoilers hidden past your ${thresholdPercent}%`}
+      label={
+        thresholdPercent === 0
+          ? 'Spoilers hidden until you start'
+          : `Spoilers hidden past your ${thresholdPercent}%`
+      }
       onPress={onSetProgress}
     />
   );

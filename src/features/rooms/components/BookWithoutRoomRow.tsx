@@ -25,8 +25,8 @@ export function BookWithoutRoomRow({ book }: { book: Book }): ReactElement {
         </Text>
       </View>
       <Button
-        label="Open room"
-        aria-label={`Open room for ${book.title}`}
+        label="Start room"
+        aria-label={`Start room for ${book.title}`}
         variant="outline"
         size="small"
         isLoading={openingBookId !== null}

@@ -21,7 +21,7 @@ export function RoomActivityText({ room, now, color }: RoomActivityTextProps): R
         {formatMemberCount(room)}
       </Text>
       <Text variant="footnote" color={color}>
-        {room.lastMessageAt === null ? 'No messages' : formatTimeAgo(room.lastMessageAt, now)}
+        {room.lastMessageAt === null ? 'Be the first' : formatTimeAgo(room.lastMessageAt, now)}
       </Text>
     </>
   );

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -29,6 +30,8 @@ export function RoomDirectory({ now }: { now: number }): ReactElement {
   const isFooterNear = isShortList || hasReachedEnd;
   const genreRooms = useGenreRooms(isFooterNear);
   const activeRooms = useActiveBookRooms(isFooterNear);
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
 
   function refreshRooms(): void {
     genreRooms.refresh();
@@ -37,6 +40,7 @@ export function RoomDirectory({ now }: { now: number }): ReactElement {
 
   return (
     <FlatList
+      ref={listRef}
       data={joinedRooms}
       keyExtractor={({ room }) => room.id}
       renderItem={({ item }) => (

@@ -30,7 +30,7 @@ export function RoomRow({ room, now, isUnread = false }: RoomRowProps): ReactEle
       <RoomArtwork room={room} width={44} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-3">
-          <Text variant="headline" numberOfLines={2} className="flex-1">
+          <Text variant="headline" numberOfLines={2} className="min-w-0 flex-1">
             {room.name}
           </Text>
           <Text variant="footnote" color={isUnread ? 'primary' : 'muted'}>

@@ -39,7 +39,7 @@ export function RoomSearchResults({
           title="No rooms found"
           message={
             isOnline
-              ? 'Try a title, an author or a genre.'
+              ? 'No room or catalog book matches. Check the spelling, or bring it up in a genre room.'
               : 'While you’re offline, search covers only your rooms.'
           }
           action={{ label: 'Browse rooms', onPress: onClear }}
