@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { LevelBadge } from '@/components/LevelBadge';
+import { mergeClassNames } from '@/components/mergeClassNames';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
 import { useFontScale } from '@/components/useFontScale';
@@ -29,7 +30,13 @@ export function ReaderRow({ profile, hasMenu = false }: ReaderRowProps): ReactEl
   const readCountText = `${formatNumber(readCount)} read`;
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end">
+    // With large text the buttons wrap, and the divider shows whose they are.
+    <View
+      className={mergeClassNames(
+        'flex-row flex-wrap items-center justify-end',
+        fontScale > 1 && 'border-b border-border pb-2',
+      )}
+    >
       <PressableScale
         role="link"
         aria-label={handle}
