@@ -60,13 +60,7 @@ export function ParticipantRow({
     onPress: () => checkInMutation.mutate({ eventId, userId }),
   };
   const checkInButton = isCompact ? (
-    <IconButton
-      icon={Check}
-      label={checkInLabel}
-      variant="primary"
-      size="small"
-      {...checkInProps}
-    />
+    <IconButton icon={Check} label={checkInLabel} size="small" {...checkInProps} />
   ) : (
     <Button label="Check in" aria-label={checkInLabel} size="small" {...checkInProps} />
   );
