@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { signOut } from 'firebase/auth';
 
 import { writeDocument } from '../support/admin';
 import { readDeviceText } from '../support/chatDevices';
@@ -136,4 +137,16 @@ test('a render error offers the way to Rooms, and the outbox keeps sending', asy
   await pressByLabel('Go to Rooms');
   expect(await screen.findAllByText('The Salt Orchard')).not.toHaveLength(0);
   expect(app.getPathname()).toBe('/');
+});
+
+test('after an expired sign-in, a new anonymous account asks before it drops unsent changes', async () => {
+  const app = await renderApp({ user: await createTestUser({ isLinked: true }) });
+  await screen.findByText('Join a room to start talking.');
+  await signOut(app.firebase.auth);
+  await screen.findByText(/^Your sign-in has expired/);
+
+  await pressByLabel('Continue anonymously');
+
+  expect(await screen.findByText('Start a new account?')).toBeOnTheScreen();
+  expect(app.firebase.auth.currentUser).toBeNull();
 });

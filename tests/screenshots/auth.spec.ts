@@ -4,6 +4,7 @@ import { DAY_MS } from '@inkgrove/domain';
 
 import { renderCodeMail } from '../../functions/src/accounts/renderCodeMail';
 import { captureScreen } from '../support/browser/captureScreen';
+import { clickButton } from '../support/browser/clickButton';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { failRequests, goOffline, holdRequests } from '../support/browser/network';
@@ -43,6 +44,9 @@ test('Welcome after a sign-in has expired', async ({ openApp }) => {
   await page.reload();
   await expect(page.getByText(/^Your sign-in has expired/)).toBeVisible();
   await captureScreen(page, 'auth-welcome-expired');
+  await clickButton(page, 'Continue anonymously');
+  await expect(page.getByText('Start a new account?')).toBeVisible();
+  await captureScreen(page, 'auth-welcome-new-account');
 });
 
 test('e-mail step', async ({ openApp }) => {
