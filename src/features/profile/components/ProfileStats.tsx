@@ -10,12 +10,16 @@ import { StatTile } from '@/components/StatTile';
 import { useMeetupCount } from '@/features/events/hooks/useMeetupCount';
 import { useOpenOwnEvents } from '@/features/events/hooks/useOpenOwnEvents';
 import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
-import { useJoinedRoomCount } from '@/features/rooms/hooks/useJoinedRoomCount';
+import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
+import { useJoinedRooms } from '@/features/rooms/hooks/useJoinedRooms';
+
+const UNKNOWN_COUNT = '–';
 
 export function ProfileStats(): ReactElement {
   const entries = useListEntries();
+  const isListComplete = useReadingList((state) => state.isComplete);
   const readCount = useMemo(() => groupListEntries(entries).read.length, [entries]);
-  const roomCount = useJoinedRoomCount();
+  const roomCount = useJoinedRooms()?.length;
   const meetupCount = useMeetupCount();
   const openOwnEvents = useOpenOwnEvents();
 
@@ -24,19 +28,19 @@ export function ProfileStats(): ReactElement {
       <StatTile
         icon={BookCheck}
         label="Read"
-        value={readCount}
+        value={isListComplete ? readCount : UNKNOWN_COUNT}
         onPress={() => router.navigate('/list')}
       />
       <StatTile
         icon={MessagesSquare}
         label={roomCount === 1 ? 'Room' : 'Rooms'}
-        value={roomCount}
+        value={roomCount ?? UNKNOWN_COUNT}
         onPress={() => router.navigate('/')}
       />
       <StatTile
         icon={MapPin}
         label={meetupCount === 1 ? 'Meetup' : 'Meetups'}
-        value={meetupCount ?? '–'}
+        value={meetupCount ?? UNKNOWN_COUNT}
         onPress={openOwnEvents}
       />
     </View>
