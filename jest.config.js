@@ -38,8 +38,8 @@ function createNodeProject(displayName, testMatch) {
 
 /**
  * Loads the React Native builds of the Firebase SDK, which listen over WebChannel. The Node build
- * listens over gRPC, where the emulator corrupts a stream that two commits notify at once, and
- * then fails the commits of other tests with UNKNOWN.
+ * listens over gRPC, where the emulator corrupts a stream that two commits notify at once. That is
+ * the likely cause of commits of other tests failing with UNKNOWN.
  */
 function createEmulatorProject(displayName, testMatch) {
   const project = createNodeProject(displayName, testMatch);
