@@ -4,8 +4,8 @@ import '../support/deletion/separateProject';
 
 import { toStoredFields } from '../../dev/seed/toStoredFields';
 import { onUserUpdated } from '../../functions/src/accounts/onUserUpdated';
+import { onBookUpdated } from '../../functions/src/books/onBookUpdated';
 import { onListEntryWritten } from '../../functions/src/reading-list/onListEntryWritten';
-import { onRoomBookUpdated } from '../../functions/src/rooms/syncBookRoom';
 import { applyBlock } from '../../functions/src/social/applyBlock';
 import { publishListEntry } from '../../functions/src/social/publishListEntry';
 import { adminFirestore, readFields, writeDocument } from '../support/admin';
@@ -83,13 +83,13 @@ test('onListEntryWritten awards adding and finishing once', async () => {
   expect(await readFields(`users/${user.id}`)).toMatchObject({ stars: 6 });
 });
 
-test('onRoomBookUpdated keeps the room of a restored book, with its last title', async () => {
+test('onBookUpdated keeps the room of a restored book, with its last title', async () => {
   const book = buildBook({ source: 'custom' });
   const room = await createTestRoom(book);
   const customFields = { createdBy: 'creator', createdAt: Date.now(), hidden: false };
   await writeDocument(`books/${book.id}`, { ...book, ...customFields });
 
-  await deliverReversedEvents(onRoomBookUpdated, `books/${book.id}`, { bookId: book.id }, [
+  await deliverReversedEvents(onBookUpdated, `books/${book.id}`, { bookId: book.id }, [
     { title: 'Earlier', hidden: true },
     { title: 'Later', hidden: false },
   ]);

@@ -1,7 +1,6 @@
 import {
   createCustomBookContract,
   createSearchPrefixes,
-  customBookSchema,
   DAY_MS,
   MAX_CUSTOM_BOOKS_PER_DAY,
 } from '@inkgrove/domain';
@@ -10,9 +9,10 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
-import { getCollection, readDocument } from '../lib/documents';
+import { getCollection } from '../lib/documents';
 import { type RateLimit, requireWithinRateLimit } from '../lib/rateLimits';
 import { requireNotSuspended, requireUser } from '../lib/users';
+import { findCustomBook } from './findCustomBook';
 import { sanitizeCover } from './sanitizeCover';
 
 const CUSTOM_BOOK_RATE_LIMIT: RateLimit = {
@@ -25,11 +25,10 @@ const CUSTOM_BOOK_RATE_LIMIT: RateLimit = {
 export const createCustomBook = createCallable(createCustomBookContract, async (request, uid) => {
   const { bookId, cover, ...fields } = request;
   const jpegBase64 = cover === null ? null : sanitizeCover(cover.jpegBase64);
-  const bookReference = getCollection('books').doc(bookId);
 
   await firestore.runTransaction(async (transaction) => {
     const user = await requireUser(uid, transaction);
-    const existingBook = await readDocument(bookReference, customBookSchema, transaction);
+    const existingBook = await findCustomBook(bookId, transaction);
     // A resend from the outbox changes nothing, so it cannot undo a moderator's action.
     if (existingBook?.createdBy === uid) {
       return;
@@ -45,7 +44,7 @@ export const createCustomBook = createCallable(createCustomBookContract, async (
     const counter = await requireWithinRateLimit(transaction, CUSTOM_BOOK_RATE_LIMIT, uid);
 
     counter.increment();
-    transaction.create(bookReference, {
+    transaction.create(getCollection('books').doc(bookId), {
       ...fields,
       source: 'custom',
       genre: null,

@@ -1,1 +1,2 @@
 export { createCustomBook } from './createCustomBook';
+export { onBookUpdated } from './onBookUpdated';

@@ -1,9 +1,9 @@
-import { type Book, bookSchema, customBookSchema } from '@inkgrove/domain';
+import { type Book, bookSchema } from '@inkgrove/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { createError } from '../lib/createError';
-import { getCollection, readDocument } from '../lib/documents';
 import { findCatalogBook } from './findCatalogBook';
+import { findCustomBook } from './findCustomBook';
 
 /** Returns the catalog book or the visible custom book with this id. */
 export async function requireBook(bookId: string, transaction?: Transaction): Promise<Book> {
@@ -11,8 +11,7 @@ export async function requireBook(bookId: string, transaction?: Transaction): Pr
   if (catalogBook !== null) {
     return catalogBook;
   }
-  const reference = getCollection('books').doc(bookId);
-  const customBook = await readDocument(reference, customBookSchema, transaction);
+  const customBook = await findCustomBook(bookId, transaction);
   if (customBook === null || customBook.hidden) {
     throw createError('not-found', 'book_not_found', `book ${bookId} is unknown or hidden`);
   }

@@ -4,6 +4,5 @@ export { createEvent } from './createEvent';
 export { endEventsOnSchedule } from './endEventsOnSchedule';
 export { joinEvent } from './joinEvent';
 export { leaveEvent } from './leaveEvent';
-export { onEventBookUpdated } from './onEventBookUpdated';
 export { removeAttendee } from './removeAttendee';
 export { updateEvent } from './updateEvent';

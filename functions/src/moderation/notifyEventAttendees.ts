@@ -1,12 +1,7 @@
-import {
-  attendanceSchema,
-  eventSchema,
-  isEventOpen,
-  type NotificationType,
-} from '@inkgrove/domain';
+import { attendanceSchema, isEventOpen, type NotificationType } from '@inkgrove/domain';
 
-import { getEventReference, queryParticipants } from '../events/eventDocuments';
-import { readDocument, readDocuments } from '../lib/documents';
+import { findEvent, queryParticipants } from '../events/eventDocuments';
+import { readDocuments } from '../lib/documents';
 import { createNotification } from '../notifications/createNotification';
 
 /** Tells the host and attendees of an upcoming event that a moderator hid or restored it. */
@@ -15,7 +10,7 @@ export async function notifyEventAttendees(
   type: NotificationType,
   actionId: string,
 ): Promise<void> {
-  const event = await readDocument(getEventReference(eventId), eventSchema);
+  const event = await findEvent(eventId);
   if (event === null || !isEventOpen(event, Date.now())) {
     return;
   }

@@ -7,13 +7,13 @@ import {
   messageSchema,
   type ReportedContent,
   type ReportTarget,
-  roomSchema,
   userSchema,
 } from '@inkgrove/domain';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, parseSnapshot, readDocument } from '../lib/documents';
 import { findUser } from '../lib/users';
+import { findRoom } from '../rooms/roomDocuments';
 import { isListSharedWith } from './isListSharedWith';
 import { getTargetReference } from './moderationDocuments';
 
@@ -33,7 +33,7 @@ async function readOnlineUrl(eventId: string): Promise<string> {
 const CONTENT_READERS: Record<ReportTarget['type'], ContentReader> = {
   message: async (snapshot) => {
     const { roomId, authorId, body, sentAt } = parseSnapshot(snapshot, messageSchema);
-    const room = await readDocument(getCollection('rooms').doc(roomId), roomSchema);
+    const room = await findRoom(roomId);
     return body === '' ? null : { authorId, title: room?.name ?? null, text: body, sentAt };
   },
   user: (snapshot) => ({ authorId: snapshot.id, text: parseSnapshot(snapshot, userSchema).handle }),

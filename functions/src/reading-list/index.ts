@@ -1,2 +1,1 @@
-export { onListedBookUpdated } from './onListedBookUpdated';
 export { onListEntryWritten } from './onListEntryWritten';

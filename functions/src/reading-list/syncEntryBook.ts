@@ -1,9 +1,10 @@
-import { customBookSchema, redactHiddenBook } from '@inkgrove/domain';
+import { redactHiddenBook } from '@inkgrove/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
+import { findCustomBook } from '../books/findCustomBook';
 import { firestore } from '../lib/admin';
-import { getCollection, readDocument } from '../lib/documents';
+import { getCollection } from '../lib/documents';
 import { parseListEntry } from '../lib/parseListEntry';
 
 /** Redacts or restores the entry's copy of a custom book, by the book's current state. */
@@ -14,8 +15,7 @@ export function syncEntryBook(entryId: string): Promise<void> {
     if (entry === null) {
       return;
     }
-    const bookReference = getCollection('books').doc(entry.bookId);
-    const customBook = await readDocument(bookReference, customBookSchema, transaction);
+    const customBook = await findCustomBook(entry.bookId, transaction);
     const book = customBook && redactHiddenBook(customBook);
     if (book !== null && !isDeepStrictEqual(book, entry.book)) {
       transaction.update(reference, { book, syncedAt: FieldValue.serverTimestamp() });

@@ -1,3 +1,2 @@
 export { createBookRoom } from './createBookRoom';
-export { onRoomBookUpdated } from './syncBookRoom';
 export { onRoomMemberWritten } from './syncRoomMembership';
