@@ -1,5 +1,4 @@
 import { onAuthStateChanged } from 'firebase/auth';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/Services';
@@ -8,13 +7,11 @@ import type { Unsubscribe } from '../firebase/subscriptions';
 import { getErrorReason } from '../getErrorReason';
 import { reportError } from '../reportError';
 import { KEY_PREFIX } from '../storage/createUserStorage';
-import { readStoredValue, removeStoredValues, writeStoredValue } from '../storage/storedValues';
+import { readStoredUid, writeStoredUid } from '../storage/storedUid';
+import { removeStoredValues } from '../storage/storedValues';
 import { type ConnectivityStore, watchConnectivity } from './connectivity';
 import { openSession } from './openSession';
 import type { Session } from './Session';
-
-/** The uid whose data is on the device. */
-const STORED_UID_KEY = `${KEY_PREFIX}uid`;
 
 export type SessionState =
   | { status: 'restoring' }
@@ -62,10 +59,6 @@ export function createSessionManager(services: SessionServices): SessionManager 
     return lastTransition;
   }
 
-  function readStoredUid(): Promise<string | null> {
-    return readStoredValue(deviceStorage, STORED_UID_KEY, z.string());
-  }
-
   async function removeUserFiles(): Promise<void> {
     files.removeTemporaryFiles();
     await covers.clearCovers();
@@ -78,6 +71,7 @@ export function createSessionManager(services: SessionServices): SessionManager 
 
   async function endSession(): Promise<void> {
     setState({ status: 'restoring' });
+    // First, because `createAuthPersistence` keeps the credential while the stored uid exists.
     await removeUserData();
     await firebase.auth.signOut();
     setState({ status: 'signed_out', isExpired: false });
@@ -85,10 +79,10 @@ export function createSessionManager(services: SessionServices): SessionManager 
 
   async function startSession(uid: string): Promise<void> {
     setState({ status: 'starting' });
-    if ((await readStoredUid()) !== uid) {
+    if ((await readStoredUid(deviceStorage)) !== uid) {
       await removeStoredValues(deviceStorage, (key) => isOtherUserKey(key, uid));
       await removeUserFiles();
-      await writeStoredValue(deviceStorage, STORED_UID_KEY, uid);
+      await writeStoredUid(deviceStorage, uid);
     }
     const onUserDeleted = (): void => void enqueueTransition(endSession);
     try {
@@ -111,7 +105,7 @@ export function createSessionManager(services: SessionServices): SessionManager 
 
   // Auth reports its stored user only after a request to the server, so start-up does not wait for it.
   async function restoreSession(): Promise<void> {
-    const storedUid = await readStoredUid();
+    const storedUid = await readStoredUid(deviceStorage);
     if (storedUid !== null) {
       await startSession(storedUid);
     }
@@ -121,7 +115,7 @@ export function createSessionManager(services: SessionServices): SessionManager 
     const uid = firebase.auth.currentUser?.uid;
     const state = store.getState();
     if (uid === undefined) {
-      setState({ status: 'signed_out', isExpired: (await readStoredUid()) !== null });
+      setState({ status: 'signed_out', isExpired: (await readStoredUid(deviceStorage)) !== null });
     } else if (state.status !== 'ready' || state.session.uid !== uid) {
       await startSession(uid);
     }

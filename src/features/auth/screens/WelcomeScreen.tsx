@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -10,7 +11,8 @@ import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 import { useIsCompactHeight } from '@/components/useIsCompactHeight';
-import { ERROR_MESSAGES, getErrorMessage } from '@/lib/errorMessages';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { runInBackground } from '@/lib/reportError';
 import { useSessionState } from '@/lib/session/useSessionManager';
 import { useServices } from '@/services/useServices';
 import { SCREEN_PADDING } from '@/theme/layout';
@@ -25,10 +27,16 @@ const COVER_FAN_WIDTHS = { regular: 372, compact: 240 };
 function confirmNewAccount(): Promise<boolean> {
   return confirmAction({
     title: 'Start a new account?',
-    message: 'Messages and list changes that were not sent will be lost. Sign in to keep them.',
+    message:
+      'An anonymous account and any unsent changes on this phone will be lost. Try again or sign in to keep them.',
     confirmLabel: 'Start new account',
     isDestructive: true,
   });
+}
+
+/** Firebase Auth reads its stored credential only at start-up. */
+function retryStoredSignIn(): void {
+  runInBackground('reloadAppAsync', reloadAppAsync());
 }
 
 export function WelcomeScreen(): ReactElement {
@@ -86,7 +94,13 @@ export function WelcomeScreen(): ReactElement {
         </Text>
       </View>
       <View className="gap-2.5">
-        {isExpired && <Notice tone="warning" message={ERROR_MESSAGES.unauthenticated} />}
+        {isExpired && (
+          <Notice
+            tone="warning"
+            message="Your sign-in has expired or couldn’t be checked."
+            action={{ label: 'Try again', onPress: retryStoredSignIn }}
+          />
+        )}
         <SubmitSection
           label="Continue anonymously"
           errorMessage={errorMessage}
@@ -97,7 +111,7 @@ export function WelcomeScreen(): ReactElement {
           label="Sign in / Create account"
           variant="secondary"
           disabled={isStarting}
-          onPress={() => router.push('/sign-in')}
+          onPress={() => router.navigate('/sign-in')}
         />
       </View>
       <WelcomeLinks />
