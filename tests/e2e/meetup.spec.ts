@@ -59,7 +59,13 @@ test('a host creates, edits and cancels a meetup, and the attendee is notified',
   await test.step('the host cancels', async () => {
     await clickButton(hostPage, 'More options');
     await clickButton(hostPage, 'Cancel meetup');
+    // The callable responds after it writes the notices that the next step reads.
+    const responsePromise = hostPage.waitForResponse(
+      (response) =>
+        response.url().endsWith('/cancelEvent') && response.request().method() === 'POST',
+    );
     await clickButton(hostPage, 'Yes, cancel it');
+    await responsePromise;
 
     await expect(attendeePage.getByText('This meetup was cancelled.')).toBeVisible();
   });

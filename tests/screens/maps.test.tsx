@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createTestUser } from '../support/createTestUser';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
+import { waitUntil } from '../support/waitUntil';
 
 const ADDRESS_WARNING = 'This is an address, not a public venue. Meet somewhere open to everyone.';
 
@@ -55,6 +57,20 @@ describe('place picker', () => {
     expect(
       await screen.findByText('Confirm that this place is open to everyone'),
     ).toBeOnTheScreen();
+  });
+
+  test('a screen reader announces the missing confirmation', async () => {
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await openPlacePicker();
+    await pressButton('Map centre');
+    await nameDroppedPin('Corner Café');
+    announceSpy.mockClear();
+
+    await pressButton('Use this place');
+
+    await waitUntil(() =>
+      expect(announceSpy).toHaveBeenCalledWith('Confirm that this place is open to everyone'),
+    );
   });
 
   test('a pin dropped in an unlisted town takes its area from the town list', async () => {

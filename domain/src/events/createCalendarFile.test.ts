@@ -25,6 +25,12 @@ test('separators and line breaks in a description stay text', () => {
   );
 });
 
+test('a slur in the description is masked', () => {
+  expect(listCalendarLines({ description: 'No r3tard' })).toContain(
+    'DESCRIPTION:No ******\\n\\ninkgrove://meetup/1',
+  );
+});
+
 test('the location of an in-person event is its venue', () => {
   expect(listCalendarLines({})).toContain(
     'LOCATION:Beyazıt Devlet Kütüphanesi\\, Fatih\\, Istanbul',

@@ -1,6 +1,7 @@
 import { ICalCalendar } from 'ical-generator';
 
 import { SECOND_MS } from '../durations';
+import { maskSlurs } from '../moderation/slurs';
 import type { Event } from './event';
 import { getEventPlace } from './eventFields';
 
@@ -27,7 +28,7 @@ export function createCalendarFile(
     start: new Date(event.startsAt),
     end: new Date(event.endsAt),
     summary: event.title,
-    description: [event.description, appUrl].filter(Boolean).join('\n\n'),
+    description: [maskSlurs(event.description), appUrl].filter(Boolean).join('\n\n'),
     location:
       place === null
         ? (onlineUrl ?? 'Online')

@@ -6,7 +6,7 @@ const localTimes = {
   endsAt: new Date(2027, 0, 16, 17).getTime(),
 };
 
-test("an in-person event shows the venue's date and time, with a label", () => {
+test("an in-person event shows the venue's date and time, with a label that cannot break", () => {
   const event = {
     mode: 'in_person',
     startsAt: Date.parse('2027-01-15T23:00Z'),
@@ -15,7 +15,7 @@ test("an in-person event shows the venue's date and time, with a label", () => {
   } as const;
 
   expect(formatEventDate(event, event.startsAt)).toBe('Saturday 16 January');
-  expect(formatEventTimeRange(event)).toBe('10:00–12:00 Lord Howe time');
+  expect(formatEventTimeRange(event)).toBe('10:00–12:00 Lord\u00a0Howe\u00a0time');
 });
 
 test("an in-person event in the reader's time zone has no label", () => {

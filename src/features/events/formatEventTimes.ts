@@ -39,5 +39,6 @@ export function formatEventTimeRange(event: TimedEvent): string {
     ? `${formatTime(start)}–${formatTime(end)}`
     : `${formatTime(start)} – ${format(end, 'd MMM')} ${formatTime(end)}`;
   const timeZoneLabel = formatTimeZoneLabel(event);
-  return timeZoneLabel === null ? range : `${range} ${timeZoneLabel}`;
+  // No-break spaces make the label wrap as a whole.
+  return timeZoneLabel === null ? range : `${range} ${timeZoneLabel.replace(/ /g, '\u00a0')}`;
 }

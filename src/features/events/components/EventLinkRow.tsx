@@ -12,6 +12,11 @@ import { runSystemAction } from '@/components/runSystemAction';
 import { showToast } from '@/components/toasts';
 import type { LiveData } from '@/lib/firebase/useLiveData';
 
+interface EventLinkRowProps {
+  onlineUrl: LiveData<string | null>;
+  isCancelled: boolean;
+}
+
 const TITLE = 'Online meetup';
 
 async function copyLink(url: string): Promise<void> {
@@ -19,14 +24,14 @@ async function copyLink(url: string): Promise<void> {
   showToast({ tone: 'success', message: 'Link copied' });
 }
 
-export function EventLinkRow({ onlineUrl }: { onlineUrl: LiveData<string | null> }): ReactElement {
+export function EventLinkRow({ onlineUrl, isCancelled }: EventLinkRowProps): ReactElement {
   const { data: url, error, isLoading, retry } = onlineUrl;
 
+  if (isCancelled || url === null) {
+    return <ListRow icon={Video} title={TITLE} subtitle="The link is no longer available" />;
+  }
   if (isLoading) {
     return <ListRow icon={Video} title={TITLE} subtitle="Loading the link…" />;
-  }
-  if (url === null) {
-    return <ListRow icon={Video} title={TITLE} subtitle="The link is no longer available" />;
   }
   if (url === undefined && error) {
     const retryButton = <Button label="Try again" variant="outline" size="small" onPress={retry} />;

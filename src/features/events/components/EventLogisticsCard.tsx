@@ -31,6 +31,7 @@ export function EventLogisticsCard({
   const onlineUrl = useOnlineUrl(event, userRole === 'host' || userRole === 'attendee');
   const { addToCalendar } = useEventSharing(event);
   const isCompact = useIsCompactLayout();
+  const isOpen = isEventOpen(event, now);
   const place = getEventPlace(event);
   const handleAdd = (): void => addToCalendar(onlineUrl.data ?? null);
   const calendarButton = isCompact ? (
@@ -51,9 +52,13 @@ export function EventLogisticsCard({
         icon={Calendar}
         title={formatEventDate(event, now)}
         subtitle={formatEventTimeRange(event)}
-        trailing={isEventOpen(event, now) && calendarButton}
+        trailing={isOpen && calendarButton}
       />
-      {place ? <EventVenueSection place={place} /> : <EventLinkRow onlineUrl={onlineUrl} />}
+      {place ? (
+        <EventVenueSection place={place} hasDirections={isOpen} />
+      ) : (
+        <EventLinkRow onlineUrl={onlineUrl} isCancelled={event.status === 'cancelled'} />
+      )}
     </ListGroup>
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import type { PagedQuery } from '@/lib/firebase/usePagedQuery';
 
 interface EventMapPagerProps {
@@ -23,7 +24,10 @@ export function EventMapPager({
   onSelectIndex,
 }: EventMapPagerProps): ReactElement | null {
   const isLast = index === count - 1;
-  if (count === 1 && !query.hasNextPage) {
+  const isHidden = count === 1 && !query.hasNextPage;
+  const positionText = `${index + 1} of ${count}${query.hasNextPage ? '+' : ''}`;
+  useAnnouncement(isHidden ? null : positionText);
+  if (isHidden) {
     return null;
   }
 
@@ -37,8 +41,8 @@ export function EventMapPager({
         disabled={index === 0}
         onPress={() => onSelectIndex(index - 1)}
       />
-      <Text aria-live="polite" variant="caption" weight="semibold" color="secondary">
-        {`${index + 1} of ${count}${query.hasNextPage ? '+' : ''}`}
+      <Text variant="caption" weight="semibold" color="secondary">
+        {positionText}
       </Text>
       <IconButton
         icon={ChevronRight}

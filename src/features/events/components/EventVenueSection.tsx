@@ -14,8 +14,13 @@ import { createDirectionsUrl } from '../createDirectionsUrl';
 
 const PIN_ID = 'venue';
 
+interface EventVenueSectionProps {
+  place: MeetingPlace;
+  hasDirections: boolean;
+}
+
 /** The venue row and its map, which reaches the edges of the card around them. */
-export function EventVenueSection({ place }: { place: MeetingPlace }): ReactElement {
+export function EventVenueSection({ place, hasDirections }: EventVenueSectionProps): ReactElement {
   const { name, type, area, lat, lng } = place;
   const pins = useMemo(() => [{ id: PIN_ID, label: name, lat, lng }], [name, lat, lng]);
 
@@ -33,7 +38,14 @@ export function EventVenueSection({ place }: { place: MeetingPlace }): ReactElem
         title={name}
         subtitle={[VENUE_TYPE_LABELS[type], area].filter(Boolean).join(' · ')}
         trailing={
-          <IconButton icon={Navigation} label="Directions" size="small" onPress={openDirections} />
+          hasDirections && (
+            <IconButton
+              icon={Navigation}
+              label="Directions"
+              size="small"
+              onPress={openDirections}
+            />
+          )
         }
       />
       <View className="-mx-4 -mb-1 mt-1.5 h-[140px]">

@@ -6,6 +6,7 @@ import { type Control, useController } from 'react-hook-form';
 import { CheckboxRow } from '@/components/CheckboxRow';
 import { FormTextField } from '@/components/FormTextField';
 import { IconText } from '@/components/IconText';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 import areas from '../../../../assets/map/areas.json';
 import { MIN_CITY_ZOOM } from '../layOutMapLabels';
@@ -20,6 +21,7 @@ export function UnlistedVenueFields({ control, venue }: UnlistedVenueFieldsProps
     field: { value: isConfirmedPublic, onChange },
     fieldState: { error },
   } = useController({ control, name: 'isConfirmedPublic' });
+  useAnnouncement(error?.message);
   const advice =
     getMaxZoom(areas, venue) >= MIN_CITY_ZOOM
       ? 'Tap the map to move the pin'
