@@ -63,6 +63,22 @@ test.describe('far from every meetup', () => {
   });
 });
 
+test.describe('in another time zone than the venue', () => {
+  test.use({ timezoneId: 'Europe/Berlin' });
+
+  test('list with time zone labels', async ({ openApp }) => {
+    const page = await openApp({ user: await createTestUser(), path: '/meetups' });
+    await captureWithText(page, 'Istanbul time', 'list-time-zone');
+  });
+});
+
+test('list with the location permission revoked', async ({ openApp }) => {
+  const user = await createTestUser({ locationEnabled: true, approxLat: 41.01, approxLng: 28.98 });
+  const page = await openApp({ user, path: '/meetups' });
+  await expect(page.getByText('This week')).toBeVisible();
+  await captureWithText(page, 'Nearby is hidden', 'list-location-denied');
+});
+
 test('list states', async ({ openApp }) => {
   const page = await openApp({ user: { uid: getReaderId('ana') }, path: '/meetups' });
   await captureWithText(page, 'This week', 'list');
@@ -113,7 +129,10 @@ test('detail, loading and error', async ({ openApp }) => {
 test('detail on the waitlist, and its report sheet', async ({ openApp }) => {
   const event = await createTestEvent({ capacity: 8, attendeeCount: 8, genre: 'horror' });
   const page = await openApp({ user: await createTestUser(), path: `/meetup/${event.id}` });
+  const releaseRequests = await holdRequests(page, 'joinEvent');
   await clickButton(page, 'Join waitlist');
+  await captureScreen(page, 'events-detail-submitting');
+  releaseRequests();
   await captureWithText(page, 'You’re on the waitlist', 'detail-waitlisted');
   await clickButton(page, 'More options');
   await clickButton(page, 'Report meetup');
@@ -175,7 +194,11 @@ test('host screens before anyone joins', async ({ openApp }) => {
   const host = await createTestUser({ isLinked: true });
   const event = await createTestEvent({ host });
   const page = await openApp({ user: host, path: `/meetup/${event.id}` });
+  await expect(page.getByRole('button', { name: 'Attendees' })).toBeVisible();
+  const releaseRequests = await holdRequests(page, 'firestore');
   await clickButton(page, 'Attendees');
+  await captureScreen(page, 'events-attendees-loading');
+  releaseRequests();
   await captureWithText(page, 'Nobody has joined yet', 'attendees-empty');
   await clickButton(page, 'Back');
   await clickButton(page, 'Edit');
@@ -210,6 +233,8 @@ test('form states', async ({ openApp }) => {
   await captureWithText(page, 'can’t be reached', 'form-error');
   await goOffline(page);
   await captureWithText(page, 'Offline.', 'form-offline');
+  await clickButton(page, 'Back');
+  await captureWithText(page, 'Discard your changes?', 'form-discard-dialog');
 });
 
 test('form for a suspended host', async ({ openApp }) => {

@@ -63,6 +63,16 @@ test('place picker: an inland city, its region and an unlisted town', async ({ o
   await captureScreen(page, 'map-unlisted-town');
 });
 
+test('place picker: the venue list is loading', async ({ openApp }) => {
+  const page = await openApp(await createHostOptions());
+  await page.route(/venues.*inkdata/, () => undefined);
+
+  await clickButton(page, /Pick place/);
+
+  await expect(page.getByRole('dialog').getByLabel('Loading')).toBeVisible();
+  await captureScreen(page, 'place-picker-loading');
+});
+
 test('place picker: the venue list and the tiles fail to load', async ({ openApp }) => {
   const page = await openApp(await createHostOptions());
   await page.route(/venues.*inkdata/, (route) => route.abort(), { times: 1 });

@@ -6,7 +6,7 @@ const localTimes = {
   endsAt: new Date(2027, 0, 16, 17).getTime(),
 };
 
-test("an in-person event shows the venue's date and time, with a label that cannot break", () => {
+test("an in-person event shows the venue's date and time, with no-break spaces and a label", () => {
   const event = {
     mode: 'in_person',
     startsAt: Date.parse('2027-01-15T23:00Z'),
@@ -14,7 +14,7 @@ test("an in-person event shows the venue's date and time, with a label that cann
     timeZone: 'Australia/Lord_Howe',
   } as const;
 
-  expect(formatEventDate(event, event.startsAt)).toBe('Saturday 16 January');
+  expect(formatEventDate(event, event.startsAt)).toBe('Saturday 16\u00a0January');
   expect(formatEventTimeRange(event)).toBe('10:00–12:00 Lord\u00a0Howe\u00a0time');
 });
 

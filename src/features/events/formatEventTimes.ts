@@ -4,6 +4,9 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { formatDate, formatTime } from '@/lib/formatDates';
 
+/** Keeps a day with its month, and a time zone label on one line. */
+const NO_BREAK_SPACE = '\u00a0';
+
 type TimedEvent = Pick<Event, 'mode' | 'startsAt' | 'endsAt' | 'timeZone'>;
 
 /** An in-person time is the venue's; an online time is the reader's. */
@@ -28,7 +31,7 @@ export function formatTimeZoneLabel(event: TimedEvent): string | null {
 /** "Saturday 16 January". */
 export function formatEventDate(event: TimedEvent, now = Date.now()): string {
   const start = toDisplayDate(event, event.startsAt);
-  return `${format(start, 'EEEE')} ${formatDate(start, now)}`;
+  return `${format(start, 'EEEE')} ${formatDate(start, now).replace(' ', NO_BREAK_SPACE)}`;
 }
 
 /** "15:00–17:00", "22:00 – 17 Jan 01:00" or "15:00–17:00 Istanbul time". */
@@ -39,6 +42,5 @@ export function formatEventTimeRange(event: TimedEvent): string {
     ? `${formatTime(start)}–${formatTime(end)}`
     : `${formatTime(start)} – ${format(end, 'd MMM')} ${formatTime(end)}`;
   const timeZoneLabel = formatTimeZoneLabel(event);
-  // No-break spaces make the label wrap as a whole.
-  return timeZoneLabel === null ? range : `${range} ${timeZoneLabel.replace(/ /g, '\u00a0')}`;
+  return timeZoneLabel === null ? range : `${range} ${timeZoneLabel.replace(/ /g, NO_BREAK_SPACE)}`;
 }

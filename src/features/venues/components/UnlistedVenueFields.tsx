@@ -42,7 +42,7 @@ export function UnlistedVenueFields({ control, venue }: UnlistedVenueFieldsProps
       />
       <CheckboxRow
         title="This is a public place"
-        subtitle="Open to everyone, and nobody’s home"
+        subtitle="Open to everyone, not a home"
         className="px-1"
         isChecked={isConfirmedPublic}
         onChange={onChange}
