@@ -8,6 +8,7 @@ import { Chip } from '@/components/Chip';
 import { IconText } from '@/components/IconText';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 import { describeStart } from '../describeEntry';
 import type { ProgressForm } from '../hooks/useProgressForm';
@@ -57,6 +58,8 @@ function HeaderControl({ entry, form, onAddPageCount, onSave }: ProgressFieldsPr
 
 export function ProgressFields(props: ProgressFieldsProps): ReactElement {
   const { entry, form, onStep } = props;
+
+  useAnnouncement(form.errorMessage);
   return (
     <View className="gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { BaseTextInput } from '@/components/BaseTextInput';
 import { IconButton } from '@/components/IconButton';
@@ -26,7 +26,9 @@ export function ProgressStepper({ form, onStep }: ProgressStepperProps): ReactEl
   const unitName = isInPages ? 'page' : 'percent';
 
   function stepBy(delta: number): void {
-    form.setText(String(form.value + delta));
+    const value = form.value + delta;
+    form.setText(String(value));
+    AccessibilityInfo.announceForAccessibility(isInPages ? `Page ${value}` : `${value}%`);
     onStep?.();
   }
 

@@ -1,6 +1,6 @@
 import { MAX_RATING } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { PressableScale } from '@/components/PressableScale';
@@ -15,6 +15,11 @@ interface RatingInputProps {
 
 /** A second tap on a symbol takes half off: half a symbol would be too small a touch target. */
 export function RatingInput({ value, onChange }: RatingInputProps): ReactElement {
+  function selectRating(rating: number): void {
+    onChange(rating);
+    AccessibilityInfo.announceForAccessibility(`Rated ${rating} of ${MAX_RATING}`);
+  }
+
   return (
     <View className="items-center">
       <View className="flex-row">
@@ -27,7 +32,7 @@ export function RatingInput({ value, onChange }: RatingInputProps): ReactElement
               haptic="selection"
               pressedScale={0.88}
               className="p-[7px]"
-              onPress={() => onChange(nextValue)}
+              onPress={() => selectRating(nextValue)}
             >
               <RatingSymbol position={position} rating={value ?? 0} size={40} />
             </PressableScale>
@@ -36,7 +41,6 @@ export function RatingInput({ value, onChange }: RatingInputProps): ReactElement
       </View>
       <View className="min-h-9 flex-row flex-wrap items-center justify-center">
         <Text
-          aria-live="polite"
           variant={value === null ? 'caption' : 'label'}
           color={value === null ? 'muted' : 'default'}
         >
