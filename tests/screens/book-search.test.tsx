@@ -46,9 +46,9 @@ test("the cover of another reader's book is deleted from the device once the boo
   await waitUntil(() => readFields(`listEntries/${user.uid}_${bookId}`));
 
   await adminFirestore.doc(`books/${bookId}`).update({ hidden: true });
-  await app.restart('/list');
+  await app.restart(`/book/${bookId}`);
 
-  await screen.findByText(title);
+  await screen.findByLabelText('Remove from my list');
   await waitUntil(() => expect(app.covers.savedCovers.size).toBe(0));
   await waitUntil(() => expect(screen.queryByLabelText(`Cover of ${title}`)).not.toBeOnTheScreen());
 });
