@@ -30,6 +30,12 @@ test('the preview lists a rejected row with its reason', async () => {
   expect(await screen.findByText('Line 7: title missing')).toBeOnTheScreen();
 });
 
+test('the preview truncates the title of a rejected row', async () => {
+  await pickFile(`Title,Author,Exclusive Shelf\n${'a'.repeat(5000)},Jane Austen,read`);
+
+  expect(await screen.findByText(`${'a'.repeat(60)}…`)).toBeOnTheScreen();
+});
+
 test('mapping a custom shelf changes the counts', async () => {
   await pickFile(readLibraryFixture('goodreads-resaved'));
 

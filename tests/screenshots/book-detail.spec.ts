@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, type ListEntry, type User } from '@inkgrove/domain';
+import { DAY_MS, type ListEntry, MAX_REVIEW_LENGTH, type User } from '@inkgrove/domain';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { captureScreen } from '../support/browser/captureScreen';
@@ -95,6 +95,19 @@ test('longest texts', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Remove from my list' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'book-longest-end');
+});
+
+test('longest review', async ({ openApp }) => {
+  const review = ''.padEnd(MAX_REVIEW_LENGTH, 'I did not expect to laugh this often. ');
+  const page = await openApp(
+    await createEntryLink('Jane Eyre', { status: 'read', rating: 4.25, review, hasSpoilers: true }),
+  );
+  await page.getByRole('button', { name: 'Remove from my list' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'book-review-longest');
+
+  await page.getByRole('button', { name: 'Edit review' }).click();
+  await expect(page.getByLabel('Review (optional)')).toBeVisible();
+  await captureScreen(page, 'book-review-longest-form');
 });
 
 test('imported book outside the catalog', async ({ openApp }) => {

@@ -5,7 +5,7 @@ import { adminFirestore } from '../support/admin';
 import { captureScreen } from '../support/browser/captureScreen';
 import { clickButton } from '../support/browser/clickButton';
 import { expect, test } from '../support/browser/fixtures';
-import { goOffline, goOnline } from '../support/browser/network';
+import { CATALOG_URL_PATTERN, goOffline, goOnline } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
 import { generateGoodreadsFile, readLibraryFixture } from '../support/libraryFiles';
 
@@ -71,6 +71,18 @@ test('an import that a suspension pauses', async ({ openApp }) => {
   await clickButton(page, 'Cancel the rest');
   await pickFile(page, readLibraryFixture('goodreads'));
   await captureAfterText(page, 'left for later', 'import-preview-suspended');
+});
+
+test('the preview while the catalog fails and loads', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/import' });
+  await page.route(CATALOG_URL_PATTERN, (route) => route.abort());
+  await pickFile(page, readLibraryFixture('goodreads'));
+  await captureAfterText(page, 'The catalog didn’t load', 'import-error');
+
+  await page.route(CATALOG_URL_PATTERN, () => undefined);
+  await clickButton(page, 'Try again');
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await captureScreen(page, 'import-loading');
 });
 
 test('offline, and the longest text', async ({ openApp }) => {

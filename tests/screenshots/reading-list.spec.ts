@@ -4,6 +4,7 @@ import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { captureScreen } from '../support/browser/captureScreen';
 import { clickButton } from '../support/browser/clickButton';
 import { expect, test } from '../support/browser/fixtures';
+import { LONGEST_BOOK_TEXTS } from '../support/browser/longestBookTexts';
 import { goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook, buildListEntry } from '../support/factories';
@@ -72,6 +73,10 @@ test('segments, sort and search', async ({ openApp }) => {
 
   await clickButton(page, 'Look in Reading');
   await captureScreen(page, 'list-search-did-not-finish');
+
+  await page.getByRole('searchbox').fill('zzyzx');
+  await expect(page.getByText('Not on your list')).toBeVisible();
+  await captureScreen(page, 'list-search-empty');
 });
 
 test('finishing a book', async ({ openApp }) => {
@@ -120,11 +125,7 @@ test('empty, then loading, error and offline before a first sync', async ({ open
 test('longest text', async ({ openApp }) => {
   const user = await createReader(
     Array.from({ length: 4 }, () => ({
-      book: buildBook({
-        title: 'The Strange and Surprizing Adventures of a Mariner '.repeat(6).slice(0, 300),
-        author: 'Maximiliana Featherstonehaugh, '.repeat(7).slice(0, 200),
-        totalPages: 20_000,
-      }),
+      book: buildBook({ ...LONGEST_BOOK_TEXTS, totalPages: 20_000 }),
       status: 'reading',
       currentPage: 18_888,
       percent: 94,

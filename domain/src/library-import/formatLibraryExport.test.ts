@@ -7,8 +7,8 @@ import { createCatalog } from '../books/createCatalog';
 import { GENRES } from '../books/genres';
 import { createListEntry } from '../reading-list/createListEntry';
 import { type ListEntry, listEntryChangesSchema } from '../reading-list/listEntry';
-import { formatLibraryExport } from './formatLibraryExport';
 import { getShelfFields, SHELVES } from '../reading-list/shelf';
+import { formatLibraryExport } from './formatLibraryExport';
 import { parseLibraryExport } from './parseLibraryExport';
 import { planLibraryImport } from './planLibraryImport';
 

@@ -2,10 +2,10 @@ import Papa from 'papaparse';
 
 import { getBookTextKeys } from '../reading-list/getBookTextKeys';
 import type { ListEntry, ReadingDates } from '../reading-list/listEntry';
+import { getShelf, SHELF_LABELS } from '../reading-list/shelf';
 import { sortListEntries } from '../reading-list/sortListEntries';
 import { forEachInSlices, yieldToEventLoop } from '../search/forEachInSlices';
 import { type Column, COLUMN_HEADERS, COLUMNS } from './columns';
-import { getShelf, SHELF_LABELS } from '../reading-list/shelf';
 import { UNKNOWN_DATE } from './splitDateRanges';
 import { escapeSpreadsheetText } from './spreadsheetText';
 

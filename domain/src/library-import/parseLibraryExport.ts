@@ -1,5 +1,5 @@
-import { forEachInSlices } from '../search/forEachInSlices';
 import type { Shelf } from '../reading-list/shelf';
+import { forEachInSlices } from '../search/forEachInSlices';
 import type { ImportedEntry, RejectedRow } from './importedEntry';
 import { LibraryRowError } from './importErrors';
 import { iterateLibraryRows, type LibraryRow } from './iterateLibraryRows';

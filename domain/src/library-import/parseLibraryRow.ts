@@ -6,8 +6,8 @@ import {
   MAX_TOTAL_PAGES,
 } from '../books/book';
 import { MAX_REVIEW_LENGTH } from '../reading-list/listEntry';
-import { normalizeSearchText } from '../search/normalizeSearchText';
 import { getShelfFields, type Shelf } from '../reading-list/shelf';
+import { normalizeSearchText } from '../search/normalizeSearchText';
 import type { ImportedEntry } from './importedEntry';
 import { LibraryRowError } from './importErrors';
 import type { LibraryRow } from './iterateLibraryRows';

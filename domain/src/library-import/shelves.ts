@@ -1,5 +1,5 @@
-import { normalizeSearchText } from '../search/normalizeSearchText';
 import type { Shelf } from '../reading-list/shelf';
+import { normalizeSearchText } from '../search/normalizeSearchText';
 
 const STANDARD_SHELVES = new Map<string, Shelf>([
   ['to read', 'want'],

@@ -10,9 +10,12 @@ function formatReadingDate(localDate: string): string {
 }
 
 /** "Started 2 January". */
-export function describeStart({ startedAt, status }: ListEntry): string {
+export function describeStart({ startedAt, status, isAbandoned }: ListEntry): string {
   if (startedAt !== null) {
     return `Started ${formatReadingDate(startedAt)}`;
+  }
+  if (isAbandoned) {
+    return 'Stopped';
   }
   return status === 'want' ? 'Not started' : 'In progress';
 }

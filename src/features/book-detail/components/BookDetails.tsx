@@ -73,7 +73,7 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
       }
     >
       <BookHero book={book} totalPages={(entry ?? book).totalPages} />
-      <ListOfflineNotice className="py-0" />
+      <ListOfflineNotice className="px-0 py-0" />
       {entry === null ? (
         <AddBookButtons book={book} onMarkedRead={openReviewSheet} />
       ) : (

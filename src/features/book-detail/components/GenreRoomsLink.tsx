@@ -13,7 +13,7 @@ export function GenreRoomsLink(): ReactElement {
         icon={MessagesSquare}
         title="Talk in a genre room"
         subtitle="This imported book isn’t in the catalog, so it has no room of its own."
-        onPress={() => router.push('/rooms/genres')}
+        onPress={() => router.navigate('/rooms/genres')}
       />
     </ListGroup>
   );

@@ -39,6 +39,9 @@ export function BookSearchScreen(): ReactElement {
         />
       }
     >
+      {!isOnline && (
+        <OfflineNotice message="Offline. Searching the catalog only." className="pt-0" />
+      )}
       <CatalogSearchList
         queryText={queryText}
         onChangeQueryText={setQueryText}
@@ -55,7 +58,6 @@ export function BookSearchScreen(): ReactElement {
         }
         footer={<CustomBookResults {...customBookSearch} />}
       />
-      {!isOnline && <OfflineNotice message="Offline. Searching the catalog only." />}
     </Screen>
   );
 }

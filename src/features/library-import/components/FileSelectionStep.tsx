@@ -43,7 +43,9 @@ export function FileSelectionStep({
           {pickMutation.isError && (
             <Notice tone="danger" message={getFileErrorMessage(pickMutation.error)} />
           )}
-          {!isOnline && <OfflineNotice message="Offline. Importing needs a connection." />}
+          {!isOnline && (
+            <OfflineNotice message="Offline. Importing needs a connection." className="px-0 py-0" />
+          )}
           <Button
             label="Choose a CSV file"
             icon={FileUp}

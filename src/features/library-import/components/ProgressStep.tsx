@@ -78,7 +78,7 @@ export function ProgressStep(): ReactElement {
         <EmptyState
           icon={CircleCheck}
           title={`${formatCount(totalCount, 'book')} imported`}
-          message="They are on your list, with their dates, ratings and reviews."
+          message="Your dates, ratings and reviews came along."
           action={{ label: 'Go to My List', onPress: openList }}
           secondaryAction={{ label: 'Import another file', onPress: dismissImport }}
         />

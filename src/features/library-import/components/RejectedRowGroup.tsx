@@ -8,6 +8,18 @@ import { formatCount } from '@/lib/formatNumbers';
 
 import { ExpandableGroup } from './ExpandableGroup';
 
+/** A rejected row's title has no length limit, and its line number already identifies the row. */
+const MAX_SHOWN_TITLE_LENGTH = 60;
+
+function formatRowTitle(title: string): string {
+  if (title === '') {
+    return 'Untitled row';
+  }
+  return title.length > MAX_SHOWN_TITLE_LENGTH
+    ? `${title.slice(0, MAX_SHOWN_TITLE_LENGTH)}…`
+    : title;
+}
+
 export function RejectedRowGroup({ rows }: { rows: RejectedRow[] }): ReactElement {
   return (
     <ExpandableGroup
@@ -17,7 +29,7 @@ export function RejectedRowGroup({ rows }: { rows: RejectedRow[] }): ReactElemen
         <ListRow
           key={lineNumber}
           leading={<IconTile icon={CircleAlert} color="danger" />}
-          title={title === '' ? 'Untitled row' : title}
+          title={formatRowTitle(title)}
           subtitle={`Line ${lineNumber}: ${reason}`}
         />
       )}

@@ -11,8 +11,8 @@ import { RatingDisplay } from './RatingDisplay';
 export function EntryProgress({ entry }: { entry: ListEntry }): ReactElement {
   return (
     <View className="gap-1.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="footnote" color="secondary" className="shrink">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <Text variant="footnote" color="secondary" className="shrink grow">
           {describeProgress(entry)}
         </Text>
         {entry.status === 'read' && entry.rating !== null ? (
