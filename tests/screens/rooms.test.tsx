@@ -1,10 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { DAY_MS } from '@inkgrove/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createTestUser } from '../support/createTestUser';
 import { buildBook, createUniqueId } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { addRoomMember, createTestMessage, createTestRoom } from '../support/rooms';
 import { waitUntil } from '../support/waitUntil';
+
+afterEach(() => jest.restoreAllMocks());
 
 test('search lists a joined room first, with its unread mark', async () => {
   const word = createUniqueId('w').slice(0, 11);
@@ -25,6 +29,29 @@ test('search lists a joined room first, with its unread mark', async () => {
   expect(screen.getAllByLabelText(new RegExp(`^${word} `))[0]).toHaveAccessibleName(
     /joined, New messages, /,
   );
+});
+
+test("Android's back button clears the search", async () => {
+  await renderApp({ user: await createTestUser() });
+  await screen.findByText('Join a room to start talking.');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  fireEvent.changeText(screen.getByLabelText('Search books and genres'), 'dune');
+  const newestListener = addListenerSpy.mock.lastCall?.[1];
+
+  act(() => {
+    newestListener?.({ type: 'hardwareBackPress', timeStamp: 0 });
+  });
+
+  expect(screen.getByLabelText('Search books and genres')).toHaveDisplayValue('');
+});
+
+test('New book room tells a suspended user when they can start a room again', async () => {
+  const user = await createTestUser({ suspendedUntil: Date.now() + DAY_MS });
+
+  await renderApp({ user, initialUrl: '/rooms/new' });
+
+  expect(await screen.findByText(/^You can’t start new rooms until \d/)).toBeOnTheScreen();
 });
 
 test('the sections below a long list of joined rooms load when the list reaches its end', async () => {

@@ -98,6 +98,22 @@ test('rooms: a new room, and a failed search', async ({ openApp }) => {
   await captureScreen(page, 'rooms-search-error');
 });
 
+test('rooms: a new room while it is created, and for a suspended user', async ({ openApp }) => {
+  const user = await createTestUser();
+  const page = await openApp({ user, path: '/rooms/new' });
+  await holdRequests(page, 'createBookRoom');
+  await page.getByRole('searchbox').fill('villette');
+  await page.getByRole('button', { name: /^Villette by/ }).click();
+  await expect(page.getByLabel('Opening the room')).toBeVisible();
+  await captureScreen(page, 'rooms-new-submitting');
+
+  const suspendedUser = await createTestUser({ suspendedUntil: Date.now() + 7 * DAY_MS });
+  const suspendedPage = await openApp({ user: suspendedUser, path: '/rooms/new' });
+  await expect(suspendedPage.getByText('Your account is suspended')).toBeVisible();
+  await expect(suspendedPage.getByText('Popular books')).toBeVisible();
+  await captureScreen(suspendedPage, 'rooms-new-suspended');
+});
+
 for (const listName of ['active', 'genres']) {
   test(`the ${listName} list, loading and offline`, async ({ openApp }) => {
     const page = await openApp({ user: await createTestUser() });

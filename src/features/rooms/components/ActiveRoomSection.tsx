@@ -67,7 +67,7 @@ export function ActiveRoomSection({ query, now }: ActiveRoomSectionProps): React
       <SectionHeader
         title="Active book rooms"
         className="mt-2.5 px-5"
-        onActionPress={hasRooms ? () => router.push('/rooms/active') : undefined}
+        onActionPress={hasRooms ? () => router.navigate('/rooms/active') : undefined}
       />
       {hasRooms ? (
         <CardCarousel

@@ -13,7 +13,7 @@ export function GenreSection({ rooms, now }: { rooms: Room[]; now: number }): Re
       <SectionHeader
         title="Genres"
         className="mt-2.5 px-5"
-        onActionPress={() => router.push('/rooms/genres')}
+        onActionPress={() => router.navigate('/rooms/genres')}
       />
       <CardCarousel
         data={GENRES}

@@ -16,7 +16,7 @@ import { GenreSection } from './GenreSection';
 import { JoinedRoomsPlaceholder } from './JoinedRoomsPlaceholder';
 import { RoomRow } from './RoomRow';
 
-/** Up to this many rows, the list ends within one screen below the fold. */
+/** Up to this many rows, the list ends at most one viewport below the visible rows. */
 const MAX_SHORT_LIST_LENGTH = 14;
 
 /** The joined rooms, then the genre rooms and the active book rooms, which load once they are near. */

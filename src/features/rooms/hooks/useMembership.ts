@@ -21,8 +21,8 @@ export function useMembership(room: Room): Membership {
   const store = getMembershipStore(session);
   const isJoined = useStore(store, (state) => isRoomJoined(state, room.id));
 
-  function settleChange(change: Promise<void>): void {
-    change
+  function handleChangeResult(changePromise: Promise<void>): void {
+    changePromise
       .then(() =>
         queryClient.invalidateQueries({ queryKey: [ROOMS_QUERY_KEY], refetchType: 'none' }),
       )
@@ -31,7 +31,7 @@ export function useMembership(room: Room): Membership {
 
   return {
     isJoined,
-    joinRoom: () => settleChange(joinRoom(session, room)),
-    leaveRoom: () => settleChange(store.getState().leaveRoom(room.id)),
+    joinRoom: () => handleChangeResult(joinRoom(session, room)),
+    leaveRoom: () => handleChangeResult(store.getState().leaveRoom(room.id)),
   };
 }

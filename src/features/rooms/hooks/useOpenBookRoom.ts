@@ -19,7 +19,7 @@ export function useOpenBookRoom(navigateToRoom = openRoom): BookRoomOpener {
   const session = useSession();
   const queryClient = useQueryClient();
   const mutation = useMutation({
-    // The read spares an existing room the callable's cold start.
+    // The read avoids the callable's cold start when the room exists.
     mutationFn: async (bookId: string) => {
       const existingRoom = await queryClient.ensureQueryData(createBookRoomQuery(session, bookId));
       if (existingRoom === null) {

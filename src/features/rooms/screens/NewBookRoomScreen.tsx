@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { BookPicker } from '@/features/books/components/BookPicker';
+import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
 import { getDetailPath } from '@/lib/detailPaths';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { colors } from '@/theme/colors';
@@ -29,6 +30,7 @@ export function NewBookRoomScreen(): ReactElement {
       {!isOnline && (
         <OfflineNotice message="Offline. Reconnect to open a new room." className="pt-0" />
       )}
+      <SuspensionNotice activity="start new rooms" className="mx-5 mb-2" />
       <BookPicker onSelect={openBookRoom} />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { OfflineNotice } from '@/components/OfflineNotice';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { TabHeader } from '@/components/TabHeader';
+import { useAndroidBack } from '@/components/useAndroidBack';
 import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { NotificationsButton } from '@/features/notifications/components/NotificationsButton';
 import { useIsOnline } from '@/lib/useIsOnline';
@@ -25,7 +26,9 @@ export function RoomsScreen(): ReactElement {
   const [queryText, setQueryText] = useState('');
   const isOnline = useIsOnline();
   const now = useNow();
+  const clearQuery = (): void => setQueryText('');
   useRefetchRoomsOnFocus();
+  useAndroidBack(clearQuery, queryText !== '');
 
   const actions = (
     <>
@@ -51,11 +54,7 @@ export function RoomsScreen(): ReactElement {
       {queryText.trim() === '' ? (
         <RoomDirectory now={now} />
       ) : (
-        <RoomSearchResults
-          queryText={queryText.trim()}
-          now={now}
-          onClear={() => setQueryText('')}
-        />
+        <RoomSearchResults queryText={queryText.trim()} now={now} onClear={clearQuery} />
       )}
     </Screen>
   );

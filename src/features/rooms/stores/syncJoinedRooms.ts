@@ -22,12 +22,13 @@ const OVERLAP_MS = 2 * MINUTE_MS;
 /** Keeps one room's summary current, at 2 reads to start. */
 function watchRoom(session: Session, roomId: string): Unsubscribe {
   const syncedAt = session.clock.getTime();
-  const received: RoomSummary = {};
+  const receivedFields: RoomSummary = {};
   const onError = (error: unknown): void => reportError(`watchRoom(${roomId})`, error);
 
   function applyChanges(changes: RoomSummary): void {
-    Object.assign(received, changes);
-    const isSynced = received.room !== undefined && received.latestMessage !== undefined;
+    Object.assign(receivedFields, changes);
+    const isSynced =
+      receivedFields.room !== undefined && receivedFields.latestMessage !== undefined;
     updateSummaries(session, [roomId], isSynced ? { ...changes, syncedAt } : changes);
   }
 
