@@ -103,6 +103,31 @@ describe('the composer', () => {
   });
 });
 
+test('offline, Delete is disabled and says why', async () => {
+  const { roomId, user } = await createMemberInRoom();
+  await createTestMessage(roomId, { author: user, body: 'A typo' });
+  const app = await renderRoom(user, roomId);
+  await screen.findByText('A typo');
+  act(() => app.connectivity.setOnline(false));
+
+  await pressByLabel(/^You: A typo/);
+
+  expect(await screen.findByLabelText('Delete')).toBeDisabled();
+  expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+});
+
+test('leaving a room replaces the composer with Join room', async () => {
+  const { roomId, user } = await createMemberInRoom();
+  await renderRoom(user, roomId);
+  await screen.findByLabelText('Message');
+
+  await pressByLabel('Room options');
+  await pressByLabel('Leave room');
+
+  expect(await screen.findByLabelText('Join room')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
 test('blocking an author removes their message and its quote', async () => {
   const [{ roomId, user }, author] = await Promise.all([createMemberInRoom(), createTestUser()]);
   const message = await createTestMessage(roomId, { author, body: 'Buy my course' });

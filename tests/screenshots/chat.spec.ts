@@ -77,6 +77,8 @@ test('chat: a conversation, its sheets and offline', async ({ openApp }) => {
   await sendChatMessage(page, 'Mostly in how much Victor blames fate.');
   await expect(page.getByText('Pending')).toBeVisible();
   await captureScreen(page, 'chat-offline');
+  await page.getByRole('button', { name: /^You: Same/ }).click();
+  await captureSheet(page, 'chat-message-actions-offline');
 
   await adminFirestore
     .doc(`users/${user.uid}`)

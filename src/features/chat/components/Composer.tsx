@@ -6,6 +6,7 @@ import { type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BaseTextInput } from '@/components/BaseTextInput';
+import { BottomActionBar } from '@/components/BottomActionBar';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { IconText } from '@/components/IconText';
@@ -23,10 +24,13 @@ import { CharacterCounter } from './CharacterCounter';
 import { ReplyPreview } from './ReplyPreview';
 
 /** A longer draft takes the whole width, and the progress chip moves below it. */
-const MAX_INLINE_LENGTH = 40;
+const MAX_INLINE_LENGTH = 24;
 
 /** Above this font scale, the placeholder and the progress chip do not fit on one line. */
 const MAX_INLINE_FONT_SCALE = 1.2;
+
+const LINE_HEIGHT = 22;
+const VERTICAL_PADDING = 12;
 
 interface ComposerProps {
   room: Room;
@@ -45,6 +49,7 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
   // On a small phone, a long draft and the notice do not both fit above the keyboard.
   const isCompactHeight = useIsCompactHeight();
   const showsNotice = isFirstTime && progressPercent !== null && (isShortDraft || !isCompactHeight);
+  const maxTextHeight = (isCompactHeight ? 2 : 4) * LINE_HEIGHT * fontScale;
 
   async function sendDraft(): Promise<void> {
     if (!containsContactDetails(body) || (await confirmContactDetails())) {
@@ -54,7 +59,7 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
   }
 
   return (
-    <View className="gap-2 border-t border-border px-4 py-3">
+    <BottomActionBar>
       {replyToId !== null && <ReplyPreview roomId={room.id} messageId={replyToId} />}
       {showsNotice && (
         <IconText icon={ShieldCheck} variant="footnote" className="px-1">
@@ -77,9 +82,11 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
             placeholder="Message"
             value={body}
             onChangeText={(text) => updateDraft(session, room.id, { body: text })}
+            style={{ maxHeight: maxTextHeight + (isShortDraft ? 2 * VERTICAL_PADDING : 0) }}
             className={mergeClassNames(
-              'min-h-[46px] py-3 pl-4 pr-2 leading-[22px]',
-              isCompactHeight ? 'max-h-[68px]' : 'max-h-[112px]',
+              'pl-4 pr-2 leading-[22px]',
+              // Text scrolls through padding, so a long draft uses margins to stay off the border.
+              isShortDraft ? 'min-h-[46px] py-3' : 'my-3',
               isInline ? 'flex-1' : 'self-stretch',
             )}
           />
@@ -106,6 +113,6 @@ export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProp
           onPress={() => void sendDraft().catch(showErrorToast)}
         />
       </View>
-    </View>
+    </BottomActionBar>
   );
 }

@@ -10,9 +10,11 @@ import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/toasts';
 import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
+import { useIsOnline } from '@/lib/useIsOnline';
 
 import { writeMessageTombstone } from '../api/messages';
 import { useSafetyActions } from '../hooks/useSafetyActions';
+import { acceptsResponses } from '../timeline/acceptsResponses';
 import type { MessageRowData } from '../timeline/buildTimelineRows';
 import { getMessageText } from '../timeline/getMessageText';
 import { ReactionPicker } from './ReactionPicker';
@@ -53,8 +55,9 @@ export function MessageActionsSheet({
 }: MessageActionsSheetProps): ReactElement {
   const { message, state, isCovered } = row;
   const session = useSession();
+  const isOnline = useIsOnline();
   const isOwn = message.authorId === session.uid;
-  const canRespond = canPost && state === 'sent' && !isCovered;
+  const canRespond = canPost && acceptsResponses(row);
   const safetyActions = useSafetyActions(message, () =>
     onReport({ type: 'message', id: message.id, roomId: message.roomId }),
   );
@@ -71,6 +74,8 @@ export function MessageActionsSheet({
       isVisible: isOwn && state === 'sent',
       icon: Trash,
       title: 'Delete',
+      subtitle: isOnline ? undefined : 'Needs a connection',
+      disabled: !isOnline,
       isDanger: true,
       runAction: () => confirmAndDeleteMessage(session, message),
     },

@@ -1,4 +1,4 @@
-import { isMessageRemoved, type Message } from '@inkgrove/domain';
+import type { Message } from '@inkgrove/domain';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { mergeClassNames } from '@/components/mergeClassNames';
 import { colors } from '@/theme/colors';
 
 import { useTimelineContext } from '../hooks/useTimelineContext';
+import { acceptsResponses } from '../timeline/acceptsResponses';
 import type { MessageRowData } from '../timeline/buildTimelineRows';
 import { AuthorButton } from './AuthorButton';
 import { FailedMessageActions } from './FailedMessageActions';
@@ -35,13 +36,12 @@ function AuthorAvatar({ message }: { message: Message }): ReactElement {
 
 /** Its props are primitives and unchanged message objects, so only a changed row renders again. */
 export const MessageRow = memo(function MessageRow(row: MessageRowData): ReactElement {
-  const { message, state, failureReason, isCovered, isFirstInGroup } = row;
+  const { message, failureReason, isFirstInGroup } = row;
   const { visibility, canPost, startReply } = useTimelineContext();
   const isOwn = message.authorId === visibility.viewerId;
-  const acceptsResponses = state === 'sent' && !isMessageRemoved(message) && !isCovered;
 
   return (
-    <SwipeToReply isEnabled={canPost && acceptsResponses} onReply={() => startReply(message)}>
+    <SwipeToReply isEnabled={canPost && acceptsResponses(row)} onReply={() => startReply(message)}>
       <View
         className={mergeClassNames(
           'flex-row gap-2',
@@ -54,7 +54,7 @@ export const MessageRow = memo(function MessageRow(row: MessageRowData): ReactEl
         )}
         <View className={mergeClassNames('flex-1', isOwn ? 'items-end' : 'items-start')}>
           <MessageBubble row={row} isOwn={isOwn} />
-          {acceptsResponses && <ReactionChips message={message} />}
+          {acceptsResponses(row) && <ReactionChips message={message} />}
           {failureReason !== null && (
             <FailedMessageActions messageId={message.id} reason={failureReason} />
           )}

@@ -21,7 +21,7 @@ interface OverflowListener {
 }
 
 /**
- * Keeps the messages that new ones push out of the latest page current, for at most 2 reads each.
+ * Keeps the messages that new ones evict from the latest page current, for at most 2 reads each.
  * Each burst of messages adds a listener, and one listener replaces those of a whole page.
  */
 export function createOverflowListener(

@@ -40,7 +40,7 @@ function createHistoryStore(session: Session, roomId: string): StoreApi<HistoryS
     rewriteCache,
   }));
 
-  const loading = readCachedHistory(session, roomId).then((history) => {
+  const cacheReadPromise = readCachedHistory(session, roomId).then((history) => {
     if (store.getState().source === 'unknown') {
       store.setState({ ...history, source: history ? 'cache' : 'none' });
     }
@@ -74,7 +74,7 @@ function createHistoryStore(session: Session, roomId: string): StoreApi<HistoryS
   }
 
   async function addDeliveredMessage(message: Message): Promise<void> {
-    await loading;
+    await cacheReadPromise;
     const { messages, deliveredMessages } = store.getState();
     if (![...messages, ...deliveredMessages].some(({ id }) => id === message.id)) {
       store.setState({ deliveredMessages: [...deliveredMessages, message] });
@@ -82,7 +82,7 @@ function createHistoryStore(session: Session, roomId: string): StoreApi<HistoryS
   }
 
   async function rewriteCache(): Promise<void> {
-    await loading;
+    await cacheReadPromise;
     await writeCachedHistory(session, roomId, store.getState());
   }
 
