@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@inkgrove/domain';
+import { DAY_MS, MINUTE_MS } from '@inkgrove/domain';
 
 import { getReaderId } from '../../dev/seed/readers';
 import { adminFirestore, writeDocument } from '../support/admin';
@@ -16,6 +16,9 @@ import { createTestReport, reportAndResolve, undoAction } from '../support/moder
 import { createTestMessage, createTestRoom } from '../support/rooms';
 import { createStoredUser } from '../support/users';
 
+// Old messages keep their rooms out of the other screenshots' active rooms.
+const SENT_AT = Date.now() - 7 * DAY_MS;
+
 async function createReportedConversation() {
   const room = await createTestRoom();
   const [author, reader] = await Promise.all([
@@ -25,13 +28,18 @@ async function createReportedConversation() {
   await createTestMessage(room.id, {
     author: reader,
     body: 'We’re reading this in class.',
-    sentAt: Date.now() - MINUTE_MS,
+    sentAt: SENT_AT - MINUTE_MS,
   });
   const { id } = await createTestMessage(room.id, {
     author,
     body: 'Which school? I could drop off my copy for you.',
+    sentAt: SENT_AT,
   });
-  await createTestMessage(room.id, { author: reader, body: 'No thanks.' });
+  await createTestMessage(room.id, {
+    author: reader,
+    body: 'No thanks.',
+    sentAt: SENT_AT + MINUTE_MS,
+  });
   const target = { type: 'message', id, roomId: room.id } as const;
   await createTestReport(target, { reason: 'unsafe', note: 'Asked me the same thing yesterday.' });
   await createTestReport(target, { reason: 'unsafe' });
@@ -143,7 +151,7 @@ test('queue loading, empty and failed', async ({ openApp }) => {
 
 test('report sheet, and the queue for a reader', async ({ openApp }) => {
   const room = await createTestRoom();
-  const { body } = await createTestMessage(room.id);
+  const { body } = await createTestMessage(room.id, { sentAt: SENT_AT });
   const page = await openApp({ user: await createTestUser(), path: `/room/${room.id}` });
   const sendButton = page.getByRole('button', { name: 'Send report' });
   await page.getByText(body).click();

@@ -27,9 +27,9 @@ export function CardHeading({
   const subject = target.type === 'user' ? 'profile' : (content.title ?? 'a closed room');
   return (
     <>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-start gap-2">
         <View className="flex-1 flex-row flex-wrap gap-1.5">{children}</View>
-        <Text variant="footnote" color="muted">
+        <Text variant="footnote" color="muted" className="pt-1">
           {age}
         </Text>
       </View>

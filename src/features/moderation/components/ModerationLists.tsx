@@ -3,7 +3,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { CardSkeletons } from '@/components/CardSkeletons';
 import { EmptyState } from '@/components/EmptyState';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { PagedList } from '@/components/PagedList';
@@ -18,8 +17,9 @@ import { useCaseCount } from '../hooks/useCaseCount';
 import { MODERATION_QUERY_KEY } from '../hooks/useModerationMutation';
 import { ActionCard } from './ActionCard';
 import { CaseCard } from './CaseCard';
+import { CaseSkeletons } from './CaseSkeletons';
 
-const LIST_PROPS = { gap: 12, skeleton: <CardSkeletons /> };
+const LIST_PROPS = { gap: 12, skeleton: <CaseSkeletons /> };
 
 export function ModerationLists(): ReactElement {
   const session = useSession();

@@ -29,10 +29,10 @@ interface ReportSheetProps {
 }
 
 export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement | null {
-  return target && <OpenReportSheet target={target} onClose={onClose} />;
+  return target && <ReportFormSheet target={target} onClose={onClose} />;
 }
 
-function OpenReportSheet({
+function ReportFormSheet({
   target,
   onClose,
 }: ReportSheetProps & { target: ReportTarget }): ReactElement {
