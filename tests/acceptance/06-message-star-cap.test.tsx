@@ -1,8 +1,8 @@
-import { DAY_MS, MINUTE_MS } from '@inkgrove/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { processNewMessage } from '../../functions/src/chat/processNewMessage';
 import { renderRoom, submitMessage } from '../support/chatScreen';
+import { delayTestsNearUtcMidnight } from '../support/chatStarCap';
 import {
   createTestMember,
   createTestMessage,
@@ -10,19 +10,10 @@ import {
   readStoredMessages,
 } from '../support/rooms';
 import { readStars, waitUntilStarsEqual } from '../support/users';
-import { waitUntil } from '../support/waitUntil';
 
 const JOIN_STARS = 2;
-const TEST_TIMEOUT_MS = 2 * MINUTE_MS;
 
-// The cap resets at midnight UTC by the server's clock, so the test must not span that time.
-beforeAll(
-  () =>
-    waitUntil(() => DAY_MS - (Date.now() % DAY_MS) > TEST_TIMEOUT_MS, {
-      timeoutMs: 2 * TEST_TIMEOUT_MS,
-    }),
-  2 * TEST_TIMEOUT_MS,
-);
+delayTestsNearUtcMidnight();
 
 test('the 11th message of a day leaves the stars unchanged', async () => {
   const room = await createTestRoom();

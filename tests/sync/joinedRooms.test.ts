@@ -45,13 +45,13 @@ async function restartAndSync(device: TestDevice, roomCount?: number) {
   await startSync(device, roomCount);
 }
 
-/** Waits for the change that a trigger records, and removes it, as if it were long ago. */
+/** Waits for the change that a trigger records, and removes it, so that the room counts as unchanged. */
 async function removeRoomChange(roomId: string) {
   await waitUntil(() => readFields(`roomChanges/${roomId}`));
   await adminFirestore.doc(`roomChanges/${roomId}`).delete();
 }
 
-async function createQuietRoom(book?: Book) {
+async function createUnchangedRoom(book?: Book) {
   const { id: roomId } = await createTestRoom(book);
   const user = await createTestMember(roomId);
   await removeRoomChange(roomId);
@@ -66,7 +66,7 @@ async function openSyncedDevice(user: { uid: string }, roomCount?: number) {
 
 /** Returns a device that has restarted with the room in its cache, and has no listener on it. */
 async function openIdleRoom(book?: Book) {
-  const { roomId, user } = await createQuietRoom(book);
+  const { roomId, user } = await createUnchangedRoom(book);
   const device = await openSyncedDevice(user);
   await restartAndSync(device);
   return { roomId, user, device };
@@ -111,7 +111,7 @@ describe('an idle room', () => {
   });
 
   test('beyond the first query receives a new message', async () => {
-    const { roomId, user } = await createQuietRoom();
+    const { roomId, user } = await createUnchangedRoom();
     // These ids precede the room's, and have no room whose stars would contend for the user.
     for (let index = 0; index < MAX_ROOMS_PER_QUERY; index++) {
       await addRoomMember(createUniqueId('absent'), user.uid);
@@ -125,7 +125,7 @@ describe('an idle room', () => {
   });
 
   test('takes its latest message from before those of a newly blocked author', async () => {
-    const [{ roomId, user }, author] = await Promise.all([createQuietRoom(), createTestUser()]);
+    const [{ roomId, user }, author] = await Promise.all([createUnchangedRoom(), createTestUser()]);
     // A message without an author records no change.
     const { sentAt } = await createTestMessage(roomId, { authorId: null });
     await createTestMessage(roomId, { author, sentAt: sentAt + 1 });
@@ -142,7 +142,7 @@ describe('an idle room', () => {
 });
 
 test('a restart finds a message that followed the last sync within the same minute', async () => {
-  const { roomId, user } = await createQuietRoom();
+  const { roomId, user } = await createUnchangedRoom();
   const minuteStart = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
   await createTestMessage(roomId, { sentAt: minuteStart });
   await waitUntil(async () => (await readFields(`rooms/${roomId}`))?.lastMessageAt !== null);

@@ -15,6 +15,7 @@ import {
   sendText,
   waitUntilMessagesSent,
 } from '../support/chatDevices';
+import { delayTestsNearUtcMidnight } from '../support/chatStarCap';
 import { createTestUser } from '../support/createTestUser';
 import { openTestDevice } from '../support/openTestDevice';
 import { createTestMember, createTestRoom, readStoredMessages } from '../support/rooms';
@@ -23,6 +24,8 @@ import { waitUntilStarsEqual } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
 const JOIN_STARS = 2;
+
+delayTestsNearUtcMidnight();
 
 async function openMemberDevice(options?: Parameters<typeof createTestMember>[1]) {
   const room = await createTestRoom();

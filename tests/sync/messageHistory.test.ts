@@ -151,18 +151,18 @@ test('after scrolling up, a new message keeps the oldest loaded, and the cache h
   expect(getHistory(device, roomId).hasOlder).toBe(true);
 });
 
-describe('after scrolling up, a message pushed out of the latest page', () => {
+describe('after scrolling up, a message evicted from the latest page', () => {
   /** A listener's first snapshot replaces the object of each message that it holds. */
-  async function pushOutMessages(device: TestDevice, roomId: string, count: number) {
+  async function evictMessages(device: TestDevice, roomId: string, count: number) {
     const previousMessages = getHistory(device, roomId).messages;
-    const lastPushedOut = previousMessages.slice(0, MESSAGE_PAGE_SIZE).at(-count);
+    const newestEvictedMessage = previousMessages.slice(0, MESSAGE_PAGE_SIZE).at(-count);
     const sentAt = (previousMessages[0]?.sentAt ?? 0) + 1;
     await createTestMessages(roomId, count, { sentAt, authorId: null });
     await waitUntil(() => {
       const { messages } = getHistory(device, roomId);
       return (
         messages.length === previousMessages.length + count &&
-        messages.every((message) => message !== lastPushedOut)
+        messages.every((message) => message !== newestEvictedMessage)
       );
     });
   }
@@ -179,7 +179,7 @@ describe('after scrolling up, a message pushed out of the latest page', () => {
     await connectToRoom(device, roomId);
     getHistory(device, roomId).retainOverflow();
     for (const batchSize of batchSizes) {
-      await pushOutMessages(device, roomId, batchSize);
+      await evictMessages(device, roomId, batchSize);
     }
 
     await adminFirestore
