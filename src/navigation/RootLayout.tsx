@@ -40,7 +40,8 @@ export function RootLayout(): ReactElement | null {
       <ThemeProvider value={DarkTheme}>
         <SessionManagerContext value={sessionManager}>
           <StatusBar style="light" />
-          <OverlayProvider>
+          {/* A toast at the bottom would cover Welcome's buttons. */}
+          <OverlayProvider toastPosition={status === 'signed_out' ? 'top' : 'bottom'}>
             <Stack screenOptions={STACK_SCREEN_OPTIONS}>
               <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
               <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />

@@ -2,6 +2,8 @@ import { captureScreen } from '../support/browser/captureScreen';
 import { clickButton } from '../support/browser/clickButton';
 import { expect, test } from '../support/browser/fixtures';
 import { createTestUser } from '../support/createTestUser';
+import { createTestMember, createTestRoom } from '../support/rooms';
+import { createTestNotification } from '../support/social';
 
 test('unknown link', async ({ openApp }) => {
   const page = await openApp({ path: '/no-such-page' });
@@ -15,4 +17,14 @@ test('render error', async ({ openApp }) => {
   await page.evaluate(() => window.configurePreview({ hasMapRenderError: true }));
   await expect(page.getByText('This screen stopped working')).toBeVisible();
   await captureScreen(page, 'render-error');
+});
+
+test('a toast above a tall composer', async ({ openApp }) => {
+  const room = await createTestRoom();
+  const user = await createTestMember(room.id);
+  const page = await openApp({ user, path: `/room/${room.id}` });
+  await page.getByRole('textbox', { name: 'Message' }).fill('A long thought. '.repeat(8));
+  await createTestNotification({ userId: user.uid, type: 'new_follower', actorHandle: 'marcus_k' });
+  await expect(page.getByRole('button', { name: 'Close notice' })).toBeVisible();
+  await captureScreen(page, 'toast-above-composer');
 });

@@ -127,6 +127,17 @@ test("a toast's action is available over a sheet and dismisses the toast", () =>
   expect(screen.queryByText('Removed')).toBeNull();
 });
 
+test("a toast's close button dismisses it without running its action", () => {
+  const onUndo = jest.fn();
+  renderOpenSheet();
+  act(() => showToast({ message: 'Removed', action: { label: 'Undo', onPress: onUndo } }));
+
+  pressButton('Close notice');
+
+  expect(screen.queryByText('Removed')).toBeNull();
+  expect(onUndo).not.toHaveBeenCalled();
+});
+
 test("Android's back button closes only the topmost overlay", () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');

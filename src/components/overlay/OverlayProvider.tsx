@@ -3,17 +3,22 @@ import { View } from 'react-native';
 
 import { DialogHost } from './DialogHost';
 import { PortalHost } from './PortalHost';
-import { ToastHost } from './ToastHost';
+import { ToastHost, type ToastPosition } from './ToastHost';
+
+interface OverlayProviderProps {
+  toastPosition?: ToastPosition;
+  children: ReactNode;
+}
 
 /** Mounted once, around the root navigator. Stacks screens, sheets, dialogs and then toasts. */
-export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+export function OverlayProvider({ toastPosition, children }: OverlayProviderProps): ReactElement {
   return (
     <View className="flex-1 bg-background">
       <PortalHost>
         {children}
         <DialogHost />
       </PortalHost>
-      <ToastHost />
+      <ToastHost position={toastPosition} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import Star from 'lucide-react-native/icons/star';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -12,6 +13,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { mergeClassNames } from '@/components/mergeClassNames';
 import { pointerEventStyles } from '@/components/pointerEventStyles';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
@@ -41,6 +44,7 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const { id, message, detail, tone = 'info', action, onPress } = toast;
   const { icon: Icon, ...iconProps } = TONES[tone];
   const durationMs = getDurationMs(toast);
+  const hasCloseButton = durationMs > SHORT_DURATION_MS;
   const progress = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -67,10 +71,18 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   }
 
   const content = (
-    <View className="pointer-events-none min-h-12 shrink flex-row items-center gap-2.5 px-4 py-2.5">
-      <View>
-        <Icon size={20} {...iconProps} />
-      </View>
+    <View
+      className={mergeClassNames(
+        'pointer-events-none min-h-12 shrink flex-row items-center gap-2.5 px-4 py-2.5',
+        hasCloseButton && 'pr-1',
+      )}
+    >
+      {/* Beside two buttons, the icon would leave too little width for the text. */}
+      {!action && (
+        <View>
+          <Icon size={20} {...iconProps} />
+        </View>
+      )}
       <View className="shrink">
         <Text weight="semibold" className="text-[14px] leading-[19px]">
           {message}
@@ -107,8 +119,18 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
             label={action.label}
             variant="text"
             size="medium"
-            className="pl-1 pr-4"
+            className="px-2"
             onPress={() => dismissAndRun(action.onPress)}
+          />
+        )}
+        {hasCloseButton && (
+          <IconButton
+            icon={X}
+            label="Close notice"
+            variant="muted"
+            size="small"
+            className="mr-1.5"
+            onPress={() => dismissToast(id)}
           />
         )}
       </View>
