@@ -1,17 +1,23 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
 
 import { calculateRevealOffset, type VerticalRange } from './calculateRevealOffset';
+
+interface FormScrollViewProps extends Omit<ScrollViewProps, 'onScroll'> {
+  scrollRef?: RefObject<ScrollView | null>;
+}
 
 /**
  * Scrolls the focused input into view once the keyboard has reduced the viewport. Android's
  * ScrollView does that natively; on iOS a multiline input would stay behind the keyboard.
  */
 export function FormScrollView({
+  scrollRef,
   onLayout,
   ...scrollViewProps
-}: Omit<ScrollViewProps, 'onScroll'>): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
+}: FormScrollViewProps): ReactElement {
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollViewRef = scrollRef ?? defaultRef;
   const viewportRef = useRef<VerticalRange>({ top: 0, height: 0 });
 
   useEffect(() => {
@@ -32,7 +38,7 @@ export function FormScrollView({
 
     const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput);
     return () => subscription.remove();
-  }, []);
+  }, [scrollViewRef]);
 
   return (
     <ScrollView

@@ -1,19 +1,18 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, RefObject } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { FormScrollView } from './FormScrollView';
 import { mergeClassNames } from './mergeClassNames';
-import { renderRefreshControl } from './renderRefreshControl';
 import { Screen, type ScreenProps } from './Screen';
 
 interface ScrollScreenProps extends ScreenProps {
-  isRefreshing?: boolean;
-  onRefresh?: () => void;
+  /** A tab screen passes this ref to `useScrollToTop`. */
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A Screen for forms and details. `className` styles the padded, scrolling content. */
 export function ScrollScreen({
-  isRefreshing = false,
-  onRefresh,
+  scrollRef,
   className,
   children,
   ...screenProps
@@ -21,8 +20,8 @@ export function ScrollScreen({
   return (
     <Screen {...screenProps}>
       <FormScrollView
+        scrollRef={scrollRef}
         showsVerticalScrollIndicator={false}
-        refreshControl={renderRefreshControl(isRefreshing, onRefresh)}
         contentContainerClassName={mergeClassNames('grow gap-4 px-5 pb-10 pt-1', className)}
       >
         {children}

@@ -6,11 +6,8 @@ import { colors } from '@/theme/colors';
 /** Returns the themed element for a scroll view's `refreshControl` prop. */
 export function renderRefreshControl(
   isRefreshing: boolean,
-  onRefresh: (() => void) | undefined,
-): ReactElement<RefreshControlProps> | undefined {
-  if (!onRefresh) {
-    return undefined;
-  }
+  onRefresh: () => void,
+): ReactElement<RefreshControlProps> {
   return (
     <RefreshControl
       refreshing={isRefreshing}
