@@ -15,7 +15,7 @@ interface FormSheetProps {
   formState: { isDirty: boolean; isSubmitting: boolean };
   /** Why the last submit failed. */
   errorMessage?: string;
-  /** Disables the submit button and says why. */
+  /** Disables the submit button, and says why in place of `errorMessage`. */
   offlineMessage?: string;
   onSubmit: () => Promise<void>;
   onClose: () => void;
@@ -35,6 +35,8 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps): ReactElement {
+  const isOffline = offlineMessage !== undefined;
+
   async function requestClose(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) {
       onClose();
@@ -49,11 +51,13 @@ export function FormSheet({
       onClose={() => void requestClose()}
       footer={
         <>
-          {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
-          {offlineMessage !== undefined && <OfflineNotice message={offlineMessage} />}
+          {errorMessage !== undefined && !isOffline && (
+            <Notice tone="danger" message={errorMessage} />
+          )}
+          {isOffline && <OfflineNotice message={offlineMessage} />}
           <Button
             label={submitLabel}
-            disabled={offlineMessage !== undefined}
+            disabled={isOffline}
             isLoading={isSubmitting}
             onPress={() => void onSubmit()}
           />
