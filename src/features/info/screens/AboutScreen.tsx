@@ -32,7 +32,7 @@ const SECTIONS: InfoSection[] = [
     icon: MapPin,
     title: 'Map',
     paragraphs: [
-      'Shorelines © OpenStreetMap contributors (ODbL 1.0, openstreetmap.org/copyright), through the geo-maps project. World map by Natural Earth (public domain).',
+      'Shorelines © OpenStreetMap contributors (ODbL 1.0), through the geo-maps project; see openstreetmap.org/copyright for the terms. World map by Natural Earth (public domain).',
       'Towns, districts and time zones from GeoNames (CC BY 4.0, geonames.org), shortened and rounded.',
     ],
   },
