@@ -27,11 +27,19 @@ test('delete my data', async ({ openApp }) => {
 
   await restoreRequests();
   const releaseRequests = await holdRequests(page, 'requestDeletion');
-  await deleteButton.click();
+  await page.getByRole('button', { name: 'Try again' }).click();
   await confirmButton.click();
+  await expect(page.getByRole('checkbox')).toBeDisabled();
   await captureScreen(page, 'deletion-submitting');
 
   releaseRequests();
   await expect(page.getByText('Your account is deleted.')).toBeVisible();
   await captureScreen(page, 'deletion-done');
+});
+
+test('delete my data, linked', async ({ openApp }) => {
+  const user = await createTestUser({ isLinked: true });
+  const page = await openApp({ user, path: '/delete-data' });
+  await expect(page.getByText(/Meetups you host are cancelled/)).toBeVisible();
+  await captureScreen(page, 'deletion-linked');
 });

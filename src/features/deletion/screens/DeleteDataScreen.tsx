@@ -49,6 +49,7 @@ export function DeleteDataScreen(): ReactElement {
       showToast({ tone: 'success', message: 'Your account is deleted.' });
     },
   });
+  const hasFailed = deletion.isError && isOnline;
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -68,16 +69,17 @@ export function DeleteDataScreen(): ReactElement {
       header={<StackHeader title="Delete your data" />}
       footer={
         <>
-          {deletion.isError && <Notice tone="danger" message={getErrorMessage(deletion.error)} />}
+          {hasFailed && <Notice tone="danger" message={getErrorMessage(deletion.error)} />}
           {!isOnline && <OfflineNotice message="Offline. Deleting needs a connection." />}
           <CheckboxRow
             title="Also erase my messages"
             isChecked={shouldEraseMessages}
+            disabled={deletion.isPending}
             onChange={setShouldEraseMessages}
             className="min-h-11 px-2 py-0"
           />
           <Button
-            label="Delete my data"
+            label={hasFailed ? 'Try again' : 'Delete my data'}
             variant="danger"
             disabled={!isOnline}
             isLoading={deletion.isPending}
