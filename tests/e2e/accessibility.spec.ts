@@ -7,6 +7,7 @@ import { expect, test } from '../support/browser/fixtures';
 import { createTestEvent } from '../support/events';
 import { buildFinishedFields, buildUser, createUniqueId } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
+import { createTestRoom } from '../support/rooms';
 import { createFollowedActor } from '../support/social';
 import { createStoredUser, waitUntilStarsEqual } from '../support/users';
 
@@ -16,7 +17,10 @@ const HEADING_BY_PATH = {
   '/suggested-readers': 'Readers to follow',
   '/settings': 'Settings',
   '/delete-data': 'What stays',
+  '/info/about': 'About',
+  '/info/community-rules': 'Community rules',
   '/info/help': 'Help',
+  '/info/privacy': 'Privacy',
   '/no-such-page': 'Page not found',
 };
 
@@ -35,6 +39,30 @@ for (const [path, heading] of Object.entries(HEADING_BY_PATH)) {
     await expectAccessibleScreen(page, heading);
   });
 }
+
+test('the active book rooms have no serious axe violation', async ({ openApp }) => {
+  await createTestRoom();
+  const page = await openApp({ user: await createStoredUser(), path: '/rooms/active' });
+
+  // The first page can consist of other tests' rooms, so any row will do.
+  await expect(page.getByRole('button', { name: / members?, / }).first()).toBeVisible();
+  await expectAccessibleScreen(page, 'Active book rooms');
+});
+
+test('the link form has no serious axe violation', async ({ openApp }) => {
+  const page = await openApp({ user: await createStoredUser(), path: '/link-account' });
+
+  await expectAccessibleScreen(page, 'Link your account');
+});
+
+test('the meetup edit form has no serious axe violation', async ({ openApp }) => {
+  const host = await createStoredUser({ isLinked: true });
+  const event = await createTestEvent({ host });
+  const page = await openApp({ user: host, path: `/meetup/${event.id}/edit` });
+
+  await expect(page.getByRole('button', { name: 'Save changes' })).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+});
 
 test('the meetup list, map and attendees have no serious axe violation', async ({ openApp }) => {
   const host = await createStoredUser({ isLinked: true });
@@ -81,6 +109,14 @@ test('the follower list has no serious axe violation', async ({ openApp }) => {
   const page = await openApp({ user: actor, path: '/followers' });
 
   await expect(page.getByRole('link', { name: follower.handle })).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+});
+
+test('the Following list has no serious axe violation', async ({ openApp }) => {
+  const { actor, follower } = await createFollowedActor();
+  const page = await openApp({ user: follower, path: '/following' });
+
+  await expect(page.getByRole('button', { name: `Unfollow ${actor.handle}` })).toBeEnabled();
   await expectNoSeriousAxeViolations(page);
 });
 
