@@ -1,7 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 
 import { createDeepLink } from '@/lib/detailPaths';
+import { createUserStorage } from '@/lib/storage/createUserStorage';
 
+import { FakeDeviceStorage } from '../../dev/fakes/FakeDeviceStorage';
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
@@ -47,6 +50,31 @@ test('Blocked readers lists a blocked reader and unblocks them', async () => {
 
   expect(await screen.findByText('You haven’t blocked anyone.')).toBeOnTheScreen();
   await waitUntil(async () => expect(await readFields(`blocks/${block.id}`)).toBeNull());
+});
+
+test('Blocked readers shows an error after 20 s with no cached list and no server snapshot', async () => {
+  const user = await createStoredUser();
+  // A cached user lets the session open without Firestore.
+  const deviceStorage = new FakeDeviceStorage();
+  await createUserStorage(deviceStorage, user.uid).cache.write('user', user);
+  const app = await renderApp({ user, initialUrl: '/settings', services: { deviceStorage } });
+  await disableNetwork(app.firebase.firestore);
+  const row = await screen.findByLabelText('Blocked readers');
+
+  // Nothing is awaited under fake timers, so the Firebase SDK's asynchronous work never uses them.
+  jest.useFakeTimers({
+    doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'],
+  });
+  try {
+    fireEvent.press(row);
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    act(() => jest.advanceTimersByTime(20_000));
+  } finally {
+    jest.useRealTimers();
+  }
+
+  expect(screen.getByText('Inkgrove can’t be reached. Check your connection.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Try again')).toBeOnTheScreen();
 });
 
 describe('Public Profile', () => {
