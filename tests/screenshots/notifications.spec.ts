@@ -23,6 +23,8 @@ const NOTIFICATIONS_BY_AGE: [number, Partial<Notification>][] = [
   [3 * DAY_MS, { type: 'event_waitlist_promoted', subjectTitle: 'Poetry in the park', readAt: 1 }],
   [9 * DAY_MS, { type: 'event_cancelled', readAt: 1 }],
   [12 * DAY_MS, { type: 'event_attendee_removed', readAt: 1 }],
+  [20 * DAY_MS, { type: 'event_restored', readAt: 1 }],
+  [21 * DAY_MS, { type: 'event_hidden', readAt: 1 }],
   [38 * DAY_MS, { type: 'account_restored', readAt: 1 }],
   [40 * DAY_MS, { type: 'account_suspended', readAt: 1 }],
 ];
@@ -44,6 +46,10 @@ test('notifications of every type', async ({ openApp }) => {
   await expect(banner).toBeHidden();
   await captureScreen(page, 'notifications');
   await expectNoSeriousAxeViolations(page);
+
+  await goOffline(page);
+  await page.getByText('Your account was suspended').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'notifications-older-offline');
 });
 
 test('notifications, loading, then empty and turned off', async ({ openApp }) => {

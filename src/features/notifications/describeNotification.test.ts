@@ -22,7 +22,10 @@ test.each([
   ['event_cancelled', 'Meetup cancelled', '/meetup/subject1'],
   ['event_waitlist_promoted', 'A seat opened up. You’re going!', '/meetup/subject1'],
   ['event_attendee_removed', 'The host removed you from a meetup', '/meetup/subject1'],
+  ['event_hidden', 'A moderator removed this meetup', '/info/community-rules'],
+  ['event_restored', 'This meetup is back on', '/meetup/subject1'],
   ['account_suspended', 'Your account was suspended', '/info/community-rules'],
+  ['account_restored', 'Your suspension was lifted', '/info/community-rules'],
 ] as const)('describeNotification titles %s "%s" and opens %s', (type, title, path) => {
   expect(describeNotification({ ...notification, type })).toMatchObject({ title, path });
 });

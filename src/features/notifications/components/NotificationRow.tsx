@@ -14,6 +14,7 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { mergeClassNames } from '@/components/mergeClassNames';
 import { Text } from '@/components/Text';
+import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { formatShortAge, formatTimeAgo } from '@/lib/formatDates';
 
 import { describeNotification } from '../describeNotification';
@@ -40,11 +41,17 @@ export function NotificationRow({ notification, now }: NotificationRowProps): Re
   const { title, body, path } = describeNotification(notification);
   const { type, createdAt, readAt } = notification;
   const isUnread = readAt === null;
+  const isCompact = useIsCompactLayout();
+  const ageText = (
+    <Text variant="footnote" color={isUnread ? 'primary' : 'muted'}>
+      {formatShortAge(createdAt, now)}
+    </Text>
+  );
 
   return (
     <Card
       aria-label={`${isUnread ? 'New: ' : ''}${title}, ${body}, ${formatTimeAgo(createdAt, now)}`}
-      onPress={() => router.push(path)}
+      onPress={() => router.navigate(path)}
       className={mergeClassNames(
         'flex-row gap-3 p-3.5',
         isUnread && 'border-primary/30 bg-primary/10',
@@ -56,11 +63,10 @@ export function NotificationRow({ notification, now }: NotificationRowProps): Re
         <Text variant="caption" color="muted" numberOfLines={3}>
           {body}
         </Text>
+        {isCompact && ageText}
       </View>
       <View className="items-end gap-2 pt-0.5">
-        <Text variant="footnote" color={isUnread ? 'primary' : 'muted'}>
-          {formatShortAge(createdAt, now)}
-        </Text>
+        {!isCompact && ageText}
         {isUnread && <View className="h-2.5 w-2.5 rounded-full bg-primary" />}
       </View>
     </Card>
