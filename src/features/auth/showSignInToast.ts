@@ -3,7 +3,10 @@ import { router } from 'expo-router';
 
 import { showToast } from '@/components/toasts';
 
-const CHOOSE_HANDLE_ACTION = { label: 'Choose a handle', onPress: () => router.push('/handle') };
+const CHOOSE_HANDLE_ACTION = {
+  label: 'Choose a handle',
+  onPress: () => router.navigate('/handle'),
+};
 
 /** Offers to replace a generated handle, which other readers would otherwise see on a meetup. */
 export function showSignInToast(message: string, handle: string): void {

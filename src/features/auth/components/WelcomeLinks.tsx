@@ -26,7 +26,7 @@ export function WelcomeLinks(): ReactElement {
             label={label}
             variant="mutedText"
             size="small"
-            onPress={() => router.push(path)}
+            onPress={() => router.navigate(path)}
           />
         ))}
       </View>

@@ -42,7 +42,7 @@ export function useRequireLinkedAccount(): RequireLinkedAccount {
       void confirmLinking(purpose).then((isConfirmed) => {
         if (isConfirmed) {
           pendingActionRef.current = action;
-          router.push('/link-account');
+          router.navigate('/link-account');
         }
       });
     },

@@ -14,7 +14,7 @@ export function NotificationsButton(): ReactElement {
       icon={Bell}
       label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
       badgeCount={unreadCount}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

@@ -36,7 +36,7 @@ export function NotificationsScreen(): ReactElement {
             <Notice
               icon={BellOff}
               message="Notifications are off. Changes to your meetups still arrive here."
-              action={{ label: 'Open settings', onPress: () => router.push('/settings') }}
+              action={{ label: 'Open settings', onPress: () => router.navigate('/settings') }}
             />
           )
         }

@@ -36,7 +36,7 @@ export function ProfileIdentity({ user }: { user: User }): ReactElement {
           variant="text"
           size="small"
           className="px-1"
-          onPress={() => router.push(path)}
+          onPress={() => router.navigate(path)}
         />
       </View>
     </View>

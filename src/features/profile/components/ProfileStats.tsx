@@ -18,10 +18,16 @@ const UNKNOWN_COUNT = '–';
 export function ProfileStats(): ReactElement {
   const entries = useListEntries();
   const isListComplete = useReadingList((state) => state.isComplete);
+  const selectStatus = useReadingList((state) => state.selectStatus);
   const readCount = useMemo(() => groupListEntries(entries).read.length, [entries]);
   const roomCount = useJoinedRooms()?.length;
   const meetupCount = useMeetupCount();
   const openOwnEvents = useOpenOwnEvents();
+
+  function openReadBooks(): void {
+    selectStatus('read');
+    router.navigate('/list');
+  }
 
   return (
     <View className="flex-row gap-2.5">
@@ -29,7 +35,7 @@ export function ProfileStats(): ReactElement {
         icon={BookCheck}
         label="Read"
         value={isListComplete ? readCount : UNKNOWN_COUNT}
-        onPress={() => router.navigate('/list')}
+        onPress={openReadBooks}
       />
       <StatTile
         icon={MessagesSquare}

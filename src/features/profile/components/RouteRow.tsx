@@ -7,5 +7,5 @@ export function RouteRow({
   path,
   ...rowProps
 }: ListRowContentProps & { path: string }): ReactElement {
-  return <ListRow {...rowProps} onPress={() => router.push(path)} />;
+  return <ListRow {...rowProps} onPress={() => router.navigate(path)} />;
 }

@@ -57,7 +57,7 @@ export function useSignOut(): { signOut: () => void; isSigningOut: boolean } {
     const { isOnline } = session.connectivity.getState();
     const choice = await confirmSignOut(session, isOnline);
     if (choice === 'link') {
-      router.push('/link-account');
+      router.navigate('/link-account');
     } else if (choice === 'sign_out') {
       mutate({ shouldDeleteAccount: isOnline && session.userStore.getState().isAnonymous });
     }

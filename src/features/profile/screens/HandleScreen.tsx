@@ -31,7 +31,7 @@ export function HandleScreen(): ReactElement {
           icon={AtSign}
           title="Choose your own handle."
           message={`Link an account to replace ${user.handle} with a name you pick.`}
-          action={{ label: 'Link account', onPress: () => router.push('/link-account') }}
+          action={{ label: 'Link account', onPress: () => router.navigate('/link-account') }}
         />
       );
     }
@@ -43,7 +43,7 @@ export function HandleScreen(): ReactElement {
         <EmptyState
           icon={Clock}
           title={`You’re ${user.handle} for now.`}
-          message={`${reason} You can choose a new one on ${formatDate(lockedUntil, now)} at ${formatTime(lockedUntil)}.`}
+          message={`${reason} You can choose a new handle on ${formatDate(lockedUntil, now)} at ${formatTime(lockedUntil)}.`}
           action={{ label: 'Go back', onPress: navigateBack }}
         />
       );

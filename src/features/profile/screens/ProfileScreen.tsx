@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
@@ -21,14 +21,20 @@ import { RouteRow } from '../components/RouteRow';
 
 export function ProfileScreen(): ReactElement {
   const user = useCurrentUser();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
 
   return (
-    <ScrollScreen gradient="emerald" edges={['top']} className="gap-3 pt-0">
+    <ScrollScreen scrollRef={scrollRef} gradient="emerald" edges={['top']} className="gap-3 pt-0">
       <View className="-mx-5">
         <TabHeader
           title="Profile"
           actions={
-            <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
+            <IconButton
+              icon={Settings}
+              label="Settings"
+              onPress={() => router.navigate('/settings')}
+            />
           }
         />
       </View>
@@ -37,7 +43,7 @@ export function ProfileScreen(): ReactElement {
       {user.role === 'moderator' && <ModerationGroup />}
       <LevelCard
         stars={user.stars}
-        action={{ label: 'Star history', onPress: () => router.push('/stars') }}
+        action={{ label: 'Star history', onPress: () => router.navigate('/stars') }}
       />
       <ProfileStats />
       <PreferenceGroup />

@@ -26,7 +26,7 @@ const FOLLOWS_QUERY_KEY = ['follows'] as const;
 const ANONYMOUS_CONTENT: EmptyContent = {
   title: 'You’re reading anonymously.',
   message: 'Link an account to follow readers and be followed.',
-  action: { label: 'Link account', onPress: () => router.push('/link-account') },
+  action: { label: 'Link account', onPress: () => router.navigate('/link-account') },
 };
 
 export function FollowListLayout({

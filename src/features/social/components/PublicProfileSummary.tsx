@@ -45,12 +45,12 @@ export function PublicProfileSummary({
         <StatTile
           label={profile.followerCount === 1 ? 'Follower' : 'Followers'}
           value={profile.followerCount}
-          onPress={isOwnProfile ? () => router.push('/followers') : undefined}
+          onPress={isOwnProfile ? () => router.navigate('/followers') : undefined}
         />
         <StatTile
           label="Following"
           value={profile.followingCount}
-          onPress={isOwnProfile ? () => router.push('/following') : undefined}
+          onPress={isOwnProfile ? () => router.navigate('/following') : undefined}
         />
       </View>
       {isOwnProfile && (

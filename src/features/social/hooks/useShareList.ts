@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 
 import { confirmAction } from '@/components/dialogs';
-import { showToast } from '@/components/toasts';
 import { runSystemAction } from '@/components/runSystemAction';
+import { showToast } from '@/components/toasts';
 import { getReadingListStore } from '@/features/reading-list/store';
 import { useSession } from '@/lib/session/useSession';
 import { useServices } from '@/services/useServices';
