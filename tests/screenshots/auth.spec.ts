@@ -20,6 +20,11 @@ test('Welcome', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Continue anonymously' })).toBeVisible();
   await captureScreen(page, 'auth-welcome');
 
+  await page.route(/accounts:signUp/, (route) => route.abort());
+  await clickButton(page, 'Continue anonymously');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'auth-welcome-error');
+
   await goOffline(page);
   await expect(page.getByText('Offline. Connect to continue.')).toBeVisible();
   await captureScreen(page, 'auth-welcome-offline');
@@ -86,6 +91,14 @@ test('code step', async ({ openApp }) => {
   releaseRequests();
   await expect(page.getByRole('button', { name: 'Choose a handle' })).toBeVisible();
   await captureScreen(page, 'auth-signed-in');
+});
+
+test('code step, offline with a long address', async ({ openApp }) => {
+  const page = await openApp({ path: '/sign-in' });
+  await submitEmail(page, createUniqueEmail().padStart(76, 'w'));
+  await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
+  await goOffline(page);
+  await captureScreen(page, 'auth-code-offline');
 });
 
 test('linking and its conflict', async ({ openApp }) => {

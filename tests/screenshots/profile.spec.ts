@@ -5,7 +5,7 @@ import { writeDocument } from '../support/admin';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
-import { goOffline, goOnline, holdRequests } from '../support/browser/network';
+import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
 import { buildStarEvent } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
@@ -117,14 +117,20 @@ test('handle form', async ({ openApp }) => {
   await captureScreen(page, 'profile-handle-offline');
 
   await goOnline(page);
-  await holdRequests(page, 'changeHandle');
+  await failRequests(page, 'changeHandle');
   await page.getByRole('button', { name: 'Save handle' }).click();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'profile-handle-error');
+
+  await holdRequests(page, 'changeHandle');
+  await page.getByRole('button', { name: 'Try again' }).click();
   await captureScreen(page, 'profile-handle-submitting');
 });
 
 for (const [state, fields, buttonName] of [
   ['anonymous', {}, 'Link account'],
   ['locked', { isLinked: true, handleChangedAt: Date.now() - DAY_MS }, 'Go back'],
+  ['suspended', { isLinked: true, suspendedUntil: Date.now() + DAY_MS }, 'Go back'],
 ] as const) {
   test(`handle, ${state}`, async ({ openApp }) => {
     const page = await openApp({ user: await createTestUser(fields), path: '/handle' });

@@ -159,6 +159,14 @@ test('a shared list with no books', async ({ openApp }) => {
   await captureWhenVisible(page, `Report ${owner.handle}`, 'profile-menu');
 });
 
+test('a shared list, offline', async ({ openApp }) => {
+  const page = await openApp({ user: SEEDED_USER, path: `/reader/${getReaderId('mira')}` });
+  await expect(page.getByText(/in common/)).toBeVisible();
+  await expect(page.getByText(/^Page \d/).first()).toBeVisible();
+  await goOffline(page);
+  await captureWhenVisible(page, /^Offline/, 'profile-offline');
+});
+
 test('an anonymous reader, loading and empty', async ({ openApp }) => {
   const page = await openApp({ user: await createTestUser() });
   await expect(page.getByText('Join a room to start talking.')).toBeVisible();
@@ -212,4 +220,6 @@ test('extreme content and blocking', async ({ openApp }) => {
   await captureWhenVisible(page, 'You blocked this reader.', 'profile-blocked');
   await page.goto('/blocked');
   await captureWhenVisible(page, 'Unblock', 'blocked-readers');
+  await goOffline(page);
+  await captureWhenVisible(page, /^Offline/, 'blocked-readers-offline');
 });
