@@ -16,36 +16,36 @@ function waitUntilBlockedIdsEqual(device: TestDevice, expectedIds: string[]) {
 }
 
 test('an offline block applies at once, survives a restart and reaches the server', async () => {
-  const [user, other] = await Promise.all([
+  const [user, otherUser] = await Promise.all([
     createStoredUser({ isLinked: true }),
     createStoredUser({ isLinked: true }),
   ]);
   const device = await openTestDevice(user);
   device.connectivity.setOnline(false);
 
-  await getBlockState(device).blockUser({ userId: other.uid, handle: other.handle });
-  expect([...getBlockState(device).blockedUserIds]).toEqual([other.uid]);
+  await getBlockState(device).blockUser({ userId: otherUser.uid, handle: otherUser.handle });
+  expect([...getBlockState(device).blockedUserIds]).toEqual([otherUser.uid]);
   await device.restart();
-  await waitUntilBlockedIdsEqual(device, [other.uid]);
+  await waitUntilBlockedIdsEqual(device, [otherUser.uid]);
   device.connectivity.setOnline(true);
 
-  const block = await waitUntil(() => readFields(`blocks/${user.uid}_${other.uid}`));
-  expect(block).toMatchObject({ blockedHandle: other.handle });
+  const block = await waitUntil(() => readFields(`blocks/${user.uid}_${otherUser.uid}`));
+  expect(block).toMatchObject({ blockedHandle: otherUser.handle });
 });
 
 test('a block from another device is cached for an offline start', async () => {
-  const [user, other] = await Promise.all([
+  const [user, otherUser] = await Promise.all([
     createStoredUser({ isLinked: true }),
     createStoredUser({ isLinked: true }),
   ]);
   const device = await openTestDevice(user);
-  await createTestBlock(user, other);
-  await waitUntilBlockedIdsEqual(device, [other.uid]);
+  await createTestBlock(user, otherUser);
+  await waitUntilBlockedIdsEqual(device, [otherUser.uid]);
 
   device.connectivity.setOnline(false);
   await device.restart();
 
-  await waitUntilBlockedIdsEqual(device, [other.uid]);
+  await waitUntilBlockedIdsEqual(device, [otherUser.uid]);
 });
 
 test('a block of a deleted user is rolled back with its reason', async () => {

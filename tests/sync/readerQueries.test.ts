@@ -9,13 +9,13 @@ import { createStoredUser } from '../support/users';
 
 test('search matches the start of linked handles in any case', async () => {
   const prefix = createUniqueId('a.b');
-  const [anonymous] = await Promise.all([
+  const [anonymousUser] = await Promise.all([
     createTestUser({ handle: `${prefix}_3` }),
     createStoredUser({ isLinked: true, handle: `${prefix.toUpperCase()}_2` }),
     createStoredUser({ isLinked: true, handle: `${prefix}_1` }),
     createStoredUser({ isLinked: true, handle: `x${prefix}_` }),
   ]);
-  const { session } = await openTestDevice(anonymous);
+  const { session } = await openTestDevice(anonymousUser);
 
   const { items } = await searchProfiles(session, `${prefix}_`, null);
 
