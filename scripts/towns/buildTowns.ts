@@ -1,11 +1,11 @@
 // Usage: npm run build:towns
-import type { Town } from '@inkgrove/domain';
+import type { ListedTown } from '@inkgrove/domain';
 
 import { readDataPackageFile } from '../lib/readDataPackageFile';
 import { runScript } from '../lib/runScript';
 import { writeTownList } from './townList';
 
-interface GeoName extends Town {
+interface GeoName extends ListedTown {
   featureCode: string;
 }
 
@@ -13,6 +13,13 @@ const MIN_POPULATION = 10_000;
 const CELLS_PER_DEGREE = 2;
 const DISTRICT_FEATURE_CODE = 'PPLX';
 const DEFUNCT_FEATURE_CODES = ['PPLCH', 'PPLH', 'PPLQ', 'PPLW'];
+const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
+
+/** Many US towns share a name, and their GeoNames `divisionCode` is the state's abbreviation. */
+function formatRegion(countryCode: string, divisionCode: string): string {
+  const country = COUNTRY_NAMES.of(countryCode) ?? countryCode;
+  return countryCode === 'US' ? `${divisionCode}, ${country}` : country;
+}
 
 function parseGeoName(line: string): GeoName {
   const cells = line.split('\t');
@@ -23,6 +30,7 @@ function parseGeoName(line: string): GeoName {
     featureCode: String(cells[7]),
     population: Number(Number(cells[14]).toPrecision(2)),
     timeZone: String(cells[17]),
+    region: formatRegion(String(cells[8]), String(cells[10])),
   };
 }
 
@@ -30,7 +38,7 @@ function parseGeoName(line: string): GeoName {
  * Keeps larger towns, all districts, and the largest settlement of each time zone in each grid
  * cell, so that a rural position also has a neighbour with the right time zone.
  */
-function selectTowns(geoNames: GeoName[]): Town[] {
+function selectTowns(geoNames: GeoName[]): ListedTown[] {
   const occupiedCells = new Set<string>();
   return geoNames
     .filter(({ featureCode }) => !DEFUNCT_FEATURE_CODES.includes(featureCode))

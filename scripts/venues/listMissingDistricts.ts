@@ -1,16 +1,19 @@
 import {
   calculateBounds,
+  type ListedTown,
   listWithinRadius,
   MAX_TOWN_RADIUS_KM,
   normalizeSearchText,
-  type Town,
 } from '@inkgrove/domain';
 
 import { groupBy } from '../lib/groupBy';
 import type { VenueRow } from './readVenueList';
 
 /** Returns the districts that `rows` name and `towns` lacks, each at the centre of its venues. */
-export function listMissingDistricts(rows: readonly VenueRow[], towns: readonly Town[]): Town[] {
+export function listMissingDistricts(
+  rows: readonly VenueRow[],
+  towns: readonly ListedTown[],
+): ListedTown[] {
   const rowsByCity = groupBy(
     rows.filter(({ district }) => district),
     ({ city }) => city,
@@ -18,8 +21,8 @@ export function listMissingDistricts(rows: readonly VenueRow[], towns: readonly 
   return [...rowsByCity.values()].flatMap((cityRows) => {
     const nearbyTowns = listWithinRadius(towns, cityRows[0], MAX_TOWN_RADIUS_KM);
     const knownNames = new Set(nearbyTowns.map(({ name }) => normalizeSearchText(name)));
-    const timeZone = nearbyTowns[0]?.timeZone;
-    if (!timeZone) {
+    const [nearestTown] = nearbyTowns;
+    if (!nearestTown) {
       throw new Error(
         `No town lies within ${MAX_TOWN_RADIUS_KM} km of venue "${cityRows[0].name}"`,
       );
@@ -30,7 +33,7 @@ export function listMissingDistricts(rows: readonly VenueRow[], towns: readonly 
         const { west, south, east, north } = calculateBounds(districtRows);
         const lat = Number(((south + north) / 2).toFixed(3));
         const lng = Number(((west + east) / 2).toFixed(3));
-        return { name, lat, lng, population: 0, timeZone };
+        return { ...nearestTown, name, lat, lng, population: 0 };
       });
   });
 }

@@ -86,6 +86,15 @@ describe('place picker', () => {
     expect(screen.getByText('Tromsø')).toBeOnTheScreen();
   });
 
+  test('towns with the same name show their countries', async () => {
+    await openPlacePicker();
+
+    fireEvent.changeText(await screen.findByLabelText('Search places'), 'tripoli');
+
+    expect(await screen.findByText('Area · Libya')).toBeOnTheScreen();
+    expect(screen.getByText('Area · Lebanon')).toBeOnTheScreen();
+  });
+
   test('a tap on a town label drops a pin there', async () => {
     await openPlacePicker();
     await selectSearchResult('tromso', 'Tromsø');

@@ -25,6 +25,10 @@ test('place picker: start, search, address, venue and dropped pin', async ({ ope
   await expect(page.getByText(/^Library · /).first()).toBeVisible();
   await captureScreen(page, 'place-picker-results');
 
+  await page.getByRole('searchbox').fill('cambridge');
+  await expect(page.getByText('Area · Canada')).toBeVisible();
+  await captureScreen(page, 'place-picker-towns');
+
   await page.getByRole('searchbox').fill('qqxzzy');
   await expect(page.getByText('No places found')).toBeVisible();
   await captureScreen(page, 'place-picker-no-results');

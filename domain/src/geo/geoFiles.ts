@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Schema } from '../schemas';
 import { normalizeSearchText } from '../search';
-import type { Town } from './town';
+import type { ListedTown } from './town';
 import type { SearchableTown } from './townSearch';
 import type { Venue, VenueType } from './venue';
 
@@ -20,6 +20,7 @@ type TownRow = [
   lng: number,
   population: number,
   timeZone: string,
+  region: string,
   searchName: string,
 ];
 
@@ -59,14 +60,15 @@ export function parseVenues(text: string): Venue[] {
     }));
 }
 
-export function serializeTowns(towns: readonly Town[]): string {
+export function serializeTowns(towns: readonly ListedTown[]): string {
   return JSON.stringify(
-    towns.map(({ name, lat, lng, population, timeZone }): TownRow => [
+    towns.map(({ name, lat, lng, population, timeZone, region }): TownRow => [
       name,
       lat,
       lng,
       population,
       timeZone,
+      region,
       normalizeSearchText(name),
     ]),
   );
@@ -74,7 +76,7 @@ export function serializeTowns(towns: readonly Town[]): string {
 
 /** Parses the text of towns.inkdata, most populous town first. */
 export function parseTowns(text: string): SearchableTown[] {
-  return createRowsSchema<TownRow>(6)
+  return createRowsSchema<TownRow>(7)
     .parse(JSON.parse(text))
     .map((row) => ({
       name: row[0],
@@ -82,6 +84,7 @@ export function parseTowns(text: string): SearchableTown[] {
       lng: row[2],
       population: row[3],
       timeZone: row[4],
-      searchName: row[5],
+      region: row[5],
+      searchName: row[6],
     }));
 }

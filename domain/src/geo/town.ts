@@ -12,6 +12,12 @@ export interface Town extends Coordinates {
   timeZone: string;
 }
 
+/** A row of the bundled town list. */
+export interface ListedTown extends Town {
+  /** The country, such as "Norway", or a US state and the country: "IL, United States". */
+  region: string;
+}
+
 export interface Locality {
   /** Such as "Fatih, Istanbul", "Hay-on-Wye" or "Near Tromsø". */
   area: string;

@@ -1,7 +1,7 @@
 import { parseTowns, serializeTowns } from './geoFiles';
 import { findTownsInQuery, searchTowns } from './townSearch';
 
-const TOWN = { lat: 0, lng: 0, population: 0, timeZone: 'UTC' };
+const TOWN = { lat: 0, lng: 0, population: 0, timeZone: 'UTC', region: '' };
 const TOWNS = parseTowns(
   serializeTowns(['Bathinda', 'Bath', 'Tromsø'].map((name) => ({ ...TOWN, name }))),
 );

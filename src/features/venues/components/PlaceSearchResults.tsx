@@ -1,4 +1,9 @@
-import { calculateDistanceKm, type Coordinates, type Town, type Venue } from '@inkgrove/domain';
+import {
+  calculateDistanceKm,
+  type Coordinates,
+  type ListedTown,
+  type Venue,
+} from '@inkgrove/domain';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -19,7 +24,7 @@ import { VENUE_TYPE_ICONS, VENUE_TYPE_LABELS } from '../venueTypes';
 
 interface PlaceSearchResultsProps extends PlaceSearch {
   origin: Coordinates;
-  onSelect: (result: Venue | Town) => void;
+  onSelect: (result: Venue | ListedTown) => void;
   onDropPin: () => void;
 }
 
@@ -32,13 +37,13 @@ export function PlaceSearchResults({
 }: PlaceSearchResultsProps): ReactElement {
   const bottomInset = useBottomInset();
 
-  function renderResult({ item }: { item: Venue | Town }): ReactElement {
+  function renderResult({ item }: { item: Venue | ListedTown }): ReactElement {
     const isVenue = 'type' in item;
     return (
       <ListRow
         title={item.name}
         subtitle={
-          isVenue ? `${VENUE_TYPE_LABELS[item.type]} · ${item.area}` : 'Show this area on the map'
+          isVenue ? `${VENUE_TYPE_LABELS[item.type]} · ${item.area}` : `Area · ${item.region}`
         }
         icon={isVenue ? VENUE_TYPE_ICONS[item.type] : MapIcon}
         trailing={

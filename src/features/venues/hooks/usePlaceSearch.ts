@@ -2,9 +2,9 @@ import {
   type Coordinates,
   createVenueIndex,
   findTownsInQuery,
+  type ListedTown,
   searchTowns,
   searchVenues,
-  type Town,
   type Venue,
 } from '@inkgrove/domain';
 import { useQuery } from '@tanstack/react-query';
@@ -14,7 +14,7 @@ import type { GeoData } from './useGeoData';
 
 export interface PlaceSearch {
   /** Venues nearest to the origin first, then towns. */
-  results: (Venue | Town)[];
+  results: (Venue | ListedTown)[];
   isIndexing: boolean;
 }
 
