@@ -14,7 +14,7 @@ import { createUniqueId } from './factories';
 import {
   closeFirebaseClient,
   createTestFirebaseClient,
-  flushListenerRemovals,
+  flushAndCloseFirebaseClient,
   signInAs,
 } from './testFirebaseClient';
 
@@ -56,8 +56,7 @@ export async function renderApp({ user, initialUrl = '/', services }: RenderAppO
 
   testCleanup.addTask(async () => {
     await view.unmountAsync();
-    await flushListenerRemovals(firebase);
-    await closeFirebaseClient(firebase);
+    await flushAndCloseFirebaseClient(firebase);
   });
 
   return {

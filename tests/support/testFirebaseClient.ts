@@ -42,15 +42,16 @@ export async function signInAs(firebase: FirebaseClient, uid: string) {
   await signInWithCustomToken(firebase.auth, await adminAuth.createCustomToken(uid));
 }
 
-/**
- * Resolves once the emulator has removed the listeners that were stopped before this call. It keeps
- * evaluating those of a connection that closed first, which slows every later write. The rules deny
- * the read, so it leaves no listener of its own.
- */
-export async function flushListenerRemovals(firebase: FirebaseClient) {
-  await Promise.allSettled([getDocFromServer(doc(firebase.firestore, 'rateLimits/denied'))]);
-}
-
 export function closeFirebaseClient(firebase: FirebaseClient) {
   return deleteApp(firebase.auth.app);
+}
+
+/**
+ * Closes the client once the emulator has removed the listeners that were stopped before this call.
+ * It keeps evaluating those of a connection that closed first, which slows every later write. The
+ * rules deny the read, so it leaves no listener of its own.
+ */
+export async function flushAndCloseFirebaseClient(firebase: FirebaseClient) {
+  await Promise.allSettled([getDocFromServer(doc(firebase.firestore, 'rateLimits/denied'))]);
+  await closeFirebaseClient(firebase);
 }
