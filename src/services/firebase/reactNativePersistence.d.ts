@@ -1,4 +1,4 @@
-import 'firebase/auth';
+import type { Persistence, ReactNativeAsyncStorage } from 'firebase/auth';
 
 // The package's React Native build exports this function, but its type declarations omit it.
 declare module 'firebase/auth' {
