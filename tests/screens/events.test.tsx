@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { FakeLocationService } from '../../dev/fakes/FakeLocationService';
+import { FakeMap } from '../../dev/fakes/FakeMap';
 import { getCollection, readDocuments } from '../../functions/src/lib/documents';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent } from '../support/events';
@@ -129,6 +130,28 @@ test("a screen reader announces the map's next meetup", async () => {
   await pressByLabel('Next meetup');
 
   await waitUntil(() => expect(announceSpy).toHaveBeenCalledWith('2 of 2'));
+});
+
+test('the map centres on the meetup that the pager selects', async () => {
+  const host = await createTestUser({ isLinked: true });
+  await createTestEvent({ host, startsAt: Date.now() + DAY_MS });
+  await createTestEvent({
+    host,
+    startsAt: Date.now() + 2 * DAY_MS,
+    ...buildVenueFields({ lat: 48.86, lng: 2.35 }),
+  });
+  await renderApp({ user: host, initialUrl: '/meetups' });
+  await pressByLabel('Mine');
+  await pressByLabel('Show map');
+  await screen.findByText('1 of 2');
+
+  await pressByLabel('Next meetup');
+
+  await screen.findByText('2 of 2');
+  expect(screen.UNSAFE_getByType(FakeMap).props.camera.center).toEqual({
+    lat: expect.closeTo(48.86),
+    lng: expect.closeTo(2.35),
+  });
 });
 
 test('the form shows each error beside its field', async () => {

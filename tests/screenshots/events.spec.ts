@@ -7,6 +7,7 @@ import { captureScreen } from '../support/browser/captureScreen';
 import { clickButton } from '../support/browser/clickButton';
 import { expect, test } from '../support/browser/fixtures';
 import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
+import { replaceQueryField } from '../support/browser/replaceQueryField';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent } from '../support/events';
 import { buildUser } from '../support/factories';
@@ -207,12 +208,26 @@ test('host screens before anyone joins', async ({ openApp }) => {
   await captureWithText(page, 'When is the next one?', 'form-next');
 });
 
+test('the attendee list fails to load', async ({ openApp }) => {
+  const host = await createTestUser({ isLinked: true });
+  const event = await createTestEvent({ host });
+  const page = await openApp({ user: host, path: `/meetup/${event.id}` });
+  await expect(page.getByRole('button', { name: 'Attendees' })).toBeVisible();
+  // The rules deny a query of attendances that does not filter by host.
+  await replaceQueryField(page, 'attendances', 'hostId');
+  await clickButton(page, 'Attendees');
+  await captureWithText(page, 'Try again', 'attendees-error');
+});
+
 test('form states', async ({ openApp }) => {
   const page = await openApp({
     user: await createTestUser({ isLinked: true }),
     path: '/meetup/new',
   });
   await captureWithText(page, 'Pick place', 'form');
+  await clickButton(page, /^Starts/);
+  await captureWithText(page, /^Done$/, 'form-start');
+  await clickButton(page, 'Done');
   await clickButton(page, 'Create meetup');
   await captureWithText(page, 'Pick a public place', 'form-invalid');
   await page.getByRole('textbox', { name: 'Title' }).fill('Dune, first half only');

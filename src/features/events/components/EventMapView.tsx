@@ -29,6 +29,7 @@ export function EventMapView({ events, onShowList }: EventMapViewProps): ReactEl
   const [topInset, setTopInset] = useState(0);
   const [bottomInset, setBottomInset] = useState(0);
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [focusedId, setFocusedId] = useState<string | null>(null);
   useAndroidBack(onShowList);
 
   const pins = useMemo(
@@ -45,12 +46,20 @@ export function EventMapView({ events, onShowList }: EventMapViewProps): ReactEl
   );
   const selectedPin = pins[selectedIndex];
 
+  /** Unlike a tapped pin, one that the pager selects can be outside the viewport. */
+  function stepToPin(index: number): void {
+    const pinId = pins[index]?.id ?? null;
+    setSelectedId(pinId);
+    setFocusedId(pinId);
+  }
+
   return (
     <View className="flex-1 bg-background">
       <VenueMap
         pins={pins}
         selectedPinId={selectedPin?.id}
         onSelectPin={setSelectedId}
+        focus={pins.find(({ id }) => id === focusedId)}
         userPosition={position}
         insets={{ top: topInset, bottom: bottomInset }}
       />
@@ -78,7 +87,7 @@ export function EventMapView({ events, onShowList }: EventMapViewProps): ReactEl
               index={selectedIndex}
               count={pins.length}
               query={query}
-              onSelectIndex={(index) => setSelectedId(pins[index]?.id ?? null)}
+              onSelectIndex={stepToPin}
             />
             <EventCard
               event={selectedPin.event}
