@@ -9,6 +9,7 @@ import { PagedList } from '@/components/PagedList';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { usePagedQuery } from '@/lib/firebase/usePagedQuery';
 import { useSession } from '@/lib/session/useSession';
+import { useInvalidateOnFocus } from '@/lib/useInvalidateOnFocus';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { useNow } from '@/lib/useNow';
 
@@ -19,6 +20,7 @@ import { ActionCard } from './ActionCard';
 import { CaseCard } from './CaseCard';
 import { CaseSkeletons } from './CaseSkeletons';
 
+const CASES_QUERY_KEY = [MODERATION_QUERY_KEY, 'cases'];
 const LIST_PROPS = { gap: 12, skeleton: <CaseSkeletons /> };
 
 export function ModerationLists(): ReactElement {
@@ -27,8 +29,9 @@ export function ModerationLists(): ReactElement {
   const now = useNow();
   const [segment, setSegment] = useState<'open' | 'history'>('open');
   const caseCount = useCaseCount();
+  useInvalidateOnFocus(CASES_QUERY_KEY);
   const cases = usePagedQuery({
-    queryKey: [MODERATION_QUERY_KEY, 'cases'],
+    queryKey: CASES_QUERY_KEY,
     fetchPage: (cursor) => fetchCasePage(session, cursor),
   });
   const actions = usePagedQuery({

@@ -10,12 +10,14 @@ import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { IconText } from '@/components/IconText';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { IncompleteListState } from '@/features/reading-list/components/IncompleteListState';
 import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
 import { formatCount } from '@/lib/formatNumbers';
+import { useIsOnline } from '@/lib/useIsOnline';
 import { useNow } from '@/lib/useNow';
 
 import { GoalCard } from '../components/GoalCard';
@@ -25,6 +27,7 @@ import { YearSummary } from '../components/YearSummary';
 export function StatisticsScreen(): ReactElement {
   const entries = useListEntries();
   const isComplete = useReadingList((state) => state.isComplete);
+  const isOnline = useIsOnline();
   const now = useNow(HOUR_MS);
   const currentYear = new Date(now).getFullYear();
   const [year, setYear] = useState(currentYear);
@@ -43,6 +46,7 @@ export function StatisticsScreen(): ReactElement {
     }
     return (
       <>
+        {!isOnline && <OfflineNotice className="px-0 py-0" />}
         {years.length > 1 && (
           <ScrollView
             horizontal
