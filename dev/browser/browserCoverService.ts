@@ -4,6 +4,8 @@ import type { CoverService } from '@/services/covers/CoverService';
 import { encodeCover } from '@/services/covers/encodeCover';
 import { pickPhoto } from '@/services/covers/pickPhoto';
 
+import { previewSettingsStore } from './previewSettingsStore';
+
 const CACHE_NAME = 'covers';
 
 function getCacheKey(bookId: string): string {
@@ -17,7 +19,9 @@ async function readCover(bookId: string): Promise<string | null> {
 
 /** expo-file-system has no browser implementation, so covers are kept in Cache Storage. */
 export const browserCoverService: CoverService = {
-  pickPhoto,
+  async pickPhoto() {
+    return previewSettingsStore.getState().isPhotoAccessDenied ? 'permission_denied' : pickPhoto();
+  },
   encodeCover,
   readCover,
   async saveCover(bookId, jpegBase64) {

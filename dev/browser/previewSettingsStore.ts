@@ -5,6 +5,8 @@ interface PreviewSettings {
   fontScale: number;
   /** Makes the map throw while rendering, which shows the error boundary. */
   hasMapRenderError: boolean;
+  /** Makes the photo picker report a denied permission, which a browser never does. */
+  isPhotoAccessDenied: boolean;
 }
 
 declare global {
@@ -17,6 +19,7 @@ declare global {
 export const previewSettingsStore = createStore<PreviewSettings>(() => ({
   fontScale: 1,
   hasMapRenderError: false,
+  isPhotoAccessDenied: false,
 }));
 
 window.configurePreview = (settings) => previewSettingsStore.setState(settings);

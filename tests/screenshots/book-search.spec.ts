@@ -7,6 +7,7 @@ import { expect, test } from '../support/browser/fixtures';
 import { LONGEST_BOOK_TEXTS } from '../support/browser/longestBookTexts';
 import { CATALOG_URL_PATTERN, goOffline } from '../support/browser/network';
 import { renderCoverPhoto } from '../support/browser/renderCoverPhoto';
+import { replaceQueryField } from '../support/browser/replaceQueryField';
 import { createTestUser } from '../support/createTestUser';
 import { createTestCustomBook } from '../support/customBooks';
 
@@ -47,6 +48,16 @@ test('Book Search, loading and error', async ({ openApp }) => {
   await Promise.all(abortCallbacks.map((abortRequest) => abortRequest()));
   await expect(page.getByText('Catalog unreachable; add the book yourself.')).toBeVisible();
   await captureScreen(page, 'book-search-error');
+});
+
+test('Book Search, custom books fail to load', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/books/search' });
+  await expect(page.getByText('Popular books')).toBeVisible();
+  // The rules deny a query of books that does not filter by `hidden`.
+  await replaceQueryField(page, 'books', 'hidden');
+  await page.getByRole('searchbox').fill('piranesi');
+  await expect(page.getByText('Books added by other readers didn’t load.')).toBeVisible();
+  await captureScreen(page, 'book-search-custom-books-error');
 });
 
 test('Add Custom Book', async ({ openApp }) => {
@@ -100,6 +111,16 @@ test('Add Custom Book, empty, too long and submitting', async ({ openApp }) => {
   await saveButton.click();
   await expect(saveButton).toBeDisabled();
   await captureScreen(page, 'custom-book-submitting');
+});
+
+test('Add Custom Book, photo access denied', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/books/new' });
+  const coverButton = page.getByRole('button', { name: 'Add a cover' });
+  await expect(coverButton).toBeVisible();
+  await page.evaluate(() => window.configurePreview({ isPhotoAccessDenied: true }));
+  await coverButton.click();
+  await expect(page.getByText(/can’t open your photos/)).toBeVisible();
+  await captureScreen(page, 'custom-book-photo-denied');
 });
 
 test('Add Custom Book, suspended', async ({ openApp }) => {

@@ -73,6 +73,17 @@ test('an import that a suspension pauses', async ({ openApp }) => {
   await captureAfterText(page, 'left for later', 'import-preview-suspended');
 });
 
+test('an import that the server rejects', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/import' });
+  await pickFile(page, generateGoodreadsFile(40));
+  // The rules deny an entry with an unknown field.
+  await page.route(/Write\/channel/, (route) =>
+    route.fallback({ postData: route.request().postData()?.replaceAll('hasSpoilers', 'unknown') }),
+  );
+  await clickButton(page, 'Import 40 books');
+  await captureAfterText(page, 'Stopped at', 'import-failed');
+});
+
 test('the preview while the catalog fails and loads', async ({ openApp }) => {
   const page = await openApp({ user: await createTestUser(), path: '/import' });
   await page.route(CATALOG_URL_PATTERN, (route) => route.abort());

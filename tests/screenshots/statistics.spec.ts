@@ -64,6 +64,10 @@ test('largest numbers', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Pages' }).click();
   await captureScreen(page, 'statistics-longest');
 
+  await goOffline(page);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await captureScreen(page, 'statistics-offline');
+
   await page.getByText('Not counted in any year').scrollIntoViewIfNeeded();
   await captureScreen(page, 'statistics-longest-end');
 });
