@@ -65,7 +65,7 @@ test('largest numbers', async ({ openApp }) => {
   await captureScreen(page, 'statistics-longest');
 
   await goOffline(page);
-  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await expect(page.getByText('Offline. Showing what was last loaded.')).toBeVisible();
   await captureScreen(page, 'statistics-offline');
 
   await page.getByText('Not counted in any year').scrollIntoViewIfNeeded();
