@@ -18,7 +18,7 @@ const DATA_DIRECTORY = 'dev/.data/emulators';
 const LAN_CONFIG_PATH = 'firebase.lan.json';
 const PARAMETERS_PATH = 'dev/emulators/parameters.env';
 const SECRETS_PATH = 'dev/emulators/secrets.env';
-const PRELOAD_PATH = path.resolve('dev/emulators/muteFunctionDebugLogs.js');
+const PRELOAD_PATH = path.resolve('dev/emulators/preloadFunctionWorker.js');
 
 const DEFAULT_ENVIRONMENT = {
   // These four keep Expo, the Firebase CLI and the Admin SDK from waiting for the internet.

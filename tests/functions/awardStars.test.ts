@@ -1,3 +1,6 @@
+// In the shared project, the concurrent awards would contend with other tests' transactions.
+import '../support/separateProject';
+
 import { awardStars, type StarAward } from '../../functions/src/stars/awardStars';
 import { readFields } from '../support/admin';
 import { createUniqueId } from '../support/factories';

@@ -1,4 +1,4 @@
-import '../support/deletion/separateProject';
+import '../support/separateProject';
 
 import type { CollectionId } from '@inkgrove/domain';
 import { WriteBatch } from 'firebase-admin/firestore';

@@ -1,6 +1,6 @@
 // Without triggers, so that each test decides when an event arrives. The other triggers and the
 // scheduled jobs have such a test in their own files.
-import '../support/deletion/separateProject';
+import '../support/separateProject';
 
 import { toStoredFields } from '../../dev/seed/toStoredFields';
 import { onUserUpdated } from '../../functions/src/accounts/onUserUpdated';

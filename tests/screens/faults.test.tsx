@@ -1,4 +1,4 @@
-import '../support/deletion/separateProject';
+import '../support/separateProject';
 
 import { readFileSync } from 'node:fs';
 import path from 'node:path';

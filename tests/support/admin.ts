@@ -1,4 +1,5 @@
 import '../../dev/emulators/environment';
+import '../../dev/emulators/retryClosedTransactions';
 
 import assert from 'node:assert/strict';
 

@@ -1,5 +1,5 @@
 // Without triggers: hundreds of trigger events would delay every other test.
-import '../support/deletion/separateProject';
+import '../support/separateProject';
 
 import { buildListEntry } from '../support/factories';
 import { waitUntilListSynced } from '../support/listDevices';

@@ -1,8 +1,8 @@
 // Import this first: it points the test file's Admin SDK at an empty project of its own, in the same
 // emulators. No function listens to that project, so its writes fire no trigger.
-import '../../../dev/emulators/environment';
+import '../../dev/emulators/environment';
 
-import { createUniqueId } from '../factories';
+import { createUniqueId } from './factories';
 
 const projectId = createUniqueId('demo-jobs-');
 Object.assign(process.env, {
