@@ -19,3 +19,4 @@ export * from './serverTime';
 export * from './social';
 export * from './stars';
 export * from './statistics';
+export * from './text';

@@ -4,6 +4,7 @@ import type { User } from '../accounts/user';
 import { bookSchema } from '../books/book';
 import { type ListEntry, type Review, reviewSchema } from '../reading-list/listEntry';
 import { percentSchema } from '../schemas';
+import { truncateText } from '../text';
 import { type Activity, activitySchema } from './activity';
 
 /** Each step that a reader reaches costs one write for each follower. */
@@ -33,11 +34,9 @@ export function calculateFeedPercent({ percent }: Pick<ListEntry, 'percent'>): n
 }
 
 function truncateReview({ rating, review, hasSpoilers }: Review): Review {
-  const codePoints = Array.from(review ?? '');
-  const isTooLong = codePoints.length > MAX_FEED_REVIEW_LENGTH;
   return {
     rating,
-    review: isTooLong ? `${codePoints.slice(0, MAX_FEED_REVIEW_LENGTH).join('')}…` : review,
+    review: review && truncateText(review, MAX_FEED_REVIEW_LENGTH),
     hasSpoilers,
   };
 }

@@ -1,11 +1,8 @@
-import { type Event, toWallClock } from '@inkgrove/domain';
+import { type Event, toWallClock, NO_BREAK_SPACE } from '@inkgrove/domain';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { formatDate, formatTime } from '@/lib/formatDates';
-
-/** Keeps a day with its month, and a time zone label on one line. */
-const NO_BREAK_SPACE = '\u00a0';
 
 type TimedEvent = Pick<Event, 'mode' | 'startsAt' | 'endsAt' | 'timeZone'>;
 

@@ -1,4 +1,4 @@
-import type { Book } from '@inkgrove/domain';
+import { type Book, NO_BREAK_SPACE } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,7 +11,6 @@ import { shadows } from '@/theme/layout';
 
 export const HERO_COVER_WIDTH = 128;
 const MAX_HEADING_TITLE_LENGTH = 60;
-const NO_BREAK_SPACE = '\u00a0';
 
 interface BookHeroProps {
   book: Book;

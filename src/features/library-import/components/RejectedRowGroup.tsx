@@ -1,4 +1,4 @@
-import type { RejectedRow } from '@inkgrove/domain';
+import { type RejectedRow, truncateText } from '@inkgrove/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
@@ -11,15 +11,6 @@ import { ExpandableGroup } from './ExpandableGroup';
 /** A rejected row's title has no length limit, and its line number already identifies the row. */
 const MAX_SHOWN_TITLE_LENGTH = 60;
 
-function formatRowTitle(title: string): string {
-  if (title === '') {
-    return 'Untitled row';
-  }
-  return title.length > MAX_SHOWN_TITLE_LENGTH
-    ? `${title.slice(0, MAX_SHOWN_TITLE_LENGTH)}…`
-    : title;
-}
-
 export function RejectedRowGroup({ rows }: { rows: RejectedRow[] }): ReactElement {
   return (
     <ExpandableGroup
@@ -29,7 +20,7 @@ export function RejectedRowGroup({ rows }: { rows: RejectedRow[] }): ReactElemen
         <ListRow
           key={lineNumber}
           leading={<IconTile icon={CircleAlert} color="danger" />}
-          title={formatRowTitle(title)}
+          title={title === '' ? 'Untitled row' : truncateText(title, MAX_SHOWN_TITLE_LENGTH)}
           subtitle={`Line ${lineNumber}: ${reason}`}
         />
       )}
