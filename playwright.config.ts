@@ -11,7 +11,7 @@ const previewUrl = process.env.PREVIEW_URL;
 export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
-    { name: 'screenshots', testDir: 'tests/screenshots' },
+    { name: 'screenshots', testDir: 'scripts/screenshots' },
   ],
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

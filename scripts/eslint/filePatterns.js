@@ -1,4 +1,4 @@
-const TEST_FILES = ['tests/**', '**/*.test.{ts,tsx}'];
+const TEST_FILES = ['tests/**', 'scripts/screenshots/**', '**/*.test.{ts,tsx}'];
 
 /** The code that Hermes runs in a release. */
 const PHONE_FILES = ['index.tsx', 'src/**/*.{ts,tsx}', 'domain/src/**/*.ts'];

@@ -2,9 +2,9 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './viewports';
+import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from '../../tests/support/browser/viewports';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 // A spinner never settles, so the last attempt is kept as it is.
 const MAX_ATTEMPT_COUNT = 5;
 const LARGE_FONT_SCALE = 1.5;

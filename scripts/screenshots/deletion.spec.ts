@@ -1,8 +1,13 @@
-import { captureScreen } from '../support/browser/captureScreen';
-import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
-import { expect, test } from '../support/browser/fixtures';
-import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
-import { createTestUser } from '../support/createTestUser';
+import { captureScreen } from './captureScreen';
+import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import {
+  failRequests,
+  goOffline,
+  goOnline,
+  holdRequests,
+} from '../../tests/support/browser/network';
+import { createTestUser } from '../../tests/support/createTestUser';
 
 test('delete my data', async ({ openApp }) => {
   const page = await openApp({ user: await createTestUser(), path: '/delete-data' });

@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Notification } from '@inkgrove/domain';
 
-import { captureScreen } from '../support/browser/captureScreen';
-import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
-import { expect, test } from '../support/browser/fixtures';
-import { goOffline, holdRequests } from '../support/browser/network';
-import { createTestUser } from '../support/createTestUser';
-import { createTestNotification } from '../support/social';
+import { captureScreen } from './captureScreen';
+import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import { goOffline, holdRequests } from '../../tests/support/browser/network';
+import { createTestUser } from '../../tests/support/createTestUser';
+import { createTestNotification } from '../../tests/support/social';
 
 const LONG_TITLE =
   'Monsters, makers and mothers: an evening with Mary Shelley and Mary Wollstonecraft';

@@ -6,17 +6,17 @@ import {
 } from '@inkgrove/domain';
 import type { Page } from '@playwright/test';
 
-import { adminFirestore } from '../support/admin';
-import { captureScreen } from '../support/browser/captureScreen';
-import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
-import { expect, test } from '../support/browser/fixtures';
-import { goOffline, goOnline, holdRequests } from '../support/browser/network';
-import { sendChatMessage } from '../support/browser/sendChatMessage';
-import { createTestUser } from '../support/createTestUser';
-import { buildBook, buildUser } from '../support/factories';
-import { createTestListEntry } from '../support/listEntries';
-import { addRoomMember, createTestMessage, createTestRoom } from '../support/rooms';
-import { waitUntilStarsEqual } from '../support/users';
+import { adminFirestore } from '../../tests/support/admin';
+import { captureScreen } from './captureScreen';
+import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import { goOffline, goOnline, holdRequests } from '../../tests/support/browser/network';
+import { sendChatMessage } from '../../tests/support/browser/sendChatMessage';
+import { createTestUser } from '../../tests/support/createTestUser';
+import { buildBook, buildUser } from '../../tests/support/factories';
+import { createTestListEntry } from '../../tests/support/listEntries';
+import { addRoomMember, createTestMessage, createTestRoom } from '../../tests/support/rooms';
+import { waitUntilStarsEqual } from '../../tests/support/users';
 
 const elif = buildUser({ handle: 'elif.reads', stars: 400 });
 const marcus = buildUser({ handle: 'marcus_k', stars: 150 });

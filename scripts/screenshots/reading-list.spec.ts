@@ -1,14 +1,14 @@
 import { DAY_MS, formatLocalDate, type ListEntry, type User } from '@inkgrove/domain';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
-import { captureScreen } from '../support/browser/captureScreen';
-import { clickButton } from '../support/browser/clickButton';
-import { expect, test } from '../support/browser/fixtures';
-import { LONGEST_BOOK_TEXTS } from '../support/browser/longestBookTexts';
-import { goOffline, goOnline, holdRequests } from '../support/browser/network';
-import { createTestUser } from '../support/createTestUser';
-import { buildBook, buildListEntry } from '../support/factories';
-import { writeListEntries } from '../support/listEntries';
+import { captureScreen } from './captureScreen';
+import { clickButton } from '../../tests/support/browser/clickButton';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import { LONGEST_BOOK_TEXTS } from '../../tests/support/browser/longestBookTexts';
+import { goOffline, goOnline, holdRequests } from '../../tests/support/browser/network';
+import { createTestUser } from '../../tests/support/createTestUser';
+import { buildBook, buildListEntry } from '../../tests/support/factories';
+import { writeListEntries } from '../../tests/support/listEntries';
 
 const TODAY = formatLocalDate(Date.now());
 const LIBRARY: [string, Partial<ListEntry>][] = [

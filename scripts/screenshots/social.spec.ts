@@ -3,17 +3,17 @@ import type { Page } from '@playwright/test';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { getReaderId } from '../../dev/seed/readers';
-import { captureScreen } from '../support/browser/captureScreen';
-import { clickButton } from '../support/browser/clickButton';
-import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
-import { expect, test } from '../support/browser/fixtures';
-import { goOffline, goOnline, holdRequests } from '../support/browser/network';
-import { removeStorageEntries } from '../support/browser/removeStorageEntries';
-import { replaceQueryField } from '../support/browser/replaceQueryField';
-import { createTestUser } from '../support/createTestUser';
-import { buildBook } from '../support/factories';
-import { createTestFeedItem, createTestFollow } from '../support/social';
-import { createStoredUser } from '../support/users';
+import { captureScreen } from './captureScreen';
+import { clickButton } from '../../tests/support/browser/clickButton';
+import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import { goOffline, goOnline, holdRequests } from '../../tests/support/browser/network';
+import { removeStorageEntries } from '../../tests/support/browser/removeStorageEntries';
+import { replaceQueryField } from '../../tests/support/browser/replaceQueryField';
+import { createTestUser } from '../../tests/support/createTestUser';
+import { buildBook } from '../../tests/support/factories';
+import { createTestFeedItem, createTestFollow } from '../../tests/support/social';
+import { createStoredUser } from '../../tests/support/users';
 
 const SEEDED_USER = { uid: getReaderId('ana') };
 const LONG_HANDLE = 'W'.repeat(20);

@@ -1,20 +1,25 @@
 import { DAY_MS, MINUTE_MS } from '@inkgrove/domain';
 
 import { getReaderId } from '../../dev/seed/readers';
-import { adminFirestore, writeDocument } from '../support/admin';
-import { captureScreen } from '../support/browser/captureScreen';
-import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
-import { expect, test } from '../support/browser/fixtures';
-import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
-import { renderCoverPhoto } from '../support/browser/renderCoverPhoto';
-import { replaceQueryField } from '../support/browser/replaceQueryField';
-import { scrollToCard } from '../support/browser/scrollToCard';
-import { createTestUser } from '../support/createTestUser';
-import { createTestEvent } from '../support/events';
-import { buildCustomBookRequest } from '../support/factories';
-import { createTestReport, reportAndResolve, undoAction } from '../support/moderation';
-import { createTestMessage, createTestRoom } from '../support/rooms';
-import { createStoredUser } from '../support/users';
+import { adminFirestore, writeDocument } from '../../tests/support/admin';
+import { captureScreen } from './captureScreen';
+import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import {
+  failRequests,
+  goOffline,
+  goOnline,
+  holdRequests,
+} from '../../tests/support/browser/network';
+import { renderCoverPhoto } from '../../tests/support/browser/renderCoverPhoto';
+import { replaceQueryField } from '../../tests/support/browser/replaceQueryField';
+import { scrollToCard } from '../../tests/support/browser/scrollToCard';
+import { createTestUser } from '../../tests/support/createTestUser';
+import { createTestEvent } from '../../tests/support/events';
+import { buildCustomBookRequest } from '../../tests/support/factories';
+import { createTestReport, reportAndResolve, undoAction } from '../../tests/support/moderation';
+import { createTestMessage, createTestRoom } from '../../tests/support/rooms';
+import { createStoredUser } from '../../tests/support/users';
 
 // Old messages keep their rooms out of the other screenshots' active rooms.
 const SENT_AT = Date.now() - 7 * DAY_MS;

@@ -3,17 +3,17 @@ import path from 'node:path';
 import { DAY_MS } from '@inkgrove/domain';
 
 import { renderCodeMail } from '../../functions/src/accounts/renderCodeMail';
-import { captureScreen } from '../support/browser/captureScreen';
-import { clickButton } from '../support/browser/clickButton';
-import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
-import { expect, test } from '../support/browser/fixtures';
-import { failRequests, goOffline, holdRequests } from '../support/browser/network';
-import { removeStorageEntries } from '../support/browser/removeStorageEntries';
-import { enterCode, submitEmail, submitEmailAndCode } from '../support/browser/signInForm';
-import { createTestUser } from '../support/createTestUser';
-import { createUniqueEmail } from '../support/factories';
-import { readSignInCode } from '../support/readSignInCode';
-import { createIncorrectCode, expireResendInterval } from '../support/signInCodes';
+import { captureScreen } from './captureScreen';
+import { clickButton } from '../../tests/support/browser/clickButton';
+import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import { failRequests, goOffline, holdRequests } from '../../tests/support/browser/network';
+import { removeStorageEntries } from '../../tests/support/browser/removeStorageEntries';
+import { enterCode, submitEmail, submitEmailAndCode } from '../../tests/support/browser/signInForm';
+import { createTestUser } from '../../tests/support/createTestUser';
+import { createUniqueEmail } from '../../tests/support/factories';
+import { readSignInCode } from '../../tests/support/readSignInCode';
+import { createIncorrectCode, expireResendInterval } from '../../tests/support/signInCodes';
 
 test('Welcome', async ({ openApp }) => {
   const page = await openApp();

@@ -3,14 +3,19 @@ import type { Page } from '@playwright/test';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { getReaderId } from '../../dev/seed/readers';
-import { captureScreen } from '../support/browser/captureScreen';
-import { clickButton } from '../support/browser/clickButton';
-import { expect, test } from '../support/browser/fixtures';
-import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
-import { replaceQueryField } from '../support/browser/replaceQueryField';
-import { createTestUser } from '../support/createTestUser';
-import { createTestEvent } from '../support/events';
-import { buildUser } from '../support/factories';
+import { captureScreen } from './captureScreen';
+import { clickButton } from '../../tests/support/browser/clickButton';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import {
+  failRequests,
+  goOffline,
+  goOnline,
+  holdRequests,
+} from '../../tests/support/browser/network';
+import { replaceQueryField } from '../../tests/support/browser/replaceQueryField';
+import { createTestUser } from '../../tests/support/createTestUser';
+import { createTestEvent } from '../../tests/support/events';
+import { buildUser } from '../../tests/support/factories';
 
 test.use({ timezoneId: 'Europe/Istanbul' });
 

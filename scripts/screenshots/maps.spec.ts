@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen } from '../support/browser/captureScreen';
-import { clickButton } from '../support/browser/clickButton';
-import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
-import { expect, test } from '../support/browser/fixtures';
-import { createTestUser } from '../support/createTestUser';
+import { captureScreen } from './captureScreen';
+import { clickButton } from '../../tests/support/browser/clickButton';
+import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import { createTestUser } from '../../tests/support/createTestUser';
 
 async function createHostOptions() {
   return { user: await createTestUser({ isLinked: true }), path: '/meetup/new' };

@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, type ListEntry, MAX_REVIEW_LENGTH, type User } from '@inkgrove/domain';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
-import { captureScreen } from '../support/browser/captureScreen';
-import { expect, test } from '../support/browser/fixtures';
-import { LONGEST_BOOK_TEXTS } from '../support/browser/longestBookTexts';
-import { CATALOG_URL_PATTERN, goOffline } from '../support/browser/network';
-import { createTestUser } from '../support/createTestUser';
-import { createTestListEntry } from '../support/listEntries';
+import { captureScreen } from './captureScreen';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import { LONGEST_BOOK_TEXTS } from '../../tests/support/browser/longestBookTexts';
+import { CATALOG_URL_PATTERN, goOffline } from '../../tests/support/browser/network';
+import { createTestUser } from '../../tests/support/createTestUser';
+import { createTestListEntry } from '../../tests/support/listEntries';
 
 async function createEntryLink(
   title: string,

@@ -1,13 +1,13 @@
 import { DAY_MS, MAX_AUTHOR_LENGTH, MAX_TITLE_LENGTH } from '@inkgrove/domain';
 
 import { getReaderId } from '../../dev/seed/readers';
-import { captureScreen } from '../support/browser/captureScreen';
-import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
-import { expect, test } from '../support/browser/fixtures';
-import { failRequests, goOffline, holdRequests } from '../support/browser/network';
-import { createTestUser } from '../support/createTestUser';
-import { buildBook } from '../support/factories';
-import { addRoomMember, createTestMessage, createTestRoom } from '../support/rooms';
+import { captureScreen } from './captureScreen';
+import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import { failRequests, goOffline, holdRequests } from '../../tests/support/browser/network';
+import { createTestUser } from '../../tests/support/createTestUser';
+import { buildBook } from '../../tests/support/factories';
+import { addRoomMember, createTestMessage, createTestRoom } from '../../tests/support/rooms';
 
 test('rooms: joined rooms, search and the full lists', async ({ openApp }) => {
   const page = await openApp({ user: { uid: getReaderId('ana') } });

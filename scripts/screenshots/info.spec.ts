@@ -1,6 +1,6 @@
-import { captureScreen } from '../support/browser/captureScreen';
-import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
-import { expect, test } from '../support/browser/fixtures';
+import { captureScreen } from './captureScreen';
+import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../../tests/support/browser/fixtures';
 
 test('the pages linked from Welcome', async ({ openApp }) => {
   const page = await openApp();

@@ -1,13 +1,13 @@
 import { DAY_MS, MAX_TITLE_LENGTH } from '@inkgrove/domain';
 import type { Page } from '@playwright/test';
 
-import { adminFirestore } from '../support/admin';
-import { captureScreen } from '../support/browser/captureScreen';
-import { clickButton } from '../support/browser/clickButton';
-import { expect, test } from '../support/browser/fixtures';
-import { CATALOG_URL_PATTERN, goOffline, goOnline } from '../support/browser/network';
-import { createTestUser } from '../support/createTestUser';
-import { generateGoodreadsFile, readLibraryFixture } from '../support/libraryFiles';
+import { adminFirestore } from '../../tests/support/admin';
+import { captureScreen } from './captureScreen';
+import { clickButton } from '../../tests/support/browser/clickButton';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import { CATALOG_URL_PATTERN, goOffline, goOnline } from '../../tests/support/browser/network';
+import { createTestUser } from '../../tests/support/createTestUser';
+import { generateGoodreadsFile, readLibraryFixture } from '../../tests/support/libraryFiles';
 
 async function pickFile(page: Page, text: string) {
   const chooserPromise = page.waitForEvent('filechooser');

@@ -1,15 +1,15 @@
 import { DAY_MS } from '@inkgrove/domain';
 
-import { captureScreen } from '../support/browser/captureScreen';
-import { chooseCoverPhoto } from '../support/browser/chooseCoverPhoto';
-import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
-import { expect, test } from '../support/browser/fixtures';
-import { LONGEST_BOOK_TEXTS } from '../support/browser/longestBookTexts';
-import { CATALOG_URL_PATTERN, goOffline } from '../support/browser/network';
-import { renderCoverPhoto } from '../support/browser/renderCoverPhoto';
-import { replaceQueryField } from '../support/browser/replaceQueryField';
-import { createTestUser } from '../support/createTestUser';
-import { createTestCustomBook } from '../support/customBooks';
+import { captureScreen } from './captureScreen';
+import { chooseCoverPhoto } from '../../tests/support/browser/chooseCoverPhoto';
+import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import { LONGEST_BOOK_TEXTS } from '../../tests/support/browser/longestBookTexts';
+import { CATALOG_URL_PATTERN, goOffline } from '../../tests/support/browser/network';
+import { renderCoverPhoto } from '../../tests/support/browser/renderCoverPhoto';
+import { replaceQueryField } from '../../tests/support/browser/replaceQueryField';
+import { createTestUser } from '../../tests/support/createTestUser';
+import { createTestCustomBook } from '../../tests/support/customBooks';
 
 test('Book Search, results', async ({ openApp }) => {
   await createTestCustomBook(LONGEST_BOOK_TEXTS);

@@ -1,14 +1,19 @@
 import { DAY_MS } from '@inkgrove/domain';
 
 import { getReaderId } from '../../dev/seed/readers';
-import { writeDocument } from '../support/admin';
-import { captureScreen } from '../support/browser/captureScreen';
-import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
-import { expect, test } from '../support/browser/fixtures';
-import { failRequests, goOffline, goOnline, holdRequests } from '../support/browser/network';
-import { createTestUser } from '../support/createTestUser';
-import { buildStarEvent } from '../support/factories';
-import { createTestListEntry } from '../support/listEntries';
+import { writeDocument } from '../../tests/support/admin';
+import { captureScreen } from './captureScreen';
+import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import {
+  failRequests,
+  goOffline,
+  goOnline,
+  holdRequests,
+} from '../../tests/support/browser/network';
+import { createTestUser } from '../../tests/support/createTestUser';
+import { buildStarEvent } from '../../tests/support/factories';
+import { createTestListEntry } from '../../tests/support/listEntries';
 
 test('Profile, anonymous', async ({ openApp }) => {
   const page = await openApp({ user: { uid: getReaderId('sam') }, path: '/profile' });
