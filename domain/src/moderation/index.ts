@@ -1,3 +1,4 @@
+export * from './cleanText';
 export * from './containsContactDetails';
 export * from './contracts';
 export * from './moderationAction';

@@ -1,11 +1,22 @@
 import { containsSlur, maskSlurs } from './slurs';
 
-test.each(['retard', 'You RETARD!', 'r3t4rd', 'rrrretard', 'big_faggot_99', 'ｒｅｔａｒｄ'])(
-  'containsSlur detects %j',
-  (text) => {
-    expect(containsSlur(text)).toBe(true);
-  },
-);
+test.each([
+  'retard',
+  'You RETARD!',
+  'r3t4rd',
+  'rrrretard',
+  'big_faggot_99',
+  'ｒｅｔａｒｄ',
+  're\u200btard',
+  're\u200dtard',
+  'you chink!',
+  'Dykes!',
+  'fags',
+  'dirty kike',
+  'abbos',
+])('containsSlur detects %j', (text) => {
+  expect(containsSlur(text)).toBe(true);
+});
 
 test.each([
   'Moby-Dick',
@@ -19,6 +30,13 @@ test.each([
   'She sniggered at the niggardly tip, with a niggling doubt.',
   'Book club in Scunthorpe, Sussex or London N16',
   'A walk along Offa’s Dyke with Dr Thorndyke',
+  'Any ABO recs?',
+  'Wilma Dykeman',
+  'the coins chink',
+  'I heard a chink, and the glasses chinked.',
+  'Kike García',
+  'SachinKumar',
+  'Je suis en retard',
   'Saya tinggal di Jakarta',
   'Damn, that ending was shit.',
 ])('containsSlur accepts %j', (text) => {
@@ -29,4 +47,8 @@ test('maskSlurs replaces each slur and keeps the other words', () => {
   expect(maskSlurs('Only a retard or a r3tard skips Moby-Dick 🐋')).toBe(
     'Only a ****** or a ****** skips Moby-Dick 🐋',
   );
+});
+
+test('maskSlurs removes a direction override', () => {
+  expect(maskSlurs('Read \u202eDune')).toBe('Read Dune');
 });

@@ -1,5 +1,7 @@
 import type * as Obscenity from 'obscenity';
 
+import { cleanText } from './cleanText';
+
 // The package's ES module entry needs Node's default-import interop, which Metro does not provide.
 const {
   asteriskCensorStrategy,
@@ -30,27 +32,13 @@ const SLUR_NAMES = new Set<Obscenity.EnglishProfaneWord | undefined>([
 
 /** Names, titles and idioms that contain a listed word. */
 const ALLOWED_TERMS = [
-  'chinked',
-  'chinking',
-  'chink in',
-  'chink of',
-  'chinks in',
-  'chinks of',
   'dykes to watch out for',
-  'fagan',
-  'fager',
-  'fagin',
-  'fagioli',
-  'fagles',
-  'klondyke',
+  'en retard',
   'n16',
   'niggard',
   "offa's dyke",
   'offa’s dyke',
-  'pachinko',
   'retardant',
-  'thorndyke',
-  'vandyke',
   // Common in Indonesian, Filipino and Swedish words.
   'angga',
   'engga',
@@ -58,6 +46,20 @@ const ALLOWED_TERMS = [
   'ingga',
   'ongga',
   'ungga',
+];
+
+/** A match that starts inside one of these is an ordinary word or a name. */
+const ORDINARY_USES = [
+  // A fan fiction genre and the blood groups.
+  /\babo\b/gi,
+  // Part of a longer word: Thorndyke, Pachinko, Dykeman, Fagin.
+  /[a-z](chink|dyke|kike)/gi,
+  /(chink|dyke|kike|fag)(?![ek]*[sy]?\b|g|ie)[a-z]+/gi,
+  // A sound or a narrow opening.
+  /\bchinks? (of|in|between)\b/gi,
+  /\b(bottle|chain|coin|cup|glass|hear|ice|key|metal|spoon|spur)(d|e?s)? (\w+ ){0,2}chink/gi,
+  // The Spanish given name, before a surname.
+  /\bKike [A-Z][a-zá-ú]/g,
 ];
 
 const censor = new TextCensor().setStrategy(asteriskCensorStrategy());
@@ -77,17 +79,32 @@ function createMatcher(): Obscenity.RegExpMatcher {
   });
 }
 
+function isOrdinaryUse(text: string, { startIndex }: Obscenity.MatchPayload): boolean {
+  return ORDINARY_USES.some((pattern) =>
+    Array.from(text.matchAll(pattern)).some(
+      (use) => use.index <= startIndex && startIndex < use.index + use[0].length,
+    ),
+  );
+}
+
 function findSlurs(text: string): Obscenity.MatchPayload[] {
   cachedMatcher ??= createMatcher();
   // An underscore separates the words of a handle, but is no word boundary to the matcher.
-  return cachedMatcher.getAllMatches(text.replaceAll('_', ' '));
+  const spacedText = text.replaceAll('_', ' ');
+  return cachedMatcher
+    .getAllMatches(spacedText)
+    .filter((match) => !isOrdinaryUse(spacedText, match));
 }
 
 export function containsSlur(text: string): boolean {
-  return findSlurs(text).length > 0;
+  return findSlurs(cleanText(text)).length > 0;
 }
 
-/** Replaces each slur with asterisks. */
+/**
+ * Returns another reader's text as it is shown: cleaned by `cleanText`, with asterisks for each
+ * slur. A modified client can store any text, so screens apply this even to validated fields.
+ */
 export function maskSlurs(text: string): string {
-  return censor.applyTo(text, findSlurs(text));
+  const cleanedText = cleanText(text);
+  return censor.applyTo(cleanedText, findSlurs(cleanedText));
 }
