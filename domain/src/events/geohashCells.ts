@@ -3,6 +3,8 @@ import { geohashForLocation } from 'geofire-common';
 import { calculateDistanceKm, type Coordinates } from '../geo';
 
 export const NEARBY_RADIUS_KM = 25;
+/** Five characters are a cell of 5 by 5 km at the equator. */
+export const MAX_VIEWPORT_CELL_PRECISION = 5;
 
 // Four characters are 10 bits per axis: a cell of 39 by 20 km at the equator.
 const CELL_PRECISION = 4;

@@ -32,6 +32,8 @@ export const meetingPlaceSchema = coordinatesSchema
     type: z.enum(VENUE_TYPES).exclude(['address', 'home']),
     area: z.string().max(MAX_VENUE_NAME_LENGTH),
     timeZone: timeZoneSchema,
+    /** True when `lat` and `lng` mark only the town or a guess, and not the building. */
+    isApproximate: z.boolean().optional(),
   })
   .refine(({ name, type }) => type !== 'other' || !isAddressLike(name), ADDRESS_WARNING);
 export type MeetingPlace = z.infer<typeof meetingPlaceSchema>;

@@ -1,4 +1,4 @@
-import { createSearchIndex, type SearchIndex } from '../search';
+import { createSearchIndex, type SearchIndex } from '../search/createSearchIndex';
 import { type Coordinates, createDistanceRanker } from './coordinates';
 import type { Venue } from './venue';
 

@@ -1,5 +1,9 @@
-export * from './createSearchIndex';
+export * from './buildSearchIndex';
+export { createSearchIndex } from './createSearchIndex';
 export * from './forEachInSlices';
+export * from './IndexFormat';
 export * from './normalizeSearchText';
+export * from './openSearchIndex';
+export { RELEVANCE } from './rankMatches';
 export * from './searchPrefixes';
 export * from './tokenizeSearchText';
