@@ -15,6 +15,14 @@ function downloadText(name: string, mimeType: string, text: string): Promise<voi
 
 /** A download takes the place of the share sheet. */
 export const browserFileService: FileService = {
+  readAssetBytes: async (asset) => {
+    const { uri } = Asset.fromModule(asset);
+    const response = await fetch(uri);
+    if (!response.ok) {
+      throw new Error(`GET ${uri} returned status ${response.status}`);
+    }
+    return new Uint8Array(await response.arrayBuffer());
+  },
   readAssetText: async (asset) => {
     const { uri } = Asset.fromModule(asset);
     const response = await fetch(uri);

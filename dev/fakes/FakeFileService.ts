@@ -8,6 +8,10 @@ export class FakeFileService implements FileService {
   private fileToPick: PickedFile | null = null;
 
   /** Under Jest, an asset import is the file's path. */
+  readAssetBytes(asset: number): Promise<Uint8Array> {
+    return readFile(String(asset));
+  }
+
   readAssetText(asset: number): Promise<string> {
     return readFile(String(asset), 'utf8');
   }

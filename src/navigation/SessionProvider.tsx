@@ -5,10 +5,12 @@ import { AppState } from 'react-native';
 import { cancelAllDialogs } from '@/components/dialogs';
 import { PortalHost } from '@/components/overlay/PortalHost';
 import { dismissAllToasts } from '@/components/toasts';
+import { runInBackground } from '@/lib/reportError';
 import { getQueryClient } from '@/lib/session/getQueryClient';
 import type { Session } from '@/lib/session/Session';
 import { SessionContext } from '@/lib/session/useSession';
 
+import { reportUnreadableOperations } from './reportUnreadableOperations';
 import { SessionEffects } from './SessionEffects';
 import { startSessionStores } from './startSessionStores';
 
@@ -20,6 +22,7 @@ interface SessionProviderProps {
 export function SessionProvider({ session, children }: SessionProviderProps): ReactElement {
   useEffect(() => {
     startSessionStores(session);
+    runInBackground('reportUnreadableOperations', reportUnreadableOperations(session));
     session.onDispose(dismissAllToasts);
     session.onDispose(cancelAllDialogs);
   }, [session]);

@@ -5,17 +5,25 @@ import { watchMessageCache } from '@/features/chat/stores/watchMessageCache';
 import { getLibraryImportStore } from '@/features/library-import/store';
 import { getLocationStore } from '@/features/location/store';
 import { getReadingListStore } from '@/features/reading-list/store';
+import { getMembershipStore } from '@/features/rooms/stores/membershipStore';
 import { syncJoinedRooms } from '@/features/rooms/stores/syncJoinedRooms';
+import type { OperationKind } from '@/lib/outbox/Operation';
 import type { Session } from '@/lib/session/Session';
+
+/** The store that registers each kind's handler. Without it, a stored operation is never sent. */
+const STORE_GETTERS_BY_KIND: Record<OperationKind, (session: Session) => object> = {
+  block: getBlockStore,
+  custom_book: getCustomBookQueue,
+  list_edit: getReadingListStore,
+  message: getMessageQueue,
+  room_membership: getMembershipStore,
+  shared_position: getLocationStore,
+};
 
 /** Creates the stores that can hold unfinished work, so that it resumes before their screens open. */
 export function startSessionStores(session: Session): void {
-  getBlockStore(session);
-  getReadingListStore(session);
-  getCustomBookQueue(session);
+  Object.values(STORE_GETTERS_BY_KIND).forEach((getStore) => getStore(session));
   getLibraryImportStore(session);
-  getLocationStore(session);
   syncJoinedRooms(session);
-  getMessageQueue(session);
   watchMessageCache(session);
 }

@@ -3,13 +3,18 @@ import { setTimeout as delay } from 'node:timers/promises';
 export const WAIT_TIMEOUT_MS = 45_000;
 const POLL_INTERVAL_MS = 100;
 
+interface WaitOptions {
+  timeoutMs?: number;
+  intervalMs?: number;
+}
+
 /**
  * Polls `condition` until it neither throws nor returns `false` or `null`, and returns its value.
  * So a predicate, a lookup and a block of `expect` calls all work.
  */
 export async function waitUntil<Value>(
   condition: () => Value | false | null | Promise<Value | false | null>,
-  { timeoutMs = WAIT_TIMEOUT_MS, intervalMs = POLL_INTERVAL_MS } = {},
+  { timeoutMs = WAIT_TIMEOUT_MS, intervalMs = POLL_INTERVAL_MS }: WaitOptions = {},
 ): Promise<Value> {
   const deadline = Date.now() + timeoutMs;
   for (;;) {
@@ -28,4 +33,12 @@ export async function waitUntil<Value>(
     }
     await delay(intervalMs);
   }
+}
+
+/** Polls a block of assertions until it does not throw. */
+export async function waitUntilPasses(runAssertions: () => unknown, options?: WaitOptions) {
+  await waitUntil(async () => {
+    await runAssertions();
+    return true;
+  }, options);
 }

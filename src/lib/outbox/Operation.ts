@@ -1,17 +1,28 @@
 import { countSchema, ERROR_REASONS, type ErrorReason, type Schema } from '@inkgrove/domain';
 import { z } from 'zod';
 
+/** Stored with each operation. `startSessionStores` must name the store of each one to compile. */
+export const OPERATION_KINDS = [
+  'block',
+  'custom_book',
+  'list_edit',
+  'message',
+  'room_membership',
+  'shared_position',
+] as const;
+export type OperationKind = (typeof OPERATION_KINDS)[number];
+
 export const operationSchema = z.object({
-  /** Unique in one outbox; operations are sent in its order. */
+  /** Unique in one outbox; related operations are sent in its order. */
   sequence: countSchema,
-  kind: z.string(),
+  kind: z.enum(OPERATION_KINDS),
   /** The id of the document that the operation writes. */
   targetId: z.string(),
   payload: z.object({}).passthrough(),
   queuedAt: z.number(),
   rejectionCount: countSchema,
   /** Null while the operation is pending. */
-  failureReason: z.enum(ERROR_REASONS).nullable(),
+  failureReason: z.enum(ERROR_REASONS).nullable().catch('unknown'),
 });
 
 export type Operation<Payload extends object = object> = Omit<
@@ -23,9 +34,14 @@ export type Operation<Payload extends object = object> = Omit<
 export type DeliveryOutcome = 'sent' | 'duplicate' | 'stale';
 
 export interface OperationHandler<Payload extends object = object> {
-  /** A snake_case noun, such as `list_edit`. Stored with each operation. */
-  kind: string;
+  kind: OperationKind;
+  /** Must accept the payloads of every earlier release, and its own output. */
   payloadSchema: Schema<Payload>;
+  /**
+   * Operations with equal keys, of any kind, are sent in order; others can pass one that waits for
+   * a retry. By default, only the operations of one kind on one `targetId` share a key.
+   */
+  getOrderKey?(payload: Payload): string;
   /** Must be safe to repeat: an acknowledgement can be lost. */
   send(payload: Payload): Promise<void>;
   /** Re-reads the target after `permission-denied`. Returns null when the target explains nothing. */
@@ -36,4 +52,6 @@ export interface OperationHandler<Payload extends object = object> {
   onDelivered?(payload: Payload, outcome: DeliveryOutcome): Promise<void> | void;
   /** When defined, a rejected operation is removed and this is called; otherwise it stays as failed. */
   onRolledBack?(payload: Payload, reason: ErrorReason): Promise<void> | void;
+  /** Called when a rejected operation stays as failed, until it is retried or discarded. */
+  onFailed?(payload: Payload, reason: ErrorReason): Promise<void> | void;
 }

@@ -13,7 +13,7 @@ import type { OperationLog } from './openOperationLog';
 import type { Operation, OperationHandler } from './Operation';
 
 const MAX_REJECTION_COUNT = 3;
-// About 6 minutes of backoff: a server fault usually passes, but must not block the queue for good.
+// About 6 minutes of backoff: a server fault usually passes, and after that the reader decides.
 const MAX_UNKNOWN_ERROR_COUNT = 20;
 
 export interface OutboxConnection {
@@ -23,7 +23,9 @@ export interface OutboxConnection {
 }
 
 interface OutboxSender {
-  /** Sends the pending operations in order. Does nothing while a flush is running. */
+  /** Sends the pending operations, one at a time, except those that wait for a retry. */
+  sendPendingOperations: () => void;
+  /** Like `sendPendingOperations`, and first ends every wait for a retry. */
   flush: () => void;
   isInFlight: (operation: Operation) => boolean;
   stop: () => void;
@@ -34,10 +36,10 @@ export function createOutboxSender(
   handlers: ReadonlyMap<string, OperationHandler>,
   connection: OutboxConnection,
 ): OutboxSender {
+  const retryTimersBySequence = new Map<number, ReturnType<typeof setTimeout>>();
+  const disconnectCountsBySequence = new Map<number, number>();
   let inFlightSequence: number | null = null;
-  let disconnectCount = 0;
   let isStopped = false;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function attemptSend(
     handler: OperationHandler,
@@ -58,6 +60,13 @@ export function createOutboxSender(
   }
 
   /** Returns the delay in milliseconds before the next attempt. */
+  function recordDisconnect({ sequence }: Operation): number {
+    const disconnectCount = (disconnectCountsBySequence.get(sequence) ?? 0) + 1;
+    disconnectCountsBySequence.set(sequence, disconnectCount);
+    return calculateBackoffMs(disconnectCount);
+  }
+
+  /** Returns the delay in milliseconds before the next attempt. */
   async function recordRejection(
     handler: OperationHandler,
     operation: Operation,
@@ -74,6 +83,7 @@ export function createOutboxSender(
       await handler.onRolledBack(operation.payload, reason);
     } else {
       await log.saveOperation({ ...operation, rejectionCount, failureReason: reason });
+      await handler.onFailed?.(operation.payload, reason);
     }
     return 0;
   }
@@ -91,10 +101,10 @@ export function createOutboxSender(
       case 'delivered':
         await handler.onDelivered?.(operation.payload, result.outcome);
         await log.removeOperation(operation.sequence);
-        disconnectCount = 0;
+        disconnectCountsBySequence.delete(operation.sequence);
         return 0;
       case 'disconnected':
-        return calculateBackoffMs(++disconnectCount);
+        return recordDisconnect(operation);
       case 'rate_limited':
         return result.waitMs;
       case 'rejected':
@@ -102,40 +112,65 @@ export function createOutboxSender(
     }
   }
 
+  function scheduleRetry(sequence: number, delayMs: number): void {
+    const timer = setTimeout(() => {
+      retryTimersBySequence.delete(sequence);
+      sendPendingOperations();
+    }, delayMs);
+    retryTimersBySequence.set(sequence, timer);
+  }
+
+  function clearRetryTimers(): void {
+    retryTimersBySequence.forEach((timer) => clearTimeout(timer));
+    retryTimersBySequence.clear();
+  }
+
   async function sendThenContinue(handler: OperationHandler, operation: Operation): Promise<void> {
     inFlightSequence = operation.sequence;
     const delayMs = await processOperation(handler, operation).catch((error: unknown) => {
       reportError(`processOperation(${operation.kind})`, error);
-      return calculateBackoffMs(++disconnectCount);
+      return recordDisconnect(operation);
     });
     inFlightSequence = null;
-    if (delayMs === 0) {
-      flush();
-    } else if (!isStopped) {
-      retryTimer = setTimeout(flush, delayMs);
+    if (delayMs > 0 && !isStopped) {
+      scheduleRetry(operation.sequence, delayMs);
     }
+    sendPendingOperations();
   }
 
-  function flush(): void {
+  /** Sends the first pending operation that has no waiting operation with its order key before it. */
+  function sendPendingOperations(): void {
     if (isStopped || inFlightSequence !== null || !connection.canSend()) {
       return;
     }
-    const operation = log.store
-      .getState()
-      .operations.find(({ failureReason }) => failureReason === null);
-    const handler = operation && handlers.get(operation.kind);
-    if (operation && handler && log.isStored(operation)) {
-      clearTimeout(retryTimer);
-      runInBackground('flush', sendThenContinue(handler, operation));
+    const { operations } = log.store.getState();
+    const waitingOrderKeys = new Set<string>();
+    for (const operation of operations.filter(({ failureReason }) => failureReason === null)) {
+      const handler = handlers.get(operation.kind);
+      // Both states are brief, and their end calls this function again.
+      if (handler === undefined || !log.isStored(operation)) {
+        return;
+      }
+      const orderKey =
+        handler.getOrderKey?.(operation.payload) ?? `${operation.kind}/${operation.targetId}`;
+      if (!retryTimersBySequence.has(operation.sequence) && !waitingOrderKeys.has(orderKey)) {
+        runInBackground('sendOperation', sendThenContinue(handler, operation));
+        return;
+      }
+      waitingOrderKeys.add(orderKey);
     }
   }
 
   return {
-    flush,
+    sendPendingOperations,
+    flush: () => {
+      clearRetryTimers();
+      sendPendingOperations();
+    },
     isInFlight: ({ sequence }) => sequence === inFlightSequence,
     stop: () => {
       isStopped = true;
-      clearTimeout(retryTimer);
+      clearRetryTimers();
     },
   };
 }

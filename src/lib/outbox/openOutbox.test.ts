@@ -21,12 +21,13 @@ async function openTestOutbox(
   });
   const send = jest.fn<Promise<void>, [{ text: string }]>().mockResolvedValue();
   const queue = outbox.registerHandler({
-    kind: 'note',
+    kind: 'message',
     payloadSchema: z.object({ text: z.string() }),
     send,
     ...overrides,
   });
   return {
+    ...outbox,
     state,
     queue,
     send,
@@ -84,8 +85,8 @@ test.each(['unreachable', 'unauthenticated'] as const)(
   },
 );
 
-test('the queue continues after three rejections of one operation', async () => {
-  const outbox = await openTestOutbox();
+test('a related operation waits for three rejections of the one before it', async () => {
+  const outbox = await openTestOutbox({ getOrderKey: () => 'room' });
   outbox.send.mockImplementation(({ text }) =>
     text === 'first' ? Promise.reject(PERMISSION_ERROR) : Promise.resolve(),
   );
@@ -225,4 +226,92 @@ test('a corrupt operation does not block the others', async () => {
   await secondRun.flushOnline();
 
   expect(secondRun.getSentTexts()).toEqual(['second']);
+});
+
+test('a corrupt operation is listed as unreadable, and stays on the device', async () => {
+  const deviceStorage = new FakeDeviceStorage();
+  await deviceStorage.setItem('inkgrove/ana/data/outbox/1', '{"version":1,"val');
+
+  const outbox = await openTestOutbox({}, deviceStorage);
+
+  expect(outbox.store.getState().unreadableOperations).toEqual([{ sequence: 1, kind: null }]);
+  expect(await deviceStorage.getAllKeys()).toEqual(['inkgrove/ana/data/outbox/1']);
+});
+
+test('an operation whose payload fails its schema is listed as unreadable with its kind', async () => {
+  const firstRun = await openTestOutbox();
+  await firstRun.enqueueText('first');
+
+  const secondRun = await openTestOutbox(
+    { payloadSchema: z.object({ text: z.string().max(1) }) },
+    firstRun.deviceStorage,
+  );
+
+  expect(secondRun.store.getState()).toEqual({
+    operations: [],
+    unreadableOperations: [{ sequence: 1, kind: 'message' }],
+  });
+});
+
+test('a stored payload is sent with the default of a field that was added later', async () => {
+  const firstRun = await openTestOutbox();
+  await firstRun.enqueueText('first');
+  const payloadSchema = z.object({ text: z.string(), isPinned: z.boolean().default(false) });
+
+  const secondRun = await openTestOutbox({ payloadSchema }, firstRun.deviceStorage);
+  await secondRun.flushOnline();
+
+  expect(secondRun.send.mock.calls).toEqual([[{ text: 'first', isPinned: false }]]);
+});
+
+test.each([
+  ['a server fault', SERVER_FAULT],
+  ['an unavailable function', { code: 'functions/unavailable', message: 'UNAVAILABLE' }],
+])('%s on one target does not delay an operation on another', async (_name, error) => {
+  const outbox = await openTestOutbox();
+  outbox.send.mockRejectedValueOnce(error);
+  await outbox.enqueueText('first');
+  await outbox.enqueueText('second');
+
+  await outbox.flushOnline(0);
+
+  expect(outbox.getSentTexts()).toEqual(['first', 'second']);
+});
+
+test('operations on one target keep their order through a server fault', async () => {
+  const outbox = await openTestOutbox();
+  outbox.send.mockRejectedValueOnce(SERVER_FAULT);
+  await outbox.enqueueText('first', 'target');
+  await outbox.enqueueText('second', 'target');
+
+  await outbox.flushOnline();
+
+  expect(outbox.getSentTexts()).toEqual(['first', 'first', 'second']);
+});
+
+test('a new operation does not shorten the backoff of another', async () => {
+  const outbox = await openTestOutbox();
+  outbox.send.mockRejectedValueOnce(SERVER_FAULT);
+  await outbox.enqueueText('first');
+  await outbox.flushOnline(0);
+
+  await outbox.enqueueText('second');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(outbox.getSentTexts()).toEqual(['first', 'second']);
+});
+
+test('a failed operation is announced once, and is sent by a retry after a restart', async () => {
+  const onFailed = jest.fn();
+  const firstRun = await openTestOutbox({ onFailed });
+  firstRun.send.mockRejectedValue(PERMISSION_ERROR);
+  await firstRun.enqueueText('first');
+  await firstRun.flushOnline();
+  const secondRun = await openTestOutbox({ onFailed }, firstRun.deviceStorage);
+
+  await secondRun.queue.retryOperation('first');
+  await secondRun.flushOnline();
+
+  expect(onFailed.mock.calls).toEqual([[{ text: 'first' }, 'permission_denied']]);
+  expect(secondRun.getSentTexts()).toEqual(['first']);
 });

@@ -1,10 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { reportError } from '../reportError';
 import type { StorageArea } from '../storage/createUserStorage';
 import { createOutboxSender, type OutboxConnection } from './createOutboxSender';
-import { openOperationLog } from './openOperationLog';
+import { openOperationLog, type OutboxState } from './openOperationLog';
 import type { Operation, OperationHandler } from './Operation';
 
 /** One handler's view of the outbox. */
@@ -13,19 +12,20 @@ export interface OperationQueue<Payload extends object> {
   store: StoreApi<{ operations: Operation<Payload>[] }>;
   /** Updates `store` synchronously. Resolves once stored on the device; rejects with `storage_full`. */
   enqueueOperation: (targetId: string, payload: Payload) => Promise<void>;
-  /** Makes a failed operation pending again. Does nothing for one that is pending. */
+  /** Makes the target's failed operations pending again. */
   retryOperation: (targetId: string) => Promise<void>;
-  /** Removes a failed operation. */
+  /** Removes the target's failed operations. */
   discardOperation: (targetId: string) => Promise<void>;
 }
 
 export interface Outbox {
   /** The operations of every kind. */
-  store: StoreApi<{ operations: Operation[] }>;
-  /** A stored operation, and those after it, wait until its handler is registered. */
+  store: StoreApi<OutboxState>;
   registerHandler: <Payload extends object>(
     handler: OperationHandler<Payload>,
   ) => OperationQueue<Payload>;
+  discardUnreadableOperations: () => Promise<void>;
+  /** Sends the pending operations now, including those that wait for a retry. */
   flush: () => void;
   close: () => void;
 }
@@ -38,18 +38,8 @@ export async function openOutbox(
   const handlers = new Map<string, OperationHandler>();
   const sender = createOutboxSender(log, handlers, connection);
 
-  function saveAndFlush(operation: Operation): Promise<void> {
-    return log.saveOperation(operation).finally(sender.flush);
-  }
-
-  function unloadInvalidOperations({ kind, payloadSchema }: OperationHandler): void {
-    for (const operation of log.store.getState().operations) {
-      const error = operation.kind === kind && payloadSchema.safeParse(operation.payload).error;
-      if (error) {
-        reportError(`parsePayload(${kind}, ${operation.sequence})`, error);
-        log.unloadOperation(operation.sequence);
-      }
-    }
+  function saveAndSend(operation: Operation): Promise<void> {
+    return log.saveOperation(operation).finally(sender.sendPendingOperations);
   }
 
   function createQueue<Payload extends object>(
@@ -61,8 +51,10 @@ export async function openOutbox(
         .operations.filter(
           (operation): operation is Operation<Payload> => operation.kind === handler.kind,
         );
-    const findLatest = (targetId: string): Operation<Payload> | undefined =>
-      selectOperations().findLast((operation) => operation.targetId === targetId);
+    const listFailedOperations = (targetId: string): Operation<Payload>[] =>
+      selectOperations().filter(
+        (operation) => operation.targetId === targetId && operation.failureReason !== null,
+      );
 
     const store = createStore(() => ({ operations: selectOperations() }));
     log.store.subscribe(() => {
@@ -74,15 +66,17 @@ export async function openOutbox(
 
     return {
       store,
-      enqueueOperation: (targetId, payload) => {
-        const queued = findLatest(targetId);
+      enqueueOperation: async (targetId, rawPayload) => {
+        // Parsed now, so that no payload is stored that the next start cannot read.
+        const payload = handler.payloadSchema.parse(rawPayload);
+        const queued = selectOperations().findLast((operation) => operation.targetId === targetId);
         if (queued?.failureReason === null && !sender.isInFlight(queued)) {
           const mergedPayload = handler.mergePayloads?.(queued.payload, payload);
           if (mergedPayload) {
-            return saveAndFlush({ ...queued, payload: mergedPayload });
+            return saveAndSend({ ...queued, payload: mergedPayload });
           }
         }
-        return saveAndFlush({
+        return saveAndSend({
           sequence: log.allocateSequence(),
           kind: handler.kind,
           targetId,
@@ -93,16 +87,16 @@ export async function openOutbox(
         });
       },
       retryOperation: async (targetId) => {
-        const operation = findLatest(targetId);
-        if (operation?.failureReason) {
-          await saveAndFlush({ ...operation, rejectionCount: 0, failureReason: null });
-        }
+        await Promise.all(
+          listFailedOperations(targetId).map((operation) =>
+            saveAndSend({ ...operation, rejectionCount: 0, failureReason: null }),
+          ),
+        );
       },
       discardOperation: async (targetId) => {
-        const operation = findLatest(targetId);
-        if (operation?.failureReason) {
-          await log.removeOperation(operation.sequence);
-        }
+        await Promise.all(
+          listFailedOperations(targetId).map(({ sequence }) => log.removeOperation(sequence)),
+        );
       },
     };
   }
@@ -110,12 +104,13 @@ export async function openOutbox(
   return {
     store: log.store,
     registerHandler: (handler) => {
-      unloadInvalidOperations(handler);
+      log.parsePayloads(handler.kind, handler.payloadSchema);
       handlers.set(handler.kind, handler);
       // Deferred, so that the caller finishes its set-up before the handler first runs.
-      void Promise.resolve().then(sender.flush);
+      void Promise.resolve().then(sender.sendPendingOperations);
       return createQueue(handler);
     },
+    discardUnreadableOperations: log.discardUnreadableOperations,
     flush: sender.flush,
     close: sender.stop,
   };

@@ -16,6 +16,14 @@ const TYPE_IDENTIFIERS: Record<TextFile['mimeType'], string> = {
 };
 
 export const phoneFileService: FileService = {
+  readAssetBytes: async (asset) => {
+    const { localUri, name } = await Asset.fromModule(asset).downloadAsync();
+    if (localUri === null) {
+      throw new Error(`asset ${name} has no localUri after downloadAsync`);
+    }
+    return new File(localUri).bytes();
+  },
+
   readAssetText: async (asset) => {
     const { localUri, name } = await Asset.fromModule(asset).downloadAsync();
     if (localUri === null) {
