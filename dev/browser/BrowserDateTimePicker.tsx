@@ -1,3 +1,4 @@
+import { utc } from '@date-fns/utc';
 import { fromWallClock, toWallClock } from '@inkgrove/domain';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
@@ -42,7 +43,7 @@ export function BrowserDateTimePicker({
   }
 
   function handleChange(input: HTMLInputElement): void {
-    const wallClock = parseISO(input.value);
+    const wallClock = parseISO(input.value, { in: timeZone ? utc : undefined });
     const date =
       timeZone && isValid(wallClock) ? new Date(fromWallClock(wallClock, timeZone)) : wallClock;
     setSelectedDate(input.validity.valid && isValid(date) ? date : null);

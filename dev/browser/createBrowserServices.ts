@@ -9,6 +9,8 @@ import type { Services } from '@/services/Services';
 import { createEmulatorFirebaseClient } from '../createEmulatorFirebaseClient';
 import { DEV_CONFIG } from '../devConfig';
 import { FakePushService } from '../fakes/FakePushService';
+import { FakeReminderService } from '../fakes/FakeReminderService';
+import { browserCalendarService } from './browserCalendarService';
 import { browserConnectivityService } from './browserConnectivityService';
 import { browserCoverService } from './browserCoverService';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -27,6 +29,8 @@ export function createBrowserServices(): Services {
     covers: browserCoverService,
     location: browserLocationService,
     push: new FakePushService(createFirestorePushService(firebase)),
+    calendar: browserCalendarService,
+    reminders: new FakeReminderService(),
     Map: BrowserMap,
     DateTimePicker: BrowserDateTimePicker,
   };

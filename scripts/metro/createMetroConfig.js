@@ -7,10 +7,6 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   // Bundled data ships as assets: an imported .json file would be compiled into the bytecode.
   config.resolver.assetExts.push('inkdata', 'inktiles');
-  // Babel converts imports instead of Expo, whose getter per export makes the bytecode larger.
-  config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: false, inlineRequires: false },
-  });
 
   return withNativeWind(config, {
     input: path.join(__dirname, '../../global.css'),

@@ -1,13 +1,14 @@
-import { use, useLayoutEffect, useReducer, type ReactElement } from 'react';
+import { type ReactElement, type Ref, useLayoutEffect, useReducer } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
 
-import type { TextInputPropsWithRef } from '@/services/text/TextService';
-import { TextServiceContext } from '@/services/text/TextServiceContext';
 import { colors } from '@/theme/colors';
 
 import { mergeClassNames } from './mergeClassNames';
 import { MAX_FONT_SCALE } from './Text';
 
-export type BaseTextInputProps = TextInputPropsWithRef;
+export interface BaseTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
 
 function replaceText(_previousText: string | null, nextText: string | null): string | null {
   return nextText;
@@ -20,7 +21,6 @@ export function BaseTextInput({
   className,
   ...inputProps
 }: BaseTextInputProps): ReactElement {
-  const { TextInput } = use(TextServiceContext);
   // Inside a Portal, `value` arrives one commit after the keystroke. Rendering the typed text for
   // that commit stops TextInput from restoring the old value and moving the cursor.
   const [pendingText, setPendingText] = useReducer(replaceText, null);

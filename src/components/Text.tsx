@@ -1,7 +1,5 @@
-import { use, type ReactElement } from 'react';
-import type { TextProps as NativeTextProps } from 'react-native';
-
-import { TextServiceContext } from '@/services/text/TextServiceContext';
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { mergeClassNames } from './mergeClassNames';
 import { TEXT_COLORS, type TextColor } from './textColors';
@@ -44,8 +42,6 @@ export function Text({
   className,
   ...textProps
 }: TextProps): ReactElement {
-  const { Text: NativeText } = use(TextServiceContext);
-
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}

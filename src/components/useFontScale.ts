@@ -1,11 +1,8 @@
-import { use, useSyncExternalStore } from 'react';
-
-import { TextServiceContext } from '@/services/text/TextServiceContext';
+import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from './Text';
 
 /** Returns the factor by which `Text` multiplies its font size and line height. */
 export function useFontScale(): number {
-  const { subscribeToFontScale, getFontScale } = use(TextServiceContext);
-  return Math.min(useSyncExternalStore(subscribeToFontScale, getFontScale), MAX_FONT_SCALE);
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 }
