@@ -1,4 +1,4 @@
-import { Redirect, Stack, usePathname } from 'expo-router';
+import { router, Stack, usePathname, useSegments } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
@@ -9,25 +9,37 @@ import { STACK_SCREEN_OPTIONS } from './screenOptions';
 import { SessionErrorScreen } from './SessionErrorScreen';
 import { SessionProvider } from './SessionProvider';
 
+function WelcomeRedirect({ shouldKeepPath }: { shouldKeepPath: boolean }): null {
+  const pathname = usePathname();
+  // When a link opens over Welcome, the first render still has Welcome's pathname.
+  const isAppRoute = useSegments()[0] === '(app)';
+
+  useEffect(() => {
+    if (isAppRoute) {
+      requestedPathStore.setState({ path: shouldKeepPath ? pathname : '/' });
+      // `replace` would leave a second Welcome under the app.
+      router.dismissTo('/welcome');
+    }
+  }, [isAppRoute, pathname, shouldKeepPath]);
+
+  return null;
+}
+
 /** The one auth guard: every route below it has a session. */
 export function AppLayout(): ReactElement {
   const state = useSessionState();
-  const [initialPath] = useState(usePathname());
-
-  useEffect(() => requestedPathStore.setState({ path: initialPath }), [initialPath]);
-
-  useEffect(() => {
-    if (state.status === 'ready') {
-      requestedPathStore.setState(requestedPathStore.getInitialState());
-    }
-  }, [state.status]);
+  const [hasHadSession, setHasHadSession] = useState(false);
+  if (state.status === 'ready' && !hasHadSession) {
+    setHasHadSession(true);
+  }
 
   switch (state.status) {
     case 'restoring':
     case 'starting':
       return <View className="flex-1 bg-background" />;
     case 'signed_out':
-      return <Redirect href="/welcome" />;
+      // After a sign-out, the open screen belonged to the previous reader.
+      return <WelcomeRedirect shouldKeepPath={!hasHadSession} />;
     case 'failed':
       return <SessionErrorScreen error={state.error} />;
     case 'ready':

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useEventReminders } from '@/features/events/hooks/useEventReminders';
 import { useNotificationBanners } from '@/features/notifications/hooks/useNotificationBanners';
 import { LevelUpDialog } from '@/features/profile/components/LevelUpDialog';
 import { useStarAwardToasts } from '@/features/profile/hooks/useStarAwardToasts';
@@ -8,5 +9,6 @@ import { useStarAwardToasts } from '@/features/profile/hooks/useStarAwardToasts'
 export function SessionEffects(): ReactElement {
   useStarAwardToasts();
   useNotificationBanners();
+  useEventReminders();
   return <LevelUpDialog />;
 }

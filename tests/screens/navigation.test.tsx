@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { FlatList, ScrollView } from 'react-native';
 
 import { createTestUser } from '../support/createTestUser';
 import { renderApp } from '../support/renderApp';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 function pressActiveTab(name: string) {
   fireEvent.press(screen.getByRole('tab', { name, selected: true }));
@@ -19,7 +20,9 @@ test.each([
 
   pressActiveTab(name);
 
-  await waitUntil(() => expect(scrollSpy).toHaveBeenCalledWith({ offset: 0, animated: true }));
+  await waitUntilPasses(() =>
+    expect(scrollSpy).toHaveBeenCalledWith({ offset: 0, animated: true }),
+  );
 });
 
 test('pressing the active Profile tab scrolls it to the top', async () => {
@@ -29,7 +32,7 @@ test('pressing the active Profile tab scrolls it to the top', async () => {
 
   pressActiveTab('Profile');
 
-  await waitUntil(() => expect(scrollSpy).toHaveBeenCalledWith({ y: 0, animated: true }));
+  await waitUntilPasses(() => expect(scrollSpy).toHaveBeenCalledWith({ y: 0, animated: true }));
 });
 
 test('toasts are at the top of Welcome, clear of its buttons', async () => {
@@ -40,4 +43,18 @@ test('toasts are at the top of Welcome, clear of its buttons', async () => {
     'className',
     expect.stringContaining('justify-start'),
   );
+});
+
+test('a link that arrives while Welcome is open opens after "Continue anonymously"', async () => {
+  const app = await renderApp();
+  await screen.findByRole('button', { name: 'Continue anonymously' });
+  act(() => router.navigate('/blocked'));
+  await waitUntil(() => app.getPathname() === '/welcome');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Continue anonymously' }));
+
+  expect(await screen.findByRole('heading', { name: 'Blocked readers' })).toBeOnTheScreen();
+  act(() => router.back());
+  expect(app.getPathname()).toBe('/');
+  expect(router.canGoBack()).toBe(false);
 });
