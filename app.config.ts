@@ -4,13 +4,16 @@ const APPLICATION_ID = 'app.inkgrove';
 // The theme's `background` token. Expo evaluates this file without the app's modules.
 const BACKGROUND_COLOR = '#09090b';
 
-/** A debug build runs without maps. Every EAS profile is a release build, which needs the key. */
+/** The development build runs without maps. The other EAS profiles are release builds. */
 function readAndroidMapKey(): string | undefined {
   const mapKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
   if (mapKey) {
     return mapKey;
   }
-  if (process.env.EAS_BUILD_PLATFORM === 'android') {
+  if (
+    process.env.EAS_BUILD_PLATFORM === 'android' &&
+    process.env.EAS_BUILD_PROFILE !== 'development'
+  ) {
     throw new Error('GOOGLE_MAPS_ANDROID_API_KEY must be set for an Android release build');
   }
   return undefined;
@@ -47,6 +50,9 @@ export default function createExpoConfig(): ExpoConfig {
         'android.permission.ACCESS_FINE_LOCATION',
         'android.permission.ACCESS_BACKGROUND_LOCATION',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        // The calendar app's own editor adds a meetup.
+        'android.permission.READ_CALENDAR',
+        'android.permission.WRITE_CALENDAR',
         // The system's photo and document pickers grant access to the chosen file.
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -54,6 +60,8 @@ export default function createExpoConfig(): ExpoConfig {
     },
     plugins: [
       ['expo-router', { root: './src/app' }],
+      // An app that is built with the iOS 27 SDK crashes at launch without the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-splash-screen',
         {
@@ -80,6 +88,19 @@ export default function createExpoConfig(): ExpoConfig {
           // Never shown. expo-location links Core Motion, so App Store Connect requires the key.
           motionUsagePermission: 'Inkgrove does not read your motion or fitness activity.',
         },
+      ],
+      [
+        'expo-calendar',
+        {
+          // Asked for on iOS 16 only; later versions run the event editor without access.
+          calendarPermission: 'Inkgrove opens your calendar so that you can add a meetup to it.',
+          // Never shown. The module links EventKit's reminders, so App Store Connect requires the key.
+          remindersPermission: 'Inkgrove does not read or change your reminders.',
+        },
+      ],
+      [
+        'expo-notifications',
+        { icon: './assets/images/adaptive-icon-monochrome.png', color: '#10b981' },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
       './plugins/withReleaseMapKeyCheck',

@@ -3,7 +3,7 @@ const { getConfig } = require('expo/config');
 
 const { exp: appConfig } = getConfig(path.join(__dirname, '..'), { skipPlugins: true });
 
-// This project runs in Expo Go or a browser, so it needs none of the native build settings.
+// This project only serves JavaScript, to a browser or to the root project's development build.
 module.exports = {
   name: appConfig.name,
   slug: appConfig.slug,
