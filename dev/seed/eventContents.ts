@@ -6,6 +6,7 @@ export interface EventContent {
   slug: string;
   title: string;
   description: string;
+  directions?: string;
   host: ReaderName;
   bookTitle?: string;
   genre?: Genre;
@@ -44,8 +45,8 @@ export const EVENT_CONTENTS: EventContent[] = [
   {
     slug: 'frankenstein',
     title: 'Monsters and makers',
-    description:
-      'We talk through volumes one and two. Come even if you are behind. Look for the green bookmark on the long table.',
+    description: 'We talk through volumes one and two. Come even if you are behind.',
+    directions: 'First floor, the long table by the window. Look for the green bookmark.',
     host: 'mira',
     bookTitle: 'Frankenstein',
     place: STATE_LIBRARY,

@@ -1,4 +1,5 @@
 import {
+  createEventQueryFields,
   DAY_MS,
   type Event,
   fromWallClock,
@@ -13,6 +14,7 @@ import { addDays } from 'date-fns/addDays';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { syncEventRoom } from '../../functions/src/events/eventRoom';
 import { getCollection } from '../../functions/src/lib/documents';
 import { requireUser } from '../../functions/src/lib/users';
 import { getCatalogBook } from './catalogBooks';
@@ -43,6 +45,8 @@ function createEvent(content: EventContent, host: User, now: number): Event {
     startsAt,
     endsAt: fromWallClock(setHours(day, content.endHour), SEED_TIME_ZONE),
     timeZone: SEED_TIME_ZONE,
+    series: null,
+    nextEventId: null,
     capacity,
     attendeeCount: Math.min(capacity, participants.length),
     waitlistCount: Math.max(0, participants.length - capacity),
@@ -89,8 +93,12 @@ export async function seedEvents(now: number): Promise<void> {
     );
     const event = createEvent(content, host, now);
 
-    await writeDocuments(getCollection('events'), [event]);
+    await writeDocuments(getCollection('events'), [{ ...event, ...createEventQueryFields(event) }]);
     await seedParticipants(event, users);
+    await syncEventRoom(event.id);
+    if (content.directions !== undefined) {
+      await getCollection('eventDirections').doc(event.id).set({ text: content.directions });
+    }
     if (event.mode === 'online') {
       await getCollection('eventOnlineUrls')
         .doc(event.id)

@@ -17,7 +17,11 @@ async function createCheckIn(overrides: Partial<Event> & { attendees?: [] }) {
     ...overrides,
   });
   const request = { eventId: event.id, userId: attendee.id };
-  return { ...request, callCheckIn: () => host.callFunction('checkInAttendee', request) };
+  return {
+    ...request,
+    callCheckIn: () => host.callFunction('checkInAttendee', request),
+    callUndo: () => host.callFunction('undoCheckIn', request),
+  };
 }
 
 test.each([
@@ -48,4 +52,21 @@ test.each<[string, Parameters<typeof createCheckIn>[0], string]>([
   await expect(callCheckIn()).rejects.toMatchObject({ details: { reason } });
 
   expect(await readFields(`users/${userId}`)).toMatchObject({ stars: 0 });
+});
+
+test('undoCheckIn reverses the check-in and its stars, also after a retry', async () => {
+  const { eventId, userId, callCheckIn, callUndo } = await createCheckIn({});
+  await callCheckIn();
+
+  await callUndo();
+  await callUndo();
+
+  expect(await readFields(`attendances/${eventId}_${userId}`)).toMatchObject({ checkedIn: false });
+  expect(await readFields(`users/${userId}`)).toMatchObject({ stars: 0 });
+});
+
+test("undoCheckIn fails for another host's event", async () => {
+  const { callUndo } = await createCheckIn({ hostId: 'otherHost' });
+
+  await expect(callUndo()).rejects.toMatchObject({ details: { reason: 'not_event_host' } });
 });

@@ -7,7 +7,7 @@ import {
   toEventInput,
 } from '@inkgrove/domain';
 
-import { readFields } from '../support/admin';
+import { adminFirestore, readFields } from '../support/admin';
 import { createTestUser, type TestUser } from '../support/createTestUser';
 import { createTestEvent, listParticipantIds } from '../support/events';
 import { TEST_ONLINE_URL, TEST_PLACE } from '../support/factories';
@@ -20,7 +20,8 @@ beforeAll(async () => {
 });
 
 function callUpdateEvent(event: Event, changes: Partial<EventInput>) {
-  const input = { ...toEventInput(event, TEST_ONLINE_URL), ...changes };
+  const details = { onlineUrl: TEST_ONLINE_URL, directions: null };
+  const input = { ...toEventInput(event, details), ...changes };
   return host.callFunction('updateEvent', { eventId: event.id, input });
 }
 
@@ -35,6 +36,71 @@ test('a new time and venue notify an attendee once, also after a retry', async (
   expect(await listNotifications(attendee.id)).toMatchObject([
     { type: 'event_updated', subjectId: event.id, changedFields: ['time', 'venue'] },
   ]);
+});
+
+test('repeated edits collapse into one notice with the latest values', async () => {
+  const attendee = await createStoredUser();
+  const event = await createTestEvent({ host, attendees: [attendee] });
+  const startsAt = event.startsAt + HOUR_MS;
+
+  await callUpdateEvent(event, { startsAt });
+  await callUpdateEvent(event, { startsAt, place: { ...TEST_PLACE, name: 'SALT Galata' } });
+
+  expect(await listNotifications(attendee.id)).toMatchObject([
+    { changedFields: ['time', 'venue'], eventSummary: { startsAt, venueName: 'SALT Galata' } },
+  ]);
+});
+
+test('a notice is committed together with the edit', async () => {
+  const attendee = await createStoredUser();
+  const event = await createTestEvent({ host, attendees: [attendee] });
+
+  await callUpdateEvent(event, { endsAt: event.endsAt + HOUR_MS });
+
+  const storedEvent = await adminFirestore.doc(`events/${event.id}`).get();
+  const notice = await adminFirestore
+    .doc(`notifications/${attendee.id}_event_updated_${event.id}`)
+    .get();
+  expect(notice.updateTime).toEqual(storedEvent.updateTime);
+});
+
+test('the waitlist is told of a new time, but not of new directions', async () => {
+  const waitlistedUser = await createStoredUser();
+  const event = await createTestEvent({
+    host,
+    attendeeCount: 12,
+    waitlistedUsers: [waitlistedUser],
+  });
+
+  await callUpdateEvent(event, { endsAt: event.endsAt + HOUR_MS, directions: 'Side door' });
+
+  expect(await listNotifications(waitlistedUser.id)).toMatchObject([{ changedFields: ['time'] }]);
+});
+
+test('new directions are stored and notified', async () => {
+  const attendee = await createStoredUser();
+  const event = await createTestEvent({ host, attendees: [attendee] });
+
+  await callUpdateEvent(event, { directions: 'Side door' });
+
+  expect(await readFields(`eventDirections/${event.id}`)).toEqual({ text: 'Side door' });
+  expect(await listNotifications(attendee.id)).toMatchObject([{ changedFields: ['directions'] }]);
+});
+
+test('a postponement cancels a check-in and its stars', async () => {
+  const attendee = await createStoredUser();
+  const event = await createTestEvent({ host, attendees: [attendee], startsAt: Date.now() });
+  await host.callFunction('checkInAttendee', { eventId: event.id, userId: attendee.id });
+
+  await callUpdateEvent(event, {
+    startsAt: event.startsAt + DAY_MS,
+    endsAt: event.endsAt + DAY_MS,
+  });
+
+  expect(await readFields(`attendances/${event.id}_${attendee.id}`)).toMatchObject({
+    checkedIn: false,
+  });
+  expect(await readFields(`users/${attendee.id}`)).toMatchObject({ stars: 0 });
 });
 
 test('a new link is stored and notified', async () => {

@@ -1,4 +1,4 @@
-import { type Event, HOUR_MS, type User } from '@inkgrove/domain';
+import { createEventQueryFields, type Event, HOUR_MS, type User } from '@inkgrove/domain';
 
 import { adminFirestore, writeDocument } from './admin';
 import { buildAttendance, buildEvent, buildWaitlistEntry, TEST_ONLINE_URL } from './factories';
@@ -43,7 +43,7 @@ export async function createTestEvent({
     await writeDocument(`eventOnlineUrls/${event.id}`, { url: TEST_ONLINE_URL });
   }
   // Last, so that a job run by another test sees the event complete or not at all.
-  await writeDocument(`events/${event.id}`, event);
+  await writeDocument(`events/${event.id}`, { ...event, ...createEventQueryFields(event) });
   return event;
 }
 

@@ -6,7 +6,10 @@ import { eventInputSchema } from './eventInput';
 
 const eventRequestSchema = z.object({ eventId: documentIdSchema });
 const attendeeRequestSchema = eventRequestSchema.extend({ userId: documentIdSchema });
-const saveRequestSchema = eventRequestSchema.extend({ input: eventInputSchema });
+/** In a series, a change also applies to the later dates unless `isThisDateOnly` is set. */
+const scopedRequestSchema = eventRequestSchema.extend({ isThisDateOnly: z.boolean().optional() });
+const saveRequestSchema = scopedRequestSchema.extend({ input: eventInputSchema });
+export type SaveEventRequest = z.infer<typeof saveRequestSchema>;
 
 function createContract<Request>(
   name: string,
@@ -23,7 +26,9 @@ export const createEventContract = createContract(
   saveRequestSchema.extend({ eventId: z.string().uuid() }),
 );
 export const updateEventContract = createContract('updateEvent', saveRequestSchema);
-export const cancelEventContract = createContract('cancelEvent', eventRequestSchema);
+export const cancelEventContract = createContract('cancelEvent', scopedRequestSchema);
+/** Ends a started event before its `endsAt`. */
+export const endEventContract = createContract('endEvent', eventRequestSchema);
 
 /** At capacity, this adds the caller to the waitlist if `allowWaitlist` is set, or else fails. */
 export const joinEventContract = createContract(
@@ -34,4 +39,5 @@ export const joinEventContract = createContract(
 export const leaveEventContract = createContract('leaveEvent', eventRequestSchema);
 
 export const checkInAttendeeContract = createContract('checkInAttendee', attendeeRequestSchema);
+export const undoCheckInContract = createContract('undoCheckIn', attendeeRequestSchema);
 export const removeAttendeeContract = createContract('removeAttendee', attendeeRequestSchema);

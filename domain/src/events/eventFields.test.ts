@@ -20,6 +20,7 @@ test.each([
   ['a new title and capacity', inPersonInput, { title: 'Another title', capacity: 30 }, []],
   ['a new end', inPersonInput, { endsAt: inPersonInput.endsAt + 1 }, ['time']],
   ['a moved pin', inPersonInput, { place: { ...TEST_PLACE, lat: 41.02 } }, ['venue']],
+  ['new directions', inPersonInput, { directions: 'Side door' }, ['directions']],
   ['a new link', onlineInput, { onlineUrl: 'https://meet.example.com/new' }, ['link']],
   ['a change from online to in person', onlineInput, { mode: 'in_person' as const }, ['venue']],
 ])('listNotifiableChanges for %s', (_, before, changes, expectedFields) => {

@@ -1,14 +1,21 @@
 import { isPublicVenue, type MeetingPlace } from '../geo';
 import type { Notification } from '../notifications';
-import type { Event } from './event';
+import type { AttendeeDetails, Event } from './event';
 import { type EventInput, getEventTimeZone } from './eventInput';
 import { getGeohashCell } from './geohashCells';
 
 type VenueFields = Pick<
   Event,
-  'venueName' | 'venueType' | 'venueArea' | 'venueLat' | 'venueLng' | 'geohash'
+  | 'venueName'
+  | 'venueType'
+  | 'venueArea'
+  | 'venueLat'
+  | 'venueLng'
+  | 'isVenueApproximate'
+  | 'geohash'
 >;
-type EditableEventFields = Omit<EventInput, 'place' | 'onlineUrl'> & VenueFields;
+type EditableEventFields = Omit<EventInput, 'place' | 'onlineUrl' | 'directions' | 'recurrence'> &
+  VenueFields;
 
 export function countFreeSeats(event: Pick<Event, 'capacity' | 'attendeeCount'>): number {
   return Math.max(0, event.capacity - event.attendeeCount);
@@ -21,11 +28,12 @@ export function toVenueFields(place: MeetingPlace | null): VenueFields {
     venueArea: place?.area ?? null,
     venueLat: place?.lat ?? null,
     venueLng: place?.lng ?? null,
+    isVenueApproximate: place?.isApproximate ?? false,
     geohash: place === null ? null : getGeohashCell(place),
   };
 }
 
-/** Returns the fields of `events/{id}` that a host sets. They never include the online link. */
+/** Returns the fields of `events/{id}` that a host sets. They never include the attendee details. */
 export function toEditableEventFields(input: EventInput): EditableEventFields {
   const { title, description, bookId, genre, mode, startsAt, endsAt, capacity } = input;
   return {
@@ -48,18 +56,31 @@ export function getEventPlace(event: Event): MeetingPlace | null {
   if (name === null || type === null || lat === null || lng === null) {
     return null;
   }
-  const venue = { name, type, lat, lng, timeZone, area: event.venueArea ?? '' };
+  const isApproximate = event.isVenueApproximate ?? type === 'other';
+  const venue = { name, type, lat, lng, timeZone, isApproximate, area: event.venueArea ?? '' };
   return isPublicVenue(venue) ? venue : null;
 }
 
-export function toEventInput(event: Event, onlineUrl: string | null): EventInput {
+export function toEventInput(event: Event, details: AttendeeDetails): EventInput {
   const { title, description, bookId, genre, mode, startsAt, endsAt, timeZone, capacity } = event;
   const sharedFields = { title, description, bookId, genre, mode, startsAt, endsAt, timeZone };
-  return { ...sharedFields, capacity, place: getEventPlace(event), onlineUrl: onlineUrl ?? '' };
+  return {
+    ...sharedFields,
+    capacity,
+    place: getEventPlace(event),
+    onlineUrl: details.onlineUrl ?? '',
+    directions: details.directions ?? '',
+    recurrence: event.series?.recurrence ?? null,
+  };
 }
 
 function isSamePlace(first: MeetingPlace | null, second: MeetingPlace | null): boolean {
-  return first?.name === second?.name && first?.lat === second?.lat && first?.lng === second?.lng;
+  return (
+    first?.name === second?.name &&
+    first?.lat === second?.lat &&
+    first?.lng === second?.lng &&
+    Boolean(first?.isApproximate) === Boolean(second?.isApproximate)
+  );
 }
 
 /** Lists the changes that attendees are notified of. */
@@ -77,6 +98,9 @@ export function listNotifiableChanges(
   }
   if (isOnline && before.onlineUrl !== after.onlineUrl) {
     changedFields.push('link');
+  }
+  if (before.directions !== after.directions) {
+    changedFields.push('directions');
   }
   return changedFields;
 }

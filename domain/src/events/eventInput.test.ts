@@ -28,6 +28,8 @@ test.each([
   ['a title of 81 characters', { title: 'a'.repeat(81) }, 'title'],
   ['a title with a line break', { title: 'Dune\nnight' }, 'title'],
   ['a description of 2001 characters', { description: 'a'.repeat(2001) }, 'description'],
+  ['a title of invisible characters', { title: '\u200b'.repeat(5) }, 'title'],
+  ['directions of 501 characters', { directions: 'a'.repeat(501) }, 'directions'],
   ['capacity 1', { capacity: 1 }, 'capacity'],
   ['capacity 201', { capacity: 201 }, 'capacity'],
   ['a fractional capacity', { capacity: 2.5 }, 'capacity'],
@@ -42,20 +44,30 @@ test.each([
 
 test.each([
   '',
-  'meet.example.com',
+  'not a link',
   'http://meet.example.com',
   'zoommtg://meet.example.com',
   'https://',
   'https://meet.example.com@other.example.org',
-  'https://meet.example.com/a b',
+  'https://meet.example.com/\u202egro.elpmaxe',
 ])('eventInputSchema rejects the online link "%s"', (onlineUrl) => {
   expect(listInvalidFields({ mode: 'online', onlineUrl })).toEqual(['onlineUrl']);
 });
 
 test('eventInputSchema reports every invalid field at once', () => {
   expect(listInvalidFields({ title: '', capacity: 0, place: null })).toEqual([
-    'title',
     'capacity',
+    'title',
     'place',
   ]);
+});
+
+test.each([
+  ['meet.google.com/abc-defg-hij', 'https://meet.google.com/abc-defg-hij', ''],
+  ['https://zoom.us/j/123 Passcode: 99', 'https://zoom.us/j/123', 'Passcode: 99'],
+  ['Join here:\nhttps://zoom.us/j/123', 'https://zoom.us/j/123', 'Join here:'],
+])('the pasted text "%s" gives a link and directions', (pastedText, onlineUrl, directions) => {
+  const input = buildEventInput({ mode: 'online', onlineUrl: pastedText });
+
+  expect(eventInputSchema.parse(input)).toMatchObject({ onlineUrl, directions });
 });

@@ -3,22 +3,22 @@ import { z } from 'zod';
 import { genreSchema } from '../books/genres';
 import { DAY_MS } from '../durations';
 import { meetingPlaceSchema, timeZoneSchema } from '../geo';
+import { cleanLine, cleanText } from '../moderation/cleanText';
 import { documentIdSchema } from '../schemas';
-import { EVENT_MODES } from './event';
+import { EVENT_MODES, RECURRENCES } from './event';
+import { findOnlineUrlError, parseOnlineLink } from './onlineLink';
 
 const MIN_EVENT_TITLE_LENGTH = 5;
 export const MAX_EVENT_TITLE_LENGTH = 80;
 export const MAX_EVENT_DESCRIPTION_LENGTH = 2000;
+export const MAX_EVENT_DIRECTIONS_LENGTH = 500;
 export const MIN_EVENT_CAPACITY = 2;
 export const MAX_EVENT_CAPACITY = 200;
 export const MAX_EVENTS_PER_DAY = 10;
 
-const MAX_ONLINE_URL_LENGTH = 1000;
 const MAX_DURATION_DAYS = 31;
 const MAX_YEAR = 2099;
-// The host part excludes "@" and "\", with which a link can appear to lead to another site.
-const HTTPS_URL_PATTERN = /^https:\/\/[^\s/?#@\\.]+(\.[^\s/?#@\\.]+)+([/?#]\S*)?$/i;
-const CAPACITY_MESSAGE = `Choose between ${MIN_EVENT_CAPACITY} and ${MAX_EVENT_CAPACITY} seats`;
+const CAPACITY_MESSAGE = `Enter a whole number from ${MIN_EVENT_CAPACITY} to ${MAX_EVENT_CAPACITY}`;
 
 const timeSchema = z
   .number()
@@ -26,11 +26,10 @@ const timeSchema = z
   .nonnegative()
   .lt(Date.UTC(MAX_YEAR + 1, 0), `Choose a date in ${MAX_YEAR} or earlier`);
 
-const fieldsSchema = z.object({
+export const eventInputFieldsSchema = z.object({
   title: z
     .string()
     .trim()
-    .min(MIN_EVENT_TITLE_LENGTH, `Use at least ${MIN_EVENT_TITLE_LENGTH} characters`)
     .max(MAX_EVENT_TITLE_LENGTH, `Use at most ${MAX_EVENT_TITLE_LENGTH} characters`)
     .regex(/^.*$/, 'Keep the title on one line'),
   description: z
@@ -44,27 +43,23 @@ const fieldsSchema = z.object({
   place: meetingPlaceSchema.nullable(),
   /** Ignored when `mode` is in_person. */
   onlineUrl: z.string().trim(),
+  /** "How to find us", which only attendees read. */
+  directions: z.string(),
   startsAt: timeSchema,
   endsAt: timeSchema,
   /** The host's time zone. An in-person event stores its venue's instead. */
   timeZone: timeZoneSchema,
+  recurrence: z.enum(RECURRENCES).nullable(),
   capacity: z
     .number()
     .int(CAPACITY_MESSAGE)
     .min(MIN_EVENT_CAPACITY, CAPACITY_MESSAGE)
     .max(MAX_EVENT_CAPACITY, CAPACITY_MESSAGE),
 });
-export type EventInput = z.infer<typeof fieldsSchema>;
+export type EventInput = z.infer<typeof eventInputFieldsSchema>;
 
 export function getEventTimeZone(input: Pick<EventInput, 'mode' | 'place' | 'timeZone'>): string {
   return input.mode === 'in_person' && input.place !== null ? input.place.timeZone : input.timeZone;
-}
-
-function findOnlineUrlError(onlineUrl: string): string | null {
-  if (onlineUrl.length > MAX_ONLINE_URL_LENGTH) {
-    return `Use at most ${MAX_ONLINE_URL_LENGTH} characters`;
-  }
-  return HTTPS_URL_PATTERN.test(onlineUrl) ? null : 'Enter a link that starts with https://';
 }
 
 function findEndError({ startsAt, endsAt }: EventInput): string | null {
@@ -75,11 +70,30 @@ function findEndError({ startsAt, endsAt }: EventInput): string | null {
   return isTooLong ? `A meetup can last at most ${MAX_DURATION_DAYS} days` : null;
 }
 
-/** What a host submits. The form and the callables both validate with this schema. */
-export const eventInputSchema = fieldsSchema.superRefine((input, context) => {
+/** Cleans the texts, and moves what was pasted with the link, such as a passcode, to the directions. */
+function normalizeInput(input: EventInput): EventInput {
+  const { url, remainder } = parseOnlineLink(input.mode === 'online' ? input.onlineUrl : '');
+  return {
+    ...input,
+    title: cleanLine(input.title),
+    description: cleanText(input.description),
+    onlineUrl: url,
+    directions: cleanText(`${input.directions}\n${remainder}`),
+  };
+}
+
+function addFieldIssues(input: EventInput, context: z.RefinementCtx): void {
   const errorsByField = {
+    title:
+      input.title.length < MIN_EVENT_TITLE_LENGTH
+        ? `Use at least ${MIN_EVENT_TITLE_LENGTH} characters`
+        : null,
     place: input.mode === 'in_person' && input.place === null ? 'Pick a public place' : null,
     onlineUrl: input.mode === 'online' ? findOnlineUrlError(input.onlineUrl) : null,
+    directions:
+      input.directions.length > MAX_EVENT_DIRECTIONS_LENGTH
+        ? `Use at most ${MAX_EVENT_DIRECTIONS_LENGTH} characters`
+        : null,
     endsAt: findEndError(input),
   };
   for (const [field, message] of Object.entries(errorsByField)) {
@@ -87,4 +101,12 @@ export const eventInputSchema = fieldsSchema.superRefine((input, context) => {
       context.addIssue({ code: 'custom', path: [field], message });
     }
   }
-});
+}
+
+/** Validates as `eventInputSchema` does. Without a transform, it reports every field's error at once. */
+export const eventFormSchema = eventInputFieldsSchema.superRefine((input, context) =>
+  addFieldIssues(normalizeInput(input), context),
+);
+
+/** What a host submits. */
+export const eventInputSchema = eventFormSchema.transform(normalizeInput);

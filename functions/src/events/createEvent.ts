@@ -1,12 +1,18 @@
 import { createEventContract, DAY_MS, MAX_EVENTS_PER_DAY } from '@inkgrove/domain';
-import { FieldValue } from 'firebase-admin/firestore';
 
+import { publishBook } from '../books/publishBook';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { type RateLimit, requireWithinRateLimit } from '../lib/rateLimits';
 import { applyEventUpdate } from './applyEventUpdate';
-import { getEventReference } from './eventDocuments';
-import { createEventFields, requireEligibleHost, writeOnlineUrl } from './eventWrites';
+import { findEvent } from './eventDocuments';
+import { startSeries } from './eventSeries';
+import {
+  buildNewEvent,
+  requireEligibleHost,
+  requireValidInput,
+  writeNewEvent,
+} from './eventWrites';
 
 const NEW_EVENT_RATE_LIMIT: RateLimit = {
   name: 'createEvent',
@@ -16,31 +22,26 @@ const NEW_EVENT_RATE_LIMIT: RateLimit = {
 };
 
 export const createEvent = createCallable(createEventContract, async ({ eventId, input }, uid) => {
-  const reference = getEventReference(eventId);
-  const isCreated = await firestore.runTransaction(async (transaction) => {
+  // The host may have edited the form between a lost response and this retry.
+  if ((await findEvent(eventId)) !== null) {
+    await applyEventUpdate({ eventId, input }, uid);
+    return {};
+  }
+  // Checked before the book is published, which cannot be part of the transaction.
+  await requireEligibleHost(uid);
+  requireValidInput(input, null);
+  const book = input.bookId === null ? null : await publishBook(uid, input.bookId);
+
+  await firestore.runTransaction(async (transaction) => {
     const host = await requireEligibleHost(uid, transaction);
-    if ((await transaction.get(reference)).exists) {
-      return false;
+    if ((await findEvent(eventId, transaction)) !== null) {
+      return;
     }
-    const fields = await createEventFields(input, host, null);
     const counter = await requireWithinRateLimit(transaction, NEW_EVENT_RATE_LIMIT, uid);
 
     counter.increment();
-    transaction.create(reference, {
-      ...fields,
-      attendeeCount: 0,
-      waitlistCount: 0,
-      status: 'scheduled',
-      hidden: false,
-      createdAt: FieldValue.serverTimestamp(),
-    });
-    writeOnlineUrl(transaction, eventId, input);
-    return true;
+    const series = startSeries(transaction, uid, input);
+    writeNewEvent(transaction, { ...buildNewEvent(eventId, input, host, book), series }, input);
   });
-
-  // The host may have edited the form between a lost response and this retry.
-  if (!isCreated) {
-    await applyEventUpdate(eventId, input, uid);
-  }
   return {};
 });

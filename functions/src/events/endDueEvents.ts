@@ -5,6 +5,7 @@ import { firestore } from '../lib/admin';
 import { iteratePages } from '../lib/batches';
 import { getCollection } from '../lib/documents';
 import { findEvent } from './eventDocuments';
+import { deleteEventRoom, queryEventsWithExpiredRoom } from './eventRoom';
 import { finalizeEvent, queryPendingFinalizations, setFinalStatus } from './finalizeEvent';
 
 function markEventEnded(eventId: string, now: number): Promise<void> {
@@ -33,11 +34,12 @@ async function processEvents(
   }
 }
 
-/** Ends the events whose `endsAt` has passed. Safe to repeat and to run concurrently. */
+/** Ends the events whose `endsAt` has passed, and deletes expired rooms. Safe to repeat and to run concurrently. */
 export async function endDueEvents(now: number): Promise<void> {
   const dueEvents = getCollection('events')
     .where('status', '==', 'scheduled')
     .where('endsAt', '<=', Timestamp.fromMillis(now));
   await processEvents(dueEvents, (eventId) => markEventEnded(eventId, now));
-  await processEvents(queryPendingFinalizations(), finalizeEvent);
+  await processEvents(queryPendingFinalizations(), (eventId) => finalizeEvent(eventId, now));
+  await processEvents(queryEventsWithExpiredRoom(now), deleteEventRoom);
 }

@@ -1,8 +1,15 @@
-import { type Event, eventSchema, getAttendanceId, getEventPhase } from '@inkgrove/domain';
+import {
+  type Event,
+  eventSchema,
+  getAttendanceId,
+  getEventPhase,
+  type WaitlistEntry,
+  waitlistEntrySchema,
+} from '@inkgrove/domain';
 import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 
 import { createError } from '../lib/createError';
-import { getCollection, readDocument } from '../lib/documents';
+import { getCollection, readDocument, readDocuments } from '../lib/documents';
 
 /** The collections with one document per event and user. */
 type ParticipantCollectionId = 'attendances' | 'waitlistEntries' | 'eventRemovals';
@@ -21,6 +28,15 @@ export function getParticipantReference(
 
 export function queryParticipants(collectionId: ParticipantCollectionId, eventId: string): Query {
   return getCollection(collectionId).where('eventId', '==', eventId);
+}
+
+/** Returns the fields that attendances and waitlist entries share. */
+export function readParticipants(
+  transaction: Transaction,
+  collectionId: 'attendances' | 'waitlistEntries',
+  eventId: string,
+): Promise<WaitlistEntry[]> {
+  return readDocuments(queryParticipants(collectionId, eventId), waitlistEntrySchema, transaction);
 }
 
 export function findEvent(eventId: string, transaction?: Transaction): Promise<Event | null> {

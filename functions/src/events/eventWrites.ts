@@ -1,66 +1,109 @@
 import {
+  type AttendeeDetails,
   type Book,
+  createEventQueryFields,
   type Event,
+  eventDirectionsSchema,
   type EventInput,
+  eventOnlineUrlSchema,
   findEventViolations,
+  getEventTimeZone,
   isKnownTimeZone,
   toEditableEventFields,
   type User,
 } from '@inkgrove/domain';
 import { type DocumentData, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
-import { requireBook } from '../books/requireBook';
 import { createError } from '../lib/createError';
-import { getCollection } from '../lib/documents';
+import { getCollection, readDocument } from '../lib/documents';
 import { requireLinkedAccount, requireNotSuspended, requireUser } from '../lib/users';
+import { getEventReference } from './eventDocuments';
+import { createEventRoom } from './eventRoom';
 
-export async function requireEligibleHost(uid: string, transaction: Transaction): Promise<User> {
+export async function requireEligibleHost(uid: string, transaction?: Transaction): Promise<User> {
   const user = await requireUser(uid, transaction);
   requireLinkedAccount(user);
   requireNotSuspended(user);
   return user;
 }
 
-async function resolveBook(bookId: string | null, storedEvent: Event | null): Promise<Book | null> {
-  if (bookId === null) {
-    return null;
-  }
-  // An unchanged book is kept, so that an event stays editable after its custom book is deleted.
-  return bookId === storedEvent?.bookId ? storedEvent.book : requireBook(bookId);
-}
-
-/** Validates `input` and returns the fields to store. `storedEvent` is null for a new event. */
-export async function createEventFields(
-  input: EventInput,
-  host: User,
-  storedEvent: Event | null,
-): Promise<DocumentData> {
+/** `storedEvent` is null for a new event. */
+export function requireValidInput(input: EventInput, storedEvent: Event | null): void {
   const [violation] = findEventViolations(input, storedEvent, Date.now());
   if (violation !== undefined) {
     const { field, reason } = violation;
     throw createError('invalid-argument', reason, `input.${field} violates ${reason}`);
   }
-  const fields = toEditableEventFields(input);
-  if (!isKnownTimeZone(fields.timeZone)) {
-    const message = `timeZone must be an IANA name, got "${fields.timeZone}"`;
+  const timeZone = getEventTimeZone(input);
+  if (!isKnownTimeZone(timeZone)) {
+    const message = `timeZone must be an IANA name, got "${timeZone}"`;
     throw createError('invalid-argument', 'invalid_request', message);
   }
+}
+
+/** Returns an event that nobody has joined. `book` takes the place of `input.bookId`. */
+export function buildNewEvent(id: string, input: EventInput, host: User, book: Book | null): Event {
   return {
-    ...fields,
-    startsAt: Timestamp.fromMillis(input.startsAt),
-    endsAt: Timestamp.fromMillis(input.endsAt),
-    book: await resolveBook(input.bookId, storedEvent),
+    ...toEditableEventFields(input),
+    id,
+    bookId: book?.id ?? null,
+    book,
     hostId: host.id,
     hostHandle: host.handle,
     hostLevel: host.level,
+    series: null,
+    nextEventId: null,
+    attendeeCount: 0,
+    waitlistCount: 0,
+    status: 'scheduled',
+    hidden: false,
+    createdAt: Date.now(),
   };
 }
 
-export function writeOnlineUrl(transaction: Transaction, eventId: string, input: EventInput): void {
-  const reference = getCollection('eventOnlineUrls').doc(eventId);
-  if (input.mode === 'online') {
-    transaction.set(reference, { url: input.onlineUrl });
+export function toStoredEvent(event: Event): DocumentData {
+  const { id, startsAt, endsAt, createdAt, ...fields } = event;
+  return {
+    ...fields,
+    ...createEventQueryFields(event),
+    startsAt: Timestamp.fromMillis(startsAt),
+    endsAt: Timestamp.fromMillis(endsAt),
+    createdAt: Timestamp.fromMillis(createdAt),
+  };
+}
+
+export async function readAttendeeDetails(
+  eventId: string,
+  transaction?: Transaction,
+): Promise<AttendeeDetails> {
+  const urlReference = getCollection('eventOnlineUrls').doc(eventId);
+  const directionsReference = getCollection('eventDirections').doc(eventId);
+  const link = await readDocument(urlReference, eventOnlineUrlSchema, transaction);
+  const directions = await readDocument(directionsReference, eventDirectionsSchema, transaction);
+  return { onlineUrl: link?.url ?? null, directions: directions?.text ?? null };
+}
+
+export function writeAttendeeDetails(
+  transaction: Transaction,
+  eventId: string,
+  { mode, onlineUrl, directions }: EventInput,
+): void {
+  const urlReference = getCollection('eventOnlineUrls').doc(eventId);
+  if (mode === 'online') {
+    transaction.set(urlReference, { url: onlineUrl });
   } else {
-    transaction.delete(reference);
+    transaction.delete(urlReference);
   }
+  const directionsReference = getCollection('eventDirections').doc(eventId);
+  if (directions === '') {
+    transaction.delete(directionsReference);
+  } else {
+    transaction.set(directionsReference, { text: directions });
+  }
+}
+
+export function writeNewEvent(transaction: Transaction, event: Event, input: EventInput): void {
+  transaction.create(getEventReference(event.id), toStoredEvent(event));
+  writeAttendeeDetails(transaction, event.id, input);
+  createEventRoom(transaction, event);
 }

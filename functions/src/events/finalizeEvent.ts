@@ -1,11 +1,12 @@
-import { type Event, waitlistEntrySchema } from '@inkgrove/domain';
+import type { Event } from '@inkgrove/domain';
 import { FieldValue, type Query, type Transaction } from 'firebase-admin/firestore';
 
 import { deleteDocuments } from '../lib/batches';
-import { getCollection, readDocuments } from '../lib/documents';
+import { getCollection } from '../lib/documents';
 import { awardStars } from '../stars/awardStars';
 import { findEvent, getEventReference, queryParticipants } from './eventDocuments';
-import { notifyParticipants } from './participants';
+import { createRoomExpiryFields } from './eventRoom';
+import { continueSeries } from './eventSeries';
 
 const MIN_ATTENDEE_COUNT_FOR_HOST_BONUS = 2;
 
@@ -28,26 +29,22 @@ async function awardHostBonus({ id, hostId, title, hidden, attendeeCount }: Even
   }
 }
 
-async function notifyOfCancellation(event: Event): Promise<void> {
-  for (const collectionId of ['attendances', 'waitlistEntries'] as const) {
-    const participants = await readDocuments(
-      queryParticipants(collectionId, event.id),
-      waitlistEntrySchema,
-    );
-    await notifyParticipants(event, participants, { type: 'event_cancelled' });
-  }
-}
-
 /** Applies the effects of an ended or cancelled status. Safe to repeat and to run concurrently. */
-export async function finalizeEvent(eventId: string): Promise<void> {
+export async function finalizeEvent(eventId: string, now: number): Promise<void> {
   const event = await findEvent(eventId);
   if (event === null || event.status === 'scheduled') {
     return;
   }
-  await (event.status === 'ended' ? awardHostBonus(event) : notifyOfCancellation(event));
+  if (event.status === 'ended') {
+    await awardHostBonus(event);
+  }
+  if (event.series !== null) {
+    await continueSeries(eventId, now);
+  }
   await deleteDocuments(queryParticipants('waitlistEntries', eventId));
   await deleteDocuments(queryParticipants('eventRemovals', eventId));
   await getEventReference(eventId).update({
+    ...createRoomExpiryFields(now),
     waitlistCount: 0,
     isFinalizationPending: FieldValue.delete(),
   });

@@ -1,7 +1,8 @@
 export { cancelEvent } from './cancelEvent';
-export { checkInAttendee } from './checkInAttendee';
+export { checkInAttendee, undoCheckIn } from './checkIn';
 export { createEvent } from './createEvent';
-export { endEventsOnSchedule } from './endEventsOnSchedule';
+export { endEvent } from './endEvent';
+export { endEventsOnSchedule, mailEventNoticesOnSchedule } from './eventSchedules';
 export { joinEvent } from './joinEvent';
 export { leaveEvent } from './leaveEvent';
 export { removeAttendee } from './removeAttendee';

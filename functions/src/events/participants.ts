@@ -1,4 +1,4 @@
-import type { Event } from '@inkgrove/domain';
+import { type Event, getEventRoomId, type WaitlistEntry } from '@inkgrove/domain';
 import {
   type DocumentData,
   FieldValue,
@@ -7,7 +7,8 @@ import {
 } from 'firebase-admin/firestore';
 
 import { hasBlocked } from '../lib/blocks';
-import { createNotification, type NotificationInput } from '../notifications/createNotification';
+import { addPrivateRoomMember } from '../rooms/privateRooms';
+import { getParticipantReference } from './eventDocuments';
 
 /** Returns the fields that a waitlist entry and an attendance share. */
 export function createParticipantFields(
@@ -25,6 +26,21 @@ export function createParticipantFields(
   };
 }
 
+/** Gives the user a seat, and with it the event's room. The caller updates `attendeeCount`. */
+export function createAttendance(
+  transaction: Transaction,
+  event: Event,
+  { userId, handle }: Pick<WaitlistEntry, 'userId' | 'handle'>,
+): void {
+  transaction.create(getParticipantReference('attendances', event.id, userId), {
+    ...createParticipantFields(event, userId, handle),
+    checkedIn: false,
+  });
+  if (!event.hidden) {
+    addPrivateRoomMember(transaction, getEventRoomId(event.id), userId);
+  }
+}
+
 /** False when the host is deleted, or when either user has blocked the other. */
 export async function canAttend(
   { hostId }: Event,
@@ -38,13 +54,18 @@ export async function canAttend(
   );
 }
 
-export async function notifyParticipants(
+/** Updates each participant's copy of `event.endsAt`. */
+export function writeParticipantEndTimes(
+  transaction: Transaction,
   event: Event,
-  participants: { userId: string }[],
-  fields: Pick<NotificationInput, 'type' | 'sourceId' | 'changedFields'>,
-): Promise<void> {
-  const subject = { subjectId: event.id, subjectTitle: event.title, actorId: event.hostId };
-  await Promise.all(
-    participants.map(({ userId }) => createNotification({ userId, ...subject, ...fields })),
-  );
+  attendances: WaitlistEntry[],
+  waitlist: WaitlistEntry[],
+): void {
+  const fields = { eventEndsAt: Timestamp.fromMillis(event.endsAt) };
+  for (const { userId } of attendances) {
+    transaction.update(getParticipantReference('attendances', event.id, userId), fields);
+  }
+  for (const { userId } of waitlist) {
+    transaction.update(getParticipantReference('waitlistEntries', event.id, userId), fields);
+  }
 }

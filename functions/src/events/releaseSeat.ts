@@ -1,16 +1,17 @@
-import type { Event, WaitlistEntry } from '@inkgrove/domain';
+import { type Event, getEventRoomId } from '@inkgrove/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../lib/admin';
+import { removePrivateRoomMember } from '../rooms/privateRooms';
 import { findEvent, getEventReference, getParticipantReference } from './eventDocuments';
-import { applyPromotions, notifyPromotedUsers, planPromotions } from './waitlist';
+import { applyPromotions, planPromotions } from './waitlist';
 
-/** Returns the entries promoted into the freed seat, or null when the user had no seat or entry. */
+/** Fills a freed seat from the waitlist. Returns false when the user had no seat or entry. */
 export async function deleteParticipant(
   transaction: Transaction,
   event: Event,
   userId: string,
-): Promise<WaitlistEntry[] | null> {
+): Promise<boolean> {
   const attendance = await transaction.get(
     getParticipantReference('attendances', event.id, userId),
   );
@@ -18,34 +19,31 @@ export async function deleteParticipant(
     const updatedEvent = { ...event, attendeeCount: Math.max(0, event.attendeeCount - 1) };
     const plan = await planPromotions(transaction, updatedEvent);
     transaction.delete(attendance.ref);
+    removePrivateRoomMember(transaction, getEventRoomId(event.id), userId);
     applyPromotions(transaction, updatedEvent, plan);
-    return plan.promotedEntries;
+    return true;
   }
 
   const entry = await transaction.get(getParticipantReference('waitlistEntries', event.id, userId));
   if (!entry.exists) {
-    return null;
+    return false;
   }
   transaction.delete(entry.ref);
   transaction.update(getEventReference(event.id), {
     waitlistCount: Math.max(0, event.waitlistCount - 1),
   });
-  return [];
+  return true;
 }
 
 /**
  * Deletes the user's attendance or waitlist entry without notifying them, corrects the counts and,
  * while the event is open, promotes from the waitlist. Safe to repeat.
  */
-export async function releaseSeat(eventId: string, userId: string): Promise<void> {
-  const { event, promotedEntries } = await firestore.runTransaction(async (transaction) => {
-    const storedEvent = await findEvent(eventId, transaction);
-    return {
-      event: storedEvent,
-      promotedEntries: storedEvent && (await deleteParticipant(transaction, storedEvent, userId)),
-    };
+export function releaseSeat(eventId: string, userId: string): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const event = await findEvent(eventId, transaction);
+    if (event !== null) {
+      await deleteParticipant(transaction, event, userId);
+    }
   });
-  if (event !== null && promotedEntries !== null) {
-    await notifyPromotedUsers(event, promotedEntries);
-  }
 }

@@ -11,7 +11,7 @@ import {
   requireEvent,
   requireOpen,
 } from './eventDocuments';
-import { canAttend, createParticipantFields } from './participants';
+import { canAttend, createAttendance, createParticipantFields } from './participants';
 
 // Joins of one event contend for its document; the SDK's default is 5 attempts.
 const MAX_ATTEMPT_COUNT = 10;
@@ -73,14 +73,13 @@ export function reserveSeat(request: SeatRequest): Promise<void> {
         return;
       }
 
-      const fields = createParticipantFields(event, userId, user.handle);
       if (countFreeSeats(event) > 0) {
-        transaction.create(attendanceReference, { ...fields, checkedIn: false });
+        createAttendance(transaction, event, { userId, handle: user.handle });
         transaction.update(getEventReference(eventId), { attendeeCount: event.attendeeCount + 1 });
         return;
       }
       requireWaitlistSpace(event, request);
-      transaction.create(entryReference, fields);
+      transaction.create(entryReference, createParticipantFields(event, userId, user.handle));
       transaction.update(getEventReference(eventId), { waitlistCount: event.waitlistCount + 1 });
     },
     { maxAttempts: MAX_ATTEMPT_COUNT },

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   countFreeSeats,
   type Event,
@@ -13,7 +11,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { readDocuments } from '../lib/documents';
 import { findUser } from '../lib/users';
 import { getEventReference, getParticipantReference, queryParticipants } from './eventDocuments';
-import { canAttend, createParticipantFields, notifyParticipants } from './participants';
+import { writeNotices } from './eventNotices';
+import { canAttend, createAttendance } from './participants';
 
 interface PromotionPlan {
   promotedEntries: WaitlistEntry[];
@@ -50,7 +49,7 @@ export async function planPromotions(
   return plan;
 }
 
-/** Writes the plan and both counts of `event`. */
+/** Writes the plan, its notices and both counts of `event`. */
 export function applyPromotions(
   transaction: Transaction,
   event: Event,
@@ -59,20 +58,10 @@ export function applyPromotions(
   for (const { userId } of dequeuedEntries) {
     transaction.delete(getParticipantReference('waitlistEntries', event.id, userId));
   }
-  for (const { userId, handle } of promotedEntries) {
-    transaction.create(getParticipantReference('attendances', event.id, userId), {
-      ...createParticipantFields(event, userId, handle),
-      checkedIn: false,
-    });
-  }
+  promotedEntries.forEach((entry) => createAttendance(transaction, event, entry));
+  writeNotices(transaction, event, 'event_waitlist_promoted', promotedEntries);
   transaction.update(getEventReference(event.id), {
     attendeeCount: event.attendeeCount + promotedEntries.length,
     waitlistCount: event.waitlistCount - dequeuedEntries.length,
   });
-}
-
-export function notifyPromotedUsers(event: Event, promotedEntries: WaitlistEntry[]): Promise<void> {
-  // A user who leaves and queues again can be promoted a second time.
-  const fields = { type: 'event_waitlist_promoted', sourceId: randomUUID() } as const;
-  return notifyParticipants(event, promotedEntries, fields);
 }

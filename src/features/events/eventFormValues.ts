@@ -1,4 +1,5 @@
 import {
+  type AttendeeDetails,
   calculateNextOccurrence,
   type Event,
   type EventInput,
@@ -24,6 +25,8 @@ export function createBlankValues(bookId: string | null, now: number): EventInpu
     mode: 'in_person',
     place: null,
     onlineUrl: '',
+    directions: '',
+    recurrence: null,
     startsAt,
     endsAt: startsAt + DEFAULT_DURATION_MS,
     timeZone: getDeviceTimeZone(),
@@ -32,10 +35,10 @@ export function createBlankValues(bookId: string | null, now: number): EventInpu
 }
 
 /** The form shows an online event in the device's time zone, as every other screen does. */
-export function createEditValues(event: Event, onlineUrl: string | null): EventInput {
-  return { ...toEventInput(event, onlineUrl), timeZone: getDeviceTimeZone() };
+export function createEditValues(event: Event, details: AttendeeDetails): EventInput {
+  return { ...toEventInput(event, details), timeZone: getDeviceTimeZone() };
 }
 
-export function createNextValues(event: Event, onlineUrl: string | null, now: number): EventInput {
-  return { ...createEditValues(event, onlineUrl), ...calculateNextOccurrence(event, now) };
+export function createNextValues(event: Event, details: AttendeeDetails, now: number): EventInput {
+  return { ...createEditValues(event, details), ...calculateNextOccurrence(event, 'weekly', now) };
 }

@@ -1,3 +1,4 @@
+import { resolveTimeZone } from '@inkgrove/domain';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -13,7 +14,7 @@ function openDialog(step: 'date' | 'time', props: DateTimePickerProps): void {
     value,
     minimumDate,
     maximumDate,
-    timeZoneName: timeZone,
+    timeZoneName: timeZone && resolveTimeZone(timeZone),
     onValueChange: (_event, date) => {
       if (step === 'date' && mode === 'datetime') {
         openDialog('time', { ...props, value: date });

@@ -1,3 +1,4 @@
+import { resolveTimeZone } from '@inkgrove/domain';
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -25,7 +26,7 @@ export function IosDateTimePicker({
           value={selectedDate}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
-          timeZoneName={timeZone}
+          timeZoneName={timeZone && resolveTimeZone(timeZone)}
           onValueChange={(_event, date) => setSelectedDate(date)}
         />
       </View>

@@ -1,5 +1,13 @@
-import { type Event, eventOnlineUrlSchema, eventSchema } from '@inkgrove/domain';
+import {
+  type AttendeeDetails,
+  type CallableContract,
+  type Event,
+  eventDirectionsSchema,
+  eventOnlineUrlSchema,
+  eventSchema,
+} from '@inkgrove/domain';
 
+import { callFunction } from '@/lib/firebase/callFunction';
 import { fetchDocument } from '@/lib/firebase/fetchDocuments';
 import { getDocumentReference } from '@/lib/firebase/references';
 import { type Observer, subscribeToDocument, type Unsubscribe } from '@/lib/firebase/subscriptions';
@@ -41,16 +49,45 @@ export function subscribeToEvent(
   );
 }
 
-/** The rules admit the host and attendees only. */
-export function subscribeToOnlineUrl(
-  session: Session,
+export const NO_ATTENDEE_DETAILS: AttendeeDetails = { onlineUrl: null, directions: null };
+
+/** Emits once both documents have answered. The rules admit the host and attendees only. */
+export function subscribeToAttendeeDetails(
+  { firebase }: Session,
   eventId: string,
-  observer: Observer<string | null>,
+  { onData, onError }: Observer<AttendeeDetails>,
 ): Unsubscribe {
-  const reference = getDocumentReference(session.firebase, 'eventOnlineUrls', eventId);
-  return subscribeToDocument(
-    reference,
-    eventOnlineUrlSchema.transform(({ url }) => url),
-    observer,
+  let receivedDetails: Partial<AttendeeDetails> = {};
+
+  function addDetails(details: Partial<AttendeeDetails>): void {
+    receivedDetails = { ...receivedDetails, ...details };
+    const { onlineUrl, directions } = receivedDetails;
+    if (onlineUrl !== undefined && directions !== undefined) {
+      onData({ onlineUrl, directions });
+    }
+  }
+
+  const stopUrlListener = subscribeToDocument(
+    getDocumentReference(firebase, 'eventOnlineUrls', eventId),
+    eventOnlineUrlSchema,
+    { onData: (link) => addDetails({ onlineUrl: link?.url ?? null }), onError },
   );
+  const stopDirectionsListener = subscribeToDocument(
+    getDocumentReference(firebase, 'eventDirections', eventId),
+    eventDirectionsSchema,
+    { onData: (directions) => addDetails({ directions: directions?.text ?? null }), onError },
+  );
+  return () => {
+    stopUrlListener();
+    stopDirectionsListener();
+  };
+}
+
+/** Calls one of the callables that change an event or a seat. */
+export function callEventFunction<Request>(
+  session: Session,
+  contract: CallableContract<Request, object>,
+  request: Request,
+): Promise<object> {
+  return callFunction(session.firebase, contract, request);
 }

@@ -5,6 +5,7 @@ import {
   getDocsFromServer,
   limit,
   orderBy,
+  type Query,
   type QueryConstraint,
   startAfter,
   where,
@@ -13,12 +14,14 @@ import { z } from 'zod';
 
 import { fetchPage, type Page, type PageCursor } from '@/lib/firebase/fetchDocuments';
 import { parseSnapshot } from '@/lib/firebase/parseSnapshot';
+import { type Observer, subscribeToQuery, type Unsubscribe } from '@/lib/firebase/subscriptions';
 import type { Session } from '@/lib/session/Session';
 
 import { fetchEvent } from './eventDocuments';
 import { EVENT_PAGE_SIZE, queryVisibleEvents } from './eventLists';
 import {
   ATTENDANCES,
+  MAX_UPCOMING_COUNT,
   type ParticipantCollection,
   queryOwnParticipations,
   queryUpcomingParticipations,
@@ -42,14 +45,27 @@ async function fetchEventsByIds(session: Session, keys: { eventId: string }[]): 
   return events.filter((event) => event !== null);
 }
 
-export function fetchHostedEvents(session: Session, cursor: PageCursor): Promise<Page<Event>> {
-  const hostedEvents = queryVisibleEvents(
+function queryUpcomingHostedEvents(session: Session, ...constraints: QueryConstraint[]): Query {
+  return queryVisibleEvents(
     session,
     where('hostId', '==', session.uid),
     where('endsAt', '>', new Date(session.clock.getTime())),
     orderBy('endsAt'),
+    ...constraints,
   );
-  return fetchPage(hostedEvents, eventSchema, EVENT_PAGE_SIZE, cursor);
+}
+
+export function fetchHostedEvents(session: Session, cursor: PageCursor): Promise<Page<Event>> {
+  return fetchPage(queryUpcomingHostedEvents(session), eventSchema, EVENT_PAGE_SIZE, cursor);
+}
+
+export function subscribeToHostedEventIds(
+  session: Session,
+  observer: Observer<string[]>,
+): Unsubscribe {
+  const limitedQuery = queryUpcomingHostedEvents(session, limit(MAX_UPCOMING_COUNT));
+  const eventIdSchema = eventSchema.transform(({ id }) => id);
+  return subscribeToQuery(limitedQuery, eventIdSchema, observer);
 }
 
 async function fetchParticipatedEvents(

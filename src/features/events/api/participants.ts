@@ -1,6 +1,8 @@
 import {
   type Attendance,
   attendanceSchema,
+  emptyObjectSchema,
+  getAttendanceId,
   MAX_EVENT_CAPACITY,
   MAX_WAITLIST_LENGTH,
   type Schema,
@@ -9,11 +11,16 @@ import {
 } from '@inkgrove/domain';
 import { limit, orderBy, type Query, query, type QueryConstraint, where } from 'firebase/firestore';
 
-import { getCollection } from '@/lib/firebase/references';
-import { type Observer, subscribeToQuery, type Unsubscribe } from '@/lib/firebase/subscriptions';
+import { getCollection, getDocumentReference } from '@/lib/firebase/references';
+import {
+  type Observer,
+  subscribeToDocument,
+  subscribeToQuery,
+  type Unsubscribe,
+} from '@/lib/firebase/subscriptions';
 import type { Session } from '@/lib/session/Session';
 
-const MAX_UPCOMING_COUNT = 100;
+export const MAX_UPCOMING_COUNT = 100;
 
 /** A collection with one document per event and user. */
 export interface ParticipantCollection<Participant extends WaitlistEntry = WaitlistEntry> {
@@ -54,16 +61,31 @@ export function queryUpcomingParticipations(
   return queryOwnParticipations(session, collection, isUpcoming, orderBy('eventEndsAt'));
 }
 
-export function subscribeToUpcomingParticipations(
+export function subscribeToParticipatedEventIds(
   session: Session,
   collection: ParticipantCollection,
-  observer: Observer<WaitlistEntry[]>,
+  observer: Observer<string[]>,
 ): Unsubscribe {
   const limitedQuery = query(
     queryUpcomingParticipations(session, collection),
     limit(MAX_UPCOMING_COUNT),
   );
-  return subscribeToQuery(limitedQuery, collection.schema, observer);
+  const eventIdSchema = waitlistEntrySchema.transform(({ eventId }) => eventId);
+  return subscribeToQuery(limitedQuery, eventIdSchema, observer);
+}
+
+/** Emits whether the host has removed the user from the event. */
+export function subscribeToOwnRemoval(
+  session: Session,
+  eventId: string,
+  { onData, onError }: Observer<boolean>,
+): Unsubscribe {
+  const removalId = getAttendanceId(eventId, session.uid);
+  const reference = getDocumentReference(session.firebase, 'eventRemovals', removalId);
+  return subscribeToDocument(reference, emptyObjectSchema, {
+    onData: (removal) => onData(removal !== null),
+    onError,
+  });
 }
 
 export function subscribeToOwnParticipation<Participant extends WaitlistEntry>(

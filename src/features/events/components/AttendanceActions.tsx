@@ -1,6 +1,7 @@
 import {
   countFreeSeats,
   type Event,
+  getEventRoomId,
   joinEventContract,
   leaveEventContract,
 } from '@inkgrove/domain';
@@ -10,11 +11,15 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/dialogs';
+import { Notice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
+import { openRoom } from '@/features/rooms/openRoom';
+import { ERROR_MESSAGES } from '@/lib/errorMessages';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { useEventMutation } from '../hooks/useEventMutation';
+import { useRequestReminderPermission } from '../hooks/useEventReminders';
 import type { Participation } from '../hooks/useParticipation';
 
 interface AttendanceActionsProps {
@@ -44,6 +49,7 @@ export function AttendanceActions({
   const isOffline = !useIsOnline();
   const joinMutation = useEventMutation(joinEventContract);
   const leaveMutation = useEventMutation(leaveEventContract);
+  const requestReminderPermission = useRequestReminderPermission();
   const request = { eventId: event.id };
   const buttonState = {
     disabled: isOffline,
@@ -70,12 +76,20 @@ export function AttendanceActions({
   }
   if (participation.role === 'attendee') {
     return (
-      <Button
-        label="Leave"
-        variant="secondary"
-        onPress={() => void leaveEvent()}
-        {...buttonState}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Leave"
+          variant="secondary"
+          className="grow px-4"
+          onPress={() => void leaveEvent()}
+          {...buttonState}
+        />
+        <Button
+          label="Message the group"
+          className="grow px-4"
+          onPress={() => openRoom(getEventRoomId(event.id))}
+        />
+      </View>
     );
   }
   if (participation.role === 'waitlisted') {
@@ -89,7 +103,12 @@ export function AttendanceActions({
     );
   }
 
-  const joinEvent = (): void => joinMutation.mutate(request);
+  if (participation.isRemoved) {
+    return <Notice tone="warning" message={ERROR_MESSAGES.attendee_removed} />;
+  }
+
+  const joinOptions = { onSuccess: requestReminderPermission };
+  const joinEvent = (): void => joinMutation.mutate(request, joinOptions);
   if (countFreeSeats(event) > 0) {
     return <Button label="Join" onPress={joinEvent} {...buttonState} />;
   }
@@ -99,7 +118,7 @@ export function AttendanceActions({
       <Button
         label="Join waitlist"
         className="shrink grow-[2]"
-        onPress={() => joinMutation.mutate({ ...request, allowWaitlist: true })}
+        onPress={() => joinMutation.mutate({ ...request, allowWaitlist: true }, joinOptions)}
         {...buttonState}
       />
     </View>

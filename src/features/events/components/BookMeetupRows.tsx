@@ -11,7 +11,7 @@ import { RowSkeletons } from '@/components/RowSkeletons';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { formatEventArea } from '../formatEventArea';
-import { toDisplayDate } from '../formatEventTimes';
+import { toDisplayDate } from '@/lib/formatEventTimes';
 import { useBookEvents } from '../hooks/useBookEvents';
 import { useOpenEventForm } from '../hooks/useOpenEventForm';
 import { openEvent } from '../navigation';

@@ -15,7 +15,7 @@ import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 
 import { formatAttendance, getEventBadge } from '../describeAttendance';
 import type { EventRole } from '../eventRole';
-import { formatEventDate, formatEventTimeRange, toDisplayDate } from '../formatEventTimes';
+import { formatEventDate, formatEventTimeRange, toDisplayDate } from '@/lib/formatEventTimes';
 import { openEvent } from '../navigation';
 import { EventArtwork } from './EventArtwork';
 import { EventDateTile } from './EventDateTile';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 
-import { toDisplayDate } from '../formatEventTimes';
+import { toDisplayDate } from '@/lib/formatEventTimes';
 
 export function EventDateTile({ event }: { event: Event }): ReactElement {
   const start = toDisplayDate(event, event.startsAt);

@@ -1,10 +1,13 @@
 import { type Event, getEventPhase, isEventOpen } from '@inkgrove/domain';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
 import { GENRE_APPEARANCES } from '@/components/genreAppearances';
 import { getCoverPalette } from '@/components/getCoverPalette';
 import { IconButton } from '@/components/IconButton';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
@@ -14,8 +17,10 @@ import { colors } from '@/theme/colors';
 
 import { useEventSharing } from '../hooks/useEventSharing';
 import { useParticipation } from '../hooks/useParticipation';
+import { openEvent } from '../navigation';
 import { AttendanceActions } from './AttendanceActions';
 import { EventAbout } from './EventAbout';
+import { EventConversationRow } from './EventConversationRow';
 import { EventHeading } from './EventHeading';
 import { EventLogisticsCard } from './EventLogisticsCard';
 import { EventSafetyMenu } from './EventSafetyMenu';
@@ -35,13 +40,14 @@ export function EventDetail({ event }: { event: Event }): ReactElement {
   const isOnline = useIsOnline();
   const participation = useParticipation(event);
   const { shareEvent } = useEventSharing(event);
+  const { nextEventId } = event;
   const isHost = participation.role === 'host';
   const isOpen = isEventOpen(event, now);
 
   const headerActions = (
     <>
       {isOpen && <IconButton icon={Share2} label="Share meetup" onPress={shareEvent} />}
-      {isHost && isOpen && <HostMenu event={event} />}
+      {isHost && isOpen && <HostMenu event={event} now={now} />}
       {!isHost && <EventSafetyMenu event={event} />}
     </>
   );
@@ -62,7 +68,13 @@ export function EventDetail({ event }: { event: Event }): ReactElement {
     >
       <EventHeading event={event} now={now} />
       <EventStatusNotice phase={getEventPhase(event, now)} participation={participation} />
+      {nextEventId !== null && (
+        <ListGroup>
+          <ListRow icon={Repeat} title="See the next date" onPress={() => openEvent(nextEventId)} />
+        </ListGroup>
+      )}
       <EventLogisticsCard event={event} userRole={participation.role} now={now} />
+      <EventConversationRow event={event} />
       <EventAbout event={event} now={now} />
     </ScrollScreen>
   );

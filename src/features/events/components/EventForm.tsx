@@ -5,11 +5,14 @@ import {
   type EventInput,
   MAX_EVENT_DESCRIPTION_LENGTH,
   MAX_EVENT_TITLE_LENGTH,
+  type SaveEventRequest,
   updateEventContract,
 } from '@inkgrove/domain';
 import { router } from 'expo-router';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactElement, useState } from 'react';
 
+import { chooseAction } from '@/components/dialogs';
 import { FormTextField } from '@/components/FormTextField';
 import { navigateBack } from '@/components/navigateBack';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -20,10 +23,12 @@ import { getDetailPath } from '@/lib/detailPaths';
 
 import { useEventForm } from '../hooks/useEventForm';
 import { useEventMutation } from '../hooks/useEventMutation';
+import { useRequestReminderPermission } from '../hooks/useEventReminders';
 import { EventCapacityField } from './EventCapacityField';
 import { EventFormFooter } from './EventFormFooter';
 import { EventLocationFields } from './EventLocationFields';
 import { EventOccurrenceField } from './EventOccurrenceField';
+import { EventRecurrenceField } from './EventRecurrenceField';
 import { EventTimeFields } from './EventTimeFields';
 import { EventTopicFields } from './EventTopicFields';
 
@@ -50,6 +55,18 @@ const UPDATE_VARIANT = {
   contract: updateEventContract,
 };
 
+/** Resolves to whether an edit of a repeating event is for its one date, or to null on Cancel. */
+function askIsThisDateOnly(): Promise<boolean | null> {
+  return chooseAction({
+    title: 'Which dates change?',
+    icon: Repeat,
+    actions: [
+      { value: true, label: 'Only this date' },
+      { value: false, label: 'This and later dates', variant: 'secondary' },
+    ],
+  });
+}
+
 export function EventForm({
   initialValues,
   initialBook,
@@ -64,21 +81,29 @@ export function EventForm({
   const form = useEventForm(initialValues, storedEvent);
   const { isDirty, isSubmitted, errors } = form.formState;
   const { allowNavigation } = useDiscardConfirmation(isDirty);
-  const saveMutation = useEventMutation(contract, { successMessage, hasInlineError: true });
+  const saveMutation = useEventMutation<SaveEventRequest>(contract, {
+    successMessage,
+    hasInlineError: true,
+  });
+  const requestReminderPermission = useRequestReminderPermission();
 
   function closeForm(): void {
     allowNavigation();
     if (storedEvent) {
       navigateBack();
     } else {
+      requestReminderPermission();
       router.replace(getDetailPath('meetup', eventId));
     }
   }
 
-  function submitForm(): void {
-    void form.handleSubmit((input) =>
-      saveMutation.mutate({ eventId, input }, { onSuccess: closeForm }),
-    )();
+  async function saveEvent(input: EventInput): Promise<void> {
+    // A new pattern always applies to the later dates.
+    const keepsPattern = storedEvent?.series?.recurrence === input.recurrence;
+    const isThisDateOnly = keepsPattern ? await askIsThisDateOnly() : false;
+    if (isThisDateOnly !== null) {
+      saveMutation.mutate({ eventId, input, isThisDateOnly }, { onSuccess: closeForm });
+    }
   }
 
   return (
@@ -90,7 +115,7 @@ export function EventForm({
           hasFieldErrors={isSubmitted && Object.keys(errors).length > 0}
           saveError={saveMutation.error}
           isSaving={saveMutation.isPending}
-          onSubmit={submitForm}
+          onSubmit={() => void form.handleSubmit(saveEvent)()}
         />
       }
     >
@@ -110,12 +135,13 @@ export function EventForm({
         control={form.control}
         name="description"
         label="Description"
-        placeholder="How far to read, and how to find you"
+        placeholder="How far to read, and what to expect"
         characterLimit={MAX_EVENT_DESCRIPTION_LENGTH}
         multiline
       />
       <EventLocationFields form={form} />
       <EventTimeFields form={form} />
+      <EventRecurrenceField form={form} />
       <EventCapacityField form={form} />
       <EventTopicFields form={form} initialBook={initialBook} />
     </ScrollScreen>

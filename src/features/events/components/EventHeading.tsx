@@ -1,4 +1,4 @@
-import { type Event, GENRE_LABELS, getEventPhase } from '@inkgrove/domain';
+import { describeRecurrence, type Event, GENRE_LABELS, getEventPhase } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -19,6 +19,7 @@ interface EventHeadingProps {
 
 export function EventHeading({ event, now }: EventHeadingProps): ReactElement {
   const isCompact = useIsCompactLayout();
+  const { series } = event;
   const hostLink = <EventHostLink event={event} />;
 
   return (
@@ -28,6 +29,12 @@ export function EventHeading({ event, now }: EventHeadingProps): ReactElement {
         <View className="flex-1 gap-1.5">
           <View className="flex-row flex-wrap gap-1.5">
             <Badge label={EVENT_MODE_LABELS[event.mode]} />
+            {series !== null && (
+              <Badge
+                label={describeRecurrence(series.recurrence, series.startsAt, series.timeZone)}
+                tone="info"
+              />
+            )}
             {event.genre !== null && <Badge label={GENRE_LABELS[event.genre]} tone="neutral" />}
             {getEventPhase(event, now) === 'started' && (
               <Badge label="Happening now" tone="warning" />

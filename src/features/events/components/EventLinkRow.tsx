@@ -30,7 +30,7 @@ export function EventLinkRow({ onlineUrl, isCancelled }: EventLinkRowProps): Rea
   if (isCancelled || url === null) {
     return <ListRow icon={Video} title={TITLE} subtitle="The link is no longer available" />;
   }
-  if (isLoading) {
+  if (url === undefined && isLoading) {
     return <ListRow icon={Video} title={TITLE} subtitle="Loading the link…" />;
   }
   if (url === undefined && error) {

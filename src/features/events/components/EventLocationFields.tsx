@@ -1,8 +1,8 @@
 import {
   EVENT_MODES,
-  type EventInput,
   fromWallClock,
   getEventTimeZone,
+  MAX_EVENT_DIRECTIONS_LENGTH,
   type MeetingPlace,
   toWallClock,
 } from '@inkgrove/domain';
@@ -17,30 +17,37 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SelectField } from '@/components/SelectField';
 import { PlacePicker } from '@/features/venues/components/PlacePicker';
 
-import { EVENT_MODE_LABELS } from '../eventModeLabels';
+import { DIRECTIONS_LABELS, EVENT_MODE_LABELS } from '../eventModeLabels';
 import type { EventFieldsProps } from '../hooks/useEventForm';
 
 const MODE_OPTIONS = EVENT_MODES.map((mode) => ({ value: mode, label: EVENT_MODE_LABELS[mode] }));
 
-/** The mode, and the place or the link. */
+const DIRECTIONS_PLACEHOLDERS = {
+  in_person: 'First floor, the long table by the window',
+  online: 'A passcode, or anything else that guests need',
+};
+
+/** The mode, the place or the link, and the directions. */
 export function EventLocationFields({ form }: EventFieldsProps): ReactElement {
   const { control } = form;
   const { field: modeField } = useController({ control, name: 'mode' });
   const { field: placeField, fieldState: placeState } = useController({ control, name: 'place' });
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
-  /** Keeps the times on the form as they read: 19:30 stays 19:30 in the new time zone. */
-  function preserveWallClock(changes: Partial<EventInput>): void {
+  /** Keeps the times on the form as they read: 19:30 stays 19:30 at the new venue. */
+  function preserveWallClock(place: MeetingPlace): void {
     const values = form.getValues();
     const previousTimeZone = getEventTimeZone(values);
-    const nextTimeZone = getEventTimeZone({ ...values, ...changes });
     for (const name of ['startsAt', 'endsAt'] as const) {
-      form.setValue(name, fromWallClock(toWallClock(values[name], previousTimeZone), nextTimeZone));
+      form.setValue(
+        name,
+        fromWallClock(toWallClock(values[name], previousTimeZone), place.timeZone),
+      );
     }
   }
 
   function selectPlace(place: MeetingPlace): void {
-    preserveWallClock({ place });
+    preserveWallClock(place);
     placeField.onChange(place);
     setIsPickerVisible(false);
   }
@@ -53,7 +60,6 @@ export function EventLocationFields({ form }: EventFieldsProps): ReactElement {
           options={MODE_OPTIONS}
           value={modeField.value}
           onChange={(mode) => {
-            preserveWallClock({ mode });
             modeField.onChange(mode);
             form.clearErrors(['place', 'onlineUrl']);
           }}
@@ -84,6 +90,15 @@ export function EventLocationFields({ form }: EventFieldsProps): ReactElement {
           onPress={() => setIsPickerVisible(true)}
         />
       )}
+      <FormTextField
+        control={control}
+        name="directions"
+        label={`${DIRECTIONS_LABELS[modeField.value]} (optional)`}
+        placeholder={DIRECTIONS_PLACEHOLDERS[modeField.value]}
+        hint="Only readers who join see this."
+        characterLimit={MAX_EVENT_DIRECTIONS_LENGTH}
+        multiline
+      />
       <PlacePicker
         isVisible={isPickerVisible}
         initialPlace={placeField.value}

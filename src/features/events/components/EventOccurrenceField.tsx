@@ -8,7 +8,7 @@ import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { useNow } from '@/lib/useNow';
 
-import { toDisplayDate } from '../formatEventTimes';
+import { toDisplayDate } from '@/lib/formatEventTimes';
 import { type EventFieldsProps, setEventTimes } from '../hooks/useEventForm';
 
 const LABEL = 'When is the next one?';

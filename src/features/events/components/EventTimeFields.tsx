@@ -5,7 +5,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { DateField } from '@/components/DateField';
 import { useNow } from '@/lib/useNow';
 
-import { formatTimeZoneLabel } from '../formatEventTimes';
+import { formatTimeZoneLabel } from '@/lib/formatEventTimes';
 import { type EventFieldsProps, setEventTimes } from '../hooks/useEventForm';
 
 export function EventTimeFields({ form }: EventFieldsProps): ReactElement {

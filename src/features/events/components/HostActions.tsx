@@ -16,10 +16,11 @@ export function HostActions({ event, now }: HostActionsProps): ReactElement {
   const secondAction = isEventOpen(event, now)
     ? { label: 'Edit', icon: Pencil, onPress: () => openEventEditor(event.id) }
     : { label: 'Schedule next', onPress: () => openNewEvent({ previousEventId: event.id }) };
+  const hasNextDate = event.nextEventId !== null;
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button variant="secondary" className="grow px-4" {...secondAction} />
+      {!hasNextDate && <Button variant="secondary" className="grow px-4" {...secondAction} />}
       <Button
         label={isCheckInOpen(event, now) ? 'Check in attendees' : 'Attendees'}
         className="grow px-4"

@@ -2,10 +2,12 @@ import {
   type Attendance,
   checkInAttendeeContract,
   removeAttendeeContract,
+  undoCheckInContract,
   type WaitlistEntry,
 } from '@inkgrove/domain';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -35,6 +37,7 @@ export function ParticipantRow({
   const isOffline = !useIsOnline();
   const isCompact = useIsCompactLayout();
   const checkInMutation = useEventMutation(checkInAttendeeContract);
+  const undoMutation = useEventMutation(undoCheckInContract);
   const removeMutation = useEventMutation(removeAttendeeContract, {
     successMessage: `${handle} was removed`,
   });
@@ -73,6 +76,17 @@ export function ParticipantRow({
       trailing={
         <View className="flex-row items-center gap-2">
           {checkedIn === true && <CircleCheck size={24} color={colors.primaryText} />}
+          {checkedIn === true && canCheckIn && (
+            <IconButton
+              icon={Undo2}
+              label={`Undo check-in of ${handle}`}
+              variant="muted"
+              size="small"
+              disabled={isOffline}
+              isLoading={undoMutation.isPending}
+              onPress={() => undoMutation.mutate({ eventId, userId })}
+            />
+          )}
           {checkedIn === false && canCheckIn && checkInButton}
           {canRemove && (
             <IconButton

@@ -1,10 +1,10 @@
 import type { Event } from '@inkgrove/domain';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { useNow } from '@/lib/useNow';
 
 import { createEditValues, createNextValues } from '../eventFormValues';
-import { useOnlineUrl } from '../hooks/useOnlineUrl';
+import { useAttendeeDetails } from '../hooks/useAttendeeDetails';
 import { EventForm } from './EventForm';
 import { EventLoadingScreen } from './EventLoadingScreen';
 
@@ -13,25 +13,23 @@ interface PrefilledEventFormProps {
   purpose: 'edit' | 'scheduleNext';
 }
 
-/** Loads the link of the host's own event, and then opens the form with the event's values. */
+/** Loads the attendee details of the host's own event, and then opens the form with the event's values. */
 export function PrefilledEventForm({ event, purpose }: PrefilledEventFormProps): ReactElement {
   const now = useNow();
-  // A change of mode on another device must not unmount a form that holds typed text.
-  const [initialEvent] = useState(event);
-  const { data: onlineUrl, error, retry } = useOnlineUrl(initialEvent, true);
+  const { data: details, error, retry } = useAttendeeDetails(event.id, true);
 
-  if (initialEvent.mode === 'online' && onlineUrl === undefined) {
+  if (details === undefined) {
     return <EventLoadingScreen error={error} onRetry={retry} />;
   }
   return purpose === 'edit' ? (
     <EventForm
-      initialValues={createEditValues(event, onlineUrl ?? null)}
+      initialValues={createEditValues(event, details)}
       initialBook={event.book}
       storedEvent={event}
     />
   ) : (
     <EventForm
-      initialValues={createNextValues(event, onlineUrl ?? null, now)}
+      initialValues={createNextValues(event, details, now)}
       initialBook={event.book}
       storedEvent={null}
       previousEvent={event}

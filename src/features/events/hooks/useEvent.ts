@@ -10,6 +10,7 @@ import { useSession } from '@/lib/session/useSession';
 import { subscribeToEvent } from '../api/eventDocuments';
 import { isHostBlocked } from '../eventFilters';
 import { EVENT_LISTS_QUERY_KEY } from '../eventQueryKeys';
+import { usePlannedEvents } from './usePlannedEvents';
 
 function findListedEvent(queryClient: QueryClient, eventId: string): Event | undefined {
   return queryClient
@@ -21,7 +22,7 @@ function findListedEvent(queryClient: QueryClient, eventId: string): Event | und
 
 /**
  * `data` is null for an event that is missing, hidden or hosted by a blocked user. With
- * `allowCached`, a list's copy is returned until the server answers.
+ * `allowCached`, a list's or the device's copy is returned until the server answers.
  */
 export function useEvent(eventId: string, allowCached: boolean): LiveData<Event | null> {
   const session = useSession();
@@ -33,12 +34,11 @@ export function useEvent(eventId: string, allowCached: boolean): LiveData<Event 
     [session, eventId],
   );
   const liveEvent = useLiveData(isValidId ? subscribe : null);
-  const listedEvent = useMemo(
-    () => (allowCached ? findListedEvent(queryClient, eventId) : undefined),
-    [allowCached, queryClient, eventId],
-  );
+  const listedEvent = useMemo(() => findListedEvent(queryClient, eventId), [queryClient, eventId]);
+  const plannedEvent = usePlannedEvents()[eventId]?.event;
+  const cachedEvent = allowCached ? (plannedEvent ?? listedEvent) : undefined;
 
-  const event = liveEvent.data === undefined ? listedEvent : liveEvent.data;
+  const event = liveEvent.data === undefined ? cachedEvent : liveEvent.data;
   const isNotFound = !isValidId || (event && isHostBlocked(event, blockedUserIds));
   return { ...liveEvent, data: isNotFound ? null : event };
 }

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type Event,
+  eventFormSchema,
   type EventInput,
-  eventInputSchema,
   type EventTimes,
   findEventViolations,
 } from '@inkgrove/domain';
@@ -27,7 +27,7 @@ export function useEventForm(
   storedEvent: Event | null,
 ): UseFormReturn<EventInput> {
   const { clock } = useSession();
-  const schema = eventInputSchema.superRefine((input, context) => {
+  const schema = eventFormSchema.superRefine((input, context) => {
     for (const { field, reason } of findEventViolations(input, storedEvent, clock.getTime())) {
       context.addIssue({ code: 'custom', path: [field], message: ERROR_MESSAGES[reason] });
     }

@@ -4,9 +4,9 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 import { showErrorToast } from '@/components/showErrorToast';
 import { showToast } from '@/components/toasts';
 import { triggerHaptic } from '@/components/triggerHaptic';
-import { callFunction } from '@/lib/firebase/callFunction';
 import { useSession } from '@/lib/session/useSession';
 
+import { callEventFunction } from '../api/eventDocuments';
 import { EVENTS_QUERY_KEY } from '../eventQueryKeys';
 
 interface EventMutationOptions {
@@ -20,11 +20,11 @@ export function useEventMutation<Request>(
   contract: CallableContract<Request, object>,
   { successMessage, hasInlineError = false }: EventMutationOptions = {},
 ): UseMutationResult<object, Error, Request> {
-  const { firebase } = useSession();
+  const session = useSession();
   const queryClient = useQueryClient();
 
   return useMutation<object, Error, Request>({
-    mutationFn: (request: Request) => callFunction(firebase, contract, request),
+    mutationFn: (request: Request) => callEventFunction(session, contract, request),
     onSuccess: () => {
       triggerHaptic('success');
       if (successMessage !== undefined) {

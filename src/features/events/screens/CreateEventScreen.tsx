@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { useBook } from '@/features/books/hooks/useBook';
+import { useListEntry } from '@/features/reading-list/hooks/useListEntry';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useNow } from '@/lib/useNow';
 
@@ -20,7 +21,10 @@ import type { NewEventParams } from '../navigation';
 export function CreateEventScreen(): ReactElement {
   const { bookId, previousEventId } = useLocalSearchParams<NewEventParams>();
   const { isAnonymous } = useCurrentUser();
-  const { book, status: bookStatus, retry } = useBook(bookId ?? null);
+  // A book that only the user's list holds is published when the event is created.
+  const listedBook = useListEntry(bookId ?? '')?.book;
+  const { book: publicBook, status, retry } = useBook(listedBook ? null : (bookId ?? null));
+  const book = listedBook ?? publicBook;
   const now = useNow();
 
   // Reached by a deep link; the buttons in the app offer to link before they navigate here.
@@ -43,9 +47,9 @@ export function CreateEventScreen(): ReactElement {
       </EventLoader>
     );
   }
-  if (bookStatus !== 'ready') {
+  if (status !== 'ready') {
     const error =
-      bookStatus === 'error' ? new AppError('unreachable', `book ${bookId} did not load`) : null;
+      status === 'error' ? new AppError('unreachable', `book ${bookId} did not load`) : null;
     return <EventLoadingScreen error={error} onRetry={retry} />;
   }
   return (

@@ -1,4 +1,4 @@
-import { formatEventDate, formatEventTimeRange } from './formatEventTimes';
+import { formatEventDate, formatEventTimeRange, formatReaderTime } from './formatEventTimes';
 
 const deviceTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
 const localTimes = {
@@ -42,4 +42,16 @@ test('an end on another day names that day', () => {
   expect(formatEventTimeRange({ ...localTimes, endsAt, mode: 'online', timeZone: 'UTC' })).toBe(
     '15:00 – 17 Jan 01:00',
   );
+});
+
+test("the reader's own time is given for a venue in another time zone", () => {
+  expect(
+    formatReaderTime({ ...localTimes, mode: 'in_person', timeZone: 'Australia/Lord_Howe' }),
+  ).toBe('Sat 15:00 your time');
+});
+
+test("the reader's own time is not repeated for a venue in their time zone", () => {
+  expect(
+    formatReaderTime({ ...localTimes, mode: 'in_person', timeZone: deviceTimeZone }),
+  ).toBeNull();
 });

@@ -1,13 +1,35 @@
 import { buildEvent } from '../../../tests/support/factories';
-import { createCalendarFile } from './createCalendarFile';
+import { createCalendarEntry, formatCalendarFile } from './calendarEntry';
 import type { Event } from './event';
 import { fromWallClock } from './timeZones';
 
-function listCalendarLines(overrides: Partial<Event>, onlineUrl: string | null = null) {
-  const options = { appUrl: 'inkgrove://meetup/1', onlineUrl, now: Date.now() };
-  const unfoldedText = createCalendarFile(buildEvent(overrides), options).replace(/\r\n /g, '');
-  return unfoldedText.split(/\r\n|\r|\n/);
+function createFileText(overrides: Partial<Event>, onlineUrl: string | null = null) {
+  const details = { onlineUrl, directions: null };
+  const entry = createCalendarEntry(buildEvent(overrides), details, 'inkgrove://meetup/1');
+  return formatCalendarFile(entry, Date.now());
 }
+
+function listCalendarLines(overrides: Partial<Event>, onlineUrl: string | null = null) {
+  return createFileText(overrides, onlineUrl)
+    .replace(/\r\n /g, '')
+    .split(/\r\n|\r|\n/);
+}
+
+test('the file ends with CRLF', () => {
+  expect(createFileText({})).toMatch(/END:VCALENDAR\r\n$/);
+});
+
+test('the file has an alarm an hour before', () => {
+  expect(listCalendarLines({})).toContain('TRIGGER:-PT1H');
+});
+
+test('an exact pin is exported as coordinates', () => {
+  expect(listCalendarLines({})).toContain('GEO:41.0107;28.9662');
+});
+
+test('an approximate pin is not exported', () => {
+  expect(createFileText({ isVenueApproximate: true })).not.toContain('GEO:');
+});
 
 test('19:30 in Berlin on 2026-04-28 is exported as 17:30Z', () => {
   const startsAt = fromWallClock(new Date(2026, 3, 28, 19, 30), 'Europe/Berlin');

@@ -1,8 +1,15 @@
-import { type Event, toWallClock, NO_BREAK_SPACE } from '@inkgrove/domain';
+import {
+  type Event,
+  formatTimeZoneName,
+  getTimeZoneOffsetMs,
+  MINUTE_MS,
+  NO_BREAK_SPACE,
+  toWallClock,
+} from '@inkgrove/domain';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 
-import { formatDate, formatTime } from '@/lib/formatDates';
+import { formatDate, formatTime } from './formatDates';
 
 type TimedEvent = Pick<Event, 'mode' | 'startsAt' | 'endsAt' | 'timeZone'>;
 
@@ -11,17 +18,12 @@ export function toDisplayDate(event: TimedEvent, time: number): Date {
   return event.mode === 'in_person' ? toWallClock(time, event.timeZone) : new Date(time);
 }
 
-/** "Istanbul time" for Europe/Istanbul; "UTC" stays as it is. */
-export function formatTimeZoneName(timeZone: string): string {
-  const separatorIndex = timeZone.lastIndexOf('/');
-  return separatorIndex < 0
-    ? timeZone
-    : `${timeZone.slice(separatorIndex + 1).replace(/_/g, ' ')} time`;
-}
-
 /** Returns null when the displayed time is also the reader's. */
 export function formatTimeZoneLabel(event: TimedEvent): string | null {
-  const isReaderTime = toDisplayDate(event, event.startsAt).getTime() === event.startsAt;
+  const readerOffsetMs = -new Date(event.startsAt).getTimezoneOffset() * MINUTE_MS;
+  const isReaderTime =
+    event.mode === 'online' ||
+    getTimeZoneOffsetMs(event.startsAt, event.timeZone) === readerOffsetMs;
   return isReaderTime ? null : formatTimeZoneName(event.timeZone);
 }
 
@@ -40,4 +42,11 @@ export function formatEventTimeRange(event: TimedEvent): string {
     : `${formatTime(start)} – ${format(end, 'd MMM')} ${formatTime(end)}`;
   const timeZoneLabel = formatTimeZoneLabel(event);
   return timeZoneLabel === null ? range : `${range} ${timeZoneLabel.replace(/ /g, NO_BREAK_SPACE)}`;
+}
+
+/** "Sat 12:00 your time". Returns null when the displayed time is already the reader's. */
+export function formatReaderTime(event: TimedEvent): string | null {
+  return formatTimeZoneLabel(event) === null
+    ? null
+    : `${format(event.startsAt, 'EEE')} ${formatTime(event.startsAt)} your time`;
 }

@@ -1,0 +1,74 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { runInBackground } from '@/lib/reportError';
+import { useCurrentUser } from '@/lib/session/useCurrentUser';
+import { useSession } from '@/lib/session/useSession';
+import { useServices } from '@/services/useServices';
+
+import { listEventReminders } from '../listEventReminders';
+import { getPlannedEventStore } from '../stores/plannedEventStore';
+
+const PERMISSION_QUERY_KEY = ['reminderPermission'];
+
+/** Whether both the Notifications toggle and the system allow reminders; undefined until known. */
+export function useAreRemindersOn(): boolean | undefined {
+  const { reminders } = useServices();
+  const { notificationsEnabled } = useCurrentUser();
+  const { data: hasPermission } = useQuery({
+    queryKey: PERMISSION_QUERY_KEY,
+    queryFn: () => reminders.hasPermission(),
+    networkMode: 'always',
+  });
+  return notificationsEnabled && hasPermission;
+}
+
+/** Returns a function that asks for the system's permission, unless Notifications is off. */
+export function useRequestReminderPermission(): () => void {
+  const { reminders } = useServices();
+  const { notificationsEnabled } = useCurrentUser();
+  const queryClient = useQueryClient();
+
+  async function requestPermission(): Promise<void> {
+    queryClient.setQueryData(PERMISSION_QUERY_KEY, await reminders.requestPermission());
+  }
+
+  return () => {
+    if (notificationsEnabled) {
+      runInBackground('requestReminderPermission', requestPermission());
+    }
+  };
+}
+
+/** Keeps the device's scheduled reminders equal to the user's plans, for the life of the session. */
+export function useEventReminders(): void {
+  const { reminders } = useServices();
+  const session = useSession();
+  const queryClient = useQueryClient();
+  const { value: plannedEvents, isLoaded } = useStore(getPlannedEventStore(session));
+  const areRemindersOn = useAreRemindersOn();
+
+  useEffect(() => {
+    if (isLoaded && areRemindersOn !== undefined) {
+      const events = areRemindersOn ? Object.values(plannedEvents) : [];
+      const eventReminders = listEventReminders(events, session.clock.getTime());
+      runInBackground('replaceReminders', reminders.replaceReminders(eventReminders));
+    }
+  }, [reminders, session, plannedEvents, isLoaded, areRemindersOn]);
+
+  useEffect(() => {
+    // The permission can change in the system's settings, while the app is in the background.
+    const subscription = AppState.addEventListener('change', () => {
+      void queryClient.invalidateQueries({ queryKey: PERMISSION_QUERY_KEY });
+    });
+    return () => subscription.remove();
+  }, [queryClient]);
+
+  useEffect(() => reminders.onOpen((path) => router.navigate(path)), [reminders]);
+  useEffect(() => {
+    session.onDispose(() => runInBackground('replaceReminders', reminders.replaceReminders([])));
+  }, [reminders, session]);
+}
