@@ -50,6 +50,14 @@ service cloud.firestore {
       return exists(getPath('roomMembers', roomId + '_' + request.auth.uid));
     }
 
+    function isPublicRoomId(roomId) {
+      return roomId.matches('(book|genre)-.+');
+    }
+
+    function getMessagePath(roomId, messageId) {
+      return /databases/$(database)/documents/rooms/$(roomId)/messages/$(messageId);
+    }
+
     // These let a caller `get` an own document that does not exist. A uid contains no underscore.
     function startsWithCallerId(documentId) {
       return isCaller(documentId.split('_')[0]);
@@ -60,8 +68,10 @@ service cloud.firestore {
       return isCaller(parts[parts.size() - 1]);
     }
 
-    function hasExactKeys(data, keys) {
-      return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
+    // A field added after its collection's first release goes in `optionalKeys`, and is read with
+    // `data.get(field, default)`: stored documents and older apps do not have it.
+    function hasKeys(data, requiredKeys, optionalKeys) {
+      return data.keys().hasAll(requiredKeys) && data.keys().hasOnly(requiredKeys.concat(optionalKeys));
     }
 
     function getChangedKeys() {
@@ -107,6 +117,7 @@ service cloud.firestore {
           && hasValidLocation(user)
           && user.listVisibility in ['public', 'followers', 'private']
           && user.notificationsEnabled is bool
+          && user.get('requiresFollowApproval', false) is bool
           && areValidReadingGoals(user.readingGoals);
       }
 
@@ -114,9 +125,14 @@ service cloud.firestore {
       allow update: if isCaller(userId)
         && getChangedKeys().hasOnly([
           'locationEnabled', 'approxLat', 'approxLng', 'listVisibility', 'notificationsEnabled',
-          'readingGoals'
+          'requiresFollowApproval', 'readingGoals'
         ])
         && hasValidSettings(request.resource.data);
+    }
+
+    // No `get`: the id derives from the address, so it would reveal who has an account.
+    match /emailAccounts/{emailHash} {
+      allow list: if isActiveCaller(resource.data.userId);
     }
 
     match /publicProfiles/{userId} {
@@ -133,6 +149,10 @@ service cloud.firestore {
         && (resource == null || get(getPath('books', bookId)).data.hidden == false || isModerator());
     }
 
+    match /entryCovers/{entryId} {
+      allow get: if startsWithCallerId(entryId);
+    }
+
     match /listEntries/{entryId} {
       function isLocalDateOrNull(value) {
         return value == null || value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
@@ -142,9 +162,21 @@ service cloud.firestore {
         return value == null || isInteger(value, 1, 20000);
       }
 
+      function isValidSeries(series) {
+        return series.keys().hasOnly(['name', 'number'])
+          && isText(series.name, 1, 200)
+          && (series.number == null || (series.number >= 0 && series.number <= 9999));
+      }
+
+      // Rules have no loop, so the list is matched as one joined string.
+      function areValidIsbns(isbns) {
+        return isbns.size() <= 10 && isbns.join(',').matches('([0-9]{13}(,[0-9]{13})*)?');
+      }
+
       function isValidBook(book) {
-        return hasExactKeys(book, [
-            'id', 'source', 'title', 'author', 'year', 'genre', 'totalPages', 'hasCover'
+        return book.keys().hasOnly([
+            'id', 'source', 'title', 'author', 'year', 'genre', 'totalPages', 'hasCover',
+            'coverVersion', 'series', 'isbns'
           ])
           && isClientId(book.id)
           && book.source in ['catalog', 'custom', 'imported']
@@ -153,7 +185,10 @@ service cloud.firestore {
           && (book.year == null || book.year is int)
           && (book.genre == null || isText(book.genre, 1, 40))
           && isPageCountOrNull(book.totalPages)
-          && book.hasCover is bool;
+          && book.hasCover is bool
+          && book.get('coverVersion', 0) is int
+          && (book.get('series', null) == null || isValidSeries(book.series))
+          && areValidIsbns(book.get('isbns', []));
       }
 
       function hasValidProgress(entry) {
@@ -164,9 +199,28 @@ service cloud.firestore {
           && (entry.status != 'read' || entry.percent == 100)
           && isLocalDateOrNull(entry.startedAt)
           && isLocalDateOrNull(entry.finishedAt)
-          && entry.previousReads is list
-          && entry.previousReads.size() <= 100
+          && isInteger(entry.get('rereadCount', 0), 0, 20000)
           && entry.isAbandoned is bool;
+      }
+
+      // Each read is "start/finish". Format version 1 stored maps, which only stay as they are.
+      function hasValidPreviousReads(entry) {
+        let date = '([0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01]))?';
+        let dateRange = date + '/' + date;
+        return (resource != null && entry.previousReads == resource.data.previousReads)
+          || (entry.previousReads is list
+            && entry.previousReads.size() <= 100
+            && entry.previousReads.join(',').size() <= 22 * entry.previousReads.size()
+            && entry.previousReads.join(',').matches('(' + dateRange + '(,' + dateRange + ')*)?'));
+      }
+
+      function areValidEditTimes(editedAt) {
+        return editedAt.keys().hasOnly([
+            'listing', 'progress', 'startDate', 'finishDate', 'previousReads', 'pageCount',
+            'rating', 'review', 'privacy', 'cover'
+          ])
+          && editedAt.values().join(',').size() <= 14 * editedAt.size()
+          && editedAt.values().join(',').matches('[0-9,]*');
       }
 
       function hasValidReview(entry) {
@@ -178,16 +232,17 @@ service cloud.firestore {
       function hasValidTimes(entry) {
         return entry.addedAt is timestamp
           && entry.updatedAt <= request.time + duration.value(5, 'm')
+          && areValidEditTimes(entry.get('editedAt', {}))
           && entry.syncedAt == request.time
           && (entry.deletedAt == null || entry.deletedAt is timestamp);
       }
 
       function isValidOwnEntry(entry) {
-        return hasExactKeys(entry, [
+        return entry.keys().hasOnly([
             'userId', 'bookId', 'book', 'status', 'totalPages', 'currentPage', 'percent',
             'startedAt', 'finishedAt', 'previousReads', 'isAbandoned', 'rating', 'review',
             'hasSpoilers', 'isImported', 'isImportedAsRead', 'addedAt', 'updatedAt', 'syncedAt',
-            'deletedAt'
+            'deletedAt', 'rereadCount', 'isPrivate', 'ownCoverId', 'editedAt'
           ])
           && isActiveCaller(entry.userId)
           && entryId == entry.userId + '_' + entry.bookId
@@ -195,7 +250,10 @@ service cloud.firestore {
           && entry.isImported is bool
           && entry.isImportedAsRead is bool
           && isValidBook(entry.book)
+          && entry.get('isPrivate', false) is bool
+          && (entry.get('ownCoverId', null) == null || isClientId(entry.ownCoverId))
           && hasValidProgress(entry)
+          && hasValidPreviousReads(entry)
           && hasValidReview(entry)
           && hasValidTimes(entry);
       }
@@ -204,17 +262,19 @@ service cloud.firestore {
         return !(entry.rating in [null, storedEntry.rating] && entry.review in [null, storedEntry.review]);
       }
 
-      // The flags withhold stars, so only an import over a tombstone changes them, and only to true.
+      // The flags withhold stars, so only an import changes them, and only to true.
       function keepsImportFlags(entry, storedEntry) {
         return !getChangedKeys().hasAny(['isImported', 'isImportedAsRead'])
-          || (storedEntry.deletedAt != null
+          || ((storedEntry.deletedAt != null || entry.updatedAt > storedEntry.updatedAt)
             && entry.isImported
             && (entry.isImportedAsRead || !storedEntry.isImportedAsRead));
       }
 
+      // A suspended user keeps editing their list, whose titles are free text, so it is not shared.
       function isSharedWithCaller(ownerId) {
         let owner = getUser(ownerId);
         return !owner.isAnonymous
+          && hasExpired(owner.suspendedUntil)
           && (owner.listVisibility == 'public'
             || (owner.listVisibility == 'followers'
               && exists(getPath('follows', request.auth.uid + '_' + ownerId))))
@@ -225,48 +285,84 @@ service cloud.firestore {
       allow list: if isActiveCaller(resource.data.userId);
       allow read: if isSignedIn()
         && resource.data.deletedAt == null
+        && resource.data.isPrivate == false
         && isSharedWithCaller(resource.data.userId);
       allow create: if isValidOwnEntry(request.resource.data)
         && !(publishesReview(request.resource.data, {'rating': null, 'review': null}) && isCallerSuspended());
+      // An import creates entries with an updatedAt of 0, and must not replace a stored one.
       allow update: if isValidOwnEntry(request.resource.data)
+        && request.resource.data.updatedAt > timestamp.value(0)
         && request.resource.data.updatedAt >= resource.data.updatedAt
         && keepsImportFlags(request.resource.data, resource.data)
         && !(publishesReview(request.resource.data, resource.data) && isCallerSuspended());
     }
 
     match /rooms/{roomId} {
-      allow read: if isSignedIn();
+      function canReadRoom() {
+        return isSignedIn() && (isPublicRoomId(roomId) || isRoomMember(roomId));
+      }
+
+      allow get: if canReadRoom();
+      allow list: if isSignedIn() && resource.data.kind in ['book', 'genre'];
 
       match /messages/{messageId} {
         function isValidMessage(message) {
-          return hasExactKeys(message, [
+          return hasKeys(message, [
               'roomId', 'authorId', 'authorHandle', 'authorLevel', 'body', 'sentAt', 'hidden',
               'isDeleted', 'replyToId', 'progressPercent', 'reactionCounts'
-            ])
+            ], ['bookId', 'isSpoiler'])
             && isClientId(messageId)
             && message.roomId == roomId
             && isText(message.body, 1, 1000)
-            && message.body.trim() != ''
+            && message.body.matches('(?s).*[^\\s\\p{Z}\\p{Cc}\\p{Cf}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FFA0}].*')
             && message.sentAt == request.time
             && message.hidden == false
             && message.isDeleted == false
             && (message.replyToId == null || isClientId(message.replyToId))
             && (message.progressPercent == null || isInteger(message.progressPercent, 0, 100))
+            && (message.get('bookId', null) == null || isClientId(message.bookId))
+            && message.get('isSpoiler', false) is bool
             && message.reactionCounts == {};
         }
 
         function canPost(author, message) {
           return message.authorHandle == author.handle
             && isInteger(message.authorLevel, 1, author.level)
-            && hasExpired(author.suspendedUntil)
-            && hasExpired(author.rateLimitedUntil);
+            && hasExpired(author.suspendedUntil);
         }
 
-        allow read: if isSignedIn();
+        // A message about a book that has no position is safe only at the end.
+        function getSafePercent(message) {
+          let hasBook = roomId.matches('book-.+') || message.get('bookId', null) != null;
+          return hasBook ? (message.progressPercent == null ? 100 : message.progressPercent) : 0;
+        }
+
+        function inheritsPosition(reply, quotedMessage) {
+          return getSafePercent(reply) >= getSafePercent(quotedMessage)
+            && (reply.get('isSpoiler', false) || !quotedMessage.get('isSpoiler', false));
+        }
+
+        function hasSafePosition(message) {
+          return message.replyToId == null
+            || !exists(getMessagePath(roomId, message.replyToId))
+            || inheritsPosition(message, get(getMessagePath(roomId, message.replyToId)).data);
+        }
+
+        // The same batch must use a slot of the author's rate limit for this message.
+        function usesRateLimitSlot() {
+          let rateLimit = getAfter(getPath('rateLimits', 'sendMessage_' + request.auth.uid)).data;
+          return rateLimit.roomId == roomId
+            && rateLimit.messageId == messageId
+            && rateLimit.sentTimes[string(rateLimit.slotIndex)] == request.time;
+        }
+
+        allow read: if canReadRoom();
         allow create: if isCaller(request.resource.data.authorId)
           && isValidMessage(request.resource.data)
           && canPost(getUser(request.auth.uid), request.resource.data)
-          && isRoomMember(roomId);
+          && isRoomMember(roomId)
+          && hasSafePosition(request.resource.data)
+          && usesRateLimitSlot();
         allow update: if isActiveCaller(resource.data.authorId)
           && getChangedKeys().hasOnly(['body', 'isDeleted'])
           && request.resource.data.body == ''
@@ -274,35 +370,62 @@ service cloud.firestore {
       }
     }
 
-    match /roomChanges/{roomId} {
-      allow read: if isSignedIn();
+    // A user has 60 slots for messages, and each can be used once a minute.
+    match /rateLimits/{rateLimitId} {
+      function isOwnMessageRateLimit() {
+        return isSignedIn() && rateLimitId == 'sendMessage_' + request.auth.uid;
+      }
+
+      function usesOneFreeSlot(rateLimit, storedTimes) {
+        let slot = string(rateLimit.slotIndex);
+        return hasKeys(rateLimit, ['subjectId', 'roomId', 'messageId', 'slotIndex', 'sentTimes'], [])
+          && isActiveCaller(rateLimit.subjectId)
+          && isText(rateLimit.roomId, 1, 300)
+          && isClientId(rateLimit.messageId)
+          && isInteger(rateLimit.slotIndex, 0, 59)
+          && rateLimit.sentTimes.diff(storedTimes).affectedKeys().hasOnly([slot])
+          && rateLimit.sentTimes[slot] == request.time
+          && (!(slot in storedTimes) || storedTimes[slot] + duration.value(1, 'm') <= request.time);
+      }
+
+      allow get: if isOwnMessageRateLimit();
+      allow create: if isOwnMessageRateLimit() && usesOneFreeSlot(request.resource.data, {});
+      allow update: if isOwnMessageRateLimit()
+        && usesOneFreeSlot(request.resource.data, resource.data.sentTimes);
     }
 
+    // `joinRoom` creates a membership of a public room, and a club or event one of its own room.
     match /roomMembers/{memberId} {
-      function isValidOwnMembership(member) {
-        return hasExactKeys(member, ['roomId', 'userId', 'joinedAt'])
-          && isActiveCaller(member.userId)
-          && memberId == member.roomId + '_' + member.userId
-          && member.joinedAt == request.time
-          && exists(getPath('rooms', member.roomId));
+      function advancesReadPosition(lastReadAt, storedReadAt) {
+        return lastReadAt is timestamp
+          && lastReadAt <= request.time + duration.value(5, 'm')
+          && (storedReadAt == null || lastReadAt >= storedReadAt);
       }
 
       allow get: if endsWithCallerId(memberId);
       allow list: if isCaller(resource.data.userId);
-      allow create: if isValidOwnMembership(request.resource.data);
-      allow delete: if endsWithCallerId(memberId) && isActiveCaller(request.auth.uid);
+      allow update: if isActiveCaller(resource.data.userId)
+        && getChangedKeys().hasOnly(['lastReadAt'])
+        && advancesReadPosition(request.resource.data.lastReadAt, resource.data.get('lastReadAt', null));
+      allow delete: if endsWithCallerId(memberId)
+        && isActiveCaller(request.auth.uid)
+        && isPublicRoomId(memberId);
     }
 
     match /reactions/{reactionId} {
+      function hasBlockedCaller(authorId) {
+        return authorId != null && exists(getPath('blocks', authorId + '_' + request.auth.uid));
+      }
+
       function isValidOwnReaction(reaction) {
-        return hasExactKeys(reaction, ['roomId', 'messageId', 'userId', 'type', 'createdAt'])
+        return hasKeys(reaction, ['roomId', 'messageId', 'userId', 'type', 'createdAt'], [])
           && isCaller(reaction.userId)
           && isClientId(reaction.messageId)
           && reactionId == reaction.roomId + '_' + reaction.messageId + '_' + reaction.userId
           && reaction.type in ['love', 'like', 'laugh', 'insight', 'sad']
           && reaction.createdAt == request.time
           && isRoomMember(reaction.roomId)
-          && exists(/databases/$(database)/documents/rooms/$(reaction.roomId)/messages/$(reaction.messageId));
+          && !hasBlockedCaller(get(getMessagePath(reaction.roomId, reaction.messageId)).data.authorId);
       }
 
       allow get: if endsWithCallerId(reactionId);
@@ -312,17 +435,39 @@ service cloud.firestore {
     }
 
     match /events/{eventId} {
-      allow get: if isSignedIn() && resource == null;
-      allow read: if isSignedIn() && resource.data.hidden == false;
+      function isCallerBlockedBy(hostId) {
+        return hostId != null && exists(getPath('blocks', hostId + '_' + request.auth.uid));
+      }
+
+      allow get: if isSignedIn()
+        && (resource == null
+          || (resource.data.hidden == false && !isCallerBlockedBy(resource.data.hostId)));
+      allow list: if isSignedIn() && resource.data.hidden == false;
+    }
+
+    match /hiddenHosts/{blockId} {
+      allow list: if isCaller(resource.data.userId);
+    }
+
+    // The host of a cancelled event can still copy its details into the next one.
+    function canReadAttendeeDetails(eventId) {
+      let event = get(getPath('events', eventId)).data;
+      return !event.hidden
+        && (isCaller(event.hostId)
+          || (event.status != 'cancelled'
+            && exists(getPath('attendances', eventId + '_' + request.auth.uid))));
     }
 
     match /eventOnlineUrls/{eventId} {
-      function isHostOrAttendee(event) {
-        return !event.hidden
-          && (isCaller(event.hostId) || exists(getPath('attendances', eventId + '_' + request.auth.uid)));
-      }
+      allow get: if isSignedIn() && canReadAttendeeDetails(eventId);
+    }
 
-      allow get: if isSignedIn() && isHostOrAttendee(get(getPath('events', eventId)).data);
+    match /eventDirections/{eventId} {
+      allow get: if isSignedIn() && canReadAttendeeDetails(eventId);
+    }
+
+    match /eventRemovals/{removalId} {
+      allow get: if endsWithCallerId(removalId);
     }
 
     match /attendances/{attendanceId} {
@@ -335,28 +480,43 @@ service cloud.firestore {
       allow read: if isCaller(resource.data.userId) || isCaller(resource.data.hostId);
     }
 
-    match /follows/{followId} {
-      function isValidOwnFollow(follow) {
-        return hasExactKeys(follow, ['followerId', 'followeeId', 'createdAt'])
-          && isCaller(follow.followerId)
-          && isClientId(follow.followeeId)
-          && followId == follow.followerId + '_' + follow.followeeId
-          && follow.followerId != follow.followeeId
-          && follow.createdAt == request.time
-          && !getUser(follow.followerId).isAnonymous
-          && !getUser(follow.followeeId).isAnonymous
-          && !hasBlockBetween(follow.followerId, follow.followeeId);
-      }
+    // A follow request has the id and the fields of the follow that it asks for.
+    function isValidOwnFollow(followId, follow) {
+      return hasKeys(follow, ['followerId', 'followeeId', 'createdAt'], [])
+        && isCaller(follow.followerId)
+        && isClientId(follow.followeeId)
+        && followId == follow.followerId + '_' + follow.followeeId
+        && follow.followerId != follow.followeeId
+        && follow.createdAt == request.time
+        && !isCallerSuspended()
+        && !getUser(follow.followerId).isAnonymous
+        && !getUser(follow.followeeId).isAnonymous
+        && !hasBlockBetween(follow.followerId, follow.followeeId);
+    }
 
+    function requiresFollowApproval(userId) {
+      return getUser(userId).get('requiresFollowApproval', false);
+    }
+
+    match /follows/{followId} {
       allow get: if startsWithCallerId(followId) || endsWithCallerId(followId);
       allow list: if isCaller(resource.data.followerId) || isCaller(resource.data.followeeId);
-      allow create: if isValidOwnFollow(request.resource.data);
+      allow create: if isValidOwnFollow(followId, request.resource.data)
+        && !requiresFollowApproval(request.resource.data.followeeId);
+      allow delete: if startsWithCallerId(followId) && isActiveCaller(request.auth.uid);
+    }
+
+    match /followRequests/{followId} {
+      allow list: if isCaller(resource.data.followerId) || isCaller(resource.data.followeeId);
+      allow create: if isValidOwnFollow(followId, request.resource.data)
+        && requiresFollowApproval(request.resource.data.followeeId)
+        && !exists(getPath('follows', followId));
       allow delete: if startsWithCallerId(followId) && isActiveCaller(request.auth.uid);
     }
 
     match /blocks/{blockId} {
       function isValidOwnBlock(block) {
-        return hasExactKeys(block, ['blockerId', 'blockedId', 'blockedHandle', 'createdAt'])
+        return hasKeys(block, ['blockerId', 'blockedId', 'blockedHandle', 'createdAt'], [])
           && isActiveCaller(block.blockerId)
           && isClientId(block.blockedId)
           && blockId == block.blockerId + '_' + block.blockedId

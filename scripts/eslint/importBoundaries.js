@@ -7,8 +7,11 @@ const FEATURE_LAYERS = [
   ['auth'],
   ['blocking', 'moderation', 'location', 'info'],
   ['notifications', 'books', 'venues', 'deletion'],
-  ['reading-list', 'rooms', 'events'],
-  ['chat', 'book-search', 'book-detail', 'social', 'library-import', 'statistics'],
+  ['reading-list'],
+  ['book-search'],
+  ['rooms'],
+  ['events'],
+  ['chat', 'book-detail', 'social', 'library-import', 'statistics'],
   ['profile'],
 ];
 

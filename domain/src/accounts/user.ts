@@ -12,6 +12,7 @@ const userSettingsSchema = z.object({
   approxLng: z.number().nullable(),
   listVisibility: z.enum(LIST_VISIBILITIES),
   notificationsEnabled: z.boolean(),
+  requiresFollowApproval: z.boolean().default(false),
   /**
    * Books per year, keyed by the four-digit year. The rules cannot check each value's type, and a
    * user whose document failed to parse could not be suspended, so an invalid map reads as empty.
@@ -26,6 +27,7 @@ const DEFAULT_USER_SETTINGS: UserSettings = {
   approxLng: null,
   listVisibility: 'followers',
   notificationsEnabled: true,
+  requiresFollowApproval: false,
   readingGoals: {},
 };
 
@@ -37,10 +39,13 @@ export const userSchema = userSettingsSchema.extend({
   stars: countSchema,
   level: z.number().int().positive(),
   suspendedUntil: timestampSchema.nullable(),
-  rateLimitedUntil: timestampSchema.nullable(),
   handleChangedAt: timestampSchema.nullable(),
-  /** Written by the server after each join and leave. Absent before the first. */
-  membershipsChangedAt: timestampSchema.optional(),
+  /** The IANA name that a device last reported. The message star cap counts days in it. */
+  timeZone: z.string().default('UTC'),
+  /** Keyed hashes of the latest installations that used the account, oldest first. */
+  installationHashes: z.array(z.string()).default([]),
+  /** The account that this anonymous one was merged into. */
+  mergedIntoId: z.string().nullable().default(null),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
@@ -55,8 +60,10 @@ export function createDefaultUser(
     stars: 0,
     level: 1,
     suspendedUntil: null,
-    rateLimitedUntil: null,
     handleChangedAt: null,
+    timeZone: 'UTC',
+    installationHashes: [],
+    mergedIntoId: null,
     ...fields,
   };
 }

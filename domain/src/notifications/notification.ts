@@ -1,16 +1,24 @@
 import { z } from 'zod';
 
+import { eventSummarySchema } from '../events/eventSummary';
+import { moderationNoticeSchema } from '../moderation/moderationNotice';
 import { timestampSchema } from '../schemas';
 
 const NOTIFICATION_TYPES = [
   'new_follower',
+  'follow_requested',
+  'follow_accepted',
   'message_reply',
   'event_updated',
   'event_cancelled',
+  'event_next_scheduled',
   'event_waitlist_promoted',
   'event_attendee_removed',
   'event_hidden',
   'event_restored',
+  'content_under_review',
+  'content_hidden',
+  'content_restored',
   'account_suspended',
   'account_restored',
 ] as const;
@@ -29,7 +37,10 @@ export const notificationSchema = z.object({
   /** The room name or event title. */
   subjectTitle: z.string().nullable(),
   /** What changed, for `event_updated`. */
-  changedFields: z.array(z.enum(['time', 'venue', 'link'])),
+  changedFields: z.array(z.enum(['time', 'venue', 'link', 'directions'])),
+  /** The event's time and place after the change that an `event_…` notification reports. */
+  eventSummary: eventSummarySchema.nullable().default(null),
+  moderationNotice: moderationNoticeSchema.nullable().default(null),
   createdAt: timestampSchema,
   readAt: timestampSchema.nullable(),
 });
@@ -37,7 +48,7 @@ export type Notification = z.infer<typeof notificationSchema>;
 
 /** Social notifications are the ones that `notificationsEnabled: false` suppresses. */
 export function isSocialNotification(type: NotificationType): boolean {
-  return type === 'new_follower' || type === 'message_reply';
+  return ['new_follower', 'follow_requested', 'follow_accepted', 'message_reply'].includes(type);
 }
 
 export function getNotificationId(

@@ -1,7 +1,9 @@
-import { DAY_MS, type Notification, SUSPENSION_DAYS } from '@inkgrove/domain';
+import { DAY_MS, formatEventLocation, type Notification, SUSPENSION_DAYS } from '@inkgrove/domain';
 
+import { describeModerationNotice } from '@/features/moderation/describeModerationNotice';
 import { getDetailPath } from '@/lib/detailPaths';
 import { formatDate } from '@/lib/formatDates';
+import { formatEventDate, formatEventTimeRange, formatReaderTime } from '@/lib/formatEventTimes';
 
 const COMMUNITY_RULES_PATH = '/info/community-rules';
 
@@ -17,11 +19,26 @@ function joinWords(words: string[]): string {
   return words.join(', ').replace(/, (\w+)$/, ' and $1');
 }
 
+/** The title, and the time and place that the notification reports. */
+function describeEvent({ subjectTitle, eventSummary: event }: Notification): string {
+  const title = subjectTitle ?? 'A meetup you joined';
+  if (event === null) {
+    return title;
+  }
+  const readerTime = formatReaderTime(event);
+  const time = `${formatEventDate(event)}, ${formatEventTimeRange(event)}`;
+  return [
+    title,
+    readerTime === null ? time : `${time} (${readerTime})`,
+    formatEventLocation(event),
+  ].join('\n');
+}
+
 export function describeNotification(notification: Notification): NotificationDescription {
   const { type, subjectId, subjectTitle, changedFields, createdAt } = notification;
   const actorHandle = notification.actorHandle ?? 'A reader';
   const meetup = {
-    body: subjectTitle ?? 'A meetup you joined',
+    body: describeEvent(notification),
     path: getDetailPath('meetup', subjectId),
   };
 
@@ -30,6 +47,18 @@ export function describeNotification(notification: Notification): NotificationDe
       return {
         title: `${actorHandle} follows you`,
         body: 'See their profile',
+        path: getDetailPath('reader', subjectId),
+      };
+    case 'follow_requested':
+      return {
+        title: `${actorHandle} asks to follow you`,
+        body: 'Accept or decline',
+        path: '/follow-requests',
+      };
+    case 'follow_accepted':
+      return {
+        title: `${actorHandle} accepted your request`,
+        body: 'You follow them now',
         path: getDetailPath('reader', subjectId),
       };
     case 'message_reply':
@@ -43,11 +72,13 @@ export function describeNotification(notification: Notification): NotificationDe
         ...meetup,
         title:
           changedFields.length > 0
-            ? `Meetup has a new ${joinWords(changedFields)}`
+            ? `Meetup has ${changedFields[0] === 'directions' ? 'new' : 'a new'} ${joinWords(changedFields)}`
             : 'Meetup changed',
       };
     case 'event_cancelled':
       return { ...meetup, title: 'Meetup cancelled' };
+    case 'event_next_scheduled':
+      return { ...meetup, title: 'The next date is open. Join again?' };
     case 'event_waitlist_promoted':
       return { ...meetup, title: 'A seat opened up. You’re going!' };
     case 'event_attendee_removed':
@@ -56,6 +87,10 @@ export function describeNotification(notification: Notification): NotificationDe
       return { ...meetup, title: 'A moderator removed this meetup', path: COMMUNITY_RULES_PATH };
     case 'event_restored':
       return { ...meetup, title: 'This meetup is back on' };
+    case 'content_under_review':
+    case 'content_hidden':
+    case 'content_restored':
+      return { ...describeModerationNotice(notification), path: COMMUNITY_RULES_PATH };
     case 'account_suspended':
       return {
         title: 'Your account was suspended',
