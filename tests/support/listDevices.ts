@@ -1,6 +1,8 @@
+import { changeProgress } from '@inkgrove/domain';
+
 import { getReadingListStore } from '@/features/reading-list/store';
 
-import type { TestDevice } from './openTestDevice';
+import { openTestDevice, type TestDevice } from './openTestDevice';
 import { waitUntil } from './waitUntil';
 
 export function getListState(device: TestDevice) {
@@ -22,4 +24,23 @@ export async function waitUntilListSynced(device: TestDevice) {
     { intervalMs: 10 },
   );
   return getListState(device);
+}
+
+/** Returns a device that has synced the user's list and then lost its connection. */
+export async function openOfflineDevice(user: { uid: string }) {
+  const device = await openTestDevice(user);
+  await Promise.all([waitUntilListSynced(device), device.session.clock.waitForMeasurement()]);
+  device.connectivity.setOnline(false);
+  return device;
+}
+
+export function reconnectDevice(device: TestDevice) {
+  device.connectivity.setOnline(true);
+  return waitUntilListSynced(device);
+}
+
+export function setPage(device: TestDevice, bookId: string, value: number) {
+  return getListState(device).editEntry(bookId, (entry, today) =>
+    changeProgress(entry, { unit: 'pages', value }, today),
+  );
 }

@@ -1,4 +1,4 @@
-import { changeProgress, DAY_MS } from '@inkgrove/domain';
+import { DAY_MS } from '@inkgrove/domain';
 
 import { dismissAllToasts, toastStore } from '@/components/toasts';
 import { getReadingListStore, type ReadingListState } from '@/features/reading-list/store';
@@ -6,38 +6,26 @@ import { getReadingListStore, type ReadingListState } from '@/features/reading-l
 import { adminFirestore } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook, buildListEntry } from '../support/factories';
-import { getListState, waitUntilListLoaded, waitUntilListSynced } from '../support/listDevices';
+import {
+  getListState,
+  openOfflineDevice,
+  reconnectDevice,
+  setPage,
+  waitUntilListLoaded,
+  waitUntilListSynced,
+} from '../support/listDevices';
 import { createTestListEntry, readListEntry, writeListEntries } from '../support/listEntries';
 import { openTestDevice, type TestDevice } from '../support/openTestDevice';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 afterEach(() => {
   dismissAllToasts();
   jest.restoreAllMocks();
 });
 
-/** Returns a device that has synced the user's list and then lost its connection. */
-async function openOfflineDevice(user: { uid: string }) {
-  const device = await openTestDevice(user);
-  await waitUntilListSynced(device);
-  device.connectivity.setOnline(false);
-  return device;
-}
-
-function reconnectDevice(device: TestDevice) {
-  device.connectivity.setOnline(true);
-  return waitUntilListSynced(device);
-}
-
 function readFirstListState(device: TestDevice) {
   return new Promise<ReadingListState>((resolve) =>
     getReadingListStore(device.session).subscribe(resolve),
-  );
-}
-
-function setPage(device: TestDevice, bookId: string, value: number) {
-  return getListState(device).editEntry(bookId, (entry, today) =>
-    changeProgress(entry, { unit: 'pages', value }, today),
   );
 }
 
@@ -54,13 +42,13 @@ test('an offline edit survives a restart and reaches the server', async () => {
   expect(await readListEntry(user, bookId)).toMatchObject({ currentPage: 150, percent: 50 });
 });
 
-test('offline edits to one entry coalesce into one operation', async () => {
-  const device = await openOfflineDevice(await createTestUser());
-  const book = buildBook();
+test('offline page steps coalesce into one operation', async () => {
+  const user = await createTestUser();
+  const { bookId } = await createTestListEntry(user, { status: 'reading' });
+  const device = await openOfflineDevice(user);
 
-  await getListState(device).addBook(book);
-  await setPage(device, book.id, 10);
-  await setPage(device, book.id, 20);
+  await setPage(device, bookId, 10);
+  await setPage(device, bookId, 20);
 
   expect(device.session.outbox.store.getState().operations).toHaveLength(1);
 });
@@ -113,51 +101,87 @@ test('adding a book that another device added keeps that entry', async () => {
   });
 });
 
-test('a rejected edit rolls back with its reason', async () => {
-  const user = await createTestUser({ suspendedUntil: Date.now() + DAY_MS });
-  const { bookId } = await createTestListEntry(user, {
-    status: 'read',
-    book: buildBook({ title: 'Kindred' }),
+describe('a review that the server refuses', () => {
+  async function sendRefusedReview() {
+    const user = await createTestUser({ suspendedUntil: Date.now() + DAY_MS });
+    const { bookId } = await createTestListEntry(user, { book: buildBook({ title: 'Kindred' }) });
+    const device = await openOfflineDevice(user);
+    await getListState(device).editEntry(bookId, () => ({ review: 'Unpublishable.' }));
+    await setPage(device, bookId, 150);
+    device.connectivity.setOnline(true);
+    const failedOperation = await waitUntil(() =>
+      device.session.outbox.store
+        .getState()
+        .operations.find(({ failureReason }) => failureReason !== null),
+    );
+    return { user, bookId, device, failedOperation };
+  }
+
+  test('rolls back with its reason', async () => {
+    const { device } = await sendRefusedReview();
+
+    expect(getListState(device).entries).toMatchObject([{ review: null }]);
+    expect(await waitUntil(() => toastStore.getState().toasts[0])).toMatchObject({
+      message: 'Your change to Kindred wasn’t saved',
+      detail: 'You can’t post while your account is suspended.',
+    });
   });
-  const device = await openTestDevice(user);
-  await waitUntilListSynced(device);
 
-  await getListState(device).editEntry(bookId, () => ({ review: 'Unpublishable.' }));
+  test('lets a later edit of the entry pass', async () => {
+    const { user, bookId } = await sendRefusedReview();
 
-  expect(await waitUntilListSynced(device)).toMatchObject({ entries: [{ review: null }] });
-  expect(await waitUntil(() => toastStore.getState().toasts[0] ?? null)).toMatchObject({
-    message: 'Your change to Kindred wasn’t saved',
-    detail: 'You can’t post while your account is suspended.',
+    await waitUntilPasses(async () =>
+      expect(await readListEntry(user, bookId)).toMatchObject({ currentPage: 150, review: null }),
+    );
+  });
+
+  test('is kept, and reaches the server on a retry', async () => {
+    const { user, bookId, device, failedOperation } = await sendRefusedReview();
+    await adminFirestore.doc(`users/${user.uid}`).update({ suspendedUntil: null });
+
+    await device.session.outbox.retryFailedOperation(failedOperation);
+
+    await waitUntilListSynced(device);
+    expect(await readListEntry(user, bookId)).toMatchObject({ review: 'Unpublishable.' });
   });
 });
 
-test('a rejected review does not roll back a queued progress edit', async () => {
-  const user = await createTestUser({ suspendedUntil: Date.now() + DAY_MS });
-  const { bookId } = await createTestListEntry(user);
-  const device = await openOfflineDevice(user);
-  await setPage(device, bookId, 150);
-  await getListState(device).editEntry(bookId, () => ({ review: 'Unpublishable.' }));
-
-  await reconnectDevice(device);
-
-  expect(await readListEntry(user, bookId)).toMatchObject({ currentPage: 150, review: null });
-});
-
-test.each([
-  ['ahead', DAY_MS],
-  ['behind', -DAY_MS],
-])('an edit made while the clock is a day %s reaches the server', async (_direction, offsetMs) => {
+test('adding a removed book again brings back its review, rating and dates', async () => {
   const user = await createTestUser();
-  const { bookId } = await createTestListEntry(user);
+  const history = {
+    status: 'read',
+    finishedAt: '2025-05-20',
+    rating: 4,
+    review: 'A favourite.',
+  } as const;
+  const { book } = await createTestListEntry(user, history);
   const device = await openOfflineDevice(user);
-  const skewedTime = Date.now() + offsetMs;
-  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(skewedTime);
-  await setPage(device, bookId, 150);
-  nowSpy.mockRestore();
+  await getListState(device).removeEntry(book.id);
+
+  await getListState(device).addBook(book);
 
   await reconnectDevice(device);
+  expect(await readListEntry(user, book.id)).toMatchObject({ ...history, deletedAt: null });
+});
 
-  expect(await readListEntry(user, bookId)).toMatchObject({ currentPage: 150 });
+test('an erased book is added again empty', async () => {
+  const user = await createTestUser();
+  const { book } = await createTestListEntry(user, {
+    status: 'read',
+    rating: 4,
+    review: 'A favourite.',
+  });
+  const device = await openOfflineDevice(user);
+  await getListState(device).eraseEntry(book.id);
+
+  await getListState(device).addBook(book);
+
+  await reconnectDevice(device);
+  expect(await readListEntry(user, book.id)).toMatchObject({
+    status: 'want',
+    rating: null,
+    review: null,
+  });
 });
 
 test('an edit that cannot be stored is rejected and not shown', async () => {

@@ -3,18 +3,16 @@ import {
   changeProgress,
   changeStatus,
   LIST_STATUSES,
-  type ListEntry,
+  type ListEntryChanges,
 } from '@inkgrove/domain';
 import fc from 'fast-check';
-
-import type { ReadingListState } from '@/features/reading-list/store';
 
 import { createTestUser } from '../support/createTestUser';
 import { buildBook } from '../support/factories';
 import { getListState, waitUntilListLoaded, waitUntilListSynced } from '../support/listDevices';
 import { readListEntry } from '../support/listEntries';
 import { openTestDevice, type TestDevice } from '../support/openTestDevice';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 const SEED = Number(process.env.PROPERTY_SEED ?? 20_260_314);
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 8);
@@ -26,74 +24,101 @@ const commandArbitrary = fc.record({
   deviceName: fc.constantFrom('phone', 'tablet'),
   bookName: fc.constantFrom('novel', 'memoir'),
   type: fc.oneof(
-    { weight: 2, arbitrary: fc.constantFrom('setPage', 'setStatus', 'setRating', 'toggleRemoved') },
-    { weight: 1, arbitrary: fc.constantFrom('disconnect', 'reconnect', 'restart', 'awaitSync') },
+    { weight: 2, arbitrary: fc.constantFrom('setPage', 'setStatus', 'toggleRemoved') },
+    {
+      weight: 3,
+      arbitrary: fc.constantFrom('setRating', 'setPageCount', 'setReview', 'setReview'),
+    },
+    {
+      weight: 3,
+      arbitrary: fc.constantFrom('disconnect', 'disconnect', 'reconnect', 'restart', 'awaitSync'),
+    },
   ),
   page: fc.integer({ min: 1, max: 300 }),
   status: fc.constantFrom(...LIST_STATUSES),
-  rating: fc.integer({ min: 1, max: 5 }),
 });
 type Command = typeof commandArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Makes the edit that the device's screen would allow, and returns the fields it must set. */
-async function editList(
-  list: ReadingListState,
-  book: Book,
-  { type, page, status, rating }: Command,
-) {
-  const entry = list.entriesByBookId.get(book.id);
-  if (type === 'toggleRemoved' && entry !== undefined) {
-    await (entry.deletedAt === null ? list.removeEntry(book.id) : list.restoreEntry(book.id));
-    return { deletedAt: entry.deletedAt === null ? expect.any(Number) : null };
-  }
-  if (entry?.deletedAt !== null) {
-    await list.addBook(book);
-    return { deletedAt: null };
-  }
-  if (type === 'setRating') {
-    await list.editEntry(book.id, () => ({ rating }));
-    return { rating };
-  }
-  if (type === 'setPage' && entry.status !== 'read') {
-    await list.editEntry(book.id, (current, today) =>
-      changeProgress(current, { unit: 'pages', value: page }, today),
-    );
-    return { status: 'reading', currentPage: page } as const;
-  }
-  await list.editEntry(book.id, (current, today) => changeStatus(current, status, today));
-  return { status };
+/** What the commands of one run did to one book. */
+interface BookHistory {
+  book: Book;
+  /** The last value written to each field that merges by time alone. */
+  latestFields: ListEntryChanges;
+  /** The review texts that no edit replaced while its device showed them. */
+  unreplacedTexts: Set<string>;
 }
 
-/** Returns the expected fields of the command's edit, or null when it edited nothing. */
+function createBookHistory(): BookHistory {
+  return { book: buildBook(), latestFields: {}, unreplacedTexts: new Set() };
+}
+
+/** Makes the edit that the device's screen would allow. `commandIndex` makes each value unique. */
+async function editList(
+  device: TestDevice,
+  history: BookHistory,
+  { type, page, status }: Command,
+  commandIndex: number,
+) {
+  const { book, unreplacedTexts } = history;
+  const list = getListState(device);
+  const entry = list.entriesByBookId.get(book.id);
+  const setFields = (fields: ListEntryChanges) => {
+    Object.assign(history.latestFields, fields);
+    return list.editEntry(book.id, () => fields);
+  };
+
+  if (entry?.deletedAt !== null) {
+    return list.addBook(book);
+  }
+  switch (type) {
+    case 'toggleRemoved':
+      return list.removeEntry(book.id);
+    case 'setRating':
+      return setFields({ rating: (commandIndex + 1) / 10 });
+    case 'setPageCount':
+      return setFields({ totalPages: 301 + commandIndex });
+    case 'setReview': {
+      const review = `Review ${commandIndex}`;
+      unreplacedTexts.delete(entry.review ?? '');
+      unreplacedTexts.add(review);
+      return setFields({ review });
+    }
+    case 'setPage':
+      return list.editEntry(book.id, (current, today) =>
+        changeProgress(current, { unit: 'pages', value: page }, today),
+      );
+    default:
+      return list.editEntry(book.id, (current, today) => changeStatus(current, status, today));
+  }
+}
+
 async function runCommand(
   device: TestDevice,
-  book: Book,
+  history: BookHistory,
   command: Command,
-): Promise<Partial<ListEntry> | null> {
+  commandIndex: number,
+) {
   switch (command.type) {
     case 'disconnect':
     case 'reconnect':
       device.connectivity.setOnline(command.type === 'reconnect');
-      return null;
+      return;
     case 'restart':
       await device.restart();
       await waitUntilListLoaded(device);
-      return null;
+      return;
     case 'awaitSync':
       device.connectivity.setOnline(true);
       await waitUntilListSynced(device);
-      return null;
+      return;
   }
-  const readUpdatedAt = () => getListState(device).entriesByBookId.get(book.id)?.updatedAt ?? 0;
-  const previousUpdatedAt = readUpdatedAt();
-  const expectedFields = await editList(getListState(device), book, command);
-  const updatedAt = readUpdatedAt();
+  await editList(device, history, command, commandIndex);
   // Two edits in one millisecond would have no defined order.
-  await waitUntil(() => Date.now() > updatedAt, { intervalMs: 1 });
-  return updatedAt === previousUpdatedAt ? null : { ...expectedFields, updatedAt };
+  const editTime = Date.now();
+  await waitUntil(() => Date.now() > editTime, { intervalMs: 1 });
 }
 
-test('two devices converge on the latest edit through disconnects and restarts', async () => {
+test('two devices converge through disconnects and restarts, and lose no review text', async () => {
   const user = await createTestUser();
   const devices = { phone: await openTestDevice(user), tablet: await openTestDevice(user) };
 
@@ -104,31 +129,39 @@ test('two devices converge on the latest edit through disconnects and restarts',
     await Promise.all(Object.values(devices).map((device) => getListState(device).restartSync()));
   }
 
+  async function expectBookConverged({ book, latestFields, unreplacedTexts }: BookHistory) {
+    const serverEntry = await readListEntry(user, book.id);
+    const lists = Object.values(devices).map(getListState);
+    const offeredTexts = lists
+      .flatMap(({ displacedReviews }) => displacedReviews)
+      .filter(({ bookId }) => bookId === book.id)
+      .map(({ review }) => review);
+
+    expect(lists.map((list) => list.entriesByBookId.get(book.id) ?? null)).toEqual([
+      serverEntry,
+      serverEntry,
+    ]);
+    expect(serverEntry ?? {}).toMatchObject(latestFields);
+    expect([serverEntry?.review, ...offeredTexts]).toEqual(
+      expect.arrayContaining([...unreplacedTexts]),
+    );
+  }
+
   async function expectConvergence(commands: Command[]) {
-    const books = { novel: buildBook(), memoir: buildBook() };
-    const latestEditsByBookId = new Map<string, Partial<ListEntry>>();
-    for (const command of commands) {
-      const book = books[command.bookName];
-      const expectedFields = await runCommand(devices[command.deviceName], book, command);
-      if (expectedFields !== null) {
-        latestEditsByBookId.set(book.id, expectedFields);
-      }
+    const histories = { novel: createBookHistory(), memoir: createBookHistory() };
+    for (const [index, command] of commands.entries()) {
+      await runCommand(devices[command.deviceName], histories[command.bookName], command, index);
     }
 
     await syncDevices();
 
-    for (const [bookId, expectedFields] of latestEditsByBookId) {
-      await waitUntil(async () => {
-        const serverEntry = await readListEntry(user, bookId);
-        expect(serverEntry).toMatchObject(expectedFields);
-        expect(getListState(devices.phone).entriesByBookId.get(bookId)).toEqual(serverEntry);
-        expect(getListState(devices.tablet).entriesByBookId.get(bookId)).toEqual(serverEntry);
-      });
+    for (const history of Object.values(histories)) {
+      await waitUntilPasses(() => expectBookConverged(history));
     }
   }
 
   await syncDevices();
-  const commandsArbitrary = fc.array(commandArbitrary, { minLength: 12, maxLength: 30 });
+  const commandsArbitrary = fc.array(commandArbitrary, { minLength: 20, maxLength: 40 });
   // Shrinking is off: each failing run takes a whole `waitUntil` timeout.
   await fc.assert(fc.asyncProperty(commandsArbitrary, expectConvergence), {
     seed: SEED,

@@ -1,6 +1,7 @@
 import { buildListEntry } from '../../../tests/support/factories';
 import { createAddEdit, createChangeEdit } from './createListEdit';
 
+const clockReading = { time: 5000, measurement: { offsetMs: 0, measuredAt: 0 } };
 const entry = buildListEntry({
   userId: 'ana',
   status: 'reading',
@@ -11,36 +12,38 @@ const entry = buildListEntry({
 });
 
 describe('createChangeEdit', () => {
-  test('omits fields that keep their value', () => {
-    expect(createChangeEdit(entry, { rating: 4, review: 'Slow start.' }, 5000)).toEqual({
-      bookId: entry.bookId,
-      newEntry: null,
-      changes: { rating: 4 },
-      updatedAt: 5000,
+  test('omits the groups that keep their values', () => {
+    const edit = createChangeEdit(entry, { rating: 4, review: 'Slow start.' }, clockReading);
+
+    expect(edit?.changes).toEqual({ rating: 4 });
+  });
+
+  test('records the values that the reader saw', () => {
+    expect(createChangeEdit(entry, { review: 'It picks up.' }, clockReading)?.base).toEqual({
+      review: 'Slow start.',
+      hasSpoilers: false,
     });
   });
 
   test('writes the status together with a changed page', () => {
-    expect(createChangeEdit(entry, { currentPage: 151 }, 5000)?.changes).toEqual({
+    expect(createChangeEdit(entry, { currentPage: 151 }, clockReading)?.changes).toEqual({
       status: 'reading',
       isAbandoned: false,
       currentPage: 151,
       percent: 50,
-      finishedAt: null,
+      rereadCount: 0,
     });
   });
 
   test('returns null when nothing changes', () => {
-    expect(createChangeEdit(entry, { currentPage: 150, previousReads: [] }, 5000)).toBeNull();
-  });
-
-  test('follows the previous updatedAt when the clock is behind', () => {
-    expect(createChangeEdit(entry, { rating: 4 }, 200)?.updatedAt).toBe(1001);
+    expect(
+      createChangeEdit(entry, { currentPage: 150, previousReads: [] }, clockReading),
+    ).toBeNull();
   });
 });
 
 describe('createAddEdit', () => {
-  const options = { userId: 'ana', book: entry.book, status: 'want', now: 5000 } as const;
+  const options = { userId: 'ana', book: entry.book, getChanges: () => ({}), clockReading };
 
   test('creates a Want to read entry for an unknown book', () => {
     expect(createAddEdit({ ...options, knownEntry: null })?.newEntry).toMatchObject({
@@ -50,20 +53,13 @@ describe('createAddEdit', () => {
     });
   });
 
-  test('records another status as a change', () => {
-    expect(createAddEdit({ ...options, status: 'read', knownEntry: null })?.changes).toMatchObject({
-      status: 'read',
-      percent: 100,
-    });
-  });
-
   test('returns null for a book on the list', () => {
     expect(createAddEdit({ ...options, knownEntry: entry })).toBeNull();
   });
 
-  test('resets a removed entry', () => {
-    expect(
-      createAddEdit({ ...options, knownEntry: { ...entry, deletedAt: 1000 } })?.changes,
-    ).toMatchObject({ status: 'want', percent: 0, review: null, deletedAt: null });
+  test('changes only the listing of a removed entry', () => {
+    const edit = createAddEdit({ ...options, knownEntry: { ...entry, deletedAt: 1000 } });
+
+    expect(edit?.changes).toEqual({ addedAt: 5000, deletedAt: null });
   });
 });

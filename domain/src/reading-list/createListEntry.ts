@@ -1,23 +1,23 @@
-import type { Book } from '../books/book';
+import { type Book, bookSchema } from '../books/book';
 import { getListEntryId, type ListEntry, type ListEntryChanges } from './listEntry';
 
 /** The editable fields of a book that was just added to Want to read. */
 export function createInitialFields(book: Book, now: number): Required<ListEntryChanges> {
-  // Catalog and custom books carry further fields, which the rules reject in an entry.
-  const { id, source, title, author, year, genre, totalPages, hasCover } = book;
   return {
-    book: { id, source, title, author, year, genre, totalPages, hasCover },
     status: 'want',
-    totalPages,
+    totalPages: book.totalPages,
     currentPage: null,
     percent: 0,
     startedAt: null,
     finishedAt: null,
     previousReads: [],
+    rereadCount: 0,
     isAbandoned: false,
     rating: null,
     review: null,
     hasSpoilers: false,
+    isPrivate: false,
+    ownCoverId: null,
     addedAt: now,
     deletedAt: null,
   };
@@ -34,9 +34,12 @@ export function createListEntry(
     id: getListEntryId(userId, book.id),
     userId,
     bookId: book.id,
+    // Catalog and custom books carry further fields, which the rules reject in an entry.
+    book: bookSchema.parse(book),
     isImported: false,
     isImportedAsRead: false,
     updatedAt: now,
+    editedAt: {},
     syncedAt: null,
     ...createInitialFields(book, now),
     ...fields,

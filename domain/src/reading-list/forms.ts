@@ -1,28 +1,54 @@
 import { z } from 'zod';
 
 import { customBookFormSchema } from '../books/customBook';
+import { cleanText } from '../moderation/cleanText';
 import {
+  type ListEntry,
   MAX_REVIEW_LENGTH,
   readingDatesSchema,
   type ReadingDates,
   reviewSchema,
 } from './listEntry';
 
+const totalPagesTextSchema = customBookFormSchema.shape.totalPages;
+
+/** `totalPages` is filled in only while the entry has no page count. */
 export const progressFormSchema = z.object({
   value: z.string().trim().regex(/^\d+$/, 'Enter a whole number').transform(Number),
+  totalPages: totalPagesTextSchema,
 });
 
-export const pageCountFormSchema = customBookFormSchema.pick({ totalPages: true });
+/** The first update in pages of a book without a page count also asks for that count. */
+export const firstProgressFormSchema = progressFormSchema
+  .refine(({ totalPages }) => totalPages !== null, {
+    path: ['totalPages'],
+    message: 'Enter the number of pages, or switch to %',
+  })
+  .refine(({ value, totalPages }) => totalPages === null || value <= totalPages, {
+    path: ['totalPages'],
+    message: 'This is fewer pages than you have read',
+  });
+
+/** Refuses a count below the reader's page, which is most likely mistyped. */
+export function createPageCountFormSchema({
+  status,
+  currentPage,
+}: ListEntry): z.ZodType<{ totalPages: number | null }, z.ZodTypeDef, { totalPages: string }> {
+  const minPageCount = status === 'read' ? 0 : (currentPage ?? 0);
+  return z.object({
+    totalPages: totalPagesTextSchema.refine((count) => count === null || count >= minPageCount, {
+      message: `You’re on page ${minPageCount.toLocaleString('en-US')}. Enter at least that many, or change your page first.`,
+    }),
+  });
+}
 
 export const reviewFormSchema = reviewSchema
   .extend({
     review: z
       .string()
       .trim()
-      .max(
-        MAX_REVIEW_LENGTH,
-        `Use at most ${MAX_REVIEW_LENGTH.toLocaleString('en-US')} characters`,
-      ),
+      .max(MAX_REVIEW_LENGTH, `Use at most ${MAX_REVIEW_LENGTH.toLocaleString('en-US')} characters`)
+      .transform(cleanText),
   })
   .transform((form) => (form.review === '' ? { ...form, review: null, hasSpoilers: false } : form));
 

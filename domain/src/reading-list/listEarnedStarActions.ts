@@ -2,7 +2,7 @@ import type { StarAction } from '../stars/starEvent';
 import type { ListEntry } from './listEntry';
 
 function isFinishedInApp(entry: ListEntry): boolean {
-  if (entry.isImported) {
+  if (entry.isImported || entry.isImportedAsRead) {
     return entry.status === 'read' && !entry.isImportedAsRead;
   }
   // Offline edits coalesce, so the server may first see a finished book during its reread.

@@ -1,53 +1,49 @@
 import { z } from 'zod';
 
-import { type ListEntry, listEntryChangesSchema, listEntrySchema, reviewSchema } from './listEntry';
+import { type ClockReading, clockMeasurementSchema, estimateEditTime } from './editTime';
+import { listFieldGroups } from './fieldGroups';
+import { listEntryChangesSchema, listEntrySchema } from './listEntry';
 
-/** One queued write to a list entry. */
+/** One queued write to a list entry. The defaults describe an edit of format version 1. */
 export const listEditSchema = z.object({
   bookId: z.string(),
   /** The entry to create, when the device held no entry or tombstone for the book. */
   newEntry: listEntrySchema.nullable(),
+  /** Every field of each changed group. */
   changes: listEntryChangesSchema,
+  /** What the reader saw of those groups before the edit. */
+  base: listEntryChangesSchema.nullable().default(null),
+  /** The server time of the edit, as the device estimated it with `clockMeasurement`. */
   updatedAt: z.number(),
+  clockMeasurement: clockMeasurementSchema.nullable().default(null),
+  /** True when the device clock was wrong by an unknown amount; `updatedAt` is then the send time. */
+  isTimeUnknown: z.boolean().default(false),
 });
 export type ListEdit = z.infer<typeof listEditSchema>;
 
-function isReviewEdit({ newEntry, changes }: ListEdit): boolean {
-  return newEntry === null && Object.keys(changes).every((field) => field in reviewSchema.shape);
+function isPageStep({ changes, base }: ListEdit): boolean {
+  return (
+    listFieldGroups(changes).every((group) => group === 'progress') &&
+    changes.status === 'reading' &&
+    base?.status === 'reading'
+  );
 }
 
-/** Returns null when only one edit is a review, whose rejection must not roll back the other. */
-export function mergeListEdits(earlierEdit: ListEdit, laterEdit: ListEdit): ListEdit | null {
-  if (isReviewEdit(earlierEdit) !== isReviewEdit(laterEdit)) {
-    return null;
-  }
-  return {
-    ...laterEdit,
-    newEntry: earlierEdit.newEntry ?? laterEdit.newEntry,
-    changes: { ...earlierEdit.changes, ...laterEdit.changes },
-  };
+/** Coalesces two page steps. Returns null for other edits, since each needs its own time and base. */
+export function coalesceListEdits(earlierEdit: ListEdit, laterEdit: ListEdit): ListEdit | null {
+  return isPageStep(earlierEdit) && isPageStep(laterEdit)
+    ? { ...laterEdit, base: earlierEdit.base }
+    : null;
 }
 
-/** A new entry never replaces one that another device added, nor a tombstone's import flags. */
-function selectBaseEntry(
-  storedEntry: ListEntry | null,
-  newEntry: ListEntry | null,
-): ListEntry | null {
-  if (storedEntry === null) {
-    return newEntry;
-  }
-  if (newEntry === null || storedEntry.deletedAt === null) {
-    return storedEntry;
-  }
-  const { isImported, isImportedAsRead, syncedAt } = storedEntry;
-  return { ...newEntry, isImported, isImportedAsRead, syncedAt };
-}
-
-/** Applies `edit` last-write-wins: an edit older than `storedEntry` leaves it unchanged. */
-export function applyListEdit(storedEntry: ListEntry | null, edit: ListEdit): ListEntry | null {
-  if (storedEntry !== null && storedEntry.updatedAt > edit.updatedAt) {
-    return storedEntry;
-  }
-  const baseEntry = selectBaseEntry(storedEntry, edit.newEntry);
-  return baseEntry && { ...baseEntry, ...edit.changes, updatedAt: edit.updatedAt };
+/** Returns `edit` with the time that the clock measurement at sending implies. */
+export function correctEditTime(edit: ListEdit, atSend: ClockReading): ListEdit {
+  const time = estimateEditTime(
+    {
+      time: edit.updatedAt,
+      measurement: edit.clockMeasurement ?? { ...atSend.measurement, measuredAt: 0 },
+    },
+    atSend,
+  );
+  return { ...edit, updatedAt: time ?? atSend.time, isTimeUnknown: time === null };
 }

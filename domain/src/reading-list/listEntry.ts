@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
 import { bookSchema } from '../books/book';
-import { countSchema, localDateSchema, percentSchema, timestampSchema } from '../schemas';
+import {
+  countSchema,
+  documentIdSchema,
+  localDateSchema,
+  percentSchema,
+  type Schema,
+  timestampSchema,
+} from '../schemas';
 
 export const MAX_LIST_ENTRIES = 20_000;
 export const MAX_REVIEW_LENGTH = 20_000;
@@ -23,12 +30,32 @@ export const readingDatesSchema = z.object({
 });
 export type ReadingDates = z.infer<typeof readingDatesSchema>;
 
+/** A document stores a read as "start/finish", since the rules cannot validate a list of maps. */
+export function encodeRead({ startedAt, finishedAt }: ReadingDates): string {
+  return `${startedAt ?? ''}/${finishedAt ?? ''}`;
+}
+
+function decodeRead(text: string): object {
+  const [startedAt, finishedAt] = text.split('/').map((date) => (date === '' ? null : date));
+  return { startedAt, finishedAt };
+}
+
+/** The device cache and format version 1 documents hold the object itself. */
+const previousReadSchema: Schema<ReadingDates> = z.preprocess(
+  (value) => (typeof value === 'string' ? decodeRead(value) : value),
+  readingDatesSchema,
+);
+
 export const reviewSchema = z.object({
   rating: z.number().positive().max(MAX_RATING).nullable(),
   review: z.string().max(MAX_REVIEW_LENGTH).nullable(),
   hasSpoilers: z.boolean(),
 });
 export type Review = z.infer<typeof reviewSchema>;
+
+/** A review's text, without its rating. */
+export const writtenReviewSchema = z.object({ review: z.string(), hasSpoilers: z.boolean() });
+export type WrittenReview = z.infer<typeof writtenReviewSchema>;
 
 export const listEntrySchema = z.object({
   id: z.string(),
@@ -43,16 +70,24 @@ export const listEntrySchema = z.object({
   percent: percentSchema,
   ...readingDatesSchema.shape,
   /** Completed reads before the current one, oldest first. */
-  previousReads: z.array(readingDatesSchema).max(MAX_PREVIOUS_READS),
+  previousReads: z.array(previousReadSchema).max(MAX_PREVIOUS_READS),
+  /** Rereads started and not cancelled. It identifies the read that an offline edit was made in. */
+  rereadCount: countSchema.default(0),
   isAbandoned: z.boolean(),
   ...reviewSchema.shape,
+  /** True when only the owner can see the entry, whatever the list's visibility. */
+  isPrivate: z.boolean().default(false),
+  /** Identifies the owner's own cover photo; null shows the book's cover. */
+  ownCoverId: documentIdSchema.nullable().default(null),
   /** True when a library import created the entry. */
   isImported: z.boolean(),
   /** True when the import listed the book as read; finishing it then earns no stars. */
   isImportedAsRead: z.boolean(),
   addedAt: timestampSchema,
-  /** The device's edit time, which orders writes. */
+  /** The time of the latest edit. It never decreases, so it orders the entry's versions. */
   updatedAt: timestampSchema,
+  /** Epoch milliseconds of each field group's last edit. A missing group has `updatedAt`. */
+  editedAt: z.record(z.number()).default({}),
   /** The server's write time, which incremental sync reads by. Null until the first write. */
   syncedAt: timestampSchema.nullable(),
   deletedAt: timestampSchema.nullable(),
@@ -65,9 +100,11 @@ export const listEntryChangesSchema = listEntrySchema
     id: true,
     userId: true,
     bookId: true,
+    book: true,
     isImported: true,
     isImportedAsRead: true,
     updatedAt: true,
+    editedAt: true,
     syncedAt: true,
   })
   .partial();
@@ -76,6 +113,16 @@ export type ListEntryChanges = z.infer<typeof listEntryChangesSchema>;
 /** A suspended user cannot write an entry that gains either. */
 export function hasRatingOrReview({ rating, review }: Review): boolean {
   return rating !== null || review !== null;
+}
+
+/** Returns both texts as one review; null when there is only one, or when they exceed the limit. */
+export function combineReviews(first: Review, second: WrittenReview): WrittenReview | null {
+  if (first.review === null) {
+    return null;
+  }
+  const review = `${first.review}\n\n${second.review}`;
+  const hasSpoilers = first.hasSpoilers || second.hasSpoilers;
+  return review.length > MAX_REVIEW_LENGTH ? null : { review, hasSpoilers };
 }
 
 export function getListEntryId(userId: string, bookId: string): string {

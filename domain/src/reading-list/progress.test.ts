@@ -2,7 +2,7 @@ import { buildListEntry } from '../../../tests/support/factories';
 import {
   calculateProgressPercent,
   changeProgress,
-  changeTotalPages,
+  deriveProgress,
   getProgressUnit,
   getProgressValue,
 } from './progress';
@@ -80,30 +80,20 @@ describe('changeProgress', () => {
   });
 });
 
-describe('changeTotalPages', () => {
-  test('keeps the page and recalculates the percent', () => {
-    expect(changeTotalPages(readingEntry, 600)).toEqual({
-      totalPages: 600,
-      currentPage: 150,
-      percent: 25,
-    });
-  });
-
-  test('keeps the percent when the page count becomes unknown', () => {
-    expect(changeTotalPages(readingEntry, null)).toEqual({ totalPages: null, currentPage: null });
-  });
-
-  test('keeps the percent of an entry tracked by percent', () => {
-    expect(changeTotalPages({ ...readingEntry, currentPage: null }, 600)).toEqual({
-      totalPages: 600,
-    });
-  });
-
-  test('keeps a read entry on its last page', () => {
-    const entry = buildListEntry({ userId: 'ana', status: 'read' });
-
-    expect(changeTotalPages(entry, 410)).toEqual({ totalPages: 410, currentPage: 410 });
-  });
+test.each([
+  [{ totalPages: 600 }, { currentPage: 150, percent: 25 }],
+  [{ totalPages: 47 }, { currentPage: 150, percent: 100 }],
+  [{ totalPages: null }, { currentPage: 150, percent: 50 }],
+  [
+    { totalPages: 600, currentPage: null },
+    { currentPage: null, percent: 50 },
+  ],
+  [
+    { totalPages: 410, status: 'read' as const },
+    { currentPage: 410, percent: 100 },
+  ],
+])('deriveProgress of page 150 at 50%% with %j is %j', (fields, expectedProgress) => {
+  expect(deriveProgress({ ...readingEntry, ...fields })).toEqual(expectedProgress);
 });
 
 describe('getProgressUnit', () => {
@@ -111,7 +101,8 @@ describe('getProgressUnit', () => {
     [{ totalPages: 300, currentPage: null, percent: 0 }, 'pages'],
     [{ totalPages: 300, currentPage: 150, percent: 50 }, 'pages'],
     [{ totalPages: 300, currentPage: null, percent: 50 }, 'percent'],
-    [{ totalPages: null, currentPage: null, percent: 0 }, 'percent'],
+    [{ totalPages: null, currentPage: null, percent: 0 }, 'pages'],
+    [{ totalPages: null, currentPage: null, percent: 20 }, 'percent'],
   ])('%j is tracked in %s', (fields, expectedUnit) => {
     expect(getProgressUnit({ ...readingEntry, ...fields })).toBe(expectedUnit);
   });

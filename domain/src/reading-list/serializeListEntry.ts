@@ -1,4 +1,4 @@
-import type { ListEntry } from './listEntry';
+import { encodeRead, type ListEntry } from './listEntry';
 
 const TIME_FIELDS = ['addedAt', 'updatedAt', 'deletedAt'] as const;
 
@@ -12,6 +12,9 @@ export function serializeListEntry(
 ): Record<string, unknown> {
   const data: Record<string, unknown> = { ...fields, syncedAt };
   delete data.id;
+  if (fields.previousReads !== undefined) {
+    data.previousReads = fields.previousReads.map(encodeRead);
+  }
   for (const field of TIME_FIELDS) {
     const time = fields[field];
     if (typeof time === 'number') {

@@ -1,6 +1,12 @@
 import { buildBook, buildListEntry } from '../../../tests/support/factories';
 import type { ListEntry } from '../reading-list/listEntry';
-import { calculateYearStatistics, countFinishedBooks, listReadingYears } from './readingStatistics';
+import {
+  calculateYearStatistics,
+  countFinishedBooks,
+  listEntriesWithoutPageCount,
+  listReadingYears,
+  listUndatedEntries,
+} from './readingStatistics';
 
 function buildReadEntry(finishedAt: string | null, overrides: Partial<ListEntry> = {}) {
   return buildListEntry({ userId: 'ana', status: 'read', finishedAt, ...overrides });
@@ -60,4 +66,22 @@ test('the average rating ignores unrated books', () => {
   const entries = [4, 5, null].map((rating) => buildReadEntry('2026-03-01', { rating }));
 
   expect(calculateYearStatistics(entries, 2026).averageRating).toBe(4.5);
+});
+
+test('listEntriesWithoutPageCount lists each book of the year once', () => {
+  const previousReads = [{ startedAt: null, finishedAt: '2026-01-05' }];
+  const entry = buildReadEntry('2026-03-01', { totalPages: null, previousReads });
+  const otherEntries = [
+    buildReadEntry('2026-03-01'),
+    buildReadEntry('2025-03-01', { totalPages: null }),
+  ];
+
+  expect(listEntriesWithoutPageCount([entry, ...otherEntries], 2026)).toEqual([entry]);
+});
+
+test('listUndatedEntries includes an undated book that is being read again', () => {
+  const previousReads = [{ startedAt: null, finishedAt: null }];
+  const entry = buildReadEntry(null, { status: 'reading', previousReads });
+
+  expect(listUndatedEntries([entry, buildListEntry({ userId: 'ana' })])).toEqual([entry]);
 });

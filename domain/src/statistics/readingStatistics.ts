@@ -1,5 +1,6 @@
 import type { Genre } from '../books/genres';
 import type { ListEntry } from '../reading-list/listEntry';
+import { listFinishedReads } from '../reading-list/reads';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -24,21 +25,20 @@ interface FinishedRead {
 }
 
 /** A book that was read twice appears twice. A read without a finish date is in no year. */
-function listFinishedReads(entries: readonly ListEntry[]): FinishedRead[] {
-  return entries.flatMap((entry) => {
-    const reads = entry.status === 'read' ? [...entry.previousReads, entry] : entry.previousReads;
-    return reads
+function listDatedReads(entries: readonly ListEntry[]): FinishedRead[] {
+  return entries.flatMap((entry) =>
+    listFinishedReads(entry)
       .flatMap(({ finishedAt }) => finishedAt ?? [])
       .map((date) => ({
         entry,
         year: Number(date.slice(0, 4)),
         monthIndex: Number(date.slice(5, 7)) - 1,
-      }));
-  });
+      })),
+  );
 }
 
 function listFinishedReadsInYear(entries: readonly ListEntry[], year: number): FinishedRead[] {
-  return listFinishedReads(entries).filter((read) => read.year === year);
+  return listDatedReads(entries).filter((read) => read.year === year);
 }
 
 function calculateSum(values: number[]): number {
@@ -70,14 +70,23 @@ export function countFinishedBooks(entries: readonly ListEntry[], year: number):
   return listFinishedReadsInYear(entries, year).length;
 }
 
-export function countUndatedBooks(entries: readonly ListEntry[]): number {
-  return entries.filter(({ status, finishedAt }) => status === 'read' && finishedAt === null)
-    .length;
+/** Returns the entries whose latest finished read has no finish date. */
+export function listUndatedEntries(entries: readonly ListEntry[]): ListEntry[] {
+  return entries.filter((entry) => listFinishedReads(entry).at(-1)?.finishedAt === null);
+}
+
+/** Returns the entries that count as books in `year`, but add nothing to its pages. */
+export function listEntriesWithoutPageCount(
+  entries: readonly ListEntry[],
+  year: number,
+): ListEntry[] {
+  const finishedEntries = new Set(listFinishedReadsInYear(entries, year).map(({ entry }) => entry));
+  return [...finishedEntries].filter(({ totalPages }) => totalPages === null);
 }
 
 /** Returns `currentYear` and each year with a finished book, latest first. */
 export function listReadingYears(entries: readonly ListEntry[], currentYear: number): number[] {
-  const years = new Set([currentYear, ...listFinishedReads(entries).map(({ year }) => year)]);
+  const years = new Set([currentYear, ...listDatedReads(entries).map(({ year }) => year)]);
   return [...years].sort((first, second) => second - first);
 }
 

@@ -1,35 +1,26 @@
-import { listEarnedStarActions, type ListEntry } from '@inkgrove/domain';
+import { listEarnedStarActions, type ListEntryWrite } from '@inkgrove/domain';
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { isDeepStrictEqual } from 'node:util';
 
 import { parseListEntry } from '../lib/parseListEntry';
+import { publishListEntry } from '../social/publishListEntry';
 import { awardListEntryStars } from './awardListEntryStars';
-import { syncEntryBook } from './syncEntryBook';
+import { applyEntryBookChanges } from './syncEntryBook';
 
-function hasNewStarAction(before: ListEntry | null, after: ListEntry): boolean {
+function hasNewStarAction({ before, after }: ListEntryWrite): boolean {
   const previousActions = before === null ? [] : listEarnedStarActions(before);
-  return listEarnedStarActions(after).some((action) => !previousActions.includes(action));
+  const actions = after === null ? [] : listEarnedStarActions(after);
+  return actions.some((action) => !previousActions.includes(action));
 }
 
-/** An offline add or an import can embed a custom book that a moderator has hidden since. */
-function hasNewCustomBook(before: ListEntry | null, after: ListEntry): boolean {
-  return after.book.source === 'custom' && !isDeepStrictEqual(before?.book, after.book);
-}
-
-/** Imports and page updates are most writes. They meet neither condition, so they cost no read. */
+/** Each step is safe to repeat, and first decides from the write alone whether it has work to do. */
 export const onListEntryWritten = onDocumentWritten(
-  { document: 'listEntries/{entryId}', retry: true },
+  { document: 'listEntries/{entryId}', retry: true, timeoutSeconds: 540 },
   async ({ data, params }) => {
-    const before = parseListEntry(data?.before);
-    const after = parseListEntry(data?.after);
-    if (after === null) {
-      return;
-    }
-    if (hasNewCustomBook(before, after)) {
-      await syncEntryBook(params.entryId);
-    }
-    if (hasNewStarAction(before, after)) {
+    const write = { before: parseListEntry(data?.before), after: parseListEntry(data?.after) };
+    await applyEntryBookChanges(write);
+    if (hasNewStarAction(write)) {
       await awardListEntryStars(params.entryId);
     }
+    await publishListEntry(write);
   },
 );

@@ -1,6 +1,6 @@
 import type { ListEntry } from '@inkgrove/domain';
 
-export type BookSheetName = 'actions' | 'pageCount' | 'dates' | 'review' | 'report';
+export type BookSheetName = 'actions' | 'pageCount' | 'cover' | 'dates' | 'review' | 'report';
 
 /** The props of a part of Book Detail that shows the reader's entry. */
 export interface EntrySectionProps {

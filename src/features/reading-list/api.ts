@@ -1,10 +1,13 @@
 import {
+  AppError,
   applyListEdit,
+  findDisplacedReview,
   getListEntryId,
   type ListEdit,
   type ListEntry,
   listEntrySchema,
   serializeListEntry,
+  type WrittenReview,
 } from '@inkgrove/domain';
 import {
   documentId,
@@ -16,11 +19,9 @@ import {
   serverTimestamp,
   startAfter,
   Timestamp,
-  updateDoc,
   where,
 } from 'firebase/firestore';
 
-import { fetchDocument } from '@/lib/firebase/fetchDocuments';
 import { parseSnapshot } from '@/lib/firebase/parseSnapshot';
 import { getCollection, getDocumentReference } from '@/lib/firebase/references';
 import {
@@ -77,22 +78,31 @@ export function subscribeToChangedEntries(
   return subscribeToQuery(changesQuery, changedDocumentSchema, observer);
 }
 
-export function fetchListEntry(session: Session, bookId: string): Promise<ListEntry | null> {
-  return fetchDocument(getEntryReference(session, bookId), listEntrySchema);
-}
-
-export async function writeListEdit(session: Session, edit: ListEdit): Promise<void> {
+/**
+ * Merges `edit` into the server's entry and returns the result. `saveDisplacedReview` is awaited
+ * before the commit, so a text is stored on the device before the server's copy is replaced.
+ */
+export function writeListEdit(
+  session: Session,
+  edit: ListEdit,
+  saveDisplacedReview: (review: WrittenReview) => Promise<void>,
+): Promise<ListEntry> {
   const reference = getEntryReference(session, edit.bookId);
-  const { changes, updatedAt } = edit;
-  if (edit.newEntry === null) {
-    await updateDoc(reference, serializeListEntry({ ...changes, updatedAt }, serverTimestamp()));
-    return;
-  }
-  // Another device may have added the book first, and a blind write would erase its entry.
-  await runTransaction(session.firebase.firestore, async (transaction) => {
+  return runTransaction(session.firebase.firestore, async (transaction) => {
     const snapshot = await transaction.get(reference);
     const storedEntry = snapshot.exists() ? parseSnapshot(snapshot, listEntrySchema) : null;
-    const fields = { ...applyListEdit(storedEntry, edit), updatedAt };
-    transaction.set(reference, serializeListEntry(fields, serverTimestamp()));
+    const entry = applyListEdit(storedEntry, edit);
+    if (entry === null) {
+      throw new AppError('book_not_found', `${reference.path} does not exist`);
+    }
+    const displacedReview = findDisplacedReview(storedEntry, edit);
+    if (displacedReview !== null) {
+      await saveDisplacedReview(displacedReview);
+    }
+    if (entry !== storedEntry) {
+      // Merged, so that the fields of a later release survive an edit made by this one.
+      transaction.set(reference, serializeListEntry(entry, serverTimestamp()), { merge: true });
+    }
+    return entry;
   });
 }

@@ -40,7 +40,7 @@ export function describeProgress(entry: ListEntry): string {
     return currentPage === null ? 'Stopped' : `Stopped at page ${formatNumber(currentPage)}`;
   }
   if (totalPages === null) {
-    return describeStart(entry);
+    return currentPage === null ? describeStart(entry) : `Page ${formatNumber(currentPage)}`;
   }
   return currentPage === null
     ? formatCount(totalPages, 'page')

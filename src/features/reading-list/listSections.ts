@@ -1,6 +1,8 @@
 import {
+  cancelReread,
   countSchema,
   groupListEntries,
+  isReread,
   type ListEntry,
   listEntrySchema,
   type ListSortOrder,
@@ -41,11 +43,18 @@ function createSection(entries: readonly ListEntry[]): ListSection {
   return { count: entries.length, entries };
 }
 
-/** Reading starts with the last edited entry in every order, for the "Reading now" card. */
+/**
+ * Reading starts with the last edited entry in every order, for the "Reading now" card. A book that
+ * is being read again also stays under Read, as its last finished read.
+ */
 export function createListSections(entries: ListEntry[], sortOrder: ListSortOrder): ListSections {
   const groups = groupListEntries(entries);
   const [latestEntry, ...otherEntries] = sortListEntries(groups.reading, 'recent');
-  const sections = mapGroups({ ...groups, reading: otherEntries }, (group) =>
+  const earlierReads = entries
+    .filter(isReread)
+    .map((entry) => ({ ...entry, ...cancelReread(entry) }));
+  const read = [...groups.read, ...earlierReads];
+  const sections = mapGroups({ ...groups, reading: otherEntries, read }, (group) =>
     createSection(sortListEntries(group, sortOrder)),
   );
   return latestEntry === undefined

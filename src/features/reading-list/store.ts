@@ -2,8 +2,10 @@ import {
   AppError,
   applyListEdit,
   type Book,
+  changeAddedStatus,
   createAddEdit,
   createChangeEdit,
+  eraseHistory,
   formatLocalDate,
   LIST_SORT_ORDERS,
   type ListEntry,
@@ -19,8 +21,9 @@ import { runInBackground } from '@/lib/reportError';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
 
+import { createDisplacedReviews, type DisplacedReview } from './sync/createDisplacedReviews';
 import { createListCache } from './sync/createListCache';
-import { createListEditHandler } from './sync/createListEditHandler';
+import { createListEditHandler, isRefusedEdit } from './sync/createListEditHandler';
 import { createPreviewWriter, type ListPreview, readListPreview } from './sync/listPreview';
 import { type ListSync, startListSync, type SyncStatus } from './sync/startListSync';
 
@@ -45,11 +48,24 @@ export interface ReadingListState extends SyncStatus {
   /** Stored on the device. */
   sortOrder: ListSortOrder;
   selectSortOrder: (sortOrder: ListSortOrder) => void;
-  /** Does nothing for a book that is on the list. */
-  addBook: (book: Book, status?: ListStatus) => Promise<void>;
-  editEntry: (bookId: string, getChanges: EntryEditor) => Promise<void>;
+  /** Review texts that lost to another device's, until the reader has decided on each. */
+  displacedReviews: DisplacedReview[];
+  dismissDisplacedReview: (displacedReview: DisplacedReview) => Promise<void>;
+  /**
+   * Does nothing for a book that is on the list, and restores all that a removed one held.
+   * `getChanges` receives the entry with its new status.
+   */
+  addBook: (book: Book, status?: ListStatus, getChanges?: EntryEditor) => Promise<void>;
+  /**
+   * A form passes the entry that it opened with as `shownEntry`, so that saving it does not revert
+   * what another device changed meanwhile.
+   */
+  editEntry: (bookId: string, getChanges: EntryEditor, shownEntry?: ListEntry) => Promise<void>;
+  /** The tombstone keeps the rating, review and dates. */
   removeEntry: (bookId: string) => Promise<void>;
   restoreEntry: (bookId: string) => Promise<void>;
+  /** Removes the book, if it is listed, and empties its tombstone. */
+  eraseEntry: (bookId: string) => Promise<void>;
   restartSync: () => Promise<void>;
 }
 
@@ -66,24 +82,34 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     selectStatus: (selectedStatus) => setState({ selectedStatus }),
     sortOrder: 'recent',
     selectSortOrder,
+    displacedReviews: [],
+    dismissDisplacedReview: (displacedReview) => displacedReviews.removeReview(displacedReview),
     addBook,
     editEntry,
     removeEntry: (bookId) => editEntry(bookId, () => ({ deletedAt: session.clock.getTime() })),
     restoreEntry: (bookId) => editEntry(bookId, () => ({ deletedAt: null })),
+    eraseEntry: async (bookId) => {
+      await editEntry(bookId, (entry) => eraseHistory(entry, session.clock.getTime()));
+      await displacedReviews.removeReviewsOfBook(bookId);
+    },
     restartSync: async () => (await loading).restartListener(),
   }));
   const cache = createListCache(session.storage.cache, publishEntries);
   const schedulePreviewWrite = createPreviewWriter(session, store.getState);
+  const displacedReviews = createDisplacedReviews(session.storage.data, (reviews) =>
+    store.setState({ displacedReviews: reviews }),
+  );
   const queue = session.outbox.registerHandler(
-    createListEditHandler(session, { cache, waitUntilLoaded: () => loading }),
+    createListEditHandler(session, { cache, displacedReviews, waitUntilLoaded: () => loading }),
   );
   const loading = loadList();
   runInBackground('loadList', loading);
 
-  // The cache holds only confirmed entries, so dropping an edit from the queue rolls it back.
+  // The cache holds only confirmed entries, so leaving a queued edit out rolls it back.
   function publishEntries(): void {
     const entriesByBookId = new Map(cache.entriesByBookId);
-    for (const { payload: edit } of queue.store.getState().operations) {
+    const { operations } = queue.store.getState();
+    for (const { payload: edit } of operations.filter((operation) => !isRefusedEdit(operation))) {
       const entry = applyListEdit(entriesByBookId.get(edit.bookId) ?? null, edit);
       if (entry !== null) {
         entriesByBookId.set(edit.bookId, entry);
@@ -101,7 +127,7 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
       session.storage.data.read(SORT_ORDER_KEY, z.enum(LIST_SORT_ORDERS)),
     ]);
     store.setState({ preview, sortOrder: sortOrder ?? 'recent' });
-    await cache.loadEntries();
+    await Promise.all([cache.loadEntries(), displacedReviews.loadReviews()]);
     queue.store.subscribe(publishEntries);
     publishEntries();
     return startListSync(session, cache, store.setState);
@@ -115,16 +141,24 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     }
   }
 
-  async function addBook(book: Book, status: ListStatus = 'want'): Promise<void> {
+  async function addBook(
+    book: Book,
+    status: ListStatus = 'want',
+    getChanges?: EntryEditor,
+  ): Promise<void> {
     await loading;
     const { entries, entriesByBookId } = store.getState();
-    const knownEntry = entriesByBookId.get(book.id) ?? null;
+    const clockReading = session.clock.getReading();
+    const today = formatLocalDate(clockReading.time);
     const edit = createAddEdit({
       userId: session.uid,
       book,
-      status,
-      knownEntry,
-      now: session.clock.getTime(),
+      knownEntry: entriesByBookId.get(book.id) ?? null,
+      getChanges: (entry) => {
+        const statusChanges = changeAddedStatus(entry, status, today);
+        return { ...statusChanges, ...getChanges?.({ ...entry, ...statusChanges }, today) };
+      },
+      clockReading,
     });
     if (edit === null) {
       return;
@@ -133,7 +167,9 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
       throw new AppError('list_full', `the list holds its maximum of ${MAX_LIST_ENTRIES} entries`);
     }
     await queue.enqueueOperation(book.id, edit);
-    store.setState({ selectedStatus: status });
+    store.setState({
+      selectedStatus: store.getState().entriesByBookId.get(book.id)?.status ?? null,
+    });
   }
 
   /** My List then opens on a segment that has books. */
@@ -147,14 +183,19 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     }
   }
 
-  async function editEntry(bookId: string, getChanges: EntryEditor): Promise<void> {
+  async function editEntry(
+    bookId: string,
+    getChanges: EntryEditor,
+    shownEntry?: ListEntry,
+  ): Promise<void> {
     await loading;
-    const entry = store.getState().entriesByBookId.get(bookId);
+    const entry = shownEntry ?? store.getState().entriesByBookId.get(bookId);
     if (entry === undefined) {
       throw new AppError('book_not_found', `the list has no entry for bookId ${bookId}`);
     }
-    const now = session.clock.getTime();
-    const edit = createChangeEdit(entry, getChanges(entry, formatLocalDate(now)), now);
+    const clockReading = session.clock.getReading();
+    const changes = getChanges(entry, formatLocalDate(clockReading.time));
+    const edit = createChangeEdit(entry, changes, clockReading);
     if (edit !== null) {
       await queue.enqueueOperation(bookId, edit);
       deselectEmptiedStatus(entry.status);

@@ -1,11 +1,15 @@
-import type { Book } from '@inkgrove/domain';
+import { type Book, finishRead, hasFinishedBook, hasHistory } from '@inkgrove/domain';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { FinishDateSheet } from '@/features/reading-list/components/FinishDateSheet';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
+import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
 
 const BUTTON_PROPS = { variant: 'secondary', size: 'medium', className: 'grow' } as const;
 
@@ -16,28 +20,49 @@ interface AddBookButtonsProps {
 
 /** Adds a book as Reading or Read. Want to read is the screen's main action. */
 export function AddBookButtons({ book, onMarkedRead }: AddBookButtonsProps): ReactElement {
-  const { addBook } = useListActions();
+  const { addBook, eraseBook } = useListActions();
+  const removedEntry = useReadingList((state) => state.entriesByBookId.get(book.id));
+  const [isAskingDate, setIsAskingDate] = useState(false);
 
-  async function addReadBook(): Promise<void> {
-    if (await addBook(book, 'read')) {
+  async function addFinishedBook(finishedAt: string | null): Promise<void> {
+    if (await addBook(book, 'read', (entry) => finishRead(entry, finishedAt))) {
       onMarkedRead();
     }
   }
 
+  function markAlreadyRead(): void {
+    if (removedEntry && hasFinishedBook(removedEntry)) {
+      void addBook(book, 'read');
+    } else {
+      setIsAskingDate(true);
+    }
+  }
+
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        {...BUTTON_PROPS}
-        label="Start reading"
-        icon={BookOpen}
-        onPress={() => void addBook(book, 'reading')}
-      />
-      <Button
-        {...BUTTON_PROPS}
-        label="Already read"
-        icon={BookCheck}
-        onPress={() => void addReadBook()}
-      />
-    </View>
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          {...BUTTON_PROPS}
+          label="Start reading"
+          icon={BookOpen}
+          onPress={() => void addBook(book, 'reading')}
+        />
+        <Button {...BUTTON_PROPS} label="Already read" icon={BookCheck} onPress={markAlreadyRead} />
+      </View>
+      {removedEntry && hasHistory(removedEntry) && (
+        <Notice
+          icon={ArchiveRestore}
+          title="You removed this book"
+          message="Add it again and your progress, dates, rating and review come back. Only you can see them now."
+          action={{ label: 'Erase them', onPress: () => void eraseBook(book) }}
+        />
+      )}
+      {isAskingDate && (
+        <FinishDateSheet
+          onSelect={(finishedAt) => void addFinishedBook(finishedAt)}
+          onClose={() => setIsAskingDate(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,26 +1,39 @@
-import type { ReadingDates } from '@inkgrove/domain';
+import type { ListEntry } from '@inkgrove/domain';
 import BookCheck from 'lucide-react-native/icons/book-check';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { Card } from '@/components/Card';
-import { IconText } from '@/components/IconText';
-import { Text } from '@/components/Text';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { describeReadingDates } from '@/features/reading-list/describeEntry';
 
-export function PreviousReadsCard({ reads }: { reads: ReadingDates[] }): ReactElement | null {
-  if (reads.length === 0) {
+import { ReadingDatesSheet } from './ReadingDatesSheet';
+
+export function PreviousReadsCard({ entry }: { entry: ListEntry }): ReactElement | null {
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+
+  if (entry.previousReads.length === 0) {
     return null;
   }
   return (
-    <Card className="gap-2">
-      <Text variant="overline" color="muted">
-        Earlier reads
-      </Text>
-      {reads.map((dates, index) => (
-        <IconText key={index} icon={BookCheck} color="secondary">
-          {describeReadingDates(dates)}
-        </IconText>
-      ))}
-    </Card>
+    <>
+      <ListGroup title="Earlier reads">
+        {entry.previousReads.map((dates, index) => (
+          <ListRow
+            key={index}
+            icon={BookCheck}
+            title={describeReadingDates(dates)}
+            accessibilityHint="Corrects or deletes this read"
+            onPress={() => setEditedIndex(index)}
+          />
+        ))}
+      </ListGroup>
+      {editedIndex !== null && (
+        <ReadingDatesSheet
+          entry={entry}
+          readIndex={editedIndex}
+          onClose={() => setEditedIndex(null)}
+        />
+      )}
+    </>
   );
 }

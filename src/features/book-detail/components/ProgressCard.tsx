@@ -1,8 +1,10 @@
-import { changeStatus } from '@inkgrove/domain';
+import { cancelReread, changeStatus, isReread } from '@inkgrove/domain';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
@@ -11,9 +13,11 @@ import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { useProgressForm } from '@/features/reading-list/hooks/useProgressForm';
 
 import type { EntrySectionProps } from '../EntrySectionProps';
+import { useUndoableEdit } from '../hooks/useUndoableEdit';
 
 export function ProgressCard({ entry, onOpenSheet }: EntrySectionProps): ReactElement {
   const { editEntry } = useListActions();
+  const editWithUndo = useUndoableEdit();
   const form = useProgressForm(entry, ({ isMarkedRead }) => {
     Keyboard.dismiss();
     if (isMarkedRead) {
@@ -42,11 +46,19 @@ export function ProgressCard({ entry, onOpenSheet }: EntrySectionProps): ReactEl
         <ProgressFields
           entry={entry}
           form={form}
-          onAddPageCount={() => onOpenSheet('pageCount')}
           onStep={saveProgress}
           onSave={hasUnsavedText ? saveProgress : undefined}
         />
       </Card>
+      {isReread(entry) && (
+        <Button
+          label="Cancel this re-read"
+          icon={Undo2}
+          variant="outline"
+          size="medium"
+          onPress={() => void editWithUndo(entry, cancelReread, 'Back in Read')}
+        />
+      )}
     </>
   );
 }

@@ -1,15 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  changePreviousRead,
   createReadingDatesFormSchema,
+  deleteCurrentRead,
+  deletePreviousRead,
   formatLocalDate,
   parseLocalDate,
   type ReadingDates,
 } from '@inkgrove/domain';
 import { endOfDay } from 'date-fns/endOfDay';
-import type { ReactElement } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { DateField } from '@/components/DateField';
 import { FormSheet } from '@/components/FormSheet';
 import {
@@ -18,13 +23,40 @@ import {
 } from '@/features/reading-list/hooks/useEntrySheetSave';
 import { useNow } from '@/lib/useNow';
 
-export function ReadingDatesSheet({ entry, onClose }: EntrySheetProps): ReactElement {
+import { useUndoableEdit } from '../hooks/useUndoableEdit';
+
+interface ReadingDatesSheetProps extends EntrySheetProps {
+  /** An index into `previousReads`; the current read when omitted. */
+  readIndex?: number;
+}
+
+export function ReadingDatesSheet({
+  entry: liveEntry,
+  readIndex,
+  onClose,
+}: ReadingDatesSheetProps): ReactElement {
+  // Another device can change the list of reads, and `readIndex` refers to the one that was shown.
+  const [entry] = useState(liveEntry);
+  const isCurrentRead = readIndex === undefined;
+  const { startedAt, finishedAt } =
+    (isCurrentRead ? entry : entry.previousReads[readIndex]) ?? entry;
+  const isFinished = !isCurrentRead || entry.status === 'read';
+  const editWithUndo = useUndoableEdit();
   const now = useNow();
   const saveChanges = useEntrySheetSave({ entry, onClose });
   const { control, formState, handleSubmit } = useForm<ReadingDates>({
     resolver: zodResolver(createReadingDatesFormSchema(formatLocalDate(now))),
-    defaultValues: { startedAt: entry.startedAt, finishedAt: entry.finishedAt },
+    defaultValues: { startedAt, finishedAt },
   });
+  const submitForm = handleSubmit((dates) =>
+    saveChanges(isCurrentRead ? dates : changePreviousRead(entry, readIndex, dates)),
+  );
+
+  function deleteRead(): void {
+    const changes = isCurrentRead ? deleteCurrentRead(entry) : deletePreviousRead(entry, readIndex);
+    onClose();
+    void editWithUndo(entry, () => changes, 'Read deleted');
+  }
 
   function renderDateField(name: keyof ReadingDates, label: string): ReactElement {
     return (
@@ -49,15 +81,27 @@ export function ReadingDatesSheet({ entry, onClose }: EntrySheetProps): ReactEle
 
   return (
     <FormSheet
-      title="Reading dates"
+      title={isCurrentRead ? 'Reading dates' : 'Earlier read'}
       submitLabel="Save dates"
       formState={formState}
-      onSubmit={handleSubmit(saveChanges)}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       <View className="gap-4">
         {renderDateField('startedAt', 'Started')}
-        {entry.status === 'read' && renderDateField('finishedAt', 'Finished')}
+        {isFinished && (
+          <>
+            {renderDateField('finishedAt', 'Finished')}
+            <Button
+              label="Delete this read"
+              icon={Trash}
+              variant="dangerText"
+              size="medium"
+              className="self-center"
+              onPress={deleteRead}
+            />
+          </>
+        )}
       </View>
     </FormSheet>
   );

@@ -1,3 +1,4 @@
+import { hasFinishedBook } from '@inkgrove/domain';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,16 +9,26 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { RatingDisplay } from '@/features/reading-list/components/RatingDisplay';
+import { ReviewConflictNotice } from '@/features/reading-list/components/ReviewConflictNotice';
 import { ReviewText } from '@/features/reading-list/components/ReviewText';
 
 import type { EntrySectionProps } from '../EntrySectionProps';
 
-export function ReviewCard({ entry, onOpenSheet }: EntrySectionProps): ReactElement | null {
+export function ReviewCard(props: EntrySectionProps): ReactElement {
+  return (
+    <>
+      <ReviewConflictNotice bookId={props.entry.bookId} />
+      <CurrentReview {...props} />
+    </>
+  );
+}
+
+function CurrentReview({ entry, onOpenSheet }: EntrySectionProps): ReactElement | null {
   const { rating, review, hasSpoilers } = entry;
   const openReviewSheet = (): void => onOpenSheet('review');
 
   if (rating === null && review === null) {
-    return entry.status === 'read' ? (
+    return hasFinishedBook(entry) ? (
       <ListGroup>
         <ListRow
           icon={Heart}

@@ -1,13 +1,20 @@
 import {
+  cancelReread,
   changeStatus,
+  finishRead,
+  finishReadToday,
+  isReread,
   LIST_STATUS_LABELS,
   LIST_STATUSES,
   type ListEntry,
   type ListStatus,
 } from '@inkgrove/domain';
-import type { ReactElement } from 'react';
+import BookCheck from 'lucide-react-native/icons/book-check';
+import { type ReactElement, useState } from 'react';
 
+import { chooseAction } from '@/components/dialogs';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { FinishDateSheet } from '@/features/reading-list/components/FinishDateSheet';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import type { EntryEditor } from '@/features/reading-list/store';
 
@@ -23,25 +30,64 @@ interface StatusControlProps {
 export function StatusControl({ entry, onMarkedRead }: StatusControlProps): ReactElement {
   const { editEntry } = useListActions();
   const editWithUndo = useUndoableEdit();
+  const [isAskingDate, setIsAskingDate] = useState(false);
+
+  async function finishBook(getChanges: EntryEditor): Promise<void> {
+    if (await editEntry(entry.bookId, getChanges)) {
+      onMarkedRead();
+    }
+  }
+
+  async function endReread(): Promise<void> {
+    const isFinished = await chooseAction({
+      icon: BookCheck,
+      title: 'Did you finish it again?',
+      message: 'Your earlier read keeps its dates either way.',
+      actions: [
+        { value: true, label: 'Yes, count another read', variant: 'primary' },
+        { value: false, label: 'No, cancel the re-read', variant: 'secondary' },
+      ],
+    });
+    if (isFinished === true) {
+      await finishBook(finishReadToday);
+    } else if (isFinished === false) {
+      await editWithUndo(entry, cancelReread, 'Back in Read');
+    }
+  }
+
+  async function markRead(): Promise<void> {
+    if (isReread(entry)) {
+      await endReread();
+    } else if (entry.status === 'want') {
+      setIsAskingDate(true);
+    } else {
+      await finishBook(finishReadToday);
+    }
+  }
 
   async function selectStatus(status: ListStatus): Promise<void> {
     const getChanges: EntryEditor = (current, today) => changeStatus(current, status, today);
     if (entry.status !== 'read') {
-      const isSaved = await editEntry(entry.bookId, getChanges);
-      if (isSaved && status === 'read') {
-        onMarkedRead();
-      }
+      await (status === 'read' ? markRead() : editEntry(entry.bookId, getChanges));
     } else if (status !== 'read') {
       await editWithUndo(entry, getChanges, `Moved to ${LIST_STATUS_LABELS[status]}`);
     }
   }
 
   return (
-    <SegmentedControl
-      label="Status"
-      options={STATUS_OPTIONS}
-      value={entry.status}
-      onChange={(status) => void selectStatus(status)}
-    />
+    <>
+      <SegmentedControl
+        label="Status"
+        options={STATUS_OPTIONS}
+        value={entry.status}
+        onChange={(status) => void selectStatus(status)}
+      />
+      {isAskingDate && (
+        <FinishDateSheet
+          onSelect={(finishedAt) => void finishBook((current) => finishRead(current, finishedAt))}
+          onClose={() => setIsAskingDate(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ListEntry } from '@inkgrove/domain';
+import { type ListEntry, pickFieldGroups, READ_GROUPS } from '@inkgrove/domain';
 
 import { showToast } from '@/components/toasts';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
@@ -6,25 +6,14 @@ import type { EntryEditor } from '@/features/reading-list/store';
 
 type UndoableEdit = (entry: ListEntry, getChanges: EntryEditor, message: string) => Promise<void>;
 
-/** Offers Undo after an edit that leaves the status Read, since such an edit clears `finishedAt`. */
+/** Offers Undo after an edit that replaces a page, a date or a whole read. */
 export function useUndoableEdit(): UndoableEdit {
   const { editEntry } = useListActions();
   return async (entry, getChanges, message) => {
-    const { bookId, status, currentPage, percent, startedAt, finishedAt, previousReads } = entry;
-    const previousFields = {
-      status,
-      currentPage,
-      percent,
-      startedAt,
-      finishedAt,
-      previousReads,
-      isAbandoned: false,
-    };
-    if (await editEntry(bookId, getChanges)) {
-      showToast({
-        message,
-        action: { label: 'Undo', onPress: () => void editEntry(bookId, () => previousFields) },
-      });
+    const undoEdit = (): void =>
+      void editEntry(entry.bookId, () => pickFieldGroups(entry, READ_GROUPS));
+    if (await editEntry(entry.bookId, getChanges, entry)) {
+      showToast({ message, action: { label: 'Undo', onPress: undoEdit } });
     }
   };
 }

@@ -1,11 +1,13 @@
 import { type ListEntry, MAX_RATING } from '@inkgrove/domain';
+import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { getCoverPalette } from '@/components/getCoverPalette';
+import { IconText } from '@/components/IconText';
 import { Text } from '@/components/Text';
-import { BookCover } from '@/features/books/components/BookCover';
+import { EntryCover } from '@/features/books/components/EntryCover';
 import { colors } from '@/theme/colors';
 
 import { describeProgress } from '../describeEntry';
@@ -24,7 +26,7 @@ export const ListEntryRow = memo(function ListEntryRow({
     status === 'read' && rating !== null ? `rated ${rating} of ${MAX_RATING}` : `${percent}%`;
   return (
     <Card
-      aria-label={`${book.title} by ${book.author}, ${describeProgress(entry)}, ${summary}`}
+      aria-label={`${book.title} by ${book.author}, ${describeProgress(entry)}, ${summary}${entry.isPrivate ? ', private' : ''}`}
       className="flex-row items-center rounded-[20px] p-0"
       onPress={() => openBookDetail(book.id)}
     >
@@ -32,10 +34,13 @@ export const ListEntryRow = memo(function ListEntryRow({
       <View
         className="justify-center self-stretch"
         style={{
-          backgroundColor: book.hasCover ? colors.surfaceRaised : getCoverPalette(book).base,
+          backgroundColor:
+            book.hasCover || entry.ownCoverId !== null
+              ? colors.surfaceRaised
+              : getCoverPalette(book).base,
         }}
       >
-        <BookCover book={book} width={COVER_WIDTH} borderRadius={0} />
+        <EntryCover entry={entry} width={COVER_WIDTH} borderRadius={0} />
       </View>
       <View className="flex-1 gap-2 px-3.5 py-2.5">
         <View>
@@ -45,6 +50,11 @@ export const ListEntryRow = memo(function ListEntryRow({
           <Text variant="caption" color="muted" numberOfLines={1} className="mt-0.5">
             {book.author}
           </Text>
+          {entry.isPrivate && (
+            <IconText icon={Lock} variant="footnote" className="mt-0.5">
+              Private
+            </IconText>
+          )}
         </View>
         <EntryProgress entry={entry} />
       </View>

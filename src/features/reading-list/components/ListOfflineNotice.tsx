@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { OfflineNotice } from '@/components/OfflineNotice';
-import { useIsOnline } from '@/lib/useIsOnline';
+import { WaitingChangesNotice } from '@/components/WaitingChangesNotice';
 
-export function ListOfflineNotice({ className }: { className: string }): ReactElement | null {
-  return useIsOnline() ? null : (
-    <OfflineNotice message="Offline. Your changes sync later." className={className} />
+import { LIST_OPERATION_KINDS } from '../hooks/useFailedChanges';
+
+/** Says that the device is offline, and how many list changes the server has yet to receive. */
+export function ListOfflineNotice({ className }: { className: string }): ReactElement {
+  return (
+    <WaitingChangesNotice
+      kinds={LIST_OPERATION_KINDS}
+      offlineMessage="Offline. Your changes sync later."
+      className={className}
+    />
   );
 }

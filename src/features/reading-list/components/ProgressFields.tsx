@@ -12,18 +12,18 @@ import { useAnnouncement } from '@/components/useAnnouncement';
 
 import { describeStart } from '../describeEntry';
 import type { ProgressForm } from '../hooks/useProgressForm';
+import { PageCountField } from './PageCountField';
 import { ProgressStepper } from './ProgressStepper';
 
 interface ProgressFieldsProps {
   entry: ListEntry;
   form: ProgressForm;
-  onAddPageCount: () => void;
   onStep?: () => void;
   /** Shows a Save button above the input, where the keyboard cannot cover it. */
   onSave?: () => void;
 }
 
-function HeaderControl({ entry, form, onAddPageCount, onSave }: ProgressFieldsProps): ReactElement {
+function HeaderControl({ form, onSave }: ProgressFieldsProps): ReactElement {
   if (onSave) {
     return (
       <Button
@@ -35,9 +35,6 @@ function HeaderControl({ entry, form, onAddPageCount, onSave }: ProgressFieldsPr
         onPress={onSave}
       />
     );
-  }
-  if (entry.totalPages === null) {
-    return <Chip label="Add page count" onPress={onAddPageCount} />;
   }
   return (
     <View role="radiogroup" aria-label="Progress unit" className="flex-row gap-1.5">
@@ -73,6 +70,14 @@ export function ProgressFields(props: ProgressFieldsProps): ReactElement {
         <IconText role="alert" icon={CircleAlert} color="danger" className="justify-center">
           {form.errorMessage}
         </IconText>
+      )}
+      {form.pageCountField && (
+        <PageCountField
+          {...form.pageCountField}
+          bookId={entry.bookId}
+          label="Pages in your edition"
+          onSubmit={form.submitForm}
+        />
       )}
       <ProgressBar percent={form.percent} label="Reading progress" />
       <View className="flex-row justify-between gap-3">

@@ -1,11 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { FormSheet } from '@/components/FormSheet';
 
 import type { EntrySheetProps } from '../hooks/useEntrySheetSave';
 import { useListEntry } from '../hooks/useListEntry';
 import { useProgressForm } from '../hooks/useProgressForm';
-import { PageCountSheet } from './PageCountSheet';
 import { ProgressFields } from './ProgressFields';
 import { ReviewSheet } from './ReviewSheet';
 
@@ -22,7 +21,6 @@ export function ProgressSheet({ bookId, onClose }: ProgressSheetProps): ReactEle
 }
 
 function ProgressSteps({ entry, onClose }: EntrySheetProps): ReactElement {
-  const [isEditingPageCount, setIsEditingPageCount] = useState(false);
   const form = useProgressForm(entry, ({ isMarkedRead }) => {
     if (!isMarkedRead) {
       onClose();
@@ -32,9 +30,6 @@ function ProgressSteps({ entry, onClose }: EntrySheetProps): ReactElement {
   if (entry.status === 'read') {
     return <ReviewSheet entry={entry} onClose={onClose} />;
   }
-  if (isEditingPageCount) {
-    return <PageCountSheet entry={entry} onClose={() => setIsEditingPageCount(false)} />;
-  }
   return (
     <FormSheet
       title={entry.book.title}
@@ -43,11 +38,7 @@ function ProgressSteps({ entry, onClose }: EntrySheetProps): ReactElement {
       onSubmit={form.submitForm}
       onClose={onClose}
     >
-      <ProgressFields
-        entry={entry}
-        form={form}
-        onAddPageCount={() => setIsEditingPageCount(true)}
-      />
+      <ProgressFields entry={entry} form={form} />
     </FormSheet>
   );
 }

@@ -21,6 +21,13 @@ interface ProgressStepperProps {
   onStep?: () => void;
 }
 
+function describeMaxValue({ unit, maxValue }: ProgressForm): string {
+  if (unit === 'percent') {
+    return '%';
+  }
+  return maxValue === null ? 'pages read' : `of ${formatNumber(maxValue)}`;
+}
+
 export function ProgressStepper({ form, onStep }: ProgressStepperProps): ReactElement {
   const isInPages = form.unit === 'pages';
   const unitName = isInPages ? 'page' : 'percent';
@@ -59,7 +66,7 @@ export function ProgressStepper({ form, onStep }: ProgressStepperProps): ReactEl
           style={{ width: Math.max(MIN_TOUCH_TARGET, form.text.length * DIGIT_WIDTH) }}
         />
         <Text variant="bodyLarge" color="muted" className="pb-2">
-          {isInPages ? `of ${formatNumber(form.maxValue)}` : '%'}
+          {describeMaxValue(form)}
         </Text>
       </View>
       <IconButton

@@ -10,7 +10,7 @@ import { mergeClassNames } from '@/components/mergeClassNames';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
 import { useIsCompactLayout } from '@/components/useIsCompactLayout';
-import { BookCover } from '@/features/books/components/BookCover';
+import { EntryCover } from '@/features/books/components/EntryCover';
 
 import { openBookDetail } from '../navigation';
 import { EntryProgress } from './EntryProgress';
@@ -36,7 +36,7 @@ export function ReadingNowCard({ entry, onUpdateProgress }: ReadingNowCardProps)
       <Glow color={getCoverPalette(book).accent} />
       <PressableScale aria-label="Open book details" onPress={() => openBookDetail(book.id)}>
         <View style={{ transform: [{ rotate: '-4deg' }] }}>
-          <BookCover book={book} width={isCompact ? COMPACT_COVER_WIDTH : COVER_WIDTH} />
+          <EntryCover entry={entry} width={isCompact ? COMPACT_COVER_WIDTH : COVER_WIDTH} />
         </View>
       </PressableScale>
       <View className="flex-1 gap-2.5">

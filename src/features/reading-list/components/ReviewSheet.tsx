@@ -66,7 +66,11 @@ export function ReviewSheet({ entry, onClose }: EntrySheetProps): ReactElement {
         name="review"
         label="Review (optional)"
         placeholder="What stayed with you?"
-        hint={AUDIENCE_HINTS[user.isAnonymous ? 'private' : user.listVisibility]}
+        hint={
+          entry.isPrivate
+            ? 'This book is private, so only you can see this.'
+            : AUDIENCE_HINTS[user.isAnonymous ? 'private' : user.listVisibility]
+        }
         multiline
       />
       <Controller

@@ -12,16 +12,22 @@ interface ReviewTextProps {
   review: string;
   /** Keeps the text out of the screen, and away from screen readers, until it is asked for. */
   hasSpoilers: boolean;
+  /** Does the same for a viewer who is partway through the book, whatever the author marked. */
+  isViewerReading?: boolean;
 }
 
-export function ReviewText({ review, hasSpoilers }: ReviewTextProps): ReactElement {
+export function ReviewText({
+  review,
+  hasSpoilers,
+  isViewerReading = false,
+}: ReviewTextProps): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
 
-  if (hasSpoilers && !isRevealed) {
+  if ((hasSpoilers || isViewerReading) && !isRevealed) {
     return (
       <Button
-        label="Show review with spoilers"
+        label={hasSpoilers ? 'Show review with spoilers' : 'Show review before you finish'}
         icon={EyeOff}
         variant="secondary"
         size="medium"

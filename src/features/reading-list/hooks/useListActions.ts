@@ -1,6 +1,9 @@
-import type { Book, ListStatus } from '@inkgrove/domain';
+import { type Book, hasHistory, type ListEntry, type ListStatus } from '@inkgrove/domain';
+import Eraser from 'lucide-react-native/icons/eraser';
 import { useMemo } from 'react';
+import type { StoreApi } from 'zustand/vanilla';
 
+import { confirmAction } from '@/components/dialogs';
 import { showErrorToast } from '@/components/showErrorToast';
 import { showToast } from '@/components/toasts';
 import { useSession } from '@/lib/session/useSession';
@@ -9,13 +12,15 @@ import { type EntryEditor, getReadingListStore, type ReadingListState } from '..
 
 /** Each action resolves to true once stored on the device. On failure it shows the reason. */
 interface ListActions {
-  addBook: (book: Book, status?: ListStatus) => Promise<boolean>;
-  editEntry: (bookId: string, getChanges: EntryEditor) => Promise<boolean>;
+  addBook: (book: Book, status?: ListStatus, getChanges?: EntryEditor) => Promise<boolean>;
+  editEntry: (bookId: string, getChanges: EntryEditor, shownEntry?: ListEntry) => Promise<boolean>;
   /** Offers Undo in a toast. */
   removeBook: (book: Book) => Promise<boolean>;
+  /** Asks first, since it cannot be undone. */
+  eraseBook: (book: Book) => Promise<boolean>;
 }
 
-async function reportOutcome(action: Promise<void>): Promise<boolean> {
+export async function reportOutcome(action: Promise<unknown>): Promise<boolean> {
   try {
     await action;
     return true;
@@ -25,10 +30,19 @@ async function reportOutcome(action: Promise<void>): Promise<boolean> {
   }
 }
 
-function createListActions(list: ReadingListState): ListActions {
+function createListActions(store: StoreApi<ReadingListState>): ListActions {
+  const list = store.getState();
   return {
-    addBook: (book, status) => reportOutcome(list.addBook(book, status)),
-    editEntry: (bookId, getChanges) => reportOutcome(list.editEntry(bookId, getChanges)),
+    addBook: async (book, status, getChanges) => {
+      const knownEntry = store.getState().entriesByBookId.get(book.id);
+      const isAdded = await reportOutcome(list.addBook(book, status, getChanges));
+      if (isAdded && knownEntry && knownEntry.deletedAt !== null && hasHistory(knownEntry)) {
+        showToast({ message: 'Back on your list', detail: 'With all that you had saved for it.' });
+      }
+      return isAdded;
+    },
+    editEntry: (bookId, getChanges, shownEntry) =>
+      reportOutcome(list.editEntry(bookId, getChanges, shownEntry)),
     removeBook: async (book) => {
       const isRemoved = await reportOutcome(list.removeEntry(book.id));
       if (isRemoved) {
@@ -40,10 +54,20 @@ function createListActions(list: ReadingListState): ListActions {
       }
       return isRemoved;
     },
+    eraseBook: async (book) => {
+      const isConfirmed = await confirmAction({
+        icon: Eraser,
+        title: 'Erase your history?',
+        message: `Your progress, dates, rating and review of ${book.title} are erased on all your devices. This can’t be undone.`,
+        confirmLabel: 'Erase',
+        isDestructive: true,
+      });
+      return isConfirmed && reportOutcome(list.eraseEntry(book.id));
+    },
   };
 }
 
 export function useListActions(): ListActions {
   const store = getReadingListStore(useSession());
-  return useMemo(() => createListActions(store.getState()), [store]);
+  return useMemo(() => createListActions(store), [store]);
 }

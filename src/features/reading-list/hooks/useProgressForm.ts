@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   changeProgress,
-  changeStatus,
+  finishReadToday,
+  firstProgressFormSchema,
   getProgressUnit,
   getProgressValue,
   type ListEntry,
@@ -14,7 +15,9 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { confirmAction } from '@/components/dialogs';
+import { formatCount, formatNumber } from '@/lib/formatNumbers';
 
+import type { PageCountFieldState } from '../components/PageCountField';
 import { useListActions } from './useListActions';
 
 export interface ProgressForm {
@@ -22,14 +25,23 @@ export interface ProgressForm {
   text: string;
   /** The typed number, or the stored one while `text` is invalid; at most `maxValue`. */
   value: number;
-  maxValue: number;
+  /** Null in pages, until the page count is known. */
+  maxValue: number | null;
   percent: number;
   errorMessage: string | undefined;
+  /** Null unless the form has to ask for the page count. */
+  pageCountField: PageCountFieldState | null;
   formState: { isDirty: boolean; isSubmitting: boolean };
   setUnit: (unit: ProgressUnit) => void;
   setText: (text: string) => void;
   /** Saves the progress and, at 100%, proposes Read. */
   submitForm: () => Promise<void>;
+}
+
+function describeOverflow(value: number, totalPages: number | null): string {
+  return totalPages === null
+    ? `${formatNumber(value)}% is past the end.`
+    : `Page ${formatNumber(value)} is past the end: this book has ${formatCount(totalPages, 'page')}.`;
 }
 
 export function useProgressForm(
@@ -38,45 +50,60 @@ export function useProgressForm(
 ): ProgressForm {
   const { editEntry } = useListActions();
   const [selectedUnit, setUnit] = useState<ProgressUnit | null>(null);
-  const unit = entry.totalPages === null ? 'percent' : (selectedUnit ?? getProgressUnit(entry));
-  const maxValue = unit === 'pages' && entry.totalPages !== null ? entry.totalPages : 100;
+  const unit = selectedUnit ?? getProgressUnit(entry);
+  const needsPageCount = unit === 'pages' && entry.totalPages === null;
   const storedValue = getProgressValue(entry, unit);
-  const { control, formState, handleSubmit, reset } = useForm({
-    resolver: zodResolver(progressFormSchema),
-    values: { value: String(storedValue) },
+  const { control, formState, handleSubmit, reset, setError } = useForm({
+    resolver: zodResolver(needsPageCount ? firstProgressFormSchema : progressFormSchema),
+    values: { value: String(storedValue), totalPages: '' },
   });
   const { field, fieldState } = useController({ control, name: 'value' });
-  const value = Math.min(
-    maxValue,
-    progressFormSchema.shape.value.safeParse(field.value).data ?? storedValue,
-  );
-  const { percent } = resolveProgress({ unit, value }, entry.totalPages);
+  const pageCount = useController({ control, name: 'totalPages' });
 
-  async function proposeRead(): Promise<boolean> {
+  const { shape } = progressFormSchema;
+  const totalPages =
+    entry.totalPages ?? shape.totalPages.safeParse(pageCount.field.value).data ?? null;
+  const maxValue = unit === 'pages' ? totalPages : 100;
+  const value = Math.min(
+    maxValue ?? Infinity,
+    shape.value.safeParse(field.value).data ?? storedValue,
+  );
+  const { percent } = maxValue === null ? entry : resolveProgress({ unit, value }, totalPages);
+
+  async function proposeRead(reason: string): Promise<boolean> {
     const isAccepted = await confirmAction({
       icon: BookCheck,
       title: 'Finished this book?',
-      message: 'You’re at 100%. Move it to Read?',
+      message: `${reason} Move it to Read?`,
       confirmLabel: 'Mark as Read',
       cancelLabel: 'Not yet',
     });
-    return (
-      isAccepted &&
-      editEntry(entry.bookId, (current, today) => changeStatus(current, 'read', today))
-    );
+    return isAccepted && editEntry(entry.bookId, finishReadToday);
   }
 
-  const submitForm = handleSubmit(async (values) => {
-    const progress = { unit, value: Math.min(maxValue, values.value) };
-    setUnit(unit);
-    if (
-      await editEntry(entry.bookId, (current, today) => changeProgress(current, progress, today))
-    ) {
-      reset({ value: String(progress.value) });
-      const isAtEnd = resolveProgress(progress, entry.totalPages).percent === 100;
-      onSaved({ isMarkedRead: isAtEnd && (await proposeRead()) });
+  /** A value past the end may be mistyped, so it is never saved as progress. */
+  async function submitOverflow(typedValue: number): Promise<void> {
+    const message = describeOverflow(typedValue, unit === 'pages' ? totalPages : null);
+    if (await proposeRead(message)) {
+      onSaved({ isMarkedRead: true });
+    } else {
+      setError('value', { message });
     }
-  });
+  }
+
+  async function submitProgress(typedValue: number): Promise<void> {
+    const progress = { unit, value: typedValue };
+    const newPageCount = needsPageCount ? { totalPages } : {};
+    const isSaved = await editEntry(entry.bookId, (current, today) => ({
+      ...newPageCount,
+      ...changeProgress({ ...current, ...newPageCount }, progress, today),
+    }));
+    if (isSaved) {
+      reset({ value: String(typedValue), totalPages: '' });
+      const isAtEnd = resolveProgress(progress, totalPages).percent === 100;
+      onSaved({ isMarkedRead: isAtEnd && (await proposeRead('You’re at 100%.')) });
+    }
+  }
 
   return {
     unit,
@@ -85,9 +112,24 @@ export function useProgressForm(
     maxValue,
     percent,
     errorMessage: fieldState.error?.message,
+    pageCountField: needsPageCount
+      ? {
+          text: pageCount.field.value,
+          errorMessage: pageCount.fieldState.error?.message,
+          setText: pageCount.field.onChange,
+        }
+      : null,
     formState: { isDirty: formState.isDirty, isSubmitting: formState.isSubmitting },
-    setUnit,
+    setUnit: (nextUnit) => {
+      setUnit(nextUnit);
+      reset({ value: String(getProgressValue(entry, nextUnit)), totalPages: '' });
+    },
     setText: field.onChange,
-    submitForm,
+    submitForm: handleSubmit((values) => {
+      setUnit(unit);
+      return values.value > (maxValue ?? Infinity)
+        ? submitOverflow(values.value)
+        : submitProgress(values.value);
+    }),
   };
 }

@@ -8,11 +8,13 @@ import { Text } from '@/components/Text';
 import { formatCount } from '@/lib/formatNumbers';
 
 import { EntryList } from '../components/EntryList';
+import { FailedChangesNotice } from '../components/FailedChangesNotice';
 import { ListEmptyState } from '../components/ListEmptyState';
 import { ListOfflineNotice } from '../components/ListOfflineNotice';
 import { MyListHeader } from '../components/MyListHeader';
 import { ProgressSheet } from '../components/ProgressSheet';
 import { ReadingNowCard } from '../components/ReadingNowCard';
+import { ReviewConflictNotice } from '../components/ReviewConflictNotice';
 import { SortControl } from '../components/SortControl';
 import { useListSections } from '../hooks/useListSections';
 import { useReadingList } from '../hooks/useReadingList';
@@ -78,6 +80,8 @@ export function MyListScreen(): ReactElement {
         className="mx-5 mb-3"
       />
       <ListOfflineNotice className="pb-3 pt-0" />
+      <FailedChangesNotice className="mx-5 mb-3" />
+      <ReviewConflictNotice className="mx-5 mb-3" />
       <EntryList
         // Another status or query starts at scroll offset 0.
         key={`${status}:${query}`}

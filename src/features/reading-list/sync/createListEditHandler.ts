@@ -1,63 +1,52 @@
 import {
-  applyListEdit,
-  calculateUpdatedAt,
+  coalesceListEdits,
+  correctEditTime,
   type ListEdit,
   listEditSchema,
-  type ListEntry,
-  mergeListEdits,
 } from '@inkgrove/domain';
 
 import { showRollbackToast } from '@/components/showRollbackToast';
-import type { OperationHandler } from '@/lib/outbox/Operation';
+import type { Operation, OperationHandler } from '@/lib/outbox/Operation';
 import type { Session } from '@/lib/session/Session';
 
-import { fetchListEntry, writeListEdit } from '../api';
+import { writeListEdit } from '../api';
+import type { DisplacedReviews } from './createDisplacedReviews';
 import type { ListCache } from './createListCache';
 
 interface HandlerDependencies {
   cache: ListCache;
+  displacedReviews: DisplacedReviews;
   waitUntilLoaded: () => Promise<unknown>;
+}
+
+/** A refused edit leaves the screen. One that failed for another reason, such as a fault, stays. */
+export function isRefusedEdit({ failureReason }: Operation<ListEdit>): boolean {
+  return failureReason === 'permission_denied' || failureReason === 'account_suspended';
 }
 
 export function createListEditHandler(
   session: Session,
-  { cache, waitUntilLoaded }: HandlerDependencies,
+  { cache, displacedReviews, waitUntilLoaded }: HandlerDependencies,
 ): OperationHandler<ListEdit> {
-  function findCachedEntry({ bookId }: ListEdit): ListEntry | null {
-    return cache.entriesByBookId.get(bookId) ?? null;
-  }
-
-  /** An edit made while the clock ran ahead would be rejected, so it takes the corrected time. */
-  function clampUpdatedAt(edit: ListEdit): ListEdit {
-    const maxUpdatedAt = calculateUpdatedAt(
-      findCachedEntry(edit)?.updatedAt ?? 0,
-      session.clock.getTime(),
-    );
-    return { ...edit, updatedAt: Math.min(edit.updatedAt, maxUpdatedAt) };
-  }
-
   return {
     kind: 'list_edit',
     payloadSchema: listEditSchema,
-    mergePayloads: mergeListEdits,
+    mergePayloads: coalesceListEdits,
     send: async (queuedEdit) => {
-      await waitUntilLoaded();
-      const edit = clampUpdatedAt(queuedEdit);
-      await writeListEdit(session, edit);
+      await Promise.all([waitUntilLoaded(), session.clock.waitForMeasurement()]);
+      const edit = correctEditTime(queuedEdit, session.clock.getReading());
+      const entry = await writeListEdit(session, edit, (review) =>
+        displacedReviews.addReview({ ...review, bookId: edit.bookId }),
+      );
       // Cached before the edit leaves the outbox, so that a restart finds it in one of the two.
-      const entry = applyListEdit(findCachedEntry(edit), edit);
-      await cache.mergeEntries(entry === null ? [] : [entry]);
-    },
-    inspectTarget: async (edit) => {
-      const serverEntry = await fetchListEntry(session, edit.bookId);
-      if (serverEntry === null) {
-        return null;
+      await cache.mergeEntries([entry]);
+      // An earlier edit of this device may have lost the text that this one knowingly replaces.
+      if (typeof edit.base?.review === 'string') {
+        await displacedReviews.removeReview({ bookId: edit.bookId, review: edit.base.review });
       }
-      await cache.mergeEntries([serverEntry]);
-      return serverEntry.updatedAt > edit.updatedAt ? 'stale' : null;
     },
-    onRolledBack: (edit, reason) => {
-      const subject = (findCachedEntry(edit) ?? edit.newEntry)?.book.title ?? 'your list';
+    onFailed: ({ bookId, newEntry }, reason) => {
+      const subject = (cache.entriesByBookId.get(bookId) ?? newEntry)?.book.title ?? 'your list';
       showRollbackToast(`Your change to ${subject} wasn’t saved`, reason);
     },
   };

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { readingGoalFormSchema, replaceReadingGoal } from '@inkgrove/domain';
+import { readingGoalFormSchema } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -7,9 +7,10 @@ import { FormSheet } from '@/components/FormSheet';
 import { FormTextField } from '@/components/FormTextField';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
-import { updateUserSettings } from '@/lib/session/userDocument';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
+
+import { saveReadingGoal } from '../api';
 
 interface GoalSheetProps {
   year: number;
@@ -27,9 +28,7 @@ export function GoalSheet({ year, onClose }: GoalSheetProps): ReactElement {
 
   const submitForm = handleSubmit(async ({ bookCount }) => {
     try {
-      await updateUserSettings(session, {
-        readingGoals: replaceReadingGoal(readingGoals, year, bookCount),
-      });
+      await saveReadingGoal(session, year, bookCount);
       onClose();
     } catch (error) {
       setError('root', { message: getErrorMessage(error) });

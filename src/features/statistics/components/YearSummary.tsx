@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { StatTile } from '@/components/StatTile';
 
 import { GenreChart } from './GenreChart';
+import { MissingDetailsLink } from './MissingDetailsLink';
 import { MonthChart } from './MonthChart';
 
 interface YearSummaryProps {
@@ -56,6 +57,7 @@ export function YearSummary({
           value={statistics.averageRating?.toFixed(1) ?? '–'}
         />
       </View>
+      <MissingDetailsLink detail="pageCount" year={year} />
       <MonthChart months={statistics.months} />
       {statistics.genres.some(({ genre }) => genre !== null) && (
         <GenreChart genres={statistics.genres} />

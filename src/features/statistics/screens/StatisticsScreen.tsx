@@ -1,26 +1,19 @@
-import {
-  calculateYearStatistics,
-  countUndatedBooks,
-  HOUR_MS,
-  listReadingYears,
-} from '@inkgrove/domain';
-import Info from 'lucide-react-native/icons/info';
+import { calculateYearStatistics, HOUR_MS, listReadingYears } from '@inkgrove/domain';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { IconText } from '@/components/IconText';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { IncompleteListState } from '@/features/reading-list/components/IncompleteListState';
 import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
-import { formatCount } from '@/lib/formatNumbers';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { useNow } from '@/lib/useNow';
 
 import { GoalCard } from '../components/GoalCard';
+import { MissingDetailsLink } from '../components/MissingDetailsLink';
 import { StatisticsSkeleton } from '../components/StatisticsSkeleton';
 import { YearSummary } from '../components/YearSummary';
 
@@ -33,7 +26,6 @@ export function StatisticsScreen(): ReactElement {
   const [year, setYear] = useState(currentYear);
   const years = useMemo(() => listReadingYears(entries, currentYear), [entries, currentYear]);
   const statistics = useMemo(() => calculateYearStatistics(entries, year), [entries, year]);
-  const undatedCount = countUndatedBooks(entries);
 
   function renderContent(): ReactElement {
     if (!isComplete) {
@@ -73,11 +65,7 @@ export function StatisticsScreen(): ReactElement {
           earlierYear={years.find((option) => option < year)}
           onSelectYear={setYear}
         />
-        {undatedCount > 0 && (
-          <IconText icon={Info}>
-            Not counted in any year: {formatCount(undatedCount, 'book')} without a finish date.
-          </IconText>
-        )}
+        <MissingDetailsLink detail="finishDate" year={year} />
       </>
     );
   }

@@ -1,0 +1,1 @@
+export { MissingDetailsScreen as default } from '@/features/statistics/screens/MissingDetailsScreen';

@@ -1,0 +1,55 @@
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { TextField } from '@/components/TextField';
+import { useUsualPageCount } from '@/features/books/hooks/useUsualPageCount';
+import { formatNumber } from '@/lib/formatNumbers';
+
+export interface PageCountFieldState {
+  text: string;
+  errorMessage: string | undefined;
+  setText: (text: string) => void;
+}
+
+interface PageCountFieldProps extends PageCountFieldState {
+  bookId: string;
+  label: string;
+  hint?: string;
+  onSubmit: () => Promise<void>;
+}
+
+/** Suggests the count that other readers of the book use. */
+export function PageCountField({
+  bookId,
+  text,
+  errorMessage,
+  setText,
+  onSubmit,
+  ...fieldProps
+}: PageCountFieldProps): ReactElement {
+  const usualPageCount = useUsualPageCount(bookId);
+  return (
+    <View className="gap-2">
+      <TextField
+        {...fieldProps}
+        value={text}
+        error={errorMessage}
+        keyboardType="number-pad"
+        returnKeyType="done"
+        selectTextOnFocus
+        onChangeText={setText}
+        onSubmitEditing={() => void onSubmit()}
+      />
+      {usualPageCount !== null && text !== String(usualPageCount) && (
+        <Chip
+          icon={Users}
+          label={`Use ${formatNumber(usualPageCount)}, like other readers`}
+          className="max-w-full self-start"
+          onPress={() => setText(String(usualPageCount))}
+        />
+      )}
+    </View>
+  );
+}
