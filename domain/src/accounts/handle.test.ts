@@ -1,4 +1,5 @@
 import { getHandleId, getHandleLockedUntil, handleSchema } from './handle';
+import { getHandleSkeleton } from './handleWords';
 
 function getFirstError(handle: string) {
   return handleSchema.safeParse(handle).error?.issues[0]?.message;
@@ -14,6 +15,32 @@ test.each([
   'modern.reader',
   'Falstaff',
   'reader.of.tides',
+  'Reader-lol',
+  'SachinKumar',
+  'sachinkumar',
+  'ChinKim',
+  'KikeGarcia',
+  'Dickens_fan',
+  'MobyDick',
+  'PhilipKDick',
+  'Van.Dyke',
+  'Scunthorpe',
+  'Hancock',
+  'Essex.reads',
+  'torpedo',
+  'therapist',
+  'Nazir',
+  'Pakistan',
+  'Anais',
+  'Cassandra',
+  'RohitLerner',
+  'Cumberbatch',
+  'Fagin',
+  'Dickinson',
+  'Yoshito',
+  'sextant',
+  'Uranus',
+  'Dykeman',
 ])('handleSchema accepts %s', (handle) => {
   expect(handleSchema.parse(handle)).toBe(handle);
 });
@@ -49,8 +76,46 @@ test.each([
   'the_moderator',
   'supportteam',
   'Inkgrove.Help',
+  'lnkgrove.Team',
+  'rnoderator',
+  'Admln',
+  'OfficiaI',
+  'DeIeted.reader',
+  'Reader-482l',
+  'Reader-48O1',
 ])('handleSchema reserves %s', (handle) => {
   expect(getFirstError(handle)).toBe('This handle is reserved');
+});
+
+test.each([
+  'fuck_you',
+  'motherfuuucker',
+  'f.u.c.k',
+  'BigDick69',
+  'bigdick',
+  'dick',
+  'send.nudes',
+  'pedo13',
+  'p3d0',
+  'kill.yourself',
+  'Hitler88',
+  'HitIer',
+  're-tard',
+  'n.i.g.g.e.r',
+  'k.i.k.e',
+  'dirty.kike',
+  'c-h-i-n-k',
+  'sexygirl13',
+])('handleSchema refuses %s', (handle) => {
+  expect(getFirstError(handle)).toBe('Our community rules don’t allow this handle');
+});
+
+test.each([
+  ['eIif.reads', 'elif.reads'],
+  ['e1if.reads', 'elif.reads'],
+  ['b00kvvorrn', 'bookworm'],
+])('getHandleSkeleton treats %s as %s', (lookalike, handle) => {
+  expect(getHandleSkeleton(lookalike)).toBe(getHandleSkeleton(handle));
 });
 
 test('getHandleId ignores case', () => {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { DAY_MS } from '../durations';
-import { containsSlur } from '../moderation/slurs';
+import { getHandleSkeleton, listWordSequences, listWordSplits } from './handleWords';
+import { isOffensiveHandle } from './isOffensiveHandle';
 import type { User } from './user';
 
 export const MIN_HANDLE_LENGTH = 3;
@@ -9,24 +10,23 @@ export const MAX_HANDLE_LENGTH = 20;
 export const HANDLE_CHANGE_INTERVAL_DAYS = 7;
 
 const GENERATED_HANDLE_PATTERN = /^reader[._-]*\d+$/i;
+/** The generated form with a look-alike letter among its digits, as in "Reader-482l". */
+const GENERATED_SKELETON_PATTERN = /^reader[._-]*[\dlo]+$/;
 /** Matched anywhere in the handle, with separators removed. */
-const RESERVED_SUBSTRING_PATTERN = /inkgrove|moderator|administrator|deleted(reader|user)/;
+const RESERVED_SUBSTRING_PATTERN = new RegExp(
+  getHandleSkeleton('inkgrove|moderator|administrator|deleted(reader|user)'),
+);
 /** Matched as a whole word, so "badminton" and "modern" stay available. */
-const RESERVED_WORD_PATTERN =
-  /^(the)?(admin|mod|moderation|staff|support|helpdesk|official|system|security)(s|team)?$/;
-const LETTERS_BY_DIGIT: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', 7: 't' };
+const RESERVED_WORD_PATTERN = new RegExp(
+  getHandleSkeleton(
+    '^(the)?(admin|mod|moderation|staff|support|helpdesk|official|system|security)(s|team)?$',
+  ),
+);
 
-function replaceLookalikeDigits(text: string): string {
-  return text.replace(/\d/g, (digit) => LETTERS_BY_DIGIT[digit] ?? digit);
-}
-
-function containsReservedName(text: string): boolean {
-  const words = text.split(/[^a-z]+/);
-  const letters = words.join('');
-  return (
-    RESERVED_SUBSTRING_PATTERN.test(letters) ||
-    [...words, letters].some((word) => RESERVED_WORD_PATTERN.test(word))
-  );
+function containsReservedName(words: string[]): boolean {
+  return listWordSequences(words)
+    .map(getHandleSkeleton)
+    .some((text) => RESERVED_SUBSTRING_PATTERN.test(text) || RESERVED_WORD_PATTERN.test(text));
 }
 
 export function isGeneratedHandle(handle: string): boolean {
@@ -34,12 +34,9 @@ export function isGeneratedHandle(handle: string): boolean {
 }
 
 function isReservedHandle(handle: string): boolean {
-  const text = handle.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
-  return (
-    isGeneratedHandle(handle) ||
-    containsReservedName(text) ||
-    containsReservedName(replaceLookalikeDigits(text))
-  );
+  const looksGenerated =
+    /\d/.test(handle) && GENERATED_SKELETON_PATTERN.test(getHandleSkeleton(handle));
+  return looksGenerated || listWordSplits(handle).some(containsReservedName);
 }
 
 /** A chosen handle. ASCII only, so a look-alike letter of another script cannot imitate one. */
@@ -54,10 +51,13 @@ export const handleSchema = z
     z
       .string()
       .refine((handle) => !isReservedHandle(handle), 'This handle is reserved')
-      .refine((handle) => !containsSlur(handle), 'Our community rules don’t allow this handle'),
+      .refine(
+        (handle) => !isOffensiveHandle(handle),
+        'Our community rules don’t allow this handle',
+      ),
   );
 
-/** The id in `handles`, which makes a handle unique ignoring case. */
+/** The id in `handles`, and the key that reader search uses. */
 export function getHandleId(handle: string): string {
   return handle.toLowerCase();
 }

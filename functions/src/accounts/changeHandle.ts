@@ -10,7 +10,7 @@ import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { getCollection } from '../lib/documents';
 import { requireLinkedAccount, requireNotSuspended, requireUser } from '../lib/users';
-import { getHandleReference, replaceHandle } from './handles';
+import { isHandleTaken, replaceHandle } from './handles';
 
 export const changeHandle = createCallable(changeHandleContract, async ({ handle }, uid) => {
   await firestore.runTransaction(async (transaction) => {
@@ -25,9 +25,8 @@ export const changeHandle = createCallable(changeHandleContract, async ({ handle
       const message = `user ${uid} changed handle less than ${HANDLE_CHANGE_INTERVAL_DAYS} days ago`;
       throw createError('failed-precondition', 'handle_change_too_soon', message);
     }
-    const reservation = await transaction.get(getHandleReference(handle));
-    if (reservation.exists && reservation.get('userId') !== uid) {
-      throw createError('already-exists', 'handle_taken', `${reservation.ref.path} exists`);
+    if (await isHandleTaken(transaction, handle, uid)) {
+      throw createError('already-exists', 'handle_taken', `${handle} or a look-alike is taken`);
     }
 
     replaceHandle(transaction, user, handle);

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { getHandleId, type User } from '@inkgrove/domain';
+import { getHandleId, getHandleSkeleton, type User } from '@inkgrove/domain';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import { getCollection } from '../lib/documents';
@@ -11,6 +11,27 @@ const CANDIDATES_PER_DIGIT_COUNT = 16;
 
 export function getHandleReference(handle: string): DocumentReference {
   return getCollection('handles').doc(getHandleId(handle));
+}
+
+/** Records that `userId` has `handle`, which must be unused. */
+export function reserveHandle(transaction: Transaction, handle: string, userId: string): void {
+  transaction.create(getHandleReference(handle), { userId, skeleton: getHandleSkeleton(handle) });
+}
+
+/** True when a user other than `userId` has `handle`, or one that looks like it. */
+export async function isHandleTaken(
+  transaction: Transaction,
+  handle: string,
+  userId: string,
+): Promise<boolean> {
+  const reservation = await transaction.get(getHandleReference(handle));
+  if (reservation.exists) {
+    return reservation.get('userId') !== userId;
+  }
+  const { docs } = await transaction.get(
+    getCollection('handles').where('skeleton', '==', getHandleSkeleton(handle)),
+  );
+  return docs.some((lookalike) => lookalike.get('userId') !== userId);
 }
 
 /** Returns an unused "Reader-####" handle, with one more digit when every candidate is taken. */
@@ -33,7 +54,7 @@ export async function generateHandle(transaction: Pick<Transaction, 'getAll'>): 
 export function replaceHandle(transaction: Transaction, user: User, handle: string): void {
   if (getHandleId(handle) !== getHandleId(user.handle)) {
     transaction.delete(getHandleReference(user.handle));
-    transaction.create(getHandleReference(handle), { userId: user.id });
+    reserveHandle(transaction, handle, user.id);
   }
   transaction.update(getCollection('users').doc(user.id), { handle });
   if (!user.isAnonymous) {
