@@ -2,11 +2,22 @@ import type { FirebaseOptions } from 'firebase/app';
 
 export interface AppConfig {
   supportEmail: string;
+  /** The address of the `web` function, without a trailing slash. Shared links start with it. */
+  webUrl: string;
 }
 
 interface Settings {
   firebaseOptions: FirebaseOptions;
   config: AppConfig;
+}
+
+/** A phone looks for the association files at the root of the host, so the address has no path. */
+function parseWebUrl(text: string): string {
+  const origin = /^(https:\/\/[\w.-]+)\/?$/.exec(text)?.[1];
+  if (origin === undefined) {
+    throw new Error(`EXPO_PUBLIC_WEB_URL must be an https origin without a path, got ${text}`);
+  }
+  return origin;
 }
 
 /** Reads the build's environment. Throws an error that names every missing variable. */
@@ -18,6 +29,7 @@ export function readSettings(): Settings {
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID ?? '',
     EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID ?? '',
     EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL ?? '',
+    EXPO_PUBLIC_WEB_URL: process.env.EXPO_PUBLIC_WEB_URL ?? '',
   };
   const missingNames = Object.entries(variables)
     .filter(([, value]) => value === '')
@@ -33,6 +45,9 @@ export function readSettings(): Settings {
       projectId: variables.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
       appId: variables.EXPO_PUBLIC_FIREBASE_APP_ID,
     },
-    config: { supportEmail: variables.EXPO_PUBLIC_SUPPORT_EMAIL },
+    config: {
+      supportEmail: variables.EXPO_PUBLIC_SUPPORT_EMAIL,
+      webUrl: parseWebUrl(variables.EXPO_PUBLIC_WEB_URL),
+    },
   };
 }

@@ -1,19 +1,16 @@
+import type { InfoSection } from '@inkgrove/domain';
 import Constants from 'expo-constants';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Feather from 'lucide-react-native/icons/feather';
-import Landmark from 'lucide-react-native/icons/landmark';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 
-import { InfoPage, type InfoSection } from '../components/InfoPage';
+import { InfoPage } from '../components/InfoPage';
 
 const SECTIONS: InfoSection[] = [
   {
-    icon: BookOpen,
+    topic: 'books',
     title: 'Books',
     paragraphs: [
       'The catalog was compiled, and its genres labelled, by a language model, so it can hold mistakes. Covers are drawn by the app.',
@@ -21,7 +18,7 @@ const SECTIONS: InfoSection[] = [
     ],
   },
   {
-    icon: Landmark,
+    topic: 'venues',
     title: 'Venues',
     paragraphs: [
       'Venues, and the map’s rivers, parks and main roads, were compiled by a language model. Check that a venue is open before you go.',
@@ -29,7 +26,7 @@ const SECTIONS: InfoSection[] = [
     ],
   },
   {
-    icon: MapPin,
+    topic: 'location',
     title: 'Map',
     paragraphs: [
       'Shorelines © OpenStreetMap contributors (ODbL 1.0), through the geo-maps project; see openstreetmap.org/copyright for the terms. World map by Natural Earth (public domain).',
@@ -37,7 +34,7 @@ const SECTIONS: InfoSection[] = [
     ],
   },
   {
-    icon: Feather,
+    topic: 'type',
     title: 'Type and icons',
     paragraphs: ['Inter and Fraunces (SIL Open Font License). Icons by Lucide (ISC License).'],
   },

@@ -1,0 +1,4 @@
+export * from './communityRules';
+export * from './help';
+export * from './infoPage';
+export * from './privacy';
