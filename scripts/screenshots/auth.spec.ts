@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { DAY_MS } from '@inkgrove/domain';
 
-import { renderCodeMail } from '../../functions/src/accounts/renderCodeMail';
+import { readLatestMail } from '../../dev/mail/mailbox';
 import { captureScreen } from './captureScreen';
 import { clickButton } from '../../tests/support/browser/clickButton';
 import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
@@ -13,7 +13,13 @@ import { enterCode, submitEmail, submitEmailAndCode } from '../../tests/support/
 import { createTestUser } from '../../tests/support/createTestUser';
 import { createUniqueEmail } from '../../tests/support/factories';
 import { readSignInCode } from '../../tests/support/readSignInCode';
-import { createIncorrectCode, expireResendInterval } from '../../tests/support/signInCodes';
+import {
+  callSignedOut,
+  createCodeSubmission,
+  createIncorrectCode,
+  expireRedemption,
+  expireResendInterval,
+} from '../../tests/support/signInCodes';
 
 test('Welcome', async ({ openApp }) => {
   const page = await openApp();
@@ -52,6 +58,42 @@ test('Welcome after a sign-in has expired', async ({ openApp }) => {
   await clickButton(page, 'Continue anonymously');
   await expect(page.getByText('Start a new account?')).toBeVisible();
   await captureScreen(page, 'auth-welcome-new-account');
+});
+
+test('Welcome after an anonymous account failed to open', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser() });
+  await expect(page.getByText('Join a room to start talking.')).toBeVisible();
+  await removeStorageEntries(page, 'firebase:authUser');
+  await page.reload();
+  await expect(page.getByText(/^Your anonymous account couldn’t/)).toBeVisible();
+  await captureScreen(page, 'auth-welcome-anonymous-expired');
+  await clickButton(page, 'Sign in / Create account');
+  await expect(page.getByText('Sign in to another account?')).toBeVisible();
+  await captureScreen(page, 'auth-welcome-sign-in-warning');
+  await clickButton(page, 'Sign in anyway');
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeVisible();
+  await captureScreen(page, 'auth-sign-in-anonymous-expired');
+});
+
+test('code step when no new code was sent', async ({ openApp }) => {
+  const page = await openApp({ path: '/sign-in' });
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeVisible();
+  const { email } = await createCodeSubmission(createUniqueEmail());
+  await submitEmail(page, email);
+  await expect(page.getByText('No new code yet')).toBeVisible();
+  await captureScreen(page, 'auth-code-too-soon');
+});
+
+test('a conflict whose code has expired', async ({ openApp }) => {
+  const owner = await createTestUser({ isLinked: true });
+  const user = await createTestUser({ listVisibility: 'private' });
+  const page = await openApp({ user, path: '/link-account' });
+  const responsePromise = page.waitForResponse(/verifyCode/);
+  await submitEmailAndCode(page, owner.email);
+  await expireRedemption((await responsePromise).request().postDataJSON().data, user.uid);
+  await clickButton(page, 'Sign in and copy my list');
+  await page.getByRole('button', { name: 'Send a new code' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'auth-link-conflict-expired');
 });
 
 test('e-mail step', async ({ openApp }) => {
@@ -132,7 +174,9 @@ test('sign-out confirmation of a linked reader', async ({ openApp }) => {
 });
 
 test('sign-in mail', async ({ page }) => {
-  await page.setContent(renderCodeMail('042917').html);
+  const email = createUniqueEmail();
+  await callSignedOut('requestCode', { email });
+  await page.setContent(readLatestMail(email)?.html ?? '');
   // `captureScreen` changes the app's font scale, and this page is not the app.
   await page.screenshot({ path: path.join(__dirname, '../../screenshots/auth-mail.png') });
 });

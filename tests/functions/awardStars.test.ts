@@ -2,7 +2,7 @@
 import '../support/separateProject';
 
 import { awardStars, type StarAward } from '../../functions/src/stars/awardStars';
-import { readFields } from '../support/admin';
+import { adminFirestore, readFields } from '../support/admin';
 import { createUniqueId } from '../support/factories';
 import { createStoredUser, listStarEvents, readStars } from '../support/users';
 
@@ -22,8 +22,8 @@ function awardMessage(userId: string, occurredAt = LAST_MINUTE_OF_DAY) {
   return awardStars(buildAward(userId, { action: 'send_message', occurredAt }));
 }
 
-async function createUserWithMessageStars(messageCount: number) {
-  const { uid } = await createStoredUser();
+async function createUserWithMessageStars(messageCount: number, timeZone = 'UTC') {
+  const { uid } = await createStoredUser({ timeZone });
   for (let index = 0; index < messageCount; index += 1) {
     await awardMessage(uid);
   }
@@ -89,12 +89,27 @@ test('awardStars gives one star to two concurrent messages after the 9th of a da
   expect(await readStars({ uid })).toBe(10);
 });
 
-test('the message cap resets at midnight UTC', async () => {
-  const uid = await createUserWithMessageStars(10);
+test.each([
+  ['UTC', Date.UTC(2026, 2, 2)],
+  ['America/Los_Angeles', Date.UTC(2026, 2, 2, 8)],
+  ['Asia/Kolkata', Date.UTC(2026, 2, 2, 18, 30)],
+])('the message cap resets at midnight in %s', async (timeZone, midnight) => {
+  const uid = await createUserWithMessageStars(10, timeZone);
 
-  await awardMessage(uid, Date.UTC(2026, 2, 2));
+  await awardMessage(uid, midnight - 1);
+  expect(await readStars({ uid })).toBe(10);
+  await awardMessage(uid, midnight);
 
   expect(await readStars({ uid })).toBe(11);
+});
+
+test('a change of time zone within one date does not reset the message cap', async () => {
+  const uid = await createUserWithMessageStars(10, 'Asia/Tokyo');
+  await adminFirestore.doc(`users/${uid}`).update({ timeZone: 'UTC' });
+
+  await awardMessage(uid, Date.UTC(2026, 2, 2, 0, 30));
+
+  expect(await readStars({ uid })).toBe(10);
 });
 
 test('the message cap does not limit other actions', async () => {

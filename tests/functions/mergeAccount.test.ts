@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, type User } from '@inkgrove/domain';
+import { DAY_MS, HOUR_MS, MESSAGE_TOMBSTONE_FIELDS, type User } from '@inkgrove/domain';
+import { doc, getDoc, updateDoc } from 'firebase/firestore';
 
 import { awardListEntryStars } from '../../functions/src/reading-list/awardListEntryStars';
-import { readFields } from '../support/admin';
+import { readFields, writeDocument } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent, listParticipantIds } from '../support/events';
 import { buildBook, createUniqueId } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
-import { addRoomMember } from '../support/rooms';
+import { addRoomMember, createTestMessage, createTestRoom } from '../support/rooms';
 import { createCodeSubmission, createIncorrectCode, getTokenUid } from '../support/signInCodes';
 import { createTestBlock } from '../support/social';
 
@@ -19,7 +20,8 @@ async function createConflict(sourceFields: Partial<User> = {}, targetFields: Pa
   ]);
   const submission = await createCodeSubmission(target.email);
   await source.callFunction('verifyCode', submission);
-  const mergeAccount = () => source.callFunction<{ token: string }>('mergeAccount', submission);
+  const mergeAccount = (options: { shouldKeepBooksPrivate?: boolean } = {}) =>
+    source.callFunction<{ token: string }>('mergeAccount', { ...submission, ...options });
   return { source, target, submission, mergeAccount };
 }
 
@@ -63,6 +65,91 @@ test('mergeAccount keeps the target’s entry for a book on both lists', async (
   expect(await readFields(`listEntries/${id}`)).toMatchObject({ status: 'read', rating: 4.5 });
 });
 
+test('mergeAccount brings the rating and review of a book on both lists, and earns no stars', async () => {
+  const { source, target, mergeAccount } = await createConflict();
+  const review = { rating: 4, review: 'Slow, then wonderful.' };
+  const { book } = await createTestListEntry(source, { status: 'read', ...review });
+  const { id } = await createTestListEntry(target, { book, status: 'want' });
+
+  await mergeAccount();
+  await awardListEntryStars(id);
+
+  expect(await readFields(`listEntries/${id}`)).toMatchObject({ status: 'read', ...review });
+  expect(await readFields(`starEvents/${target.uid}_finish_book_${book.id}`)).toBeNull();
+});
+
+test.each([
+  ['private', 'followers', undefined, true],
+  ['followers', 'public', undefined, true],
+  ['followers', 'followers', undefined, false],
+  ['private', 'public', false, false],
+] as const)(
+  'merging a %s list into a %s one with shouldKeepBooksPrivate %s gives isPrivate %s',
+  async (sourceVisibility, targetVisibility, shouldKeepBooksPrivate, isPrivate) => {
+    const { source, target, mergeAccount } = await createConflict(
+      { listVisibility: sourceVisibility },
+      { listVisibility: targetVisibility },
+    );
+    const { bookId } = await createTestListEntry(source);
+
+    await mergeAccount(shouldKeepBooksPrivate === undefined ? {} : { shouldKeepBooksPrivate });
+
+    expect(await readFields(`listEntries/${target.uid}_${bookId}`)).toMatchObject({ isPrivate });
+  },
+);
+
+test('a review that is merged into a suspended account is not readable by others', async () => {
+  const { source, target, mergeAccount } = await createConflict(
+    {},
+    { listVisibility: 'public', suspendedUntil: Date.now() + DAY_MS },
+  );
+  const { bookId } = await createTestListEntry(source, { status: 'read', review: 'An insult' });
+  const otherUser = await createTestUser();
+
+  await mergeAccount({ shouldKeepBooksPrivate: false });
+
+  const readPromise = getDoc(doc(otherUser.firestore, `listEntries/${target.uid}_${bookId}`));
+  await expect(readPromise).rejects.toMatchObject({ code: 'permission-denied' });
+});
+
+test('mergeAccount copies the reader’s own cover photo', async () => {
+  const { source, target, mergeAccount } = await createConflict();
+  const { id, bookId } = await createTestListEntry(source, { ownCoverId: 'photo1' });
+  await writeDocument(`entryCovers/${id}`, { userId: source.uid, coverId: 'photo1' });
+
+  await mergeAccount();
+
+  expect(await readFields(`entryCovers/${target.uid}_${bookId}`)).toEqual({
+    userId: target.uid,
+    coverId: 'photo1',
+  });
+});
+
+test('after a merge, the target can delete a message of the source', async () => {
+  const { source, target, mergeAccount } = await createConflict();
+  const room = await createTestRoom();
+  const message = await createTestMessage(room.id, { authorId: source.uid });
+  const path = `rooms/${room.id}/messages/${message.id}`;
+  await mergeAccount();
+
+  await updateDoc(doc(target.firestore, path), MESSAGE_TOMBSTONE_FIELDS);
+
+  expect(await readFields(path)).toMatchObject({ authorHandle: target.handle, isDeleted: true });
+});
+
+test('a reader who blocked the source has blocked the target after a merge', async () => {
+  const { source, target, mergeAccount } = await createConflict();
+  const blocker = await createTestUser();
+  await createTestBlock(blocker, source);
+
+  await mergeAccount();
+
+  expect(await readFields(`blocks/${blocker.uid}_${target.uid}`)).toMatchObject({
+    blockedId: target.uid,
+  });
+  expect(await readFields(`blocks/${blocker.uid}_${source.uid}`)).toBeNull();
+});
+
 test('mergeAccount replaces a tombstone on the target’s list', async () => {
   const { source, target, mergeAccount } = await createConflict();
   const { book } = await createTestListEntry(source);
@@ -102,6 +189,23 @@ test('mergeAccount releases the source’s seats', async () => {
   await mergeAccount();
 
   expect(await listParticipantIds('attendances', event.id)).toEqual([]);
+});
+
+test.each([
+  ['has ended', -HOUR_MS],
+  ['is under way', HOUR_MS],
+])('mergeAccount keeps the seat at a meetup that %s', async (_description, remainingMs) => {
+  const { source, mergeAccount } = await createConflict();
+  const endsAt = Date.now() + remainingMs;
+  const event = await createTestEvent({
+    attendees: [source],
+    startsAt: endsAt - 2 * HOUR_MS,
+    endsAt,
+  });
+
+  await mergeAccount();
+
+  expect(await readFields(`events/${event.id}`)).toMatchObject({ attendeeCount: 1 });
 });
 
 test('mergeAccount ends the source’s room memberships', async () => {

@@ -14,14 +14,14 @@ import {
   createUniqueHandle,
   createUniqueId,
 } from '../support/factories';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntilPasses } from '../support/waitUntil';
 
 test('a visibility change reaches the public profile', async () => {
   const user = await createTestUser({ isLinked: true });
 
   await updateDoc(doc(user.firestore, 'users', user.uid), { listVisibility: 'private' });
 
-  await waitUntil(async () => {
+  await waitUntilPasses(async () => {
     expect(await readFields(`publicProfiles/${user.uid}`)).toMatchObject({
       listVisibility: 'private',
     });
@@ -66,7 +66,7 @@ test('a handle change reaches every embedded copy', async () => {
   await callFunction('changeHandle', { handle: expectedHandle });
 
   for (const { path, field } of copies) {
-    await waitUntil(async () =>
+    await waitUntilPasses(async () =>
       expect(await readFields(path)).toMatchObject({ [field]: expectedHandle }),
     );
   }

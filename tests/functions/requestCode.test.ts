@@ -8,7 +8,7 @@ import {
   callSignedOut,
   createCodeSubmission,
   expireResendInterval,
-  getEmailLimitReference,
+  getDailyLimitReference,
   getNetworkLimitReference,
   getStoredCodeReference,
 } from '../support/signInCodes';
@@ -77,7 +77,7 @@ test('requestCode rejects a resend within 30 seconds, also for another spelling'
 
 test('requestCode sends the 10th code of a day to an address and rejects the 11th', async () => {
   const { email } = await createCodeSubmission(createUniqueEmail());
-  await getEmailLimitReference('codesPerEmail', email).update({ count: 9 });
+  await getDailyLimitReference(email).update({ count: 9 });
   await expireResendInterval(email);
   await createCodeSubmission(email);
   await expireResendInterval(email);
@@ -85,6 +85,15 @@ test('requestCode sends the 10th code of a day to an address and rejects the 11t
   await expect(callSignedOut('requestCode', { email })).rejects.toMatchObject({
     details: { reason: 'code_daily_limit' },
   });
+});
+
+test('requestCode counts a "+tag" alias against the daily limit of its address', async () => {
+  const { email } = await createCodeSubmission(createUniqueEmail());
+  await getDailyLimitReference(email).update({ count: 10 });
+
+  const aliasPromise = callSignedOut('requestCode', { email: email.replace('@', '+1@') });
+
+  await expect(aliasPromise).rejects.toMatchObject({ details: { reason: 'code_daily_limit' } });
 });
 
 test('requestCode rejects the 61st code of an hour for a network, whatever the client prepends', async () => {
@@ -116,6 +125,6 @@ describe('when the SMTP server rejects the mail', () => {
 
     await expect(callSignedOut('requestCode', { email })).rejects.toMatchObject(expectedError);
 
-    expect((await getEmailLimitReference('codesPerEmail', email).get()).get('count')).toBe(0);
+    expect((await getDailyLimitReference(email).get()).get('count')).toBe(0);
   });
 });

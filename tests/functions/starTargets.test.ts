@@ -7,10 +7,10 @@ import { createTestEvent } from '../support/events';
 import { createTestListEntry } from '../support/listEntries';
 import { addRoomMember, createTestRoom } from '../support/rooms';
 import { createStoredUser, listStarEvents } from '../support/users';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntilPasses } from '../support/waitUntil';
 
 function waitUntilAwarded(user: { uid: string }, expectedFields: object) {
-  return waitUntil(async () =>
+  return waitUntilPasses(async () =>
     expect(await listStarEvents(user.uid)).toMatchObject([expectedFields]),
   );
 }

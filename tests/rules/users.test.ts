@@ -7,6 +7,7 @@ import {
   assertSucceeds,
   createRulesClient,
   createRulesUser,
+  seedDocument,
   toStoredFields,
 } from '../support/rules';
 
@@ -59,6 +60,9 @@ test.each([
   { handle: 'new.handle' },
   { isAnonymous: false },
   { createdAt: Timestamp.fromMillis(0) },
+  { installationHashes: ['other'] },
+  { mergedIntoId: 'other' },
+  { timeZone: 'Asia/Tokyo' },
   { isPremium: true },
 ])('the owner cannot write the server field %j', async (fields) => {
   const user = await createRulesUser();
@@ -66,14 +70,11 @@ test.each([
   await assertFails(user.updateDocument(`users/${user.uid}`, fields));
 });
 
-test.each(['suspendedUntil', 'rateLimitedUntil', 'handleChangedAt'])(
-  'the owner cannot clear %s',
-  async (field) => {
-    const user = await createRulesUser({ [field]: Date.now() + MINUTE_MS });
+test.each(['suspendedUntil', 'handleChangedAt'])('the owner cannot clear %s', async (field) => {
+  const user = await createRulesUser({ [field]: Date.now() + MINUTE_MS });
 
-    await assertFails(user.updateDocument(`users/${user.uid}`, { [field]: null }));
-  },
-);
+  await assertFails(user.updateDocument(`users/${user.uid}`, { [field]: null }));
+});
 
 test.each([
   { listVisibility: 'everyone' },
@@ -145,4 +146,36 @@ test('the owner cannot delete the user document', async () => {
   const user = await createRulesUser();
 
   await assertFails(user.deleteDocument(`users/${user.uid}`));
+});
+
+describe('emailAccounts', () => {
+  async function createLinkedOwner() {
+    const owner = await createRulesUser({ isLinked: true });
+    const path = `emailAccounts/${owner.uid}`;
+    await seedDocument(path, { userId: owner.uid, email: 'ana@example.com' });
+    return { owner, path };
+  }
+
+  test('the owner finds their address', async () => {
+    const { owner } = await createLinkedOwner();
+
+    await assertSucceeds(owner.listDocuments('emailAccounts', { userId: owner.uid }));
+  });
+
+  test('a moderator cannot find an address, or the owner of one', async () => {
+    const { owner, path } = await createLinkedOwner();
+    const moderator = await createRulesUser({ isLinked: true, role: 'moderator' });
+
+    await assertFails(moderator.listDocuments('emailAccounts', { userId: owner.uid }));
+    await assertFails(moderator.listDocuments('emailAccounts', { email: 'ana@example.com' }));
+    await assertFails(moderator.getDocument(path));
+  });
+
+  test('the owner cannot write one', async () => {
+    const { owner, path } = await createLinkedOwner();
+
+    await assertFails(owner.setDocument('emailAccounts/other', { userId: owner.uid }));
+    await assertFails(owner.updateDocument(path, { email: 'ben@example.com' }));
+    await assertFails(owner.deleteDocument(path));
+  });
 });

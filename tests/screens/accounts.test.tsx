@@ -1,18 +1,26 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
-import { readFields } from '../support/admin';
+import { getDeviceTimeZone } from '@/lib/getDeviceTimeZone';
+import { INSTALLATION_ID_KEY } from '@/lib/storage/installationId';
+
+import { readFields, waitUntilFieldsMatch } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
-import { createUniqueEmail, createUniqueId } from '../support/factories';
+import { createUniqueEmail, createUniqueHandle, createUniqueId } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import { pressByLabel } from '../support/pressByLabel';
 import { readSignInCode } from '../support/readSignInCode';
 import { renderApp } from '../support/renderApp';
-import { createIncorrectCode } from '../support/signInCodes';
+import {
+  callSignedOut,
+  createCodeSubmission,
+  createIncorrectCode,
+  extendResendInterval,
+} from '../support/signInCodes';
 import { createTestBlock, createTestNotification } from '../support/social';
 import { enterCode, submitEmail, submitEmailAndCode } from '../support/submitEmailAndCode';
 import { createStoredUser } from '../support/users';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntilPasses } from '../support/waitUntil';
 import { waitUntilUserIsLive } from '../support/waitUntilUserIsLive';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
@@ -64,6 +72,18 @@ describe('signing in', () => {
     expect(await screen.findByRole('button', { name: /^Resend in \d+ s$/ })).toBeDisabled();
   });
 
+  test('a request within the resend interval does not claim that a code was sent', async () => {
+    const email = createUniqueEmail();
+    await renderApp({ initialUrl: '/sign-in' });
+    await callSignedOut('verifyCode', await createCodeSubmission(email));
+    await extendResendInterval(email);
+
+    await submitEmail(email);
+
+    expect(await screen.findByText('No new code yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/We sent a code/)).toBeNull();
+  });
+
   test('a failed send offers "Try again" and keeps the address', async () => {
     const email = `${createUniqueId('reader')}@undeliverable.example`;
     await renderApp({ initialUrl: '/sign-in' });
@@ -90,6 +110,100 @@ test('linking an address that has an account can sign in to it, with the list an
   expect(screen.getByLabelText('Level 1, 0 stars')).toBeOnTheScreen();
 });
 
+test('the account conflict keeps the books of a private list private by default', async () => {
+  const owner = await createStoredUser({ isLinked: true });
+  const user = await createTestUser({ listVisibility: 'private' });
+  const { bookId } = await createTestListEntry(user);
+  await renderApp({ user, initialUrl: '/link-account' });
+  await submitEmailAndCode(owner.email);
+  expect(await screen.findByRole('switch', { name: 'Keep these books private' })).toBeChecked();
+
+  await pressByLabel('Sign in and copy my list');
+
+  await screen.findByText(`Signed in as ${owner.handle}`);
+  expect(await readFields(`listEntries/${owner.uid}_${bookId}`)).toMatchObject({ isPrivate: true });
+});
+
+describe('when Auth fails at start-up', () => {
+  async function openWelcomeAfterFailure(isLinked: boolean) {
+    const app = await renderApp({ user: await createTestUser({ isLinked }) });
+    await screen.findByText('Join a room to start talking.');
+    // The SDK signs out by itself after a server error.
+    await app.firebase.auth.signOut();
+    await pressByLabel('Sign in / Create account');
+  }
+
+  test('an anonymous reader is warned that signing in loses the account', async () => {
+    await openWelcomeAfterFailure(false);
+
+    expect(await screen.findByText(/Your anonymous account, .* will be lost/)).toBeOnTheScreen();
+    await pressByLabel('Cancel');
+    expect(screen.queryByLabelText('E-mail')).toBeNull();
+  });
+
+  test('a linked reader signs in without a warning', async () => {
+    await openWelcomeAfterFailure(true);
+
+    expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  });
+});
+
+test('"Use another address" at the account conflict links that address', async () => {
+  const owner = await createStoredUser({ isLinked: true });
+  await renderApp({ user: await createTestUser(), initialUrl: '/link-account' });
+  await submitEmailAndCode(owner.email);
+
+  await pressByLabel('Use another address');
+  await submitEmailAndCode(createUniqueEmail());
+
+  expect(await screen.findByText('Account linked')).toBeOnTheScreen();
+});
+
+test('a taken handle is reported at the field, and another can then be saved', async () => {
+  const otherUser = await createStoredUser({ isLinked: true, handle: createUniqueHandle() });
+  const handle = createUniqueHandle();
+  await renderApp({ user: await createTestUser({ isLinked: true }), initialUrl: '/handle' });
+
+  fireEvent.changeText(await screen.findByLabelText('Your handle'), otherUser.handle);
+  await pressByLabel('Save handle');
+  expect(await screen.findByText('That handle is taken.')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Your handle'), handle);
+  fireEvent.press(await screen.findByRole('button', { name: 'Save handle', disabled: false }));
+
+  expect(await screen.findByText(`You’re now ${handle}`)).toBeOnTheScreen();
+});
+
+test('choosing a list visibility saves it', async () => {
+  const user = await createTestUser({ isLinked: true });
+  await renderApp({ user, initialUrl: '/settings' });
+
+  await pressByLabel('List visibility');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Private' }));
+
+  await waitUntilFieldsMatch(`users/${user.uid}`, { listVisibility: 'private' });
+});
+
+test('Settings shows the linked address', async () => {
+  const user = await createTestUser({ isLinked: true });
+
+  await renderApp({ user, initialUrl: '/settings' });
+
+  expect(await screen.findByText(user.email)).toBeOnTheScreen();
+});
+
+test('the app registers its installation and time zone', async () => {
+  const user = await createTestUser({ timeZone: 'Pacific/Kiritimati' });
+
+  await renderApp({ user });
+
+  await waitUntilPasses(async () =>
+    expect(await readFields(`users/${user.uid}`)).toMatchObject({
+      installationHashes: [expect.any(String)],
+      timeZone: getDeviceTimeZone(),
+    }),
+  );
+});
+
 describe('Profile', () => {
   test('the Read tile opens the Read segment of My List', async () => {
     const user = await createTestUser();
@@ -109,7 +223,7 @@ describe('Profile', () => {
     fireEvent.press(row);
 
     await pressByLabel('Back');
-    await waitUntil(() => expect(app.getPathname()).toBe('/profile'));
+    await waitUntilPasses(() => expect(app.getPathname()).toBe('/profile'));
   });
 });
 
@@ -123,7 +237,8 @@ describe('signing out', () => {
     await pressByLabel('Sign out anyway');
 
     await screen.findByLabelText('Continue anonymously');
-    expect(await app.deviceStorage.getAllKeys()).toEqual([]);
+    const keys = await app.deviceStorage.getAllKeys();
+    expect(keys.filter((key) => key !== INSTALLATION_ID_KEY)).toEqual([]);
     expect(await readFields(`users/${user.uid}`)).toBeNull();
   });
 
@@ -196,7 +311,7 @@ describe('notifications', () => {
 
     await renderApp({ user, initialUrl: '/notifications' });
 
-    await waitUntil(async () =>
+    await waitUntilPasses(async () =>
       expect((await readFields(`notifications/${notification.id}`))?.readAt).toBeTruthy(),
     );
   });
@@ -207,12 +322,14 @@ describe('notifications', () => {
 
     await pressByLabel(/Meetup cancelled, Gothic night/);
 
-    await waitUntil(() => expect(app.getPathname()).toBe(`/meetup/${notification.subjectId}`));
+    await waitUntilPasses(() =>
+      expect(app.getPathname()).toBe(`/meetup/${notification.subjectId}`),
+    );
   });
 
   test('a push message shows a banner until the toggle is turned off', async () => {
     const app = await renderApp({ user: await createTestUser(), initialUrl: '/settings' });
-    await waitUntil(() => expect(app.push.calls).toContain('register'));
+    await waitUntilPasses(() => expect(app.push.calls).toContain('register'));
     await waitUntilUserIsLive(app.firebase);
     act(() => app.push.emitTestNotification({ type: 'event_cancelled' }));
     expect(screen.getByText('Meetup cancelled')).toBeOnTheScreen();

@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { parseEnv } from 'node:util';
+
+import { type CodeSubmission, getMailbox, HOUR_MS } from '@inkgrove/domain';
 
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../../dev/emulators/settings';
 import { createKeyedHash } from '../../functions/src/accounts/createKeyedHash';
 import { adminFirestore } from './admin';
 import { readSignInCode } from './readSignInCode';
-
-// With the emulator's key, `createKeyedHash` gives the document ids that the functions use.
-const secretsPath = path.join(__dirname, '../../dev/emulators/secrets.env');
-Object.assign(process.env, parseEnv(readFileSync(secretsPath, 'utf8')));
 
 export function postToFunction(name: string, body: object, headers: Record<string, string> = {}) {
   const origin = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.functions}`;
@@ -45,16 +40,33 @@ export function getStoredCodeReference(email: string) {
   return adminFirestore.doc(`signInCodes/${createKeyedHash('email', email)}`);
 }
 
-export function getEmailLimitReference(limitName: 'codeResend' | 'codesPerEmail', email: string) {
-  return adminFirestore.doc(`rateLimits/${limitName}_${createKeyedHash('email', email)}`);
+export function getDailyLimitReference(email: string) {
+  const mailboxHash = createKeyedHash('mailbox', getMailbox(email));
+  return adminFirestore.doc(`rateLimits/codesPerEmail_${mailboxHash}`);
 }
 
 export function getNetworkLimitReference(network: string) {
   return adminFirestore.doc(`rateLimits/codesPerNetwork_${createKeyedHash('network', network)}`);
 }
 
-export async function expireResendInterval(email: string) {
-  await getEmailLimitReference('codeResend', email).update({ expiresAt: new Date(0) });
+async function setResendTime(email: string, time: number) {
+  const path = `rateLimits/codeResend_${createKeyedHash('email', email)}`;
+  await adminFirestore.doc(path).update({ expiresAt: new Date(time) });
+}
+
+export function expireResendInterval(email: string) {
+  return setResendTime(email, 0);
+}
+
+/** Keeps the interval from ending while a slow test runs. */
+export function extendResendInterval(email: string) {
+  return setResendTime(email, Date.now() + HOUR_MS);
+}
+
+/** Expires the record that lets `uid` repeat a successful submission. */
+export async function expireRedemption({ email, code, requestId }: CodeSubmission, uid: string) {
+  const id = createKeyedHash('redemption', email, code, requestId ?? null, uid);
+  await adminFirestore.doc(`signInCodes/${id}`).update({ expiresAt: new Date(0) });
 }
 
 export function getTokenUid(customToken: string) {

@@ -1,14 +1,30 @@
 import { z } from 'zod';
 
 import { emptyObjectSchema } from '../schemas';
+import { deviceSchema, installationIdSchema } from './device';
 import { handleSchema } from './handle';
 import { codeSchema, emailSchema } from './signInCode';
+import { LIST_VISIBILITIES } from './user';
 
 /** Creates `users/{uid}` unless it exists. Fails with `account_deleted` for a deleted uid. */
 export const createUserContract = {
   name: 'createUser',
-  requestSchema: emptyObjectSchema,
+  requestSchema: z.object({ installationId: installationIdSchema.optional() }),
   responseSchema: emptyObjectSchema,
+};
+
+/** Records the installation and the time zone that the caller is using. */
+export const registerDeviceContract = {
+  name: 'registerDevice',
+  requestSchema: deviceSchema,
+  responseSchema: emptyObjectSchema,
+};
+
+/** Returns the network that the caller's sign-in codes count against, for the deployment check. */
+export const getClientNetworkContract = {
+  name: 'getClientNetwork',
+  requestSchema: emptyObjectSchema,
+  responseSchema: z.object({ network: z.string().nullable() }),
 };
 
 export const requestCodeContract = {
@@ -25,24 +41,35 @@ const codeSubmissionSchema = z.object({
 });
 export type CodeSubmission = z.infer<typeof codeSubmissionSchema>;
 
+/** The caller is anonymous, and the address belongs to the account with this handle. */
+const accountConflictSchema = z.object({
+  status: z.literal('conflict'),
+  handle: z.string(),
+  listVisibility: z.enum(LIST_VISIBILITIES),
+});
+export type AccountConflictResponse = z.infer<typeof accountConflictSchema>;
+
 /** Signs a signed-out caller in, or links the address to an anonymous caller's uid. */
 export const verifyCodeContract = {
   name: 'verifyCode',
-  requestSchema: codeSubmissionSchema,
+  requestSchema: codeSubmissionSchema.extend({ installationId: installationIdSchema.optional() }),
   responseSchema: z.discriminatedUnion('status', [
     z.object({ status: z.literal('verified'), token: z.string() }),
-    // The caller is anonymous and the address belongs to the account named `handle`.
-    z.object({ status: z.literal('conflict'), handle: z.string() }),
+    accountConflictSchema,
   ]),
 };
 export type VerifyCodeResponse = z.infer<typeof verifyCodeContract.responseSchema>;
 
-/** Resolves a `conflict`: copies the anonymous caller's list to the address's account. */
+/** Resolves a `conflict`: moves the anonymous caller's list and messages to the address's account. */
 export const mergeAccountContract = {
   name: 'mergeAccount',
-  requestSchema: codeSubmissionSchema,
+  requestSchema: codeSubmissionSchema.extend({
+    /** Marks the merged books private. Defaults to `isWiderVisibility` of the two lists. */
+    shouldKeepBooksPrivate: z.boolean().optional(),
+  }),
   responseSchema: z.object({ token: z.string() }),
 };
+export type MergeAccountRequest = z.infer<typeof mergeAccountContract.requestSchema>;
 
 export const changeHandleContract = {
   name: 'changeHandle',

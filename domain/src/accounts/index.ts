@@ -1,5 +1,10 @@
 export * from './contracts';
+export * from './device';
+export * from './emailAccount';
 export * from './handle';
+export { getHandleSkeleton } from './handleWords';
+export * from './isWiderVisibility';
+export * from './mergeAccountEntry';
 export * from './publicProfile';
 export * from './signInCode';
 export * from './user';

@@ -31,8 +31,6 @@ export const starEventSchema = z.object({
   targetId: z.string(),
   /** The book title, room name or event title that the star history shows. */
   targetTitle: z.string(),
-  /** YYYY-MM-DD in UTC; the message cap counts by it. */
-  utcDate: z.string(),
   createdAt: timestampSchema,
 });
 export type StarEvent = z.infer<typeof starEventSchema>;

@@ -1,6 +1,7 @@
 import {
   CODE_RESEND_INTERVAL_SECONDS,
   DAY_MS,
+  getMailbox,
   HOUR_MS,
   MAX_CODES_PER_EMAIL_PER_DAY,
   MAX_CODES_PER_NETWORK_PER_HOUR,
@@ -17,6 +18,7 @@ const NETWORK_LIMIT: RateLimit = {
   windowMs: HOUR_MS,
   reason: 'code_network_limit',
 };
+/** Shared by all aliases of an address, since they fill one inbox. */
 const DAILY_LIMIT: RateLimit = {
   name: 'codesPerEmail',
   maxCount: MAX_CODES_PER_EMAIL_PER_DAY,
@@ -30,12 +32,13 @@ const RESEND_LIMIT: RateLimit = {
   reason: 'code_resend_too_soon',
 };
 
-/** Counts one code against every limit, or against none when one is used up. */
+/** Counts one code against every limit, or against none when one is exhausted. */
 export function reserveCodeQuota(email: string, network: string | null): Promise<void> {
   const emailHash = createKeyedHash('email', email);
+  const mailboxHash = createKeyedHash('mailbox', getMailbox(email));
   return firestore.runTransaction(async (transaction) => {
     const counters = [
-      await requireWithinRateLimit(transaction, DAILY_LIMIT, emailHash),
+      await requireWithinRateLimit(transaction, DAILY_LIMIT, mailboxHash),
       await requireWithinRateLimit(transaction, RESEND_LIMIT, emailHash),
     ];
     if (network !== null) {
@@ -49,9 +52,10 @@ export function reserveCodeQuota(email: string, network: string | null): Promise
 /** Undoes the address's counts after a failed send, so an SMTP outage locks nobody out. */
 export function releaseCodeQuota(email: string): Promise<void> {
   const emailHash = createKeyedHash('email', email);
+  const mailboxHash = createKeyedHash('mailbox', getMailbox(email));
   return firestore.runTransaction(async (transaction) => {
     const counters = [
-      await readRateLimitCounter(transaction, DAILY_LIMIT, emailHash),
+      await readRateLimitCounter(transaction, DAILY_LIMIT, mailboxHash),
       await readRateLimitCounter(transaction, RESEND_LIMIT, emailHash),
     ];
     counters.forEach((counter) => counter.decrement());

@@ -1,36 +1,70 @@
-import { getListEntryId } from '@inkgrove/domain';
+import {
+  getListEntryId,
+  type ListEntry,
+  mergeAccountEntry,
+  serializeListEntry,
+} from '@inkgrove/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { firestore } from '../lib/admin';
 import { iteratePages } from '../lib/batches';
 import { getCollection } from '../lib/documents';
+import { parseListEntry } from '../lib/parseListEntry';
 import { queryListEntries } from '../lib/queryListEntries';
 import { requireUser } from '../lib/users';
 
-/** Copies the entries of books that the target's list lacks. Safe to repeat. */
-export async function copyListEntries(sourceId: string, targetId: string): Promise<void> {
-  for await (const sourceEntries of iteratePages(queryListEntries(sourceId))) {
-    const references = sourceEntries.map((entry) =>
-      getCollection('listEntries').doc(getListEntryId(targetId, entry.get('bookId'))),
-    );
-    await firestore.runTransaction(async (transaction) => {
-      await requireUser(targetId, transaction);
-      const targetEntries = await transaction.getAll(...references);
-      targetEntries.forEach((targetEntry, index) => {
-        if (targetEntry.exists && targetEntry.get('deletedAt') === null) {
-          return;
-        }
-        const fields = sourceEntries[index]?.data();
-        transaction.set(targetEntry.ref, {
-          ...fields,
-          userId: targetId,
-          // Like an import, a copy earns no stars and creates no feed item.
-          isImported: true,
-          isImportedAsRead: fields?.status === 'read',
-          updatedAt: FieldValue.serverTimestamp(),
-          syncedAt: FieldValue.serverTimestamp(),
-        });
-      });
+interface ListCopy {
+  sourceId: string;
+  targetId: string;
+  shouldKeepPrivate: boolean;
+}
+
+/** Copies the reader's own cover photo, unless the target's entry has one. */
+async function copyEntryCover(source: ListEntry, targetId: string): Promise<void> {
+  const targetEntryId = getListEntryId(targetId, source.bookId);
+  const [cover, targetEntry] = await firestore.getAll(
+    getCollection('entryCovers').doc(source.id),
+    getCollection('listEntries').doc(targetEntryId),
+  );
+  if (cover?.exists && parseListEntry(targetEntry)?.ownCoverId === source.ownCoverId) {
+    await getCollection('entryCovers')
+      .doc(targetEntryId)
+      .set({ ...cover.data(), userId: targetId });
+  }
+}
+
+function mergeEntries(
+  sources: ListEntry[],
+  { targetId, shouldKeepPrivate }: ListCopy,
+): Promise<void> {
+  const references = sources.map(({ bookId }) =>
+    getCollection('listEntries').doc(getListEntryId(targetId, bookId)),
+  );
+  return firestore.runTransaction(async (transaction) => {
+    await requireUser(targetId, transaction);
+    const snapshots = await transaction.getAll(...references);
+    sources.forEach((source, index) => {
+      const stored = parseListEntry(snapshots[index]);
+      const entry = mergeAccountEntry({ source, stored, targetId, shouldKeepPrivate });
+      if (entry !== null) {
+        transaction.set(
+          getCollection('listEntries').doc(entry.id),
+          serializeListEntry(entry, FieldValue.serverTimestamp()),
+        );
+      }
     });
+  });
+}
+
+/** Merges each entry of the source's list into the target's. Safe to repeat. */
+export async function copyListEntries(listCopy: ListCopy): Promise<void> {
+  for await (const documents of iteratePages(queryListEntries(listCopy.sourceId))) {
+    const sources = documents.flatMap((document) => parseListEntry(document) ?? []);
+    if (sources.length > 0) {
+      await mergeEntries(sources, listCopy);
+    }
+    for (const source of sources.filter(({ ownCoverId }) => ownCoverId !== null)) {
+      await copyEntryCover(source, listCopy.targetId);
+    }
   }
 }

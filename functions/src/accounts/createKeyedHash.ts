@@ -2,7 +2,7 @@ import { createHmac } from 'node:crypto';
 
 import { signInCodeKey } from './parameters';
 
-type HashPurpose = 'email' | 'network' | 'code' | 'redemption';
+type HashPurpose = 'email' | 'mailbox' | 'network' | 'code' | 'redemption' | 'installation';
 
 /** An HMAC, since an unkeyed hash of a 6-digit code or an IP address is reversed by enumeration. */
 export function createKeyedHash(purpose: HashPurpose, ...values: (string | null)[]): string {

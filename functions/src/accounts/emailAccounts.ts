@@ -1,13 +1,10 @@
 import { createHash } from 'node:crypto';
 
-import { getHandleId, type User } from '@inkgrove/domain';
+import { emailAccountSchema, getHandleId, type User } from '@inkgrove/domain';
 import { type DocumentReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
-import { getCollection, readDocument } from '../lib/documents';
+import { getCollection, readDocument, readDocuments } from '../lib/documents';
 import { findUser } from '../lib/users';
-
-const emailAccountSchema = z.object({ userId: z.string() });
 
 /** The id is an unkeyed hash, so rotating SIGN_IN_CODE_KEY loses no account. */
 function getEmailAccountReference(email: string): DocumentReference {
@@ -25,6 +22,16 @@ export async function findUserByEmail(
     transaction,
   );
   return account === null ? null : findUser(account.userId, transaction);
+}
+
+/** Returns null for an anonymous or deleted user. */
+export async function findEmailOfUser(
+  userId: string,
+  transaction?: Transaction,
+): Promise<string | null> {
+  const query = getCollection('emailAccounts').where('userId', '==', userId).limit(1);
+  const [account] = await readDocuments(query, emailAccountSchema, transaction);
+  return account?.email ?? null;
 }
 
 /** Writes the two documents that every linked user has: the e-mail account and public profile. */

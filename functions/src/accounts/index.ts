@@ -1,7 +1,10 @@
 export { changeHandle } from './changeHandle';
+export { getClientNetwork } from './clientNetwork';
 export { createUser } from './createUser';
+export { deleteAccount } from './deleteAccount';
 export { mergeAccount } from './mergeAccount';
 export { onUserUpdated } from './onUserUpdated';
+export { registerDevice } from './registerDevice';
 export { requestCode } from './requestCode';
 export { setRole } from './setRole';
 export { verifyCode } from './verifyCode';

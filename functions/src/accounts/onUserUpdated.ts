@@ -1,9 +1,11 @@
+import { timestampSchema } from '@inkgrove/domain';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { firestore } from '../lib/admin';
 import { getCollection } from '../lib/documents';
 import { findUser } from '../lib/users';
 import { syncAllFollowerFeeds } from '../social/feeds';
+import { forwardSuspension } from './suspensionRecords';
 import { syncHandleCopies } from './syncHandleCopies';
 
 function syncListVisibility(userId: string): Promise<void> {
@@ -26,6 +28,10 @@ export const onUserUpdated = onDocumentUpdated(
       if ([data?.before, data?.after].some((user) => user?.get('listVisibility') === 'private')) {
         await syncAllFollowerFeeds(params.userId);
       }
+    }
+    if (data?.before.get('mergedIntoId')) {
+      const previousEndTime = timestampSchema.nullable().parse(data.before.get('suspendedUntil'));
+      await forwardSuspension(params.userId, previousEndTime);
     }
     if (hasChanged('handle')) {
       await syncHandleCopies(params.userId);

@@ -1,33 +1,42 @@
-import { requestCodeContract } from '@inkgrove/domain';
+import { CODE_LIFETIME_MINUTES, requestCodeContract } from '@inkgrove/domain';
 import { onCall } from 'firebase-functions/https';
-import * as logger from 'firebase-functions/logger';
 
 import { parseRequest } from '../lib/createCallable';
-import { createError } from '../lib/createError';
+import { smtpPassword } from '../mail/parameters';
+import type { MailContent } from '../mail/renderMail';
+import { sendMail } from '../mail/sendMail';
+import { parseClientNetwork } from './clientNetwork';
 import { releaseCodeQuota, reserveCodeQuota } from './codeRateLimits';
-import { getClientNetwork } from './getClientNetwork';
-import { signInCodeKey, smtpPassword } from './parameters';
-import { sendCodeMail } from './sendCodeMail';
+import { signInCodeKey } from './parameters';
 import { generateCode, storeCode } from './signInCodes';
+
+/** `code` is the only variable content, so the mail holds no text from the caller. */
+function createCodeMail(code: string): MailContent {
+  return {
+    subject: 'Your Inkgrove sign-in code',
+    heading: 'Your Inkgrove sign-in code',
+    code,
+    paragraphs: [
+      `Enter this code in Inkgrove. It works once and expires in ${CODE_LIFETIME_MINUTES} minutes.`,
+      'Keep it to yourself: nobody from Inkgrove will ever ask you for it.',
+    ],
+    footer: "Didn't ask for a code? You can ignore this e-mail. Nobody can sign in without it.",
+  };
+}
 
 /** Never reads `emailAccounts`, so neither the response nor its timing reveals an account. */
 export const requestCode = onCall<unknown>(
   { secrets: [signInCodeKey, smtpPassword] },
   async ({ data, rawRequest }) => {
     const { email } = parseRequest(requestCodeContract, data);
-    await reserveCodeQuota(email, getClientNetwork(rawRequest.get('x-forwarded-for')));
+    await reserveCodeQuota(email, parseClientNetwork(rawRequest.get('x-forwarded-for')));
 
     const code = generateCode();
     try {
-      await sendCodeMail(email, code);
+      await sendMail('sign_in', email, createCodeMail(code));
     } catch (error) {
-      logger.error(`sendCodeMail failed: ${String(error).replaceAll(email, '[email]')}`);
       await releaseCodeQuota(email);
-      throw createError(
-        'unavailable',
-        'mail_send_failed',
-        'the SMTP server did not accept the mail',
-      );
+      throw error;
     }
     // Stored last: a failed send has its quota released, so it must not leave a code to guess.
     await storeCode(email, code);

@@ -10,31 +10,29 @@ import { requireUser } from '../lib/users';
 import { ensureGenreRooms } from '../rooms/ensureGenreRooms';
 import { updateListCounts } from '../social/profileCounts';
 import { findUserByEmail, insertLinkedDocuments } from './emailAccounts';
-import { generateHandle } from './handles';
 import { insertUser } from './insertUser';
 import { signInCodeKey } from './parameters';
 import { redeemCode } from './signInCodes';
+import { extendSuspension, readInheritedSuspension } from './suspensionRecords';
 
-async function createLinkedUser(transaction: Transaction, email: string): Promise<User> {
-  const handle = await generateHandle(transaction);
-  const { id } = getCollection('users').doc();
-  const user = insertUser(transaction, { id, handle, isAnonymous: false });
-  insertLinkedDocuments(transaction, user, email);
-  return user;
-}
-
-function linkUser(transaction: Transaction, user: User, email: string): User {
+async function linkUser(transaction: Transaction, user: User, email: string): Promise<User> {
+  const suspendedUntil = await readInheritedSuspension({ email });
+  extendSuspension(transaction, user, suspendedUntil);
   transaction.update(getCollection('users').doc(user.id), { isAnonymous: false });
   insertLinkedDocuments(transaction, user, email);
   return user;
 }
 
 /** Returns the user who has `email`. An unused address goes to the caller, or else to a new user. */
-function resolveEmailOwner(email: string, callerId: string | null): Promise<User> {
+function resolveEmailOwner(
+  { email, installationId }: { email: string; installationId?: string },
+  callerId: string | null,
+): Promise<User> {
   return firestore.runTransaction(async (transaction) => {
     const owner = await findUserByEmail(email, transaction);
     if (callerId === null) {
-      return owner ?? createLinkedUser(transaction, email);
+      const { id } = getCollection('users').doc();
+      return owner ?? insertUser(transaction, { id, email, installationId });
     }
     const caller = await requireUser(callerId, transaction);
     if (!caller.isAnonymous && owner?.id !== callerId) {
@@ -54,9 +52,9 @@ export const verifyCode = onCall<unknown, Promise<VerifyCodeResponse>>(
     // A user created here never calls `createUser`.
     await ensureGenreRooms();
 
-    const owner = await resolveEmailOwner(submission.email, callerId);
+    const owner = await resolveEmailOwner(submission, callerId);
     if (callerId !== null && owner.id !== callerId) {
-      return { status: 'conflict', handle: owner.handle };
+      return { status: 'conflict', handle: owner.handle, listVisibility: owner.listVisibility };
     }
     if (callerId !== null) {
       await updateListCounts(callerId);

@@ -2,6 +2,7 @@ import {
   calculateLevel,
   formatUtcDate,
   getStarEventId,
+  getTimeZoneOffsetMs,
   MAX_MESSAGE_STARS_PER_DAY,
   STAR_POINTS,
   type StarAction,
@@ -22,14 +23,21 @@ export interface StarAward {
   occurredAt?: number;
 }
 
-async function isAtDailyCap({ userId, action }: StarAward, utcDate: string): Promise<boolean> {
+/** Returns the user's calendar date at `time`, as YYYY-MM-DD, or null for a deleted user. */
+async function readLocalDate(userId: string, time: number): Promise<string | null> {
+  const user = await findUser(userId);
+  return user && formatUtcDate(time + getTimeZoneOffsetMs(time, user.timeZone));
+}
+
+/** Counts by date, not since midnight, so that a change of time zone starts no extra day. */
+async function isAtDailyCap({ userId, action }: StarAward, localDate: string): Promise<boolean> {
   if (action !== 'send_message') {
     return false;
   }
   const query = getCollection('starEvents')
     .where('userId', '==', userId)
     .where('action', '==', action)
-    .where('utcDate', '==', utcDate)
+    .where('localDate', '==', localDate)
     .limit(MAX_MESSAGE_STARS_PER_DAY);
   return (await countDocuments(query)) >= MAX_MESSAGE_STARS_PER_DAY;
 }
@@ -37,9 +45,9 @@ async function isAtDailyCap({ userId, action }: StarAward, utcDate: string): Pro
 /** Creates the StarEvent and updates stars and level in one transaction. Safe to repeat. */
 export async function awardStars(award: StarAward): Promise<void> {
   const { userId, action, targetId, targetTitle, occurredAt = Date.now() } = award;
-  const utcDate = formatUtcDate(occurredAt);
+  const localDate = await readLocalDate(userId, occurredAt);
   // Messages past the cap skip the transaction, so they do not contend for the user document.
-  if (await isAtDailyCap(award, utcDate)) {
+  if (localDate === null || (await isAtDailyCap(award, localDate))) {
     return;
   }
 
@@ -50,7 +58,7 @@ export async function awardStars(award: StarAward): Promise<void> {
     const user = await findUser(userId, transaction);
     const starEvent = await transaction.get(starEventReference);
     // Every award writes the user document, so reading it serializes this count without a query lock.
-    if (user === null || starEvent.exists || (await isAtDailyCap(award, utcDate))) {
+    if (user === null || starEvent.exists || (await isAtDailyCap(award, localDate))) {
       return;
     }
 
@@ -62,7 +70,7 @@ export async function awardStars(award: StarAward): Promise<void> {
       points,
       targetId,
       targetTitle,
-      utcDate,
+      localDate,
       createdAt: FieldValue.serverTimestamp(),
     });
     transaction.update(getCollection('users').doc(userId), totals);

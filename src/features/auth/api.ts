@@ -1,7 +1,10 @@
 import {
   type CodeSubmission,
+  type Device,
   emptyObjectSchema,
   mergeAccountContract,
+  type MergeAccountRequest,
+  registerDeviceContract,
   requestCodeContract,
   verifyCodeContract,
   type VerifyCodeResponse,
@@ -26,21 +29,29 @@ export async function requestCode(firebase: FirebaseClient, email: string): Prom
 export async function verifyCode(
   firebase: FirebaseClient,
   submission: CodeSubmission,
+  installationId: string,
 ): Promise<VerifyCodeResponse> {
-  const response = await callFunction(firebase, verifyCodeContract, submission);
+  const response = await callFunction(firebase, verifyCodeContract, {
+    ...submission,
+    installationId,
+  });
   if (response.status === 'verified') {
     await signInWithCustomToken(firebase.auth, response.token);
   }
   return response;
 }
 
-/** `submission` is the one that gave the conflict. Ends the anonymous user's session. */
+/** `request` repeats the submission that gave the conflict. Ends the anonymous user's session. */
 export async function mergeAccount(
   firebase: FirebaseClient,
-  submission: CodeSubmission,
+  request: MergeAccountRequest,
 ): Promise<void> {
-  const { token } = await callFunction(firebase, mergeAccountContract, submission);
+  const { token } = await callFunction(firebase, mergeAccountContract, request);
   await signInWithCustomToken(firebase.auth, token);
+}
+
+export async function registerDevice(firebase: FirebaseClient, device: Device): Promise<void> {
+  await callFunction(firebase, registerDeviceContract, device);
 }
 
 /** Only a linked account has a public profile, and an embedded handle does not say which kind it is. */

@@ -1,9 +1,20 @@
-import { changeHandleContract, type StarEvent, starEventSchema } from '@inkgrove/domain';
+import {
+  AppError,
+  changeHandleContract,
+  emailAccountSchema,
+  type StarEvent,
+  starEventSchema,
+} from '@inkgrove/domain';
 import { limit, orderBy, type Query, query, where } from 'firebase/firestore';
 
 import { createNewItemFilter } from '@/lib/createNewItemFilter';
 import { callFunction } from '@/lib/firebase/callFunction';
-import { fetchPage, type Page, type PageCursor } from '@/lib/firebase/fetchDocuments';
+import {
+  fetchDocuments,
+  fetchPage,
+  type Page,
+  type PageCursor,
+} from '@/lib/firebase/fetchDocuments';
 import { getCollection } from '@/lib/firebase/references';
 import { subscribeToQuery, type Unsubscribe } from '@/lib/firebase/subscriptions';
 import { reportError } from '@/lib/reportError';
@@ -42,4 +53,15 @@ export function subscribeToStarAwards(
 
 export async function changeHandle(session: Session, handle: string): Promise<void> {
   await callFunction(session.firebase, changeHandleContract, { handle });
+}
+
+export async function fetchLinkedEmail({ firebase, uid }: Session): Promise<string> {
+  const [account] = await fetchDocuments(
+    query(getCollection(firebase, 'emailAccounts'), where('userId', '==', uid), limit(1)),
+    emailAccountSchema,
+  );
+  if (account === undefined) {
+    throw new AppError('account_not_linked', `user ${uid} has no e-mail account`);
+  }
+  return account.email;
 }

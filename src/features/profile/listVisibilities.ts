@@ -14,8 +14,7 @@ export const LIST_VISIBILITY_OPTIONS: Record<ListVisibility, ListRowContentProps
   followers: {
     icon: Users,
     title: 'Followers only',
-    subtitle:
-      'Readers who follow you. Anyone with an account can follow you, unless you block them.',
+    subtitle: 'Readers who follow you. To choose them, turn on “Approve new followers”.',
   },
   private: {
     icon: Lock,

@@ -1,3 +1,4 @@
+import { userSchema } from '@inkgrove/domain';
 import { onAuthStateChanged } from 'firebase/auth';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -6,17 +7,21 @@ import type { Services } from '@/services/Services';
 import type { Unsubscribe } from '../firebase/subscriptions';
 import { getErrorReason } from '../getErrorReason';
 import { reportError } from '../reportError';
-import { KEY_PREFIX } from '../storage/createUserStorage';
+import { createUserStorage, KEY_PREFIX } from '../storage/createUserStorage';
 import { readStoredUid, writeStoredUid } from '../storage/storedUid';
 import { removeStoredValues } from '../storage/storedValues';
 import { type ConnectivityStore, watchConnectivity } from './connectivity';
-import { openSession } from './openSession';
+import { openSession, USER_KEY } from './openSession';
 import type { Session } from './Session';
+
+/** Auth ended this account's sign-in. Its device data stays until another user signs in. */
+export interface ExpiredAccount {
+  isAnonymous: boolean;
+}
 
 export type SessionState =
   | { status: 'restoring' }
-  /** `isExpired`: Auth ended the sign-in, and the outbox waits for the same uid to return. */
-  | { status: 'signed_out'; isExpired: boolean }
+  | { status: 'signed_out'; expiredAccount: ExpiredAccount | null }
   | { status: 'starting' }
   | { status: 'failed'; error: unknown }
   | { status: 'ready'; session: Session };
@@ -74,7 +79,7 @@ export function createSessionManager(services: SessionServices): SessionManager 
     // First, because `createAuthPersistence` keeps the credential while the stored uid exists.
     await removeUserData();
     await firebase.auth.signOut();
-    setState({ status: 'signed_out', isExpired: false });
+    setState({ status: 'signed_out', expiredAccount: null });
   }
 
   async function startSession(uid: string): Promise<void> {
@@ -111,11 +116,21 @@ export function createSessionManager(services: SessionServices): SessionManager 
     }
   }
 
+  async function readExpiredAccount(): Promise<ExpiredAccount | null> {
+    const uid = await readStoredUid(deviceStorage);
+    if (uid === null) {
+      return null;
+    }
+    const user = await createUserStorage(deviceStorage, uid).cache.read(USER_KEY, userSchema);
+    // Without the cached user, assume the kind of account that a sign-in would lose.
+    return { isAnonymous: user?.isAnonymous ?? true };
+  }
+
   async function followAuthUser(): Promise<void> {
     const uid = firebase.auth.currentUser?.uid;
     const state = store.getState();
     if (uid === undefined) {
-      setState({ status: 'signed_out', isExpired: (await readStoredUid(deviceStorage)) !== null });
+      setState({ status: 'signed_out', expiredAccount: await readExpiredAccount() });
     } else if (state.status !== 'ready' || state.session.uid !== uid) {
       await startSession(uid);
     }

@@ -1,7 +1,15 @@
-import { type CodeSubmission, isSuspended } from '@inkgrove/domain';
+import {
+  type AccountConflictResponse,
+  type CodeSubmission,
+  isSuspended,
+  isWiderVisibility,
+  type ListVisibility,
+} from '@inkgrove/domain';
+import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -9,67 +17,116 @@ import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { formatCount } from '@/lib/formatNumbers';
+import { getErrorReason } from '@/lib/getErrorReason';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useSession } from '@/lib/session/useSession';
 import { useNow } from '@/lib/useNow';
 
+import { requestCode } from '../api';
 import { useMergeAccount } from '../hooks/useMergeAccount';
 import { AuthHeading } from './AuthHeading';
 import { SubmitSection } from './SubmitSection';
 
+const AUDIENCE_DESCRIPTIONS: Record<ListVisibility, string> = {
+  public: 'Off. Every reader will see them, with your reviews.',
+  followers: 'Off. That account’s followers will see them, with your reviews.',
+  private: 'Off. That account’s whole list is private for now.',
+};
+
 interface AccountConflictProps {
-  /** The handle of the account that already has the address. */
-  handle: string;
+  /** The account that already has the address. */
+  account: AccountConflictResponse;
   submission: CodeSubmission;
+  onCodeSent: () => void;
   onChangeEmail: () => void;
 }
 
 export function AccountConflict({
-  handle,
+  account,
   submission,
+  onCodeSent,
   onChangeEmail,
 }: AccountConflictProps): ReactElement {
-  const { outbox } = useSession();
+  const { firebase, outbox } = useSession();
   const user = useCurrentUser();
   const now = useNow();
-  // The server copies only what it has, and the change of account wipes the outbox.
-  const hasPendingOperations = useStore(outbox.store, ({ operations }) =>
-    operations.some(({ failureReason }) => failureReason === null),
+  const [shouldKeepBooksPrivate, setShouldKeepBooksPrivate] = useState(
+    isWiderVisibility(account.listVisibility, user.listVisibility),
   );
+  // The server copies only what it has, and the change of account wipes the outbox.
+  const operations = useStore(outbox.store, (state) => state.operations);
+  const failedCount = operations.filter(({ failureReason }) => failureReason !== null).length;
+  const hasPendingOperations = operations.length > failedCount;
   const merge = useMergeAccount();
+  const resend = useMutation({
+    mutationFn: () => requestCode(firebase, submission.email),
+    onSuccess: onCodeSent,
+  });
+  const needsNewCode = merge.isError && getErrorReason(merge.error).startsWith('code_');
 
   return (
     <>
       <AuthHeading title="You already have an account">
-        This address belongs to <Text weight="semibold">{handle}</Text>. Sign in to it, or keep{' '}
-        {user.handle} by linking another address.
+        This address belongs to <Text weight="semibold">{account.handle}</Text>. Sign in to it, or
+        keep {user.handle} by linking another address.
       </AuthHeading>
       <ListGroup title="If you sign in">
         <ListRow
           icon={Check}
           title="Comes with you"
-          subtitle="Your list and the readers you blocked. A book on both lists stays as it is in that account."
+          subtitle={`Your list, your blocks, and your messages, which will show as ${account.handle}. A book on both lists is combined.`}
         />
         <ListRow
           leading={<IconTile icon={X} color="warning" />}
           title="Stays behind for good"
-          subtitle={`Your ${formatCount(user.stars, 'star')}, rooms, messages and settings. Your meetup seats are given up.`}
+          subtitle={`Your ${formatCount(user.stars, 'star')}, rooms and settings. Your seats at coming meetups are given up.`}
+        />
+        <SwitchRow
+          icon={Lock}
+          title="Keep these books private"
+          subtitle={
+            shouldKeepBooksPrivate
+              ? 'On. Only you see them, until you share one.'
+              : AUDIENCE_DESCRIPTIONS[account.listVisibility]
+          }
+          value={shouldKeepBooksPrivate}
+          disabled={merge.isPending}
+          onValueChange={setShouldKeepBooksPrivate}
         />
       </ListGroup>
       {isSuspended(user, now) && (
         <Notice tone="warning" message="Your suspension carries over to that account." />
       )}
+      {failedCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatCount(failedCount, 'change')} that couldn’t be sent will be lost. Go back to try again first.`}
+        />
+      )}
       {hasPendingOperations && <Notice message="Sending your latest changes first…" />}
-      <SubmitSection
-        label="Sign in and copy my list"
-        errorMessage={merge.isError ? getErrorMessage(merge.error) : undefined}
-        isSubmitting={merge.isPending || merge.isSuccess}
-        disabled={hasPendingOperations}
-        onSubmit={() => merge.mutate(submission)}
-      />
+      {needsNewCode && !resend.isError && (
+        <Notice tone="warning" message="Your code has expired. Get a new one to sign in." />
+      )}
+      {needsNewCode ? (
+        <SubmitSection
+          label="Send a new code"
+          errorMessage={resend.isError ? getErrorMessage(resend.error) : undefined}
+          isSubmitting={resend.isPending}
+          onSubmit={() => resend.mutate()}
+        />
+      ) : (
+        <SubmitSection
+          label="Sign in and copy my list"
+          errorMessage={merge.isError ? getErrorMessage(merge.error) : undefined}
+          isSubmitting={merge.isPending || merge.isSuccess}
+          disabled={hasPendingOperations}
+          onSubmit={() => merge.mutate({ ...submission, shouldKeepBooksPrivate })}
+        />
+      )}
       <Button
         label="Use another address"
         variant="secondary"

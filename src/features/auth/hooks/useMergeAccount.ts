@@ -1,4 +1,4 @@
-import type { CodeSubmission, User } from '@inkgrove/domain';
+import type { MergeAccountRequest, User } from '@inkgrove/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { showToast } from '@/components/toasts';
@@ -16,11 +16,11 @@ function announceMerge({ handle }: User): void {
   });
 }
 
-export function useMergeAccount(): UseMutationResult<void, Error, CodeSubmission> {
+export function useMergeAccount(): UseMutationResult<void, Error, MergeAccountRequest> {
   const { firebase } = useSession();
   const sessionManager = useSessionManager();
   return useMutation({
-    mutationFn: (submission) => mergeAccount(firebase, submission),
+    mutationFn: (request) => mergeAccount(firebase, request),
     // The end of the anonymous session dismisses every toast.
     onSuccess: () => runWhenSessionOpens(sessionManager, announceMerge),
   });

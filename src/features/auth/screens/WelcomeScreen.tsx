@@ -1,4 +1,3 @@
-import { reloadAppAsync } from 'expo';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,36 +6,44 @@ import { Button } from '@/components/Button';
 import { CoverFan } from '@/components/CoverFan';
 import { confirmAction } from '@/components/dialogs';
 import { Logo } from '@/components/Logo';
-import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 import { useIsCompactHeight } from '@/components/useIsCompactHeight';
 import { getErrorMessage } from '@/lib/errorMessages';
-import { runInBackground } from '@/lib/reportError';
+import type { ExpiredAccount } from '@/lib/session/createSessionManager';
 import { useSessionState } from '@/lib/session/useSessionManager';
 import { useServices } from '@/services/useServices';
 import { SCREEN_PADDING } from '@/theme/layout';
 
 import { startAnonymousAccount } from '../api';
+import { ExpiredAccountNotice } from '../components/ExpiredAccountNotice';
 import { SubmitSection } from '../components/SubmitSection';
 import { WelcomeLinks } from '../components/WelcomeLinks';
 
 const COVER_FAN_WIDTHS = { regular: 372, compact: 240 };
 
-/** A new account removes the expired user's device data, including the outbox. */
-function confirmNewAccount(): Promise<boolean> {
+const ANONYMOUS_LOSS_WARNING =
+  'Your anonymous account, with its list, rooms and stars, will be lost for good. To keep it, cancel and choose “Try again”.';
+
+/** Another account removes the expired user's credential and device data, including the outbox. */
+function confirmNewAccount({ isAnonymous }: ExpiredAccount): Promise<boolean> {
   return confirmAction({
     title: 'Start a new account?',
-    message:
-      'An anonymous account and any unsent changes on this phone will be lost. Try again or sign in to keep them.',
+    message: isAnonymous
+      ? ANONYMOUS_LOSS_WARNING
+      : 'Any unsent changes on this phone will be lost. Sign in with the same address to keep them.',
     confirmLabel: 'Start new account',
     isDestructive: true,
   });
 }
 
-/** Firebase Auth reads its stored credential only at start-up. */
-function retryStoredSignIn(): void {
-  runInBackground('reloadAppAsync', reloadAppAsync());
+function confirmSignIn(): Promise<boolean> {
+  return confirmAction({
+    title: 'Sign in to another account?',
+    message: ANONYMOUS_LOSS_WARNING,
+    confirmLabel: 'Sign in anyway',
+    isDestructive: true,
+  });
 }
 
 export function WelcomeScreen(): ReactElement {
@@ -46,11 +53,11 @@ export function WelcomeScreen(): ReactElement {
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   const isStarting = isSubmitting || sessionState.status === 'starting';
-  const isExpired = sessionState.status === 'signed_out' && sessionState.isExpired;
+  const expiredAccount = sessionState.status === 'signed_out' ? sessionState.expiredAccount : null;
   const isCompact = useIsCompactHeight();
 
   async function continueAnonymously(): Promise<void> {
-    if (isExpired && !(await confirmNewAccount())) {
+    if (expiredAccount !== null && !(await confirmNewAccount(expiredAccount))) {
       return;
     }
     setIsSubmitting(true);
@@ -61,6 +68,12 @@ export function WelcomeScreen(): ReactElement {
       setErrorMessage(getErrorMessage(error));
     } finally {
       setIsSubmitting(false);
+    }
+  }
+
+  async function openSignIn(): Promise<void> {
+    if (!expiredAccount?.isAnonymous || (await confirmSignIn())) {
+      router.navigate('/sign-in');
     }
   }
 
@@ -94,13 +107,7 @@ export function WelcomeScreen(): ReactElement {
         </Text>
       </View>
       <View className="gap-2.5">
-        {isExpired && (
-          <Notice
-            tone="warning"
-            message="Your sign-in has expired or couldn’t be checked."
-            action={{ label: 'Try again', onPress: retryStoredSignIn }}
-          />
-        )}
+        {expiredAccount !== null && <ExpiredAccountNotice account={expiredAccount} />}
         <SubmitSection
           label="Continue anonymously"
           errorMessage={errorMessage}
@@ -111,7 +118,7 @@ export function WelcomeScreen(): ReactElement {
           label="Sign in / Create account"
           variant="secondary"
           disabled={isStarting}
-          onPress={() => router.navigate('/sign-in')}
+          onPress={() => void openSignIn()}
         />
       </View>
       <WelcomeLinks />

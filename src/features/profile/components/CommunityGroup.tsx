@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
+import { FollowRequestsRow } from '@/features/social/components/FollowRequestsRow';
 import { getDetailPath } from '@/lib/detailPaths';
 
 import { RouteRow } from './RouteRow';
@@ -16,6 +17,7 @@ export function CommunityGroup({ userId }: { userId: string }): ReactElement {
         title="Public profile"
         path={getDetailPath('reader', userId)}
       />
+      <FollowRequestsRow />
       <RouteRow icon={Users} title="Followers" path="/followers" />
       <RouteRow icon={UserRoundCheck} title="Following" path="/following" />
     </ListGroup>

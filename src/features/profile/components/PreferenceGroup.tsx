@@ -1,5 +1,6 @@
 import type { UserSettings } from '@inkgrove/domain';
 import Bell from 'lucide-react-native/icons/bell';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
@@ -39,10 +40,23 @@ export function PreferenceGroup({ title }: { title?: string }): ReactElement {
         isAnonymous={user.isAnonymous}
         onChange={(listVisibility) => saveSettings({ listVisibility })}
       />
+      {!user.isAnonymous && (
+        <SwitchRow
+          icon={UserRoundCheck}
+          title="Approve new followers"
+          subtitle={user.requiresFollowApproval ? 'On. Current followers stay.' : 'Off'}
+          value={user.requiresFollowApproval}
+          onValueChange={(requiresFollowApproval) => saveSettings({ requiresFollowApproval })}
+        />
+      )}
       <SwitchRow
         icon={Bell}
         title="Notifications"
-        subtitle={user.notificationsEnabled ? 'On' : 'Off. Meetup changes still arrive, silently.'}
+        subtitle={
+          user.notificationsEnabled
+            ? 'On, with meetup reminders and e-mails'
+            : 'Off. Meetup changes still arrive, silently.'
+        }
         value={user.notificationsEnabled}
         onValueChange={(notificationsEnabled) => saveSettings({ notificationsEnabled })}
       />

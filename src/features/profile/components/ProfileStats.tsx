@@ -1,4 +1,4 @@
-import { groupListEntries } from '@inkgrove/domain';
+import { hasFinishedBook } from '@inkgrove/domain';
 import { router } from 'expo-router';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -19,7 +19,7 @@ export function ProfileStats(): ReactElement {
   const entries = useListEntries();
   const isListComplete = useReadingList((state) => state.isComplete);
   const selectStatus = useReadingList((state) => state.selectStatus);
-  const readCount = useMemo(() => groupListEntries(entries).read.length, [entries]);
+  const readCount = useMemo(() => entries.filter(hasFinishedBook).length, [entries]);
   const roomCount = useJoinedRooms()?.length;
   const meetupCount = useMeetupCount();
   const openOwnEvents = useOpenOwnEvents();

@@ -15,6 +15,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 
+import { LinkedEmailRow } from '../components/LinkedEmailRow';
 import { PreferenceGroup } from '../components/PreferenceGroup';
 import { RouteRow } from '../components/RouteRow';
 import { useSignOut } from '../hooks/useSignOut';
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactElement {
         ) : (
           <RouteRow icon={AtSign} title="Handle" subtitle={user.handle} path="/handle" />
         )}
+        {!user.isAnonymous && <LinkedEmailRow />}
         <RouteRow icon={Ban} title="Blocked readers" path="/blocked" />
       </ListGroup>
       <PreferenceGroup title="Privacy and notifications" />

@@ -1,5 +1,7 @@
 import { isIPv4, isIPv6 } from 'node:net';
 
+import { onCall } from 'firebase-functions/https';
+
 const IPV6_GROUP_COUNT = 8;
 const IPV6_PREFIX_GROUP_COUNT = 4;
 
@@ -15,7 +17,7 @@ function getIpv6Prefix(address: string): string {
  * subscriber controls. Google's front end appends the peer address to X-Forwarded-For; every
  * earlier entry comes from the client and is ignored. Null when no proxy set the header.
  */
-export function getClientNetwork(forwardedFor: string | undefined): string | null {
+export function parseClientNetwork(forwardedFor: string | undefined): string | null {
   const address = forwardedFor?.split(',').at(-1)?.trim();
   if (address === undefined) {
     return null;
@@ -26,3 +28,8 @@ export function getClientNetwork(forwardedFor: string | undefined): string | nul
   }
   return isIPv6(address) ? getIpv6Prefix(address) : 'invalid';
 }
+
+/** Tells a caller only their own network. The deployment check compares it with the operator's. */
+export const getClientNetwork = onCall(({ rawRequest }) => ({
+  network: parseClientNetwork(rawRequest.get('x-forwarded-for')),
+}));
