@@ -27,7 +27,7 @@ async function buildCatalog(): Promise<void> {
     options: { output: { type: 'string', default: DEFAULT_OUTPUT_PATH } },
     allowPositionals: true,
   });
-  const records = await mergeCatalogRecords(
+  const records = mergeCatalogRecords(
     readBaseRecords(BASE_LIST_PATH),
     [...listExtraDataFiles('books'), ...positionals].flatMap(readAdditionalRecords),
   );

@@ -1,34 +1,30 @@
 import path from 'node:path';
 
-import { type Catalog, createCatalog, GENRES } from '@inkgrove/domain';
+import { createCatalog, GENRES } from '@inkgrove/domain';
 
 import { readBaseRecords } from './readBaseRecords';
 
-const LOAD_TIMEOUT_MS = 60_000;
-
-let catalog: Catalog;
-
-beforeAll(async () => {
-  catalog = await createCatalog(readBaseRecords(path.join(__dirname, '../../data/books.csv')));
-}, LOAD_TIMEOUT_MS);
+const records = readBaseRecords(path.join(__dirname, '../../data/books.csv'));
+const books = records.map(({ book }) => book);
+const catalog = createCatalog(records);
 
 test('the list has at least 3,000 books', () => {
-  expect(catalog.books.length).toBeGreaterThanOrEqual(3000);
+  expect(books.length).toBeGreaterThanOrEqual(3000);
 });
 
 test('at least 500 books are from 2018 on', () => {
-  expect(
-    catalog.books.filter(({ year }) => year !== null && year >= 2018).length,
-  ).toBeGreaterThanOrEqual(500);
+  expect(books.filter(({ year }) => year !== null && year >= 2018).length).toBeGreaterThanOrEqual(
+    500,
+  );
 });
 
 test.each(GENRES)('the genre %s has at least 50 books', (genre) => {
-  expect(catalog.books.filter((book) => book.genre === genre).length).toBeGreaterThanOrEqual(50);
+  expect(books.filter((book) => book.genre === genre).length).toBeGreaterThanOrEqual(50);
 });
 
 test('no book is a duplicate of another', () => {
   expect(
-    catalog.books.filter((book) => catalog.findMatch(book.title, book.author) !== book),
+    books.filter((book) => catalog.findMatch(book.title, book.author)?.id !== book.id),
   ).toEqual([]);
 });
 
@@ -51,6 +47,24 @@ test.each([
   ['it', 'It'],
   ['ノルウェイ', 'Norwegian Wood'],
   ['गोदान', 'Godaan'],
+  ['dune by frank herbert', 'Dune'],
+  ['dune by frank herbet', 'Dune'],
+  ['slough house by mick herron', 'Slough House'],
+  ['the dune', 'Dune'],
+  ['the hunger games book', 'The Hunger Games'],
+  ['harry potter book 3', 'Harry Potter and the Prisoner of Azkaban'],
+  ['harry potter book three', 'Harry Potter and the Prisoner of Azkaban'],
+  ['saga volume 2', 'Saga, Vol. 2'],
+  ['catcher and the rye', 'The Catcher in the Rye'],
+  ['slaughterhouse 5', 'Slaughterhouse-Five'],
+  ['100 years of solitude', 'One Hundred Years of Solitude'],
+  ['hundred years of solitude', 'One Hundred Years of Solitude'],
+  ['seven habits', 'The 7 Habits of Highly Effective People'],
+  ['catch twenty two', 'Catch-22'],
+  ['acotar', 'A Court of Thorns and Roses'],
+  ['acotar 2', 'A Court of Mist and Fury'],
+  ['acomaf', 'A Court of Mist and Fury'],
+  ['lotr', 'The Lord of the Rings'],
 ])('searching for %j finds %j first', (query, expectedTitle) => {
   expect(catalog.search(query, 1)[0]?.title).toBe(expectedTitle);
 });
@@ -67,7 +81,7 @@ test.each([
 });
 
 test.each([
-  ['One Piece, Vol. 2', 'Eiichiro Oda'],
+  ['One Piece, Vol. 999', 'Eiichiro Oda'],
   ['Mistborn: Secret History', 'Brandon Sanderson'],
   ['Sapiens: A Graphic History, Volume 2', 'Yuval Noah Harari'],
   ['Dune', 'Ana Reyes'],

@@ -1,33 +1,38 @@
-import { type CatalogRecord, createBookMatcher } from '@inkgrove/domain';
-
-function fillEmptyFields(record: CatalogRecord, duplicate: CatalogRecord): CatalogRecord {
-  const { book } = record;
-  return {
-    ...record,
-    series: record.series ?? duplicate.series,
-    book: {
-      ...book,
-      year: book.year ?? duplicate.book.year,
-      genre: book.genre ?? duplicate.book.genre,
-      totalPages: book.totalPages ?? duplicate.book.totalPages,
-    },
-  };
-}
+import {
+  type CatalogRecord,
+  createBookMatcher,
+  fillBookDetails,
+  listRecordDescriptions,
+} from '@inkgrove/domain';
 
 /**
  * Appends `additionalRecords` to `baseRecords`. The first record of a book keeps its id, position
  * and values; a duplicate only fills its empty fields.
  */
-export async function mergeCatalogRecords(
+export function mergeCatalogRecords(
   baseRecords: CatalogRecord[],
   additionalRecords: CatalogRecord[],
-): Promise<CatalogRecord[]> {
-  const findBaseBook = await createBookMatcher(baseRecords);
-  const recordsById = new Map(baseRecords.map((record) => [record.book.id, record]));
+): CatalogRecord[] {
+  const recordsById = new Map<string, CatalogRecord>();
+  const matcher = createBookMatcher<string>();
+
+  function addRecord(record: CatalogRecord): void {
+    recordsById.set(record.book.id, record);
+    for (const description of listRecordDescriptions(record)) {
+      matcher.addBook(description, record.book.id);
+    }
+  }
+
+  baseRecords.forEach(addRecord);
   for (const record of additionalRecords) {
-    const { id } = findBaseBook(record.book.title, record.book.author) ?? record.book;
-    const existingRecord = recordsById.get(id);
-    recordsById.set(id, existingRecord ? fillEmptyFields(existingRecord, record) : record);
+    const match = matcher.findMatch(record.book);
+    const firstRecord = recordsById.get(match?.similarity === 'same' ? match.item : record.book.id);
+    if (firstRecord === undefined) {
+      addRecord(record);
+    } else {
+      const book = fillBookDetails(firstRecord.book, record.book);
+      recordsById.set(book.id, { ...firstRecord, book });
+    }
   }
   return [...recordsById.values()];
 }

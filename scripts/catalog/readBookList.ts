@@ -4,13 +4,18 @@ import {
   createBookId,
   type Genre,
   GENRES,
+  MAX_BOOK_ISBNS,
   normalizeSearchText,
+  parseIsbn,
+  parseSeriesText,
+  type Series,
 } from '@inkgrove/domain';
 
 import { type CsvRow, readCsvFile } from '../lib/readCsvFile';
 
 const AUTHOR_COLUMNS = ['author', 'authors'];
 const PAGE_COLUMNS = ['pages', 'page_count', 'number_of_pages'];
+const ISBN_COLUMNS = ['isbn', 'isbns', 'isbn10', 'isbn13'];
 const GENRE_COLUMNS = ['genre', 'genres'];
 // A spreadsheet writes 1463 as "1,463", "1.463", "1 463" or "1463.0".
 const INTEGER_CELL = /^(-?\d+(?:[., ]\d{3})?)(?:[.,]00?)?$/;
@@ -50,6 +55,21 @@ function parseInteger(cell: string): number | string | null {
   return digits === undefined ? cell : Number(digits.replace(/[., ]/, ''));
 }
 
+function parseSeries(row: CsvRow): Series | null {
+  const [name, number] = [
+    getCell(row, 'series').replace(', #', ' #'),
+    getCell(row, 'series_number'),
+  ];
+  return parseSeriesText(/^[\d.]+$/.test(number) ? `${name} #${number}` : name);
+}
+
+function listIsbns(row: CsvRow): string[] {
+  const isbns = ISBN_COLUMNS.flatMap((column) => splitList(getCell(row, column))).flatMap(
+    (text) => parseIsbn(text) ?? [],
+  );
+  return [...new Set(isbns)].slice(0, MAX_BOOK_ISBNS);
+}
+
 function listGenreNames(row: CsvRow): string[] {
   return splitList(getCell(row, ...GENRE_COLUMNS)).map((name) =>
     normalizeSearchText(name).replace(/ /g, '-'),
@@ -84,6 +104,8 @@ export function readBookList(filePath: string): BookList {
       // Open data sets write 0 for an unknown page count.
       totalPages: parseInteger(getCell(row, ...PAGE_COLUMNS)) || null,
       hasCover: false,
+      series: parseSeries(row),
+      isbns: listIsbns(row),
     };
     const result = bookSchema.safeParse(fields);
     if (isErotica(row)) {
@@ -94,7 +116,6 @@ export function readBookList(filePath: string): BookList {
         storedId: getCell(row, 'id'),
         record: {
           book: result.data,
-          series: getCell(row, 'series') || null,
           alternateTitles: splitList(getCell(row, 'alternate_titles')),
           alternateAuthors: splitList(getCell(row, 'alternate_authors')),
         },

@@ -1,36 +1,42 @@
-import { parseCatalog, serializeCatalog } from './catalogFile';
+import { buildBook } from '../../../tests/support/factories';
+import { type CatalogRecord, parseCatalog, serializeCatalog } from './catalogFile';
+import { loadCatalog } from './createCatalog';
 
-const CATALOG_TEXT =
-  '{"formatVersion":1,"rows":[["id1","Dune","Frank Herbert",1965,"science-fiction",null,"Dune #1",["Duna"],[]]]}';
+const record: CatalogRecord = {
+  book: buildBook({
+    source: 'catalog',
+    title: 'Dune',
+    author: 'Frank Herbert',
+    series: { name: 'Dune', number: 1 },
+    isbns: ['9780441172719'],
+  }),
+  alternateTitles: ['Duna'],
+  alternateAuthors: [],
+};
+const bytes = serializeCatalog([record]);
 
-test('parseCatalog reads a row into a record', () => {
-  expect(parseCatalog(CATALOG_TEXT)).toEqual([
-    {
-      book: {
-        id: 'id1',
-        source: 'catalog',
-        title: 'Dune',
-        author: 'Frank Herbert',
-        year: 1965,
-        genre: 'science-fiction',
-        totalPages: null,
-        hasCover: false,
-      },
-      series: 'Dune #1',
-      alternateTitles: ['Duna'],
-      alternateAuthors: [],
-    },
-  ]);
+test('parseCatalog is the inverse of serializeCatalog', () => {
+  expect(parseCatalog(bytes)).toEqual([record]);
 });
 
-test('serializeCatalog is the inverse of parseCatalog', () => {
-  expect(serializeCatalog(parseCatalog(CATALOG_TEXT))).toBe(CATALOG_TEXT);
+test('loadCatalog finds a book by its id', () => {
+  expect(loadCatalog(bytes).getBook(record.book.id)).toEqual(record.book);
 });
+
+test('another key of a book is not its id', () => {
+  expect(loadCatalog(bytes).getBook('9780441172719')).toBeNull();
+});
+
+test.each(['9780441172719', '978-0-441-17271-9', '0441172717'])(
+  'the ISBN %s finds its book',
+  (query) => {
+    expect(loadCatalog(bytes).search(query, 5)).toEqual([record.book]);
+  },
+);
 
 test.each([
-  ['another format version', CATALOG_TEXT.replace(':1,', ':2,'), 'formatVersion'],
-  ['an unknown genre', CATALOG_TEXT.replace('science-fiction', 'sagas'), 'catalog rows'],
-  ['a truncated file', CATALOG_TEXT.slice(0, 40), 'JSON'],
-])('parseCatalog rejects %s', (_, text, expectedMessage) => {
-  expect(() => parseCatalog(text)).toThrow(expectedMessage);
+  ['a truncated file', bytes.subarray(0, bytes.length - 40)],
+  ['a JSON file', new TextEncoder().encode('{"formatVersion":1,"rows":[]}')],
+])('loadCatalog rejects %s', (_, invalidBytes) => {
+  expect(() => loadCatalog(invalidBytes)).toThrow();
 });

@@ -1,88 +1,111 @@
 import { z } from 'zod';
 
-import type { Book } from './book';
-import { type Genre, GENRE_LABELS } from './genres';
-
-const FORMAT_VERSION = 1;
+import { buildSearchIndex } from '../search/buildSearchIndex';
+import type { IndexFormat } from '../search/IndexFormat';
+import { openSearchIndex } from '../search/openSearchIndex';
+import { type Book, bookSchema } from './book';
+import { type BookDescription, listIdentityKeys, parseBookIdentity } from './compareBooks';
+import { listBookSearchFields, listBookSearchKeys } from './searchBookIndex';
 
 export interface CatalogRecord {
   book: Book;
-  /** The series with the book's position in it, such as "Discworld #4". */
-  series: string | null;
   /** Original-language and regional titles. */
   alternateTitles: string[];
   /** Other spellings of the author's name. */
   alternateAuthors: string[];
 }
 
-type CatalogRow = [
-  id: string,
-  title: string,
-  author: string,
-  year: number | null,
-  genre: Genre | null,
-  totalPages: number | null,
-  series: string | null,
-  alternateTitles: string[],
-  alternateAuthors: string[],
-];
+const { shape } = bookSchema;
+const rowSchema = z.tuple([
+  shape.id,
+  shape.title,
+  shape.author,
+  shape.year,
+  shape.genre,
+  shape.totalPages,
+  shape.series,
+  shape.isbns,
+  z.array(z.string()),
+  z.array(z.string()),
+]);
 
-// A zod tuple per row would block the screen for seconds on a large catalog.
-function isCatalogRow(row: unknown): row is CatalogRow {
-  if (!Array.isArray(row)) return false;
-  const cells: unknown[] = row;
-  return (
-    typeof cells[0] === 'string' &&
-    typeof cells[1] === 'string' &&
-    typeof cells[2] === 'string' &&
-    (cells[3] === null || typeof cells[3] === 'number') &&
-    (cells[4] === null || (typeof cells[4] === 'string' && cells[4] in GENRE_LABELS)) &&
-    (cells[5] === null || typeof cells[5] === 'number') &&
-    (cells[6] === null || typeof cells[6] === 'string') &&
-    Array.isArray(cells[7]) &&
-    Array.isArray(cells[8])
+function toRow(record: CatalogRecord): z.infer<typeof rowSchema> {
+  const { id, title, author, year, genre, totalPages, series, isbns } = record.book;
+  const { alternateTitles, alternateAuthors } = record;
+  return [
+    id,
+    title,
+    author,
+    year,
+    genre,
+    totalPages,
+    series,
+    isbns,
+    alternateTitles,
+    alternateAuthors,
+  ];
+}
+
+function parseRow(row: unknown): CatalogRecord {
+  const [
+    id,
+    title,
+    author,
+    year,
+    genre,
+    totalPages,
+    series,
+    isbns,
+    alternateTitles,
+    alternateAuthors,
+  ] = rowSchema.parse(row);
+  return {
+    book: {
+      id,
+      source: 'catalog',
+      title,
+      author,
+      year,
+      genre,
+      totalPages,
+      hasCover: false,
+      coverVersion: 0,
+      series,
+      isbns,
+    },
+    alternateTitles,
+    alternateAuthors,
+  };
+}
+
+/** Lists the book under each of its titles and each spelling of its author. */
+export function listRecordDescriptions(record: CatalogRecord): BookDescription[] {
+  const { book, alternateTitles, alternateAuthors } = record;
+  return [book.title, ...alternateTitles].flatMap((title) =>
+    [book.author, ...alternateAuthors].map((author) => ({ ...book, title, author })),
   );
 }
 
-const catalogFileSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
-  rows: z.custom<CatalogRow[]>(
-    (rows) => Array.isArray(rows) && rows.every(isCatalogRow),
-    'rows must be an array of catalog rows',
-  ),
-});
-
-/** Returns the text of catalog.inkdata. */
-export function serializeCatalog(records: CatalogRecord[]): string {
-  const rows = records.map(({ book, series, alternateTitles, alternateAuthors }): CatalogRow => [
-    book.id,
-    book.title,
-    book.author,
-    book.year,
-    book.genre,
-    book.totalPages,
-    series,
-    alternateTitles,
-    alternateAuthors,
-  ]);
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, rows });
+function listRecordKeys(record: CatalogRecord): string[] {
+  const matchKeys = listRecordDescriptions(record).map(parseBookIdentity).flatMap(listIdentityKeys);
+  return [...new Set([record.book.id, ...matchKeys, ...listBookSearchKeys(record)])];
 }
 
-/** Parses the text of catalog.inkdata into its records, best-known book first. */
-export function parseCatalog(text: string): CatalogRecord[] {
-  return catalogFileSchema.parse(JSON.parse(text)).rows.map((row) => ({
-    book: {
-      id: row[0],
-      source: 'catalog',
-      title: row[1],
-      author: row[2],
-      year: row[3],
-      genre: row[4],
-      totalPages: row[5],
-      hasCover: false,
-    },
-    series: row[6],
-    alternateTitles: row[7],
-    alternateAuthors: row[8],
-  }));
+export const CATALOG_FORMAT: IndexFormat<CatalogRecord> = {
+  name: 'catalog 2',
+  toRow,
+  parseRow,
+  getSearchFields: listBookSearchFields,
+  getKeys: listRecordKeys,
+};
+
+/** Returns the bytes of catalog.inkdata. The order of `records` is their search rank. */
+export function serializeCatalog(records: CatalogRecord[]): Uint8Array {
+  return buildSearchIndex(records, CATALOG_FORMAT);
+}
+
+/** Reads every record of catalog.inkdata, for scripts. The app and the functions use `loadCatalog`. */
+export function parseCatalog(bytes: Uint8Array): CatalogRecord[] {
+  const index = openSearchIndex(bytes, CATALOG_FORMAT);
+  return Array.from({ length: index.itemCount }, (_, itemIndex) => index.getItem(itemIndex));
 }

@@ -15,7 +15,7 @@ function normalizeKeyPart(text: string): string {
  * Returns the normalized title and first author. Subtitles and volume numbers stay in the key, so
  * distinct books do not collide.
  */
-export function createBookKey(title: string, author: string): string {
+function createBookKey(title: string, author: string): string {
   const [firstAuthor = author] = author.split(AUTHOR_SEPARATOR);
   // "C", "C++" and "C#" name different books.
   const spelledTitle = title.replace(/\+/g, ' plus ').replace(/(\w)#/g, '$1 sharp ');
@@ -23,7 +23,10 @@ export function createBookKey(title: string, author: string): string {
   return `${normalizeKeyPart(spelledTitle)}|${normalizeKeyPart(firstAuthor).replace(/ /g, '')}`;
 }
 
-/** Returns the UUID v5 of the normalized `title` and the first name in `author`. */
+/**
+ * Returns the UUID v5 of the normalized `title` and the first name in `author`. Another spelling can
+ * give another id, so look for the book with `compareBooks` before creating it.
+ */
 export function createBookId(title: string, author: string): string {
   return createUuidV5(createBookKey(title, author), BOOK_ID_NAMESPACE);
 }

@@ -1,49 +1,65 @@
-import { forEachInSlices } from '../search/forEachInSlices';
-import type { Book } from './book';
-import type { CatalogRecord } from './catalogFile';
-import { createBookKey } from './createBookId';
-import type { Genre } from './genres';
+import {
+  type BookDescription,
+  type BookIdentity,
+  compareBookIdentities,
+  listIdentityKeys,
+  parseBookIdentity,
+} from './compareBooks';
 
-export type BookMatcher = (title: string, author: string) => Book | null;
+/** Bounds the comparisons for one book, when thousands share a main title and an author. */
+const MAX_CANDIDATES_PER_KEY = 50;
 
-const NONFICTION_GENRES: (Genre | null)[] = ['biography', 'history', 'science', 'self-help'];
-const GENERIC_SUBTITLE = /^(a novel|a novella|a memoir|a thriller|stories|poems|essays)$/i;
-const SEPARATE_WORK_SUBTITLE =
-  /\b(vol|volume|part|book|edition|graphic|adapt\w*|workbook|journal|companion)\b|#\d/i;
-
-export function removeLeadingArticle(title: string): string {
-  return title.replace(/^(the|an?) /i, '');
+export interface BookMatch<Item> {
+  item: Item;
+  similarity: 'same' | 'unsure';
 }
 
-/** A novel's subtitle often names another book of its series; a nonfiction one only describes. */
-function canIgnoreSubtitle(subtitle: string, book: Book): boolean {
-  return (
-    GENERIC_SUBTITLE.test(subtitle) ||
-    (NONFICTION_GENRES.includes(book.genre) && !SEPARATE_WORK_SUBTITLE.test(subtitle))
-  );
+export interface MatchCandidate<Item> {
+  item: Item;
+  identity: BookIdentity;
 }
 
-/** Returns a function that finds the same book under another spelling; it never guesses. */
-export async function createBookMatcher(records: CatalogRecord[]): Promise<BookMatcher> {
-  const booksByKey = new Map<string, Book>();
-  await forEachInSlices(records, ({ book, alternateTitles, alternateAuthors }) => {
-    for (const title of [book.title, ...alternateTitles]) {
-      for (const author of [book.author, ...alternateAuthors]) {
-        const key = createBookKey(removeLeadingArticle(title), author);
-        if (!booksByKey.has(key)) booksByKey.set(key, book);
+export interface BookMatcher<Item> {
+  /** An item can be added under several descriptions. */
+  addBook: (book: BookDescription, item: Item) => void;
+  findMatch: (book: BookDescription) => BookMatch<Item> | null;
+}
+
+/** Prefers the whole title, then a certain match, then the earlier candidate. */
+export function selectBestMatch<Item>(
+  identity: BookIdentity,
+  candidates: MatchCandidate<Item>[],
+): BookMatch<Item> | null {
+  const matches = candidates.flatMap(({ item, identity: other }) => {
+    const similarity = compareBookIdentities(identity, other);
+    const isWholeTitle = [identity.fullKey, identity.subtitleKey].includes(other.fullKey);
+    return similarity === 'different' ? [] : [{ item, similarity, isWholeTitle }];
+  });
+  const certainMatches = matches.filter(({ similarity }) => similarity === 'same');
+  const match =
+    certainMatches.find(({ isWholeTitle }) => isWholeTitle) ?? certainMatches[0] ?? matches[0];
+  return match ? { item: match.item, similarity: match.similarity } : null;
+}
+
+/** Finds a book among many without comparing it with each. */
+export function createBookMatcher<Item>(): BookMatcher<Item> {
+  const candidatesByKey = new Map<string, MatchCandidate<Item>[]>();
+
+  function addBook(book: BookDescription, item: Item): void {
+    const candidate = { item, identity: parseBookIdentity(book) };
+    for (const key of listIdentityKeys(candidate.identity)) {
+      const candidates = candidatesByKey.get(key) ?? [];
+      if (candidates.length < MAX_CANDIDATES_PER_KEY) {
+        candidatesByKey.set(key, [...candidates, candidate]);
       }
     }
-  });
-
-  function findBook(title: string, author: string): Book | null {
-    return booksByKey.get(createBookKey(removeLeadingArticle(title.trim()), author)) ?? null;
   }
 
-  return (title, author) => {
-    const exactMatch = findBook(title, author);
-    const colonIndex = title.indexOf(':');
-    if (exactMatch !== null || colonIndex === -1) return exactMatch;
-    const book = findBook(title.slice(0, colonIndex), author);
-    return book && canIgnoreSubtitle(title.slice(colonIndex + 1).trim(), book) ? book : null;
-  };
+  function findMatch(book: BookDescription): BookMatch<Item> | null {
+    const identity = parseBookIdentity(book);
+    const candidates = listIdentityKeys(identity).flatMap((key) => candidatesByKey.get(key) ?? []);
+    return selectBestMatch(identity, [...new Set(candidates)]);
+  }
+
+  return { addBook, findMatch };
 }

@@ -1,34 +1,73 @@
-import { createSearchIndex } from '../search/createSearchIndex';
+import { openSearchIndex } from '../search/openSearchIndex';
 import type { Book } from './book';
-import type { CatalogRecord } from './catalogFile';
-import { type BookMatcher, createBookMatcher, removeLeadingArticle } from './createBookMatcher';
+import {
+  CATALOG_FORMAT,
+  type CatalogRecord,
+  listRecordDescriptions,
+  serializeCatalog,
+} from './catalogFile';
+import { type BookDescription, listIdentityKeys, parseBookIdentity } from './compareBooks';
+import { type BookMatch, selectBestMatch } from './createBookMatcher';
+import { searchBookIndex } from './searchBookIndex';
 
 export interface Catalog {
-  /** Best-known first. */
-  books: Book[];
+  bookCount: number;
+  /** Returns the best-known books. */
+  listPopularBooks(limit: number): Book[];
+  /** Returns the same object on each call for one `bookId`. */
   getBook(bookId: string): Book | null;
-  /** Searches titles, authors and series as the reader types. */
+  /** Searches titles, authors, series and ISBNs as the reader types. */
   search(query: string, limit: number): Book[];
-  /** Returns the book with this title and author; volume 2 never matches volume 1. */
-  findMatch: BookMatcher;
+  /** Returns the book that is certainly this one, however its title and author are written. */
+  findMatch(title: string, author: string): Book | null;
+  /** Also uses the series and ISBNs, and also returns a match that a reader must confirm. */
+  matchBook(book: BookDescription): BookMatch<Book> | null;
 }
 
-function getSearchFields(record: CatalogRecord): string[] {
-  const { book, series, alternateTitles, alternateAuthors } = record;
-  const fields = [book.title, book.author].concat(alternateTitles, alternateAuthors, series ?? []);
-  const shortTitle = removeLeadingArticle(book.title);
-  return shortTitle === book.title ? fields : fields.concat(shortTitle);
-}
+/** Opens the bytes of catalog.inkdata, which hold the index. Throws for any other file. */
+export function loadCatalog(bytes: Uint8Array): Catalog {
+  const index = openSearchIndex(bytes, CATALOG_FORMAT);
+  const requestedBooksById = new Map<string, Book | null>();
 
-export async function createCatalog(records: CatalogRecord[]): Promise<Catalog> {
-  const searchIndex = await createSearchIndex(records, getSearchFields);
-  const findMatch = await createBookMatcher(records);
-  const books = records.map(({ book }) => book);
-  const booksById = new Map(books.map((book) => [book.id, book]));
+  function getBook(bookId: string): Book | null {
+    if (!requestedBooksById.has(bookId)) {
+      const record = index.findByKey(bookId).find(({ book }) => book.id === bookId);
+      requestedBooksById.set(bookId, record?.book ?? null);
+    }
+    return requestedBooksById.get(bookId) ?? null;
+  }
+
+  function matchBook(book: BookDescription): BookMatch<Book> | null {
+    const identity = parseBookIdentity(book);
+    const records = listIdentityKeys(identity).flatMap((key) => index.findByKey(key));
+    const recordsById = new Map(records.map((record) => [record.book.id, record]));
+    const candidates = [...recordsById.values()].flatMap((record) =>
+      listRecordDescriptions(record).map((description) => ({
+        item: record.book,
+        identity: parseBookIdentity(description),
+      })),
+    );
+    return selectBestMatch(identity, candidates);
+  }
+
   return {
-    books,
-    getBook: (bookId) => booksById.get(bookId) ?? null,
-    search: (query, limit) => searchIndex.search(query, { limit }).map(({ book }) => book),
-    findMatch,
+    bookCount: index.itemCount,
+    listPopularBooks: (limit) =>
+      Array.from(
+        { length: Math.min(limit, index.itemCount) },
+        (_, itemIndex) => index.getItem(itemIndex).book,
+      ),
+    getBook,
+    search: (query, limit) => searchBookIndex(index, query, limit),
+    findMatch: (title, author) => {
+      const match = matchBook({ title, author });
+      return match?.similarity === 'same' ? match.item : null;
+    },
+    matchBook,
   };
+}
+
+/** Indexes `records` in memory. */
+export function createCatalog(records: CatalogRecord[]): Catalog {
+  return loadCatalog(serializeCatalog(records));
 }
