@@ -7,7 +7,7 @@ import { readLibraryFixture } from '../support/libraryFiles';
 import { createTestListEntry } from '../support/listEntries';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntilPasses } from '../support/waitUntil';
 
 async function pickFile(text: string, sizeInBytes?: number) {
   const app = await renderApp({ user: await createTestUser(), initialUrl: '/import' });
@@ -67,6 +67,28 @@ test('a suspended reader is offered the books without a rating or review', async
   expect(screen.getByText('2 rated or reviewed, left for later')).toBeOnTheScreen();
 });
 
+test('the preview names a listed book and what it gains', async () => {
+  const user = await createTestUser();
+  await createTestListEntry(user, { book: buildBook({ title: 'Salt', author: 'Ana Reyes' }) });
+  const app = await renderApp({ user, initialUrl: '/import' });
+  app.files.setFileToPick(
+    'library.csv',
+    'Title,Author,Exclusive Shelf,My Rating\nSalt,Ana Reyes,read,4',
+  );
+
+  await pressButton('Choose a CSV file');
+
+  expect(await screen.findByText('Moves to Read. Adds rating.')).toBeOnTheScreen();
+});
+
+test('confirming an uncertain match imports the catalog’s book', async () => {
+  await pickFile('Title,Author,Exclusive Shelf\nPiranesi: The House,Susanna Clarke,read');
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Same book' }));
+
+  expect(await screen.findByText('1 book to add, 1 found in our catalog')).toBeOnTheScreen();
+});
+
 test('a file over 20 MB is rejected', async () => {
   await pickFile('', 20 * 1024 * 1024 + 1);
 
@@ -82,5 +104,5 @@ test('Export my list shares a CSV file of the list', async () => {
 
   await pressButton('Export my list');
 
-  await waitUntil(() => expect(app.files.sharedFiles[0]?.text).toContain('"Kindred"'));
+  await waitUntilPasses(() => expect(app.files.sharedFiles[0]?.text).toContain('"Kindred"'));
 });

@@ -1,7 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-export function readLibraryFixture(name: 'goodreads' | 'goodreads-resaved' | 'storygraph') {
+export type LibraryFixtureName =
+  'goodreads' | 'goodreads-resaved' | 'storygraph' | 'overlap-goodreads' | 'overlap-storygraph';
+
+export function readLibraryFixture(name: LibraryFixtureName) {
   return readFileSync(path.join(__dirname, '../fixtures', `${name}.csv`), 'utf8');
 }
 

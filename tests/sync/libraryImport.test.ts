@@ -6,6 +6,7 @@ import {
   planLibraryImport,
 } from '@inkgrove/domain';
 
+import { type ImportItem, saveImportJob } from '@/features/library-import/importJobStorage';
 import { getLibraryImportStore } from '@/features/library-import/store';
 
 import { adminFirestore } from '../support/admin';
@@ -21,10 +22,18 @@ function getImportState(device: TestDevice) {
   return getLibraryImportStore(device.session).getState();
 }
 
+function startImport(
+  device: TestDevice,
+  entries: ListEntry[],
+  action: ImportItem['action'] = 'add',
+) {
+  return getImportState(device).startImport(entries.map((entry) => ({ entry, action })));
+}
+
 async function planGeneratedFile(device: TestDevice, rowCount: number) {
   const { entriesByBookId } = await waitUntilListSynced(device);
   const { entries } = parseLibraryExport(generateGoodreadsFile(rowCount));
-  const catalog = await createCatalog([]);
+  const catalog = createCatalog([]);
   return planLibraryImport(entries, {
     userId: device.session.uid,
     now: Date.now(),
@@ -34,7 +43,7 @@ async function planGeneratedFile(device: TestDevice, rowCount: number) {
 }
 
 async function waitUntilImportEnds(device: TestDevice) {
-  await waitUntil(() => ['done', 'failed'].includes(getImportState(device).status));
+  await waitUntil(() => ['done', 'incomplete', 'failed'].includes(getImportState(device).status));
   return getImportState(device);
 }
 
@@ -45,7 +54,7 @@ test('an import that a restart interrupts resumes by itself', async () => {
   getLibraryImportStore(device.session).subscribe(({ importedCount }) =>
     device.connectivity.setOnline(importedCount === 0),
   );
-  await getImportState(device).startImport(newEntries);
+  await startImport(device, newEntries);
   await waitUntil(() => getImportState(device).importedCount === 10);
 
   await device.restart();
@@ -66,7 +75,7 @@ test('an import keeps an edit that another device made after the preview', async
   const { newEntries } = await planGeneratedFile(device, 2);
   await createTestListEntry(user, { book: newEntries[0]?.book, status: 'reading' });
 
-  await getImportState(device).startImport(newEntries);
+  await startImport(device, newEntries);
   await waitUntilImportEnds(device);
 
   const storedEntries = await Promise.all(
@@ -86,19 +95,98 @@ test('a restorable entry replaces its tombstone', async () => {
   await waitUntil(() => getListState(device).entriesByBookId.has(bookId));
   const { restorableEntries } = await planGeneratedFile(device, 1);
 
-  await getImportState(device).startImport(restorableEntries);
+  await startImport(device, restorableEntries, 'restore');
   await waitUntilImportEnds(device);
 
   expect(await readListEntry(user, bookId)).toMatchObject({ status: 'read', deletedAt: null });
+});
+
+test('an import merges into the entry that another device imported after the preview', async () => {
+  const user = await createTestUser();
+  const device = await openTestDevice(user);
+  const { newEntries } = await planGeneratedFile(device, 1);
+  const { bookId } = await createTestListEntry(user, {
+    book: newEntries[0]?.book,
+    rating: 3,
+    isImported: true,
+    updatedAt: 0,
+  });
+
+  await startImport(device, newEntries);
+  await waitUntilImportEnds(device);
+
+  expect(await readListEntry(user, bookId)).toMatchObject({ rating: 3, finishedAt: '2015-01-15' });
+});
+
+describe('a book that is already listed', () => {
+  async function planUpdate() {
+    const user = await createTestUser();
+    const device = await openTestDevice(user);
+    const { newEntries } = await planGeneratedFile(device, 1);
+    const { id, bookId } = await createTestListEntry(user, { book: newEntries[0]?.book });
+    await waitUntil(() => getListState(device).entriesByBookId.has(bookId));
+    const { updates } = await planGeneratedFile(device, 1);
+    return { user, device, id, bookId, entries: updates.map(({ importedEntry }) => importedEntry) };
+  }
+
+  test('gains its read, and keeps a review written after the preview', async () => {
+    const { user, device, id, bookId, entries } = await planUpdate();
+    await adminFirestore.doc(`listEntries/${id}`).update({ review: 'Mine.' });
+
+    await startImport(device, entries, 'merge');
+    await waitUntilImportEnds(device);
+
+    expect(await readListEntry(user, bookId)).toMatchObject({
+      status: 'read',
+      finishedAt: '2015-01-15',
+      review: 'Mine.',
+      isImportedAsRead: true,
+    });
+  });
+
+  test('stays removed when the reader removed it after the preview', async () => {
+    const { user, device, id, bookId, entries } = await planUpdate();
+    await adminFirestore.doc(`listEntries/${id}`).update({ deletedAt: new Date(5000) });
+
+    await startImport(device, entries, 'merge');
+    await waitUntilImportEnds(device);
+
+    expect(await readListEntry(user, bookId)).toMatchObject({ deletedAt: 5000 });
+  });
+});
+
+describe('corrupt storage', () => {
+  async function resumeWithCorruptValue(key: string) {
+    const user = await createTestUser();
+    const device = await openTestDevice(user);
+    const { newEntries } = await planGeneratedFile(device, 30);
+    await saveImportJob(
+      device.session.storage.data,
+      newEntries.map((entry) => ({ entry, action: 'add' })),
+    );
+    device.deviceStorage.valuesByKey.set(`inkgrove/${user.uid}/data/${key}`, '{"version":1,"va');
+    await device.restart();
+    return waitUntilImportEnds(device);
+  }
+
+  test('a corrupt batch is not counted as imported', async () => {
+    expect(await resumeWithCorruptValue('import/batch/1')).toMatchObject({
+      status: 'incomplete',
+      importedCount: 20,
+      totalCount: 30,
+    });
+  });
+
+  test('a corrupt job is reported as incomplete', async () => {
+    expect(await resumeWithCorruptValue('import/job')).toMatchObject({ status: 'incomplete' });
+  });
 });
 
 describe('for a suspended user', () => {
   async function importEntry(fields: Partial<ListEntry>) {
     const user = await createTestUser({ suspendedUntil: Date.now() + DAY_MS });
     const device = await openTestDevice(user);
-    await getImportState(device).startImport([
-      buildListEntry({ userId: user.uid, isImported: true, ...fields }),
-    ]);
+    await startImport(device, [buildListEntry({ userId: user.uid, isImported: true, ...fields })]);
     return waitUntilImportEnds(device);
   }
 

@@ -54,6 +54,9 @@ const bookArbitrary = fc.record<Book>({
   genre: fc.option(fc.constantFrom(...GENRES)),
   totalPages: pageArbitrary,
   hasCover: fc.boolean(),
+  coverVersion: fc.constant(0),
+  series: fc.option(fc.record({ name: textArbitrary, number: fc.constantFrom(null, 0, 2.5, 14) })),
+  isbns: fc.subarray(['9780439023481', '9780804429573']),
 });
 
 const entryArbitrary = fc
@@ -71,6 +74,7 @@ const entryArbitrary = fc
     rating: fc.option(fc.integer({ min: 1, max: 20 }).map((quarters) => quarters / 4)),
     review: fc.option(textArbitrary),
     hasSpoilers: fc.boolean(),
+    isPrivate: fc.boolean(),
     addedAt: timeArbitrary,
   })
   .map(({ book, shelf, ...fields }) =>
@@ -78,7 +82,9 @@ const entryArbitrary = fc
   );
 
 function mapEditableFields(entries: ListEntry[]) {
-  return new Map(entries.map((entry) => [entry.bookId, listEntryChangesSchema.parse(entry)]));
+  return new Map(
+    entries.map((entry) => [entry.bookId, [entry.book, listEntryChangesSchema.parse(entry)]]),
+  );
 }
 
 async function listExportedTitles(titles: string[]) {
@@ -91,7 +97,7 @@ test('export then import changes no editable field', async () => {
   const context = {
     userId: 'ana',
     now: 1,
-    catalog: await createCatalog([]),
+    catalog: createCatalog([]),
     entriesByBookId: new Map(),
   };
   const listArbitrary = fc.uniqueArray(entryArbitrary, {
@@ -101,7 +107,9 @@ test('export then import changes no editable field', async () => {
 
   await fc.assert(
     fc.asyncProperty(listArbitrary, async (list) => {
-      const { entries } = parseLibraryExport(await formatLibraryExport(list));
+      const { entries } = parseLibraryExport(await formatLibraryExport(list), {
+        today: '2030-01-01',
+      });
       const { newEntries } = await planLibraryImport(entries, context);
 
       expect(mapEditableFields(newEntries)).toEqual(mapEditableFields(list));

@@ -1,7 +1,9 @@
 import Papa from 'papaparse';
 
+import type { Series } from '../books/book';
 import { getBookTextKeys } from '../reading-list/getBookTextKeys';
 import type { ListEntry, ReadingDates } from '../reading-list/listEntry';
+import { listFinishedReads } from '../reading-list/reads';
 import { getShelf, SHELF_LABELS } from '../reading-list/shelf';
 import { sortListEntries } from '../reading-list/sortListEntries';
 import { forEachInSlices, yieldToEventLoop } from '../search/forEachInSlices';
@@ -13,6 +15,9 @@ import { escapeSpreadsheetText } from './spreadsheetText';
 const PAGE_SIZE = 250;
 const LINE_BREAK = '\r\n';
 
+type ExportedColumn = Exclude<Column, 'isbn10'>;
+const EXPORTED_COLUMNS = COLUMNS.filter((column) => column !== 'isbn10');
+
 function formatFlag(isSet: boolean): string {
   return isSet ? 'true' : '';
 }
@@ -21,7 +26,11 @@ function formatDateRange({ startedAt, finishedAt }: ReadingDates): string {
   return `${startedAt ?? UNKNOWN_DATE} to ${finishedAt ?? UNKNOWN_DATE}`;
 }
 
-function formatCells(entry: ListEntry): Record<Column, string | number | null> {
+function formatSeries({ name, number }: Series): string {
+  return number === null ? name : `${name} #${number}`;
+}
+
+function formatCells(entry: ListEntry): Record<ExportedColumn, string | number | null> {
   const { book } = entry;
   return {
     title: escapeSpreadsheetText(book.title),
@@ -33,11 +42,15 @@ function formatCells(entry: ListEntry): Record<Column, string | number | null> {
     finishedAt: entry.finishedAt,
     startedAt: entry.startedAt,
     readRanges: entry.previousReads.map(formatDateRange).join(', '),
+    readCount: listFinishedReads(entry).length,
     totalPages: entry.totalPages,
     currentPage: entry.currentPage,
     percent: entry.percent,
     year: book.year,
+    series: book.series && escapeSpreadsheetText(formatSeries(book.series)),
+    isbn13: escapeSpreadsheetText(book.isbns.join(', ')),
     addedAt: new Date(entry.addedAt).toISOString(),
+    isPrivate: formatFlag(entry.isPrivate),
     genre: book.genre,
     bookId: book.id,
     bookSource: book.source,
@@ -46,8 +59,8 @@ function formatCells(entry: ListEntry): Record<Column, string | number | null> {
   };
 }
 
-function formatLine(getCell: (column: Column) => string | number | null): string {
-  return Papa.unparse([COLUMNS.map(getCell)], { quotes: true });
+function formatLine(getCell: (column: ExportedColumn) => string | number | null): string {
+  return Papa.unparse([EXPORTED_COLUMNS.map(getCell)], { quotes: true });
 }
 
 function formatEntryLine(entry: ListEntry): string {

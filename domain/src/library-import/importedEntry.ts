@@ -6,7 +6,7 @@ export const MAX_IMPORT_FILE_BYTES = MAX_IMPORT_FILE_MEGABYTES * 1024 * 1024;
 
 export interface ImportedEntry
   extends
-    Pick<Book, 'title' | 'author' | 'year'>,
+    Pick<Book, 'title' | 'author' | 'year' | 'series' | 'isbns'>,
     Pick<
       ListEntry,
       | 'status'
@@ -20,6 +20,7 @@ export interface ImportedEntry
       | 'rating'
       | 'review'
       | 'hasSpoilers'
+      | 'isPrivate'
     > {
   lineNumber: number;
   addedAt: number | null;
@@ -29,7 +30,8 @@ export interface ImportedEntry
   exportedBook: Book | null;
 }
 
-export interface RejectedRow {
+/** Why a row is left out, or how it is changed. */
+export interface RowNotice {
   lineNumber: number;
   title: string;
   /** In the reader's words, such as "title missing". */

@@ -1,10 +1,13 @@
 import { MAX_LIST_ENTRIES } from '../reading-list/listEntry';
 import { type Column, COLUMN_HEADERS, COLUMNS } from './columns';
 import { LibraryFileError } from './importErrors';
-import { iterateCsvRows } from './iterateCsvRows';
+import { iterateCsvRows, MAX_ROW_LENGTH } from './iterateCsvRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_NUMBER = 50;
+/** Includes repeats of the header, and rows of empty quoted cells. */
+const MAX_PARSED_ROW_COUNT = 3 * MAX_LIST_ENTRIES;
+const TEXT_CHUNK = /[^]{1,65536}\n?/g;
 const REQUIRED_COLUMNS: Column[] = ['title', 'author', 'shelf'];
 
 export interface LibraryRow {
@@ -12,6 +15,8 @@ export interface LibraryRow {
   lineNumber: number;
   /** True when the row has text beyond the header's last column. */
   hasExtraCells: boolean;
+  /** True in a Goodreads file, whose Read Count includes the read in progress. */
+  countsUnfinishedRead: boolean;
   /** Returns an empty string for a column that the file lacks. */
   getCell: (column: Column) => string;
 }
@@ -52,7 +57,8 @@ function listHeaderCandidates(text: string, delimiter: string): Header[] {
 
 /** Returns the row, under any delimiter, that names the most columns. */
 function findHeader(text: string): Header {
-  const [header] = DELIMITERS.flatMap((delimiter) => listHeaderCandidates(text, delimiter)).sort(
+  const start = text.slice(0, MAX_ROW_LENGTH);
+  const [header] = DELIMITERS.flatMap((delimiter) => listHeaderCandidates(start, delimiter)).sort(
     (first, second) =>
       second.indexesByColumn.size - first.indexesByColumn.size ||
       first.lineNumber - second.lineNumber,
@@ -75,25 +81,37 @@ function hasText(cells: string[]): boolean {
   return cells.some((cell) => cell.trim() !== '');
 }
 
-function requireImportableRowCount(rowCount: number): void {
-  if (rowCount === 0) {
-    throw new LibraryFileError('This file has column names but no books.');
-  }
-  if (rowCount > MAX_LIST_ENTRIES) {
-    throw new LibraryFileError(
-      `This file has ${rowCount.toLocaleString('en-US')} books. A list holds up to ${MAX_LIST_ENTRIES.toLocaleString('en-US')}.`,
-    );
-  }
+/** Works chunk by chunk: one replacement holds all its matches in memory, and there can be millions. */
+function normalizeText(fileText: string): string {
+  return fileText.replace(TEXT_CHUNK, (chunk) =>
+    chunk.split('\uFEFF').join('').split(/\r\n?/).join('\n'),
+  );
+}
+
+/** Keeps only the known columns, so that the memory of a row does not grow with its cell count. */
+function createLibraryRow(lineNumber: number, cells: string[], header: Header): LibraryRow {
+  const cellsByColumn: Partial<Record<Column, string>> = {};
+  header.indexesByColumn.forEach((index, column) => {
+    cellsByColumn[column] = cells[index];
+  });
+  const shelfHeader = header.cells[header.indexesByColumn.get('shelf') ?? -1] ?? '';
+  return {
+    lineNumber,
+    hasExtraCells: hasText(cells.slice(header.cells.length)),
+    countsUnfinishedRead: /^\s*exclusive/i.test(shelfHeader),
+    getCell: (column) => cellsByColumn[column] ?? '',
+  };
 }
 
 /** Yields the rows below the header, without empty rows and repeats of the header. */
 export function* iterateLibraryRows(fileText: string): Generator<LibraryRow> {
-  const text = fileText.replace(/\uFEFF/g, '').replace(/\r\n?/g, '\n');
-  if (text.trim() === '') {
+  if (!/\S/.test(fileText)) {
     throw new LibraryFileError('This file is empty.');
   }
+  const text = normalizeText(fileText);
   const header = findHeader(text);
-  let rowCount = 0;
+  let parsedRowCount = 0;
+  let bookCount = 0;
 
   for (const { lineNumber, cells, hasQuoteError } of iterateCsvRows(text, header.delimiter)) {
     // A stray quote joins the rows after it into one cell, so none of them can be trusted.
@@ -101,14 +119,19 @@ export function* iterateLibraryRows(fileText: string): Generator<LibraryRow> {
       throw new LibraryFileError(`Line ${lineNumber} has a quotation mark that isn’t closed.`);
     }
     const isHeader = cells.every((cell, index) => cell === header.cells[index]);
-    if (lineNumber > header.lineNumber && !isHeader && hasText(cells)) {
-      rowCount += 1;
-      yield {
-        lineNumber,
-        hasExtraCells: hasText(cells.slice(header.cells.length)),
-        getCell: (column) => cells[header.indexesByColumn.get(column) ?? -1] ?? '',
-      };
+    const isBook = lineNumber > header.lineNumber && !isHeader && hasText(cells);
+    parsedRowCount += 1;
+    bookCount += isBook ? 1 : 0;
+    if (bookCount > MAX_LIST_ENTRIES || parsedRowCount > MAX_PARSED_ROW_COUNT) {
+      throw new LibraryFileError(
+        `This file has more than ${MAX_LIST_ENTRIES.toLocaleString('en-US')} rows, the most books that a list holds.`,
+      );
+    }
+    if (isBook) {
+      yield createLibraryRow(lineNumber, cells, header);
     }
   }
-  requireImportableRowCount(rowCount);
+  if (bookCount === 0) {
+    throw new LibraryFileError('This file has column names but no books.');
+  }
 }

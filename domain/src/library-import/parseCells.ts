@@ -1,18 +1,12 @@
+import { decodeHTMLStrict } from 'entities/decode';
+
+import { cleanLine, cleanText } from '../moderation/cleanText';
 import { MAX_RATING } from '../reading-list/listEntry';
 import { LibraryRowError } from './importErrors';
 
 const MAX_QUOTED_LENGTH = 40;
-const MAX_CODE_POINT = 0x10ffff;
 const FORMATTING_TAG =
   /<\/?(a|b|blockquote|del|div|em|h\d|i|img|li|ol|p|pre|s|span|spoiler|strike|strong|u|ul)(\s[^<>]*)?\/?>/gi;
-const NAMED_ENTITIES = new Map([
-  ['amp', '&'],
-  ['apos', "'"],
-  ['gt', '>'],
-  ['lt', '<'],
-  ['nbsp', ' '],
-  ['quot', '"'],
-]);
 
 /** Quotes a cell for a rejection reason. */
 export function quoteCell(cell: string): string {
@@ -75,28 +69,19 @@ export function parseFlagCell(cell: string): boolean {
 }
 
 /** A control character counts as whitespace: it is invisible, but would prevent a catalog match. */
-export function collapseWhitespace(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-}
-
-function decodeEntity(entity: string, name: string): string {
-  if (!name.startsWith('#')) {
-    return NAMED_ENTITIES.get(name) ?? entity;
-  }
-  const codePoint = Number(`0${name.slice(1)}`);
-  return codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : entity;
+export function parseLineCell(cell: string): string {
+  return cleanLine(
+    decodeHTMLStrict(cell)
+      .normalize('NFC')
+      .replace(/\p{Cc}+/gu, ' '),
+  );
 }
 
 /** Goodreads and StoryGraph export a review as HTML. Text such as "<3" is kept. */
 export function convertReviewHtml(html: string): string {
-  return html
+  const text = html
     .replace(/<br\s*\/?>|<\/(div|li)>/gi, '\n')
     .replace(/<\/(p|blockquote)>/gi, '\n\n')
-    .replace(FORMATTING_TAG, '')
-    .replace(/&(#\d+|#x[\da-f]+|[a-z]+);/gi, decodeEntity)
-    .replace(/\n{3,}/g, '\n\n')
-    .trim();
+    .replace(FORMATTING_TAG, '');
+  return cleanText(decodeHTMLStrict(text).replace(/\u00a0/g, ' '));
 }

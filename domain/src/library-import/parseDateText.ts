@@ -24,6 +24,7 @@ const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? +/;
 const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th)( of)?/;
 /** Spreadsheets store a date as the number of days since this one. */
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
+export const MAX_DATE_TEXT_LENGTH = 80;
 const FIRST_TWO_DIGIT_YEAR_OF_1900S = 69;
 
 function formatDate(yearText: string, monthText: string, dayText: string): string | null {
@@ -68,6 +69,9 @@ function createCandidates(date: string | null): DateCandidates {
 
 /** A year or month without a day gives its first day. A time of day is ignored. */
 export function parseDateText(dateText: string): DateCandidates {
+  if (dateText.trim().length > MAX_DATE_TEXT_LENGTH) {
+    return createCandidates(null);
+  }
   const text = dateText
     .normalize('NFKC')
     .trim()

@@ -1,15 +1,21 @@
+import { formatLocalDate } from '../reading-list/localDates';
 import type { Shelf } from '../reading-list/shelf';
 import { forEachInSlices } from '../search/forEachInSlices';
-import type { ImportedEntry, RejectedRow } from './importedEntry';
+import { truncateText } from '../text';
+import type { ImportedEntry, RowNotice } from './importedEntry';
 import { LibraryRowError } from './importErrors';
 import { iterateLibraryRows, type LibraryRow } from './iterateLibraryRows';
-import { collapseWhitespace } from './parseCells';
+import { parseLineCell } from './parseCells';
 import { type DateOrder, parseDateText } from './parseDateText';
 import { parseLibraryRow } from './parseLibraryRow';
 import { listDateTexts } from './parseRowDates';
 import { findStandardShelf, proposeShelf } from './shelves';
 
+const MAX_SHELF_NAME_LENGTH = 100;
+
 export interface LibraryParseOptions {
+  /** The reader's local date, as YYYY-MM-DD. Defaults to that of the device. */
+  today?: string;
   /** The reader's answer to `ambiguousDate`. */
   dateOrder?: DateOrder;
   /** The reader's changes to `customShelves`. */
@@ -29,7 +35,9 @@ export interface AmbiguousDate extends Record<DateOrder, string> {
 
 export interface LibraryExport {
   entries: ImportedEntry[];
-  rejectedRows: RejectedRow[];
+  rejectedRows: RowNotice[];
+  /** Rows that are imported without one of their values. */
+  adjustedRows: RowNotice[];
   customShelves: CustomShelf[];
   /** Set when the file does not show its date order. Such dates are null until `dateOrder` is given. */
   ambiguousDate: AmbiguousDate | null;
@@ -44,7 +52,9 @@ interface LibraryParser {
 
 function createLibraryParser(options: LibraryParseOptions): LibraryParser {
   const entries: ImportedEntry[] = [];
-  const rejectedRows: RejectedRow[] = [];
+  const rejectedRows: RowNotice[] = [];
+  const adjustedRows: RowNotice[] = [];
+  const today = options.today ?? formatLocalDate(Date.now());
   const customShelvesByName = new Map<string, CustomShelf>();
   const observedOrders = new Set<DateOrder>();
   let ambiguousDate: AmbiguousDate | null = null;
@@ -68,11 +78,20 @@ function createLibraryParser(options: LibraryParseOptions): LibraryParser {
   }
 
   function parseRow(row: LibraryRow): void {
-    const name = collapseWhitespace(row.getCell('shelf')).toLowerCase();
+    const name = truncateText(
+      parseLineCell(row.getCell('shelf')),
+      MAX_SHELF_NAME_LENGTH,
+    ).toLowerCase();
     const standardShelf = findStandardShelf(name);
     const shelf = standardShelf ?? options.shelvesByName?.get(name) ?? proposeShelf(name);
     try {
-      entries.push(parseLibraryRow(row, shelf, getFileDateOrder() ?? options.dateOrder ?? null));
+      const dateOrder = getFileDateOrder() ?? options.dateOrder ?? null;
+      const { entry, adjustments } = parseLibraryRow(row, { shelf, dateOrder, today });
+      entries.push(entry);
+      if (adjustments.length > 0) {
+        const { lineNumber, title } = entry;
+        adjustedRows.push({ lineNumber, title, reason: adjustments.join('; ') });
+      }
     } catch (error) {
       if (!(error instanceof LibraryRowError)) {
         throw error;
@@ -99,6 +118,7 @@ function createLibraryParser(options: LibraryParseOptions): LibraryParser {
     getResult: () => ({
       entries,
       rejectedRows,
+      adjustedRows,
       customShelves: [...customShelvesByName.values()],
       ambiguousDate: getFileDateOrder() === undefined ? ambiguousDate : null,
     }),

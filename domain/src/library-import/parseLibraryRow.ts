@@ -2,35 +2,41 @@ import {
   type Book,
   bookSchema,
   MAX_AUTHOR_LENGTH,
+  MAX_BOOK_ISBNS,
   MAX_TITLE_LENGTH,
   MAX_TOTAL_PAGES,
 } from '../books/book';
+import { parseIsbn } from '../books/isbn';
+import { parseSeriesText, splitSeriesSuffix } from '../books/parseBookTitle';
 import { MAX_REVIEW_LENGTH } from '../reading-list/listEntry';
-import { getShelfFields, type Shelf } from '../reading-list/shelf';
+import { calculateProgressPercent } from '../reading-list/progress';
+import { getShelfFields } from '../reading-list/shelf';
 import { normalizeSearchText } from '../search/normalizeSearchText';
 import type { ImportedEntry } from './importedEntry';
 import { LibraryRowError } from './importErrors';
 import type { LibraryRow } from './iterateLibraryRows';
 import {
-  collapseWhitespace,
   convertReviewHtml,
   parseFlagCell,
   parseIntegerCell,
+  parseLineCell,
   parseRatingCell,
   requireMaxLength,
   requireText,
 } from './parseCells';
-import type { DateOrder } from './parseDateText';
-import { parseRowDates } from './parseRowDates';
+import { parseRowDates, type RowContext } from './parseRowDates';
 import { unescapeSpreadsheetText } from './spreadsheetText';
 
 const MAX_ABSOLUTE_YEAR = 9999;
-/** Goodreads appends the series to a title: "Catching Fire (The Hunger Games, #2)". */
-const SERIES_SUFFIX = / \(([^()#]*)#([\d.–-]+)[^()]*\)$/;
+/** Leaves room for the series that Goodreads appends to a title. */
+const MAX_TITLE_CELL_LENGTH = 3 * MAX_TITLE_LENGTH;
 
 const exportedBookSchema = bookSchema.extend({ id: bookSchema.shape.id.uuid() });
 
-type RowTexts = Pick<ImportedEntry, 'title' | 'author' | 'volumeNumber' | 'hasSpoilers'> & {
+type RowTexts = Pick<
+  ImportedEntry,
+  'title' | 'author' | 'series' | 'volumeNumber' | 'hasSpoilers'
+> & {
   review: string;
 };
 
@@ -38,6 +44,7 @@ function readOwnTexts({ getCell }: LibraryRow): RowTexts {
   return {
     title: unescapeSpreadsheetText(getCell('title').trim()),
     author: unescapeSpreadsheetText(getCell('author').trim()),
+    series: parseSeriesText(unescapeSpreadsheetText(getCell('series').trim())),
     volumeNumber: null,
     review: unescapeSpreadsheetText(getCell('review').trim()),
     hasSpoilers: parseFlagCell(getCell('hasSpoilers')),
@@ -45,15 +52,20 @@ function readOwnTexts({ getCell }: LibraryRow): RowTexts {
 }
 
 function readExternalTexts({ getCell }: LibraryRow): RowTexts {
-  const fullTitle = collapseWhitespace(getCell('title'));
-  const title = fullTitle.replace(SERIES_SUFFIX, '');
-  const [, seriesName = '', seriesNumber = '1'] = SERIES_SUFFIX.exec(fullTitle) ?? [];
+  const fullTitle = parseLineCell(getCell('title'));
+  const { title, series, position } =
+    fullTitle.length > MAX_TITLE_CELL_LENGTH
+      ? { title: fullTitle, series: null, position: null }
+      : splitSeriesSuffix(fullTitle);
   const isLaterVolume =
-    seriesNumber !== '1' && normalizeSearchText(seriesName) === normalizeSearchText(title);
+    series !== null &&
+    position !== '1' &&
+    normalizeSearchText(series.name) === normalizeSearchText(title);
   return {
     title,
-    author: collapseWhitespace(getCell('author')),
-    volumeNumber: isLaterVolume ? seriesNumber : null,
+    author: parseLineCell(getCell('author')),
+    series: series ?? parseSeriesText(parseLineCell(getCell('series'))),
+    volumeNumber: isLaterVolume ? position : null,
     review: convertReviewHtml(getCell('review')),
     hasSpoilers: parseFlagCell(getCell('hasSpoilers')) || /<spoiler>/i.test(getCell('review')),
   };
@@ -67,7 +79,7 @@ function parsePageCount(cell: string): number | null {
 
 function parseExportedBook(
   { getCell }: LibraryRow,
-  fields: Pick<Book, 'title' | 'author' | 'year'>,
+  fields: Pick<Book, 'title' | 'author' | 'year' | 'series' | 'isbns'>,
 ): Book {
   const { data } = exportedBookSchema.safeParse({
     ...fields,
@@ -83,12 +95,30 @@ function parseExportedBook(
   return data;
 }
 
+/** A damaged ISBN, such as a spreadsheet's 9.78044E+12, fails its checksum and is ignored. */
+function parseIsbnCells({ getCell }: LibraryRow): string[] {
+  const texts = [...getCell('isbn13').split(',', MAX_BOOK_ISBNS), getCell('isbn10')];
+  return [...new Set(texts.flatMap((text) => parseIsbn(text) ?? []))].slice(0, MAX_BOOK_ISBNS);
+}
+
+function parseProgressCells({
+  getCell,
+}: LibraryRow): Pick<ImportedEntry, 'totalPages' | 'currentPage' | 'percent'> {
+  const totalPages = parsePageCount(getCell('totalPages'));
+  const currentPage = parseIntegerCell(getCell('currentPage'), 'current page', 0, MAX_TOTAL_PAGES);
+  const percent = parseIntegerCell(getCell('percent').replace('%', ''), 'percent', 0, 100);
+  const pagePercent =
+    currentPage === null || totalPages === null
+      ? 0
+      : calculateProgressPercent(currentPage, totalPages);
+  return { totalPages, currentPage, percent: percent ?? pagePercent };
+}
+
 /** Throws LibraryRowError for a row that cannot be imported. */
 export function parseLibraryRow(
   row: LibraryRow,
-  shelf: Shelf,
-  dateOrder: DateOrder | null,
-): ImportedEntry {
+  context: RowContext,
+): { entry: ImportedEntry; adjustments: string[] } {
   const { getCell } = row;
   if (row.hasExtraCells) {
     throw new LibraryRowError('more cells than there are columns');
@@ -102,20 +132,23 @@ export function parseLibraryRow(
     title: requireText(texts.title, 'title', MAX_TITLE_LENGTH),
     author: requireText(texts.author, 'author', MAX_AUTHOR_LENGTH),
     year: parseIntegerCell(getCell('year'), 'year', -MAX_ABSOLUTE_YEAR, MAX_ABSOLUTE_YEAR),
+    series: texts.series,
+    isbns: parseIsbnCells(row),
   };
+  const { dates, adjustments } = parseRowDates(row, context, isOwnExport);
 
-  return {
+  const entry = {
     lineNumber: row.lineNumber,
     ...bookFields,
     volumeNumber: texts.volumeNumber,
     exportedBook: isOwnExport ? parseExportedBook(row, bookFields) : null,
-    ...getShelfFields(shelf),
-    totalPages: parsePageCount(getCell('totalPages')),
-    currentPage: parseIntegerCell(getCell('currentPage'), 'current page', 0, MAX_TOTAL_PAGES),
-    percent: parseIntegerCell(getCell('percent').replace('%', ''), 'percent', 0, 100) ?? 0,
-    ...parseRowDates(row, shelf, dateOrder, isOwnExport),
+    ...getShelfFields(context.shelf),
+    ...parseProgressCells(row),
+    ...dates,
     rating: parseRatingCell(getCell('rating')),
     review: requireMaxLength(texts.review, 'review', MAX_REVIEW_LENGTH) || null,
     hasSpoilers: texts.hasSpoilers,
+    isPrivate: parseFlagCell(getCell('isPrivate')),
   };
+  return { entry, adjustments };
 }

@@ -1,12 +1,16 @@
-import { type Book, MAX_TITLE_LENGTH } from '../books/book';
-import { createBookId } from '../books/createBookId';
+import type { Book } from '../books/book';
 import type { Catalog } from '../books/createCatalog';
+import { fillBookDetails } from '../books/fillBookDetails';
 import { createListEntry } from '../reading-list/createListEntry';
-import { LIST_STATUSES, type ListEntry } from '../reading-list/listEntry';
+import { LIST_STATUSES, type ListEntry, MAX_REVIEW_LENGTH } from '../reading-list/listEntry';
+import { deriveProgress } from '../reading-list/progress';
 import { forEachInSlices } from '../search/forEachInSlices';
-import type { ImportedEntry, RejectedRow } from './importedEntry';
+import { createRowResolver } from './createRowResolver';
+import type { ImportedEntry, RowNotice } from './importedEntry';
+import { mergeImportedEntry } from './mergeImportedEntry';
+import { mergeListEntries } from './mergeListEntries';
 
-/** Older than any edit, so the rules let an import create an entry but never overwrite an edited one. */
+/** The rules let a write with this time create an entry, but never replace one. */
 const IMPORT_UPDATED_AT = 0;
 
 interface ImportContext {
@@ -15,70 +19,66 @@ interface ImportContext {
   catalog: Catalog;
   /** The reader's list, with its tombstones. */
   entriesByBookId: ReadonlyMap<string, ListEntry>;
+  /** The reader's answers to `uncertainMatches`: the rows that are their `similarBook`. */
+  confirmedLineNumbers?: ReadonlySet<number>;
+}
+
+/** A listed book to which the file adds something. */
+export interface EntryUpdate {
+  importedEntry: ListEntry;
+  storedEntry: ListEntry;
+  mergedEntry: ListEntry;
+}
+
+/** A row that becomes a book of its own, unless the reader confirms that it is `similarBook`. */
+export interface UncertainMatch {
+  lineNumber: number;
+  rowBook: Book;
+  similarBook: Book;
 }
 
 export interface ImportPlan {
   newEntries: ListEntry[];
   /** Entries for books that the reader removed from the list. They return only on request. */
   restorableEntries: ListEntry[];
-  /** Books that are on the list already; the import leaves them unchanged. */
+  updates: EntryUpdate[];
+  /** Listed books to which the file adds nothing. */
   existingCount: number;
-  duplicateRows: RejectedRow[];
+  /** Rows that are combined with another row for the same book. */
+  duplicateRows: RowNotice[];
+  uncertainMatches: UncertainMatch[];
 }
 
-function formatVolumeTitle({ title, volumeNumber }: ImportedEntry): string {
-  const suffix = volumeNumber === null ? '' : `, Volume ${volumeNumber}`;
-  return (title + suffix).slice(-MAX_TITLE_LENGTH);
+interface BookRows {
+  book: Book;
+  rows: [ImportedEntry, ...ImportedEntry[]];
 }
 
-function resolveBook(entry: ImportedEntry, catalog: Catalog): Book {
-  const { author, year, totalPages } = entry;
-  const title = formatVolumeTitle(entry);
-  return (
-    entry.exportedBook ??
-    catalog.findMatch(title, author) ?? {
-      id: createBookId(title, author),
-      source: 'imported',
-      title,
-      author,
-      year,
-      genre: null,
-      totalPages,
-      hasCover: false,
-    }
-  );
-}
-
-function createImportedListEntry(
-  entry: ImportedEntry,
-  book: Book,
-  { userId, now }: ImportContext,
-): ListEntry {
-  return createListEntry(userId, book, IMPORT_UPDATED_AT, {
-    status: entry.status,
-    isAbandoned: entry.isAbandoned,
+function createRowEntry(row: ImportedEntry, book: Book, { userId, now }: ImportContext): ListEntry {
+  const { series, isbns } = fillBookDetails(book, {
+    ...book,
+    series: row.series,
+    isbns: row.isbns,
+  });
+  const entry = createListEntry(userId, { ...book, series, isbns }, IMPORT_UPDATED_AT, {
+    status: row.status,
+    isAbandoned: row.isAbandoned,
     // In an Inkgrove export, an empty page count is the reader's own setting.
-    totalPages: entry.exportedBook ? entry.totalPages : (entry.totalPages ?? book.totalPages),
-    currentPage: entry.currentPage,
-    percent: entry.percent,
-    startedAt: entry.startedAt,
-    finishedAt: entry.finishedAt,
-    previousReads: entry.previousReads,
-    rating: entry.rating,
-    review: entry.review,
-    hasSpoilers: entry.hasSpoilers,
-    addedAt: entry.addedAt ?? now,
+    totalPages: row.exportedBook ? row.totalPages : (row.totalPages ?? book.totalPages),
+    currentPage: row.currentPage,
+    percent: row.percent,
+    startedAt: row.startedAt,
+    finishedAt: row.finishedAt,
+    previousReads: row.previousReads,
+    rating: row.rating,
+    review: row.review,
+    hasSpoilers: row.hasSpoilers,
+    isPrivate: row.isPrivate,
+    addedAt: row.addedAt ?? now,
     isImported: true,
   });
-}
-
-/** The result is 1 ms newer than `tombstone`, so any later edit still wins. */
-function replaceTombstone(tombstone: ListEntry, entry: ListEntry): ListEntry {
-  return {
-    ...entry,
-    updatedAt: tombstone.updatedAt + 1,
-    isImportedAsRead: entry.isImportedAsRead || tombstone.isImportedAsRead,
-  };
+  // A row can have a page but no page count, which the catalog then supplies.
+  return entry.totalPages === row.totalPages ? entry : { ...entry, ...deriveProgress(entry) };
 }
 
 /** Orders two rows for one book, such as two editions: the one that holds more history first. */
@@ -91,42 +91,80 @@ function compareDuplicates(first: ImportedEntry, second: ImportedEntry): number 
   );
 }
 
-/** Matches each row to a book, and sorts the rows by what the import does with them. */
+/** Neither row is an edit of the other, so two reviews are both kept. */
+function combineEntries(entry: ListEntry, other: ListEntry): ListEntry {
+  const reviews = new Set([entry.review, other.review].filter((review) => review !== null));
+  return {
+    ...entry,
+    ...mergeListEntries(entry, other),
+    book: fillBookDetails(entry.book, other.book),
+    review: [...reviews].join('\n\n').slice(0, MAX_REVIEW_LENGTH) || null,
+    hasSpoilers: entry.hasSpoilers || other.hasSpoilers,
+  };
+}
+
+async function groupRowsByBook(
+  rows: ImportedEntry[],
+  { catalog, entriesByBookId, confirmedLineNumbers }: ImportContext,
+): Promise<{ groups: Iterable<BookRows>; uncertainMatches: UncertainMatch[] }> {
+  const { resolveRow, addFileBook } = await createRowResolver(catalog, entriesByBookId);
+  const groupsByBookId = new Map<string, BookRows>();
+  const uncertainMatches: UncertainMatch[] = [];
+
+  await forEachInSlices(rows, (row) => {
+    const { lineNumber } = row;
+    const { book: rowBook, similarBook } = resolveRow(row);
+    if (similarBook !== null) {
+      uncertainMatches.push({ lineNumber, rowBook, similarBook });
+    }
+    const book = similarBook && confirmedLineNumbers?.has(lineNumber) ? similarBook : rowBook;
+    const group = groupsByBookId.get(book.id);
+    if (group === undefined) {
+      groupsByBookId.set(book.id, { book, rows: [row] });
+      addFileBook(book);
+    } else {
+      group.rows.push(row);
+    }
+  });
+  return { groups: groupsByBookId.values(), uncertainMatches };
+}
+
+/** Matches each row to a book, and sorts the books by what the import does with them. */
 export async function planLibraryImport(
   entries: ImportedEntry[],
   context: ImportContext,
 ): Promise<ImportPlan> {
+  const { groups, uncertainMatches } = await groupRowsByBook(entries, context);
   const plan: ImportPlan = {
     newEntries: [],
     restorableEntries: [],
+    updates: [],
     existingCount: 0,
     duplicateRows: [],
+    uncertainMatches,
   };
-  const rowsByBookId = new Map<string, { entry: ImportedEntry; book: Book }>();
 
-  await forEachInSlices(entries, (entry) => {
-    const book = resolveBook(entry, context.catalog);
-    const earlierEntry = rowsByBookId.get(book.id)?.entry;
-    if (earlierEntry === undefined) {
-      rowsByBookId.set(book.id, { entry, book });
-      return;
+  await forEachInSlices(groups, ({ book, rows }) => {
+    const [mainRow, ...otherRows] = rows.sort(compareDuplicates);
+    let importedEntry = createRowEntry(mainRow, book, context);
+    for (const row of otherRows) {
+      importedEntry = combineEntries(importedEntry, createRowEntry(row, book, context));
+      const reason = `same book as line ${mainRow.lineNumber}`;
+      plan.duplicateRows.push({ lineNumber: row.lineNumber, title: row.title, reason });
     }
-    const [kept, { lineNumber, title }] =
-      compareDuplicates(earlierEntry, entry) <= 0 ? [earlierEntry, entry] : [entry, earlierEntry];
-    rowsByBookId.set(book.id, { entry: kept, book });
-    plan.duplicateRows.push({ lineNumber, title, reason: `same book as line ${kept.lineNumber}` });
-  });
 
-  await forEachInSlices(rowsByBookId.values(), ({ entry, book }) => {
     const storedEntry = context.entriesByBookId.get(book.id);
     if (storedEntry === undefined) {
-      plan.newEntries.push(createImportedListEntry(entry, book, context));
-    } else if (storedEntry.deletedAt === null) {
+      plan.newEntries.push(importedEntry);
+      return;
+    }
+    const mergedEntry = mergeImportedEntry(storedEntry, importedEntry);
+    if (mergedEntry === null) {
       plan.existingCount += 1;
+    } else if (storedEntry.deletedAt === null) {
+      plan.updates.push({ importedEntry, storedEntry, mergedEntry });
     } else {
-      plan.restorableEntries.push(
-        replaceTombstone(storedEntry, createImportedListEntry(entry, book, context)),
-      );
+      plan.restorableEntries.push(importedEntry);
     }
   });
   return plan;

@@ -12,10 +12,12 @@ const STANDARD_SHELVES = new Map<string, Shelf>([
 
 /** The first match decides. */
 const SHELF_PATTERNS: [RegExp, Shelf][] = [
-  [/abandon|\bdnf|unfinished|gave up|(not|nt|never) finish|dropped/, 'abandoned'],
-  [/\b(to (be )?read|tbr|want|wish)/, 'want'],
-  [/reading|paused|on hold|started/, 'reading'],
-  [/^(read|finished)\b/, 'read'],
+  [/abandon|\bdnf|unfinished|\b(gave|given) up|(not|nt|never) finish/, 'abandoned'],
+  [/dropped|stopped|\bquit\b|discontinued|no longer|set aside/, 'abandoned'],
+  [/\b(to (be )?(re ?)?read|tbr|want|wish|unread|not (yet )?(started|read)|next|future)/, 'want'],
+  [/\breading list/, 'want'],
+  [/^((already|have) )?(read|finished|done|completed)\b/, 'read'],
+  [/reading|listening|paused|on hold|started|in progress/, 'reading'],
 ];
 
 /** Returns null for a shelf that the reader named. */

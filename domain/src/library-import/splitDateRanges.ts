@@ -1,7 +1,11 @@
-import { isDateText } from './parseDateText';
+import { MAX_PREVIOUS_READS } from '../reading-list/listEntry';
+import { isDateText, MAX_DATE_TEXT_LENGTH } from './parseDateText';
 
 /** Written in place of a missing date of an earlier read. */
 export const UNKNOWN_DATE = 'unknown';
+
+/** One more than an entry holds, so that the row is rejected without parsing the rest. */
+const MAX_RANGE_COUNT = MAX_PREVIOUS_READS + 2;
 
 /** An empty string is a missing date. */
 interface DateRangeText {
@@ -10,7 +14,7 @@ interface DateRangeText {
 }
 
 function splitDateRange(text: string): DateRangeText {
-  if (isDateText(text) && !text.endsWith('-')) {
+  if (text.length > 2 * MAX_DATE_TEXT_LENGTH || (isDateText(text) && !text.endsWith('-'))) {
     return { start: '', end: text };
   }
   // A hyphen can also be inside a date, so each one is tried as the separator.
@@ -32,5 +36,6 @@ export function splitDateRanges(cell: string): DateRangeText[] {
     .split(/[,;]/)
     .map((text) => text.trim())
     .filter((text) => text !== '')
+    .slice(0, MAX_RANGE_COUNT)
     .map(splitDateRange);
 }

@@ -1,36 +1,62 @@
 import {
   AppError,
-  hasRatingOrReview,
   isSuspended,
   type ListEntry,
   listEntrySchema,
+  mergeImportedEntry,
   serializeListEntry,
 } from '@inkgrove/domain';
-import { serverTimestamp, writeBatch } from 'firebase/firestore';
+import { runTransaction, serverTimestamp, writeBatch } from 'firebase/firestore';
 
-import { fetchDocument } from '@/lib/firebase/fetchDocuments';
+import { parseSnapshot } from '@/lib/firebase/parseSnapshot';
 import { getDocumentReference } from '@/lib/firebase/references';
 import { getErrorReason } from '@/lib/getErrorReason';
 import type { Session } from '@/lib/session/Session';
 import { fetchUser } from '@/lib/session/userDocument';
 
-function commitEntries({ firebase }: Session, entries: ListEntry[]): Promise<void> {
+import type { ImportItem } from './importJobStorage';
+
+/** Returns false when the rules reject the batch, as they do when one of its entries exists. */
+async function createEntries({ firebase }: Session, items: ImportItem[]): Promise<boolean> {
   const batch = writeBatch(firebase.firestore);
-  for (const entry of entries) {
+  for (const { entry } of items) {
     batch.set(
       getDocumentReference(firebase, 'listEntries', entry.id),
       serializeListEntry(entry, serverTimestamp()),
     );
   }
-  return batch.commit();
+  try {
+    await batch.commit();
+    return true;
+  } catch (error) {
+    if (getErrorReason(error) !== 'permission_denied') {
+      throw error;
+    }
+    return false;
+  }
 }
 
-async function isNewerThanStoredEntry({ firebase }: Session, entry: ListEntry): Promise<boolean> {
-  const storedEntry = await fetchDocument(
-    getDocumentReference(firebase, 'listEntries', entry.id),
-    listEntrySchema,
-  );
-  return storedEntry === null || entry.updatedAt > storedEntry.updatedAt;
+function applyItem(storedEntry: ListEntry | null, { entry, action }: ImportItem): ListEntry | null {
+  if (storedEntry === null) {
+    return entry;
+  }
+  const wasRemovedAfterPreview = storedEntry.deletedAt !== null && action !== 'restore';
+  return wasRemovedAfterPreview ? null : mergeImportedEntry(storedEntry, entry);
+}
+
+/** Merges into the server's copy, which another device can have edited since the preview. */
+function mergeEntry({ firebase }: Session, item: ImportItem): Promise<void> {
+  const reference = getDocumentReference(firebase, 'listEntries', item.entry.id);
+  return runTransaction(firebase.firestore, async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    const entry = applyItem(
+      snapshot.exists() ? parseSnapshot(snapshot, listEntrySchema) : null,
+      item,
+    );
+    if (entry !== null) {
+      transaction.set(reference, serializeListEntry(entry, serverTimestamp()), { merge: true });
+    }
+  });
 }
 
 async function requireNotSuspended({ firebase, uid, clock }: Session): Promise<void> {
@@ -40,26 +66,18 @@ async function requireNotSuspended({ firebase, uid, clock }: Session): Promise<v
   }
 }
 
-/**
- * The rules reject the whole batch when one entry has a newer edit, which is then left out, or
- * holds a suspended user's rating or review, which throws `account_suspended`.
- */
-export async function writeImportedEntries(session: Session, entries: ListEntry[]): Promise<void> {
+/** Safe to repeat. Throws `account_suspended` for a suspended user's rating or review. */
+export async function writeImportItems(session: Session, items: ImportItem[]): Promise<void> {
+  const areAllNew = items.every(({ action }) => action === 'add');
+  if (areAllNew && (await createEntries(session, items))) {
+    return;
+  }
   try {
-    await commitEntries(session, entries);
+    await Promise.all(items.map((item) => mergeEntry(session, item)));
   } catch (error) {
-    if (getErrorReason(error) !== 'permission_denied') {
-      throw error;
-    }
-    if (entries.some(hasRatingOrReview)) {
+    if (getErrorReason(error) === 'permission_denied') {
       await requireNotSuspended(session);
     }
-    const areNewer = await Promise.all(
-      entries.map((entry) => isNewerThanStoredEntry(session, entry)),
-    );
-    await commitEntries(
-      session,
-      entries.filter((_, index) => areNewer[index]),
-    );
+    throw error;
   }
 }

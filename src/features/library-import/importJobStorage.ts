@@ -1,4 +1,4 @@
-import { countSchema, type ListEntry, listEntrySchema } from '@inkgrove/domain';
+import { countSchema, listEntrySchema } from '@inkgrove/domain';
 import { z } from 'zod';
 
 import type { StorageArea } from '@/lib/storage/createUserStorage';
@@ -11,38 +11,70 @@ const BATCH_KEY_PREFIX = 'import/batch/';
  */
 const BATCH_SIZE = 10;
 
-const importJobSchema = z.object({ batchSizes: z.array(countSchema) });
-export type ImportJob = z.infer<typeof importJobSchema>;
+const importItemSchema = z.object({
+  entry: listEntrySchema,
+  /** What the preview found: no entry, a listed one, or a tombstone that the reader wants back. */
+  action: z.enum(['add', 'merge', 'restore']),
+});
+export type ImportItem = z.infer<typeof importItemSchema>;
 
-function splitIntoBatches(entries: ListEntry[]): ListEntry[][] {
-  return Array.from({ length: Math.ceil(entries.length / BATCH_SIZE) }, (_, batchIndex) =>
-    entries.slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE),
-  );
+/** Format version 1 stored bare entries, and gave a restored one the time of its tombstone. */
+const version1ItemSchema = listEntrySchema.transform((entry): ImportItem => ({
+  entry,
+  action: entry.updatedAt === 0 ? 'add' : 'restore',
+}));
+const batchSchema = z.array(importItemSchema.or(version1ItemSchema));
+const jobSchema = z.object({ batchSizes: z.array(countSchema) });
+
+export interface ImportJob {
+  totalCount: number;
+  /** The batches that the server does not have yet. A batch is removed once it is written. */
+  pendingBatches: { batchIndex: number; size: number }[];
+}
+
+function getBatchKey(batchIndex: number): string {
+  return `${BATCH_KEY_PREFIX}${batchIndex}`;
 }
 
 /** Writes the job's key last, so that a job is never resumed with batches missing. */
-export async function saveImportJob(storage: StorageArea, entries: ListEntry[]): Promise<void> {
-  const batches = splitIntoBatches(entries);
-  for (const [batchIndex, batch] of batches.entries()) {
-    await storage.write(`${BATCH_KEY_PREFIX}${batchIndex}`, batch);
+export async function saveImportJob(storage: StorageArea, items: ImportItem[]): Promise<void> {
+  const batchSizes: number[] = [];
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+    const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
+    await storage.write(getBatchKey(batchSizes.length), batch);
+    batchSizes.push(batch.length);
   }
-  await storage.write(JOB_KEY, { batchSizes: batches.map((batch) => batch.length) });
+  await storage.write(JOB_KEY, { batchSizes });
 }
 
-export function readImportJob(storage: StorageArea): Promise<ImportJob | null> {
-  return storage.read(JOB_KEY, importJobSchema);
+/** Returns null when no import is stored, and 'corrupt' when its description cannot be read. */
+export async function readImportJob(storage: StorageArea): Promise<ImportJob | 'corrupt' | null> {
+  const keys = new Set(await storage.listKeys('import/'));
+  if (!keys.has(JOB_KEY)) {
+    return null;
+  }
+  const job = await storage.read(JOB_KEY, jobSchema);
+  if (job === null) {
+    return 'corrupt';
+  }
+  return {
+    totalCount: job.batchSizes.reduce((sum, size) => sum + size, 0),
+    pendingBatches: job.batchSizes
+      .map((size, batchIndex) => ({ batchIndex, size }))
+      .filter(({ batchIndex }) => keys.has(getBatchKey(batchIndex))),
+  };
 }
 
-/** Returns null for a batch that was written to the server and removed. */
+/** Returns null for a corrupt batch. */
 export function readImportBatch(
   storage: StorageArea,
   batchIndex: number,
-): Promise<ListEntry[] | null> {
-  return storage.read(`${BATCH_KEY_PREFIX}${batchIndex}`, z.array(listEntrySchema));
+): Promise<ImportItem[] | null> {
+  return storage.read(getBatchKey(batchIndex), batchSchema);
 }
 
 export function removeImportBatch(storage: StorageArea, batchIndex: number): Promise<void> {
-  return storage.remove(`${BATCH_KEY_PREFIX}${batchIndex}`);
+  return storage.remove(getBatchKey(batchIndex));
 }
 
 export async function removeImportJob(storage: StorageArea): Promise<void> {

@@ -1,12 +1,13 @@
-import { type ListEntry, yieldToEventLoop } from '@inkgrove/domain';
+import { yieldToEventLoop } from '@inkgrove/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { runInBackground } from '@/lib/reportError';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
 
-import { writeImportedEntries } from './api';
+import { writeImportItems } from './api';
 import {
+  type ImportItem,
   type ImportJob,
   readImportBatch,
   readImportJob,
@@ -16,17 +17,19 @@ import {
 } from './importJobStorage';
 
 interface ImportProgress {
-  status: 'idle' | 'running' | 'failed' | 'done';
+  /** `incomplete` means that the device's copy of some books was corrupt. */
+  status: 'idle' | 'running' | 'failed' | 'incomplete' | 'done';
   importedCount: number;
+  /** 0 when the stored job itself is corrupt. */
   totalCount: number;
   error: unknown;
 }
 
 export interface LibraryImportState extends ImportProgress {
   /** Resolves once the job is stored on the device, from where it resumes after a restart. */
-  startImport: (entries: ListEntry[]) => Promise<void>;
+  startImport: (items: ImportItem[]) => Promise<void>;
   resumeImport: () => void;
-  /** Discards a finished or failed import. The entries that it wrote stay on the list. */
+  /** Discards an import that has ended. The entries that it wrote stay on the list. */
   dismissImport: () => void;
 }
 
@@ -51,19 +54,49 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
     },
   }));
 
-  async function writeBatches({ batchSizes }: ImportJob): Promise<void> {
-    for (const [batchIndex, batchSize] of batchSizes.entries()) {
+  function waitUntilOnline(): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = session.connectivity.subscribe(({ isOnline }) => {
+        if (isOnline) {
+          unsubscribe();
+          resolve();
+        }
+      });
+      session.onDispose(unsubscribe);
+    });
+  }
+
+  /** The SDK queues a batch while offline, but fails a transaction. */
+  async function writeWhenOnline(items: ImportItem[]): Promise<void> {
+    try {
+      await writeImportItems(session, items);
+    } catch (error) {
+      if (session.connectivity.getState().isOnline) {
+        throw error;
+      }
+      await waitUntilOnline();
+      await writeWhenOnline(items);
+    }
+  }
+
+  async function writeBatches({ totalCount, pendingBatches }: ImportJob): Promise<void> {
+    for (const { batchIndex, size } of pendingBatches) {
       // The SDK is still applying the previous batch's acknowledgement in this task.
       await yieldToEventLoop();
-      const entries = await readImportBatch(storage, batchIndex);
+      const items = await readImportBatch(storage, batchIndex);
       if (isDisposed) {
         return;
       }
-      if (entries !== null) {
-        await writeImportedEntries(session, entries);
+      if (items !== null) {
+        await writeWhenOnline(items);
         await removeImportBatch(storage, batchIndex);
+        store.setState(({ importedCount }) => ({ importedCount: importedCount + size }));
       }
-      store.setState(({ importedCount }) => ({ importedCount: importedCount + batchSize }));
+    }
+    if (store.getState().importedCount < totalCount) {
+      // The job stays stored, so the reader is told again after a restart.
+      store.setState({ status: 'incomplete' });
+      return;
     }
     await removeImportJob(storage);
     store.setState({ status: 'done' });
@@ -74,14 +107,19 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
     if (job === null || store.getState().status === 'running') {
       return;
     }
-    const totalCount = job.batchSizes.reduce((sum, batchSize) => sum + batchSize, 0);
-    store.setState({ ...IDLE_PROGRESS, status: 'running', totalCount });
+    if (job === 'corrupt') {
+      store.setState({ ...IDLE_PROGRESS, status: 'incomplete' });
+      return;
+    }
+    const { totalCount, pendingBatches } = job;
+    const importedCount = pendingBatches.reduce((count, { size }) => count - size, totalCount);
+    store.setState({ status: 'running', importedCount, totalCount, error: null });
     writeBatches(job).catch((error: unknown) => store.setState({ status: 'failed', error }));
   }
 
-  async function startImport(entries: ListEntry[]): Promise<void> {
+  async function startImport(items: ImportItem[]): Promise<void> {
     try {
-      await saveImportJob(storage, entries);
+      await saveImportJob(storage, items);
     } catch (error) {
       await removeImportJob(storage);
       throw error;

@@ -13,6 +13,7 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -28,8 +29,9 @@ import { formatCount, formatNumber } from '@/lib/formatNumbers';
 interface ImportSummaryProps {
   fileName: string;
   plan: ImportPlan;
-  /** The entries that the import would write. */
+  /** The entries that the import would add to the list. */
   entries: ListEntry[];
+  updateCount: number;
   /** The entries that a suspension excludes. */
   withheldCount: number;
   shouldRestore: boolean;
@@ -40,6 +42,7 @@ export function ImportSummary({
   fileName,
   plan,
   entries,
+  updateCount,
   withheldCount,
   shouldRestore,
   onRestoreChange,
@@ -63,11 +66,18 @@ export function ImportSummary({
               : `${formatCount(entries.length, 'book')} to add, ${formatNumber(catalogCount)} found in our catalog`
           }
         />
+        {updateCount > 0 && (
+          <ListRow
+            icon={ListPlus}
+            title={`${formatCount(updateCount, 'book')} on your list to fill in`}
+            subtitle="Only what is missing is added. Your own edits stay."
+          />
+        )}
         {plan.existingCount > 0 && (
           <ListRow
             icon={Check}
             title={`${formatNumber(plan.existingCount)} already on your list`}
-            subtitle="Nothing on your list is changed"
+            subtitle="Nothing is missing from these, so they stay as they are"
           />
         )}
         {withheldCount > 0 && (
@@ -99,9 +109,8 @@ export function ImportSummary({
         </>
       )}
       <IconText icon={Info}>
-        Books that aren’t in our catalog are added too, without a room. Imports earn no stars and
-        stay out of feeds. Ratings and reviews follow your list visibility. Private notes are not
-        imported.
+        Books that aren’t in our catalog are added too. Imports earn no stars and stay out of feeds.
+        Ratings and reviews follow your list visibility. Private notes are not imported.
       </IconText>
     </View>
   );

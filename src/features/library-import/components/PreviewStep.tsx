@@ -1,10 +1,4 @@
-import {
-  AppError,
-  hasRatingOrReview,
-  type LibraryParseOptions,
-  type ListEntry,
-  MAX_LIST_ENTRIES,
-} from '@inkgrove/domain';
+import { AppError, type LibraryParseOptions, MAX_LIST_ENTRIES } from '@inkgrove/domain';
 import { useMutation } from '@tanstack/react-query';
 import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactElement, useState } from 'react';
@@ -29,10 +23,13 @@ import { getFileErrorMessage } from '../getFileErrorMessage';
 import { useImportPreview } from '../hooks/useImportPreview';
 import { useLibraryImport } from '../hooks/useLibraryImport';
 import type { LibraryFile } from '../pickLibraryFile';
+import { selectImportItems } from '../selectImportItems';
 import { CustomShelfGroup } from './CustomShelfGroup';
 import { DateOrderGroup } from './DateOrderGroup';
+import { EntryUpdateGroup } from './EntryUpdateGroup';
 import { ImportSummary } from './ImportSummary';
-import { RejectedRowGroup } from './RejectedRowGroup';
+import { RowNoticeGroup } from './RowNoticeGroup';
+import { UncertainMatchGroup } from './UncertainMatchGroup';
 
 interface PreviewStepProps {
   file: LibraryFile;
@@ -42,34 +39,33 @@ interface PreviewStepProps {
 export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
   const [options, setOptions] = useState<LibraryParseOptions>({});
   const [shouldRestore, setShouldRestore] = useState(false);
+  const [confirmedLineNumbers, setConfirmedLineNumbers] = useState<ReadonlySet<number>>(new Set());
   const catalogState = useCatalog();
   const {
     data: preview,
     error,
     isPlaceholderData,
-  } = useImportPreview(file, options, catalogState.catalog);
+  } = useImportPreview(file, { ...options, confirmedLineNumbers }, catalogState.catalog);
   const listLength = useReadingList((state) => state.entries.length);
   const isListComplete = useReadingList((state) => state.isComplete);
   const { startImport } = useLibraryImport();
   const isSuspended = useSuspensionEnd() !== null;
 
-  const plannedEntries = preview
-    ? preview.newEntries.concat(shouldRestore ? preview.restorableEntries : [])
-    : [];
-  // Left out whole: a repeated import adds missing books, but never a review to an existing one.
-  const entries = plannedEntries.filter((entry) => !(isSuspended && hasRatingOrReview(entry)));
-  const withheldCount = plannedEntries.length - entries.length;
-  const needsDateOrder =
-    entries.length > 0 && Boolean(preview?.ambiguousDate) && options.dateOrder === undefined;
+  const { items, addedEntries, updates, withheldCount } = selectImportItems(preview, {
+    shouldRestore,
+    isSuspended,
+  });
+  // A book that is already listed can gain the ambiguous date, so the plan may still be empty.
+  const needsDateOrder = Boolean(preview?.ambiguousDate) && options.dateOrder === undefined;
   const startMutation = useMutation({
-    mutationFn: (selectedEntries: ListEntry[]) => {
-      if (listLength + selectedEntries.length > MAX_LIST_ENTRIES) {
+    mutationFn: () => {
+      if (listLength + addedEntries.length > MAX_LIST_ENTRIES) {
         throw new AppError(
           'list_full',
-          `${selectedEntries.length} more entries exceed ${MAX_LIST_ENTRIES}`,
+          `${addedEntries.length} more entries exceed ${MAX_LIST_ENTRIES}`,
         );
       }
-      return startImport(selectedEntries);
+      return startImport(items);
     },
     onSuccess: onClose,
     gcTime: 0,
@@ -116,17 +112,26 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
         <ImportSummary
           fileName={file.name}
           plan={preview}
-          entries={entries}
+          entries={addedEntries}
+          updateCount={updates.length}
           withheldCount={withheldCount}
           shouldRestore={shouldRestore}
           onRestoreChange={setShouldRestore}
         />
+        <UncertainMatchGroup
+          matches={preview.uncertainMatches}
+          confirmedLineNumbers={confirmedLineNumbers}
+          onChange={setConfirmedLineNumbers}
+        />
+        <EntryUpdateGroup updates={updates} />
         <CustomShelfGroup
           customShelves={preview.customShelves}
           shelvesByName={options.shelvesByName}
           onChange={(shelvesByName) => setOptions({ ...options, shelvesByName })}
         />
-        <RejectedRowGroup rows={preview.rejectedRows.concat(preview.duplicateRows)} />
+        <RowNoticeGroup kind="adjusted" rows={preview.adjustedRows} />
+        <RowNoticeGroup kind="combined" rows={preview.duplicateRows} />
+        <RowNoticeGroup kind="rejected" rows={preview.rejectedRows} />
       </>
     );
   }
@@ -146,14 +151,14 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
                 Choose how the dates are written first.
               </Text>
             )}
-            {entries.length === 0 ? (
+            {items.length === 0 && !needsDateOrder ? (
               <Button label="Choose another file" variant="secondary" onPress={onClose} />
             ) : (
               <Button
-                label={`Import ${formatCount(entries.length, 'book')}`}
+                label={`Import ${formatCount(items.length, 'book')}`}
                 disabled={needsDateOrder}
                 isLoading={startMutation.isPending || isPlaceholderData}
-                onPress={() => startMutation.mutate(entries)}
+                onPress={() => startMutation.mutate()}
               />
             )}
           </>

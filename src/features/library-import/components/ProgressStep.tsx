@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -74,11 +75,20 @@ export function ProgressStep(): ReactElement {
           secondaryAction={cancelAction}
         />
       )}
+      {status === 'incomplete' && (
+        <EmptyState
+          icon={CircleAlert}
+          tone="star"
+          title={totalCount === 0 ? 'Your import didn’t finish' : `${progressText} imported`}
+          message="The rest couldn’t be read back from this phone’s storage. Import the file again to add them. Nothing is added twice."
+          action={{ label: 'Choose the file again', onPress: dismissImport }}
+        />
+      )}
       {status === 'done' && (
         <EmptyState
           icon={CircleCheck}
           title={`${formatCount(totalCount, 'book')} imported`}
-          message="Your dates, ratings and reviews came along."
+          message="Your dates, ratings and reviews came along. Anything you had already entered here was kept."
           action={{ label: 'Go to My List', onPress: openList }}
           secondaryAction={{ label: 'Import another file', onPress: dismissImport }}
         />

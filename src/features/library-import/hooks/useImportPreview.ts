@@ -1,5 +1,6 @@
 import {
   type Catalog,
+  formatLocalDate,
   type ImportPlan,
   type LibraryExport,
   type LibraryParseOptions,
@@ -15,10 +16,14 @@ import type { LibraryFile } from '../pickLibraryFile';
 
 type ImportPreview = LibraryExport & ImportPlan;
 
+interface PreviewOptions extends LibraryParseOptions {
+  confirmedLineNumbers: ReadonlySet<number>;
+}
+
 /** Waits for `catalog` and for the whole list, since both decide what each row becomes. */
 export function useImportPreview(
   file: LibraryFile,
-  options: LibraryParseOptions,
+  { confirmedLineNumbers, ...options }: PreviewOptions,
   catalog: Catalog | null,
 ): UseQueryResult<ImportPreview> {
   const { uid, clock } = useSession();
@@ -26,9 +31,17 @@ export function useImportPreview(
   const isListComplete = useReadingList((state) => state.isComplete);
 
   async function createPreview(loadedCatalog: Catalog): Promise<ImportPreview> {
-    const libraryExport = await parseLibraryExportInSlices(file.text, options);
-    const context = { userId: uid, now: clock.getTime(), catalog: loadedCatalog, entriesByBookId };
-    return { ...libraryExport, ...(await planLibraryImport(libraryExport.entries, context)) };
+    const now = clock.getTime();
+    const today = formatLocalDate(now);
+    const libraryExport = await parseLibraryExportInSlices(file.text, { ...options, today });
+    const plan = await planLibraryImport(libraryExport.entries, {
+      userId: uid,
+      now,
+      catalog: loadedCatalog,
+      entriesByBookId,
+      confirmedLineNumbers,
+    });
+    return { ...libraryExport, ...plan };
   }
 
   return useQuery({
@@ -37,6 +50,7 @@ export function useImportPreview(
       file.id,
       options.dateOrder,
       [...(options.shelvesByName ?? [])],
+      [...confirmedLineNumbers],
       entriesByBookId.size,
     ],
     queryFn: catalog !== null && isListComplete ? () => createPreview(catalog) : skipToken,

@@ -1,5 +1,7 @@
-import { type RejectedRow, truncateText } from '@inkgrove/domain';
+import { type RowNotice, truncateText } from '@inkgrove/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Combine from 'lucide-react-native/icons/combine';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/IconTile';
@@ -11,15 +13,27 @@ import { ExpandableGroup } from './ExpandableGroup';
 /** A rejected row's title has no length limit, and its line number already identifies the row. */
 const MAX_SHOWN_TITLE_LENGTH = 60;
 
-export function RejectedRowGroup({ rows }: { rows: RejectedRow[] }): ReactElement {
+const APPEARANCES = {
+  adjusted: { label: 'imported with a change', icon: Info, color: 'star' },
+  combined: { label: 'combined with another', icon: Combine, color: 'primary' },
+  rejected: { label: 'left out', icon: CircleAlert, color: 'danger' },
+} as const;
+
+interface RowNoticeGroupProps {
+  kind: keyof typeof APPEARANCES;
+  rows: RowNotice[];
+}
+
+export function RowNoticeGroup({ kind, rows }: RowNoticeGroupProps): ReactElement {
+  const { label, icon, color } = APPEARANCES[kind];
   return (
     <ExpandableGroup
-      title={`${formatCount(rows.length, 'row')} left out`}
+      title={`${formatCount(rows.length, 'row')} ${label}`}
       items={[...rows].sort((first, second) => first.lineNumber - second.lineNumber)}
       renderItem={({ lineNumber, title, reason }) => (
         <ListRow
           key={lineNumber}
-          leading={<IconTile icon={CircleAlert} color="danger" />}
+          leading={<IconTile icon={icon} color={color} />}
           title={title === '' ? 'Untitled row' : truncateText(title, MAX_SHOWN_TITLE_LENGTH)}
           subtitle={`Line ${lineNumber}: ${reason}`}
         />

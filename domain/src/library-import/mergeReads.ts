@@ -1,0 +1,89 @@
+import { DAY_MS } from '../durations';
+import type { ReadingDates } from '../reading-list/listEntry';
+
+/** Two apps, or a reader's correction, can date one finish some days apart. */
+const SAME_READ_TOLERANCE_MS = 14 * DAY_MS;
+
+function isDated({ startedAt, finishedAt }: ReadingDates): boolean {
+  return startedAt !== null || finishedAt !== null;
+}
+
+function startsAfter(read: ReadingDates, other: ReadingDates): boolean {
+  return read.startedAt !== null && other.finishedAt !== null && read.startedAt > other.finishedAt;
+}
+
+function hasEqualDates(first: ReadingDates, second: ReadingDates): boolean {
+  return (
+    isDated(first) && first.startedAt === second.startedAt && first.finishedAt === second.finishedAt
+  );
+}
+
+function hasEqualFinish(first: ReadingDates, second: ReadingDates): boolean {
+  return first.finishedAt !== null && first.finishedAt === second.finishedAt;
+}
+
+function hasEqualStart(first: ReadingDates, second: ReadingDates): boolean {
+  return first.startedAt !== null && first.startedAt === second.startedAt;
+}
+
+function hasNearbyDates(first: ReadingDates, second: ReadingDates): boolean {
+  if (first.finishedAt === null || second.finishedAt === null) {
+    return false;
+  }
+  const [earlier, later] = first.finishedAt < second.finishedAt ? [first, second] : [second, first];
+  if (later.startedAt !== null) {
+    return !startsAfter(later, earlier);
+  }
+  const distance = Math.abs(Date.parse(first.finishedAt) - Date.parse(second.finishedAt));
+  return distance <= SAME_READ_TOLERANCE_MS;
+}
+
+function canBeSameRead(first: ReadingDates, second: ReadingDates): boolean {
+  const hasUnknownFinish = first.finishedAt === null || second.finishedAt === null;
+  return hasUnknownFinish && !startsAfter(first, second) && !startsAfter(second, first);
+}
+
+/** From the most certain to the least. */
+const PAIRING_RULES = [hasEqualDates, hasEqualFinish, hasEqualStart, hasNearbyDates, canBeSameRead];
+
+function fillDates(read: ReadingDates, other: ReadingDates): ReadingDates {
+  const filledRead = {
+    startedAt: read.startedAt ?? other.startedAt,
+    finishedAt: read.finishedAt ?? other.finishedAt,
+  };
+  return startsAfter(filledRead, filledRead) ? read : { ...read, ...filledRead };
+}
+
+function getSortDate({ startedAt, finishedAt }: ReadingDates): string {
+  return finishedAt ?? startedAt ?? '';
+}
+
+/** Returns the completed reads of both lists, each once. A date in `reads` is never replaced. */
+export function mergeReads(reads: ReadingDates[], otherReads: ReadingDates[]): ReadingDates[] {
+  const counterpartsByIndex = new Map<number, ReadingDates>();
+  // Dated reads pair first, so that an undated one does not take their counterpart.
+  let missingReads = [
+    ...otherReads.filter(isDated),
+    ...otherReads.filter((read) => !isDated(read)),
+  ];
+  for (const isSameRead of PAIRING_RULES) {
+    missingReads = missingReads.filter((otherRead) => {
+      const readIndex = reads.findLastIndex(
+        (read, index) => !counterpartsByIndex.has(index) && isSameRead(read, otherRead),
+      );
+      if (readIndex !== -1) {
+        counterpartsByIndex.set(readIndex, otherRead);
+      }
+      return readIndex === -1;
+    });
+  }
+  const filledReads = reads.map((read, index) =>
+    fillDates(read, counterpartsByIndex.get(index) ?? read),
+  );
+  if (missingReads.length === 0) {
+    return filledReads;
+  }
+  return [...filledReads, ...missingReads].sort((first, second) =>
+    getSortDate(first).localeCompare(getSortDate(second)),
+  );
+}
