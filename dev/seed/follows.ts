@@ -26,4 +26,11 @@ export async function seedFollows(now: number): Promise<void> {
     }),
   );
   await writeDocuments(getCollection('follows'), follows);
+
+  // Ana approves her followers, and has one request to answer.
+  const [followerId, followeeId] = [getReaderId('kwame'), getReaderId('ana')];
+  await getCollection('users').doc(followeeId).update({ requiresFollowApproval: true });
+  const id = getFollowId(followerId, followeeId);
+  const request: Follow = { id, followerId, followeeId, createdAt: now - DAY_MS };
+  await writeDocuments(getCollection('followRequests'), [request]);
 }

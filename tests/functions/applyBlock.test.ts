@@ -1,5 +1,5 @@
 import { applyBlock } from '../../functions/src/social/applyBlock';
-import { readFields } from '../support/admin';
+import { adminFirestore, readFields } from '../support/admin';
 import { createTestEvent, listParticipantIds } from '../support/events';
 import { buildFinishedFields } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
@@ -10,7 +10,7 @@ import {
   waitUntilFeedMatches,
 } from '../support/social';
 import { createStoredUser, listNotifications, waitUntilProfileMatches } from '../support/users';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 test('a block ends the follows in both directions and withdraws the feed items', async () => {
   const { actor, follower } = await createFollowedActor();
@@ -27,11 +27,11 @@ test('a block ends the follows in both directions and withdraws the feed items',
 
 test("a block deletes the blocker's notifications from the blocked user", async () => {
   const { actor, follower } = await createFollowedActor();
-  await waitUntil(async () => expect(await listNotifications(actor.uid)).toHaveLength(1));
+  await waitUntilPasses(async () => expect(await listNotifications(actor.uid)).toHaveLength(1));
 
   await createTestBlock(actor, follower);
 
-  await waitUntil(async () => expect(await listNotifications(actor.uid)).toEqual([]));
+  await waitUntilPasses(async () => expect(await listNotifications(actor.uid)).toEqual([]));
 });
 
 test("a block releases each user's seat at the other's event, without a notification", async () => {
@@ -47,7 +47,9 @@ test("a block releases each user's seat at the other's event, without a notifica
   await createTestBlock(blocker, blocked);
 
   for (const { id } of events) {
-    await waitUntil(async () => expect(await listParticipantIds('attendances', id)).toEqual([]));
+    await waitUntilPasses(async () =>
+      expect(await listParticipantIds('attendances', id)).toEqual([]),
+    );
   }
   expect(await listNotifications(blocked.uid)).toEqual([]);
 });
@@ -76,4 +78,32 @@ test('a block event that arrives after the unblock keeps a later follow and seat
 
   expect(await readFields(`follows/${follow.id}`)).not.toBeNull();
   expect(await listParticipantIds('attendances', event.id)).toEqual([follower.uid]);
+});
+
+describe('hiddenHosts', () => {
+  async function createHostAndUser() {
+    const [host, user] = await Promise.all([createStoredUser(), createStoredUser()]);
+    return { host, user, path: `hiddenHosts/${host.id}_${user.id}` };
+  }
+
+  test('names a host from the block until the unblock', async () => {
+    const { host, user, path } = await createHostAndUser();
+    await createTestEvent({ host });
+
+    const block = await createTestBlock(host, user);
+    await waitUntil(() => readFields(path));
+
+    await adminFirestore.doc(`blocks/${block.id}`).delete();
+    await waitUntilPasses(async () => expect(await readFields(path)).toBeNull());
+  });
+
+  test('names a blocker only once they host an event', async () => {
+    const { host, user, path } = await createHostAndUser();
+    await applyBlock(await createTestBlock(host, user));
+    expect(await readFields(path)).toBeNull();
+
+    await createTestEvent({ host });
+
+    expect(await waitUntil(() => readFields(path))).toEqual({ hostId: host.id, userId: user.id });
+  });
 });

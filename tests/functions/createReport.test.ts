@@ -1,9 +1,13 @@
-import { DAY_MS, type ReportTarget } from '@inkgrove/domain';
+import { randomUUID } from 'node:crypto';
+
+import { DAY_MS, getEventRoomId, type ReportTarget } from '@inkgrove/domain';
 import { doc, getDoc, updateDoc } from 'firebase/firestore';
 
+import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { adminFirestore, writeDocument } from '../support/admin';
 import { createTestUser, type TestUser } from '../support/createTestUser';
 import { createTestEvent } from '../support/events';
+import { buildCustomBookRequest, buildReportRequest } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import {
   createMessageTarget,
@@ -12,18 +16,22 @@ import {
   listReports,
   readCase,
   readTarget,
+  resolveCase,
 } from '../support/moderation';
+import { createTestMessage, createTestRoom, writeCustomBook } from '../support/rooms';
 import { createTestFollow } from '../support/social';
-import { createStoredUser } from '../support/users';
+import { createStoredUser, listNotifications } from '../support/users';
 
 let reporter: TestUser;
+let moderator: TestUser;
 
 beforeAll(async () => {
   reporter = await createTestUser({ isLinked: true });
+  moderator = await createTestUser({ isLinked: true, role: 'moderator' });
 });
 
 function sendReport(target: ReportTarget, fields = {}, user = reporter) {
-  return user.callFunction('createReport', { target, reason: 'spam', note: '', ...fields });
+  return user.callFunction('createReport', buildReportRequest(target, fields));
 }
 
 test('a report keeps its copy of a message that the author deletes', async () => {
@@ -82,6 +90,7 @@ test('a case about a user holds no e-mail address or location', async () => {
     title: null,
     text: handle,
     sentAt: null,
+    attachedMessage: null,
   });
 });
 
@@ -125,7 +134,146 @@ test('the third report removes the text from the document that clients read', as
   expect(snapshot.data()).toMatchObject({ hidden: true, body: '' });
 });
 
-test('a second report by one user about one target is rejected', async () => {
+test('the author of an auto-hidden message is told, and again when it is restored', async () => {
+  const author = await createStoredUser();
+  const target = await createMessageTarget(author);
+  await createTestReports(target, 3);
+
+  await resolveCase(moderator, target, 'dismiss');
+
+  const types = (await listNotifications(author.id)).map(({ type }) => type);
+  expect(types.sort()).toEqual(['content_restored', 'content_under_review']);
+});
+
+describe('a third report that is queued but hides nothing', () => {
+  async function expectVisibleWithThreeReports(target: ReportTarget) {
+    expect(await readTarget(target)).toMatchObject({ hidden: false });
+    expect(await readCase(target)).toMatchObject({ reasonCounts: { spam: 3 } });
+  }
+
+  test('comes from another account on an installation that has reported', async () => {
+    const target = await createMessageTarget();
+    const installationId = randomUUID();
+    await createTestReport(target);
+    await createTestReport(target, { installationId });
+
+    await createTestReport(target, { installationId });
+
+    await expectVisibleWithThreeReports(target);
+  });
+
+  test('comes from a suspended user', async () => {
+    const target = await createMessageTarget();
+    await createTestReports(target, 2);
+
+    await sendReport(target, {}, await createTestUser({ suspendedUntil: Date.now() + DAY_MS }));
+
+    await expectVisibleWithThreeReports(target);
+  });
+
+  test('repeats one that was dismissed', async () => {
+    const target = await createMessageTarget();
+    await sendReport(target);
+    await resolveCase(moderator, target, 'dismiss');
+    await createTestReports(target, 2);
+
+    await sendReport(target);
+
+    await expectVisibleWithThreeReports(target);
+  });
+});
+
+test('after a dismissal, the same user can report the same person again', async () => {
+  const target = { type: 'user', id: (await createStoredUser()).id } as const;
+  await sendReport(target);
+  await resolveCase(moderator, target, 'dismiss');
+
+  await sendReport(target, { reason: 'unsafe' });
+
+  expect((await readCase(target))?.reasonCounts).toEqual({ unsafe: 1 });
+});
+
+describe('a report about a user, made from a message', () => {
+  test('holds the message and its room', async () => {
+    const [room, author] = await Promise.all([createTestRoom(), createStoredUser()]);
+    const { id, sentAt } = await createTestMessage(room.id, { author, body: 'Which school?' });
+    const target = { type: 'user', id: author.id } as const;
+
+    await createTestReport(target, { sourceMessage: { id, roomId: room.id } });
+
+    expect(await readCase(target)).toMatchObject({
+      content: { attachedMessage: { roomName: room.name, text: 'Which school?', sentAt } },
+    });
+  });
+
+  test('leaves out a message that someone else wrote', async () => {
+    const target = { type: 'user', id: (await createStoredUser()).id } as const;
+
+    await createTestReport(target, { sourceMessage: await createMessageTarget() });
+
+    expect(await readCase(target)).toMatchObject({ content: { attachedMessage: null } });
+  });
+});
+
+test('a message in a member-only room is not reportable from outside', async () => {
+  const { id, roomId } = await createTestMessage(getEventRoomId(randomUUID()));
+
+  await expect(sendReport({ type: 'message', id, roomId })).rejects.toMatchObject({
+    details: { reason: 'report_target_not_found' },
+  });
+});
+
+test('a private entry is not reportable', async () => {
+  const owner = await createStoredUser({ isLinked: true, listVisibility: 'public' });
+  const { id } = await createTestListEntry(owner, { isPrivate: true });
+
+  await expect(sendReport({ type: 'entry', id })).rejects.toMatchObject({
+    details: { reason: 'report_target_not_found' },
+  });
+});
+
+test("a report about an entry of a published book accuses the book, not the list's owner", async () => {
+  const owner = await createStoredUser({ isLinked: true, listVisibility: 'public' });
+  const book = await writeCustomBook();
+  const { id } = await createTestListEntry(owner, { book });
+
+  await sendReport({ type: 'entry', id });
+
+  expect(await listReports({ type: 'book', id: book.id })).toHaveLength(1);
+  expect(await listReports({ type: 'entry', id })).toEqual([]);
+});
+
+describe('a correction', () => {
+  test('can be asked for a catalog book', async () => {
+    const target = { type: 'book', id: getCatalogBook('Persuasion').id } as const;
+
+    await sendReport(target, { reason: 'duplicate' });
+
+    expect(await readCase(target)).toMatchObject({
+      content: { authorId: null, title: 'Persuasion' },
+    });
+  });
+
+  test("can be asked by the book's creator", async () => {
+    const request = buildCustomBookRequest();
+    await reporter.callFunction('createCustomBook', request);
+
+    const reportPromise = sendReport(
+      { type: 'book', id: request.bookId },
+      { reason: 'wrong_detail' },
+    );
+
+    await expect(reportPromise).resolves.toEqual({});
+  });
+
+  test('cannot be asked for a message', async () => {
+    await expect(
+      sendReport(await createMessageTarget(), { reason: 'duplicate' }),
+    ).rejects.toMatchObject({ details: { reason: 'invalid_request' } });
+  });
+});
+
+test('a second open report by one user about one target is rejected', async () => {
   const target = await createMessageTarget();
   await sendReport(target);
 

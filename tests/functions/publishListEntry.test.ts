@@ -46,6 +46,18 @@ test('abandoning a book removes it from the public counts', async () => {
   await waitUntilProfileMatches(actor, { readingCount: 0 });
 });
 
+test('a private book leaves the public counts, and returns with its feed item', async () => {
+  const { actor, follower, entry } = await createPublishedEntry();
+  const { after } = await editEntry(entry, { isPrivate: true });
+  await waitUntilProfileMatches(actor, { readCount: 0 });
+  await waitUntilFeedMatches(follower, []);
+
+  await editEntry(after, { isPrivate: false });
+
+  await waitUntilProfileMatches(actor, { readCount: 1 });
+  await waitUntilFeedMatches(follower, [{ createdAt: entry.updatedAt }]);
+});
+
 test('a later review updates the item without moving it', async () => {
   const { follower, entry } = await createPublishedEntry();
 
@@ -58,6 +70,7 @@ test('a later review updates the item without moving it', async () => {
 
 test.each<[string, Partial<ListEntry>]>([
   ['removing the book', { deletedAt: 1 }],
+  ['making the book private', { isPrivate: true }],
   ['backdating the finish', { finishedAt: '2019-03-02' }],
   ['moving the book to Want to read', { status: 'want', finishedAt: null }],
 ])('%s withdraws the item', async (_description, changes) => {

@@ -1,12 +1,17 @@
-import type { ReportTarget } from '@inkgrove/domain';
+import { createBookId, type ReportTarget } from '@inkgrove/domain';
 
 import { getTargetReference } from '../../functions/src/moderation/moderationDocuments';
 import { adminFirestore } from '../support/admin';
 import { createTestUser, type TestUser } from '../support/createTestUser';
 import { createTestCustomBook } from '../support/customBooks';
 import { createTestEvent } from '../support/events';
-import { createUniqueHandle } from '../support/factories';
-import { createTestListEntry } from '../support/listEntries';
+import {
+  buildBook,
+  buildReportRequest,
+  createUniqueHandle,
+  createUniqueId,
+} from '../support/factories';
+import { createTestListEntry, readListEntry } from '../support/listEntries';
 import {
   createMessageTarget,
   createTestReport,
@@ -19,6 +24,7 @@ import {
   undoAction,
 } from '../support/moderation';
 import { createStoredUser, listNotifications } from '../support/users';
+import { waitUntilPasses } from '../support/waitUntil';
 
 const VISIBLE_MESSAGE = { hidden: false, body: 'Free e-books' };
 const HIDDEN_MESSAGE = { hidden: true, body: '' };
@@ -84,6 +90,45 @@ describe('Hide and its undo', () => {
 
     const types = (await listNotifications(attendee.id)).map(({ type }) => type);
     expect(types.sort()).toEqual(['event_hidden', 'event_restored']);
+  });
+
+  test('an imported title leaves and returns to the list that copied it', async () => {
+    const title = createUniqueId('Insult');
+    const book = buildBook({
+      id: createBookId(title, 'Anon'),
+      source: 'imported',
+      title,
+      author: 'Anon',
+    });
+    const owner = await createStoredUser({ isLinked: true, listVisibility: 'public' });
+    const copier = await createTestUser();
+    const target = { type: 'entry', id: (await createTestListEntry(owner, { book })).id } as const;
+    await createTestListEntry(copier, { book });
+    const readCopiedTitle = async () => (await readListEntry(copier, book.id))?.book.title;
+    await copier.callFunction('createReport', buildReportRequest(target));
+
+    const action = await resolveCase(moderator, target, 'hide');
+    await waitUntilPasses(async () => expect(await readCopiedTitle()).toBe('Hidden book'));
+
+    await undoAction(moderator, action);
+    await waitUntilPasses(async () => expect(await readCopiedTitle()).toBe(title));
+  });
+
+  test('an altered catalog title is redacted in its entry, and restored', async () => {
+    const owner = await createStoredUser({ isLinked: true, listVisibility: 'public' });
+    const { id, book } = await createTestListEntry(owner);
+
+    await expectHideAndUndo({ type: 'entry', id }, { book: { title: 'Hidden book' } }, { book });
+  });
+
+  test('the author is told of both', async () => {
+    const author = await createStoredUser();
+    const action = await reportAndResolve(moderator, await createMessageTarget(author), 'hide');
+
+    await undoAction(moderator, action);
+
+    const types = (await listNotifications(author.id)).map(({ type }) => type);
+    expect(types.sort()).toEqual(['content_hidden', 'content_restored']);
   });
 
   test('a user cannot take a reset handle back', async () => {
@@ -210,6 +255,7 @@ describe('a moderator whose own message is reported', () => {
 
 test.each([
   ['resolveReport', { caseId: 'case1', resolution: 'hide' }],
+  ['getCaseContext', { caseId: 'case1' }],
   ['undoModerationAction', { actionId: 'action1' }],
 ])('%s rejects a former moderator whose token has the claim', async (name, request) => {
   const user = await createTestUser({ isLinked: true, role: 'moderator' });

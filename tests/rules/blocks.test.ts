@@ -1,6 +1,7 @@
 import { getBlockId } from '@inkgrove/domain';
 import { serverTimestamp } from 'firebase/firestore';
 
+import { buildEvent } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
@@ -8,6 +9,7 @@ import {
   createRulesUser,
   type RulesClient,
   type RulesUser,
+  seedDocument,
 } from '../support/rules';
 
 let blocker: RulesUser;
@@ -86,5 +88,31 @@ describe('an existing block', () => {
   test('is deleted only by the blocker', async () => {
     await assertFails(blocked.deleteDocument(blockPath));
     await assertSucceeds(blocker.deleteDocument(blockPath));
+  });
+});
+
+test("a block denies the blocked user the blocker's event", async () => {
+  const event = buildEvent({ hostId: blocker.uid });
+  await seedDocument(`events/${event.id}`, event);
+  await assertSucceeds(blocked.getDocument(`events/${event.id}`));
+
+  await writeBlock(blocker);
+
+  await assertFails(blocked.getDocument(`events/${event.id}`));
+});
+
+describe('hiddenHosts', () => {
+  test('is listed only by the blocked user', async () => {
+    await assertSucceeds(blocked.listDocuments('hiddenHosts', { userId: blocked.uid }));
+    await assertFails(blocker.listDocuments('hiddenHosts', { userId: blocked.uid }));
+  });
+
+  test('cannot be written or deleted', async () => {
+    const path = `hiddenHosts/${getBlockId(blocker.uid, blocked.uid)}`;
+    const fields = { userId: blocked.uid, hostId: blocker.uid };
+    await seedDocument(path, fields);
+
+    await assertFails(blocker.setDocument(path, fields));
+    await assertFails(blocked.deleteDocument(path));
   });
 });

@@ -1,4 +1,4 @@
-import type { ListEntry, ListVisibility } from '@inkgrove/domain';
+import { DAY_MS, type ListEntry, type ListVisibility } from '@inkgrove/domain';
 
 import { buildBlock, buildFollow, buildListEntry } from '../support/factories';
 import {
@@ -30,10 +30,10 @@ const ALLOWED_VIEWERS: [ListVisibility, Viewer[]][] = [
 
 async function seedList(
   listVisibility: ListVisibility,
-  { isLinked = true, deletedAt = null as number | null } = {},
+  { isLinked = true, deletedAt = null as number | null, isPrivate = false } = {},
 ) {
   const owner = await createRulesUser({ isLinked, listVisibility });
-  const entry = buildListEntry({ userId: owner.uid, deletedAt });
+  const entry = buildListEntry({ userId: owner.uid, deletedAt, isPrivate });
   await seedDocument(`listEntries/${entry.id}`, entry);
   return entry;
 }
@@ -90,7 +90,11 @@ describe.each(ALLOWED_VIEWERS)('listVisibility %s', (listVisibility, allowedView
 
     test(`list is ${outcome}`, async () => {
       await assertOutcome(
-        clients[viewer].listDocuments('listEntries', { userId: entry.userId, deletedAt: null }),
+        clients[viewer].listDocuments('listEntries', {
+          userId: entry.userId,
+          deletedAt: null,
+          isPrivate: false,
+        }),
       );
     });
   });
@@ -101,7 +105,9 @@ test("an anonymous owner's list is closed even when set to public", async () => 
   const user = await createRulesUser({ isLinked: true });
 
   await assertFails(user.getDocument(`listEntries/${id}`));
-  await assertFails(user.listDocuments('listEntries', { userId, deletedAt: null }));
+  await assertFails(
+    user.listDocuments('listEntries', { userId, deletedAt: null, isPrivate: false }),
+  );
 });
 
 test('the tombstones of a public list are closed', async () => {
@@ -109,12 +115,35 @@ test('the tombstones of a public list are closed', async () => {
   const user = await createRulesUser({ isLinked: true });
 
   await assertFails(user.getDocument(`listEntries/${id}`));
-  await assertFails(user.listDocuments('listEntries', { userId }));
+  await assertFails(user.listDocuments('listEntries', { userId, isPrivate: false }));
+});
+
+test('a private entry of a public list is open only to its owner', async () => {
+  const { id, userId } = await seedList('public', { isPrivate: true });
+  const user = await createRulesUser({ isLinked: true });
+
+  await assertFails(user.getDocument(`listEntries/${id}`));
+  await assertFails(user.listDocuments('listEntries', { userId, deletedAt: null }));
+  await assertSucceeds(createRulesClient(userId).getDocument(`listEntries/${id}`));
+});
+
+test.each([
+  ['closed during', DAY_MS, assertFails],
+  ['open after', -DAY_MS, assertSucceeds],
+])("a public list is %s its owner's suspension", async (_description, offsetMs, assertOutcome) => {
+  const suspendedUntil = Date.now() + offsetMs;
+  const owner = await createRulesUser({ isLinked: true, listVisibility: 'public', suspendedUntil });
+  const user = await createRulesUser();
+  const filters = { userId: owner.uid, deletedAt: null, isPrivate: false };
+
+  await assertOutcome(user.listDocuments('listEntries', filters));
 });
 
 test('a query across owners is denied', async () => {
   const { bookId } = await seedList('public');
   const user = await createRulesUser({ isLinked: true });
 
-  await assertFails(user.listDocuments('listEntries', { bookId, deletedAt: null }));
+  await assertFails(
+    user.listDocuments('listEntries', { bookId, deletedAt: null, isPrivate: false }),
+  );
 });

@@ -17,7 +17,7 @@ import { renderApp } from '../support/renderApp';
 import { createTestRoom } from '../support/rooms';
 import { createTestBlock, createTestFeedItem } from '../support/social';
 import { createStoredUser } from '../support/users';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntilPasses } from '../support/waitUntil';
 
 async function createPublicList() {
   const owner = await createStoredUser({ isLinked: true, listVisibility: 'public' });
@@ -49,7 +49,7 @@ test('Blocked readers lists a blocked reader and unblocks them', async () => {
   await pressByLabel('Unblock');
 
   expect(await screen.findByText('You haven’t blocked anyone.')).toBeOnTheScreen();
-  await waitUntil(async () => expect(await readFields(`blocks/${block.id}`)).toBeNull());
+  await waitUntilPasses(async () => expect(await readFields(`blocks/${block.id}`)).toBeNull());
 });
 
 test('Blocked readers shows an error after 20 s with no cached list and no server snapshot', async () => {

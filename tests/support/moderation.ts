@@ -1,7 +1,8 @@
 import {
+  type CreateReportRequest,
+  getBookRoomId,
   getModerationCaseId,
   moderationActionSchema,
-  type ReportForm,
   type ReportTarget,
   type Resolution,
   type User,
@@ -13,13 +14,13 @@ import { submitReport } from '../../functions/src/moderation/submitReport';
 import { adminFirestore, readFields } from './admin';
 import { testCleanup } from './cleanup';
 import type { TestUser } from './createTestUser';
-import { createUniqueId } from './factories';
+import { buildReportRequest, createUniqueId } from './factories';
 import { createTestMessage } from './rooms';
 import { createStoredUser } from './users';
 
 /** Stores a message outside any room, so that its trigger writes nothing. */
 export async function createMessageTarget(author?: User) {
-  const { id, roomId } = await createTestMessage(createUniqueId('room'), {
+  const { id, roomId } = await createTestMessage(getBookRoomId(createUniqueId('book')), {
     author: author ?? (await createStoredUser()),
     body: 'Free e-books',
   });
@@ -27,8 +28,11 @@ export async function createMessageTarget(author?: User) {
 }
 
 /** Reports `target` as a new user. The case leaves the shared queue when the test ends. */
-export async function createTestReport(target: ReportTarget, form: Partial<ReportForm> = {}) {
-  await submitReport({ target, reason: 'spam', note: '', ...form }, (await createStoredUser()).id);
+export async function createTestReport(
+  target: ReportTarget,
+  form: Partial<CreateReportRequest> = {},
+) {
+  await submitReport(buildReportRequest(target, form), (await createStoredUser()).id);
   testCleanup.addTask(() => adminFirestore.doc(getCasePath(target)).delete());
 }
 

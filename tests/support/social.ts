@@ -1,10 +1,10 @@
 import { type FeedItem, feedItemSchema } from '@inkgrove/domain';
 
 import { getCollection, readDocuments } from '../../functions/src/lib/documents';
-import { writeDocument } from './admin';
+import { adminFirestore, writeDocument } from './admin';
 import { buildBlock, buildFeedItem, buildFollow, buildNotification } from './factories';
 import { createStoredUser } from './users';
-import { waitUntil } from './waitUntil';
+import { waitUntilPasses } from './waitUntil';
 
 export async function createTestBlock(blocker: { id: string }, blocked: { id: string }) {
   const block = buildBlock(blocker.id, blocked.id);
@@ -16,6 +16,16 @@ export async function createTestFollow(follower: { uid: string }, followee: { ui
   const follow = buildFollow(follower.uid, followee.uid);
   await writeDocument(`follows/${follow.id}`, follow);
   return follow;
+}
+
+/** Stores follows from `followerCount` ids that belong to no account. */
+export async function createTestFollows(followee: { uid: string }, followerCount: number) {
+  const batch = adminFirestore.batch();
+  for (let index = 0; index < followerCount; index++) {
+    const { id, ...fields } = buildFollow(`follower${index}`, followee.uid);
+    batch.set(getCollection('follows').doc(id), { ...fields, createdAt: new Date() });
+  }
+  await batch.commit();
 }
 
 export async function createFollowedActor() {
@@ -33,7 +43,7 @@ export function readFeed(user: { uid: string }) {
 }
 
 export function waitUntilFeedMatches(user: { uid: string }, expectedItems: Partial<FeedItem>[]) {
-  return waitUntil(async () => expect(await readFeed(user)).toMatchObject(expectedItems));
+  return waitUntilPasses(async () => expect(await readFeed(user)).toMatchObject(expectedItems));
 }
 
 export async function createTestNotification(overrides: Parameters<typeof buildNotification>[0]) {
@@ -46,4 +56,13 @@ export async function createTestFeedItem(overrides: Parameters<typeof buildFeedI
   const item = buildFeedItem(overrides);
   await writeDocument(`feedItems/${item.id}`, item);
   return item;
+}
+
+export async function createTestFollowRequest(
+  follower: { uid: string },
+  followee: { uid: string },
+) {
+  const request = buildFollow(follower.uid, followee.uid);
+  await writeDocument(`followRequests/${request.id}`, request);
+  return request;
 }

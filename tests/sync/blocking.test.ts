@@ -5,14 +5,16 @@ import { readFields } from '../support/admin';
 import { openTestDevice, type TestDevice } from '../support/openTestDevice';
 import { createTestBlock } from '../support/social';
 import { createStoredUser } from '../support/users';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 function getBlockState(device: TestDevice) {
   return getBlockStore(device.session).getState();
 }
 
 function waitUntilBlockedIdsEqual(device: TestDevice, expectedIds: string[]) {
-  return waitUntil(() => expect([...getBlockState(device).blockedUserIds]).toEqual(expectedIds));
+  return waitUntilPasses(() =>
+    expect([...getBlockState(device).blockedUserIds]).toEqual(expectedIds),
+  );
 }
 
 test('an offline block applies at once, survives a restart and reaches the server', async () => {

@@ -36,10 +36,11 @@ test('books in common are found past the 30 values of one query', async () => {
   expect(entries.map(({ id }) => id)).toEqual([entry.id]);
 });
 
-test('a shared list omits an abandoned book', async () => {
+test('a shared list omits abandoned and private books', async () => {
   const owner = await createStoredUser({ isLinked: true, listVisibility: 'public' });
   const entry = await createTestListEntry(owner, { status: 'reading' });
   await createTestListEntry(owner, { status: 'reading', isAbandoned: true });
+  await createTestListEntry(owner, { status: 'reading', isPrivate: true });
   const { session } = await openTestDevice(await createStoredUser());
 
   const { items } = await fetchSharedEntries(session, owner.uid, 'reading', null);

@@ -3,6 +3,8 @@ export * from './containsContactDetails';
 export * from './contracts';
 export * from './moderationAction';
 export * from './moderationCase';
+export * from './moderationNotice';
 export * from './reportForm';
 export * from './reportTarget';
+export * from './sharedBook';
 export * from './slurs';

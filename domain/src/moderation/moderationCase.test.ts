@@ -1,5 +1,6 @@
 import {
   calculateCasePriority,
+  findMainViolation,
   isAutoHidden,
   mergeModerationCases,
   type ModerationCase,
@@ -15,8 +16,10 @@ const MESSAGE_CASE: ModerationCase = {
     title: 'Fantasy',
     text: 'Free e-books',
     sentAt: 500,
+    attachedMessage: null,
   },
   reasonCounts: { spam: 1 },
+  uncountedReportCount: 0,
   createdAt: 1000,
 };
 
@@ -58,4 +61,19 @@ test.each([
   [{ spam: 2, unsafe: 0 }, 0],
 ])('the priority of a message with %j is %i', (reasonCounts, expectedPriority) => {
   expect(calculateCasePriority({ ...MESSAGE_CASE, reasonCounts })).toBe(expectedPriority);
+});
+
+test('an uncounted report does not hide a message', () => {
+  const moderationCase = { ...MESSAGE_CASE, reasonCounts: { spam: 3 }, uncountedReportCount: 1 };
+
+  expect(isAutoHidden(moderationCase)).toBe(false);
+});
+
+test.each([
+  [{ spam: 2, abuse: 1 }, 'spam'],
+  [{ spam: 1, unsafe: 1 }, 'unsafe'],
+  [{ duplicate: 3, other: 1 }, 'other'],
+  [{ wrong_detail: 1, spam: 0 }, null],
+])('the main violation of %j is %s', (reasonCounts, expectedViolation) => {
+  expect(findMainViolation({ ...MESSAGE_CASE, reasonCounts })).toBe(expectedViolation);
 });

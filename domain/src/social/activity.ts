@@ -24,9 +24,14 @@ export function getActivityId(entryId: string, action: ActivityAction): string {
   return `${entryId}_${action}`;
 }
 
-/** Returns the local date of `action`, or null when the entry's state does not include it. */
+/** A removed or private entry has no activities. */
+function isShared(entry: ListEntry | null): entry is ListEntry {
+  return entry?.deletedAt === null && !entry.isPrivate;
+}
+
+/** Returns the local date of `action` in the current read, or null when that has none. */
 export function getActionDate(entry: ListEntry | null, action: ActivityAction): string | null {
-  if (entry?.deletedAt !== null || entry.status === 'want') {
+  if (!isShared(entry) || entry.status === 'want') {
     return null;
   }
   if (action === 'started') {
@@ -35,11 +40,25 @@ export function getActionDate(entry: ListEntry | null, action: ActivityAction): 
   return entry.status === 'read' ? entry.finishedAt : null;
 }
 
-/** False when the entry is removed, has lost the status, or is dated to another day. */
+/** Includes the finishes of earlier reads, so that a reread withdraws no feed item. */
+export function listActionDates(entry: ListEntry | null, action: ActivityAction): string[] {
+  const earlierReads = isShared(entry) && action === 'finished' ? entry.previousReads : [];
+  return [...earlierReads.map(({ finishedAt }) => finishedAt), getActionDate(entry, action)].filter(
+    (date) => date !== null,
+  );
+}
+
+function isOnDate({ createdAt }: Activity, date: string): boolean {
+  return Math.abs(createdAt - Date.parse(`${date}T12:00:00Z`)) <= MAX_OFFSET_FROM_UTC_NOON_MS;
+}
+
+/** True when the activity belongs to the entry's current read. */
 export function isActivityCurrent(activity: Activity, entry: ListEntry | null): boolean {
   const date = getActionDate(entry, activity.action);
-  return (
-    date !== null &&
-    Math.abs(activity.createdAt - Date.parse(`${date}T12:00:00Z`)) <= MAX_OFFSET_FROM_UTC_NOON_MS
-  );
+  return date !== null && isOnDate(activity, date);
+}
+
+/** False when the entry is removed or private, has lost the status, or is dated to another day. */
+export function isActivityShown(activity: Activity, entry: ListEntry | null): boolean {
+  return listActionDates(entry, activity.action).some((date) => isOnDate(activity, date));
 }

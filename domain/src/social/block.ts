@@ -17,3 +17,7 @@ export type Block = z.infer<typeof blockSchema>;
 export function getBlockId(blockerId: string, blockedId: string): string {
   return `${blockerId}_${blockedId}`;
 }
+
+/** Tells a blocked user's device which host's events to leave out. */
+export const hiddenHostSchema = z.object({ id: z.string(), hostId: z.string() });
+export type HiddenHost = z.infer<typeof hiddenHostSchema>;

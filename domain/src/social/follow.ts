@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { timestampSchema } from '../schemas';
 
+/** A `follows` document, or a `followRequests` document with the same id and fields. */
 export const followSchema = z.object({
   id: z.string(),
   followerId: z.string(),

@@ -1,5 +1,6 @@
 export * from './activity';
 export * from './block';
+export * from './contracts';
 export * from './feedItem';
 export * from './follow';
 export * from './listEntryWrite';

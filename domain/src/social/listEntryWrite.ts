@@ -18,7 +18,8 @@ export function isImportWrite({ before, after }: ListEntryWrite): boolean {
 /** Returns null unless the write starts or finishes the book on the day of the edit. */
 export function findNewActivity(write: ListEntryWrite): Activity | null {
   const { before, after } = write;
-  if (after === null || isImportWrite(write)) {
+  const isFinishedByImport = after?.isImportedAsRead === true && before?.isImportedAsRead === false;
+  if (after === null || isImportWrite(write) || isFinishedByImport) {
     return null;
   }
   const action = after.status === 'read' ? 'finished' : 'started';

@@ -11,3 +11,14 @@ export async function hasBlocked(
   const reference = getCollection('blocks').doc(getBlockId(blockerId, blockedId));
   return (await readDocument(reference, blockSchema, transaction)) !== null;
 }
+
+export async function hasBlockBetween(
+  firstId: string,
+  secondId: string,
+  transaction?: Transaction,
+): Promise<boolean> {
+  return (
+    (await hasBlocked(firstId, secondId, transaction)) ||
+    (await hasBlocked(secondId, firstId, transaction))
+  );
+}

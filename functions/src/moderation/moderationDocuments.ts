@@ -5,15 +5,18 @@ import {
   type ModerationCase,
   moderationCaseSchema,
   type ReportTarget,
+  type User,
 } from '@inkgrove/domain';
 import { type DocumentReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, getMessageCollection, readDocument } from '../lib/documents';
+import { findUser } from '../lib/users';
 
 const TARGET_COLLECTIONS = {
   user: 'users',
   event: 'events',
   book: 'books',
+  entry: 'listEntries',
   review: 'listEntries',
 } as const;
 
@@ -36,6 +39,14 @@ export function getCaseReference(caseId: string): DocumentReference {
 
 export function findCase(transaction: Transaction, caseId: string): Promise<ModerationCase | null> {
   return readDocument(getCaseReference(caseId), moderationCaseSchema, transaction);
+}
+
+/** Returns null when the content has no author, or their account is deleted. */
+export async function findAuthor(
+  transaction: Transaction,
+  { content: { authorId } }: ModerationCase,
+): Promise<User | null> {
+  return authorId === null ? null : await findUser(authorId, transaction);
 }
 
 export function writeCase(transaction: Transaction, moderationCase: ModerationCase): void {

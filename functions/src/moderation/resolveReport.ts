@@ -10,15 +10,20 @@ import {
 } from '@inkgrove/domain';
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
+import { syncEventRoom } from '../events/eventRoom';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { getCollection } from '../lib/documents';
-import { findUser } from '../lib/users';
-import { createNotification } from '../notifications/createNotification';
-import { calculateRecordExpiry, findCase, getCaseReference } from './moderationDocuments';
+import { writeNotification } from '../notifications/createNotification';
+import {
+  calculateRecordExpiry,
+  findAuthor,
+  findCase,
+  getCaseReference,
+} from './moderationDocuments';
 import { requireModerator, requireOtherAuthor } from './moderators';
-import { notifyEventAttendees } from './notifyEventAttendees';
+import { notifyAuthor, notifyEventAttendees } from './notifications';
 import { hideTarget, restoreTarget } from './targetVisibility';
 
 interface Decision {
@@ -28,16 +33,30 @@ interface Decision {
   resolution: Resolution;
 }
 
-async function requireAuthor(transaction: Transaction, authorId: string | null): Promise<User> {
-  const author = authorId === null ? null : await findUser(authorId, transaction);
-  if (author === null) {
-    throw createError(
-      'not-found',
-      'user_not_found',
-      'the author of the reported content is deleted',
-    );
+/** Hides or restores the target, and returns the notice that its author is due. */
+async function applyVisibility(
+  transaction: Transaction,
+  moderationCase: ModerationCase,
+  resolution: Resolution,
+): Promise<'content_hidden' | 'content_restored' | null> {
+  if (hidesTarget(resolution, moderationCase.target)) {
+    return (await hideTarget(transaction, moderationCase)) ? 'content_hidden' : null;
   }
-  return author;
+  const isRestored =
+    isAutoHidden(moderationCase) && (await restoreTarget(transaction, moderationCase));
+  return isRestored ? 'content_restored' : null;
+}
+
+function suspendUser(transaction: Transaction, userId: string, actionId: string): Timestamp {
+  const suspendedUntil = Timestamp.fromMillis(Date.now() + SUSPENSION_DAYS * DAY_MS);
+  transaction.update(getCollection('users').doc(userId), { suspendedUntil });
+  writeNotification(transaction, {
+    userId,
+    type: 'account_suspended',
+    subjectId: userId,
+    sourceId: actionId,
+  });
+  return suspendedUntil;
 }
 
 /** Returns the resolved case. */
@@ -50,24 +69,20 @@ async function applyDecision(
     throw createError('not-found', 'report_already_resolved', `case ${caseId} has no open report`);
   }
   requireOtherAuthor(moderator, moderationCase);
-  const suspendedUser =
-    resolution === 'suspend'
-      ? await requireAuthor(transaction, moderationCase.content.authorId)
-      : null;
+  const author = await findAuthor(transaction, moderationCase);
+  if (resolution === 'suspend' && author === null) {
+    throw createError('not-found', 'user_not_found', `case ${caseId} has no author to suspend`);
+  }
   const openReports = await transaction.get(
     getCollection('reports').where('caseId', '==', caseId).where('status', '==', 'open'),
   );
 
-  if (hidesTarget(resolution, moderationCase.target)) {
-    await hideTarget(transaction, moderationCase);
-  } else if (isAutoHidden(moderationCase)) {
-    await restoreTarget(transaction, moderationCase);
+  const noticeType = await applyVisibility(transaction, moderationCase, resolution);
+  if (noticeType !== null && author !== null) {
+    notifyAuthor(transaction, moderationCase, noticeType, actionId);
   }
-  const suspendedUntil =
-    suspendedUser && Timestamp.fromMillis(Date.now() + SUSPENSION_DAYS * DAY_MS);
-  if (suspendedUser !== null) {
-    transaction.update(getCollection('users').doc(suspendedUser.id), { suspendedUntil });
-  }
+  const suspendedUser = resolution === 'suspend' ? author : null;
+  const suspendedUntil = suspendedUser && suspendUser(transaction, suspendedUser.id, actionId);
 
   const status = resolution === 'dismiss' ? 'dismissed' : 'actioned';
   const expiresAt = calculateRecordExpiry();
@@ -93,20 +108,11 @@ export const resolveReport = createCallable(
   async ({ caseId, resolution }, uid) => {
     const moderator = await requireModerator(uid);
     const actionId = getCollection('moderationActions').doc().id;
-    const { target, content } = await firestore.runTransaction((transaction) =>
+    const { target } = await firestore.runTransaction((transaction) =>
       applyDecision(transaction, { actionId, moderator, caseId, resolution }),
     );
-
-    if (resolution === 'suspend' && content.authorId !== null) {
-      const userId = content.authorId;
-      await createNotification({
-        userId,
-        type: 'account_suspended',
-        subjectId: userId,
-        sourceId: actionId,
-      });
-    }
     if (target.type === 'event' && hidesTarget(resolution, target)) {
+      await syncEventRoom(target.id);
       await notifyEventAttendees(target.id, 'event_hidden', actionId);
     }
     return {};

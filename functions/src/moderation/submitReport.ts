@@ -1,21 +1,36 @@
+import { createHash } from 'node:crypto';
+
 import {
+  type CreateReportRequest,
   DAY_MS,
   getModerationCaseId,
   isAutoHidden,
+  isCorrectionReason,
+  isSuspended,
   MAX_REPORTS_PER_DAY,
   mergeModerationCases,
   type ModerationCase,
-  type ReportForm,
+  type ReportedContent,
+  reportSchema,
   type ReportTarget,
+  type User,
 } from '@inkgrove/domain';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../lib/admin';
 import { createError } from '../lib/createError';
-import { getCollection } from '../lib/documents';
+import { countDocuments, getCollection, readDocuments } from '../lib/documents';
+import { parseListEntry } from '../lib/parseListEntry';
 import { type RateLimit, requireWithinRateLimit } from '../lib/rateLimits';
 import { requireUser } from '../lib/users';
-import { calculateRecordExpiry, findCase, writeCase } from './moderationDocuments';
+import { isCopyOfRecord } from './entryBooks';
+import {
+  calculateRecordExpiry,
+  findCase,
+  getTargetReference,
+  writeCase,
+} from './moderationDocuments';
+import { notifyAuthor } from './notifications';
 import { readReportedContent } from './readReportedContent';
 import { hideTarget } from './targetVisibility';
 
@@ -26,58 +41,111 @@ const REPORT_RATE_LIMIT: RateLimit = {
   reason: 'report_limit',
 };
 
-export function submitReport(
-  { target, reason, note }: ReportForm & { target: ReportTarget },
+/** An entry that only repeats a published book's name is reported as that book, to its creator. */
+async function resolveTarget(target: ReportTarget): Promise<ReportTarget> {
+  const entry =
+    target.type === 'entry' ? parseListEntry(await getTargetReference(target).get()) : null;
+  return entry !== null && (await isCopyOfRecord(entry.book))
+    ? { type: 'book', id: entry.bookId }
+    : target;
+}
+
+/**
+ * Throws when the reporter has an open report in the case. Otherwise returns the hash to store on
+ * a report that counts toward hiding, or null. A user or an installation counts once for a target,
+ * so reports that a moderator dismissed cannot hide it again.
+ */
+async function requireNewReport(
+  transaction: Transaction,
+  caseId: string,
+  reporter: User,
+  installationId: string,
+): Promise<string | null> {
+  const caseReports = getCollection('reports').where('caseId', '==', caseId);
+  const ownQuery = caseReports.where('reporterId', '==', reporter.id);
+  const ownReports = await readDocuments(ownQuery, reportSchema, transaction);
+  if (ownReports.some(({ status }) => status === 'open')) {
+    const message = `user ${reporter.id} has an open report in case ${caseId}`;
+    throw createError('already-exists', 'report_duplicate', message);
+  }
+  if (ownReports.length > 0 || isSuspended(reporter, Date.now())) {
+    return null;
+  }
+  // With the case id in it, the hash cannot link one installation's reports about two targets.
+  const hash = createHash('sha256').update(`${caseId}/${installationId}`).digest('hex');
+  const installationQuery = caseReports.where('installationHash', '==', hash);
+  return (await countDocuments(installationQuery, transaction)) === 0 ? hash : null;
+}
+
+async function requireReportableContent(
+  transaction: Transaction,
+  request: CreateReportRequest,
+  reporterId: string,
+): Promise<ReportedContent> {
+  const { type, id } = request.target;
+  const content = await readReportedContent(transaction, request, reporterId);
+  if (content === null) {
+    throw createError('not-found', 'report_target_not_found', `${type} ${id} is not visible`);
+  }
+  if (content.authorId === reporterId && !isCorrectionReason(request.reason)) {
+    const message = `user ${reporterId} is the author of ${type} ${id}`;
+    throw createError('failed-precondition', 'report_own_content', message);
+  }
+  return content;
+}
+
+async function addReport(
+  transaction: Transaction,
+  request: CreateReportRequest,
   reporterId: string,
 ): Promise<void> {
+  const { target, reason, note, installationId } = request;
   const caseId = getModerationCaseId(target);
-  const reportReference = getCollection('reports').doc(`${caseId}_${reporterId}`);
+  const reporter = await requireUser(reporterId, transaction);
+  const installationHash = await requireNewReport(transaction, caseId, reporter, installationId);
+  const content = await requireReportableContent(transaction, request, reporterId);
+  const counter = await requireWithinRateLimit(transaction, REPORT_RATE_LIMIT, reporterId);
 
-  return firestore.runTransaction(async (transaction) => {
-    await requireUser(reporterId, transaction);
-    if ((await transaction.get(reportReference)).exists) {
-      throw createError('already-exists', 'report_duplicate', `${reportReference.path} exists`);
-    }
-    const content = await readReportedContent(transaction, target, reporterId);
-    if (content === null) {
-      throw createError('not-found', 'report_target_not_found', `${caseId} has no visible content`);
-    }
-    if (content.authorId === reporterId) {
-      throw createError(
-        'failed-precondition',
-        'report_own_content',
-        `user ${reporterId} is the author of ${caseId}`,
-      );
-    }
-    const counter = await requireWithinRateLimit(transaction, REPORT_RATE_LIMIT, reporterId);
+  const openCase = await findCase(transaction, caseId);
+  const newCase: ModerationCase = {
+    id: caseId,
+    target,
+    content,
+    reasonCounts: { [reason]: 1 },
+    uncountedReportCount: installationHash === null ? 1 : 0,
+    createdAt: Date.now(),
+  };
+  const mergedCase = openCase === null ? newCase : mergeModerationCases(openCase, newCase);
+  const reportReference = getCollection('reports').doc();
+  if (isAutoHidden(mergedCase)) {
+    await hideTarget(transaction, mergedCase);
+    notifyAuthor(transaction, mergedCase, 'content_under_review', reportReference.id);
+  }
 
-    const openCase = await findCase(transaction, caseId);
-    const newCase: ModerationCase = {
-      id: caseId,
-      target,
-      content,
-      reasonCounts: { [reason]: 1 },
-      createdAt: Date.now(),
-    };
-    const mergedCase = openCase === null ? newCase : mergeModerationCases(openCase, newCase);
-    if (isAutoHidden(mergedCase)) {
-      await hideTarget(transaction, mergedCase);
-    }
-
-    counter.increment();
-    writeCase(transaction, mergedCase);
-    transaction.create(reportReference, {
-      reporterId,
-      targetType: target.type,
-      targetId: target.id,
-      caseId,
-      reason,
-      note,
-      content,
-      status: 'open',
-      actionId: null,
-      createdAt: FieldValue.serverTimestamp(),
-      expiresAt: calculateRecordExpiry(),
-    });
+  counter.increment();
+  writeCase(transaction, mergedCase);
+  transaction.create(reportReference, {
+    reporterId,
+    installationHash,
+    targetType: target.type,
+    targetId: target.id,
+    caseId,
+    reason,
+    note,
+    content,
+    status: 'open',
+    actionId: null,
+    createdAt: FieldValue.serverTimestamp(),
+    expiresAt: calculateRecordExpiry(),
   });
+}
+
+export async function submitReport(
+  request: CreateReportRequest,
+  reporterId: string,
+): Promise<void> {
+  const target = await resolveTarget(request.target);
+  await firestore.runTransaction((transaction) =>
+    addReport(transaction, { ...request, target }, reporterId),
+  );
 }

@@ -1,4 +1,6 @@
 import {
+  type Book,
+  bookSchema,
   isGeneratedHandle,
   type ModerationCase,
   type ReportTarget,
@@ -12,51 +14,70 @@ import {
 } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { generateHandle, getHandleReference, replaceHandle } from '../accounts/handles';
+import { generateHandle, isHandleTaken, replaceHandle } from '../accounts/handles';
 import { getCollection, parseSnapshot, readDocument } from '../lib/documents';
+import { hideEntryBook, restoreEntryBook, updateEntry } from './entryBooks';
 import { calculateRecordExpiry, getTargetReference } from './moderationDocuments';
 
+/** What a hidden target lost. Readers fetch a document whole, so it cannot stay there. */
+const hiddenContentSchema = z.object({
+  text: z.string().nullable(),
+  book: bookSchema.nullable().default(null),
+});
+type HiddenContent = z.infer<typeof hiddenContentSchema>;
+
 interface VisibilityHandler {
-  /** The field whose value moves to `hiddenContent`, since readers can fetch the document whole. */
-  textField?: string;
-  hide: (transaction: Transaction, snapshot: DocumentSnapshot) => unknown;
-  restore: (transaction: Transaction, snapshot: DocumentSnapshot, text: string | null) => unknown;
+  /** Returns what `restore` needs. */
+  hide: (
+    transaction: Transaction,
+    snapshot: DocumentSnapshot,
+  ) => Promise<Partial<HiddenContent>> | Partial<HiddenContent>;
+  restore: (
+    transaction: Transaction,
+    snapshot: DocumentSnapshot,
+    content: HiddenContent,
+  ) => unknown;
 }
 
-const hiddenContentSchema = z.object({ text: z.string().nullable() });
+function readText(snapshot: DocumentSnapshot, field: string): string | null {
+  return hiddenContentSchema.shape.text.parse(snapshot.get(field));
+}
 
 /** The rules deny reading a document that has `hidden: true`. */
 const HIDDEN_FLAG_HANDLER: VisibilityHandler = {
-  hide: (transaction, { ref }) => transaction.update(ref, { hidden: true }),
+  hide: (transaction, { ref }) => {
+    transaction.update(ref, { hidden: true });
+    return {};
+  },
   restore: (transaction, { ref }) => transaction.update(ref, { hidden: false }),
 };
 
-/** `syncedAt` makes the owner's devices fetch the change. */
-function writeReview(transaction: Transaction, { ref }: DocumentSnapshot, review: unknown): void {
-  transaction.update(ref, { review, syncedAt: FieldValue.serverTimestamp() });
+function readEntryBook(snapshot: DocumentSnapshot): Book {
+  return bookSchema.parse(snapshot.get('book'));
 }
 
 /** `handleChangedAt` keeps the user from taking the handle back at once. */
-async function resetHandle(transaction: Transaction, snapshot: DocumentSnapshot): Promise<void> {
-  replaceHandle(
-    transaction,
-    parseSnapshot(snapshot, userSchema),
-    await generateHandle(transaction),
-  );
+async function resetHandle(
+  transaction: Transaction,
+  snapshot: DocumentSnapshot,
+): Promise<Partial<HiddenContent>> {
+  const user = parseSnapshot(snapshot, userSchema);
+  replaceHandle(transaction, user, await generateHandle(transaction));
   transaction.update(snapshot.ref, { handleChangedAt: FieldValue.serverTimestamp() });
+  return { text: user.handle };
 }
 
 /** Does nothing when the user has chosen another handle since, or when `handle` is taken. */
 async function restoreHandle(
   transaction: Transaction,
   snapshot: DocumentSnapshot,
-  handle: string | null,
+  { text: handle }: HiddenContent,
 ): Promise<void> {
   const user = parseSnapshot(snapshot, userSchema);
   if (handle === null || !isGeneratedHandle(user.handle)) {
     return;
   }
-  if (!(await transaction.get(getHandleReference(handle))).exists) {
+  if (!(await isHandleTaken(transaction, handle, user.id))) {
     replaceHandle(transaction, user, handle);
     transaction.update(snapshot.ref, { handleChangedAt: null });
   }
@@ -65,23 +86,34 @@ async function restoreHandle(
 const HANDLERS: Record<ReportTarget['type'], VisibilityHandler> = {
   event: HIDDEN_FLAG_HANDLER,
   book: HIDDEN_FLAG_HANDLER,
+  entry: {
+    hide: async (transaction, snapshot) => ({
+      book: await hideEntryBook(transaction, snapshot.ref, readEntryBook(snapshot)),
+    }),
+    restore: (transaction, snapshot, { book }) =>
+      restoreEntryBook(transaction, snapshot.ref, readEntryBook(snapshot), book),
+  },
   message: {
-    textField: 'body',
-    hide: (transaction, { ref }) => transaction.update(ref, { hidden: true, body: '' }),
-    restore: (transaction, snapshot, text) =>
+    hide: (transaction, snapshot) => {
+      transaction.update(snapshot.ref, { hidden: true, body: '' });
+      return { text: readText(snapshot, 'body') };
+    },
+    restore: (transaction, snapshot, { text }) =>
       transaction.update(snapshot.ref, {
         hidden: false,
         body: snapshot.get('isDeleted') === true ? '' : text,
       }),
   },
   review: {
-    textField: 'review',
-    hide: (transaction, snapshot) => writeReview(transaction, snapshot, null),
+    hide: (transaction, snapshot) => {
+      updateEntry(transaction, snapshot.ref, { review: null });
+      return { text: readText(snapshot, 'review') };
+    },
     // A review that the owner has written since is kept.
-    restore: (transaction, snapshot, text) =>
-      writeReview(transaction, snapshot, snapshot.get('review') ?? text),
+    restore: (transaction, snapshot, { text }) =>
+      updateEntry(transaction, snapshot.ref, { review: readText(snapshot, 'review') ?? text }),
   },
-  user: { textField: 'handle', hide: resetHandle, restore: restoreHandle },
+  user: { hide: resetHandle, restore: restoreHandle },
 };
 
 /** A handle or review can be rewritten and hidden again, so each of its cases has its own copy. */
@@ -89,36 +121,43 @@ function getHiddenContentReference({ id, target, createdAt }: ModerationCase): D
   return getCollection('hiddenContent').doc(target.type === 'message' ? id : `${id}_${createdAt}`);
 }
 
-/** Reads and then writes, so call it after the transaction's other reads. */
+/**
+ * Returns false when the target does not exist. Reads and then writes, so call it after the
+ * transaction's other reads.
+ */
 export async function hideTarget(
   transaction: Transaction,
   moderationCase: ModerationCase,
-): Promise<void> {
+): Promise<boolean> {
   const { target } = moderationCase;
   const snapshot = await transaction.get(getTargetReference(target));
-  if (!snapshot.exists || snapshot.get('hidden') === true) {
-    return;
+  if (snapshot.exists && snapshot.get('hidden') !== true) {
+    const content = await HANDLERS[target.type].hide(transaction, snapshot);
+    transaction.set(getHiddenContentReference(moderationCase), {
+      text: null,
+      ...content,
+      expiresAt: calculateRecordExpiry(),
+    });
   }
-  const { textField, hide } = HANDLERS[target.type];
-  const text: unknown = textField === undefined ? null : snapshot.get(textField);
-  await hide(transaction, snapshot);
-  transaction.set(getHiddenContentReference(moderationCase), {
-    text,
-    expiresAt: calculateRecordExpiry(),
-  });
+  return snapshot.exists;
 }
 
-/** Reads and then writes, so call it after the transaction's other reads. */
+/**
+ * Returns false when there is nothing to restore. Reads and then writes, so call it after the
+ * transaction's other reads.
+ */
 export async function restoreTarget(
   transaction: Transaction,
   moderationCase: ModerationCase,
-): Promise<void> {
+): Promise<boolean> {
   const { target } = moderationCase;
   const reference = getHiddenContentReference(moderationCase);
   const hiddenContent = await readDocument(reference, hiddenContentSchema, transaction);
   const snapshot = await transaction.get(getTargetReference(target));
-  if (hiddenContent !== null && snapshot.exists) {
-    await HANDLERS[target.type].restore(transaction, snapshot, hiddenContent.text);
-    transaction.delete(reference);
+  if (hiddenContent === null || !snapshot.exists) {
+    return false;
   }
+  await HANDLERS[target.type].restore(transaction, snapshot, hiddenContent);
+  transaction.delete(reference);
+  return true;
 }

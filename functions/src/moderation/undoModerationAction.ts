@@ -5,44 +5,70 @@ import {
   mergeModerationCases,
   type ModerationAction,
   moderationActionSchema,
+  type ModerationCase,
   undoModerationActionContract,
   type User,
 } from '@inkgrove/domain';
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
+import { syncEventRoom } from '../events/eventRoom';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { getCollection, readDocument, readDocuments } from '../lib/documents';
-import { findUser } from '../lib/users';
-import { createNotification } from '../notifications/createNotification';
-import { calculateRecordExpiry, findCase, writeCase } from './moderationDocuments';
+import { writeNotification } from '../notifications/createNotification';
+import { calculateRecordExpiry, findAuthor, findCase, writeCase } from './moderationDocuments';
 import { requireModerator, requireOtherAuthor } from './moderators';
-import { notifyEventAttendees } from './notifyEventAttendees';
+import { notifyAuthor, notifyEventAttendees } from './notifications';
 import { hideTarget, restoreTarget } from './targetVisibility';
 
-interface Suspension {
-  userId: string;
-  suspendedUntil: Timestamp | null;
-}
-
-/** Returns the suspension that the user's other actions leave, or null when `action` suspended nobody. */
+/** Returns the end of the suspension that the author's other actions leave, or null for none. */
 async function readRemainingSuspension(
   transaction: Transaction,
   action: ModerationAction,
-): Promise<Suspension | null> {
-  const userId = action.resolution === 'suspend' ? action.moderationCase.content.authorId : null;
-  if (userId === null || (await findUser(userId, transaction)) === null) {
-    return null;
-  }
-  const query = getCollection('moderationActions').where('suspendedUserId', '==', userId);
+  author: User,
+): Promise<number | null> {
+  const query = getCollection('moderationActions').where('suspendedUserId', '==', author.id);
   const endTimes = (await readDocuments(query, moderationActionSchema, transaction))
     .filter(({ id, undoneAt }) => id !== action.id && undoneAt === null)
     .flatMap(({ suspendedUntil }) => suspendedUntil ?? []);
-  return {
-    userId,
-    suspendedUntil: endTimes.length === 0 ? null : Timestamp.fromMillis(Math.max(...endTimes)),
-  };
+  return endTimes.length === 0 ? null : Math.max(...endTimes);
+}
+
+/** Notifies the user only when this ends a suspension that was in force. */
+function shortenSuspension(
+  transaction: Transaction,
+  user: User,
+  suspendedUntil: number | null,
+  actionId: string,
+): void {
+  transaction.update(getCollection('users').doc(user.id), {
+    suspendedUntil: suspendedUntil === null ? null : Timestamp.fromMillis(suspendedUntil),
+  });
+  const now = Date.now();
+  if (isSuspended(user, now) && !isSuspended({ suspendedUntil }, now)) {
+    writeNotification(transaction, {
+      userId: user.id,
+      type: 'account_restored',
+      subjectId: user.id,
+      sourceId: actionId,
+    });
+  }
+}
+
+/** Gives the target the visibility of `reopenedCase`, and returns the notice that its author is due. */
+async function revertVisibility(
+  transaction: Transaction,
+  { resolution, moderationCase }: ModerationAction,
+  reopenedCase: ModerationCase,
+): Promise<'content_under_review' | 'content_restored' | null> {
+  if (isAutoHidden(reopenedCase)) {
+    return (await hideTarget(transaction, reopenedCase)) ? 'content_under_review' : null;
+  }
+  const isRestored =
+    hidesTarget(resolution, moderationCase.target) &&
+    (await restoreTarget(transaction, moderationCase));
+  return isRestored ? 'content_restored' : null;
 }
 
 async function revertAction(
@@ -61,21 +87,21 @@ async function revertAction(
   }
   const { moderationCase, resolution } = action;
   requireOtherAuthor(moderator, moderationCase);
-  const suspension = await readRemainingSuspension(transaction, action);
+  const author = await findAuthor(transaction, moderationCase);
+  const suspendedUser = resolution === 'suspend' ? author : null;
+  const remainingEnd =
+    suspendedUser && (await readRemainingSuspension(transaction, action, suspendedUser));
   const reports = await transaction.get(getCollection('reports').where('actionId', '==', actionId));
   const laterCase = await findCase(transaction, moderationCase.id);
   const reopenedCase =
     laterCase === null ? moderationCase : mergeModerationCases(moderationCase, laterCase);
 
-  if (isAutoHidden(reopenedCase)) {
-    await hideTarget(transaction, reopenedCase);
-  } else if (hidesTarget(resolution, moderationCase.target)) {
-    await restoreTarget(transaction, moderationCase);
+  const noticeType = await revertVisibility(transaction, action, reopenedCase);
+  if (noticeType !== null && author !== null) {
+    notifyAuthor(transaction, moderationCase, noticeType, actionId);
   }
-  if (suspension !== null) {
-    transaction.update(getCollection('users').doc(suspension.userId), {
-      suspendedUntil: suspension.suspendedUntil,
-    });
+  if (suspendedUser !== null) {
+    shortenSuspension(transaction, suspendedUser, remainingEnd, actionId);
   }
 
   const expiresAt = calculateRecordExpiry();
@@ -91,28 +117,6 @@ async function revertAction(
   return action;
 }
 
-/** Sends nothing for a suspension that had already ended, or while another one is in force. */
-async function notifyRestoredUser({
-  id,
-  moderationCase,
-  suspendedUntil,
-}: ModerationAction): Promise<void> {
-  const { authorId } = moderationCase.content;
-  const now = Date.now();
-  if (authorId === null || !isSuspended({ suspendedUntil }, now)) {
-    return;
-  }
-  const user = await findUser(authorId);
-  if (user !== null && !isSuspended(user, now)) {
-    await createNotification({
-      userId: authorId,
-      type: 'account_restored',
-      subjectId: authorId,
-      sourceId: id,
-    });
-  }
-}
-
 /** Reverts the action's effects and returns its reports to the queue. */
 export const undoModerationAction = createCallable(
   undoModerationActionContract,
@@ -121,9 +125,9 @@ export const undoModerationAction = createCallable(
     const action = await firestore.runTransaction((transaction) =>
       revertAction(transaction, actionId, moderator),
     );
-    await notifyRestoredUser(action);
     const { target } = action.moderationCase;
     if (target.type === 'event' && hidesTarget(action.resolution, target)) {
+      await syncEventRoom(target.id);
       await notifyEventAttendees(target.id, 'event_restored', actionId);
     }
     return {};

@@ -1,15 +1,20 @@
 import { type Block, blockSchema, followSchema, getFollowId } from '@inkgrove/domain';
-import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentDeleted } from 'firebase-functions/firestore';
 
 import { releaseSeatsWithHost } from '../events/releaseUserSeats';
 import { firestore } from '../lib/admin';
 import { deleteDocuments } from '../lib/batches';
 import { hasBlocked } from '../lib/blocks';
 import { getCollection, parseSnapshot, readDocument } from '../lib/documents';
+import { syncHiddenHost } from './hiddenHosts';
 
-/** A follow newer than `blockedAt` was made after an unblock, so a late event leaves it alone. */
-function deleteFollow(followerId: string, followeeId: string, blockedAt: number): Promise<void> {
-  const reference = getCollection('follows').doc(getFollowId(followerId, followeeId));
+/** A document newer than `blockedAt` was made after an unblock, so a late event leaves it alone. */
+function deleteFollow(
+  collectionId: 'follows' | 'followRequests',
+  followId: string,
+  blockedAt: number,
+): Promise<void> {
+  const reference = getCollection(collectionId).doc(followId);
   return firestore.runTransaction(async (transaction) => {
     const follow = await readDocument(reference, followSchema, transaction);
     if (follow !== null && follow.createdAt <= blockedAt) {
@@ -19,16 +24,19 @@ function deleteFollow(followerId: string, followeeId: string, blockedAt: number)
 }
 
 /**
- * Ends the follows and seats between two users, and deletes the blocker's notifications from the
- * blocked user. Safe to repeat.
+ * Ends the follows, follow requests and seats between two users, hides the blocker's events, and
+ * deletes the blocker's notifications from the blocked user. Safe to repeat.
  */
 export async function applyBlock({
   blockerId,
   blockedId,
   createdAt,
 }: Pick<Block, 'blockerId' | 'blockedId' | 'createdAt'>): Promise<void> {
-  await deleteFollow(blockedId, blockerId, createdAt);
-  await deleteFollow(blockerId, blockedId, createdAt);
+  await syncHiddenHost({ blockerId, blockedId });
+  for (const followId of [getFollowId(blockedId, blockerId), getFollowId(blockerId, blockedId)]) {
+    await deleteFollow('follows', followId, createdAt);
+    await deleteFollow('followRequests', followId, createdAt);
+  }
   if (!(await hasBlocked(blockerId, blockedId))) {
     return;
   }
@@ -49,6 +57,15 @@ export const onBlockCreated = onDocumentCreated(
       // A block copied by an account merge keeps a `createdAt` from before it took effect here.
       const createdAt = data.createTime.toMillis();
       await applyBlock({ ...parseSnapshot(data, blockSchema), createdAt });
+    }
+  },
+);
+
+export const onBlockDeleted = onDocumentDeleted(
+  { document: 'blocks/{blockId}', retry: true },
+  async ({ data }) => {
+    if (data !== undefined) {
+      await syncHiddenHost(parseSnapshot(data, blockSchema));
     }
   },
 );

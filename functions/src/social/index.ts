@@ -1,3 +1,5 @@
-export { onBlockCreated } from './applyBlock';
-export { publishOnListEntryWritten } from './publishListEntry';
+export { onBlockCreated, onBlockDeleted } from './applyBlock';
+export { onFeedJobWritten } from './fanOutActivity';
+export { acceptFollowRequest, onFollowRequestCreated, removeFollower } from './followers';
+export { hideHostOnEventCreated } from './hiddenHosts';
 export { onFollowWritten } from './syncFollow';

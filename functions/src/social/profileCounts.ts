@@ -10,9 +10,11 @@ function updateCount(userId: string, field: keyof PublicProfile, query: Query): 
   return reconcileField(reference, field, () => countDocuments(query));
 }
 
-/** Like the shared list, the counts leave out abandoned books. */
+/** Like the shared list, the counts leave out abandoned and private books. */
 export async function updateListCounts(userId: string): Promise<void> {
-  const entries = queryListEntries(userId).where('isAbandoned', '==', false);
+  const entries = queryListEntries(userId)
+    .where('isAbandoned', '==', false)
+    .where('isPrivate', '==', false);
   await Promise.all(
     LIST_STATUSES.map((status) =>
       updateCount(userId, `${status}Count`, entries.where('status', '==', status)),

@@ -1,35 +1,52 @@
 import {
   ACTIVITY_ACTIONS,
+  type ActivityAction,
   calculateFeedPercent,
   findNewActivity,
-  getActionDate,
   isImportWrite,
+  listActionDates,
   type ListEntry,
   type ListEntryWrite,
   type ListStatus,
 } from '@inkgrove/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import { onDocumentWritten } from 'firebase-functions/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
 import { getCollection } from '../lib/documents';
-import { parseListEntry } from '../lib/parseListEntry';
-import { fanOutEntry } from './feeds';
+import { fanOutActivity } from './fanOutActivity';
 import { updateListCounts } from './profileCounts';
 import { recordActivity } from './recordActivity';
 
 function getCountedStatus(entry: ListEntry | null): ListStatus | null {
-  return entry?.deletedAt === null && !entry.isAbandoned ? entry.status : null;
+  return entry?.deletedAt === null && !entry.isAbandoned && !entry.isPrivate ? entry.status : null;
 }
 
-/** Returns the values that the entry's feed items depend on, or null when it can have none. */
-function selectFeedFields(entry: ListEntry | null): object | null {
-  const dates = ACTIVITY_ACTIONS.map((action) => getActionDate(entry, action));
-  if (entry === null || dates.every((date) => date === null)) {
+/** Returns the values that the item of `action` shows, or null when the entry has no such item. */
+function selectFeedFields(entry: ListEntry | null, action: ActivityAction): object | null {
+  const dates = listActionDates(entry, action);
+  if (entry === null || dates.length === 0) {
     return null;
   }
   const { book, rating, review, hasSpoilers } = entry;
-  return { dates, percent: calculateFeedPercent(entry), book, rating, review, hasSpoilers };
+  return action === 'started' ? { dates, book } : { dates, book, rating, review, hasSpoilers };
+}
+
+/** 100% is no step, so that finishing a book costs each follower one write: the finished item. */
+function reachesProgressStep({ before, after }: ListEntryWrite): boolean {
+  return (
+    before !== null &&
+    after !== null &&
+    after.percent < 100 &&
+    calculateFeedPercent(before) !== calculateFeedPercent(after)
+  );
+}
+
+function changesFeedItem(write: ListEntryWrite, action: ActivityAction): boolean {
+  const fields = selectFeedFields(write.after, action);
+  return (
+    !isDeepStrictEqual(selectFeedFields(write.before, action), fields) ||
+    (action === 'started' && fields !== null && reachesProgressStep(write))
+  );
 }
 
 /** The entries of one batch share `syncedAt`. The lowest id passes, whatever was edited since. */
@@ -54,16 +71,18 @@ async function updateCounts(write: ListEntryWrite, entry: ListEntry): Promise<vo
 }
 
 async function updateFeeds(write: ListEntryWrite, entry: ListEntry): Promise<void> {
-  const { before, after } = write;
-  const isNewImport = before === null && entry.isImported;
-  if (isNewImport || isDeepStrictEqual(selectFeedFields(before), selectFeedFields(after))) {
+  if (write.before === null && entry.isImported) {
     return;
   }
   const activity = findNewActivity(write);
   if (activity !== null) {
     await recordActivity(activity);
   }
-  await fanOutEntry(entry);
+  for (const action of ACTIVITY_ACTIONS) {
+    if (changesFeedItem(write, action)) {
+      await fanOutActivity({ actorId: entry.userId, bookId: entry.bookId, action });
+    }
+  }
 }
 
 /**
@@ -76,9 +95,3 @@ export async function publishListEntry(write: ListEntryWrite): Promise<void> {
     await Promise.all([updateCounts(write, entry), updateFeeds(write, entry)]);
   }
 }
-
-export const publishOnListEntryWritten = onDocumentWritten(
-  { document: 'listEntries/{entryId}', retry: true, timeoutSeconds: 540 },
-  ({ data }) =>
-    publishListEntry({ before: parseListEntry(data?.before), after: parseListEntry(data?.after) }),
-);

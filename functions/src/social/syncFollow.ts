@@ -2,14 +2,18 @@ import { type Follow, followSchema, getFollowId } from '@inkgrove/domain';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
 import { getCollection, parseSnapshot } from '../lib/documents';
+import { findUser } from '../lib/users';
 import { createNotification } from '../notifications/createNotification';
 import { syncFollowerFeed } from './feeds';
 import { updateFollowCounts } from './profileCounts';
 
-/** The notification's id derives from the follower, so following again sends no second one. */
+/**
+ * The notification's id derives from the follower, so following again sends no second one. A user
+ * who approves followers was told of the request instead.
+ */
 async function notifyFollowee(followerId: string, followeeId: string): Promise<void> {
   const follow = await getCollection('follows').doc(getFollowId(followerId, followeeId)).get();
-  if (follow.exists) {
+  if (follow.exists && (await findUser(followeeId))?.requiresFollowApproval === false) {
     await createNotification({
       userId: followeeId,
       type: 'new_follower',

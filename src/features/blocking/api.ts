@@ -1,4 +1,11 @@
-import { type Block, blockSchema, getBlockId, MAX_BLOCKED_USERS } from '@inkgrove/domain';
+import {
+  type Block,
+  blockSchema,
+  getBlockId,
+  type HiddenHost,
+  hiddenHostSchema,
+  MAX_BLOCKED_USERS,
+} from '@inkgrove/domain';
 import {
   deleteDoc,
   type DocumentReference,
@@ -21,6 +28,15 @@ export function subscribeToBlocks(session: Session, observer: Observer<Block[]>)
   const blocks = getCollection(session.firebase, 'blocks');
   const ownQuery = query(blocks, where('blockerId', '==', session.uid), limit(MAX_BLOCKED_USERS));
   return subscribeToQuery(ownQuery, blockSchema, observer);
+}
+
+export function subscribeToHiddenHosts(
+  { firebase, uid }: Session,
+  observer: Observer<HiddenHost[]>,
+): Unsubscribe {
+  const hiddenHosts = getCollection(firebase, 'hiddenHosts');
+  const ownQuery = query(hiddenHosts, where('userId', '==', uid), limit(MAX_BLOCKED_USERS));
+  return subscribeToQuery(ownQuery, hiddenHostSchema, observer);
 }
 
 export function writeBlock(

@@ -4,11 +4,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { showRollbackToast } from '@/components/showRollbackToast';
 import type { Unsubscribe } from '@/lib/firebase/subscriptions';
+import { reportError } from '@/lib/reportError';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
 import { createPersistedStore } from '@/lib/storage/createPersistedStore';
 
-import { deleteBlock, subscribeToBlocks, writeBlock } from './api';
+import { deleteBlock, subscribeToBlocks, subscribeToHiddenHosts, writeBlock } from './api';
 
 const blockedUserSchema = z.object({ userId: z.string(), handle: z.string() });
 export type BlockedUser = z.infer<typeof blockedUserSchema>;
@@ -21,6 +22,8 @@ export interface BlockState {
   blockedUsers: BlockedUser[] | null;
   /** Keeps its identity until its members change. */
   blockedUserIds: ReadonlySet<string>;
+  /** The hosts who have blocked the user. Only their events are left out. */
+  blockingHostIds: string[];
   error: unknown;
   blockUser: (user: BlockedUser) => Promise<void>;
   unblockUser: (user: BlockedUser) => Promise<void>;
@@ -35,10 +38,27 @@ function applyChange(
   return isBlocked ? [...otherUsers, user] : otherUsers;
 }
 
+function syncBlockingHosts(session: Session, store: StoreApi<BlockState>): void {
+  const cache = createPersistedStore(
+    session.storage.cache,
+    'blocking/blockingHostIds',
+    z.array(z.string()),
+    [],
+  );
+  cache.subscribe(({ value }) => store.setState({ blockingHostIds: value }));
+  session.onDispose(
+    subscribeToHiddenHosts(session, {
+      onData: (hosts) => cache.getState().updateValue(() => hosts.map(({ hostId }) => hostId)),
+      onError: (error) => reportError('subscribeToHiddenHosts', error),
+    }),
+  );
+}
+
 function createBlockStore(session: Session): StoreApi<BlockState> {
   const store: StoreApi<BlockState> = createStore<BlockState>(() => ({
     blockedUsers: null,
     blockedUserIds: new Set(),
+    blockingHostIds: [],
     error: null,
     blockUser: (user) => enqueueChange(user, true),
     unblockUser: (user) => enqueueChange(user, false),
@@ -104,6 +124,7 @@ function createBlockStore(session: Session): StoreApi<BlockState> {
   queue.store.subscribe(publishBlockedUsers);
   let stopListener = startListener();
   session.onDispose(() => stopListener());
+  syncBlockingHosts(session, store);
   return store;
 }
 

@@ -1,30 +1,20 @@
 import {
   bookCoverSchema,
+  type CaseContext,
   createReportContract,
-  type Message,
-  messageSchema,
+  type CreateReportRequest,
+  getCaseContextContract,
   type ModerationAction,
   moderationActionSchema,
   type ModerationCase,
   moderationCaseSchema,
   type Report,
-  type ReportForm,
   reportSchema,
-  type ReportTarget,
   type Resolution,
   resolveReportContract,
   undoModerationActionContract,
 } from '@inkgrove/domain';
-import {
-  collection,
-  getCountFromServer,
-  limit,
-  orderBy,
-  query,
-  startAt,
-  Timestamp,
-  where,
-} from 'firebase/firestore';
+import { getCountFromServer, limit, orderBy, query, where } from 'firebase/firestore';
 
 import { callFunction } from '@/lib/firebase/callFunction';
 import {
@@ -39,21 +29,17 @@ import type { Session } from '@/lib/session/Session';
 
 const PAGE_SIZE = 10;
 const MAX_REPORTS_PER_CASE = 10;
-const NEIGHBOR_COUNT = 2;
 
-interface CaseDetails {
+export interface CaseDetails extends CaseContext {
   reports: Report[];
-  earlierMessages: Message[];
-  laterMessages: Message[];
   coverJpegBase64: string | null;
 }
 
 export async function createReport(
   { firebase }: Session,
-  target: ReportTarget,
-  form: ReportForm,
+  request: CreateReportRequest,
 ): Promise<void> {
-  await callFunction(firebase, createReportContract, { target, ...form });
+  await callFunction(firebase, createReportContract, request);
 }
 
 export async function resolveReport(
@@ -104,27 +90,6 @@ export function fetchActionPage(
   return fetchPage(actions, moderationActionSchema, PAGE_SIZE, cursor);
 }
 
-/** Returns the messages next to a reported one, nearest first. */
-async function fetchNeighborMessages(
-  { firebase }: Session,
-  { target, content }: ModerationCase,
-  direction: 'asc' | 'desc',
-): Promise<Message[]> {
-  if (target.type !== 'message' || content.sentAt === null) {
-    return [];
-  }
-  const messagesQuery = query(
-    collection(getDocumentReference(firebase, 'rooms', target.roomId), 'messages'),
-    orderBy('sentAt', direction),
-    startAt(Timestamp.fromMillis(content.sentAt)),
-    limit(NEIGHBOR_COUNT + 1),
-  );
-  const messages = await fetchDocuments(messagesQuery, messageSchema);
-  return messages
-    .filter(({ id, body }) => id !== target.id && body !== '')
-    .slice(0, NEIGHBOR_COUNT);
-}
-
 async function fetchOpenReports(
   { firebase, uid }: Session,
   { id, content }: ModerationCase,
@@ -147,18 +112,12 @@ export async function fetchCaseDetails(
   moderationCase: ModerationCase,
 ): Promise<CaseDetails> {
   const { type, id } = moderationCase.target;
-  const [reports, earlierMessages, laterMessages, cover] = await Promise.all([
+  const [context, reports, cover] = await Promise.all([
+    callFunction(session.firebase, getCaseContextContract, { caseId: moderationCase.id }),
     fetchOpenReports(session, moderationCase),
-    fetchNeighborMessages(session, moderationCase, 'desc'),
-    fetchNeighborMessages(session, moderationCase, 'asc'),
     type === 'book'
       ? fetchDocument(getDocumentReference(session.firebase, 'bookCovers', id), bookCoverSchema)
       : null,
   ]);
-  return {
-    reports,
-    earlierMessages: earlierMessages.reverse(),
-    laterMessages,
-    coverJpegBase64: cover?.jpegBase64 ?? null,
-  };
+  return { ...context, reports, coverJpegBase64: cover?.jpegBase64 ?? null };
 }

@@ -1,6 +1,8 @@
 import type { ReportReason, ReportTarget } from '@inkgrove/domain';
 
 export const REPORT_REASON_LABELS: Record<ReportReason, { title: string; subtitle: string }> = {
+  wrong_detail: { title: 'Wrong detail', subtitle: 'The title, author, year, series or cover' },
+  duplicate: { title: 'Duplicate', subtitle: 'The same book is listed twice' },
   spam: { title: 'Spam', subtitle: 'Ads, scams or repeated posts' },
   abuse: { title: 'Abuse', subtitle: 'Bullying, hate or harassment' },
   unsafe: { title: 'Unsafe', subtitle: 'Sexual content, threats or someone at risk' },
@@ -12,5 +14,6 @@ export const REPORT_TARGET_LABELS: Record<ReportTarget['type'], string> = {
   user: 'reader',
   event: 'meetup',
   book: 'book',
+  entry: 'book',
   review: 'review',
 };

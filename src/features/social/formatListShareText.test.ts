@@ -4,6 +4,7 @@ import { buildBook, buildListEntry } from '../../../tests/support/factories';
 import { formatListShareText } from './formatListShareText';
 
 const USER = { id: 'ana1', handle: 'ana_reads', isAnonymous: false };
+const WEB_URL = 'https://inkgrove.example';
 
 function buildEntry(title: string, overrides: Partial<ListEntry> = {}) {
   return buildListEntry({
@@ -13,18 +14,18 @@ function buildEntry(title: string, overrides: Partial<ListEntry> = {}) {
   });
 }
 
-test('lists the books by status, without abandoned ones, and ends with the deep link', () => {
+test('lists the books by status, without abandoned ones, and ends with the link', () => {
   const entries = [
     buildEntry('Persuasion'),
     buildEntry('Emma', { status: 'reading' }),
     buildEntry('Sanditon', { status: 'reading', isAbandoned: true }),
   ];
 
-  expect(formatListShareText(USER, entries).split('\n\n')).toEqual([
+  expect(formatListShareText(USER, entries, WEB_URL).split('\n\n')).toEqual([
     'ana_reads’s reading list on Inkgrove',
     'Reading\n• Emma by Jane Austen',
     'Want to read\n• Persuasion by Jane Austen',
-    'inkgrove://reader/ana1',
+    'https://inkgrove.example/reader/ana1',
   ]);
 });
 
@@ -33,11 +34,13 @@ test('names the latest five books of a status and counts the rest', () => {
     buildEntry(`Book ${index}`, { addedAt: index }),
   );
 
-  expect(formatListShareText(USER, entries)).toContain('• Book 3 by Jane Austen\nand 3 more');
+  expect(formatListShareText(USER, entries, WEB_URL)).toContain(
+    '• Book 3 by Jane Austen\nand 3 more',
+  );
 });
 
-test('omits the deep link for an anonymous user', () => {
-  expect(formatListShareText({ ...USER, isAnonymous: true }, [buildEntry('Emma')])).not.toContain(
-    'inkgrove://',
-  );
+test('omits the link for an anonymous user', () => {
+  expect(
+    formatListShareText({ ...USER, isAnonymous: true }, [buildEntry('Emma')], WEB_URL),
+  ).not.toContain(WEB_URL);
 });

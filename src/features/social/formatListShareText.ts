@@ -1,4 +1,5 @@
 import {
+  createWebLink,
   groupListEntries,
   LIST_STATUS_LABELS,
   type ListEntry,
@@ -7,7 +8,6 @@ import {
   type User,
 } from '@inkgrove/domain';
 
-import { createDeepLink } from '@/lib/detailPaths';
 import { formatNumber } from '@/lib/formatNumbers';
 
 import { STATUS_PRIORITY } from './statusPriority';
@@ -23,15 +23,16 @@ function formatSection(status: ListStatus, entries: readonly ListEntry[]): strin
   return [LIST_STATUS_LABELS[status], ...bookLines, ...omissionLines].join('\n');
 }
 
-/** An anonymous user has no public profile, so their text has no deep link. */
+/** An anonymous user has no public profile, so their text has no link. */
 export function formatListShareText(
   user: Pick<User, 'id' | 'handle' | 'isAnonymous'>,
   entries: readonly ListEntry[],
+  webUrl: string,
 ): string {
   const groups = groupListEntries(entries);
   const sections = STATUS_PRIORITY.filter((status) => groups[status].length > 0).map((status) =>
     formatSection(status, groups[status]),
   );
-  const linkLines = user.isAnonymous ? [] : [createDeepLink('reader', user.id)];
+  const linkLines = user.isAnonymous ? [] : [createWebLink(webUrl, 'reader', user.id)];
   return [`${user.handle}’s reading list on Inkgrove`, ...sections, ...linkLines].join('\n\n');
 }

@@ -1,4 +1,14 @@
-import { type Block, type FeedItem, type Follow, getBlockId, getFollowId } from '@inkgrove/domain';
+import { randomUUID } from 'node:crypto';
+
+import {
+  type Block,
+  type CreateReportRequest,
+  type FeedItem,
+  type Follow,
+  getBlockId,
+  getFollowId,
+  type ReportTarget,
+} from '@inkgrove/domain';
 
 import { buildBook } from './books';
 import { createUniqueId } from './ids';
@@ -32,6 +42,21 @@ export function buildFeedItem(overrides: Partial<FeedItem> & { userId: string })
     review: null,
     hasSpoilers: false,
     createdAt: Date.now(),
+    ...overrides,
+  };
+}
+
+/** Each request comes from an installation of its own. */
+export function buildReportRequest(
+  target: ReportTarget,
+  overrides: Partial<CreateReportRequest> = {},
+): CreateReportRequest {
+  return {
+    target,
+    reason: 'spam',
+    note: '',
+    sourceMessage: null,
+    installationId: randomUUID(),
     ...overrides,
   };
 }

@@ -10,13 +10,16 @@ import { useSession } from '@/lib/session/useSession';
 import { type BlockedUser, getBlockStore } from '../store';
 
 export const BLOCK_EXPLANATION =
-  'You won’t see their messages or meetups. They can’t follow you, see your list or join your meetups. They aren’t told.';
+  'You won’t see their messages or meetups. They can’t follow you or see your list or meetups, and aren’t told.';
+const SEAT_WARNING = 'If you joined a meetup they host, you lose your seat.';
+const BLOCK_LIMITS =
+  'They still see your profile and what you write in rooms. With another account they could see anything public.';
 
 async function confirmAndBlock(session: Session, user: BlockedUser): Promise<void> {
   const isConfirmed = await confirmAction({
     icon: Ban,
     title: `Block ${user.handle}?`,
-    message: BLOCK_EXPLANATION,
+    message: `${BLOCK_EXPLANATION} ${SEAT_WARNING}\n\n${BLOCK_LIMITS}`,
     confirmLabel: 'Block',
     isDestructive: true,
   });

@@ -16,7 +16,7 @@ import { undoModerationAction } from '../api';
 import { describeResolution } from '../describeResolution';
 import { useModerationMutation } from '../hooks/useModerationMutation';
 import { CardHeading } from './CardHeading';
-import { ReportedContentBubble } from './ReportedContentBubble';
+import { CaseEvidence } from './CaseEvidence';
 
 const RESOLUTION_TONES: Record<Resolution, BadgeTone> = {
   hide: 'warning',
@@ -52,7 +52,7 @@ export function ActionCard({ action, now }: ActionCardProps): ReactElement {
         />
         {isUndone && <Badge tone="info" label="Undone" />}
       </CardHeading>
-      <ReportedContentBubble content={moderationCase.content} />
+      <CaseEvidence moderationCase={moderationCase} />
       <View className="min-h-9 flex-row items-center gap-3">
         <Text variant="caption" color="muted" className="flex-1">
           By {moderatorHandle}

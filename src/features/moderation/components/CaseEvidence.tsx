@@ -1,18 +1,30 @@
-import { createJpegDataUri, type Message, type ModerationCase } from '@inkgrove/domain';
-import { useQuery } from '@tanstack/react-query';
+import {
+  type AttachedMessage,
+  cleanText,
+  createJpegDataUri,
+  type ModerationCase,
+  type NeighborMessage,
+} from '@inkgrove/domain';
 import Flag from 'lucide-react-native/icons/flag';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { useSession } from '@/lib/session/useSession';
+import { formatDate, formatTime } from '@/lib/formatDates';
 
-import { fetchCaseDetails } from '../api';
+import type { CaseDetails } from '../api';
 import { listEarlierVersions } from '../listEarlierVersions';
 import { ReportedContentBubble } from './ReportedContentBubble';
 
-function renderNeighborMessage({ id, authorHandle, body }: Message): ReactElement {
+interface CaseEvidenceProps {
+  moderationCase: ModerationCase;
+  /** Without it, only the case's own copy is shown. */
+  details?: CaseDetails;
+}
+
+function renderNeighborMessage({ id, authorHandle, body }: NeighborMessage): ReactElement {
   return (
     <Text
       key={id}
@@ -20,49 +32,54 @@ function renderNeighborMessage({ id, authorHandle, body }: Message): ReactElemen
       color="muted"
       className="ml-10 border-l-2 border-border-strong pl-2.5"
     >
-      {authorHandle}: {body}
+      {authorHandle}: {cleanText(body)}
     </Text>
   );
 }
 
-/** The reported content with its neighbouring messages, earlier versions and the reporters' notes. */
-export function CaseEvidence({ moderationCase }: { moderationCase: ModerationCase }): ReactElement {
-  const session = useSession();
+function renderAttachedMessage({ roomName, text, sentAt }: AttachedMessage): ReactElement {
+  return (
+    <Notice
+      key={sentAt}
+      icon={MessageSquare}
+      title={`In ${roomName ?? 'a closed room'}, ${formatDate(sentAt)} at ${formatTime(sentAt)}`}
+      message={cleanText(text)}
+    />
+  );
+}
+
+/** The reported content with its messages, its earlier versions and the reporters' notes. */
+export function CaseEvidence({ moderationCase, details }: CaseEvidenceProps): ReactElement {
   const { content } = moderationCase;
-  const { data, isError, refetch } = useQuery({
-    queryKey: ['caseDetails', moderationCase],
-    queryFn: () => fetchCaseDetails(session, moderationCase),
-  });
-  const reports = data?.reports ?? [];
+  const reports = details?.reports ?? [];
+  const attachedMessagesByTime = new Map(
+    [moderationCase, ...reports]
+      .flatMap((record) => record.content.attachedMessage ?? [])
+      .map((message) => [message.sentAt, message]),
+  );
 
   return (
     <>
-      {data?.earlierMessages.map(renderNeighborMessage)}
+      {details?.earlierMessages.map(renderNeighborMessage)}
       <ReportedContentBubble content={content} />
-      {data?.laterMessages.map(renderNeighborMessage)}
-      {data?.coverJpegBase64 ? (
+      {details?.laterMessages.map(renderNeighborMessage)}
+      {[...attachedMessagesByTime.values()].map(renderAttachedMessage)}
+      {details?.coverJpegBase64 ? (
         <Image
           alt="The reported book’s cover"
-          source={{ uri: createJpegDataUri(data.coverJpegBase64) }}
+          source={{ uri: createJpegDataUri(details.coverJpegBase64) }}
           resizeMode="contain"
           className="ml-10 h-48 w-32 rounded-lg bg-surface-raised"
         />
       ) : null}
       {listEarlierVersions(content, reports).map((text) => (
-        <Notice key={text} title="Earlier version" message={text} />
+        <Notice key={text} title="Earlier version" message={cleanText(text)} />
       ))}
       {reports
         .filter(({ note }) => note !== '')
         .map(({ id, note }) => (
-          <Notice key={id} icon={Flag} message={`“${note}”`} />
+          <Notice key={id} icon={Flag} message={`“${cleanText(note)}”`} />
         ))}
-      {isError && (
-        <Notice
-          tone="warning"
-          message="The notes and surrounding messages didn’t load."
-          action={{ label: 'Try again', onPress: () => void refetch() }}
-        />
-      )}
     </>
   );
 }

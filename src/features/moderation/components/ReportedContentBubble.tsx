@@ -1,4 +1,4 @@
-import type { ModerationCase } from '@inkgrove/domain';
+import { cleanText, type ModerationCase } from '@inkgrove/domain';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +14,8 @@ const MAX_UNCOLLAPSED_LENGTH = 500;
 const COLLAPSED_LINE_COUNT = 8;
 
 export function ReportedContentBubble({ content }: Pick<ModerationCase, 'content'>): ReactElement {
-  const { authorId, authorHandle, authorLevel, text, sentAt } = content;
+  const { authorId, authorHandle, authorLevel, sentAt } = content;
+  const text = cleanText(content.text);
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsed = !isExpanded && text.length > MAX_UNCOLLAPSED_LENGTH;
   const authorLine = (

@@ -1,9 +1,11 @@
 import {
+  findMainViolation,
   hidesTarget,
   type ModerationCase,
   type Resolution,
   SUSPENSION_DAYS,
 } from '@inkgrove/domain';
+import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
@@ -15,16 +17,24 @@ import { showToast } from '@/components/toasts';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
-import { resolveReport } from '../api';
+import { type CaseDetails, resolveReport } from '../api';
 import { describeResolution } from '../describeResolution';
 import { useModerationMutation } from '../hooks/useModerationMutation';
 import { REPORT_TARGET_LABELS } from '../reportLabels';
 
-export function ResolutionButtons({
-  moderationCase: { id, target, content },
-}: {
+interface ResolutionButtonsProps {
   moderationCase: ModerationCase;
-}): ReactElement {
+  details: CaseDetails | undefined;
+}
+
+export function ResolutionButtons({
+  moderationCase,
+  details,
+}: ResolutionButtonsProps): ReactElement {
+  const { id, target, content } = moderationCase;
+  const isViolation = findMainViolation(moderationCase) !== null;
+  const canHide = isViolation && details?.targetState !== 'deleted';
+  const canSuspend = isViolation && content.authorId !== null && !details?.isAuthorDeleted;
   const session = useSession();
   const isOnline = useIsOnline();
   const { mutate, isPending, variables } = useModerationMutation(async (resolution: Resolution) => {
@@ -65,10 +75,19 @@ export function ResolutionButtons({
 
   return (
     <View className="mt-1 gap-2">
-      {target.type === 'user' && (
+      {canHide && target.type === 'user' && (
         <Text variant="footnote" color="muted">
           Hide replaces the handle with a generated one.
         </Text>
+      )}
+      {target.type === 'book' && details?.targetState === 'visible' && (
+        <Button
+          label="Correct or merge book"
+          size="medium"
+          onPress={() =>
+            router.navigate({ pathname: '/books/edit', params: { bookId: target.id } })
+          }
+        />
       )}
       <View className="flex-row gap-2">
         <Button
@@ -77,9 +96,11 @@ export function ResolutionButtons({
           className="flex-1"
           {...getButtonProps('dismiss')}
         />
-        <Button label="Hide" variant="secondary" className="flex-1" {...getButtonProps('hide')} />
+        {canHide && (
+          <Button label="Hide" variant="secondary" className="flex-1" {...getButtonProps('hide')} />
+        )}
       </View>
-      {content.authorId !== null && (
+      {canSuspend && (
         <Button
           label={`Suspend user for ${SUSPENSION_DAYS} days`}
           variant="danger"

@@ -12,6 +12,10 @@ interface SuspensionNoticeProps {
   className?: string;
 }
 
+export function describeSuspension(activity: string, endTime: number): string {
+  return `You can’t ${activity} until ${formatDate(endTime)} at ${formatTime(endTime)}.`;
+}
+
 /** Renders nothing unless the current user is suspended. */
 export function SuspensionNotice({
   activity,
@@ -26,7 +30,7 @@ export function SuspensionNotice({
       tone="warning"
       icon={ShieldAlert}
       title="Your account is suspended"
-      message={`You can’t ${activity} until ${formatDate(endTime)} at ${formatTime(endTime)}.`}
+      message={describeSuspension(activity, endTime)}
       className={className}
     />
   );

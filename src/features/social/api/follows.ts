@@ -1,15 +1,25 @@
-import { AppError, followSchema, getFollowId, type PublicProfile } from '@inkgrove/domain';
+import {
+  acceptFollowRequestContract,
+  AppError,
+  followSchema,
+  getFollowId,
+  type PublicProfile,
+  removeFollowerContract,
+} from '@inkgrove/domain';
 import {
   deleteDoc,
   type DocumentReference,
+  getCountFromServer,
   limit,
   orderBy,
+  type Query,
   query,
   serverTimestamp,
   setDoc,
   where,
 } from 'firebase/firestore';
 
+import { callFunction } from '@/lib/firebase/callFunction';
 import { fetchPage, type Page, type PageCursor } from '@/lib/firebase/fetchDocuments';
 import { getCollection, getDocumentReference } from '@/lib/firebase/references';
 import { type Observer, subscribeToQuery, type Unsubscribe } from '@/lib/firebase/subscriptions';
@@ -19,15 +29,28 @@ import type { Session } from '@/lib/session/Session';
 
 import { fetchProfiles, PROFILE_PAGE_SIZE } from './profiles';
 
-const FIELDS_BY_DIRECTION = {
-  followers: { ownField: 'followeeId', otherField: 'followerId' },
-  following: { ownField: 'followerId', otherField: 'followeeId' },
+const MAX_WATCHED_REQUESTS = 500;
+
+const FOLLOW_LISTS = {
+  followers: { collectionId: 'follows', ownField: 'followeeId', otherField: 'followerId' },
+  following: { collectionId: 'follows', ownField: 'followerId', otherField: 'followeeId' },
+  requests: { collectionId: 'followRequests', ownField: 'followeeId', otherField: 'followerId' },
 } as const;
 
-export type FollowDirection = keyof typeof FIELDS_BY_DIRECTION;
+export type FollowListName = keyof typeof FOLLOW_LISTS;
+type FollowCollectionId = 'follows' | 'followRequests';
 
-function getFollowReference({ firebase, uid }: Session, followeeId: string): DocumentReference {
-  return getDocumentReference(firebase, 'follows', getFollowId(uid, followeeId));
+function getFollowReference(
+  { firebase, uid }: Session,
+  collectionId: FollowCollectionId,
+  followeeId: string,
+): DocumentReference {
+  return getDocumentReference(firebase, collectionId, getFollowId(uid, followeeId));
+}
+
+function queryFollowList({ firebase, uid }: Session, listName: FollowListName): Query {
+  const { collectionId, ownField } = FOLLOW_LISTS[listName];
+  return query(getCollection(firebase, collectionId), where(ownField, '==', uid));
 }
 
 /** Emits true only once the server holds the follow, since the rules open a list from then on. */
@@ -48,39 +71,87 @@ export function subscribeToIsFollowing(
   });
 }
 
-export async function createFollow(session: Session, followeeId: string): Promise<void> {
-  requireOnline(session);
+/** Emits whom the user has asked to follow. The SDK serves equal queries from one listener. */
+export function subscribeToRequestedIds(
+  { firebase, uid }: Session,
+  { onData, onError }: Observer<string[]>,
+): Unsubscribe {
+  const requestQuery = query(
+    getCollection(firebase, 'followRequests'),
+    where('followerId', '==', uid),
+    limit(MAX_WATCHED_REQUESTS),
+  );
+  return subscribeToQuery(requestQuery, followSchema, {
+    onData: (requests) => onData(requests.map(({ followeeId }) => followeeId)),
+    onError,
+  });
+}
+
+/** Returns false when the rules deny the write. */
+async function tryWriteFollow(
+  session: Session,
+  collectionId: FollowCollectionId,
+  followeeId: string,
+): Promise<boolean> {
   try {
-    await setDoc(getFollowReference(session, followeeId), {
+    await setDoc(getFollowReference(session, collectionId, followeeId), {
       followerId: session.uid,
       followeeId,
       createdAt: serverTimestamp(),
     });
+    return true;
   } catch (error) {
-    // A denial usually means a block, which the user must not be able to tell from a server fault.
-    throw getErrorReason(error) === 'permission_denied'
-      ? new AppError('unknown', `the rules denied a follow of followeeId ${followeeId}`)
-      : error;
+    if (getErrorReason(error) === 'permission_denied') {
+      return false;
+    }
+    throw error;
+  }
+}
+
+/** Only the rules can read whether the followee approves followers; they allow one of the two. */
+export async function createFollowOrRequest(session: Session, followeeId: string): Promise<void> {
+  requireOnline(session);
+  const isWritten =
+    (await tryWriteFollow(session, 'follows', followeeId)) ||
+    (await tryWriteFollow(session, 'followRequests', followeeId));
+  if (!isWritten) {
+    // This usually means a block, which the user must not be able to tell from a server fault.
+    throw new AppError('unknown', `the rules denied a follow of followeeId ${followeeId}`);
   }
 }
 
 export async function deleteFollow(session: Session, followeeId: string): Promise<void> {
   requireOnline(session);
-  await deleteDoc(getFollowReference(session, followeeId));
+  await deleteDoc(getFollowReference(session, 'follows', followeeId));
 }
 
-/** Lists the user's followers or followees, latest follow first. */
+export async function deleteFollowRequest(session: Session, followeeId: string): Promise<void> {
+  requireOnline(session);
+  await deleteDoc(getFollowReference(session, 'followRequests', followeeId));
+}
+
+export async function acceptFollowRequest(session: Session, followerId: string): Promise<void> {
+  await callFunction(session.firebase, acceptFollowRequestContract, { followerId });
+}
+
+/** Also declines a follow request. */
+export async function removeFollower(session: Session, followerId: string): Promise<void> {
+  requireOnline(session);
+  await callFunction(session.firebase, removeFollowerContract, { followerId });
+}
+
+export async function countFollowRequests(session: Session): Promise<number> {
+  return (await getCountFromServer(queryFollowList(session, 'requests'))).data().count;
+}
+
+/** Lists the user's followers, followees or requesters, latest first. */
 export async function fetchFollowProfiles(
   session: Session,
-  direction: FollowDirection,
+  listName: FollowListName,
   cursor: PageCursor,
 ): Promise<Page<PublicProfile>> {
-  const { ownField, otherField } = FIELDS_BY_DIRECTION[direction];
-  const followQuery = query(
-    getCollection(session.firebase, 'follows'),
-    where(ownField, '==', session.uid),
-    orderBy('createdAt', 'desc'),
-  );
+  const { otherField } = FOLLOW_LISTS[listName];
+  const followQuery = query(queryFollowList(session, listName), orderBy('createdAt', 'desc'));
   const { items, nextCursor } = await fetchPage(
     followQuery,
     followSchema,

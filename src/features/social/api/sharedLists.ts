@@ -18,12 +18,13 @@ const ORDER_FIELDS: Record<ListStatus, keyof ListEntry> = {
   read: 'finishedAt',
 };
 
-/** The rules deny a query that could match another user's tombstone. */
+/** The rules deny a query that could match another user's tombstone or private entry. */
 function querySharedEntries({ firebase }: Session, ownerId: string): Query {
   return query(
     getCollection(firebase, 'listEntries'),
     where('userId', '==', ownerId),
     where('deletedAt', '==', null),
+    where('isPrivate', '==', false),
   );
 }
 

@@ -1,4 +1,4 @@
-import { type Book, canHaveRoom } from '@inkgrove/domain';
+import type { Book } from '@inkgrove/domain';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -38,7 +38,7 @@ export function BookActions({ book }: { book: Book }): ReactElement {
           onPress={() => void addBook(book)}
         />
       )}
-      {canHaveRoom(book) && (
+      {(book.source !== 'imported' || isOnOwnList) && (
         <Button
           label="Room"
           aria-label={`${book.title} room`}

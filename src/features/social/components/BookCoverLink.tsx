@@ -1,4 +1,4 @@
-import type { Book } from '@inkgrove/domain';
+import { type Book, isHiddenBook } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 
 import { PressableScale } from '@/components/PressableScale';
@@ -13,7 +13,7 @@ export function BookCoverLink({ book }: { book: Book }): ReactElement {
   const cover = <BookCover book={book} width={COVER_WIDTH} />;
 
   // An imported book exists only inside list entries, so Book Detail needs the viewer's own.
-  if (book.source === 'imported' && ownEntry === null) {
+  if (isHiddenBook(book) || (book.source === 'imported' && ownEntry === null)) {
     return cover;
   }
   return (

@@ -1,3 +1,4 @@
+import { maskBook } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -24,7 +25,10 @@ export function CommonBooks({ ownerId }: { ownerId: string }): ReactElement | nu
         </Text>
       )}
       <View className="-mx-5">
-        <CardCarousel data={books} renderItem={({ item }) => <BookCoverLink book={item} />} />
+        <CardCarousel
+          data={books}
+          renderItem={({ item }) => <BookCoverLink book={maskBook(item)} />}
+        />
       </View>
     </View>
   );

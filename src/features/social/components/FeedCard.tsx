@@ -1,4 +1,4 @@
-import { type Book, type FeedItem, GENRE_LABELS } from '@inkgrove/domain';
+import { type Book, type FeedItem, GENRE_LABELS, maskBook } from '@inkgrove/domain';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,7 +13,6 @@ import { formatCount } from '@/lib/formatNumbers';
 import { openPublicProfile } from '../navigation';
 import { BookSummary } from './BookSummary';
 import { FeedProgress } from './FeedProgress';
-import { SharedReview } from './SharedReview';
 
 interface FeedCardProps {
   item: FeedItem;
@@ -41,7 +40,8 @@ function renderDetail({ action, book, percent, rating }: FeedItem): ReactElement
 }
 
 export const FeedCard = memo(function FeedCard({ item, timeLabel }: FeedCardProps): ReactElement {
-  const { actorId, actorHandle, action, book } = item;
+  const { actorId, actorHandle, action } = item;
+  const book = maskBook(item.book);
 
   return (
     <Card className="gap-3">
@@ -66,13 +66,12 @@ export const FeedCard = memo(function FeedCard({ item, timeLabel }: FeedCardProp
         </View>
         <LevelBadge level={item.actorLevel} />
       </PressableScale>
-      <BookSummary book={book}>
+      <BookSummary ownerId={actorId} source={item}>
         <Text variant="caption" color="secondary" numberOfLines={2}>
           {book.author}
         </Text>
-        {renderDetail(item)}
+        {renderDetail({ ...item, book })}
       </BookSummary>
-      <SharedReview authorId={actorId} source={item} />
     </Card>
   );
 });

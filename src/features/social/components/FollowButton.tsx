@@ -1,50 +1,72 @@
 import type { PublicProfile } from '@inkgrove/domain';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Button, type ButtonProps } from '@/components/Button';
 import { showErrorToast } from '@/components/showErrorToast';
+import { showToast } from '@/components/toasts';
 import { useRequireLinkedAccount } from '@/features/auth/hooks/useRequireLinkedAccount';
+import { describeSuspension } from '@/features/moderation/components/SuspensionNotice';
+import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
-import { createFollow, deleteFollow } from '../api/follows';
-import { useIsFollowing } from '../hooks/useIsFollowing';
+import { createFollowOrRequest, deleteFollow, deleteFollowRequest } from '../api/follows';
+import { type FollowState, useFollowState } from '../hooks/useFollowState';
 
 interface FollowButtonProps extends Pick<ButtonProps, 'size'> {
   profile: PublicProfile;
 }
 
+const ACTIONS_BY_STATE = {
+  none: { label: 'Follow', accessibleVerb: 'Follow', write: createFollowOrRequest },
+  requested: {
+    label: 'Requested',
+    accessibleVerb: 'Requested. Cancel your request to',
+    write: deleteFollowRequest,
+  },
+  following: { label: 'Unfollow', accessibleVerb: 'Unfollow', write: deleteFollow },
+};
+
 export function FollowButton({ profile, size }: FollowButtonProps): ReactElement {
   const session = useSession();
+  const queryClient = useQueryClient();
   const { isAnonymous } = useCurrentUser();
   const isOnline = useIsOnline();
+  const suspensionEnd = useSuspensionEnd();
   const requireLinkedAccount = useRequireLinkedAccount();
-  const follow = useIsFollowing(profile.id);
+  const follow = useFollowState(profile.id);
+  const mutationKey = ['toggleFollow', profile.id];
   const mutation = useMutation({
-    mutationFn: (shouldFollow: boolean) =>
-      shouldFollow ? createFollow(session, profile.id) : deleteFollow(session, profile.id),
+    mutationKey,
+    mutationFn: (fromState: FollowState) => ACTIONS_BY_STATE[fromState].write(session, profile.id),
     onError: (error) => showErrorToast(error),
   });
-  const isFollowing = mutation.isPending ? !mutation.variables : follow.data;
+  const state = mutation.isPending ? mutation.variables : (follow.data ?? 'none');
   // An anonymous user follows nobody, so the button does not wait for the listener.
   const isFollowStateKnown = isAnonymous || !follow.isLoading;
-  const label = isFollowing ? 'Unfollow' : 'Follow';
+  const { label, accessibleVerb } = ACTIONS_BY_STATE[state];
 
   function toggleFollow(): void {
-    if (isFollowing) {
-      mutation.mutate(false);
+    // A second tap can arrive before the render that shows the first as pending.
+    if (queryClient.isMutating({ mutationKey }) > 0) {
+      return;
+    }
+    if (state !== 'none') {
+      mutation.mutate(state);
+    } else if (suspensionEnd !== null) {
+      showToast({ tone: 'error', message: describeSuspension('follow readers', suspensionEnd) });
     } else {
-      requireLinkedAccount('follow readers', () => mutation.mutate(true));
+      requireLinkedAccount('follow readers', () => mutation.mutate('none'));
     }
   }
 
   return (
     <Button
       label={label}
-      aria-label={`${label} ${profile.handle}`}
-      variant={isFollowing ? 'secondary' : 'primary'}
+      aria-label={`${accessibleVerb} ${profile.handle}`}
+      variant={state === 'none' ? 'primary' : 'secondary'}
       size={size}
       isLoading={mutation.isPending}
       disabled={!isOnline || !isFollowStateKnown}

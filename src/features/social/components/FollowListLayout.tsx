@@ -1,3 +1,4 @@
+import type { PublicProfile } from '@inkgrove/domain';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ComponentProps, ReactElement } from 'react';
@@ -8,7 +9,8 @@ import { StackHeader } from '@/components/StackHeader';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useInvalidateOnFocus } from '@/lib/useInvalidateOnFocus';
 
-import { fetchFollowProfiles, type FollowDirection } from '../api/follows';
+import { fetchFollowProfiles, type FollowListName } from '../api/follows';
+import { FOLLOWS_QUERY_KEY } from '../hooks/useFollowerMutation';
 import { useProfilePages } from '../hooks/useProfilePages';
 import { FollowOfflineNotice } from './FollowOfflineNotice';
 import { ReaderList } from './ReaderList';
@@ -17,11 +19,12 @@ type EmptyContent = ComponentProps<typeof EmptyState>;
 
 interface FollowListLayoutProps {
   title: string;
-  direction: FollowDirection;
+  listName: FollowListName;
   emptyContent: EmptyContent;
+  renderActions: (profile: PublicProfile) => ReactElement;
+  header?: ReactElement;
+  offlineMessage?: string;
 }
-
-const FOLLOWS_QUERY_KEY = ['follows'] as const;
 
 const ANONYMOUS_CONTENT: EmptyContent = {
   title: 'You’re reading anonymously.',
@@ -31,21 +34,25 @@ const ANONYMOUS_CONTENT: EmptyContent = {
 
 export function FollowListLayout({
   title,
-  direction,
+  listName,
   emptyContent,
+  renderActions,
+  header,
+  offlineMessage,
 }: FollowListLayoutProps): ReactElement {
   const { isAnonymous } = useCurrentUser();
-  const query = useProfilePages([...FOLLOWS_QUERY_KEY, direction], (session, cursor) =>
-    fetchFollowProfiles(session, direction, cursor),
+  const query = useProfilePages([...FOLLOWS_QUERY_KEY, listName], (session, cursor) =>
+    fetchFollowProfiles(session, listName, cursor),
   );
   useInvalidateOnFocus(FOLLOWS_QUERY_KEY);
 
   return (
     <Screen header={<StackHeader title={title} />}>
-      <FollowOfflineNotice />
+      <FollowOfflineNotice message={offlineMessage} />
       <ReaderList
         query={query}
-        hasMenus
+        header={header}
+        renderActions={renderActions}
         emptyState={
           <EmptyState icon={Users} {...(isAnonymous ? ANONYMOUS_CONTENT : emptyContent)} />
         }

@@ -1,5 +1,6 @@
 import type { PublicProfile } from '@inkgrove/domain';
 import Ban from 'lucide-react-native/icons/ban';
+import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -36,6 +37,14 @@ export function ListRestrictionNotice({
           icon={Users}
           title="For followers only."
           message={`Follow ${handle} to see their books.`}
+        />
+      );
+    case 'requested':
+      return (
+        <EmptyState
+          icon={Clock}
+          title="Request sent."
+          message={`You’ll see their books once ${handle} accepts.`}
         />
       );
     case 'blocked':

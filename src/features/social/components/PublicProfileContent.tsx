@@ -15,6 +15,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconText } from '@/components/IconText';
 import { PagedList } from '@/components/PagedList';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { openBookSearch } from '@/features/reading-list/navigation';
 
 import { useSharedList } from '../hooks/useSharedList';
@@ -41,6 +42,8 @@ const AUDIENCE_LABELS: Record<ListVisibility, string> = {
   private: 'Only you can see your list.',
 };
 
+const SUSPENDED_AUDIENCE_LABEL = 'Only you can see your list while you are suspended.';
+
 const ADD_BOOK_ACTION = { label: 'Add book', onPress: () => openBookSearch() };
 
 export function PublicProfileContent({
@@ -51,6 +54,7 @@ export function PublicProfileContent({
     STATUS_PRIORITY.find((value) => profile[`${value}Count`] > 0) ?? 'reading',
   );
   const { restriction, query } = useSharedList(profile, status);
+  const isSuspended = useSuspensionEnd() !== null;
   const segments = LIST_STATUSES.map((value) => ({
     value,
     label: LIST_STATUS_LABELS[value],
@@ -71,7 +75,7 @@ export function PublicProfileContent({
           />
           {isOwnProfile && (
             <IconText icon={Eye} className="justify-center">
-              {AUDIENCE_LABELS[profile.listVisibility]}
+              {isSuspended ? SUSPENDED_AUDIENCE_LABEL : AUDIENCE_LABELS[profile.listVisibility]}
             </IconText>
           )}
           {restriction === null && !isOwnProfile && <CommonBooks ownerId={profile.id} />}

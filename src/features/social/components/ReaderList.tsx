@@ -9,14 +9,21 @@ import { ReaderRow } from './ReaderRow';
 interface ReaderListProps {
   query: PagedListQuery<PublicProfile>;
   emptyState: ReactElement;
-  hasMenus?: boolean;
+  header?: ReactElement;
+  renderActions?: (profile: PublicProfile) => ReactElement;
 }
 
-export function ReaderList({ query, emptyState, hasMenus }: ReaderListProps): ReactElement {
+export function ReaderList({
+  query,
+  emptyState,
+  header,
+  renderActions,
+}: ReaderListProps): ReactElement {
   return (
     <PagedList
       query={query}
-      renderItem={({ item }) => <ReaderRow profile={item} hasMenu={hasMenus} />}
+      renderItem={({ item }) => <ReaderRow profile={item} actions={renderActions?.(item)} />}
+      ListHeaderComponent={header}
       skeleton={<RowSkeletons leading="avatar" />}
       emptyState={emptyState}
     />

@@ -1,21 +1,57 @@
 import type { PublicProfile, ReportTarget } from '@inkgrove/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
+import { confirmAction } from '@/components/dialogs';
 import { OptionsMenu } from '@/components/OptionsMenu';
+import { showToast } from '@/components/toasts';
 import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
 import { useBlockUser } from '@/features/blocking/hooks/useBlockUser';
 import { ReportSheet } from '@/features/moderation/components/ReportSheet';
+import type { Session } from '@/lib/session/Session';
+import { useSession } from '@/lib/session/useSession';
 
-interface ReaderMenuProps extends Pick<ComponentProps<typeof OptionsMenu>, 'variant'> {
+import { removeFollower } from '../api/follows';
+import { useFollowerMutation } from '../hooks/useFollowerMutation';
+
+interface ReaderMenuProps {
   profile: PublicProfile;
+  isFollower?: boolean;
+  isInRow?: boolean;
 }
 
-export function ReaderMenu({ profile: { id, handle }, variant }: ReaderMenuProps): ReactElement {
+async function confirmAndRemove(session: Session, { id, handle }: PublicProfile): Promise<void> {
+  const nextStep = session.userStore.getState().requiresFollowApproval
+    ? 'They can ask to follow you again.'
+    : 'They can follow you again, unless you turn on “Approve new followers” in Settings.';
+  const isConfirmed = await confirmAction({
+    icon: UserRoundMinus,
+    title: `Remove ${handle}?`,
+    message: `Your updates leave their feed, and they aren’t told. ${nextStep}`,
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  });
+  if (isConfirmed) {
+    await removeFollower(session, id);
+    showToast({ message: `${handle} no longer follows you` });
+  }
+}
+
+export function ReaderMenu({ profile, isFollower, isInRow }: ReaderMenuProps): ReactElement {
+  const { id, handle } = profile;
+  const session = useSession();
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   const blockUser = useBlockUser();
   const isBlocked = useBlockedUserIds().has(id);
+  const removal = useFollowerMutation(() => confirmAndRemove(session, profile));
+  const removeAction = {
+    icon: UserRoundMinus,
+    title: 'Remove follower',
+    onPress: () => removal.mutate(),
+  };
   const reportAction = {
     icon: Flag,
     title: `Report ${handle}`,
@@ -29,14 +65,19 @@ export function ReaderMenu({ profile: { id, handle }, variant }: ReaderMenuProps
   };
 
   return (
-    <>
+    <View className={isInRow ? '-mr-3' : undefined}>
       <OptionsMenu
         label="Reader options"
         buttonLabel={`More options for ${handle}`}
-        variant={variant}
-        actions={isBlocked ? [reportAction] : [reportAction, blockAction]}
+        variant={isInRow ? 'muted' : undefined}
+        isLoading={removal.isPending}
+        actions={[
+          ...(isFollower ? [removeAction] : []),
+          reportAction,
+          ...(isBlocked ? [] : [blockAction]),
+        ]}
       />
       <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
-    </>
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { PublicProfile } from '@inkgrove/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -13,17 +13,17 @@ import { useSession } from '@/lib/session/useSession';
 
 import { openPublicProfile } from '../navigation';
 import { FollowButton } from './FollowButton';
-import { ReaderMenu } from './ReaderMenu';
 
 /** Multiplied by the font scale. With less width, the buttons wrap below the handle. */
 const LINK_MIN_WIDTH = 150;
 
 interface ReaderRowProps {
   profile: PublicProfile;
-  hasMenu?: boolean;
+  /** Replaces the Follow button. */
+  actions?: ReactNode;
 }
 
-export function ReaderRow({ profile, hasMenu = false }: ReaderRowProps): ReactElement {
+export function ReaderRow({ profile, actions }: ReaderRowProps): ReactElement {
   const { id, handle, level, readCount } = profile;
   const isOwnProfile = id === useSession().uid;
   const fontScale = useFontScale();
@@ -58,12 +58,7 @@ export function ReaderRow({ profile, hasMenu = false }: ReaderRowProps): ReactEl
         </View>
       </PressableScale>
       <View className="flex-row items-center">
-        {!isOwnProfile && <FollowButton profile={profile} size="small" />}
-        {hasMenu && (
-          <View className="-mr-3">
-            <ReaderMenu profile={profile} variant="muted" />
-          </View>
-        )}
+        {!isOwnProfile && (actions ?? <FollowButton profile={profile} size="small" />)}
       </View>
     </View>
   );

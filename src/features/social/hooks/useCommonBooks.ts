@@ -23,7 +23,8 @@ export function useCommonBooks(ownerId: string): CommonBooks {
   const ownEntries = useListEntries();
   const bookIds = useMemo(
     () =>
-      [...ownEntries]
+      ownEntries
+        .filter(({ isPrivate }) => !isPrivate)
         .sort((first, second) => second.addedAt - first.addedAt)
         .slice(0, MAX_COMPARED_BOOKS)
         .map(({ bookId }) => bookId),

@@ -3,23 +3,18 @@ import { useMemo } from 'react';
 
 import type { PagedListQuery } from '@/components/PagedList';
 import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
-import { useLiveData } from '@/lib/firebase/useLiveData';
+import { useLivePages } from '@/lib/firebase/useLivePages';
 import { useSession } from '@/lib/session/useSession';
-import { useIsOnline } from '@/lib/useIsOnline';
 
-import { createFeedPager } from '../createFeedPager';
+import { createFeedPager } from '../api/feedItems';
 
 export function useFeed(): PagedListQuery<FeedItem> {
   const session = useSession();
-  const isOnline = useIsOnline();
   const blockedUserIds = useBlockedUserIds();
-  const { subscribe, loadNextPage } = useMemo(() => createFeedPager(session), [session]);
-  const { data, error, isLoading, retry } = useLiveData(subscribe);
+  const feed = useLivePages(useMemo(() => createFeedPager(session), [session]));
   const items = useMemo(
-    () => data?.items.filter(({ actorId }) => !blockedUserIds.has(actorId)) ?? [],
-    [data, blockedUserIds],
+    () => feed.items.filter(({ actorId }) => !blockedUserIds.has(actorId)),
+    [feed.items, blockedUserIds],
   );
-
-  const isLoadingNextPage = isOnline && data?.isLoadingNextPage;
-  return { items, error, isLoading, isLoadingNextPage, loadNextPage, refresh: retry };
+  return { ...feed, items };
 }

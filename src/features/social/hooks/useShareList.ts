@@ -21,17 +21,20 @@ function confirmSharingPrivateList(): Promise<boolean> {
 /** Returns a function that opens the system share sheet with the user's list as text. */
 export function useShareList(): () => void {
   const session = useSession();
-  const { files } = useServices();
+  const { files, config } = useServices();
 
   async function shareList(): Promise<void> {
     const user = session.userStore.getState();
     const { entries, isLoaded } = getReadingListStore(session).getState();
-    if (entries.every(({ isAbandoned }) => isAbandoned)) {
+    const sharedEntries = entries.filter(
+      ({ isAbandoned, isPrivate }) => !isAbandoned && !isPrivate,
+    );
+    if (sharedEntries.length === 0) {
       showToast({
         message: isLoaded ? 'Add a book to share your list.' : 'Your list is still loading.',
       });
     } else if (user.listVisibility !== 'private' || (await confirmSharingPrivateList())) {
-      await files.shareText(formatListShareText(user, entries));
+      await files.shareText(formatListShareText(user, sharedEntries, config.webUrl));
     }
   }
 

@@ -10,12 +10,12 @@ import { useSession } from '@/lib/session/useSession';
 import { useInvalidateOnFocus } from '@/lib/useInvalidateOnFocus';
 
 import { fetchSharedEntries } from '../api/sharedLists';
-import { useIsFollowing } from './useIsFollowing';
+import { type FollowState, useFollowState } from './useFollowState';
 
 export const SHARED_LIST_QUERY_KEY = ['sharedList'] as const;
 
 /** `blocked` means that the viewer blocked the owner. The reverse is reported as `private`. */
-export type ListRestriction = 'private' | 'followers' | 'blocked';
+export type ListRestriction = 'private' | 'followers' | 'requested' | 'blocked';
 
 interface SharedList {
   /** Null when the viewer may read the list. */
@@ -25,24 +25,27 @@ interface SharedList {
 
 function findRestriction(
   { listVisibility }: PublicProfile,
-  { isBlocked, isFollowing }: { isBlocked: boolean; isFollowing: boolean },
+  { isBlocked, followState }: { isBlocked: boolean; followState: FollowState },
 ): ListRestriction | null {
   if (isBlocked) {
     return 'blocked';
   }
-  if (listVisibility === 'public' || (listVisibility === 'followers' && isFollowing)) {
+  if (listVisibility === 'private') {
+    return 'private';
+  }
+  if (listVisibility === 'public' || followState === 'following') {
     return null;
   }
-  return listVisibility;
+  return followState === 'requested' ? 'requested' : 'followers';
 }
 
 export function useSharedList(owner: PublicProfile, status: ListStatus): SharedList {
   const session = useSession();
   const queryClient = useQueryClient();
   const isBlocked = useBlockedUserIds().has(owner.id);
-  const { data: isFollowing = false, isLoading, error, retry } = useIsFollowing(owner.id);
+  const { data: followState = 'none', isLoading, error, retry } = useFollowState(owner.id);
   const restriction =
-    owner.id === session.uid ? null : findRestriction(owner, { isBlocked, isFollowing });
+    owner.id === session.uid ? null : findRestriction(owner, { isBlocked, followState });
   const query = usePagedQuery({
     queryKey: [...SHARED_LIST_QUERY_KEY, owner.id, status],
     fetchPage: (cursor) => fetchSharedEntries(session, owner.id, status, cursor),
@@ -57,8 +60,8 @@ export function useSharedList(owner: PublicProfile, status: ListStatus): SharedL
   }, [restriction, queryClient, owner.id]);
 
   if (restriction !== null) {
-    const followState = restriction === 'followers' ? { isLoading, error } : {};
-    return { restriction, query: { items: [], refresh: retry, ...followState } };
+    const listenerState = restriction === 'followers' ? { isLoading, error } : {};
+    return { restriction, query: { items: [], refresh: retry, ...listenerState } };
   }
   if (getErrorReason(query.error) === 'permission_denied') {
     return { restriction: 'private', query: { items: [], refresh: query.refresh } };

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { FollowButton } from '../components/FollowButton';
 import { FollowListLayout } from '../components/FollowListLayout';
+import { ReaderMenu } from '../components/ReaderMenu';
 import { openSuggestedReaders } from '../navigation';
 
 const EMPTY_CONTENT = {
@@ -10,5 +12,17 @@ const EMPTY_CONTENT = {
 };
 
 export function FollowingScreen(): ReactElement {
-  return <FollowListLayout title="Following" direction="following" emptyContent={EMPTY_CONTENT} />;
+  return (
+    <FollowListLayout
+      title="Following"
+      listName="following"
+      emptyContent={EMPTY_CONTENT}
+      renderActions={(profile) => (
+        <>
+          <FollowButton profile={profile} size="small" />
+          <ReaderMenu profile={profile} isInRow />
+        </>
+      )}
+    />
+  );
 }

@@ -1,0 +1,1 @@
+export { FollowRequestsScreen as default } from '@/features/social/screens/FollowRequestsScreen';
