@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { DAY_MS, HOUR_MS } from '@inkgrove/domain';
 import type { Page } from '@playwright/test';
 
@@ -15,7 +17,7 @@ import {
 import { replaceQueryField } from '../../tests/support/browser/replaceQueryField';
 import { createTestUser } from '../../tests/support/createTestUser';
 import { createTestEvent } from '../../tests/support/events';
-import { buildUser } from '../../tests/support/factories';
+import { buildEventInput, buildUser, TEST_PLACE } from '../../tests/support/factories';
 
 test.use({ timezoneId: 'Europe/Istanbul' });
 
@@ -261,4 +263,55 @@ test('form for a suspended host', async ({ openApp }) => {
   const user = await createTestUser({ isLinked: true, suspendedUntil: Date.now() + 7 * DAY_MS });
   const page = await openApp({ user, path: '/meetup/new' });
   await captureWithText(page, 'Your account is suspended', 'form-suspended');
+});
+
+test('a repeating meetup', async ({ openApp }) => {
+  const [host, attendee] = await Promise.all([
+    createTestUser({ isLinked: true }),
+    createTestUser(),
+  ]);
+  const eventId = randomUUID();
+  const input = buildEventInput({
+    title: 'Piranesi, the whole house',
+    bookId: getCatalogBook('Piranesi').id,
+    place: {
+      ...TEST_PLACE,
+      name: 'Ludlow Library',
+      area: 'Ludlow',
+      lat: 52.37,
+      lng: -2.72,
+      timeZone: 'Europe/London',
+      isApproximate: true,
+    },
+    directions: 'First floor, the long table by the window.',
+    recurrence: 'monthly',
+  });
+  await host.callFunction('createEvent', { eventId, input });
+  const page = await openApp({ user: attendee, path: `/meetup/${eventId}` });
+  await clickButton(page, 'Join');
+  await captureWithText(page, 'Reminder an hour before', 'detail-repeating');
+  await clickButton(page, 'Add to calendar');
+  await captureWithText(page, 'Open calendar', 'detail-calendar-dialog');
+
+  const hostPage = await openApp({ user: host, path: `/meetup/${eventId}/edit` });
+  await hostPage.getByRole('textbox', { name: /^How to find us/ }).fill('The side door');
+  await hostPage.getByRole('radio', { name: 'Monthly' }).scrollIntoViewIfNeeded();
+  await captureWithText(hostPage, 'Each date opens', 'form-repeat');
+  await clickButton(hostPage, 'Save changes');
+  await captureWithText(hostPage, 'Which dates change?', 'form-scope-dialog');
+  await clickButton(hostPage, 'Only this date');
+  await expect(hostPage.getByText('Changes saved')).toBeVisible();
+  await host.callFunction('cancelEvent', { eventId, isThisDateOnly: true });
+  await page.reload();
+  await captureWithText(page, 'See the next date', 'detail-skipped');
+  await page.goto('/notifications');
+  await captureWithText(page, 'The next date is open', 'notifications');
+});
+
+test('detail for a removed reader', async ({ openApp }) => {
+  const [host, user] = await Promise.all([createTestUser({ isLinked: true }), createTestUser()]);
+  const event = await createTestEvent({ host, attendees: [user] });
+  await host.callFunction('removeAttendee', { eventId: event.id, userId: user.id });
+  const page = await openApp({ user, path: `/meetup/${event.id}` });
+  await captureWithText(page, 'The host removed you from this', 'detail-removed');
 });

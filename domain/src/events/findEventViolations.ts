@@ -21,6 +21,10 @@ export function findEventViolations(
   if (containsSlur(input.title)) {
     violations.push({ field: 'title', reason: 'contains_slur' });
   }
+  const place = input.mode === 'in_person' ? input.place : null;
+  if (place !== null && containsSlur(`${place.name}\n${place.area}`)) {
+    violations.push({ field: 'place', reason: 'contains_slur' });
+  }
   if (input.startsAt <= now && input.startsAt !== storedEvent?.startsAt) {
     violations.push({ field: 'startsAt', reason: 'event_start_in_past' });
   }

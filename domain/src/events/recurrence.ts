@@ -7,7 +7,7 @@ import type { EventTimes } from './eventSchedule';
 import { fromWallClock, toWallClock } from './timeZones';
 
 const DAYS_PER_WEEK = 7;
-const WEEK_OF_MONTH_LABELS = ['first', 'second', 'third', 'fourth', 'last'];
+const WEEK_OF_MONTH_LABELS = ['First', 'Second', 'Third', 'Fourth', 'Last'];
 
 type ZonedEventTimes = EventTimes & Pick<Event, 'timeZone'>;
 
@@ -49,7 +49,7 @@ export function listNextOccurrences(event: ZonedEventTimes, now: number): EventT
   return monthly.startsAt > second.startsAt ? [first, second, monthly] : [first, second];
 }
 
-/** "Every Tuesday", "Every other Tuesday" or "Every first Tuesday". */
+/** "Every Tuesday", "Every other Tuesday" or "First Tuesday monthly". */
 export function describeRecurrence(
   recurrence: Recurrence,
   startsAt: number,
@@ -63,6 +63,6 @@ export function describeRecurrence(
     case 'fortnightly':
       return `Every other ${weekday}`;
     case 'monthly':
-      return `Every ${WEEK_OF_MONTH_LABELS[getWeekOfMonth(start) - 1]} ${weekday}`;
+      return `${WEEK_OF_MONTH_LABELS[getWeekOfMonth(start) - 1]} ${weekday} monthly`;
   }
 }

@@ -6,7 +6,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
-import { hasBlocked } from '../lib/blocks';
+import { hasBlockBetween } from '../lib/blocks';
 import { addPrivateRoomMember } from '../rooms/privateRooms';
 import { getParticipantReference } from './eventDocuments';
 
@@ -47,11 +47,7 @@ export async function canAttend(
   userId: string,
   transaction?: Transaction,
 ): Promise<boolean> {
-  return (
-    hostId !== null &&
-    !(await hasBlocked(hostId, userId, transaction)) &&
-    !(await hasBlocked(userId, hostId, transaction))
-  );
+  return hostId !== null && !(await hasBlockBetween(hostId, userId, transaction));
 }
 
 /** Updates each participant's copy of `event.endsAt`. */

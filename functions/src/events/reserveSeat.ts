@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../lib/admin';
 import { createError } from '../lib/createError';
-import { requireUser } from '../lib/users';
+import { requireNotSuspended, requireUser } from '../lib/users';
 import {
   createEventNotFoundError,
   getEventReference,
@@ -66,6 +66,7 @@ export function reserveSeat(request: SeatRequest): Promise<void> {
   return firestore.runTransaction(
     async (transaction) => {
       const user = await requireUser(userId, transaction);
+      requireNotSuspended(user);
       const existingDocuments = await transaction.getAll(attendanceReference, entryReference);
       // The event is read last, so that its lock is held for the shortest time.
       const event = await requireJoinableEvent(transaction, request);

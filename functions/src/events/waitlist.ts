@@ -2,6 +2,7 @@ import {
   countFreeSeats,
   type Event,
   isEventOpen,
+  isSuspended,
   MAX_WAITLIST_LENGTH,
   type WaitlistEntry,
   waitlistEntrySchema,
@@ -40,8 +41,12 @@ export async function planPromotions(
     if (plan.promotedEntries.length === freeSeatCount) {
       break;
     }
-    plan.dequeuedEntries.push(entry);
     const user = await findUser(entry.userId, transaction);
+    // A suspended user keeps their position for a later seat.
+    if (user !== null && isSuspended(user, Date.now())) {
+      continue;
+    }
+    plan.dequeuedEntries.push(entry);
     if (user !== null && (await canAttend(event, user.id, transaction))) {
       plan.promotedEntries.push(entry);
     }

@@ -14,6 +14,8 @@ import { confirmAction } from '@/components/dialogs';
 import { Notice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
+import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
+import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { openRoom } from '@/features/rooms/openRoom';
 import { ERROR_MESSAGES } from '@/lib/errorMessages';
 import { useIsOnline } from '@/lib/useIsOnline';
@@ -47,6 +49,7 @@ export function AttendanceActions({
   participation,
 }: AttendanceActionsProps): ReactElement | null {
   const isOffline = !useIsOnline();
+  const isSuspended = useSuspensionEnd() !== null;
   const joinMutation = useEventMutation(joinEventContract);
   const leaveMutation = useEventMutation(leaveEventContract);
   const requestReminderPermission = useRequestReminderPermission();
@@ -105,6 +108,9 @@ export function AttendanceActions({
 
   if (participation.isRemoved) {
     return <Notice tone="warning" message={ERROR_MESSAGES.attendee_removed} />;
+  }
+  if (isSuspended) {
+    return <SuspensionNotice activity="join meetups" />;
   }
 
   const joinOptions = { onSuccess: requestReminderPermission };

@@ -16,8 +16,10 @@ import { FormTextField } from '@/components/FormTextField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SelectField } from '@/components/SelectField';
 import { PlacePicker } from '@/features/venues/components/PlacePicker';
+import { describeVenue } from '@/features/venues/venueTypes';
 
 import { DIRECTIONS_LABELS, EVENT_MODE_LABELS } from '../eventModeLabels';
+import { useEarlierPlaces } from '../hooks/useEarlierPlaces';
 import type { EventFieldsProps } from '../hooks/useEventForm';
 
 const MODE_OPTIONS = EVENT_MODES.map((mode) => ({ value: mode, label: EVENT_MODE_LABELS[mode] }));
@@ -33,6 +35,7 @@ export function EventLocationFields({ form }: EventFieldsProps): ReactElement {
   const { field: modeField } = useController({ control, name: 'mode' });
   const { field: placeField, fieldState: placeState } = useController({ control, name: 'place' });
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const earlierPlaces = useEarlierPlaces(isPickerVisible);
 
   /** Keeps the times on the form as they read: 19:30 stays 19:30 at the new venue. */
   function preserveWallClock(place: MeetingPlace): void {
@@ -85,7 +88,11 @@ export function EventLocationFields({ form }: EventFieldsProps): ReactElement {
           icon={MapPin}
           value={placeField.value?.name ?? null}
           placeholder="Pick place"
-          hint={placeField.value?.area ?? 'A public venue, such as a library or a café.'}
+          hint={
+            placeField.value
+              ? describeVenue(placeField.value)
+              : 'A public venue, such as a library or a café.'
+          }
           error={placeState.error?.message}
           onPress={() => setIsPickerVisible(true)}
         />
@@ -102,6 +109,7 @@ export function EventLocationFields({ form }: EventFieldsProps): ReactElement {
       <PlacePicker
         isVisible={isPickerVisible}
         initialPlace={placeField.value}
+        earlierPlaces={earlierPlaces}
         onConfirm={selectPlace}
         onClose={() => setIsPickerVisible(false)}
       />

@@ -12,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { SelectField } from '@/components/SelectField';
 import { Sheet } from '@/components/Sheet';
 import { StackHeader } from '@/components/StackHeader';
-import { BookPicker } from '@/features/books/components/BookPicker';
+import { BookPicker } from '@/features/book-search/components/BookPicker';
 
 import type { EventFieldsProps } from '../hooks/useEventForm';
 

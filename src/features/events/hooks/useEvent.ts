@@ -2,7 +2,7 @@ import { documentIdSchema, type Event } from '@inkgrove/domain';
 import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
-import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
+import { useHiddenHostIds } from '@/features/blocking/hooks/useHiddenHostIds';
 import type { Page } from '@/lib/firebase/fetchDocuments';
 import { type LiveData, type Subscribe, useLiveData } from '@/lib/firebase/useLiveData';
 import { useSession } from '@/lib/session/useSession';
@@ -21,13 +21,13 @@ function findListedEvent(queryClient: QueryClient, eventId: string): Event | und
 }
 
 /**
- * `data` is null for an event that is missing, hidden or hosted by a blocked user. With
+ * `data` is null for an event that is missing or hidden, by a moderator or a block. With
  * `allowCached`, a list's or the device's copy is returned until the server answers.
  */
 export function useEvent(eventId: string, allowCached: boolean): LiveData<Event | null> {
   const session = useSession();
   const queryClient = useQueryClient();
-  const blockedUserIds = useBlockedUserIds();
+  const blockedUserIds = useHiddenHostIds();
   const isValidId = documentIdSchema.safeParse(eventId).success;
   const subscribe = useCallback<Subscribe<Event | null>>(
     (observer) => subscribeToEvent(session, eventId, observer),

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { useSession } from '@/lib/session/useSession';
 
-import { getEventFilterStore } from '../store';
+import { getEventFilterStore } from '../stores/eventFilterStore';
 
 /** Returns a function that opens the Meetups tab on Mine. */
 export function useOpenOwnEvents(): () => void {
