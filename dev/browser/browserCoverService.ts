@@ -8,12 +8,12 @@ import { previewSettingsStore } from './previewSettingsStore';
 
 const CACHE_NAME = 'covers';
 
-function getCacheKey(bookId: string): string {
-  return `/covers/${bookId}`;
+function getCacheKey(coverKey: string): string {
+  return `/covers/${coverKey}`;
 }
 
-async function readCover(bookId: string): Promise<string | null> {
-  const response = await caches.match(getCacheKey(bookId), { cacheName: CACHE_NAME });
+async function readCover(coverKey: string): Promise<string | null> {
+  const response = await caches.match(getCacheKey(coverKey), { cacheName: CACHE_NAME });
   return response ? response.text() : null;
 }
 
@@ -24,17 +24,17 @@ export const browserCoverService: CoverService = {
   },
   encodeCover,
   readCover,
-  async saveCover(bookId, jpegBase64) {
+  async saveCover(coverKey, jpegBase64) {
     const cache = await caches.open(CACHE_NAME);
-    await cache.put(getCacheKey(bookId), new Response(jpegBase64));
+    await cache.put(getCacheKey(coverKey), new Response(jpegBase64));
   },
-  async findCoverUri(bookId) {
-    const jpegBase64 = await readCover(bookId);
+  async findCoverUri(coverKey) {
+    const jpegBase64 = await readCover(coverKey);
     return jpegBase64 === null ? null : createJpegDataUri(jpegBase64);
   },
-  async deleteCover(bookId) {
+  async deleteCover(coverKey) {
     const cache = await caches.open(CACHE_NAME);
-    await cache.delete(getCacheKey(bookId));
+    await cache.delete(getCacheKey(coverKey));
   },
   async clearCovers() {
     await caches.delete(CACHE_NAME);

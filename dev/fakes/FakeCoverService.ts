@@ -29,21 +29,21 @@ export class FakeCoverService implements CoverService {
     return SAMPLE_COVER_BASE64;
   }
 
-  async saveCover(bookId: string, jpegBase64: string): Promise<void> {
-    this.savedCovers.set(bookId, jpegBase64);
+  async saveCover(coverKey: string, jpegBase64: string): Promise<void> {
+    this.savedCovers.set(coverKey, jpegBase64);
   }
 
-  async readCover(bookId: string): Promise<string | null> {
-    return this.savedCovers.get(bookId) ?? null;
+  async readCover(coverKey: string): Promise<string | null> {
+    return this.savedCovers.get(coverKey) ?? null;
   }
 
-  async findCoverUri(bookId: string): Promise<string | null> {
-    const jpegBase64 = this.savedCovers.get(bookId);
+  async findCoverUri(coverKey: string): Promise<string | null> {
+    const jpegBase64 = this.savedCovers.get(coverKey);
     return jpegBase64 === undefined ? null : createJpegDataUri(jpegBase64);
   }
 
-  async deleteCover(bookId: string): Promise<void> {
-    this.savedCovers.delete(bookId);
+  async deleteCover(coverKey: string): Promise<void> {
+    this.savedCovers.delete(coverKey);
   }
 
   async clearCovers(): Promise<void> {

@@ -9,7 +9,7 @@ let catalogBooks: Book[] | undefined;
 
 /** Returns the books of the built catalog, best known first. */
 export function listCatalogBooks(): Book[] {
-  catalogBooks ??= parseCatalog(readFileSync(CATALOG_PATH, 'utf8')).map(({ book }) => book);
+  catalogBooks ??= parseCatalog(readFileSync(CATALOG_PATH)).map(({ book }) => book);
   return catalogBooks;
 }
 

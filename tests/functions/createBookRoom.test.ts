@@ -5,7 +5,7 @@ import { ensureGenreRooms } from '../../functions/src/rooms/ensureGenreRooms';
 import { adminFirestore, readFields, writeDocument } from '../support/admin';
 import { createTestUser, type TestUser } from '../support/createTestUser';
 import { addRoomMember, writeCustomBook } from '../support/rooms';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntilPasses } from '../support/waitUntil';
 
 async function createBookRoom(user: TestUser, bookId: string) {
   const { room } = await user.callFunction<{ room: Room }>('createBookRoom', { bookId });
@@ -73,7 +73,7 @@ test("a room follows its custom book's title, without the creator's uid", async 
 
   await adminFirestore.doc(`books/${book.id}`).update({ title: 'Corrected' });
 
-  await waitUntil(async () =>
+  await waitUntilPasses(async () =>
     expect(await readFields(`rooms/${room.id}`)).toMatchObject({
       name: 'Corrected',
       searchPrefixes: { corr: true },
@@ -88,15 +88,24 @@ test('hiding a custom book deletes its room', async () => {
 
   await adminFirestore.doc(`books/${book.id}`).update({ hidden: true });
 
-  await waitUntil(async () => expect(await readFields(`rooms/${room.id}`)).toBeNull());
+  await waitUntilPasses(async () => expect(await readFields(`rooms/${room.id}`)).toBeNull());
 });
 
-test('a room that is created again counts its earlier members', async () => {
+test('restoring a hidden book restores its room for its members', async () => {
   const book = await writeCustomBook();
-  const user = await createTestUser();
-  await addRoomMember(`book-${book.id}`, user.uid);
+  const room = await createBookRoom(await createTestUser(), book.id);
+  await addRoomMember(room.id, (await createTestUser()).uid);
+  await adminFirestore.doc(`books/${book.id}`).update({ hidden: true });
+  await waitUntilPasses(async () => expect(await readFields(`rooms/${room.id}`)).toBeNull());
 
-  expect(await createBookRoom(user, book.id)).toMatchObject({ memberCount: 1 });
+  await adminFirestore.doc(`books/${book.id}`).update({ hidden: false });
+
+  await waitUntilPasses(async () =>
+    expect(await readFields(`rooms/${room.id}`)).toMatchObject({
+      name: book.title,
+      memberCount: 1,
+    }),
+  );
 });
 
 test('concurrent calls of ensureGenreRooms leave one room for each of the 16 genres', async () => {

@@ -4,7 +4,7 @@ import { SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
 import { adminFirestore, readFields, writeDocument } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createTestCustomBook } from '../support/customBooks';
-import { buildCustomBookRequest } from '../support/factories';
+import { buildCustomBookRequest, createUniqueId } from '../support/factories';
 
 /** Returns the sample cover with its first `searchHex` bytes replaced. */
 function editCover(searchHex: string, replacementHex: string) {
@@ -16,8 +16,9 @@ function editCover(searchHex: string, replacementHex: string) {
 
 test('createCustomBook stores the book, and its cover in a separate document', async () => {
   const user = await createTestUser();
+  const title = createUniqueId('Salt');
   const request = buildCustomBookRequest({
-    title: ' Salt ',
+    title: ` ${title} `,
     cover: { jpegBase64: SAMPLE_COVER_BASE64 },
   });
 
@@ -25,7 +26,7 @@ test('createCustomBook stores the book, and its cover in a separate document', a
 
   expect(await readFields(`books/${request.bookId}`)).toMatchObject({
     source: 'custom',
-    title: 'Salt',
+    title,
     hasCover: true,
     hidden: false,
     createdBy: user.uid,
@@ -45,33 +46,59 @@ test('createCustomBook removes EXIF data from a cover', async () => {
   expect(await readFields(`bookCovers/${bookId}`)).toEqual({ jpegBase64: SAMPLE_COVER_BASE64 });
 });
 
-test('a resend by the creator neither changes nor unhides the book', async () => {
+test('a resend by the creator does not unhide the book', async () => {
   const user = await createTestUser();
-  const request = buildCustomBookRequest({ title: 'Salt' });
+  const request = buildCustomBookRequest();
   await user.callFunction('createCustomBook', request);
   await adminFirestore.doc(`books/${request.bookId}`).update({ hidden: true });
 
-  await user.callFunction('createCustomBook', { ...request, title: 'Other' });
+  await expect(user.callFunction('createCustomBook', request)).rejects.toMatchObject({
+    details: { reason: 'book_not_found' },
+  });
+  expect(await readFields(`books/${request.bookId}`)).toMatchObject({ hidden: true });
+});
 
+test('a resend by the creator does not restore a removed cover', async () => {
+  const user = await createTestUser();
+  const request = buildCustomBookRequest({ cover: { jpegBase64: SAMPLE_COVER_BASE64 } });
+  await user.callFunction('createCustomBook', request);
+  await adminFirestore.doc(`books/${request.bookId}`).update({ hasCover: false, coverVersion: 1 });
+
+  await user.callFunction('createCustomBook', request);
+
+  expect(await readFields(`books/${request.bookId}`)).toMatchObject({ hasCover: false });
+});
+
+test("createCustomBook leaves another user's book as it is", async () => {
+  const request = await createTestCustomBook({ year: 2019 });
+  const user = await createTestUser();
+
+  const response = await user.callFunction('createCustomBook', {
+    ...request,
+    year: 1999,
+    cover: { jpegBase64: SAMPLE_COVER_BASE64 },
+  });
+
+  expect(response).toEqual({ bookId: request.bookId, isCoverUsed: false });
   expect(await readFields(`books/${request.bookId}`)).toMatchObject({
-    title: 'Salt',
-    hidden: true,
+    year: 2019,
+    hasCover: false,
   });
 });
 
-test("createCustomBook rejects the id of another user's book", async () => {
-  const request = await createTestCustomBook();
-  const user = await createTestUser();
+test('createCustomBook does not store a book under the derived id of another', async () => {
+  const bookId = createBookId(createUniqueId('Unpublished'), 'Ana Reyes');
+  const request = buildCustomBookRequest({ bookId });
 
-  await expect(user.callFunction('createCustomBook', request)).rejects.toMatchObject({
-    details: { reason: 'permission_denied' },
-  });
+  const response = await (await createTestUser()).callFunction('createCustomBook', request);
+
+  expect(response).toMatchObject({ bookId: createBookId(request.title, request.author) });
+  expect(await readFields(`books/${bookId}`)).toBeNull();
 });
 
 test.each([
   ['an empty title', { title: ' ' }],
   ['more than 20,000 pages', { totalPages: 20_001 }],
-  ['the id of a catalog book', { bookId: createBookId('Dune', 'Frank Herbert') }],
   ['a cover that is not a JPEG', { cover: editCover('ffd8', '8950') }],
   ['a truncated cover', { cover: { jpegBase64: SAMPLE_COVER_BASE64.slice(0, 40) } }],
   ['a cover 601 px wide', { cover: editCover('00080258', '00080259') }],

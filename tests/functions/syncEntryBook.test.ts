@@ -2,8 +2,10 @@ import { syncEntryBook } from '../../functions/src/reading-list/syncEntryBook';
 import { adminFirestore, waitUntilFieldsMatch, writeDocument } from '../support/admin';
 import { buildBook, buildStartedFields, createUniqueId } from '../support/factories';
 import { createTestListEntry, readListEntry } from '../support/listEntries';
+import { createTestMember, createTestMessage, createTestRoom } from '../support/rooms';
 import { createFollowedActor, waitUntilFeedMatches } from '../support/social';
-import { createStoredUser } from '../support/users';
+import { createStoredUser, listStarEvents, waitUntilStarsEqual } from '../support/users';
+import { waitUntilPasses } from '../support/waitUntil';
 
 const REDACTED_FIELDS = { title: 'Hidden book', author: 'Removed by a moderator', hasCover: false };
 
@@ -59,4 +61,23 @@ test('syncEntryBook does not write an entry whose copy is current', async () => 
   await syncEntryBook(entry.id);
 
   expect(await readListEntry(user, book.id)).toEqual(expectedEntry);
+});
+
+test('a hidden title leaves the star history, for the entry, the room and its messages', async () => {
+  const { book } = await createCustomBook({ hidden: false });
+  const room = await createTestRoom(book);
+  const user = await createTestMember(room.id);
+  await createTestListEntry(user, { book });
+  await createTestMessage(room.id, { author: user });
+  await waitUntilStarsEqual(user, 4);
+
+  await setBookHidden(book.id, true);
+
+  await waitUntilPasses(async () =>
+    expect(await listStarEvents(user.uid)).toMatchObject([
+      { targetTitle: 'Hidden book' },
+      { targetTitle: 'Hidden book' },
+      { targetTitle: 'Hidden book' },
+    ]),
+  );
 });

@@ -1,4 +1,7 @@
-import { buildBook } from '../support/factories';
+import { serializeListEntry } from '@inkgrove/domain';
+import { serverTimestamp } from 'firebase/firestore';
+
+import { buildBook, buildListEntry } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
@@ -63,4 +66,55 @@ test('a moderator reads the cover of a hidden book', async () => {
   const user = await createRulesUser({ isLinked: true, role: 'moderator' });
 
   await assertSucceeds(user.getDocument(`bookCovers/${await seedCustomBook({ hidden: true })}`));
+});
+
+describe('entryCovers', () => {
+  async function seedEntryCover(userId: string) {
+    const documentPath = `entryCovers/${userId}_${buildBook().id}`;
+    await seedDocument(documentPath, { userId, coverId: 'cover', jpegBase64: 'AAAA' });
+    return documentPath;
+  }
+
+  test('only the owner reads a photo, even when their list is public', async () => {
+    const owner = await createRulesUser({ isLinked: true, listVisibility: 'public' });
+    const moderator = await createRulesUser({ isLinked: true, role: 'moderator' });
+    const documentPath = await seedEntryCover(owner.uid);
+
+    await assertSucceeds(owner.getDocument(documentPath));
+    await assertFails(moderator.getDocument(documentPath));
+    await assertFails(moderator.listDocuments('entryCovers', { userId: owner.uid }));
+  });
+
+  test('not even the owner writes directly', async () => {
+    const owner = await createRulesUser();
+
+    await assertFails(owner.updateDocument(await seedEntryCover(owner.uid), { coverId: 'other' }));
+  });
+});
+
+describe("an entry's book", () => {
+  async function writeEntryWithBook(bookFields: object) {
+    const user = await createRulesUser();
+    const entry = buildListEntry({ userId: user.uid });
+    return user.setDocument(`listEntries/${entry.id}`, {
+      ...serializeListEntry(entry, serverTimestamp()),
+      book: { ...entry.book, ...bookFields },
+    });
+  }
+
+  test('takes a series and 10 ISBNs', async () => {
+    const isbns = Array.from({ length: 10 }, () => '9780441172719');
+
+    await assertSucceeds(writeEntryWithBook({ series: { name: 'Dune', number: 2.5 }, isbns }));
+  });
+
+  test.each([
+    ['11 ISBNs', { isbns: Array.from({ length: 11 }, () => '9780441172719') }],
+    ['text as an ISBN', { isbns: ['not an ISBN'] }],
+    ['a series name of 201 characters', { series: { name: 'a'.repeat(201), number: 1 } }],
+    ['another field in its series', { series: { name: 'Dune', number: 1, note: 'a' } }],
+    ['text as a series number', { series: { name: 'Dune', number: 'one' } }],
+  ])('rejects %s', async (_, bookFields) => {
+    await assertFails(writeEntryWithBook(bookFields));
+  });
 });

@@ -42,3 +42,14 @@ test('results list a genre room, then book rooms, then catalog books without a r
 test('a query without letters or digits finds nothing', async () => {
   expect(await searchRooms(await openSession(), '?!', [])).toEqual([]);
 });
+
+test.each([
+  ['scifi', 'Sci-Fi'],
+  ['ya', 'Young Adult'],
+])('"%s" finds the room %s first', async (queryText, name) => {
+  await ensureGenreRooms();
+
+  const [firstResult] = await searchRooms(await openSession(), queryText, [buildBook()]);
+
+  expect(firstResult).toMatchObject({ room: { name } });
+});

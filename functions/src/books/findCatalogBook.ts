@@ -1,18 +1,17 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
-import { type Book, parseCatalog } from '@inkgrove/domain';
+import { type Book, type Catalog, loadCatalog } from '@inkgrove/domain';
 
-let booksById: Map<string, Book> | undefined;
+import { CATALOG_PATH } from '../catalogPath';
 
-/** The build copies the catalog beside the bundle. */
-function readCatalogBooks(): Map<string, Book> {
-  const text = readFileSync(path.join(__dirname, 'catalog.inkdata'), 'utf8');
-  return new Map(parseCatalog(text).map(({ book }) => [book.id, book]));
-}
+let catalog: Catalog | undefined;
 
 /** Reads the catalog on first use, so that other functions' cold starts do not pay for it. */
+export function getCatalog(): Catalog {
+  catalog ??= loadCatalog(readFileSync(CATALOG_PATH));
+  return catalog;
+}
+
 export function findCatalogBook(bookId: string): Book | null {
-  booksById ??= readCatalogBooks();
-  return booksById.get(bookId) ?? null;
+  return getCatalog().getBook(bookId);
 }

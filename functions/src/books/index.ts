@@ -1,2 +1,7 @@
 export { createCustomBook } from './createCustomBook';
-export { onBookUpdated } from './onBookUpdated';
+export { getBookStatistics } from './getBookStatistics';
+export { mergeBooks } from './mergeBooks';
+export { onBookWritten } from './onBookWritten';
+export { saveEntryCover } from './saveEntryCover';
+export { updateCustomBook } from './updateCustomBook';
+export { withdrawCustomBook } from './withdrawCustomBook';

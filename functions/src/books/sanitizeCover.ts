@@ -1,4 +1,4 @@
-import { COVER_WIDTH_PIXELS, MAX_COVER_HEIGHT_PIXELS } from '@inkgrove/domain';
+import { type BookCover, COVER_WIDTH_PIXELS, MAX_COVER_HEIGHT_PIXELS } from '@inkgrove/domain';
 
 import { createError } from '../lib/createError';
 
@@ -33,7 +33,7 @@ function splitSegments(jpeg: Buffer): Buffer[] {
 }
 
 /** Checks that a cover is a JPEG of the stored size, and returns it without its metadata. */
-export function sanitizeCover(jpegBase64: string): string {
+export function sanitizeCover({ jpegBase64 }: BookCover): BookCover {
   const segments = splitSegments(Buffer.from(jpegBase64, 'base64'));
   const frame = segments.find((segment) => FRAME_MARKERS.includes(readUint16(segment, 0)));
   const width = frame ? readUint16(frame, FRAME_WIDTH_OFFSET) : 0;
@@ -45,7 +45,8 @@ export function sanitizeCover(jpegBase64: string): string {
       `cover must be ${COVER_WIDTH_PIXELS} px wide and at most ${MAX_COVER_HEIGHT_PIXELS} px high, got ${width}x${height}`,
     );
   }
-  return Buffer.concat(
-    segments.filter((segment) => !METADATA_MARKERS.includes(readUint16(segment, 0))),
-  ).toString('base64');
+  const imageSegments = segments.filter(
+    (segment) => !METADATA_MARKERS.includes(readUint16(segment, 0)),
+  );
+  return { jpegBase64: Buffer.concat(imageSegments).toString('base64') };
 }

@@ -1,19 +1,25 @@
-import { redactHiddenBook } from '@inkgrove/domain';
+import { createEventQueryFields } from '@inkgrove/domain';
 
-import { findCustomBook } from '../books/findCustomBook';
+import { resolveBook } from '../books/resolveBook';
 import { firestore } from '../lib/admin';
 import { findEvent, getEventReference } from './eventDocuments';
+import { syncEventRoom } from './eventRoom';
 
-/** Redacts or restores the event's copy of a custom book, by the book's current state. */
-export function syncEventBook(eventId: string): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
+/** Makes the event follow its book's edit, hiding, restoring or merge, by the book's current state. */
+export async function syncEventBook(eventId: string): Promise<void> {
+  await firestore.runTransaction(async (transaction) => {
     const event = await findEvent(eventId, transaction);
     if (event === null || event.bookId === null) {
       return;
     }
-    const customBook = await findCustomBook(event.bookId, transaction);
-    if (customBook !== null) {
-      transaction.update(getEventReference(eventId), { book: redactHiddenBook(customBook) });
+    const book = await resolveBook(event.bookId, transaction);
+    if (book !== null) {
+      transaction.update(getEventReference(eventId), {
+        bookId: book.id,
+        book,
+        ...createEventQueryFields({ ...event, book }),
+      });
     }
   });
+  await syncEventRoom(eventId);
 }

@@ -6,14 +6,14 @@ import {
   MAX_NEW_ROOMS_PER_DAY,
 } from '@inkgrove/domain';
 
-import { requireBook } from '../books/requireBook';
+import { publishBook } from '../books/publishBook';
+import { requireBook } from '../books/resolveBook';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { getCollection } from '../lib/documents';
 import { type RateLimit, requireWithinRateLimit } from '../lib/rateLimits';
 import { requireNotSuspended, requireUser } from '../lib/users';
-import { updateLastMessageAt, updateMemberCount } from './roomCounters';
 import { createRoomDocument, findRoom, ignoreAlreadyExistsError } from './roomDocuments';
 
 const NEW_ROOM_RATE_LIMIT: RateLimit = {
@@ -36,7 +36,8 @@ async function insertBookRoom(bookId: string, uid: string): Promise<void> {
   });
 }
 
-export const createBookRoom = createCallable(createBookRoomContract, async ({ bookId }, uid) => {
+export const createBookRoom = createCallable(createBookRoomContract, async (request, uid) => {
+  const { id: bookId } = await publishBook(uid, request.bookId, request.unsyncedBook);
   const roomId = getBookRoomId(bookId);
   const existingRoom = await findRoom(roomId);
   if (existingRoom !== null) {
@@ -44,8 +45,6 @@ export const createBookRoom = createCallable(createBookRoomContract, async ({ bo
   }
 
   await insertBookRoom(bookId, uid).catch(ignoreAlreadyExistsError);
-  // Members and messages exist already when a moderator has restored a hidden book.
-  await Promise.all([updateMemberCount(roomId), updateLastMessageAt(roomId)]);
   const room = await findRoom(roomId);
   if (room === null) {
     throw createError(

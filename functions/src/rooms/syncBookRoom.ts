@@ -1,25 +1,52 @@
-import { bookSchema, createBookRoomFields, getBookRoomId } from '@inkgrove/domain';
+import { type Book, createBookRoomFields, getBookRoomId, isHiddenBook } from '@inkgrove/domain';
 
-import { findCustomBook } from '../books/findCustomBook';
+import { resolveBook } from '../books/resolveBook';
 import { firestore } from '../lib/admin';
-import { getCollection } from '../lib/documents';
-import { markRoomChanged } from './markRoomChanged';
+import { updateDocuments } from '../lib/batches';
+import { getCollection, getMessageCollection } from '../lib/documents';
+import { updateLastMessageAt, updateMemberCount } from './roomCounters';
+import { createRoomDocument } from './roomDocuments';
 
-/** Copies a custom book's edits to its room, and deletes the room of a hidden book. */
+/** Members and messages outlive the room document of a hidden book. */
+async function hasMembersOrMessages(roomId: string): Promise<boolean> {
+  const snapshots = await Promise.all([
+    getCollection('roomMembers').where('roomId', '==', roomId).limit(1).get(),
+    getMessageCollection(roomId).limit(1).get(),
+  ]);
+  return snapshots.some(({ empty }) => !empty);
+}
+
+function canShowRoom(book: Book | null, bookId: string): book is Book {
+  return book?.id === bookId && !isHiddenBook(book);
+}
+
+/**
+ * Makes the room match its book's current state: it takes the book's edits, is deleted while the
+ * book is hidden or merged, and returns for its members when the book is restored.
+ */
 export async function syncBookRoom(bookId: string): Promise<void> {
   const reference = getCollection('rooms').doc(getBookRoomId(bookId));
+  const isInUse = await hasMembersOrMessages(reference.id);
   await firestore.runTransaction(async (transaction) => {
-    if (!(await transaction.get(reference)).exists) {
-      return;
-    }
-    const book = await findCustomBook(bookId, transaction);
-    if (book === null || book.hidden) {
+    const room = await transaction.get(reference);
+    const book = await resolveBook(bookId, transaction);
+    if (!canShowRoom(book, bookId)) {
       transaction.delete(reference);
-    } else {
-      // Parsing drops the creator's uid, which a room must not embed.
-      transaction.update(reference, { ...createBookRoomFields(bookSchema.parse(book)) });
+    } else if (room.exists) {
+      transaction.update(reference, { ...createBookRoomFields(book) });
+    } else if (isInUse) {
+      transaction.create(reference, createRoomDocument(createBookRoomFields(book)));
     }
   });
-  // Also without a room: a retried trigger may have deleted it in its first attempt.
-  await markRoomChanged(reference.id);
+  if (isInUse) {
+    await Promise.all([updateMemberCount(reference.id), updateLastMessageAt(reference.id)]);
+  }
+}
+
+/** The room of a meetup or club embeds the book that its messages are about. */
+export function syncPrivateRoomBooks(bookId: string, book: Book): Promise<void> {
+  const query = getCollection('rooms')
+    .where('bookId', '==', bookId)
+    .where('kind', 'in', ['club', 'event']);
+  return updateDocuments(query, { bookId: book.id, book });
 }

@@ -1,36 +1,60 @@
-import { type Book, type Catalog, createBookKey, type CustomBookFields } from '@inkgrove/domain';
+import {
+  type Book,
+  type BookMatch,
+  type Catalog,
+  createBookMatcher,
+  searchBooks,
+} from '@inkgrove/domain';
 
-import { searchCustomBooks } from '@/features/books/api';
+import { fetchMatchCandidates, searchCustomBooks } from '@/features/books/api';
 import { getReadingListStore } from '@/features/reading-list/store';
 import { reportError } from '@/lib/reportError';
 import type { Session } from '@/lib/session/Session';
 
-/** A failed look-up must not stop the reader from adding their book. */
-async function fetchCustomBookCandidates(session: Session, queryText: string): Promise<Book[]> {
+/** A failed look-up must not stop the reader from adding their book; the server matches again. */
+async function fetchCandidates(session: Session, book: Book, queryText: string): Promise<Book[]> {
   if (!session.connectivity.getState().isOnline) {
     return [];
   }
-  return searchCustomBooks(session, queryText).catch((error: unknown) => {
-    reportError('searchCustomBooks', error);
+  try {
+    const results = await Promise.all([
+      fetchMatchCandidates(session, book),
+      searchCustomBooks(session, queryText),
+    ]);
+    return results.flat();
+  } catch (error) {
+    reportError('fetchCandidates', error);
     return [];
-  });
+  }
+}
+
+function matchAmong(books: Book[], book: Book): BookMatch<Book> | null {
+  const matcher = createBookMatcher<Book>();
+  books.forEach((candidate) => matcher.addBook(candidate, candidate));
+  return matcher.findMatch(book);
 }
 
 /** Looks in the reader's list, the catalog and other readers' books, then for a near spelling. */
 export async function findExistingBook(
   session: Session,
   catalog: Catalog | null,
-  { title, author }: Pick<CustomBookFields, 'title' | 'author'>,
-): Promise<Book | null> {
-  const key = createBookKey(title, author);
-  const hasSameKey = (book: Book): boolean => createBookKey(book.title, book.author) === key;
-  const queryText = `${title} ${author}`;
-  const { entries } = getReadingListStore(session).getState();
+  book: Book,
+): Promise<BookMatch<Book> | null> {
+  const queryText = `${book.title} ${book.author}`;
+  const listedBooks = getReadingListStore(session)
+    .getState()
+    .entries.map((entry) => entry.book);
+  const customBooks = await fetchCandidates(session, book, queryText);
+  const matches = [
+    matchAmong(listedBooks, book),
+    catalog?.matchBook(book) ?? null,
+    matchAmong(customBooks, book),
+  ].filter((match) => match !== null);
+  const nearBook = catalog?.search(queryText, 1)[0] ?? searchBooks(customBooks, queryText)[0];
+
   return (
-    entries.find(({ book }) => hasSameKey(book))?.book ??
-    catalog?.findMatch(title, author) ??
-    (await fetchCustomBookCandidates(session, queryText)).find(hasSameKey) ??
-    catalog?.search(queryText, 1)[0] ??
-    null
+    matches.find(({ similarity }) => similarity === 'same') ??
+    matches[0] ??
+    (nearBook === undefined ? null : { item: nearBook, similarity: 'unsure' })
   );
 }

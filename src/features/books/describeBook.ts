@@ -1,4 +1,4 @@
-import type { Book } from '@inkgrove/domain';
+import type { Book, Series } from '@inkgrove/domain';
 
 /** Returns the author and, where it is known, the year: "Homer · 700 BCE". */
 export function describeBook({ author, year }: Pick<Book, 'author' | 'year'>): string {
@@ -6,4 +6,9 @@ export function describeBook({ author, year }: Pick<Book, 'author' | 'year'>): s
     return author;
   }
   return `${author} · ${year < 0 ? `${-year} BCE` : year}`;
+}
+
+/** Returns "The Empyrean · Book 2", or only the name of an unnumbered series. */
+export function describeSeries({ name, number }: Series): string {
+  return number === null ? name : `${name} · Book ${number}`;
 }

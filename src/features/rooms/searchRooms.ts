@@ -1,33 +1,45 @@
-import { type Book, getBookRoomId, type Room } from '@inkgrove/domain';
+import { type Book, getBookRoomId, type Room, searchGenres } from '@inkgrove/domain';
 
 import type { Session } from '@/lib/session/Session';
 
-import { fetchRoomsById, fetchRoomsByPrefix, MAX_ROOM_SEARCH_RESULTS } from './api/rooms';
+import {
+  fetchBookRooms,
+  fetchGenreRooms,
+  fetchRoomsByPrefix,
+  MAX_ROOM_SEARCH_RESULTS,
+} from './api/rooms';
 
-/** A room, or a catalog book that has none. */
-export type RoomSearchResult =
-  { id: string; room: Room; isUnread?: boolean } | { id: string; book: Book };
+/** A room, or a book that has none. */
+export type RoomSearchResult = { id: string; room: Room } | { id: string; book: Book };
+
+async function searchGenreRooms(session: Session, queryText: string): Promise<Room[]> {
+  const genres = searchGenres(queryText);
+  const rooms = genres.length === 0 ? [] : await fetchGenreRooms(session);
+  return rooms.filter(({ genre }) => genre !== null && genres.includes(genre));
+}
 
 /**
- * `catalogBooks` are the catalog's matches for `queryText`, which bring typo tolerance and ranking.
- * The prefix query adds the rooms of genres and custom books.
+ * `matchingBooks` are the book search's results for `queryText`, which bring typo tolerance and
+ * ranking. The prefix query adds the rooms of books that rank below those.
  */
 export async function searchRooms(
   session: Session,
   queryText: string,
-  catalogBooks: Book[],
+  matchingBooks: Book[],
 ): Promise<RoomSearchResult[]> {
-  const books = catalogBooks.slice(0, MAX_ROOM_SEARCH_RESULTS);
-  const [prefixRooms, catalogRooms] = await Promise.all([
+  const books = matchingBooks.slice(0, MAX_ROOM_SEARCH_RESULTS);
+  const [genreRooms, prefixRooms, bookRooms] = await Promise.all([
+    searchGenreRooms(session, queryText),
     fetchRoomsByPrefix(session, queryText),
-    fetchRoomsById(
+    fetchBookRooms(
       session,
-      books.map(({ id }) => getBookRoomId(id)),
+      books.map(({ id }) => id),
     ),
   ]);
   const rankedRooms = [
+    ...genreRooms,
     ...prefixRooms.filter(({ kind }) => kind === 'genre'),
-    ...books.flatMap(({ id }) => catalogRooms.filter(({ bookId }) => bookId === id)),
+    ...books.flatMap(({ id }) => bookRooms.filter(({ bookId }) => bookId === id)),
     ...prefixRooms,
   ];
   const roomsById = new Map(rankedRooms.map((room) => [room.id, room]));

@@ -9,8 +9,8 @@ function getCoverDirectory(): Directory {
   return new Directory(Paths.document, 'covers');
 }
 
-function getCoverFile(bookId: string): File {
-  return new File(getCoverDirectory(), `${bookId}.jpg`);
+function getCoverFile(coverKey: string): File {
+  return new File(getCoverDirectory(), `${coverKey}.jpg`);
 }
 
 function deleteIfPresent(entry: File | Directory): void {
@@ -22,20 +22,20 @@ function deleteIfPresent(entry: File | Directory): void {
 export const phoneCoverService: CoverService = {
   pickPhoto,
   encodeCover,
-  async saveCover(bookId, jpegBase64) {
+  async saveCover(coverKey, jpegBase64) {
     getCoverDirectory().create({ idempotent: true });
-    getCoverFile(bookId).write(jpegBase64, { encoding: 'base64' });
+    getCoverFile(coverKey).write(jpegBase64, { encoding: 'base64' });
   },
-  async readCover(bookId) {
-    const file = getCoverFile(bookId);
+  async readCover(coverKey) {
+    const file = getCoverFile(coverKey);
     return file.exists ? file.base64() : null;
   },
-  async findCoverUri(bookId) {
-    const file = getCoverFile(bookId);
+  async findCoverUri(coverKey) {
+    const file = getCoverFile(coverKey);
     return file.exists ? file.uri : null;
   },
-  async deleteCover(bookId) {
-    deleteIfPresent(getCoverFile(bookId));
+  async deleteCover(coverKey) {
+    deleteIfPresent(getCoverFile(coverKey));
   },
   async clearCovers() {
     deleteIfPresent(getCoverDirectory());

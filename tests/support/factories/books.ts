@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type Book,
   type CreateCustomBookRequest,
+  createBookId,
   createListEntry,
   formatLocalDate,
   type ListEntry,
@@ -20,8 +21,23 @@ export function buildBook(overrides: Partial<Book> = {}): Book {
     genre: 'literary-fiction',
     totalPages: 300,
     hasCover: false,
+    coverVersion: 0,
+    series: null,
+    isbns: [],
     ...overrides,
   };
+}
+
+/** Returns a book as an import stores it, with a unique title by default. */
+export function buildImportedBook(overrides: Partial<Book> = {}): Book {
+  const { title = createUniqueId('Harbour '), author = 'Ana Reyes' } = overrides;
+  return buildBook({
+    id: createBookId(title, author),
+    source: 'imported',
+    title,
+    author,
+    ...overrides,
+  });
 }
 
 export function buildCustomBookRequest(

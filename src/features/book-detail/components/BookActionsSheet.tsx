@@ -1,8 +1,11 @@
-import { abandonReading, type Book, type ListEntry } from '@inkgrove/domain';
+import { abandonReading, type Book, createWebLink, type ListEntry } from '@inkgrove/domain';
+import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Flag from 'lucide-react-native/icons/flag';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
@@ -10,38 +13,43 @@ import { runSystemAction } from '@/components/runSystemAction';
 import { Sheet } from '@/components/Sheet';
 import { SheetAction } from '@/components/SheetAction';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
-import { createDeepLink } from '@/lib/detailPaths';
 import { useServices } from '@/services/useServices';
 
 import type { BookSheetName } from '../EntrySectionProps';
+import type { BookPermissions } from '../hooks/useBookPermissions';
+import { EraseEntryAction } from './EraseEntryAction';
 
 interface BookActionsSheetProps {
   book: Book;
   entry: ListEntry | null;
-  isReportable: boolean;
+  permissions: BookPermissions;
   onOpenSheet: (sheetName: BookSheetName) => void;
   onClose: () => void;
-}
-
-function createShareText({ id, source, title, author }: Book): string {
-  const description = `${title} by ${author}`;
-  // An imported book exists only on this reader's list, so a link would open nothing for others.
-  return source === 'imported' ? description : `${description}\n${createDeepLink('book', id)}`;
 }
 
 export function BookActionsSheet({
   book,
   entry,
-  isReportable,
+  permissions: { isShared, canEdit, canReportViolation },
   onOpenSheet,
   onClose,
 }: BookActionsSheetProps): ReactElement {
-  const { files } = useServices();
+  const { config, files } = useServices();
   const { editEntry } = useListActions();
 
   function shareBook(): void {
     onClose();
-    runSystemAction(files.shareText(createShareText(book)), 'This book couldn’t be shared.');
+    // A link to a book that exists only on this reader's list would open nothing for others.
+    const link = isShared ? `\n${createWebLink(config.webUrl, 'book', book.id)}` : '';
+    runSystemAction(
+      files.shareText(`${book.title} by ${book.author}${link}`),
+      'This book couldn’t be shared.',
+    );
+  }
+
+  function editBook(): void {
+    onClose();
+    router.navigate({ pathname: '/books/edit', params: { bookId: book.id } });
   }
 
   function abandonBook(): void {
@@ -60,6 +68,14 @@ export function BookActionsSheet({
           onPress={() => onOpenSheet('pageCount')}
         />
       )}
+      {entry && (
+        <SheetAction
+          icon={ImagePlus}
+          title={entry.ownCoverId === null ? 'Use my own cover' : 'Change my cover'}
+          subtitle="Only you see it"
+          onPress={() => onOpenSheet('cover')}
+        />
+      )}
       {entry && entry.status !== 'want' && (
         <SheetAction icon={Calendar} title="Edit dates" onPress={() => onOpenSheet('dates')} />
       )}
@@ -71,14 +87,28 @@ export function BookActionsSheet({
           onPress={abandonBook}
         />
       )}
-      {isReportable && (
+      {canEdit && (
+        <SheetAction
+          icon={Pencil}
+          title="Edit book"
+          subtitle="Title, author, year, series and cover"
+          onPress={editBook}
+        />
+      )}
+      {isShared && (
         <SheetAction
           icon={Flag}
           title="Report book"
+          subtitle={
+            canReportViolation
+              ? 'A wrong detail, a duplicate or abuse'
+              : 'A wrong detail or a duplicate'
+          }
           isDanger
           onPress={() => onOpenSheet('report')}
         />
       )}
+      {entry && <EraseEntryAction entry={entry} onClose={onClose} />}
     </Sheet>
   );
 }

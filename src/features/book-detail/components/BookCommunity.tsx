@@ -9,7 +9,10 @@ import { useBookRoom } from '@/features/rooms/hooks/useBookRoom';
 import { useOpenBookRoom } from '@/features/rooms/hooks/useOpenBookRoom';
 import { formatCount } from '@/lib/formatNumbers';
 
-function describeRoom(room: Room | null | undefined): string {
+function describeRoom(room: Room | null | undefined, isShared: boolean): string {
+  if (room === null && !isShared) {
+    return 'Start the conversation. Other readers can then find this book.';
+  }
   if (room === undefined) {
     return 'Talk with other readers';
   }
@@ -19,7 +22,7 @@ function describeRoom(room: Room | null | undefined): string {
 }
 
 /** The book's room and its upcoming meetups. */
-export function BookCommunity({ book }: { book: Book }): ReactElement {
+export function BookCommunity({ book, isShared }: { book: Book; isShared: boolean }): ReactElement {
   const room = useBookRoom(book.id);
   const { openBookRoom, openingBookId } = useOpenBookRoom();
   const isOpening = openingBookId !== null;
@@ -28,7 +31,7 @@ export function BookCommunity({ book }: { book: Book }): ReactElement {
       <ListRow
         icon={MessagesSquare}
         title={`${book.title} room`}
-        subtitle={isOpening ? 'Opening…' : describeRoom(room)}
+        subtitle={isOpening ? 'Opening…' : describeRoom(room, isShared)}
         disabled={isOpening}
         onPress={() => openBookRoom(book)}
       />

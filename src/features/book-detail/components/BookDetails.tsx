@@ -1,4 +1,4 @@
-import { type Book, canHaveRoom, type ListEntry } from '@inkgrove/domain';
+import { type Book, isHiddenBook, type ListEntry } from '@inkgrove/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -17,14 +17,16 @@ import { ReviewSheet } from '@/features/reading-list/components/ReviewSheet';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 
 import type { BookSheetName } from '../EntrySectionProps';
-import { useIsReportable } from '../hooks/useIsReportable';
+import { useBookPermissions } from '../hooks/useBookPermissions';
 import { AddBookButtons } from './AddBookButtons';
 import { BookActionsSheet } from './BookActionsSheet';
 import { BookCommunity } from './BookCommunity';
 import { BookHero } from './BookHero';
 import { FinishedCard } from './FinishedCard';
-import { GenreRoomsLink } from './GenreRoomsLink';
+import { OwnCoverSheet } from './OwnCoverSheet';
+import { OpenedRoomMessages } from './OpenedRoomMessages';
 import { PreviousReadsCard } from './PreviousReadsCard';
+import { PrivateBookRow } from './PrivateBookRow';
 import { ProgressCard } from './ProgressCard';
 import { ReadingDatesSheet } from './ReadingDatesSheet';
 import { ReviewCard } from './ReviewCard';
@@ -38,7 +40,7 @@ interface BookDetailsProps {
 
 export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
   const { addBook, removeBook } = useListActions();
-  const isReportable = useIsReportable(book);
+  const permissions = useBookPermissions(book);
   const [sheetName, setSheetName] = useState<BookSheetName | null>(null);
   const closeSheet = (): void => setSheetName(null);
   const openReviewSheet = (): void => setSheetName('review');
@@ -72,7 +74,7 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
         )
       }
     >
-      <BookHero book={book} totalPages={(entry ?? book).totalPages} />
+      <BookHero book={book} entry={entry} />
       <ListOfflineNotice className="px-0 py-0" />
       {entry === null ? (
         <AddBookButtons book={book} onMarkedRead={openReviewSheet} />
@@ -81,13 +83,16 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
           <StatusControl entry={entry} onMarkedRead={openReviewSheet} />
           <StatusCard entry={entry} onOpenSheet={setSheetName} />
           <ReviewCard entry={entry} onOpenSheet={setSheetName} />
-          <PreviousReadsCard reads={entry.previousReads} />
+          <PreviousReadsCard entry={entry} />
           {sheetName === 'pageCount' && <PageCountSheet entry={entry} onClose={closeSheet} />}
+          {sheetName === 'cover' && <OwnCoverSheet entry={entry} onClose={closeSheet} />}
           {sheetName === 'dates' && <ReadingDatesSheet entry={entry} onClose={closeSheet} />}
           {sheetName === 'review' && <ReviewSheet entry={entry} onClose={closeSheet} />}
         </>
       )}
-      {canHaveRoom(book) ? <BookCommunity book={book} /> : <GenreRoomsLink />}
+      <OpenedRoomMessages bookId={book.id} entry={entry} />
+      {!isHiddenBook(book) && <BookCommunity book={book} isShared={permissions.isShared} />}
+      {entry && <PrivateBookRow entry={entry} />}
       {entry && (
         <Button
           label="Remove from my list"
@@ -102,13 +107,17 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
         <BookActionsSheet
           book={book}
           entry={entry}
-          isReportable={isReportable}
+          permissions={permissions}
           onOpenSheet={setSheetName}
           onClose={closeSheet}
         />
       )}
       {sheetName === 'report' && (
-        <ReportSheet target={{ type: 'book', id: book.id }} onClose={closeSheet} />
+        <ReportSheet
+          target={{ type: 'book', id: book.id }}
+          isCorrectionOnly={!permissions.canReportViolation}
+          onClose={closeSheet}
+        />
       )}
     </ScrollScreen>
   );

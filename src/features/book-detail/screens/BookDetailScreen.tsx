@@ -16,15 +16,17 @@ import { BookDetailSkeleton } from '../components/BookDetailSkeleton';
 
 export function BookDetailScreen(): ReactElement {
   const { bookId } = useLocalSearchParams<{ bookId: string }>();
-  const entry = useListEntry(bookId);
   const isListLoaded = useReadingList((state) => state.isLoaded);
   const isListLoading = useIsListLoading();
-  // An entry or tombstone embeds its book, so only other books need the catalog or the server.
-  const embeddedBook = useReadingList((state) => state.entriesByBookId.get(bookId)?.book);
-  const lookup = useBook(isListLoaded && embeddedBook === undefined ? bookId : null);
-  const book = embeddedBook ?? lookup.book;
+  // An entry embeds its book, so only other books need the catalog or the server.
+  const isListed = useListEntry(bookId) !== null;
+  const lookup = useBook(isListLoaded && !isListed ? bookId : null);
+  // After a merge, the reader's entry is under the id of the book that replaced this one.
+  const entry = useListEntry(lookup.book?.id ?? bookId);
+  const removedBook = useReadingList((state) => state.entriesByBookId.get(bookId)?.book);
+  const book = entry?.book ?? lookup.book ?? removedBook;
 
-  if (book !== null) {
+  if (book !== undefined) {
     return <BookDetails key={book.id} book={book} entry={entry} />;
   }
 

@@ -12,7 +12,7 @@ import { getDetailPath } from '@/lib/detailPaths';
 
 import { OnListIndicator } from './OnListIndicator';
 
-/** The row adds its book and opens it; the plus adds it and stays, for adding several. */
+/** The row only opens its book. The plus adds it and stays, for adding several. */
 export const BookResultRow = memo(function BookResultRow({ book }: { book: Book }): ReactElement {
   const isOnList = useListEntry(book.id) !== null;
   const { addBook } = useListActions();
@@ -23,17 +23,11 @@ export const BookResultRow = memo(function BookResultRow({ book }: { book: Book 
     }
   }
 
-  async function addAndOpenBook(): Promise<void> {
-    if (await addBook(book)) {
-      router.navigate(getDetailPath('book', book.id));
-    }
-  }
-
   return (
     <BookRow
       book={book}
-      accessibilityHint={isOnList ? 'Opens the book' : 'Adds the book to your list and opens it'}
-      onPress={() => void addAndOpenBook()}
+      accessibilityHint="Opens the book"
+      onPress={() => router.navigate(getDetailPath('book', book.id))}
       trailing={
         isOnList ? (
           <OnListIndicator />

@@ -1,4 +1,4 @@
-import { createJpegDataUri, MAX_COVER_PHOTO_MEGABYTES } from '@inkgrove/domain';
+import { MAX_COVER_PHOTO_MEGABYTES } from '@inkgrove/domain';
 import { openSettings } from 'expo-linking';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
@@ -20,7 +20,7 @@ const COVER_ERROR_MESSAGES: Record<CoverError, string> = {
   too_large: `That photo is larger than ${MAX_COVER_PHOTO_MEGABYTES} MB. Choose a smaller one.`,
   unreadable: 'That file couldn’t be opened as a photo. Choose another JPEG or PNG.',
   permission_denied:
-    'Inkgrove can’t open your photos. Allow access in Settings, or add the book without a cover.',
+    'Inkgrove can’t open your photos. Allow access in Settings, or go on without a cover.',
 };
 
 const COVER_FRAME = getCoverFrame(132);
@@ -33,19 +33,19 @@ const SETTINGS_ACTION = {
 };
 
 export function CoverField({
-  coverBase64,
+  coverUri,
   error,
   isPicking,
   pickCover,
   removeCover,
 }: CoverPicker): ReactElement {
-  const isCoverShown = coverBase64 !== null && !isPicking;
+  const isCoverShown = coverUri !== null && !isPicking;
 
   return (
     <View className="gap-3">
       <View className="self-center">
         <PressableScale
-          aria-label={coverBase64 === null ? 'Add a cover' : 'Change cover'}
+          aria-label={coverUri === null ? 'Add a cover' : 'Change cover'}
           aria-busy={isPicking}
           disabled={isPicking}
           onPress={() => void pickCover()}
@@ -55,7 +55,7 @@ export function CoverField({
           {isCoverShown ? (
             <Image
               accessibilityIgnoresInvertColors
-              source={{ uri: createJpegDataUri(coverBase64) }}
+              source={{ uri: coverUri }}
               style={StyleSheet.absoluteFill}
             />
           ) : (

@@ -1,4 +1,4 @@
-import { findCoverPhotoError, MAX_COVER_BASE64_LENGTH } from '@inkgrove/domain';
+import { createJpegDataUri, findCoverPhotoError, MAX_COVER_BASE64_LENGTH } from '@inkgrove/domain';
 import { useState } from 'react';
 
 import { reportError } from '@/lib/reportError';
@@ -7,7 +7,11 @@ import { useSession } from '@/lib/session/useSession';
 export type CoverError = 'unsupported_type' | 'too_large' | 'unreadable' | 'permission_denied';
 
 export interface CoverPicker {
+  /** The picked photo; null before a pick and after a removal. */
   coverBase64: string | null;
+  /** What the field shows: the picked photo, or else the saved one. */
+  coverUri: string | null;
+  isChanged: boolean;
   error: CoverError | null;
   isPicking: boolean;
   /** A cancelled or failed pick keeps the current cover. */
@@ -15,9 +19,10 @@ export interface CoverPicker {
   removeCover: () => void;
 }
 
-export function useCoverPicker(): CoverPicker {
+export function useCoverPicker(savedUri: string | null = null): CoverPicker {
   const { covers } = useSession();
   const [coverBase64, setCoverBase64] = useState<string | null>(null);
+  const [isRemoved, setIsRemoved] = useState(false);
   const [error, setError] = useState<CoverError | null>(null);
   const [isPicking, setIsPicking] = useState(false);
 
@@ -52,8 +57,18 @@ export function useCoverPicker(): CoverPicker {
 
   function removeCover(): void {
     setCoverBase64(null);
+    setIsRemoved(savedUri !== null);
     setError(null);
   }
 
-  return { coverBase64, error, isPicking, pickCover, removeCover };
+  const keptUri = isRemoved ? null : savedUri;
+  return {
+    coverBase64,
+    coverUri: coverBase64 === null ? keptUri : createJpegDataUri(coverBase64),
+    isChanged: coverBase64 !== null || isRemoved,
+    error,
+    isPicking,
+    pickCover,
+    removeCover,
+  };
 }

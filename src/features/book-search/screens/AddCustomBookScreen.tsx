@@ -1,4 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { LIST_STATUS_LABELS } from '@inkgrove/domain';
+import { router, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 
@@ -8,20 +9,29 @@ import { Notice } from '@/components/Notice';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
+import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
 import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { CoverField } from '../components/CoverField';
-import { CustomBookTextFields } from '../components/CustomBookTextFields';
+import { CustomBookFields } from '../components/CustomBookFields';
+import { useCoverPicker } from '../hooks/useCoverPicker';
 import { useCustomBookForm } from '../hooks/useCustomBookForm';
 
 export function AddCustomBookScreen(): ReactElement {
-  const { title = '' } = useLocalSearchParams<{ title?: string }>();
-  const { form, coverPicker, submitForm } = useCustomBookForm(title);
-  const { errors, isSubmitting } = form.formState;
+  const { title: queryText = '' } = useLocalSearchParams<{ title?: string }>();
+  const coverPicker = useCoverPicker();
+  const bookForm = useCustomBookForm(queryText, coverPicker.coverBase64);
+  const { errors, isDirty, isSubmitting } = bookForm.form.formState;
+  const { allowNavigation } = useDiscardConfirmation(isDirty || coverPicker.isChanged);
   const isOnline = useIsOnline();
   const isSuspended = useSuspensionEnd() !== null;
+
+  function showList(): void {
+    allowNavigation();
+    router.dismissTo('/list');
+  }
 
   return (
     <ScrollScreen
@@ -33,17 +43,17 @@ export function AddCustomBookScreen(): ReactElement {
             <OfflineNotice message="Offline. Your book syncs later." className="px-0 py-0" />
           )}
           <Button
-            label="Add to Want to read"
+            label={`Add to ${LIST_STATUS_LABELS[bookForm.status]}`}
             isLoading={isSubmitting}
             disabled={isSuspended || coverPicker.isPicking}
-            onPress={submitForm}
+            onPress={() => void bookForm.submitForm(showList)}
           />
         </>
       }
     >
       <SuspensionNotice activity="add your own books" />
       <CoverField {...coverPicker} />
-      <CustomBookTextFields form={form} />
+      <CustomBookFields {...bookForm} />
       <IconText icon={Info}>Other readers can find books you add.</IconText>
     </ScrollScreen>
   );

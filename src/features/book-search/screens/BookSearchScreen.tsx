@@ -1,29 +1,20 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import BookPlus from 'lucide-react-native/icons/book-plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { CatalogSearchList } from '@/features/books/components/CatalogSearchList';
-import { CATALOG_ERROR_MESSAGE } from '@/features/books/hooks/useCatalog';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { BookResultRow } from '../components/BookResultRow';
-import { CustomBookResults } from '../components/CustomBookResults';
-import { useCustomBookSearch } from '../hooks/useCustomBookSearch';
+import { BookSearchList } from '../components/BookSearchList';
 
 export function BookSearchScreen(): ReactElement {
   const { query = '' } = useLocalSearchParams<{ query?: string }>();
   const [queryText, setQueryText] = useState(query);
-  const customBookSearch = useCustomBookSearch(queryText);
   const isOnline = useIsOnline();
-  const hasNoCustomBooks =
-    customBookSearch.status !== 'loading' && customBookSearch.books.length === 0;
 
   return (
     <Screen
@@ -40,23 +31,12 @@ export function BookSearchScreen(): ReactElement {
       }
     >
       {!isOnline && (
-        <OfflineNotice message="Offline. Searching the catalog only." className="pt-0" />
+        <OfflineNotice message="Offline. Searching the catalog and your list." className="pt-0" />
       )}
-      <CatalogSearchList
+      <BookSearchList
         queryText={queryText}
         onChangeQueryText={setQueryText}
         renderBook={(book) => <BookResultRow book={book} />}
-        renderError={(retry) => <ErrorState message={CATALOG_ERROR_MESSAGE} onRetry={retry} />}
-        emptyState={
-          hasNoCustomBooks ? (
-            <EmptyState
-              icon={SearchX}
-              title="No books found"
-              message="Check the spelling, or tap “Not in catalog” to add the book yourself."
-            />
-          ) : null
-        }
-        footer={<CustomBookResults {...customBookSearch} />}
       />
     </Screen>
   );

@@ -40,6 +40,11 @@ export function BookRow({
           <Text variant="caption" color="muted" numberOfLines={2}>
             {describeBook(book)}
           </Text>
+          {book.source === 'custom' && (
+            <Text variant="footnote" color="muted">
+              Added by a reader
+            </Text>
+          )}
         </View>
       </PressableScale>
       {trailing}

@@ -5,7 +5,7 @@ import { Image, View } from 'react-native';
 import { GeneratedCover } from '@/components/GeneratedCover';
 import { getCoverFrame } from '@/components/getCoverFrame';
 
-import { useCoverUri } from '../hooks/useCoverUri';
+import type { CoverUri } from '../hooks/useCoverUri';
 
 export interface BookCoverProps {
   book: Book;
@@ -15,9 +15,8 @@ export interface BookCoverProps {
 }
 
 /** Falls back to the generated cover when the photo is missing, hidden or unreadable. */
-export function PhotoCover(props: BookCoverProps): ReactElement {
+export function PhotoCover({ uri, ...props }: BookCoverProps & { uri: CoverUri }): ReactElement {
   const { book, width, borderRadius } = props;
-  const uri = useCoverUri(book.id);
   const [unreadableUri, setUnreadableUri] = useState<string | null>(null);
 
   if (uri === null || uri === unreadableUri) {

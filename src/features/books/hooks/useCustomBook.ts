@@ -1,32 +1,21 @@
 import { type CustomBook, MINUTE_MS } from '@inkgrove/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
 
-import { fetchCustomBook } from '../api';
+import { CUSTOM_BOOK_QUERY_KEY, fetchCustomBook } from '../api';
 
 const REVALIDATION_INTERVAL_MS = 10 * MINUTE_MS;
 
-async function loadCustomBook(
-  session: Session,
-  bookId: string,
-): Promise<CustomBook | 'hidden' | null> {
-  const book = await fetchCustomBook(session, bookId);
-  if (book === 'hidden') {
-    await session.covers.deleteCover(bookId);
-  }
-  return book;
-}
-
+/** Reads the shared record of a book outside the catalog. */
 export function useCustomBook(
   bookId: string,
   isEnabled = true,
 ): UseQueryResult<CustomBook | 'hidden' | null> {
   const session = useSession();
   return useQuery({
-    queryKey: ['customBook', bookId],
-    queryFn: () => loadCustomBook(session, bookId),
+    queryKey: [CUSTOM_BOOK_QUERY_KEY, 'record', bookId],
+    queryFn: () => fetchCustomBook(session, bookId),
     enabled: isEnabled,
     // A missing book may only be waiting in the outbox.
     staleTime: ({ state }) => (state.data === null ? 0 : REVALIDATION_INTERVAL_MS),

@@ -1,10 +1,13 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
+import { AddBookSheet } from '@/features/book-search/components/AddBookSheet';
+import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { useIsOnline } from '@/lib/useIsOnline';
 
+import { useOpenBookRoom } from '../hooks/useOpenBookRoom';
 import { useRoomSearch } from '../hooks/useRoomSearch';
 import { BookWithoutRoomRow } from './BookWithoutRoomRow';
 import { RoomRow } from './RoomRow';
@@ -22,29 +25,45 @@ export function RoomSearchResults({
 }: RoomSearchResultsProps): ReactElement {
   const query = useRoomSearch(queryText);
   const isOnline = useIsOnline();
+  const canAddBook = useSuspensionEnd() === null && isOnline;
+  const { openBookRoom } = useOpenBookRoom();
+  const [isAdding, setIsAdding] = useState(false);
+  const addAction = { label: 'Add this book', onPress: () => setIsAdding(true) };
+
   return (
-    <PagedList
-      query={query}
-      renderItem={({ item }) =>
-        'room' in item ? (
-          <RoomRow room={item.room} isUnread={item.isUnread} now={now} />
-        ) : (
-          <BookWithoutRoomRow book={item.book} />
-        )
-      }
-      emptyState={
-        <EmptyState
-          icon={SearchX}
-          tone="info"
-          title="No rooms found"
-          message={
-            isOnline
-              ? 'No room or catalog book matches. Check the spelling, or bring it up in a genre room.'
-              : 'While you’re offline, search covers only your rooms.'
-          }
-          action={{ label: 'Browse rooms', onPress: onClear }}
+    <>
+      <PagedList
+        query={query}
+        renderItem={({ item }) =>
+          'room' in item ? (
+            <RoomRow room={item.room} now={now} />
+          ) : (
+            <BookWithoutRoomRow book={item.book} />
+          )
+        }
+        emptyState={
+          <EmptyState
+            icon={SearchX}
+            tone="info"
+            title="No rooms found"
+            message={
+              isOnline
+                ? 'Check the spelling, or add the book and start its room.'
+                : 'While you’re offline, search covers only your rooms.'
+            }
+            action={canAddBook ? addAction : undefined}
+            secondaryAction={{ label: 'Browse rooms', onPress: onClear }}
+          />
+        }
+      />
+      {isAdding && (
+        <AddBookSheet
+          queryText={queryText}
+          submitLabel="Add and open its room"
+          onAdded={openBookRoom}
+          onClose={() => setIsAdding(false)}
         />
-      }
-    />
+      )}
+    </>
   );
 }

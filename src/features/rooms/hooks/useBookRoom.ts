@@ -1,11 +1,11 @@
-import { getBookRoomId, type Room } from '@inkgrove/domain';
+import type { Room } from '@inkgrove/domain';
 import { useQuery } from '@tanstack/react-query';
 
 import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
 import { useInvalidateOnFocus } from '@/lib/useInvalidateOnFocus';
 
-import { fetchRoomsById, ROOMS_QUERY_KEY } from '../api/rooms';
+import { fetchBookRooms, ROOMS_QUERY_KEY } from '../api/rooms';
 
 const BOOK_ROOM_QUERY_KEY = [ROOMS_QUERY_KEY, 'book'];
 
@@ -21,7 +21,7 @@ interface BookRoomQuery {
 export function createBookRoomQuery(session: Session, bookId: string): BookRoomQuery {
   return {
     queryKey: [...BOOK_ROOM_QUERY_KEY, bookId],
-    queryFn: async () => (await fetchRoomsById(session, [getBookRoomId(bookId)]))[0] ?? null,
+    queryFn: async () => (await fetchBookRooms(session, [bookId]))[0] ?? null,
   };
 }
 

@@ -2,6 +2,7 @@ import { type Book, getBookRoomId } from '@inkgrove/domain';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { showErrorToast } from '@/components/showErrorToast';
+import { CUSTOM_BOOK_QUERY_KEY } from '@/features/books/api';
 import { useSession } from '@/lib/session/useSession';
 
 import { createBookRoom, ROOMS_QUERY_KEY } from '../api/rooms';
@@ -10,34 +11,41 @@ import { getRoomSummaryStore } from '../stores/roomSummaryStore';
 import { createBookRoomQuery } from './useBookRoom';
 
 interface BookRoomOpener {
-  /** Creates the book's room unless it exists, and navigates to it. */
-  openBookRoom: (book: Pick<Book, 'id'>) => void;
+  /** Publishes the book and creates its room, unless they exist, and navigates to the room. */
+  openBookRoom: (book: Book) => void;
   openingBookId: string | null;
 }
 
 export function useOpenBookRoom(navigateToRoom = openRoom): BookRoomOpener {
   const session = useSession();
   const queryClient = useQueryClient();
-  const mutation = useMutation({
+
+  /** The id differs from that of `book` when other readers know it under another spelling. */
+  async function resolveRoomId(book: Book): Promise<string> {
     // The read avoids the callable's cold start when the room exists.
-    mutationFn: async (bookId: string) => {
-      const existingRoom = await queryClient.ensureQueryData(createBookRoomQuery(session, bookId));
-      if (existingRoom === null) {
-        await createBookRoom(session, bookId);
-        await queryClient.invalidateQueries({ queryKey: [ROOMS_QUERY_KEY], refetchType: 'none' });
-      }
-    },
+    const existingRoom = await queryClient.fetchQuery(createBookRoomQuery(session, book.id));
+    if (existingRoom !== null) {
+      return existingRoom.id;
+    }
+    const room = await createBookRoom(session, book);
+    await queryClient.invalidateQueries({ queryKey: [ROOMS_QUERY_KEY], refetchType: 'none' });
+    void queryClient.invalidateQueries({ queryKey: [CUSTOM_BOOK_QUERY_KEY] });
+    return room.id;
+  }
+
+  const mutation = useMutation({
+    mutationFn: resolveRoomId,
     onError: (error) => showErrorToast(error),
   });
 
-  function openBookRoom(book: Pick<Book, 'id'>): void {
+  function openBookRoom(book: Book): void {
     const roomId = getBookRoomId(book.id);
     if (getRoomSummaryStore(session).getState().value[roomId]?.room) {
       navigateToRoom(roomId);
     } else if (!mutation.isPending) {
-      mutation.mutate(book.id, { onSuccess: () => navigateToRoom(roomId) });
+      mutation.mutate(book, { onSuccess: (resolvedId) => navigateToRoom(resolvedId) });
     }
   }
 
-  return { openBookRoom, openingBookId: mutation.isPending ? mutation.variables : null };
+  return { openBookRoom, openingBookId: mutation.isPending ? mutation.variables.id : null };
 }

@@ -1,35 +1,41 @@
-import { matchesRoomQuery } from '@inkgrove/domain';
+import { AppError, matchesRoomQuery } from '@inkgrove/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { PagedListQuery } from '@/components/PagedList';
-import { useCatalogSearch } from '@/features/books/hooks/useCatalogSearch';
+import { useBookSearch } from '@/features/book-search/hooks/useBookSearch';
 import { useSession } from '@/lib/session/useSession';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { ROOMS_QUERY_KEY } from '../api/rooms';
 import { type RoomSearchResult, searchRooms } from '../searchRooms';
 import { useJoinedRooms } from './useJoinedRooms';
 
-/** Searches all rooms and the catalog, joined rooms first; offline, it searches the joined rooms. */
+/** Searches all rooms and books, joined rooms first; offline, it searches the joined rooms. */
 export function useRoomSearch(queryText: string): PagedListQuery<RoomSearchResult> {
   const session = useSession();
   const isOnline = useIsOnline();
   const joinedRooms = useJoinedRooms() ?? [];
-  const debouncedText = useDebouncedValue(queryText);
-  const { books, status: catalogStatus } = useCatalogSearch(debouncedText);
+  const { books, catalogState, customBookState } = useBookSearch(queryText.trim());
+  // The search for reader-added books waits for a pause in typing, and so does this one.
+  const areBooksLoading = [catalogState, customBookState].some(
+    ({ status }) => status === 'loading',
+  );
   const {
     data = [],
     error,
     isPending,
     refetch,
   } = useQuery({
-    queryKey: [ROOMS_QUERY_KEY, 'search', debouncedText, catalogStatus],
-    queryFn: () => searchRooms(session, debouncedText, books),
-    enabled: isOnline && catalogStatus !== 'loading',
+    queryKey: [ROOMS_QUERY_KEY, 'search', queryText, books.map(({ id }) => id)],
+    queryFn: () => searchRooms(session, queryText, books),
+    enabled: isOnline && !areBooksLoading,
     placeholderData: keepPreviousData,
   });
-  const refresh = (): void => void refetch();
+
+  function refresh(): void {
+    customBookState.retry();
+    void refetch();
+  }
 
   const joinedResults = joinedRooms.map((joinedRoom) => ({
     id: joinedRoom.room.id,
@@ -45,5 +51,7 @@ export function useRoomSearch(queryText: string): PagedListQuery<RoomSearchResul
     ...joinedResults.filter(({ id }) => data.some((result) => result.id === id)),
     ...data.filter(({ id }) => !joinedResults.some((result) => result.id === id)),
   ];
-  return { items, error, isLoading: isPending, refresh };
+  const customBookError =
+    customBookState.status === 'error' ? new AppError('unknown', 'searchCustomBooks failed') : null;
+  return { items, error: error ?? customBookError, isLoading: isPending, refresh };
 }

@@ -6,7 +6,7 @@ import { OfflineNotice } from '@/components/OfflineNotice';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
-import { BookPicker } from '@/features/books/components/BookPicker';
+import { BookPicker } from '@/features/book-search/components/BookPicker';
 import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
 import { getDetailPath } from '@/lib/detailPaths';
 import { useIsOnline } from '@/lib/useIsOnline';

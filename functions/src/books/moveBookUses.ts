@@ -1,0 +1,88 @@
+import {
+  type Book,
+  getBookRoomId,
+  getReactionId,
+  getRoomMemberId,
+  getStarEventId,
+} from '@inkgrove/domain';
+import type {
+  DocumentData,
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+} from 'firebase-admin/firestore';
+
+import { syncEventBook } from '../events/syncEventBook';
+import { firestore } from '../lib/admin';
+import { iteratePages, updateDocuments } from '../lib/batches';
+import { getCollection, getMessageCollection } from '../lib/documents';
+import { syncBookRoom, syncPrivateRoomBooks } from '../rooms/syncBookRoom';
+import { forEachBookCopy } from './bookRecords';
+import { moveEntry } from './moveEntry';
+
+/** Moves each match of `query` and sets `fields` on it. An existing target is kept as it is. */
+async function moveDocuments(
+  query: Query,
+  getTarget: (document: DocumentSnapshot) => DocumentReference,
+  fields: DocumentData,
+): Promise<void> {
+  for await (const documents of iteratePages(query)) {
+    await firestore.runTransaction(async (transaction) => {
+      const sources = await transaction.getAll(...documents.map(({ ref }) => ref));
+      const targets = await transaction.getAll(...documents.map(getTarget));
+      sources.forEach((source, index) => {
+        const target = targets[index];
+        if (source.exists && target?.exists === false) {
+          transaction.create(target.ref, { ...source.data(), ...fields });
+        }
+        transaction.delete(source.ref);
+      });
+    });
+  }
+}
+
+async function moveRoomContent(sourceId: string, roomId: string): Promise<void> {
+  // First, so that the moved memberships do not earn the stars for joining again.
+  await moveDocuments(
+    getCollection('starEvents').where('targetId', '==', sourceId),
+    (starEvent) =>
+      getCollection('starEvents').doc(getStarEventId(starEvent.get('userId'), 'join_room', roomId)),
+    { targetId: roomId },
+  );
+  // Before the messages, because only a member can post a new one.
+  await moveDocuments(
+    getCollection('roomMembers').where('roomId', '==', sourceId),
+    (member) => getCollection('roomMembers').doc(getRoomMemberId(roomId, member.get('userId'))),
+    { roomId },
+  );
+  await moveDocuments(
+    getMessageCollection(sourceId),
+    (message) => getMessageCollection(roomId).doc(message.id),
+    { roomId, movedFromRoomId: sourceId },
+  );
+  await moveDocuments(
+    getCollection('reactions').where('roomId', '==', sourceId),
+    (reaction) =>
+      getCollection('reactions').doc(
+        getReactionId(roomId, reaction.get('messageId'), reaction.get('userId')),
+      ),
+    { roomId },
+  );
+  await updateDocuments(getCollection('moderationCases').where('target.roomId', '==', sourceId), {
+    'target.roomId': roomId,
+  });
+  await updateDocuments(getCollection('notifications').where('subjectId', '==', sourceId), {
+    subjectId: roomId,
+  });
+}
+
+/** Moves the room, meetups and list entries of a duplicate to `book`. Safe to repeat. */
+export async function moveBookUses(duplicateId: string, book: Book): Promise<void> {
+  const sourceRoomId = getBookRoomId(duplicateId);
+  await getCollection('rooms').doc(sourceRoomId).delete();
+  await moveRoomContent(sourceRoomId, getBookRoomId(book.id));
+  await syncBookRoom(book.id);
+  await syncPrivateRoomBooks(duplicateId, book);
+  await forEachBookCopy('events', duplicateId, syncEventBook);
+  await forEachBookCopy('listEntries', duplicateId, (entryId) => moveEntry(entryId, book));
+}

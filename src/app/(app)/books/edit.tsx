@@ -1,0 +1,1 @@
+export { EditBookScreen as default } from '@/features/book-detail/screens/EditBookScreen';
