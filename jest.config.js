@@ -20,10 +20,7 @@ const esModuleTransform = {
 };
 const baseProject = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  setupFiles: [
-    '<rootDir>/dev/emulators/environment.ts',
-    '<rootDir>/tests/support/jest/disableKeepAlive.ts',
-  ],
+  setupFiles: ['<rootDir>/dev/emulators/environment.ts'],
 };
 
 function createNodeProject(displayName, testMatch) {

@@ -5,7 +5,7 @@ import assert from 'node:assert/strict';
 
 import { toStoredFields } from '../../dev/seed/toStoredFields';
 import { auth, firestore } from '../../functions/src/lib/admin';
-import { waitUntil } from './waitUntil';
+import { waitUntilPasses } from './waitUntil';
 
 export { auth as adminAuth, firestore as adminFirestore };
 
@@ -22,7 +22,7 @@ export async function readFields(documentPath: string) {
 
 /** Waits until each of `expectedFields` equals the stored field. Works without Jest's `expect`. */
 export function waitUntilFieldsMatch(documentPath: string, expectedFields: object) {
-  return waitUntil(async () => {
+  return waitUntilPasses(async () => {
     const fields = await readFields(documentPath);
     assert.deepEqual(fields, { ...fields, ...expectedFields });
   });

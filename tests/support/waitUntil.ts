@@ -3,17 +3,16 @@ import { setTimeout as delay } from 'node:timers/promises';
 export const WAIT_TIMEOUT_MS = 45_000;
 const POLL_INTERVAL_MS = 100;
 
+type NotReady = false | null | undefined;
+
 interface WaitOptions {
   timeoutMs?: number;
   intervalMs?: number;
 }
 
-/**
- * Polls `condition` until it neither throws nor returns `false` or `null`, and returns its value.
- * So a predicate, a lookup and a block of `expect` calls all work.
- */
+/** Polls `condition` until it returns a value other than `false`, `null` and `undefined`. */
 export async function waitUntil<Value>(
-  condition: () => Value | false | null | Promise<Value | false | null>,
+  condition: () => Value | NotReady | Promise<Value | NotReady>,
   { timeoutMs = WAIT_TIMEOUT_MS, intervalMs = POLL_INTERVAL_MS }: WaitOptions = {},
 ): Promise<Value> {
   const deadline = Date.now() + timeoutMs;
@@ -21,7 +20,7 @@ export async function waitUntil<Value>(
     let failure: unknown;
     try {
       const value = await condition();
-      if (value !== false && value !== null) {
+      if (value !== false && value !== null && value !== undefined) {
         return value;
       }
       failure = new Error(`condition still returned ${String(value)} after ${timeoutMs} ms`);
