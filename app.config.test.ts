@@ -1,3 +1,5 @@
+import { LINK_SCREENS } from '@inkgrove/domain';
+
 import createExpoConfig from './app.config';
 
 function setEnvironment(variables: Record<string, string>) {
@@ -37,4 +39,19 @@ test('a local build without a map key leaves the check to Gradle', () => {
   setEnvironment({});
 
   expect(createExpoConfig().plugins).toContain('./plugins/withReleaseMapKeyCheck');
+});
+
+test('both platforms claim every kind of shared link on the web host', () => {
+  setEnvironment({ EXPO_PUBLIC_WEB_URL: 'https://inkgrove.example' });
+
+  const { ios, android } = createExpoConfig();
+
+  expect(ios?.associatedDomains).toEqual(['applinks:inkgrove.example']);
+  expect(android?.intentFilters?.[0]?.data).toEqual(
+    LINK_SCREENS.map((screen) => ({
+      scheme: 'https',
+      host: 'inkgrove.example',
+      pathPrefix: `/${screen}/`,
+    })),
+  );
 });

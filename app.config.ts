@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.inkgrove';
 // The theme's `background` token. Expo evaluates this file without the app's modules.
 const BACKGROUND_COLOR = '#09090b';
+// `LINK_SCREENS` of domain/.
+const LINK_PATH_PREFIXES = ['/book/', '/meetup/', '/reader/', '/room/'];
 
 /** The development build runs without maps. The other EAS profiles are release builds. */
 function readAndroidMapKey(): string | undefined {
@@ -21,6 +23,9 @@ function readAndroidMapKey(): string | undefined {
 
 export default function createExpoConfig(): ExpoConfig {
   const androidMapKey = readAndroidMapKey();
+  // The host of shared links. A development build has none, and opens only inkgrove:// links.
+  const webUrl = process.env.EXPO_PUBLIC_WEB_URL;
+  const linkHost = webUrl ? new URL(webUrl).host : undefined;
 
   return {
     name: 'Inkgrove',
@@ -34,11 +39,26 @@ export default function createExpoConfig(): ExpoConfig {
     icon: './assets/images/icon.png',
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
       config: { usesNonExemptEncryption: false },
       infoPlist: { NSLocationDefaultAccuracyReduced: true },
     },
     android: {
       package: APPLICATION_ID,
+      intentFilters: linkHost
+        ? [
+            {
+              action: 'VIEW',
+              autoVerify: true,
+              category: ['BROWSABLE', 'DEFAULT'],
+              data: LINK_PATH_PREFIXES.map((pathPrefix) => ({
+                scheme: 'https',
+                host: linkHost,
+                pathPrefix,
+              })),
+            },
+          ]
+        : undefined,
       // A backup would keep the refresh token and the cached data after a sign-out or deletion.
       allowBackup: false,
       adaptiveIcon: {

@@ -7,11 +7,13 @@ import { SECOND_MS } from '@inkgrove/domain';
 
 import { processPendingDeletionRequests } from '../functions/src/deletion/processDeletionRequests';
 import { endDueEvents } from '../functions/src/events/endDueEvents';
+import { mailEventNotices } from '../functions/src/events/mailEventNotices';
 
 const RUN_INTERVAL_MS = 30 * SECOND_MS;
 
 const SCHEDULED_JOBS: ((now: number) => Promise<unknown>)[] = [
   endDueEvents,
+  mailEventNotices,
   processPendingDeletionRequests,
 ];
 

@@ -23,14 +23,6 @@ export const browserFileService: FileService = {
     }
     return new Uint8Array(await response.arrayBuffer());
   },
-  readAssetText: async (asset) => {
-    const { uri } = Asset.fromModule(asset);
-    const response = await fetch(uri);
-    if (!response.ok) {
-      throw new Error(`GET ${uri} returned status ${response.status}`);
-    }
-    return response.text();
-  },
   pickFile: async () => {
     const file = await pickBrowserFile();
     return file && { name: file.name, sizeInBytes: file.size, readText: () => file.text() };

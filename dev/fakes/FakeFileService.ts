@@ -12,10 +12,6 @@ export class FakeFileService implements FileService {
     return readFile(String(asset));
   }
 
-  readAssetText(asset: number): Promise<string> {
-    return readFile(String(asset), 'utf8');
-  }
-
   setFileToPick(name: string, text: string, sizeInBytes = Buffer.byteLength(text)): void {
     this.fileToPick = { name, sizeInBytes, readText: () => Promise.resolve(text) };
   }

@@ -1,6 +1,6 @@
 import '../emulators/environment';
 
-import type { User } from '@inkgrove/domain';
+import { getHandleSkeleton, type User } from '@inkgrove/domain';
 
 import { insertLinkedDocuments } from '../../functions/src/accounts/emailAccounts';
 import { getHandleReference } from '../../functions/src/accounts/handles';
@@ -16,7 +16,10 @@ export async function createAccount(user: User, email: string): Promise<void> {
   }
   await firestore.runTransaction((transaction) => {
     transaction.set(getCollection('users').doc(user.id), toStoredFields(user));
-    transaction.set(getHandleReference(user.handle), { userId: user.id });
+    transaction.set(getHandleReference(user.handle), {
+      userId: user.id,
+      skeleton: getHandleSkeleton(user.handle),
+    });
     if (!user.isAnonymous) {
       insertLinkedDocuments(transaction, user, email);
     }

@@ -1,10 +1,4 @@
-import {
-  calculateLevel,
-  formatUtcDate,
-  getStarEventId,
-  STAR_POINTS,
-  type StarEvent,
-} from '@inkgrove/domain';
+import { calculateLevel, getStarEventId, STAR_POINTS, type StarEvent } from '@inkgrove/domain';
 import { AggregateField } from 'firebase-admin/firestore';
 
 import { getCollection } from '../../functions/src/lib/documents';
@@ -19,7 +13,6 @@ function createStarEvent({ occurredAt, ...award }: DatedStarAward): StarEvent {
     ...award,
     id: getStarEventId(award.userId, award.action, award.targetId),
     points: STAR_POINTS[award.action],
-    utcDate: formatUtcDate(occurredAt),
     createdAt: occurredAt,
   };
 }

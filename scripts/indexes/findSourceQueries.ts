@@ -12,7 +12,7 @@ export interface SourceQuery {
   orderBy: string[];
 }
 
-const EQUALITY_OPERATORS = ['==', 'in'];
+const EQUALITY_OPERATORS = ['==', 'in', 'array-contains', 'array-contains-any'];
 
 function getCalleeName({ expression }: ts.CallExpression): string {
   return (ts.isPropertyAccessExpression(expression) ? expression.name : expression).getText();

@@ -18,6 +18,7 @@ type IndexField = ReturnType<typeof parseIndexField>;
 
 function parseIndexField(text: string) {
   const [fieldPath = '', direction] = text.split(' ');
+  if (direction === 'contains') return { fieldPath, arrayConfig: 'CONTAINS' };
   return { fieldPath, order: direction === 'desc' ? 'DESCENDING' : 'ASCENDING' };
 }
 
@@ -62,8 +63,12 @@ function isListedQuery({ baseText, where, orderBy }: SourceQuery) {
     .flatMap(([, shapes]) => shapes)
     .some(
       (shape) =>
-        where.every((field) => shape.where?.includes(field)) &&
-        orderFields.every((field) => shape.orderBy?.includes(field)),
+        // An index also serves an equality filter on its order field.
+        where.every((field) =>
+          [...(shape.where ?? []), ...(shape.orderBy ?? [])].some(
+            (shapeField) => parseIndexField(shapeField).fieldPath === field,
+          ),
+        ) && orderFields.every((field) => shape.orderBy?.includes(field)),
     );
 }
 
@@ -101,6 +106,7 @@ test.each([
   'rateLimits',
   'reports',
   'signInCodes',
+  'suspensionRecords',
 ])('%s has a TTL policy on expiresAt', (collectionGroup) => {
   expect(fieldOverrides).toContainEqual({
     collectionGroup,

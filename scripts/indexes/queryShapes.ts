@@ -1,7 +1,7 @@
 import type { CollectionId } from '@inkgrove/domain';
 
-interface QueryShape {
-  /** The fields of `==` and `in` filters. */
+export interface QueryShape {
+  /** The fields of `==` and `in` filters, or "field contains" for a filter on an array. */
   where?: string[];
   /** As "field" or "field desc". A range filter implies an ascending order on its field. */
   orderBy?: string[];
@@ -28,15 +28,24 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
   attendances: [...PARTICIPANT_QUERIES, { where: ['userId'], orderBy: ['eventEndsAt desc'] }],
   blocks: [{ where: ['blockerId'] }, { where: ['blockedId'] }],
   bookCovers: [],
-  books: [{ where: ['createdBy'] }, { where: ['hidden', 'searchPrefixes.dune'] }],
+  books: [
+    { where: ['createdBy'] },
+    { where: ['matchKeys'] },
+    { where: ['mergedIntoId'] },
+    { where: ['hidden', 'matchKeys'] },
+    { where: ['hidden', 'searchPrefixes.dune'] },
+  ],
   deletionRequests: [{ where: ['status'] }],
   emailAccounts: [{ where: ['userId'] }],
+  entryCovers: [{ where: ['userId'] }],
   eventOnlineUrls: [],
   eventRemovals: [{ where: ['eventId'] }, { where: ['userId'] }],
   events: [
     { where: ['bookId'] },
     { where: ['hostId'] },
     { where: ['isFinalizationPending'] },
+    { where: ['status'] },
+    { orderBy: ['roomExpiresAt'] },
     { where: ['status'], orderBy: ['endsAt'] },
     { where: ['hidden', 'hostId'] },
     { where: ['hidden', 'hostId'], orderBy: ['endsAt'] },
@@ -45,7 +54,12 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
     { where: ['hidden', 'status', 'bookId'], orderBy: ['startsAt'] },
     { where: ['hidden', 'status', 'geohash'], orderBy: ['startsAt'] },
     { where: ['hidden', 'status', 'mode'], orderBy: ['startsAt'] },
+    { where: ['hidden', 'status', 'geohashes contains'], orderBy: ['startsAt'] },
+    { where: ['hidden', 'status', 'searchKeys contains'], orderBy: ['startsAt'] },
+    { where: ['hidden', 'status', 'geohash', 'searchKeys contains'], orderBy: ['startsAt'] },
+    { where: ['hidden', 'status', 'mode', 'searchKeys contains'], orderBy: ['startsAt'] },
   ],
+  eventSeries: [{ where: ['hostId'] }],
   feedItems: [
     { where: ['actorId'] },
     { where: ['userId'] },
@@ -59,10 +73,11 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
     { where: ['followeeId'], orderBy: ['createdAt desc'] },
     { where: ['followerId'], orderBy: ['createdAt desc'] },
   ],
-  handles: [],
+  handles: [{ where: ['skeleton'] }],
   hiddenContent: [],
   listEntries: [
     { where: ['bookId'] },
+    { where: ['bookId', 'deletedAt'] },
     { where: ['userId'] },
     { where: ['userId', 'syncedAt'] },
     { where: ['userId'], orderBy: ['syncedAt'] },
@@ -76,12 +91,18 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
   messages: [
     { orderBy: ['sentAt'] },
     { orderBy: ['sentAt desc'] },
+    { where: ['authorId'] },
     { where: ['authorId'], isCollectionGroup: true },
-    { where: ['authorId'], orderBy: ['sentAt'], isCollectionGroup: true },
+    { where: ['hidden', 'isDeleted'], orderBy: ['sentAt'] },
+    { where: ['hidden', 'isDeleted', 'authorId'], orderBy: ['sentAt'] },
+    { orderBy: ['sentAt', 'progressPercent'] },
+    { where: ['progressPercent'], orderBy: ['sentAt'] },
   ],
   moderationActions: [{ where: ['suspendedUserId'] }, { orderBy: ['createdAt desc'] }],
-  moderationCases: [{ orderBy: ['priority desc', 'createdAt'] }],
+  moderationCases: [{ where: ['target.roomId'] }, { orderBy: ['priority desc', 'createdAt'] }],
   notifications: [
+    { where: ['isMailPending'] },
+    { where: ['subjectId'] },
     { where: ['actorId'] },
     { where: ['userId'] },
     { where: ['userId', 'actorId'] },
@@ -93,25 +114,31 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
     { where: ['listVisibility'], orderBy: ['stars desc'] },
   ],
   rateLimits: [{ where: ['subjectId'] }],
-  reactions: [{ where: ['userId'] }, { where: ['roomId', 'messageId', 'type'] }],
+  reactions: [
+    { where: ['roomId'] },
+    { where: ['userId'] },
+    { where: ['roomId', 'messageId', 'type'] },
+  ],
   reports: [
     { where: ['actionId'] },
     { where: ['caseId', 'status'] },
     { where: ['caseId', 'status', 'content.authorId'] },
   ],
-  roomChanges: [{ where: ['roomId'], orderBy: ['changedAt'] }],
   roomMembers: [{ where: ['roomId'] }, { where: ['userId'] }],
   rooms: [
+    { where: ['bookId', 'kind'] },
     { where: ['kind'] },
     { where: ['kind'], orderBy: ['lastMessageAt desc'] },
-    { where: ['searchPrefixes.dune'] },
+    { where: ['kind', 'searchPrefixes.dune'] },
   ],
   signInCodes: [],
   starEvents: [
+    { where: ['targetId'] },
     { where: ['userId'] },
-    { where: ['userId', 'action', 'utcDate'] },
+    { where: ['userId', 'action', 'localDate'] },
     { where: ['userId'], orderBy: ['createdAt desc'] },
   ],
-  users: [{ where: ['mergedIntoId'] }],
+  suspensionRecords: [{ where: ['hashes'] }],
+  users: [{ where: ['installationHashes'] }, { where: ['mergedIntoId'] }],
   waitlistEntries: [...PARTICIPANT_QUERIES, { where: ['eventId'], orderBy: ['joinedAt'] }],
 };

@@ -12,7 +12,7 @@ async function migrateDatabase(): Promise<void> {
     process.env.METADATA_SERVER_DETECTION = 'none';
   }
   console.log(`Migrating ${projectId}${emulatorHost ? ` at ${emulatorHost}` : ''}`);
-  const changedCount = await runMigrations(await loadMigrations(), console.log);
+  const changedCount = await runMigrations(loadMigrations(), console.log);
   console.log(`The database is up to date; documents changed: ${changedCount}`);
 }
 

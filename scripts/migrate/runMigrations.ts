@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
@@ -12,20 +13,20 @@ const MIGRATION_FILE_PATTERN = /^\d{3}-[a-z0-9-]+\.ts$/;
 
 type ProgressReporter = (line: string) => void;
 
+function loadMigration(fileName: string): Migration {
+  const { migration }: { migration?: Migration } = MIGRATION_FILE_PATTERN.test(fileName)
+    ? createRequire(__filename)(path.join(MIGRATION_DIRECTORY, fileName))
+    : {};
+  if (migration === undefined) {
+    throw new Error(`${fileName} must be named like 010-add-field.ts and export "migration"`);
+  }
+  return migration;
+}
+
 /** Returns the migrations in the order of their file names. */
-export async function loadMigrations(): Promise<Migration[]> {
-  const fileNames = readdirSync(MIGRATION_DIRECTORY).sort();
-  return Promise.all(
-    fileNames.map(async (fileName) => {
-      const { migration }: { migration?: Migration } = MIGRATION_FILE_PATTERN.test(fileName)
-        ? await import(path.join(MIGRATION_DIRECTORY, fileName))
-        : {};
-      if (migration === undefined) {
-        throw new Error(`${fileName} must be named like 010-add-field.ts and export "migration"`);
-      }
-      return migration;
-    }),
-  );
+export function loadMigrations(): Migration[] {
+  const fileNames = readdirSync(MIGRATION_DIRECTORY).filter((name) => name.endsWith('.ts'));
+  return fileNames.sort().map(loadMigration);
 }
 
 /** Resolves to true when the document was changed. */
@@ -67,7 +68,7 @@ async function runMigration(
     reportProgress(`${migration.description}: ${checkedCount} checked, ${changedCount} changed`);
   }
   if (failureCount > 0) {
-    throw new Error(`"${migration.description}" failed for ${failureCount} documents`);
+    throw new Error(`"${migration.description}" failed; documents left: ${failureCount}`);
   }
   return changedCount;
 }

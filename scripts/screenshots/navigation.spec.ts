@@ -19,6 +19,19 @@ test('render error', async ({ openApp }) => {
   await captureScreen(page, 'render-error');
 });
 
+test('an unreadable unsent change', async ({ openApp }) => {
+  const user = await createTestUser();
+  const page = await openApp({ user });
+  await expect(page.getByText('Join a room to start talking.')).toBeVisible();
+  await page.evaluate(
+    (key) => localStorage.setItem(key, '{'),
+    `inkgrove/${user.uid}/data/outbox/1`,
+  );
+  await page.reload();
+  await expect(page.getByText('1 change couldn’t be sent')).toBeVisible();
+  await captureScreen(page, 'unreadable-change');
+});
+
 test('a toast above a tall composer', async ({ openApp }) => {
   const room = await createTestRoom();
   const user = await createTestMember(room.id);

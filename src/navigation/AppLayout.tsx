@@ -1,4 +1,5 @@
-import { router, Stack, usePathname, useSegments } from 'expo-router';
+import { router, Stack, usePathname, useRootNavigationState, useSegments } from 'expo-router';
+import { findFocusedRoute } from 'expo-router/react-navigation';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
@@ -9,18 +10,25 @@ import { STACK_SCREEN_OPTIONS } from './screenOptions';
 import { SessionErrorScreen } from './SessionErrorScreen';
 import { SessionProvider } from './SessionProvider';
 
-function WelcomeRedirect({ shouldKeepPath }: { shouldKeepPath: boolean }): null {
+function useRequestedPath(): string {
   const pathname = usePathname();
+  const linkPath = findFocusedRoute(useRootNavigationState())?.path;
+  // After a link that resets the navigation state, `pathname` is "/" until the stack below mounts.
+  return pathname === '/' && linkPath ? linkPath : pathname;
+}
+
+function WelcomeRedirect({ shouldKeepPath }: { shouldKeepPath: boolean }): null {
+  const path = useRequestedPath();
   // When a link opens over Welcome, the first render still has Welcome's pathname.
   const isAppRoute = useSegments()[0] === '(app)';
 
   useEffect(() => {
     if (isAppRoute) {
-      requestedPathStore.setState({ path: shouldKeepPath ? pathname : '/' });
+      requestedPathStore.setState({ path: shouldKeepPath ? path : '/' });
       // `replace` would leave a second Welcome under the app.
       router.dismissTo('/welcome');
     }
-  }, [isAppRoute, pathname, shouldKeepPath]);
+  }, [isAppRoute, path, shouldKeepPath]);
 
   return null;
 }

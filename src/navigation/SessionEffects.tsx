@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useDeviceRegistration } from '@/features/auth/hooks/useDeviceRegistration';
 import { useEventReminders } from '@/features/events/hooks/useEventReminders';
 import { useNotificationBanners } from '@/features/notifications/hooks/useNotificationBanners';
 import { LevelUpDialog } from '@/features/profile/components/LevelUpDialog';
@@ -7,6 +8,7 @@ import { useStarAwardToasts } from '@/features/profile/hooks/useStarAwardToasts'
 
 /** The toasts, banners and dialogs that can appear on any screen. */
 export function SessionEffects(): ReactElement {
+  useDeviceRegistration();
   useStarAwardToasts();
   useNotificationBanners();
   useEventReminders();

@@ -8,6 +8,7 @@ import type { Session } from '@/lib/session/Session';
 const SUBJECTS_BY_KIND: Partial<Record<OperationKind, string>> = {
   block: 'blocked readers',
   custom_book: 'added books',
+  entry_cover: 'book covers',
   list_edit: 'reading list',
   message: 'messages',
   room_membership: 'rooms',

@@ -1,5 +1,5 @@
 import { getBlockStore } from '@/features/blocking/store';
-import { getCustomBookQueue } from '@/features/book-search/store';
+import { getCustomBookQueue, getEntryCoverQueue } from '@/features/book-search/store';
 import { getMessageQueue } from '@/features/chat/stores/messageQueue';
 import { watchMessageCache } from '@/features/chat/stores/watchMessageCache';
 import { getLibraryImportStore } from '@/features/library-import/store';
@@ -14,6 +14,7 @@ import type { Session } from '@/lib/session/Session';
 const STORE_GETTERS_BY_KIND: Record<OperationKind, (session: Session) => object> = {
   block: getBlockStore,
   custom_book: getCustomBookQueue,
+  entry_cover: getEntryCoverQueue,
   list_edit: getReadingListStore,
   message: getMessageQueue,
   room_membership: getMembershipStore,

@@ -3,12 +3,12 @@ import { assertFails, createRulesUser, type RulesUser, seedDocument } from '../s
 // The client is a moderator and the document carries its uid: the most access any client has.
 describe.each([
   'handles',
-  'emailAccounts',
+  'suspensionRecords',
   'signInCodes',
   'rateLimits',
   'deletionRequests',
   'activities',
-  'eventRemovals',
+  'eventSeries',
 ])('%s', (collectionId) => {
   const createModerator = () => createRulesUser({ isLinked: true, role: 'moderator' });
   let user: RulesUser;

@@ -1,8 +1,5 @@
 import '../support/separateProject';
 
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { signOut } from 'firebase/auth';
@@ -12,6 +9,7 @@ import { readDeviceText } from '../support/chatDevices';
 import { renderRoom, submitMessage } from '../support/chatScreen';
 import { createTestUser } from '../support/createTestUser';
 import { createTestListEntry } from '../support/listEntries';
+import { loadRules, RULES } from '../support/loadRules';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp, type TestServices } from '../support/renderApp';
 import {
@@ -20,24 +18,13 @@ import {
   createTestRoom,
   readStoredMessages,
 } from '../support/rooms';
-import { waitUntil } from '../support/waitUntil';
-
-const RULES = readFileSync(path.join(__dirname, '../../firestore.rules'), 'utf8');
-
-/** Affects only this file's own project. */
-async function loadRules(content: string) {
-  const response = await fetch(
-    `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${process.env.GCLOUD_PROJECT}:securityRules`,
-    { method: 'PUT', body: JSON.stringify({ rules: { files: [{ content }] } }) },
-  );
-  expect(response.status).toBe(200);
-}
+import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 async function queueMessageOffline({ connectivity }: Pick<TestServices, 'connectivity'>) {
   await screen.findByLabelText('Message');
   act(() => connectivity.setOnline(false));
   await submitMessage('First');
-  await waitUntil(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
+  await waitUntilPasses(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
 }
 
 async function renderJoinedRoom(services?: Partial<TestServices>) {
@@ -47,7 +34,7 @@ async function renderJoinedRoom(services?: Partial<TestServices>) {
 
   async function expectDeliveryWhenOnline(expectedBodies: string[]) {
     act(() => app.connectivity.setOnline(true));
-    await waitUntil(async () =>
+    await waitUntilPasses(async () =>
       expect((await readStoredMessages(room.id)).map(({ body }) => body)).toEqual(expectedBodies),
     );
   }
@@ -149,4 +136,20 @@ test('after an expired sign-in, a new anonymous account asks before it drops uns
 
   expect(await screen.findByText('Start a new account?')).toBeOnTheScreen();
   expect(app.firebase.auth.currentUser).toBeNull();
+});
+
+test('an unsent operation that cannot be read is reported at each start until it is discarded', async () => {
+  const { app } = await renderJoinedRoom();
+  await queueMessageOffline(app);
+  const { valuesByKey } = app.deviceStorage;
+  const operationKey = String([...valuesByKey.keys()].findLast((key) => key.includes('/outbox/')));
+  valuesByKey.set(operationKey, '{"version":1,"val');
+
+  await app.restart();
+  expect(await screen.findByText('1 change couldn’t be sent')).toBeOnTheScreen();
+  await pressByLabel('Keep for now');
+  await app.restart();
+  await pressByLabel('Discard');
+
+  await waitUntilPasses(() => expect(valuesByKey.has(operationKey)).toBe(false));
 });

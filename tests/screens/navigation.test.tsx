@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { URLListener } from 'expo-linking';
 import { router } from 'expo-router';
 import { FlatList, ScrollView } from 'react-native';
 
 import { createTestUser } from '../support/createTestUser';
 import { renderApp } from '../support/renderApp';
-import { waitUntil, waitUntilPasses } from '../support/waitUntil';
+import { waitUntilPasses } from '../support/waitUntil';
 
 function pressActiveTab(name: string) {
   fireEvent.press(screen.getByRole('tab', { name, selected: true }));
@@ -45,16 +46,32 @@ test('toasts are at the top of Welcome, clear of its buttons', async () => {
   );
 });
 
-test('a link that arrives while Welcome is open opens after "Continue anonymously"', async () => {
+/** Returns a function that delivers a link to the running app, as the system does. */
+function captureLinkListeners() {
+  const addListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener').mockClear();
+  return (url: string) =>
+    Promise.all(addListener.mock.calls.map(([, listener]) => (listener as URLListener)({ url })));
+}
+
+test.each([
+  ['inkgrove://blocked', 'Blocked readers'],
+  ['https://inkgrove.example/reader/nobody', 'Reader not found'],
+])('%s, arriving on Welcome, opens after "Continue anonymously"', async (url, expectedText) => {
+  const deliverLink = captureLinkListeners();
   const app = await renderApp();
   await screen.findByRole('button', { name: 'Continue anonymously' });
-  act(() => router.navigate('/blocked'));
-  await waitUntil(() => app.getPathname() === '/welcome');
+  await act(() => deliverLink(url));
 
   fireEvent.press(await screen.findByRole('button', { name: 'Continue anonymously' }));
 
-  expect(await screen.findByRole('heading', { name: 'Blocked readers' })).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   act(() => router.back());
   expect(app.getPathname()).toBe('/');
   expect(router.canGoBack()).toBe(false);
+});
+
+test('an unknown link shows "Page not found"', async () => {
+  await renderApp({ initialUrl: '/no-such-page' });
+
+  expect(await screen.findByText('Page not found')).toBeOnTheScreen();
 });

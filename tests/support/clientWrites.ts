@@ -1,17 +1,35 @@
 // Writes that pass through the rules with the user's current ID token.
-import { serializeListEntry, type User } from '@inkgrove/domain';
-import { doc, type Firestore, serverTimestamp, setDoc } from 'firebase/firestore';
+import {
+  createRateLimitFields,
+  getMessageRateLimitId,
+  MAX_MESSAGES_PER_MINUTE,
+  serializeListEntry,
+  type User,
+} from '@inkgrove/domain';
+import { doc, type Firestore, serverTimestamp, setDoc, writeBatch } from 'firebase/firestore';
 
 import { buildBlock, buildListEntry, buildMessage } from './factories';
 
 type Client = User & { firestore: Firestore };
 
-export function writeMessageAs(user: Client, roomId: string) {
-  const { id, ...fields } = buildMessage(roomId, { author: user });
-  return setDoc(doc(user.firestore, 'rooms', roomId, 'messages', id), {
-    ...fields,
+let messageCount = 0;
+
+/** Sends a message with the slot of the rate limit that the rules require. Each call takes the next slot. */
+export function writeMessageAs(user: Client, roomId: string, overrides: object = {}) {
+  const { id, ...fields } = {
+    ...buildMessage(roomId, { author: user }),
     sentAt: serverTimestamp(),
-  });
+    ...overrides,
+  };
+  const slotIndex = messageCount++ % MAX_MESSAGES_PER_MINUTE;
+  return writeBatch(user.firestore)
+    .set(doc(user.firestore, 'rooms', roomId, 'messages', id), fields)
+    .set(
+      doc(user.firestore, 'rateLimits', getMessageRateLimitId(user.id)),
+      createRateLimitFields(user.id, { roomId, id }, slotIndex, serverTimestamp()),
+      { merge: true },
+    )
+    .commit();
 }
 
 export function writeListEntryAs(user: Client) {

@@ -1,3 +1,5 @@
+import { createRequire } from 'node:module';
+
 import type { CallableFunction, CallableRequest } from 'firebase-functions/https';
 
 /** Runs a callable's handler in this process as `user`, without the Functions emulator. */
@@ -7,4 +9,9 @@ export function runCallable(
   data: unknown,
 ) {
   return callable.run({ auth: { uid: user.id }, data } as CallableRequest);
+}
+
+/** Like `runCallable`, on the built functions: only they find the catalog beside them. */
+export function runBundledCallable(name: string, user: { id: string }, data: unknown) {
+  return runCallable(createRequire(__filename)('../../functions/lib')[name], user, data);
 }

@@ -20,7 +20,7 @@ import { createUniqueId } from './factories';
 const FIRESTORE_SETTINGS = { useFetchStreams: true, experimentalAutoDetectLongPolling: false };
 const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.functions}/${EMULATOR_PROJECT_ID}/us-central1`;
 
-/** Uses the Admin SDK's project. Callables always go to the one project that serves them. */
+/** Uses the Admin SDK's project. Callables go to the one project that the emulator serves. */
 export function createTestFirebaseClient(
   appName = createUniqueId('app'),
   persistence = inMemoryPersistence,
@@ -35,7 +35,10 @@ export function createTestFirebaseClient(
   connectToEmulators(firebase, LOOPBACK_HOST);
   return projectId === EMULATOR_PROJECT_ID
     ? firebase
-    : { ...firebase, functions: getFunctions(app, FUNCTIONS_URL) };
+    : {
+        ...firebase,
+        functions: getFunctions(app, process.env.TEST_FUNCTIONS_URL ?? FUNCTIONS_URL),
+      };
 }
 
 export async function signInAs(firebase: FirebaseClient, uid: string) {

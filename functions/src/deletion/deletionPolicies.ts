@@ -39,13 +39,18 @@ export const DELETION_POLICIES: Record<CollectionId | 'messages', DeletionPolicy
   messages: { action: 'custom', apply: detachMessages },
   books: { action: 'custom', apply: detachCreatedBooks },
 
+  feedJobs: { action: 'delete', userIdFields: ['actorId'] },
   feedItems: { action: 'delete', userIdFields: ['actorId', 'userId'] },
   activities: { action: 'delete', userIdFields: ['actorId'] },
   follows: { action: 'delete', userIdFields: ['followerId', 'followeeId'] },
+  followRequests: { action: 'delete', userIdFields: ['followerId', 'followeeId'] },
   blocks: { action: 'delete', userIdFields: ['blockerId', 'blockedId'] },
+  hiddenHosts: { action: 'delete', userIdFields: ['userId', 'hostId'] },
   roomMembers: { action: 'delete', userIdFields: ['userId'] },
   reactions: { action: 'delete', userIdFields: ['userId'] },
   listEntries: { action: 'delete', userIdFields: ['userId'] },
+  eventSeries: { action: 'delete', userIdFields: ['hostId'] },
+  entryCovers: { action: 'delete', userIdFields: ['userId'] },
   eventRemovals: { action: 'delete', userIdFields: ['userId'] },
   starEvents: { action: 'delete', userIdFields: ['userId'] },
   notifications: { action: 'delete', userIdFields: ['userId', 'actorId'] },
@@ -58,10 +63,12 @@ export const DELETION_POLICIES: Record<CollectionId | 'messages', DeletionPolicy
   reports: { action: 'retain', retentionDays: MODERATION_RETENTION_DAYS },
 
   bookCovers: { action: 'none' },
+  eventDirections: { action: 'none' },
   eventOnlineUrls: { action: 'none' },
-  roomChanges: { action: 'none' },
   rooms: { action: 'none' },
   signInCodes: { action: 'none' },
+  // `startDeletion` creates one for a suspended user. It holds only keyed hashes.
+  suspensionRecords: { action: 'none' },
 };
 
 function queryByUser(collectionId: CollectionId, field: string, userId: string): Query {
@@ -73,6 +80,7 @@ async function detachHostedEvents({ userId }: DeletionRequest): Promise<void> {
     for (const { id, ref } of documents) {
       await cancelEventWithNotices(id);
       await getCollection('eventOnlineUrls').doc(id).delete();
+      await getCollection('eventDirections').doc(id).delete();
       // Last, so that an interrupted run finds the event again.
       await ref.update({
         hostId: null,

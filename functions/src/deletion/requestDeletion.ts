@@ -1,5 +1,6 @@
 import { requestDeletionContract } from '@inkgrove/domain';
 
+import { signInCodeKey } from '../accounts/parameters';
 import { createCallable } from '../lib/createCallable';
 import { startDeletion } from './startDeletion';
 
@@ -9,4 +10,5 @@ export const requestDeletion = createCallable(
     await startDeletion(uid, shouldEraseMessages);
     return {};
   },
+  { secrets: [signInCodeKey] },
 );

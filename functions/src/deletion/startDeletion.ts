@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { getHandleReference } from '../accounts/handles';
+import { recordSuspension } from '../accounts/suspensionRecords';
 import { firestore } from '../lib/admin';
 import { getCollection } from '../lib/documents';
 import { findUser } from '../lib/users';
@@ -18,6 +19,7 @@ export function startDeletion(userId: string, shouldEraseMessages: boolean): Pro
     const emailAccounts = await transaction.get(
       getCollection('emailAccounts').where('userId', '==', userId).limit(1),
     );
+    await recordSuspension(transaction, user);
 
     emailAccounts.forEach(({ ref }) => transaction.delete(ref));
     transaction.delete(getHandleReference(user.handle));

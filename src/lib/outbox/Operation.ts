@@ -5,6 +5,7 @@ import { z } from 'zod';
 export const OPERATION_KINDS = [
   'block',
   'custom_book',
+  'entry_cover',
   'list_edit',
   'message',
   'room_membership',
@@ -33,6 +34,11 @@ export type Operation<Payload extends object = object> = Omit<
 /** `duplicate`: an earlier attempt succeeded. `stale`: the server holds a newer edit. */
 export type DeliveryOutcome = 'sent' | 'duplicate' | 'stale';
 
+/** A rate limit denied the operation, which is repeated after `waitMs` and counts no rejection. */
+export interface RetryDelay {
+  waitMs: number;
+}
+
 export interface OperationHandler<Payload extends object = object> {
   kind: OperationKind;
   /** Must accept the payloads of every earlier release, and its own output. */
@@ -45,7 +51,9 @@ export interface OperationHandler<Payload extends object = object> {
   /** Must be safe to repeat: an acknowledgement can be lost. */
   send(payload: Payload): Promise<void>;
   /** Re-reads the target after `permission-denied`. Returns null when the target explains nothing. */
-  inspectTarget?(payload: Payload): Promise<'duplicate' | 'stale' | ErrorReason | null>;
+  inspectTarget?(
+    payload: Payload,
+  ): Promise<'duplicate' | 'stale' | RetryDelay | ErrorReason | null>;
   /** Coalesces a new operation into a waiting one with the same `targetId`. Null keeps both. */
   mergePayloads?(queuedPayload: Payload, nextPayload: Payload): Payload | null;
   /** Awaited before the operation leaves the queue. */

@@ -41,8 +41,8 @@ export async function classifyRejection(
   if (isSuspended(user, serverTime)) {
     return { type: 'rejected', reason: 'account_suspended' };
   }
-  if (user.rateLimitedUntil !== null && user.rateLimitedUntil > serverTime) {
-    return { type: 'rate_limited', waitMs: user.rateLimitedUntil - serverTime };
+  if (targetResult !== null && typeof targetResult === 'object') {
+    return { type: 'rate_limited', waitMs: targetResult.waitMs };
   }
   return { type: 'rejected', reason: targetResult ?? 'permission_denied' };
 }

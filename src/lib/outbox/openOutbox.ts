@@ -16,6 +16,8 @@ export interface OperationQueue<Payload extends object> {
   retryOperation: (targetId: string) => Promise<void>;
   /** Removes the target's failed operations. */
   discardOperation: (targetId: string) => Promise<void>;
+  /** Removes the target's latest operation. Resolves to false when it is in flight or was sent. */
+  cancelOperation: (targetId: string) => Promise<boolean>;
 }
 
 export interface Outbox {
@@ -24,6 +26,9 @@ export interface Outbox {
   registerHandler: <Payload extends object>(
     handler: OperationHandler<Payload>,
   ) => OperationQueue<Payload>;
+  /** For a screen that lists the failed operations of several kinds. */
+  retryFailedOperation: (operation: Operation) => Promise<void>;
+  discardFailedOperation: (operation: Operation) => Promise<void>;
   discardUnreadableOperations: () => Promise<void>;
   /** Sends the pending operations now, including those that wait for a retry. */
   flush: () => void;
@@ -40,6 +45,14 @@ export async function openOutbox(
 
   function saveAndSend(operation: Operation): Promise<void> {
     return log.saveOperation(operation).finally(sender.sendPendingOperations);
+  }
+
+  function retryFailedOperation(operation: Operation): Promise<void> {
+    return saveAndSend({ ...operation, rejectionCount: 0, failureReason: null });
+  }
+
+  function discardFailedOperation({ sequence }: Operation): Promise<void> {
+    return log.removeOperation(sequence);
   }
 
   function createQueue<Payload extends object>(
@@ -87,16 +100,19 @@ export async function openOutbox(
         });
       },
       retryOperation: async (targetId) => {
-        await Promise.all(
-          listFailedOperations(targetId).map((operation) =>
-            saveAndSend({ ...operation, rejectionCount: 0, failureReason: null }),
-          ),
-        );
+        await Promise.all(listFailedOperations(targetId).map(retryFailedOperation));
       },
       discardOperation: async (targetId) => {
-        await Promise.all(
-          listFailedOperations(targetId).map(({ sequence }) => log.removeOperation(sequence)),
-        );
+        await Promise.all(listFailedOperations(targetId).map(discardFailedOperation));
+      },
+      cancelOperation: async (targetId) => {
+        const queued = selectOperations().findLast((operation) => operation.targetId === targetId);
+        if (queued === undefined || sender.isInFlight(queued)) {
+          return false;
+        }
+        await log.removeOperation(queued.sequence);
+        sender.sendPendingOperations();
+        return true;
       },
     };
   }
@@ -110,6 +126,8 @@ export async function openOutbox(
       void Promise.resolve().then(sender.sendPendingOperations);
       return createQueue(handler);
     },
+    retryFailedOperation,
+    discardFailedOperation,
     discardUnreadableOperations: log.discardUnreadableOperations,
     flush: sender.flush,
     close: sender.stop,

@@ -9,7 +9,7 @@ import { openServerClock } from './openServerClock';
 import type { Session } from './Session';
 import { fetchOrCreateUser, fetchUser, isUserDeleted, subscribeToUser } from './userDocument';
 
-const USER_KEY = 'user';
+export const USER_KEY = 'user';
 
 interface SessionOptions extends Pick<Session, 'uid' | 'firebase' | 'connectivity' | 'covers'> {
   deviceStorage: DeviceStorage;
@@ -21,7 +21,8 @@ export async function openSession(options: SessionOptions): Promise<Session> {
   const { uid, firebase, deviceStorage, connectivity, covers, onUserDeleted } = options;
   const storage = createUserStorage(deviceStorage, uid);
   const initialUser =
-    (await storage.cache.read(USER_KEY, userSchema)) ?? (await fetchOrCreateUser(firebase, uid));
+    (await storage.cache.read(USER_KEY, userSchema)) ??
+    (await fetchOrCreateUser(firebase, uid, deviceStorage));
   const userStore = createStore(() => initialUser);
   const clock = await openServerClock(firebase, storage.cache);
   const outbox = await openOutbox(storage.data, {

@@ -12,6 +12,9 @@ import { fetchDocument } from '../firebase/fetchDocuments';
 import type { FirebaseClient } from '../firebase/FirebaseClient';
 import { getDocumentReference } from '../firebase/references';
 import { type Observer, subscribeToDocument, type Unsubscribe } from '../firebase/subscriptions';
+import type { DeviceStorage } from '../storage/DeviceStorage';
+import { getInstallationId } from '../storage/installationId';
+import { withTimeout } from '../withTimeout';
 import { requireOnline } from './requireOnline';
 import type { Session } from './Session';
 
@@ -19,12 +22,17 @@ export function fetchUser(firebase: FirebaseClient, uid: string): Promise<User |
   return fetchDocument(getDocumentReference(firebase, 'users', uid), userSchema);
 }
 
-export async function fetchOrCreateUser(firebase: FirebaseClient, uid: string): Promise<User> {
+export async function fetchOrCreateUser(
+  firebase: FirebaseClient,
+  uid: string,
+  deviceStorage: DeviceStorage,
+): Promise<User> {
   const existingUser = await fetchUser(firebase, uid);
   if (existingUser !== null) {
     return existingUser;
   }
-  await callFunction(firebase, createUserContract, {});
+  const installationId = await getInstallationId(deviceStorage);
+  await callFunction(firebase, createUserContract, { installationId });
   const createdUser = await fetchUser(firebase, uid);
   if (createdUser === null) {
     throw new AppError('user_not_found', `users/${uid} does not exist after createUser`);
@@ -54,5 +62,7 @@ export async function updateUserSettings(
   settings: Partial<UserSettings>,
 ): Promise<void> {
   requireOnline(session);
-  await updateDoc(getDocumentReference(session.firebase, 'users', session.uid), settings);
+  await withTimeout(
+    updateDoc(getDocumentReference(session.firebase, 'users', session.uid), settings),
+  );
 }

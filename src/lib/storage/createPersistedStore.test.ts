@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { FakeDeviceStorage } from '../../../dev/fakes/FakeDeviceStorage';
-import { waitUntil } from '../../../tests/support/waitUntil';
+import { waitUntilPasses } from '../../../tests/support/waitUntil';
 import { createPersistedStore } from './createPersistedStore';
 import { createUserStorage } from './createUserStorage';
 
@@ -14,6 +14,6 @@ test('an update before loading applies to the stored value, and is written back'
 
   store.getState().updateValue((count) => count + 1);
 
-  await waitUntil(async () => expect(await data.read('count', countSchema)).toBe(6));
+  await waitUntilPasses(async () => expect(await data.read('count', countSchema)).toBe(6));
   expect(store.getState()).toMatchObject({ value: 6, isLoaded: true });
 });

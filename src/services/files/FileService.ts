@@ -14,7 +14,6 @@ export interface TextFile {
 export interface FileService {
   /** `asset` is the value of an asset import. */
   readAssetBytes: (asset: number) => Promise<Uint8Array>;
-  readAssetText: (asset: number) => Promise<string>;
   /** Returns null when the reader cancels. */
   pickFile: () => Promise<PickedFile | null>;
   /** Opens the system share sheet with a file. */

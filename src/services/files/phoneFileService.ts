@@ -24,14 +24,6 @@ export const phoneFileService: FileService = {
     return new File(localUri).bytes();
   },
 
-  readAssetText: async (asset) => {
-    const { localUri, name } = await Asset.fromModule(asset).downloadAsync();
-    if (localUri === null) {
-      throw new Error(`asset ${name} has no localUri after downloadAsync`);
-    }
-    return new File(localUri).text();
-  },
-
   pickFile: async () => {
     // Any type: Android's providers report a CSV file under many MIME types.
     const document = (await getDocumentAsync()).assets?.[0];

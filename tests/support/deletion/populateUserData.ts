@@ -1,4 +1,6 @@
 // Runs the callables and trigger handlers in this process, so it works in a project without triggers.
+import { randomUUID } from 'node:crypto';
+
 import {
   DAY_MS,
   getModerationCaseId,
@@ -8,9 +10,9 @@ import {
 } from '@inkgrove/domain';
 
 import { SAMPLE_COVER_BASE64 } from '../../../dev/fakes/FakeCoverService';
-import { createCustomBook } from '../../../functions/src/books/createCustomBook';
 import { processNewMessage } from '../../../functions/src/chat/processNewMessage';
 import { updateReactionCount } from '../../../functions/src/chat/updateReactionCount';
+import { createEvent } from '../../../functions/src/events/createEvent';
 import { removeAttendee } from '../../../functions/src/events/removeAttendee';
 import { resolveReport } from '../../../functions/src/moderation/resolveReport';
 import { submitReport } from '../../../functions/src/moderation/submitReport';
@@ -19,17 +21,27 @@ import { publishListEntry } from '../../../functions/src/social/publishListEntry
 import { syncFollow } from '../../../functions/src/social/syncFollow';
 import { writeDocument } from '../admin';
 import { createTestEvent } from '../events';
-import { buildCustomBookRequest, buildFinishedFields } from '../factories';
+import {
+  buildCustomBookRequest,
+  buildEventInput,
+  buildFinishedFields,
+  buildReportRequest,
+} from '../factories';
 import { createTestListEntry } from '../listEntries';
 import { addRoomMember, createTestMessage, createTestRoom } from '../rooms';
-import { runCallable } from '../runCallable';
-import { createTestBlock, createTestFollow } from '../social';
+import { runBundledCallable, runCallable } from '../runCallable';
+import { createTestBlock, createTestFollow, createTestFollowRequest } from '../social';
 import { createStoredUser } from '../users';
 
 async function populateBookAndRoom(user: User, peer: User) {
   const request = buildCustomBookRequest({ cover: { jpegBase64: SAMPLE_COVER_BASE64 } });
   const { bookId } = request;
-  await runCallable(createCustomBook, user, request);
+  await runBundledCallable('createCustomBook', user, request);
+  await runBundledCallable('saveEntryCover', user, {
+    bookId,
+    coverId: 'cover',
+    jpegBase64: SAMPLE_COVER_BASE64,
+  });
   const { id: roomId } = await createTestRoom();
   await addRoomMember(roomId, user.id);
   await syncRoomMembership({ roomId, userId: user.id });
@@ -69,6 +81,8 @@ async function populateEvents(user: User, peer: User) {
     attendees: [peer],
     waitlistedUsers: [host],
   });
+  const seriesInput = buildEventInput({ recurrence: 'weekly', directions: 'By the window' });
+  await runCallable(createEvent, user, { eventId: randomUUID(), input: seriesInput });
   const fullEvent = await createTestEvent({
     capacity: 2,
     attendees: [host, user],
@@ -82,11 +96,23 @@ async function populateEvents(user: User, peer: User) {
   return { hostedEventId: hostedEvent.id, fullEventId: fullEvent.id };
 }
 
+async function populateBlocksAndRequests(user: User) {
+  const otherUser = await createStoredUser({ isLinked: true });
+  for (const [firstId, secondId] of [
+    [user.id, otherUser.id],
+    [otherUser.id, user.id],
+  ] as const) {
+    const block = await createTestBlock({ id: firstId }, { id: secondId });
+    await writeDocument(`hiddenHosts/${block.id}`, { hostId: firstId, userId: secondId });
+    await createTestFollowRequest({ uid: firstId }, { uid: secondId });
+  }
+  await writeDocument(`feedJobs/${user.id}_dune_finished`, { actorId: user.id });
+}
+
 async function populateModeration(user: User, peer: User, target: ReportTarget) {
-  const form = { reason: 'spam', note: '' } as const;
-  await submitReport({ ...form, target: { type: 'user', id: peer.id } }, user.id);
-  await submitReport({ ...form, target: { type: 'user', id: user.id } }, peer.id);
-  await submitReport({ ...form, target }, peer.id);
+  await submitReport(buildReportRequest({ type: 'user', id: peer.id }), user.id);
+  await submitReport(buildReportRequest({ type: 'user', id: user.id }), peer.id);
+  await submitReport(buildReportRequest(target), peer.id);
   const moderator = await createStoredUser({ isLinked: true, role: 'moderator' });
   await runCallable(resolveReport, moderator, {
     caseId: getModerationCaseId(target),
@@ -97,9 +123,7 @@ async function populateModeration(user: User, peer: User, target: ReportTarget) 
 /** Gives a linked user data in every collection that can refer to a user. */
 export async function populateUserData(user: User) {
   const peer = await createStoredUser({ isLinked: true });
-  const blockedUser = await createStoredUser();
-  await createTestBlock(user, blockedUser);
-  await createTestBlock(blockedUser, user);
+  await populateBlocksAndRequests(user);
   await populateFeed(user, peer);
   const entry = await populateFeed(peer, user);
   await populateModeration(user, peer, { type: 'review', id: entry.id });

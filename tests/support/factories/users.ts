@@ -1,7 +1,6 @@
 import {
   calculateLevel,
   createDefaultUser,
-  formatUtcDate,
   getHandleId,
   type Notification,
   type PublicProfile,
@@ -46,7 +45,6 @@ export function buildStarEvent(overrides: Partial<StarEvent> & { userId: string 
     points: STAR_POINTS[action],
     targetId: createUniqueId('book'),
     targetTitle: 'Jane Eyre',
-    utcDate: formatUtcDate(createdAt),
     createdAt,
     ...overrides,
   };

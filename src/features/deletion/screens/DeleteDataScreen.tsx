@@ -1,8 +1,9 @@
-import { DELETED_READER_HANDLE, MODERATION_RETENTION_DAYS } from '@inkgrove/domain';
+import { DELETED_READER_HANDLE, isSuspended, MODERATION_RETENTION_DAYS } from '@inkgrove/domain';
 import { useMutation } from '@tanstack/react-query';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import BookPlus from 'lucide-react-native/icons/book-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -24,6 +25,7 @@ import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useSession } from '@/lib/session/useSession';
 import { useSessionManager } from '@/lib/session/useSessionManager';
 import { useIsOnline } from '@/lib/useIsOnline';
+import { useNow } from '@/lib/useNow';
 
 import { requestDeletion } from '../api';
 
@@ -39,7 +41,9 @@ const LINKED_DESCRIPTIONS = {
 export function DeleteDataScreen(): ReactElement {
   const session = useSession();
   const { signOut } = useSessionManager();
-  const descriptions = useCurrentUser().isAnonymous ? ANONYMOUS_DESCRIPTIONS : LINKED_DESCRIPTIONS;
+  const user = useCurrentUser();
+  const now = useNow();
+  const descriptions = user.isAnonymous ? ANONYMOUS_DESCRIPTIONS : LINKED_DESCRIPTIONS;
   const isOnline = useIsOnline();
   const [shouldEraseMessages, setShouldEraseMessages] = useState(false);
   const deletion = useMutation({
@@ -115,6 +119,13 @@ export function DeleteDataScreen(): ReactElement {
           title="Reports by or about you"
           subtitle={`Kept for moderators, up to ${MODERATION_RETENTION_DAYS} days`}
         />
+        {isSuspended(user, now) && (
+          <ListRow
+            icon={Clock}
+            title="Your suspension"
+            subtitle="A new account on this phone or with your address serves the rest"
+          />
+        )}
       </ListGroup>
     </ScrollScreen>
   );
