@@ -43,6 +43,8 @@ export class FakePushService implements PushService {
       subjectId: createId(),
       subjectTitle: 'Test meetup',
       changedFields: [],
+      eventSummary: null,
+      moderationNotice: null,
       createdAt: Date.now(),
       readAt: null,
       ...overrides,

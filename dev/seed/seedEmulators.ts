@@ -2,6 +2,7 @@ import '../emulators/environment';
 
 import { findUser } from '../../functions/src/lib/users';
 import { runWithoutTriggers } from '../emulators/runWithoutTriggers';
+import { seedCustomBooks } from './customBooks';
 import { seedFollows } from './follows';
 import { seedLists } from './lists';
 import { getReaderEmail, getReaderId, seedReaders, TEST_LOGINS } from './readers';
@@ -13,6 +14,7 @@ async function seedCommunity(now: number): Promise<void> {
   // Triggers would date every star today, and take minutes over this many documents.
   await runWithoutTriggers(async () => {
     await seedReaders(now);
+    await seedCustomBooks();
     await seedLists(now);
     await seedRooms(now);
     await seedEvents(now);

@@ -3,7 +3,8 @@ import { runScript } from '../lib/runScript';
 import { loadMigrations, runMigrations } from './runMigrations';
 
 async function migrateDatabase(): Promise<void> {
-  const { GCLOUD_PROJECT: projectId, FIRESTORE_EMULATOR_HOST: emulatorHost } = process.env;
+  const projectId = process.env.GCLOUD_PROJECT;
+  const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST;
   if (!projectId) {
     throw new Error('Set GCLOUD_PROJECT to the id of the Firebase project to migrate.');
   }

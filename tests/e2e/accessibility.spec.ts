@@ -64,14 +64,9 @@ test('the meetup edit form has no serious axe violation', async ({ openApp }) =>
   await expectNoSeriousAxeViolations(page);
 });
 
-test('the meetup list, map and attendees have no serious axe violation', async ({ openApp }) => {
+test('the meetup list and map have no serious axe violation', async ({ openApp }) => {
   const host = await createStoredUser({ isLinked: true });
-  const attendee = buildUser();
-  const event = await createTestEvent({
-    title: createUniqueId('Meetup'),
-    host,
-    attendees: [attendee],
-  });
+  const event = await createTestEvent({ title: createUniqueId('Meetup'), host });
   const page = await openApp({ user: host, path: '/meetups' });
   const eventCard = page.getByRole('button', { name: event.title });
 
@@ -83,24 +78,33 @@ test('the meetup list, map and attendees have no serious axe violation', async (
   await clickButton(page, 'Show map');
   await expect(page.getByRole('button', { name: `Pin: ${event.title}` })).toBeVisible();
   await expectNoSeriousAxeViolations(page);
+});
 
-  await page.goto(`/meetup/${event.id}/attendees`);
+test('the attendee list has no serious axe violation', async ({ openApp }) => {
+  const host = await createStoredUser({ isLinked: true });
+  const attendee = buildUser();
+  const event = await createTestEvent({ host, attendees: [attendee] });
+  const page = await openApp({ user: host, path: `/meetup/${event.id}/attendees` });
+
   await expect(page.getByText(attendee.handle)).toBeVisible();
   await expectNoSeriousAxeViolations(page);
 });
 
-test('star history and statistics have no serious axe violation', async ({ openApp }) => {
+test('star history has no serious axe violation', async ({ openApp }) => {
   const user = await createStoredUser();
   await createTestListEntry(user, buildFinishedFields());
   await waitUntilStarsEqual(user, 6);
-  const page = await openApp({ user, path: '/profile' });
+  const page = await openApp({ user, path: '/stars' });
 
-  await clickButton(page, 'Star history');
   await expect(page.getByText(/^Added a book/)).toBeVisible();
   await expectNoSeriousAxeViolations(page);
+});
 
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Statistics');
+test('statistics have no serious axe violation', async ({ openApp }) => {
+  const user = await createStoredUser();
+  await createTestListEntry(user, buildFinishedFields());
+  const page = await openApp({ user, path: '/statistics' });
+
   await expectAccessibleScreen(page, 'By month');
 });
 

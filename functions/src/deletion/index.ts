@@ -1,2 +1,2 @@
 export { finishDeletionsOnSchedule, onDeletionRequested } from './deletionJobs';
-export { requestDeletion } from './requestDeletion';
+export { requestDeletion } from './startDeletion';

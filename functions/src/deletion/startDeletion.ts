@@ -1,8 +1,11 @@
+import { requestDeletionContract } from '@inkgrove/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { getHandleReference } from '../accounts/handles';
+import { signInCodeKey } from '../accounts/parameters';
 import { recordSuspension } from '../accounts/suspensionRecords';
 import { firestore } from '../lib/admin';
+import { createCallable } from '../lib/createCallable';
 import { getCollection } from '../lib/documents';
 import { findUser } from '../lib/users';
 
@@ -33,3 +36,12 @@ export function startDeletion(userId: string, shouldEraseMessages: boolean): Pro
     });
   });
 }
+
+export const requestDeletion = createCallable(
+  requestDeletionContract,
+  async ({ shouldEraseMessages }, uid) => {
+    await startDeletion(uid, shouldEraseMessages);
+    return {};
+  },
+  { secrets: [signInCodeKey] },
+);

@@ -1,47 +1,12 @@
-import { AppError, DAY_MS, MINUTE_MS, type User } from '@inkgrove/domain';
+import { AppError, DAY_MS, MINUTE_MS } from '@inkgrove/domain';
 import { z } from 'zod';
 
 import { FakeDeviceStorage } from '../../../dev/fakes/FakeDeviceStorage';
 import { buildUser } from '../../../tests/support/factories';
-import { createUserStorage } from '../storage/createUserStorage';
-import { openOutbox } from './openOutbox';
-import type { OperationHandler } from './Operation';
+import { openTestOutbox } from '../../../tests/support/openTestOutbox';
 
 const PERMISSION_ERROR = new AppError('permission_denied', 'denied');
 const SERVER_FAULT = { code: 'functions/internal', message: 'INTERNAL' };
-
-async function openTestOutbox(
-  overrides: Partial<OperationHandler<{ text: string }>> = {},
-  deviceStorage = new FakeDeviceStorage(),
-) {
-  const state: { isOnline: boolean; user: User } = { isOnline: false, user: buildUser() };
-  const outbox = await openOutbox(createUserStorage(deviceStorage, 'ana').data, {
-    canSend: () => state.isOnline,
-    fetchAccountStatus: () => Promise.resolve({ user: state.user, serverTime: Date.now() }),
-  });
-  const send = jest.fn<Promise<void>, [{ text: string }]>().mockResolvedValue();
-  const queue = outbox.registerHandler({
-    kind: 'message',
-    payloadSchema: z.object({ text: z.string() }),
-    send,
-    ...overrides,
-  });
-  return {
-    ...outbox,
-    state,
-    queue,
-    send,
-    deviceStorage,
-    enqueueText: (text: string, targetId = text) => queue.enqueueOperation(targetId, { text }),
-    getSentTexts: () => send.mock.calls.map(([{ text }]) => text),
-    getOperations: () => queue.store.getState().operations,
-    flushOnline: async (durationMs = 10 * MINUTE_MS) => {
-      state.isOnline = true;
-      outbox.flush();
-      await jest.advanceTimersByTimeAsync(durationMs);
-    },
-  };
-}
 
 beforeEach(() => {
   jest.useFakeTimers();

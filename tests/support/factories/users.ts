@@ -61,6 +61,8 @@ export function buildNotification(
     subjectId: createUniqueId('event'),
     subjectTitle: 'Gothic night',
     changedFields: [],
+    eventSummary: null,
+    moderationNotice: null,
     createdAt: Date.now(),
     readAt: null,
     ...overrides,

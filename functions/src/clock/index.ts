@@ -1,1 +1,0 @@
-export { getServerTime } from './getServerTime';
