@@ -5,10 +5,6 @@ export function getDetailPath(screen: DetailScreen, id: string): string {
   return `/${screen}/${encodeURIComponent(id)}`;
 }
 
-export function createDeepLink(screen: DetailScreen, id: string): string {
-  return `inkgrove:/${getDetailPath(screen, id)}`;
-}
-
 /** Opens a room at one of its messages. */
 export function getMessagePath(roomId: string, messageId: string): string {
   return `${getDetailPath('room', roomId)}?messageId=${encodeURIComponent(messageId)}`;

@@ -176,6 +176,7 @@ describe('linking', () => {
     expect(await user.callFunction('verifyCode', { email, code })).toEqual({
       status: 'conflict',
       handle: owner.handle,
+      listVisibility: 'followers',
     });
     expect(await readFields(`users/${user.uid}`)).toMatchObject({ isAnonymous: true });
   });

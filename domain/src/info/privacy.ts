@@ -41,7 +41,7 @@ export const PRIVACY_PAGE: InfoPageContent = {
       topic: 'books',
       title: 'Your list',
       paragraphs: [
-        'Your books, progress, ratings and reviews stay until you delete your data, even for a book you removed. Your list visibility decides who sees them, on your profile and in your followers’ feeds. Nobody else sees a book you mark private, or your list while you are anonymous or suspended.',
+        'Your books, progress, ratings and reviews stay until you delete your data, even for a book you removed, unless you erase it. Your own photo of a book’s cover is seen only by you. Your list visibility decides who sees them, on your profile and in your followers’ feeds. Nobody else sees a book you mark private, or your list while you are anonymous or suspended.',
         'You can approve new followers, and remove one. A follow request is seen only by you and that reader.',
       ],
     },

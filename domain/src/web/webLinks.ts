@@ -3,7 +3,7 @@ export const LINK_SCREENS = ['book', 'meetup', 'reader', 'room'] as const;
 export type LinkScreen = (typeof LINK_SCREENS)[number];
 
 /** The same path addresses the app's route and the web page. */
-export function getLinkPath(screen: LinkScreen, id: string): string {
+function getLinkPath(screen: LinkScreen, id: string): string {
   return `/${screen}/${encodeURIComponent(id)}`;
 }
 

@@ -22,8 +22,8 @@ interface Subject {
   description: string;
 }
 
-async function describeBook(bookId: string): Promise<Subject> {
-  const book = await findCatalogBook(bookId);
+function describeBook(bookId: string): Subject {
+  const book = findCatalogBook(bookId);
   return {
     overline: book === null ? 'Book' : book.author,
     title: book?.title ?? 'A book worth a look',
@@ -31,18 +31,18 @@ async function describeBook(bookId: string): Promise<Subject> {
   };
 }
 
-async function findRoomName(roomId: string): Promise<string | undefined> {
+function findRoomName(roomId: string): string | undefined {
   const genre = GENRES.find((candidate) => getGenreRoomId(candidate) === roomId);
   if (genre !== undefined) {
     return GENRE_LABELS[genre];
   }
   const bookRoomPrefix = getBookRoomId('');
   return roomId.startsWith(bookRoomPrefix)
-    ? (await findCatalogBook(roomId.slice(bookRoomPrefix.length)))?.title
+    ? findCatalogBook(roomId.slice(bookRoomPrefix.length))?.title
     : undefined;
 }
 
-const SUBJECT_DESCRIBERS: Record<LinkScreen, (id: string) => Subject | Promise<Subject>> = {
+const SUBJECT_DESCRIBERS: Record<LinkScreen, (id: string) => Subject> = {
   book: describeBook,
   meetup: () => ({
     overline: 'Meetup',
@@ -54,9 +54,9 @@ const SUBJECT_DESCRIBERS: Record<LinkScreen, (id: string) => Subject | Promise<S
     title: 'See what a friend is reading',
     description: 'Open their profile in Inkgrove, and follow along.',
   }),
-  room: async (roomId) => ({
+  room: (roomId) => ({
     overline: 'Room',
-    title: `Talk about ${(await findRoomName(roomId)) ?? 'a book'}`,
+    title: `Talk about ${findRoomName(roomId) ?? 'a book'}`,
     description: 'Join the conversation. Messages from further on than your page stay covered.',
   }),
 };
@@ -93,13 +93,9 @@ function createLandingPage(subject: Subject, appLink: string, settings: WebSetti
   };
 }
 
-export async function createLinkPage(
-  screen: LinkScreen,
-  id: string,
-  settings: WebSettings,
-): Promise<Page> {
+export function createLinkPage(screen: LinkScreen, id: string, settings: WebSettings): Page {
   return {
-    ...createLandingPage(await SUBJECT_DESCRIBERS[screen](id), createAppLink(screen, id), settings),
+    ...createLandingPage(SUBJECT_DESCRIBERS[screen](id), createAppLink(screen, id), settings),
     headHtml: '<meta name="robots" content="noindex">',
   };
 }

@@ -38,7 +38,7 @@ const RESPONSE_HEADERS = {
   'X-Content-Type-Options': 'nosniff',
 };
 
-async function findPage(path: string, settings: WebSettings): Promise<Page | null> {
+function findPage(path: string, settings: WebSettings): Page | null {
   if (path === '') {
     return createHomePage(settings);
   }
@@ -52,7 +52,7 @@ async function findPage(path: string, settings: WebSettings): Promise<Page | nul
 }
 
 /** Serves the pages of shared links, the pages that the stores require, and the association files. */
-export const web = onRequest({ invoker: 'public' }, async (request, response) => {
+export const web = onRequest({ invoker: 'public' }, (request, response) => {
   if (request.method !== 'GET' && request.method !== 'HEAD') {
     response.set('Allow', 'GET, HEAD').sendStatus(405);
     return;
@@ -66,7 +66,7 @@ export const web = onRequest({ invoker: 'public' }, async (request, response) =>
     response.json(createAssociation(settings));
     return;
   }
-  const page = await findPage(path, settings);
+  const page = findPage(path, settings);
   response
     .status(page === null ? 404 : 200)
     .send(renderPage(page ?? createNotFoundPage(settings), settings.webUrl));
