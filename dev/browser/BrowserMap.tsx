@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { MapMarker, MapProps } from '@/services/map/MapProps';
 import { usePreparedTiles } from '@/services/map/usePreparedTiles';
 
-import { BrowserTile, loadTileImages, TileImagesContext } from './browserTiles';
+import { BrowserTile, loadTileArchive, TileArchiveContext } from './browserTiles';
 import { previewSettingsStore } from './previewSettingsStore';
 
 function formatTilePath(x: number, y: number, zoom: number): string {
@@ -45,13 +45,13 @@ function renderMarker({
 
 export function BrowserMap(props: MapProps): ReactElement {
   const { camera, size, isInteractive, onCameraChange, onPress } = props;
-  const tileImages = usePreparedTiles(loadTileImages, props.onError);
+  const tileArchive = usePreparedTiles(loadTileArchive, props.onError);
   const hasRenderError = useStore(previewSettingsStore, (settings) => settings.hasMapRenderError);
   if (hasRenderError) throw new Error('BrowserMap failed because hasMapRenderError is set');
-  if (!tileImages) return props.loadingPlaceholder;
+  if (!tileArchive) return props.loadingPlaceholder;
 
   return (
-    <TileImagesContext value={tileImages}>
+    <TileArchiveContext value={tileArchive}>
       <View testID="browser-map">
         <PigeonMap
           width={size.width}
@@ -74,6 +74,6 @@ export function BrowserMap(props: MapProps): ReactElement {
           {props.markers.map(renderMarker)}
         </PigeonMap>
       </View>
-    </TileImagesContext>
+    </TileArchiveContext>
   );
 }

@@ -10,34 +10,29 @@ import {
   useMemo,
 } from 'react';
 
-import { parseTileArchive, type TileImages } from '@/services/map/tileArchive';
+import { parseTileArchive, type TileArchive } from '@/services/map/tileArchive';
 
 import tileArchiveAsset from '../../assets/map/world.inktiles';
 
-/** react-native-maps looks this many levels up for a tile to enlarge. */
-const MAX_PARENT_DEPTH = 3;
+export const TileArchiveContext = createContext<TileArchive | null>(null);
 
-export const TileImagesContext = createContext<TileImages>(new Map());
-
-export async function loadTileImages(): Promise<TileImages> {
+export async function loadTileArchive(): Promise<TileArchive> {
   const response = await fetch(Asset.fromModule(tileArchiveAsset).uri);
   return parseTileArchive(new Uint8Array(await response.arrayBuffer()));
 }
 
-function getTileBackground(images: TileImages, tilePath: string): CSSProperties {
+function getTileBackground(archive: TileArchive | null, tilePath: string): CSSProperties {
   const [zoom = 0, x = 0, y = 0] = tilePath.split('/').map(Number);
-  for (let depth = 0; depth <= MAX_PARENT_DEPTH; depth++) {
-    const image = images.get(`${zoom - depth}/${x >> depth}/${y >> depth}`);
-    if (!image) continue;
-    const scale = 2 ** depth;
-    const getOffset = (index: number): number => ((index % scale) * 100) / Math.max(1, scale - 1);
-    return {
-      backgroundImage: `url(data:image/png;base64,${btoa(Array.from(image, (byte) => String.fromCharCode(byte)).join(''))})`,
-      backgroundSize: `${scale * 100}%`,
-      backgroundPosition: `${getOffset(x)}% ${getOffset(y)}%`,
-    };
-  }
-  return {};
+  const storedTile = archive?.findStoredTile({ zoom, x, y });
+  if (!archive || !storedTile) return {};
+  const image = Array.from(archive.readImage(storedTile), (byte) => String.fromCharCode(byte));
+  const scale = 2 ** (zoom - storedTile.zoom);
+  const getOffset = (index: number): number => ((index % scale) * 100) / Math.max(1, scale - 1);
+  return {
+    backgroundImage: `url(data:image/png;base64,${btoa(image.join(''))})`,
+    backgroundSize: `${scale * 100}%`,
+    backgroundPosition: `${getOffset(x)}% ${getOffset(y)}%`,
+  };
 }
 
 interface BrowserTileProps {
@@ -48,8 +43,8 @@ interface BrowserTileProps {
 
 export function BrowserTile({ tile, tileLoaded }: BrowserTileProps): ReactElement {
   const { url, left, top, width, height } = tile;
-  const images = use(TileImagesContext);
-  const background = useMemo(() => getTileBackground(images, url), [images, url]);
+  const archive = use(TileArchiveContext);
+  const background = useMemo(() => getTileBackground(archive, url), [archive, url]);
   // pigeon-maps passes a new `tileLoaded` on each render, and re-renders when it is called.
   const reportLoaded = useEffectEvent(tileLoaded);
   useEffect(() => reportLoaded(), [url]);

@@ -1,10 +1,15 @@
-import { TILE_SIZE, TILE_SIZE_IN_PIXELS, unprojectPoint } from '@inkgrove/domain';
+import {
+  MAX_WORLD_ZOOM,
+  TILE_SIZE,
+  type TileAddress,
+  TILE_SIZE_IN_PIXELS,
+  unprojectPoint,
+} from '@inkgrove/domain';
 import type { LegacyFeature } from 'geojson-vt';
 
 import { mapColors } from '@/theme/mapColors';
 
 import { formatPathData } from './formatPathData';
-import type { TileAddress } from './listTiles';
 import { MAP_LAYERS, type MapLayer } from './mapFeature';
 
 /** Lengths are in screen points. A layer without `lineWidth` is filled. */
@@ -24,6 +29,7 @@ const MIN_STREET_ZOOM = 13;
 
 const LAYER_STYLES: Record<MapLayer, LayerStyle> = {
   land: { color: 'url(#land)', cornerRadius: 14 },
+  urbanArea: { color: mapColors.texture, cornerRadius: 0 },
   lake: { color: mapColors.water, cornerRadius: 14 },
   shore: { color: 'url(#land)', cornerRadius: 0 },
   water: { color: mapColors.water, cornerRadius: 14 },
@@ -36,13 +42,32 @@ const LAYER_STYLES: Record<MapLayer, LayerStyle> = {
   majorRoad: { color: mapColors.majorRoad, cornerRadius: 16, lineWidth: 2.2 },
 };
 
+/**
+ * The world's tiles are many, so their style compresses well: straight segments, few colours and
+ * no smoothing. Their lines are thin, because the map enlarges them up to four times.
+ */
+const WORLD_LAYER_STYLES: Partial<Record<MapLayer, LayerStyle>> = {
+  land: { color: mapColors.land, cornerRadius: 0 },
+  urbanArea: { color: mapColors.texture, cornerRadius: 0 },
+  lake: { color: mapColors.water, cornerRadius: 0 },
+  river: { color: mapColors.water, cornerRadius: 0, lineWidth: 2.4 },
+  border: { color: mapColors.texture, cornerRadius: 0, lineWidth: 3 },
+  minorRoad: { color: mapColors.majorRoad, cornerRadius: 0, lineWidth: 1.1 },
+  majorRoad: { color: mapColors.majorRoad, cornerRadius: 0, lineWidth: 2 },
+};
+
+function isWorldTile({ zoom }: TileAddress): boolean {
+  return zoom <= MAX_WORLD_ZOOM;
+}
+
 function calculateUnitsPerMeter({ zoom, y }: TileAddress): number {
   const { lat } = unprojectPoint({ x: 0, y: (y + 0.5) * TILE_SIZE }, zoom);
   return (TILE_EXTENT * 2 ** zoom) / (EQUATOR_LENGTH_IN_METERS * Math.cos((lat * Math.PI) / 180));
 }
 
 function drawLayer(layer: MapLayer, features: LegacyFeature[], tile: TileAddress): string {
-  const { color, cornerRadius, lineWidth } = LAYER_STYLES[layer];
+  const { color, cornerRadius, lineWidth } =
+    (isWorldTile(tile) ? WORLD_LAYER_STYLES[layer] : undefined) ?? LAYER_STYLES[layer];
   // Lines have their nominal width at street zoom, and half of it from 3 levels below.
   const lineScale = Math.max(0.5, 1 + (tile.zoom - MIN_STREET_ZOOM) / 6) * UNITS_PER_POINT;
   const paths = features.map((feature) => {
@@ -72,7 +97,8 @@ export function drawTile(tile: TileAddress, features: LegacyFeature[]): string {
 
   // The land's own stroke closes the hairline gaps between neighbouring countries.
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE_IN_PIXELS}" height="${TILE_SIZE_IN_PIXELS}"
-      viewBox="0 0 ${TILE_EXTENT} ${TILE_EXTENT}" fill-rule="evenodd" stroke-linecap="round" stroke-linejoin="round">
+      viewBox="0 0 ${TILE_EXTENT} ${TILE_EXTENT}" fill-rule="evenodd" stroke-linecap="round" stroke-linejoin="round"
+      shape-rendering="${isWorldTile(tile) ? 'crispEdges' : 'auto'}">
     <pattern id="land" width="256" height="256" patternUnits="userSpaceOnUse">
       <rect width="256" height="256" fill="${mapColors.land}"/>${hasTexture ? dot : ''}
     </pattern>

@@ -3,6 +3,7 @@ import type { Feature, Geometry } from 'geojson';
 /** In drawing order. `shore` is land that corrects the coarse outline of a `lake`. */
 export const MAP_LAYERS = [
   'land',
+  'urbanArea',
   'lake',
   'shore',
   'water',

@@ -1,56 +1,42 @@
 import { Resvg } from '@resvg/resvg-js';
-import { encode } from 'fast-png';
 
 import { mapColors } from '@/theme/mapColors';
 
-export interface TileImage {
-  png: Uint8Array;
-  isSingleColor: boolean;
-}
+import { encodePalettePng } from './encodePalettePng';
 
-/** At most 16 colours, for 4 bits a pixel. */
-const PALETTE = Object.values(mapColors).map((color) => [...Buffer.from(color.slice(1), 'hex')]);
+const MAP_COLORS = Object.values(mapColors).map((color) => [...Buffer.from(color.slice(1), 'hex')]);
 
-const paletteIndexesByPixel = new Map<number, number>();
+const mapColorsByPixel = new Map<number, number[]>();
 
 /** `pixel` holds red in its lowest byte, then green and blue. */
-function findPaletteIndex(pixel: number): number {
-  let paletteIndex = paletteIndexesByPixel.get(pixel);
-  if (paletteIndex === undefined) {
-    const distances = PALETTE.map((color) =>
-      Math.hypot(...color.map((value, channel) => value - ((pixel >> (8 * channel)) & 0xff))),
+function findNearestMapColor(pixel: number): number[] {
+  let nearestColor = mapColorsByPixel.get(pixel);
+  if (nearestColor === undefined) {
+    const calculateDistance = (color: number[]): number =>
+      Math.hypot(...color.map((value, channel) => value - ((pixel >> (8 * channel)) & 0xff)));
+    nearestColor = MAP_COLORS.reduce((nearest, color) =>
+      calculateDistance(color) < calculateDistance(nearest) ? color : nearest,
     );
-    paletteIndex = distances.indexOf(Math.min(...distances));
-    paletteIndexesByPixel.set(pixel, paletteIndex);
+    mapColorsByPixel.set(pixel, nearestColor);
   }
-  return paletteIndex;
+  return nearestColor;
 }
 
-/** Converts RGBA bytes to palette indexes, two in each byte. */
-function packPixels(pixels: Buffer): Uint8Array {
+/** Returns a PNG image whose palette holds only the map colours that the tile uses. */
+export function rasterizeTile(svg: string): Uint8Array {
+  const { width, pixels } = new Resvg(svg, { font: { loadSystemFonts: false } }).render();
   const view = new DataView(pixels.buffer, pixels.byteOffset);
+  const palette: number[][] = [];
+  const paletteIndexes = new Uint8Array(width * width);
   let previous = { pixel: NaN, paletteIndex: 0 };
-  function readPaletteIndex(offset: number): number {
-    const pixel = view.getInt32(offset, true);
-    if (pixel !== previous.pixel) previous = { pixel, paletteIndex: findPaletteIndex(pixel) };
-    return previous.paletteIndex;
+  for (let index = 0; index < paletteIndexes.length; index++) {
+    const pixel = view.getInt32(index * 4, true);
+    if (pixel !== previous.pixel) {
+      const color = findNearestMapColor(pixel);
+      if (!palette.includes(color)) palette.push(color);
+      previous = { pixel, paletteIndex: palette.indexOf(color) };
+    }
+    paletteIndexes[index] = previous.paletteIndex;
   }
-
-  const pixelPairs = new Uint8Array(pixels.length / 8);
-  for (let index = 0; index < pixelPairs.length; index++) {
-    pixelPairs[index] = (readPaletteIndex(index * 8) << 4) | readPaletteIndex(index * 8 + 4);
-  }
-  return pixelPairs;
-}
-
-export function rasterizeTile(svg: string): TileImage {
-  const { width, height, pixels } = new Resvg(svg, { font: { loadSystemFonts: false } }).render();
-  const pixelPairs = packPixels(pixels);
-  return {
-    png: encode(
-      { width, height, data: pixelPairs, depth: 4, channels: 1, palette: PALETTE },
-      { zlib: { level: 9 } },
-    ),
-    isSingleColor: pixelPairs.every((pair) => pair === pixelPairs[0]),
-  };
+  return encodePalettePng(paletteIndexes, width, palette);
 }

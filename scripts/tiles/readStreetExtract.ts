@@ -12,6 +12,12 @@ import { z } from 'zod';
 
 import { createMapFeature, type MapFeature, type MapLayer } from './mapFeature';
 
+/** A GeoJSON feature whose properties are OpenStreetMap tags, or Protomaps' `layer` and `kind`. */
+export interface ExtractFeature {
+  geometry: Geometry;
+  properties: Record<string, unknown>;
+}
+
 export interface StreetExtract {
   features: MapFeature[];
   /** The extent of the roads. */
@@ -40,23 +46,30 @@ const featureCollectionSchema = z.object({
   ),
 });
 
-function readFeatureCollection(filePath: string): z.infer<typeof featureCollectionSchema> {
+/** Reads the features that have a geometry from a `.geojson` or `.geojson.gz` file. */
+export function readExtractFeatures(filePath: string): ExtractFeature[] {
   const bytes = readFileSync(filePath);
   try {
     const text = new TextDecoder().decode(filePath.endsWith('.gz') ? gunzipSync(bytes) : bytes);
-    return featureCollectionSchema.parse(JSON.parse(text));
+    return featureCollectionSchema
+      .parse(JSON.parse(text))
+      .features.flatMap(({ geometry, properties }) =>
+        geometry ? [{ geometry, properties: properties ?? {} }] : [],
+      );
   } catch (error) {
     throw new Error(`${filePath}: expected a GeoJSON FeatureCollection`, { cause: error });
   }
 }
 
-function classifyFeature(
-  geometry: Geometry,
-  properties: Record<string, unknown>,
-): MapLayer | undefined {
-  const tags = [...Object.entries(properties), [properties.layer, properties.kind]].map((tag) =>
+export function listTags(properties: ExtractFeature['properties']): string[] {
+  return [...Object.entries(properties), [properties.layer, properties.kind]].map((tag) =>
     tag.join('='),
   );
+}
+
+/** Returns undefined for a feature that the map does not draw. */
+export function classifyFeature({ geometry, properties }: ExtractFeature): MapLayer | undefined {
+  const tags = listTags(properties);
   const matchesTag = ([, pattern]: [MapLayer, RegExp]): boolean =>
     tags.some((tag) => pattern.test(tag));
   if (geometry.type.endsWith('LineString')) return LINE_PATTERNS.find(matchesTag)?.[0];
@@ -71,11 +84,14 @@ function listRoadPoints({ geometry, properties }: MapFeature): Coordinates[] {
   return positions.map(([lng = NaN, lat = NaN]) => ({ lat, lng }));
 }
 
-/** Reads the streets, parks and water of an OpenStreetMap `.geojson` or `.geojson.gz` file. */
-export function readStreetExtract(filePath: string): StreetExtract {
-  const features = readFeatureCollection(filePath).features.flatMap(({ geometry, properties }) => {
-    const layer = geometry && classifyFeature(geometry, properties ?? {});
-    return layer ? [createMapFeature(layer, geometry)] : [];
+/** Selects the streets, parks and water. `filePath` names the source in an error. */
+export function createStreetExtract(
+  extractFeatures: ExtractFeature[],
+  filePath: string,
+): StreetExtract {
+  const features = extractFeatures.flatMap((feature) => {
+    const layer = classifyFeature(feature);
+    return layer ? [createMapFeature(layer, feature.geometry)] : [];
   });
   const roadPoints = features.flatMap(listRoadPoints);
   if (roadPoints.length === 0) {
@@ -88,4 +104,8 @@ export function readStreetExtract(filePath: string): StreetExtract {
     );
   }
   return { features, bounds: calculateBounds(roadPoints) };
+}
+
+export function readStreetExtract(filePath: string): StreetExtract {
+  return createStreetExtract(readExtractFeatures(filePath), filePath);
 }

@@ -6,6 +6,7 @@ import {
 } from '@inkgrove/domain';
 
 import { groupBy } from '../lib/groupBy';
+import { createTownGrid } from '../towns/createTownGrid';
 import { readTownList } from '../towns/townList';
 import { createVenues } from './createVenues';
 import { readBaseVenueRows } from './readVenueList';
@@ -13,7 +14,7 @@ import { readBaseVenueRows } from './readVenueList';
 const rows = readBaseVenueRows();
 const cities = [...groupBy(rows, ({ city }) => city).values()];
 const towns = readTownList();
-const venues = createVenues(rows, towns);
+const venues = createVenues(rows, createTownGrid(towns));
 
 test('the list has at least 600 public venues in at least 60 cities', () => {
   expect(venues.filter(isPublicVenue).length).toBeGreaterThanOrEqual(600);

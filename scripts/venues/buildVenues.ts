@@ -7,6 +7,7 @@ import { serializeTowns, serializeVenues } from '@inkgrove/domain';
 import { listExtraDataFiles } from '../lib/listExtraDataFiles';
 import { runScript } from '../lib/runScript';
 import { writeFileAtomically } from '../lib/writeFileAtomically';
+import { createTownGrid } from '../towns/createTownGrid';
 import { readTownList } from '../towns/townList';
 import { createVenues } from './createVenues';
 import { listMissingDistricts } from './listMissingDistricts';
@@ -25,8 +26,8 @@ runScript(() => {
     readAdditionalVenueRows,
   );
   const listedTowns = readTownList();
-  const towns = [...listedTowns, ...listMissingDistricts(baseRows, listedTowns)];
-  const venues = createVenues([...baseRows, ...additionalRows], towns);
+  const towns = [...listedTowns, ...listMissingDistricts(baseRows, createTownGrid(listedTowns))];
+  const venues = createVenues([...baseRows, ...additionalRows], createTownGrid(towns));
 
   writeFileAtomically(path.join(outputDirectory, 'venues.inkdata'), serializeVenues(venues));
   writeFileAtomically(path.join(outputDirectory, 'towns.inkdata'), serializeTowns(towns));

@@ -1,25 +1,25 @@
 import {
   calculateBounds,
-  type ListedTown,
-  listWithinRadius,
   MAX_TOWN_RADIUS_KM,
   normalizeSearchText,
+  type Town,
 } from '@inkgrove/domain';
 
 import { groupBy } from '../lib/groupBy';
+import type { TownGrid } from '../towns/createTownGrid';
 import type { VenueRow } from './readVenueList';
 
-/** Returns the districts that `rows` name and `towns` lacks, each at the centre of its venues. */
+/** Returns the districts that `rows` name and the town list lacks, each at the centre of its venues. */
 export function listMissingDistricts(
   rows: readonly VenueRow[],
-  towns: readonly ListedTown[],
-): ListedTown[] {
+  listNearbyTowns: TownGrid<Town>,
+): Town[] {
   const rowsByCity = groupBy(
     rows.filter(({ district }) => district),
     ({ city }) => city,
   );
   return [...rowsByCity.values()].flatMap((cityRows) => {
-    const nearbyTowns = listWithinRadius(towns, cityRows[0], MAX_TOWN_RADIUS_KM);
+    const nearbyTowns = listNearbyTowns(cityRows[0], MAX_TOWN_RADIUS_KM);
     const knownNames = new Set(nearbyTowns.map(({ name }) => normalizeSearchText(name)));
     const [nearestTown] = nearbyTowns;
     if (!nearestTown) {
@@ -33,7 +33,8 @@ export function listMissingDistricts(
         const { west, south, east, north } = calculateBounds(districtRows);
         const lat = Number(((south + north) / 2).toFixed(3));
         const lng = Number(((west + east) / 2).toFixed(3));
-        return { ...nearestTown, name, lat, lng, population: 0 };
+        const { timeZone, countryCode, region } = nearestTown;
+        return { name, lat, lng, population: 0, timeZone, countryCode, region };
       });
   });
 }

@@ -1,6 +1,18 @@
-import { type Coordinates, DAY_MS, type Event, HOUR_MS } from '@inkgrove/domain';
+import {
+  type Coordinates,
+  DAY_MS,
+  type Event,
+  HOUR_MS,
+  listNearbyCells,
+  listViewportCells,
+  selectEventSearchKey,
+} from '@inkgrove/domain';
 
-import { fetchEventsInNearbyCells } from '@/features/events/api/eventLists';
+import {
+  fetchEventsInViewport,
+  fetchLatestHostedEvents,
+  fetchScheduledEvents,
+} from '@/features/events/api/eventLists';
 import {
   fetchHostedEvents,
   fetchOwnEventCount,
@@ -10,7 +22,7 @@ import {
 
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent } from '../support/events';
-import { buildVenueFields, createIsolatedPosition } from '../support/factories';
+import { buildBook, buildVenueFields, createIsolatedPosition } from '../support/factories';
 import { openTestDevice } from '../support/openTestDevice';
 
 async function openUserSession() {
@@ -38,9 +50,56 @@ test('the Nearby query reads no distant, ended, cancelled or hidden event', asyn
     createEventAt(origin, { title: 'Hidden', hidden: true }),
   ]);
 
-  const page = await fetchEventsInNearbyCells(session, origin, null);
+  const page = await fetchScheduledEvents(session, { nearbyCells: listNearbyCells(origin) }, null);
 
   expect(listTitles(page)).toEqual(['Sooner', 'Later']);
+});
+
+test('a search in an area finds an event by its title or by its book', async () => {
+  const { session } = await openUserSession();
+  const origin = createIsolatedPosition(-62);
+  await Promise.all([
+    createEventAt(origin, { title: 'Piranesi night', startsAt: Date.now() + DAY_MS }),
+    createEventAt(origin, {
+      title: 'The halls',
+      book: buildBook({ title: 'Piranesi' }),
+      startsAt: Date.now() + 2 * DAY_MS,
+    }),
+    createEventAt(origin, { title: 'Silent hour' }),
+  ]);
+  const scope = { nearbyCells: listNearbyCells(origin), searchKey: selectEventSearchKey('piran') };
+
+  expect(listTitles(await fetchScheduledEvents(session, scope, null))).toEqual([
+    'Piranesi night',
+    'The halls',
+  ]);
+});
+
+test('the map query reads only the events around its bounds', async () => {
+  const { session } = await openUserSession();
+  const { lat, lng } = createIsolatedPosition(-64);
+  await Promise.all([
+    createEventAt({ lat, lng }, { title: 'In view' }),
+    createEventAt({ lat: lat - 0.5, lng }, { title: 'Out of view' }),
+  ]);
+  const bounds = { west: lng - 0.02, south: lat - 0.02, east: lng + 0.02, north: lat + 0.02 };
+
+  const page = await fetchEventsInViewport(session, listViewportCells(bounds), null);
+
+  expect(listTitles(page)).toEqual(['In view']);
+});
+
+test("a host's latest events include the past ones", async () => {
+  const { user, session } = await openUserSession();
+  await Promise.all([
+    createTestEvent({ title: 'Past', host: user, status: 'ended', startsAt: Date.now() - DAY_MS }),
+    createTestEvent({ title: 'Planned', host: user }),
+  ]);
+
+  expect(listTitles({ items: await fetchLatestHostedEvents(session) })).toEqual([
+    'Planned',
+    'Past',
+  ]);
 });
 
 test("a user's events are split into going, hosting and past", async () => {
@@ -68,7 +127,13 @@ test("a user's events are split into going, hosting and past", async () => {
 
 test('past events with equal ends are paged 20 at a time without a gap or a repeat', async () => {
   const { user, session } = await openUserSession();
-  const pastFields = { status: 'ended', startsAt: Date.now() - 5 * HOUR_MS } as const;
+  const pastFields = {
+    status: 'ended',
+    startsAt: Date.now() - 5 * HOUR_MS,
+    listNearbyCells,
+    listViewportCells,
+    selectEventSearchKey,
+  } as const;
   await Promise.all(
     Array.from({ length: 25 }, (_, index) =>
       createTestEvent(

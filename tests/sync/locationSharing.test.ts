@@ -4,7 +4,7 @@ import { FakeLocationService } from '../../dev/fakes/FakeLocationService';
 import { readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { openTestDevice } from '../support/openTestDevice';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntilPasses } from '../support/waitUntil';
 
 const SHARING_ON = { locationEnabled: true, approxLat: 41.01, approxLng: 28.98 };
 const SHARING_OFF = { locationEnabled: false, approxLat: null, approxLng: null };
@@ -15,7 +15,7 @@ async function openLocationDevice(settings: typeof SHARING_ON | typeof SHARING_O
   const location = new FakeLocationService();
   location.isPermissionGranted = settings.locationEnabled;
   const waitUntilUserMatches = (expectedFields: object) =>
-    waitUntil(async () =>
+    waitUntilPasses(async () =>
       expect(await readFields(`users/${user.uid}`)).toMatchObject(expectedFields),
     );
   return { device, location, store: getLocationStore(device.session), waitUntilUserMatches };

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { calculateDistanceKm } from '../geo';
-import { getGeohashCell, listNearbyCells } from './geohashCells';
+import { createEventQueryFields } from './eventQueryFields';
+import { getGeohashCell, listNearbyCells, listViewportCells } from './geohashCells';
 
 function generateDegrees(maxDegrees: number) {
   return fc
@@ -46,4 +47,28 @@ test('listNearbyCells for Istanbul excludes Bursa', () => {
 
 test('listNearbyCells returns at most 24 cells in the far north', () => {
   expect(listNearbyCells({ lat: 82.5, lng: -62.35 })).toHaveLength(24);
+});
+
+test.each([
+  ['a district', { west: 28.95, south: 41, east: 29.01, north: 41.08 }],
+  ['a county', { west: -3, south: 52.1, east: -2.4, north: 52.7 }],
+  ['a continent', { west: -30, south: -35, east: 100, north: 72 }],
+  ['the antimeridian', { west: 177, south: -19, east: -178, north: -15 }],
+])('listViewportCells covers the corners of %s with at most 24 cells', (_, bounds) => {
+  const cells = listViewportCells(bounds);
+
+  const uncoveredCorners = [bounds.south, bounds.north]
+    .flatMap((venueLat) => [bounds.west, bounds.east].map((venueLng) => ({ venueLat, venueLng })))
+    .filter((corner) => {
+      const { geohashes } = createEventQueryFields({ title: '', book: null, ...corner });
+      return !geohashes.some((geohash) => cells.includes(geohash));
+    });
+  expect(uncoveredCorners).toEqual([]);
+  expect(cells.length).toBeLessThanOrEqual(24);
+});
+
+test('listViewportCells uses 5 km cells for a district', () => {
+  expect(listViewportCells({ west: 28.96, south: 41.01, east: 28.97, north: 41.02 })).toEqual([
+    'sxk97',
+  ]);
 });

@@ -1,6 +1,6 @@
 import { geohashForLocation } from 'geofire-common';
 
-import { calculateDistanceKm, type Coordinates } from '../geo';
+import { calculateDistanceKm, type Coordinates, type GeoBounds } from '../geo';
 
 export const NEARBY_RADIUS_KM = 25;
 /** Five characters are a cell of 5 by 5 km at the equator. */
@@ -58,4 +58,30 @@ export function listNearbyCells(origin: Coordinates): string[] {
     .sort((first, second) => first.distanceKm - second.distanceKm)
     .slice(0, MAX_CELL_COUNT)
     .map(({ center }) => getGeohashCell(center));
+}
+
+function listCellCenters(start: number, end: number, cellSize: number): number[] {
+  const firstIndex = Math.floor(start / cellSize);
+  const count = Math.floor(end / cellSize) - firstIndex + 1;
+  return Array.from({ length: count }, (_, offset) => (firstIndex + offset + 0.5) * cellSize);
+}
+
+/** Lists the smallest cells of which a query can hold enough to cover `bounds`. */
+export function listViewportCells(bounds: GeoBounds): string[] {
+  const { west, south, north } = bounds;
+  const east = bounds.east < west ? bounds.east + 360 : bounds.east;
+  let cells: string[] = [];
+  for (let precision = 1; precision <= MAX_VIEWPORT_CELL_PRECISION; precision++) {
+    // Each character is 5 bits, which alternate between longitude and latitude.
+    const rows = listCellCenters(south, north, 180 / 2 ** Math.floor(precision * 2.5));
+    const columns = listCellCenters(west, east, 360 / 2 ** Math.ceil(precision * 2.5));
+    if (precision > 1 && rows.length * columns.length > MAX_CELL_COUNT) break;
+    // Of the 32 largest cells, those of the far south are last, and so the first to be left out.
+    cells = [...rows]
+      .reverse()
+      .flatMap((lat) =>
+        columns.map((lng) => geohashForLocation([lat, wrapLongitude(lng)], precision)),
+      );
+  }
+  return [...new Set(cells)].slice(0, MAX_CELL_COUNT);
 }

@@ -1,4 +1,4 @@
-import { calculateDistanceKm, findNearest, listWithinRadius, roundCoordinate } from './coordinates';
+import { calculateDistanceKm, listWithinRadius, roundCoordinate } from './coordinates';
 
 test.each([
   [41.01234, 41.01],
@@ -19,22 +19,25 @@ test('calculateDistanceKm measures 344 km from London to Paris', () => {
   expect(Math.round(distanceKm)).toBe(344);
 });
 
-test('findNearest looks across the antimeridian', () => {
+test('listWithinRadius looks across the antimeridian', () => {
   const points = [
     { lat: -17, lng: 178 },
     { lat: -17, lng: -179.9 },
   ];
 
-  expect(findNearest(points, { lat: -17, lng: 179.9 })).toEqual({ lat: -17, lng: -179.9 });
+  expect(listWithinRadius(points, { lat: -17, lng: 179.9 }, 500)[0]).toEqual({
+    lat: -17,
+    lng: -179.9,
+  });
 });
 
-test('findNearest counts a degree of longitude as shorter at a high latitude', () => {
+test('listWithinRadius counts a degree of longitude as shorter at a high latitude', () => {
   const points = [
     { lat: 70.5, lng: 20 },
     { lat: 70, lng: 21 },
   ];
 
-  expect(findNearest(points, { lat: 70, lng: 20 })).toEqual({ lat: 70, lng: 21 });
+  expect(listWithinRadius(points, { lat: 70, lng: 20 }, 500)[0]).toEqual({ lat: 70, lng: 21 });
 });
 
 test('listWithinRadius returns the points inside the radius, nearest first', () => {

@@ -7,7 +7,7 @@ export const coordinatesSchema = z.object({
 });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
-const KM_PER_LATITUDE_DEGREE = 111;
+export const KM_PER_LATITUDE_DEGREE = 111;
 
 /** Rounds to 2 decimals, about 1 km. Adding 0 turns -0 into 0. */
 export function roundCoordinate(degrees: number): number {
@@ -20,31 +20,18 @@ export function calculateDistanceKm(from: Coordinates, to: Coordinates): number 
 }
 
 /**
- * The returned function grows with the distance from `origin`. It needs no trigonometry per call,
- * so it can rank 100,000 points without a JIT.
+ * The returned function gives the squared distance from `origin`, in degrees of latitude. It needs
+ * no trigonometry per call, so it can rank 100,000 points without a JIT.
  */
-export function createDistanceRanker(origin: Coordinates): (point: Coordinates) => number {
-  const { lat, lng } = origin;
-  const longitudeScale = Math.cos((lat * Math.PI) / 180);
-  return (point) => {
-    const lngDelta = point.lng > lng ? point.lng - lng : lng - point.lng;
+export function createDistanceRanker(origin: Coordinates): (lat: number, lng: number) => number {
+  const { lat: originLat, lng: originLng } = origin;
+  const longitudeScale = Math.cos((originLat * Math.PI) / 180);
+  return (lat, lng) => {
+    const lngDelta = lng > originLng ? lng - originLng : originLng - lng;
     const x = (lngDelta > 180 ? 360 - lngDelta : lngDelta) * longitudeScale;
-    const y = point.lat - lat;
+    const y = lat - originLat;
     return x * x + y * y;
   };
-}
-
-export function findNearest<Point extends Coordinates>(
-  points: readonly Point[],
-  origin: Coordinates,
-): Point | null {
-  const rankDistance = createDistanceRanker(origin);
-  let nearest: { point: Point | null; rank: number } = { point: null, rank: Infinity };
-  for (const point of points) {
-    const rank = rankDistance(point);
-    if (rank < nearest.rank) nearest = { point, rank };
-  }
-  return nearest.point;
 }
 
 /** Returns the points within `radiusKm` of `origin`, nearest first. */
@@ -56,6 +43,8 @@ export function listWithinRadius<Point extends Coordinates>(
   const rankDistance = createDistanceRanker(origin);
   const maxRank = (radiusKm / KM_PER_LATITUDE_DEGREE) ** 2;
   return points
-    .filter((point) => rankDistance(point) <= maxRank)
-    .sort((first, second) => rankDistance(first) - rankDistance(second));
+    .filter(({ lat, lng }) => rankDistance(lat, lng) <= maxRank)
+    .sort(
+      (first, second) => rankDistance(first.lat, first.lng) - rankDistance(second.lat, second.lng),
+    );
 }

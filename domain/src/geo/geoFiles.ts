@@ -1,90 +1,102 @@
 import { z } from 'zod';
 
-import type { Schema } from '../schemas';
-import { normalizeSearchText } from '../search';
-import type { ListedTown } from './town';
-import type { SearchableTown } from './townSearch';
-import type { Venue, VenueType } from './venue';
+import { buildSearchIndex, type IndexFormat, openSearchIndex, type SearchIndex } from '../search';
+import type { Town } from './town';
+import { type Venue, VENUE_TYPES } from './venue';
 
-type VenueRow = [
-  name: string,
-  type: VenueType,
-  lat: number,
-  lng: number,
-  area: string,
-  timeZone: string,
-];
-type TownRow = [
-  name: string,
-  lat: number,
-  lng: number,
-  population: number,
-  timeZone: string,
-  region: string,
-  searchName: string,
-];
+export type VenueIndex = SearchIndex<Venue, 'lat' | 'lng'>;
+export type TownIndex = SearchIndex<TownRecord, 'lat' | 'lng' | 'population' | 'countryId'>;
 
-/** Checks the shape only: the builders validate each cell, which takes seconds without a JIT. */
-function createRowsSchema<Row>(cellCount: number): Schema<Row[]> {
-  return z.custom<Row[]>(
-    (rows) =>
-      Array.isArray(rows) && rows.every((row) => Array.isArray(row) && row.length === cellCount),
-    `Expected an array of rows with ${cellCount} cells each`,
-  );
+export interface TownRecord extends Town {
+  /** Such as "Cologne" for Köln. They are searchable, but not stored. */
+  alternateNames?: string[];
+  /** The time zone names for which this town is the default; see `findDefaultTown`. */
+  defaultForTimeZones?: string[];
 }
 
-export function serializeVenues(venues: readonly Venue[]): string {
-  return JSON.stringify(
-    venues.map(({ name, type, lat, lng, area, timeZone }): VenueRow => [
-      name,
-      type,
-      lat,
-      lng,
-      area,
-      timeZone,
-    ]),
-  );
+const venueRowSchema = z.tuple([
+  z.string(),
+  z.enum(VENUE_TYPES),
+  z.number(),
+  z.number(),
+  z.string(),
+  z.string(),
+]);
+
+const VENUE_FORMAT: IndexFormat<Venue, 'lat' | 'lng'> = {
+  name: 'venues 2',
+  toRow: ({ name, type, lat, lng, area, timeZone }) => [name, type, lat, lng, area, timeZone],
+  parseRow(row) {
+    const [name, type, lat, lng, area, timeZone] = venueRowSchema.parse(row);
+    return { name, type, lat, lng, area, timeZone };
+  },
+  // The type is indexed so that "library istanbul" finds venues with Turkish names.
+  getSearchFields: ({ name, area, type }) => [name, area, type],
+  columns: { lat: ({ lat }) => lat, lng: ({ lng }) => lng },
+};
+
+const townRowSchema = z
+  .tuple([z.string(), z.number(), z.number(), z.number(), z.string(), z.string(), z.string()])
+  .rest(z.string());
+
+/** Returns a number for a two-letter code, since a column holds only numbers. */
+export function getCountryId(countryCode: string): number {
+  return parseInt(countryCode, 36);
 }
 
-/** Parses the text of venues.inkdata. */
-export function parseVenues(text: string): Venue[] {
-  return createRowsSchema<VenueRow>(6)
-    .parse(JSON.parse(text))
-    .map((row) => ({
-      name: row[0],
-      type: row[1],
-      lat: row[2],
-      lng: row[3],
-      area: row[4],
-      timeZone: row[5],
-    }));
+const TOWN_FORMAT: IndexFormat<TownRecord, 'lat' | 'lng' | 'population' | 'countryId'> = {
+  name: 'towns 2',
+  toRow: ({
+    name,
+    lat,
+    lng,
+    population,
+    timeZone,
+    countryCode,
+    region,
+    defaultForTimeZones = [],
+  }) => [...[name, lat, lng, population, timeZone, countryCode, region], ...defaultForTimeZones],
+  parseRow(row) {
+    const [name, lat, lng, population, timeZone, countryCode, region, ...defaultForTimeZones] =
+      townRowSchema.parse(row);
+    return { name, lat, lng, population, timeZone, countryCode, region, defaultForTimeZones };
+  },
+  getSearchFields: ({ name, alternateNames = [] }) => [name, ...alternateNames],
+  getKeys: ({ defaultForTimeZones = [] }) => defaultForTimeZones,
+  columns: {
+    lat: ({ lat }) => lat,
+    lng: ({ lng }) => lng,
+    population: ({ population }) => population,
+    countryId: ({ countryCode }) => getCountryId(countryCode),
+  },
+};
+
+/** Returns the bytes of venues.inkdata. */
+export function serializeVenues(venues: readonly Venue[]): Uint8Array {
+  return buildSearchIndex(venues, VENUE_FORMAT);
 }
 
-export function serializeTowns(towns: readonly ListedTown[]): string {
-  return JSON.stringify(
-    towns.map(({ name, lat, lng, population, timeZone, region }): TownRow => [
-      name,
-      lat,
-      lng,
-      population,
-      timeZone,
-      region,
-      normalizeSearchText(name),
-    ]),
-  );
+export function loadVenues(bytes: Uint8Array): VenueIndex {
+  return openSearchIndex(bytes, VENUE_FORMAT);
 }
 
-/** Parses the text of towns.inkdata, most populous town first. */
-export function parseTowns(text: string): SearchableTown[] {
-  return createRowsSchema<TownRow>(7)
-    .parse(JSON.parse(text))
-    .map((row) => ({
-      name: row[0],
-      lat: row[1],
-      lng: row[2],
-      population: row[3],
-      timeZone: row[4],
-      region: row[5],
-      searchName: row[6],
-    }));
+/** Phones report the older name of a renamed zone, such as Asia/Calcutta for Asia/Kolkata. */
+function listTimeZoneNames(timeZone: string): string[] {
+  const canonicalName = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  return [...new Set([timeZone, canonicalName])];
+}
+
+/** Returns the bytes of towns.inkdata. `towns` must be ordered from the most populous. */
+export function serializeTowns(towns: readonly TownRecord[]): Uint8Array {
+  const seenTimeZones = new Set<string>();
+  const records = towns.map((town) => {
+    if (seenTimeZones.has(town.timeZone)) return town;
+    seenTimeZones.add(town.timeZone);
+    return { ...town, defaultForTimeZones: listTimeZoneNames(town.timeZone) };
+  });
+  return buildSearchIndex(records, TOWN_FORMAT);
+}
+
+export function loadTowns(bytes: Uint8Array): TownIndex {
+  return openSearchIndex(bytes, TOWN_FORMAT);
 }

@@ -21,6 +21,14 @@ test.each([
   'Come to our apartment',
   'Anna’s flat',
   'Home',
+  "Sarah's house",
+  'Sarah’s place',
+  'James’ house, Ludlow',
+  '14 Acacia Grove',
+  'No. 3 Larch Mews, Leeds',
+  '12 Elm Street Leeds',
+  'High Street, Ludlow',
+  'Old Kent Road',
 ])('"%s" reads as an address or a home', (name) => {
   expect(isAddressLike(name)).toBe(true);
 });
@@ -37,6 +45,15 @@ test.each([
   'Kadıköy Halk Kütüphanesi',
   'Trafalgar Square',
   '代々木公園',
+  'Waterstones High Street',
+  'Costa, High Street',
+  'Costa, 12 High Street',
+  'The Red Lion, Church Lane',
+  'Starbucks İstiklal Caddesi',
+  '12 High Street Café',
+  'Friends House',
+  'Jane Austen’s House Museum',
+  'Bob’s Steak House',
 ])('"%s" reads as a venue', (name) => {
   expect(isAddressLike(name)).toBe(false);
 });

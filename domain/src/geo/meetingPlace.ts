@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { cleanLine } from '../moderation/cleanText';
 import { coordinatesSchema } from './coordinates';
 import { isAddressLike } from './isAddressLike';
 import { MAX_VENUE_NAME_LENGTH, VENUE_TYPES } from './venue';
@@ -14,11 +15,11 @@ export const timeZoneSchema = z.string().min(1).max(MAX_TIME_ZONE_LENGTH);
 
 const venueNameSchema = z
   .string()
-  .trim()
-  .min(1, 'Name required')
-  .max(MAX_VENUE_NAME_LENGTH, `Use at most ${MAX_VENUE_NAME_LENGTH} characters`);
+  .max(MAX_VENUE_NAME_LENGTH, `Use at most ${MAX_VENUE_NAME_LENGTH} characters`)
+  .transform(cleanLine)
+  .refine((name) => name !== '', 'Name required');
 
-/** The form that a host fills in after dropping a pin. */
+/** The form that a host fills in for a venue that the bundled list lacks. */
 export const unlistedVenueSchema = z.object({
   name: venueNameSchema.refine((name) => !isAddressLike(name), ADDRESS_WARNING),
   isConfirmedPublic: z.boolean().refine(Boolean, 'Confirm that this place is open to everyone'),
@@ -30,7 +31,7 @@ export const meetingPlaceSchema = coordinatesSchema
   .extend({
     name: venueNameSchema,
     type: z.enum(VENUE_TYPES).exclude(['address', 'home']),
-    area: z.string().max(MAX_VENUE_NAME_LENGTH),
+    area: z.string().max(MAX_VENUE_NAME_LENGTH).transform(cleanLine),
     timeZone: timeZoneSchema,
     /** True when `lat` and `lng` mark only the town or a guess, and not the building. */
     isApproximate: z.boolean().optional(),

@@ -1,25 +1,24 @@
-import { findLocality } from './town';
+import { isInTown } from './town';
 
-const TOWNS = [
-  { name: 'Berlin', lat: 52.524, lng: 13.411, population: 3_400_000, timeZone: 'Europe/Berlin' },
-  { name: 'Kreuzberg', lat: 52.5, lng: 13.403, population: 150_000, timeZone: 'Europe/Berlin' },
-  { name: 'Potsdam', lat: 52.399, lng: 13.066, population: 180_000, timeZone: 'Europe/Berlin' },
-  { name: 'Detroit', lat: 42.331, lng: -83.046, population: 680_000, timeZone: 'America/Detroit' },
-  { name: 'Windsor', lat: 42.3, lng: -83.017, population: 230_000, timeZone: 'America/Toronto' },
-];
+const LYME_REGIS = { lat: 50.727, lng: -2.935, population: 4700 };
+const CHARMOUTH = { lat: 50.739, lng: -2.9, population: 1300 };
+const LEEDS = { lat: 53.796, lng: -1.548, population: 460_000 };
+const HEADINGLEY = { lat: 53.821, lng: -1.578, population: 15_000 };
+const TOWNS = [LYME_REGIS, CHARMOUTH, LEEDS, HEADINGLEY];
 
 test.each([
-  [52.497, 13.4, 'Kreuzberg, Berlin'],
-  [52.525, 13.41, 'Berlin'],
-  [52.4, 13.06, 'Potsdam'],
-  [52.2, 12.5, 'Near Potsdam'],
-])('findLocality names %f, %f "%s"', (lat, lng, expectedArea) => {
-  expect(findLocality(TOWNS, { lat, lng }).area).toBe(expectedArea);
+  ['its centre', { lat: 50.728, lng: -2.936 }, true],
+  ['the countryside beside it', { lat: 50.73, lng: -2.98 }, true],
+  ['the next village', CHARMOUTH, false],
+  ['London', { lat: 51.507, lng: -0.128 }, false],
+])('isInTown for Lyme Regis and %s', (_description, position, expectedResult) => {
+  expect(isInTown(position, LYME_REGIS, TOWNS)).toBe(expectedResult);
 });
 
-test('findLocality ignores a larger city across a border', () => {
-  expect(findLocality(TOWNS, { lat: 42.305, lng: -83.02 })).toEqual({
-    area: 'Windsor',
-    timeZone: 'America/Toronto',
-  });
+test('a district is in its city', () => {
+  expect(isInTown(HEADINGLEY, LEEDS, TOWNS)).toBe(true);
+});
+
+test('a distant position is in no town, even without a nearer one', () => {
+  expect(isInTown({ lat: 50.2, lng: -2.9 }, LYME_REGIS, [])).toBe(false);
 });

@@ -1,60 +1,51 @@
-import {
-  calculateDistanceKm,
-  type Coordinates,
-  findNearest,
-  listWithinRadius,
-} from './coordinates';
+import { z } from 'zod';
 
-/** A city, town or district. */
-export interface Town extends Coordinates {
-  name: string;
-  population: number;
-  timeZone: string;
-}
+import { calculateDistanceKm, type Coordinates, coordinatesSchema } from './coordinates';
 
-/** A row of the bundled town list. */
-export interface ListedTown extends Town {
-  /** The country, such as "Norway", or a US state and the country: "IL, United States". */
-  region: string;
-}
+/** A city, town, village or district. */
+export const townSchema = coordinatesSchema.extend({
+  name: z.string(),
+  /** 0 when it is unknown. */
+  population: z.number(),
+  timeZone: z.string(),
+  /** ISO 3166-1 alpha-2. */
+  countryCode: z.string(),
+  /** Tells namesakes apart: "Norway", "WI, United States" or "near Cardiff, United Kingdom". */
+  region: z.string(),
+});
+export type Town = z.infer<typeof townSchema>;
 
-export interface Locality {
-  /** Such as "Fatih, Istanbul", "Hay-on-Wye" or "Near Tromsø". */
-  area: string;
-  timeZone: string;
-}
+type TownExtent = Coordinates & Pick<Town, 'population'>;
 
-/** No town farther than this from a position contributes to its area name. */
+/** No position farther than this from a town's centre is in that town. */
 export const MAX_TOWN_RADIUS_KM = 30;
-const MIN_TOWN_RADIUS_KM = 3;
+const MIN_TOWN_RADIUS_KM = 1.5;
 const RESIDENTS_PER_SQUARE_KM = 3000;
 
 /** The town list has no boundaries, so a town is a disc whose area follows its population. */
-function estimateTownRadiusKm({ population }: Pick<Town, 'population'>): number {
-  return Math.min(MAX_TOWN_RADIUS_KM, Math.sqrt(population / RESIDENTS_PER_SQUARE_KM / Math.PI));
+export function estimateTownRadiusKm({ population }: Pick<Town, 'population'>): number {
+  const radiusKm = Math.sqrt(population / RESIDENTS_PER_SQUARE_KM / Math.PI);
+  return Math.max(MIN_TOWN_RADIUS_KM, Math.min(MAX_TOWN_RADIUS_KM, radiusKm));
 }
 
-function isInTown(position: Coordinates, town: Town): boolean {
-  const radiusKm = Math.max(MIN_TOWN_RADIUS_KM, estimateTownRadiusKm(town));
-  return calculateDistanceKm(position, town) <= radiusKm;
+/** Returns the distance from the centre of `town` in units of its radius: at most 1 inside it. */
+export function calculateRelativeDistance(position: Coordinates, town: TownExtent): number {
+  return calculateDistanceKm(position, town) / estimateTownRadiusKm(town);
 }
 
-/** Names the nearest and the most populous of the towns that contain `position`. */
-export function findLocality(towns: readonly Town[], position: Coordinates): Locality {
-  const nearbyTowns = listWithinRadius(towns, position, MAX_TOWN_RADIUS_KM);
-  const nearestTown = nearbyTowns[0] ?? findNearest(towns, position);
-  if (!nearestTown) throw new RangeError('towns must not be empty');
-  const { timeZone } = nearestTown;
-
-  // A different time zone name means that the town lies across a border.
-  const containingTowns = nearbyTowns.filter(
-    (town) => town.timeZone === timeZone && isInTown(position, town),
+/**
+ * Tells whether `position` lies in the disc of `town`, or in outskirts that are relatively closer
+ * to it than to any of `nearbyTowns`.
+ */
+export function isInTown(
+  position: Coordinates,
+  town: TownExtent,
+  nearbyTowns: readonly TownExtent[],
+): boolean {
+  if (calculateDistanceKm(position, town) > MAX_TOWN_RADIUS_KM) return false;
+  const relativeDistance = calculateRelativeDistance(position, town);
+  return (
+    relativeDistance <= 1 ||
+    nearbyTowns.every((other) => calculateRelativeDistance(position, other) >= relativeDistance)
   );
-  const [district] = containingTowns;
-  if (!district) return { area: `Near ${nearestTown.name}`, timeZone };
-  const city = containingTowns.reduce((largest, town) =>
-    town.population > largest.population ? town : largest,
-  );
-  const area = district.name.includes(city.name) ? city.name : `${district.name}, ${city.name}`;
-  return { area, timeZone };
 }

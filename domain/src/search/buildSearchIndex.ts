@@ -1,4 +1,9 @@
-import { FIELD_BOUNDARY, type PackedLists, serializeIndexFile } from './indexFile';
+import {
+  FIELD_BOUNDARY,
+  type PackedLists,
+  selectIdArrayType,
+  serializeIndexFile,
+} from './indexFile';
 import type { IndexFormat } from './IndexFormat';
 import { buildKeyTable } from './keyTable';
 import { tokenizeSearchText } from './tokenizeSearchText';
@@ -60,7 +65,7 @@ export function buildSearchIndex<Item, Column extends string = never>(
     terms: packLists(terms.map(listCodeUnits), Uint16Array),
     postings: packLists(
       terms.map((term) => postingsByTerm.get(term) ?? []),
-      Uint32Array,
+      selectIdArrayType(items.length),
     ),
     itemTerms: packLists(
       fieldsByItem.map((fields) =>
@@ -68,7 +73,7 @@ export function buildSearchIndex<Item, Column extends string = never>(
           ...fields.map((field) => [...field.map(getTermId), FIELD_BOUNDARY]),
         ),
       ),
-      Uint32Array,
+      selectIdArrayType(terms.length),
     ),
     keys: buildKeyTable(
       items.map((item, itemIndex) => [

@@ -1,5 +1,4 @@
 export * from './buildSearchIndex';
-export { createSearchIndex } from './createSearchIndex';
 export * from './forEachInSlices';
 export * from './IndexFormat';
 export * from './normalizeSearchText';

@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+/** Item indexes or term ids, which take 16 bits each where there are few enough. */
+export type IdArray = Uint16Array | Uint32Array;
+type NumberArray = IdArray | Uint8Array | Float32Array;
+
 /** List `index` is `values` from `offsets[index]` up to `offsets[index + 1]`. */
 export interface PackedLists<Values> {
   offsets: Uint32Array;
@@ -9,7 +13,7 @@ export interface PackedLists<Values> {
 /** Maps key hashes, in ascending order, to the items that have the key. */
 export interface KeyTable {
   hashes: Uint32Array;
-  itemIndexes: Uint32Array;
+  itemIndexes: IdArray;
 }
 
 /** The content of an .inkdata file. Each array is a view of the file's bytes, not a copy. */
@@ -19,9 +23,9 @@ export interface IndexFile {
   /** By term id: the UTF-16 code units. Terms are sorted, so a prefix is a range of ids. */
   terms: PackedLists<Uint16Array>;
   /** By term id: the indexes of the items that contain the term, in ascending order. */
-  postings: PackedLists<Uint32Array>;
+  postings: PackedLists<IdArray>;
   /** By item index: the term ids of its fields, with `FIELD_BOUNDARY` around each field. */
-  itemTerms: PackedLists<Uint32Array>;
+  itemTerms: PackedLists<IdArray>;
   /** The format's keys, and the normalized text of each whole field. */
   keys: KeyTable;
   columns: Record<string, Float32Array>;
@@ -35,28 +39,38 @@ const COLUMN_PREFIX = 'column.';
 
 const headerSchema = z.object({
   formatName: z.string(),
-  sections: z.array(z.object({ name: z.string(), byteLength: z.number().int().nonnegative() })),
+  sections: z.array(
+    z.object({
+      name: z.string(),
+      elementSize: z.number(),
+      byteLength: z.number().int().nonnegative(),
+    }),
+  ),
 });
+
+/** Returns the smallest array type that holds every id below `idCount`. */
+export function selectIdArrayType(idCount: number): new (length: number) => IdArray {
+  return idCount <= 2 ** 16 ? Uint16Array : Uint32Array;
+}
 
 function alignToWord(byteLength: number): number {
   return Math.ceil(byteLength / WORD_SIZE) * WORD_SIZE;
 }
 
-function listSections(file: IndexFile): [name: string, array: ArrayBufferView][] {
+function listSections(file: IndexFile): [name: string, array: NumberArray][] {
   const { keys, columns, ...lists } = file;
-  return Object.entries({
-    ...Object.fromEntries(
-      Object.entries(lists).flatMap(([name, { offsets, values }]) => [
-        [`${name}.offsets`, offsets],
-        [`${name}.values`, values],
-      ]),
-    ),
-    'keys.hashes': keys.hashes,
-    'keys.itemIndexes': keys.itemIndexes,
-    ...Object.fromEntries(
-      Object.entries(columns).map(([name, column]) => [COLUMN_PREFIX + name, column]),
-    ),
-  });
+  return [
+    ...Object.entries(lists).flatMap(([name, { offsets, values }]): [string, NumberArray][] => [
+      [`${name}.offsets`, offsets],
+      [`${name}.values`, values],
+    ]),
+    ['keys.hashes', keys.hashes],
+    ['keys.itemIndexes', keys.itemIndexes],
+    ...Object.entries(columns).map(([name, column]): [string, NumberArray] => [
+      COLUMN_PREFIX + name,
+      column,
+    ]),
+  ];
 }
 
 /** Writes the header's length, the JSON header and the sections, each padded to 4 bytes. */
@@ -64,7 +78,11 @@ export function serializeIndexFile(formatName: string, file: IndexFile): Uint8Ar
   const sections = listSections(file);
   const header: z.infer<typeof headerSchema> = {
     formatName,
-    sections: sections.map(([name, { byteLength }]) => ({ name, byteLength })),
+    sections: sections.map(([name, array]) => ({
+      name,
+      elementSize: array.BYTES_PER_ELEMENT,
+      byteLength: array.byteLength,
+    })),
   };
   const headerBytes = new TextEncoder().encode(JSON.stringify(header));
   const arrays = [
@@ -83,7 +101,12 @@ export function serializeIndexFile(formatName: string, file: IndexFile): Uint8Ar
   return bytes;
 }
 
-function readSections(formatName: string, bytes: Uint8Array): Map<string, Uint8Array> {
+interface Section {
+  bytes: Uint8Array;
+  elementSize: number;
+}
+
+function readSections(formatName: string, bytes: Uint8Array): Map<string, Section> {
   const headerEnd = WORD_SIZE + new DataView(bytes.buffer, bytes.byteOffset).getUint32(0, true);
   if (headerEnd > bytes.length) {
     throw new RangeError(`bytes is not an index file of format "${formatName}"`);
@@ -93,10 +116,10 @@ function readSections(formatName: string, bytes: Uint8Array): Map<string, Uint8A
   if (header.formatName !== formatName) {
     throw new RangeError(`expected format "${formatName}", got "${header.formatName}"`);
   }
-  const sections = new Map<string, Uint8Array>();
+  const sections = new Map<string, Section>();
   let offset = alignToWord(headerEnd);
-  for (const { name, byteLength } of header.sections) {
-    sections.set(name, bytes.subarray(offset, offset + byteLength));
+  for (const { name, elementSize, byteLength } of header.sections) {
+    sections.set(name, { bytes: bytes.subarray(offset, offset + byteLength), elementSize });
     offset += alignToWord(byteLength);
   }
   if (offset !== bytes.length) {
@@ -117,30 +140,34 @@ export function parseIndexFile(formatName: string, bytes: Uint8Array): IndexFile
   const sections = readSections(formatName, alignedBytes);
 
   function viewSection<View>(name: string, ArrayType: TypedArrayConstructor<View>): View {
-    const section = sections.get(name);
+    const section = sections.get(name)?.bytes;
     if (section === undefined) throw new RangeError(`the index file has no section "${name}"`);
     const length = section.length / ArrayType.BYTES_PER_ELEMENT;
     return new ArrayType(section.buffer, section.byteOffset, length);
   }
 
-  function viewLists<View>(
-    name: string,
-    ArrayType: TypedArrayConstructor<View>,
-  ): PackedLists<View> {
-    return {
-      offsets: viewSection<Uint32Array>(`${name}.offsets`, Uint32Array),
-      values: viewSection(`${name}.values`, ArrayType),
-    };
+  function viewIds(name: string): IdArray {
+    return sections.get(name)?.elementSize === Uint16Array.BYTES_PER_ELEMENT
+      ? viewSection<Uint16Array>(name, Uint16Array)
+      : viewSection<Uint32Array>(name, Uint32Array);
   }
 
+  const viewOffsets = (name: string): Uint32Array =>
+    viewSection<Uint32Array>(`${name}.offsets`, Uint32Array);
   return {
-    rows: viewLists<Uint8Array>('rows', Uint8Array),
-    terms: viewLists<Uint16Array>('terms', Uint16Array),
-    postings: viewLists<Uint32Array>('postings', Uint32Array),
-    itemTerms: viewLists<Uint32Array>('itemTerms', Uint32Array),
+    rows: {
+      offsets: viewOffsets('rows'),
+      values: viewSection<Uint8Array>('rows.values', Uint8Array),
+    },
+    terms: {
+      offsets: viewOffsets('terms'),
+      values: viewSection<Uint16Array>('terms.values', Uint16Array),
+    },
+    postings: { offsets: viewOffsets('postings'), values: viewIds('postings.values') },
+    itemTerms: { offsets: viewOffsets('itemTerms'), values: viewIds('itemTerms.values') },
     keys: {
       hashes: viewSection<Uint32Array>('keys.hashes', Uint32Array),
-      itemIndexes: viewSection<Uint32Array>('keys.itemIndexes', Uint32Array),
+      itemIndexes: viewIds('keys.itemIndexes'),
     },
     columns: Object.fromEntries(
       [...sections.keys()]

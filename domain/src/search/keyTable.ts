@@ -1,4 +1,4 @@
-import type { KeyTable } from './indexFile';
+import { type IdArray, type KeyTable, selectIdArrayType } from './indexFile';
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
@@ -18,10 +18,10 @@ export function buildKeyTable(keysByItem: string[][]): KeyTable {
       [...new Set(keys.map(hashKey))].map((hash) => ({ hash, itemIndex })),
     )
     .sort((first, second) => first.hash - second.hash);
-  return {
-    hashes: Uint32Array.from(entries, ({ hash }) => hash),
-    itemIndexes: Uint32Array.from(entries, ({ itemIndex }) => itemIndex),
-  };
+  const ItemIndexArray = selectIdArrayType(keysByItem.length);
+  const itemIndexes = new ItemIndexArray(entries.length);
+  itemIndexes.set(entries.map(({ itemIndex }) => itemIndex));
+  return { hashes: Uint32Array.from(entries, ({ hash }) => hash), itemIndexes };
 }
 
 /** Returns the first index at which `hashes` holds `hash` or more. */
@@ -37,7 +37,7 @@ function findLowerBound(hashes: Uint32Array, hash: number): number {
 }
 
 /** Returns ascending item indexes. Two keys can share a hash, so the caller verifies each item. */
-export function listKeyCandidates({ hashes, itemIndexes }: KeyTable, key: string): Uint32Array {
+export function listKeyCandidates({ hashes, itemIndexes }: KeyTable, key: string): IdArray {
   const hash = hashKey(key);
   return itemIndexes.subarray(findLowerBound(hashes, hash), findLowerBound(hashes, hash + 1));
 }

@@ -9,8 +9,8 @@ import {
 } from './termRanges';
 
 const MAX_UNKNOWN_TERM_COUNT = 2;
-const MAX_CORRECTION_COUNT = 100;
-const MAX_SIMILAR_TERM_COUNT = 12;
+const MAX_CORRECTION_COUNT = 200;
+const MAX_SIMILAR_TERM_COUNT = 24;
 const MIN_CORRECTED_PREFIX_LENGTH = 5;
 /** The alphabets end here. The thousands of characters that follow are terms of their own. */
 const MAX_ALPHABET_CODE_UNIT = 0x0dff;
@@ -39,19 +39,25 @@ function listEditedPrefixes(file: IndexFile, term: string): TermRange[] {
   return ranges.filter((range) => range !== null).filter(({ prefix }) => prefix !== term);
 }
 
-/** Returns whole terms, then prefixes if `term` may be unfinished; each kind most frequent first. */
-function listSimilarTerms(file: IndexFile, term: string, isLastTerm: boolean): string[] {
-  const ranges = listEditedPrefixes(file, term).sort(
-    (first, second) => getPostings(file, second).length - getPostings(file, first).length,
+function selectMostFrequent(file: IndexFile, ranges: TermRange[]): string[] {
+  const countsByPrefix = new Map(
+    ranges.map((range) => [range.prefix, getPostings(file, range).length]),
   );
-  const wholeTerms = ranges.filter((range) => isWholeTerm(file, range));
+  return [...countsByPrefix]
+    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
+    .slice(0, MAX_SIMILAR_TERM_COUNT)
+    .map(([prefix]) => prefix);
+}
+
+/** Returns whole terms, and then prefixes if `term` may be unfinished. */
+function listSimilarTerms(file: IndexFile, term: string, isLastTerm: boolean): string[] {
+  const ranges = listEditedPrefixes(file, term);
+  const wholeTerms = ranges
+    .filter((range) => isWholeTerm(file, range))
+    .map((range) => ({ ...range, end: range.start + 1 }));
   const prefixes = isLastTerm && term.length >= MIN_CORRECTED_PREFIX_LENGTH ? ranges : [];
   return [
-    ...new Set(
-      [wholeTerms, prefixes].flatMap((kind) =>
-        [...new Set(kind.map(({ prefix }) => prefix))].slice(0, MAX_SIMILAR_TERM_COUNT),
-      ),
-    ),
+    ...new Set([...selectMostFrequent(file, wholeTerms), ...selectMostFrequent(file, prefixes)]),
   ];
 }
 

@@ -127,6 +127,12 @@ test('findByField returns only the items with that whole field', () => {
   expect(index.findByField('YORK')).toEqual(['Jorvik / York']);
 });
 
+test('an index with more items and terms than 16 bits can number finds the last one', () => {
+  const texts = Array.from({ length: 2 ** 16 + 1 }, (_, index) => `z${index}`);
+
+  expect(searchTexts(texts, 'z65536')).toEqual(['z65536']);
+});
+
 test('an index without items finds nothing', () => {
   expect(searchTexts([], 'dune')).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { FIELD_BOUNDARY, type IndexFile } from './indexFile';
+import { FIELD_BOUNDARY, type IdArray, type IndexFile } from './indexFile';
 import { listKeyCandidates } from './keyTable';
 import { findTermRange, getPostings, isWholeTerm, type TermRange } from './termRanges';
 
@@ -99,7 +99,7 @@ export function rankMatches(
   let maxCost = Infinity;
 
   /** Skips a candidate, unread, if even `bestRelevance` would not place it in the results. */
-  function addMatches(query: Query, candidates: Uint32Array, bestRelevance: number): void {
+  function addMatches(query: Query, candidates: IdArray, bestRelevance: number): void {
     for (let index = 0; index < candidates.length; index++) {
       const itemIndex = candidates[index] ?? 0;
       if (getCost(itemIndex, bestRelevance) >= maxCost) continue;

@@ -1,4 +1,4 @@
-import type { IndexFile } from './indexFile';
+import type { IdArray, IndexFile } from './indexFile';
 
 /** The ids, from `start` up to `end`, of the terms that begin with `prefix`. */
 export interface TermRange {
@@ -68,6 +68,6 @@ export function listChildRanges(
 }
 
 /** Returns the postings of all terms of `range`. An item with two such terms appears twice. */
-export function getPostings({ postings }: IndexFile, { start, end }: TermRange): Uint32Array {
+export function getPostings({ postings }: IndexFile, { start, end }: TermRange): IdArray {
   return postings.values.subarray(postings.offsets[start], postings.offsets[end]);
 }

@@ -9,3 +9,14 @@ test.each([
     expectedUrl,
   );
 });
+
+test.each([
+  ['android', 'geo:52.374,-2.713?q=Town%20Library%2C%20Ludlow'],
+  ['ios', 'https://maps.apple.com/?q=Town%20Library%2C%20Ludlow&sll=52.374,-2.713'],
+])('an approximate pin gives a search for the name and town on %s', (platform, expectedUrl) => {
+  const place = { name: 'Town Library', area: 'Ludlow', lat: 52.374, lng: -2.713 };
+
+  expect(createDirectionsUrl({ ...TEST_PLACE, ...place, isApproximate: true }, platform)).toBe(
+    expectedUrl,
+  );
+});

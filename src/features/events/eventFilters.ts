@@ -7,13 +7,24 @@ import {
 } from '@inkgrove/domain';
 
 export type OwnEventFilter = 'going' | 'hosting' | 'past';
-export type EventFilter = 'all' | 'nearby' | 'online' | OwnEventFilter;
+export type EventFilter = 'all' | 'nearby' | 'town' | 'online' | OwnEventFilter;
 
 export function isOwnEventFilter(filter: EventFilter): filter is OwnEventFilter {
   return filter === 'going' || filter === 'hosting' || filter === 'past';
 }
 
-/** Returns null for an online event, or when location sharing is off. */
+/** The list opens on the chosen town, and shows all events when a filter has lost its centre. */
+export function resolveEventFilter(
+  selectedFilter: EventFilter | null,
+  { position, town }: { position: Coordinates | null; town: Coordinates | null },
+): { filter: EventFilter; areaCenter: Coordinates | null } {
+  const filter = selectedFilter ?? 'town';
+  if (filter !== 'nearby' && filter !== 'town') return { filter, areaCenter: null };
+  const areaCenter = filter === 'nearby' ? position : town;
+  return { filter: areaCenter ? filter : 'all', areaCenter };
+}
+
+/** Returns null for an online event, or without a `position`. */
 export function calculateEventDistanceKm(
   event: Event,
   position: Coordinates | null,
@@ -24,7 +35,8 @@ export function calculateEventDistanceKm(
 
 export interface EventSelection {
   filter: EventFilter;
-  position: Coordinates | null;
+  /** Keeps only the events within the Nearby radius of this point. */
+  areaCenter: Coordinates | null;
   blockedUserIds: ReadonlySet<string>;
   now: number;
 }
@@ -36,7 +48,7 @@ export function isHostBlocked({ hostId }: Event, blockedUserIds: ReadonlySet<str
 /** Applies the conditions that a query cannot express, and returns the events in display order. */
 export function selectVisibleEvents(
   events: Event[],
-  { filter, position, blockedUserIds, now }: EventSelection,
+  { filter, areaCenter, blockedUserIds, now }: EventSelection,
 ): Event[] {
   // An event that is rescheduled between two page requests arrives in both pages.
   const uniqueEvents = [...new Map(events.map((event) => [event.id, event])).values()];
@@ -48,8 +60,8 @@ export function selectVisibleEvents(
     .filter((event) => event.endsAt > now)
     .filter(
       (event) =>
-        filter !== 'nearby' ||
-        (calculateEventDistanceKm(event, position) ?? Infinity) <= NEARBY_RADIUS_KM,
+        areaCenter === null ||
+        (calculateEventDistanceKm(event, areaCenter) ?? Infinity) <= NEARBY_RADIUS_KM,
     )
     .sort((first, second) => first.startsAt - second.startsAt);
 }

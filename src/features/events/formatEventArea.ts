@@ -4,7 +4,7 @@ import { formatNumber } from '@/lib/formatNumbers';
 
 import { calculateEventDistanceKm } from './eventFilters';
 
-/** "Online" or "Fatih, Istanbul · 1 km". Whole kilometres, since `position` is that inexact. */
+/** "Online" or "Fatih, Istanbul · 1 km". Whole kilometres, since `position` and a pin can be that inexact. */
 export function formatEventArea(event: Event, position: Coordinates | null): string {
   if (event.mode === 'online') {
     return 'Online';

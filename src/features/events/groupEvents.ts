@@ -2,7 +2,7 @@ import type { Event } from '@inkgrove/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
-import { toDisplayDate } from './formatEventTimes';
+import { toDisplayDate } from '@/lib/formatEventTimes';
 
 const THIS_WEEK_DAY_COUNT = 7;
 

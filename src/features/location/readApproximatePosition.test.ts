@@ -16,5 +16,5 @@ test('readApproximatePosition rejects after 15 seconds without a position', asyn
   });
   jest.advanceTimersByTime(15_000);
 
-  await expect(positionPromise).rejects.toThrow('timed out after 15000 ms');
+  await expect(positionPromise).rejects.toThrow('no response in 15000 ms');
 });

@@ -1,5 +1,6 @@
 import { type Coordinates, roundCoordinate, SECOND_MS } from '@inkgrove/domain';
 
+import { withTimeout } from '@/lib/withTimeout';
 import type { LocationService } from '@/services/location/LocationService';
 
 const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
@@ -8,17 +9,6 @@ const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
 export async function readApproximatePosition(
   location: Pick<LocationService, 'getPosition'>,
 ): Promise<Coordinates> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(
-      () => reject(new Error(`getPosition timed out after ${POSITION_TIMEOUT_MS} ms`)),
-      POSITION_TIMEOUT_MS,
-    );
-  });
-  try {
-    const { lat, lng } = await Promise.race([location.getPosition(), timeout]);
-    return { lat: roundCoordinate(lat), lng: roundCoordinate(lng) };
-  } finally {
-    clearTimeout(timer);
-  }
+  const { lat, lng } = await withTimeout(location.getPosition(), POSITION_TIMEOUT_MS);
+  return { lat: roundCoordinate(lat), lng: roundCoordinate(lng) };
 }

@@ -1,12 +1,12 @@
-import type { Venue } from '@inkgrove/domain';
+import { projectCoordinates, type Venue } from '@inkgrove/domain';
 
-import { layOutMapLabels, listVisible } from './layOutMapLabels';
+import { layOutMapLabels } from './layOutMapLabels';
 
 const POSITION = { lat: 41.02, lng: 28.98, timeZone: 'Europe/Istanbul' };
 const MUSEUM: Venue = { ...POSITION, name: 'SALT Galata', type: 'museum', area: 'Istanbul' };
 const CITY = { ...POSITION, name: 'Istanbul', population: 15_000_000 };
 const DISTRICT = { ...POSITION, name: 'Karaköy', population: 0 };
-const NO_CONTENT = { pins: [], venues: [], towns: [] };
+const NO_CONTENT = { pins: [], venues: [], towns: [], coveredRectangles: [] };
 
 test('a venue is a landmark at city zoom only', () => {
   const content = { ...NO_CONTENT, venues: [MUSEUM] };
@@ -42,10 +42,17 @@ test('the more populous of two overlapping towns keeps its name', () => {
   expect(townLabels).toMatchObject([{ town: CITY }]);
 });
 
-test('listVisible omits what lies far off screen', () => {
-  const items = [POSITION, { lat: 41.02, lng: 29.2 }, { lat: 41.3, lng: 28.98 }];
+test('the name of the town under a pin moves below it', () => {
+  const { townLabels } = layOutMapLabels({ ...NO_CONTENT, pins: [POSITION], towns: [CITY] }, 10);
 
-  expect(listVisible(items, { center: POSITION, zoom: 13 }, { width: 390, height: 844 })).toEqual([
-    POSITION,
-  ]);
+  expect(townLabels).toMatchObject([{ town: CITY, offsetY: 46 }]);
+});
+
+test('no name is drawn under the credit', () => {
+  const { x, y } = projectCoordinates(CITY, 10);
+  const credit = { left: x, top: y, right: x + 200, bottom: y + 16 };
+
+  const labels = layOutMapLabels({ ...NO_CONTENT, towns: [CITY], coveredRectangles: [credit] }, 10);
+
+  expect(labels.townLabels).toEqual([]);
 });

@@ -3,13 +3,11 @@ import {
   isPublicVenue,
   type MapRectangle,
   projectCoordinates,
-  TILE_SIZE,
   type Town,
-  unprojectPoint,
   type Venue,
 } from '@inkgrove/domain';
 
-import type { MapCamera, MapSize } from '@/services/map/MapProps';
+import type { MapSize } from '@/services/map/MapProps';
 
 /** A label's box, whose centre lies `offsetY` points below its position. */
 interface LabelBox {
@@ -17,8 +15,10 @@ interface LabelBox {
   offsetY: number;
 }
 
+type LabelledTown = Coordinates & Pick<Town, 'name' | 'population'>;
+
 export interface TownLabel extends LabelBox {
-  town: Town;
+  town: LabelledTown;
 }
 
 interface MapLabels {
@@ -30,7 +30,9 @@ interface MapContent {
   pins: readonly Coordinates[];
   venues: readonly Venue[];
   /** Most populous first. */
-  towns: readonly Town[];
+  towns: readonly LabelledTown[];
+  /** The parts of the screen under the credit and the buttons, as `projectCoordinates` gives them. */
+  coveredRectangles: readonly MapRectangle[];
 }
 
 export const MIN_CITY_ZOOM = 11.5;
@@ -40,29 +42,11 @@ const TOWN_CHARACTER_WIDTH = 9;
 const TOWN_LABEL_HEIGHT = 18;
 /** At city zoom a name stands for a whole district, so it can move aside for a pin. */
 const DISTRICT_OFFSETS = [0, -36, 56];
-/** Labels this far off screen are drawn too, so that a short pan reveals no gap. */
-const OVERSCAN = 48;
-const MAX_CANDIDATE_COUNT = 400;
+/** At lower zooms a name marks a point, so it moves aside only for a pin on that town. */
+const PINNED_TOWN_OFFSETS = [0, 46, -46];
 // Each label is a native view, so their number is bounded.
 const MAX_LANDMARK_COUNT = 14;
 const MAX_TOWN_LABEL_COUNT = 26;
-
-/** Returns the first of `items` that lie on or just off the screen. */
-export function listVisible<Item extends Coordinates>(
-  items: readonly Item[],
-  { center, zoom }: MapCamera,
-  size: MapSize,
-): Item[] {
-  const { x, y } = projectCoordinates(center, zoom);
-  const north = unprojectPoint({ x, y: y - size.height / 2 - OVERSCAN }, zoom).lat;
-  const south = unprojectPoint({ x, y: y + size.height / 2 + OVERSCAN }, zoom).lat;
-  const maxLngDelta = (360 * (size.width / 2 + OVERSCAN)) / (TILE_SIZE * 2 ** zoom);
-  return items
-    .filter(
-      ({ lat, lng }) => lat <= north && lat >= south && Math.abs(lng - center.lng) <= maxLngDelta,
-    )
-    .slice(0, MAX_CANDIDATE_COUNT);
-}
 
 function calculateGap(first: MapRectangle, second: MapRectangle): number {
   return Math.max(
@@ -84,7 +68,8 @@ export function layOutMapLabels(content: MapContent, zoom: number): MapLabels {
     return { left, top, right: left + size.width, bottom: top + size.height };
   }
 
-  const reservedRectangles = content.pins.map((pin) => getRectangle(pin, PIN_BOX));
+  const pinRectangles = content.pins.map((pin) => getRectangle(pin, PIN_BOX));
+  const reservedRectangles = [...pinRectangles, ...content.coveredRectangles];
   function tryReserveBox(position: Coordinates, box: LabelBox): boolean {
     const rectangle = getRectangle(position, box);
     const isFree = reservedRectangles.every((other) => calculateGap(rectangle, other) >= minGap);
@@ -98,6 +83,12 @@ export function layOutMapLabels(content: MapContent, zoom: number): MapLabels {
     if (isPublicVenue(venue) && tryReserveBox(venue, LANDMARK_BOX)) landmarks.push(venue);
   }
 
+  function listOffsets(town: Coordinates): number[] {
+    if (isCityZoom) return DISTRICT_OFFSETS;
+    const point = getRectangle(town, { size: { width: 0, height: 0 }, offsetY: 0 });
+    return pinRectangles.some((pin) => calculateGap(point, pin) < 0) ? PINNED_TOWN_OFFSETS : [0];
+  }
+
   const townLabels: TownLabel[] = [];
   for (const town of content.towns) {
     if (townLabels.length === MAX_TOWN_LABEL_COUNT) break;
@@ -105,8 +96,9 @@ export function layOutMapLabels(content: MapContent, zoom: number): MapLabels {
       width: (town.name.length + 1) * TOWN_CHARACTER_WIDTH,
       height: TOWN_LABEL_HEIGHT,
     };
-    const offsets = isCityZoom ? DISTRICT_OFFSETS : [0];
-    const offsetY = offsets.find((offset) => tryReserveBox(town, { size, offsetY: offset }));
+    const offsetY = listOffsets(town).find((offset) =>
+      tryReserveBox(town, { size, offsetY: offset }),
+    );
     if (offsetY !== undefined) townLabels.push({ town, size, offsetY });
   }
   return { landmarks, townLabels };

@@ -1,4 +1,4 @@
-import { frameCamera, getVisibleCenter, limitCamera } from './mapCamera';
+import { frameCamera, getVisibleBounds, getVisibleCenter, limitCamera } from './mapCamera';
 
 const ISTANBUL = { lat: 41.02, lng: 28.98 };
 const BERLIN = { lat: 52.52, lng: 13.4 };
@@ -12,8 +12,8 @@ test('frameCamera shows one position in a covered city at zoom 13', () => {
   expect(frameCamera([ISTANBUL], VIEWPORT).zoom).toBe(13);
 });
 
-test('frameCamera stops at zoom 8 outside the covered areas', () => {
-  expect(frameCamera([BERLIN], VIEWPORT).zoom).toBe(8);
+test('frameCamera stops at zoom 10 outside the covered areas', () => {
+  expect(frameCamera([BERLIN], VIEWPORT).zoom).toBe(10);
 });
 
 test('frameCamera zooms out until all positions fit', () => {
@@ -37,4 +37,23 @@ test('frameCamera centres a position in the part that a panel leaves uncovered',
 
 test('limitCamera zooms out after a pan out of the covered area', () => {
   expect(limitCamera({ center: { lat: 41, lng: 29.2 }, zoom: 14 }, VIEWPORT).zoom).toBe(10);
+});
+
+test('getVisibleBounds leaves out what a panel covers', () => {
+  const viewport = { size: { width: 512, height: 512 }, insets: { top: 0, bottom: 256 } };
+
+  expect(getVisibleBounds({ center: { lat: 0, lng: 0 }, zoom: 4 }, viewport)).toMatchObject({
+    west: -22.5,
+    south: 0,
+    east: 22.5,
+  });
+});
+
+test('getVisibleBounds has a west greater than its east across the antimeridian', () => {
+  const viewport = { size: { width: 512, height: 512 }, insets: { top: 0, bottom: 0 } };
+
+  expect(getVisibleBounds({ center: { lat: 0, lng: 180 }, zoom: 4 }, viewport)).toMatchObject({
+    west: 157.5,
+    east: -157.5,
+  });
 });

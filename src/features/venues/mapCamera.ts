@@ -1,11 +1,14 @@
 import {
   calculateBounds,
   type Coordinates,
+  type GeoBounds,
   getMaxZoom,
   type MapArea,
+  type MapRectangle,
   MIN_MAP_ZOOM,
   projectBounds,
   projectCoordinates,
+  TILE_SIZE,
   unprojectPoint,
 } from '@inkgrove/domain';
 
@@ -23,6 +26,11 @@ export interface MapViewport {
   areas: readonly MapArea[];
 }
 
+/** A position to show, at `zoom` or else as closely as the map allows. */
+export interface MapFocus extends Coordinates {
+  zoom?: number;
+}
+
 const FRAME_PADDING = 48;
 const MAX_FRAME_ZOOM = 13;
 /** A phone map reports a zoom that differs slightly from the requested one. */
@@ -30,7 +38,7 @@ export const ZOOM_TOLERANCE = 0.1;
 const WORLD_CAMERA: MapCamera = { center: { lat: 30, lng: 15 }, zoom: MIN_MAP_ZOOM };
 
 /** Returns the position that is drawn `offsetY` points below `position`. */
-export function shiftPosition(position: Coordinates, zoom: number, offsetY: number): Coordinates {
+function shiftPosition(position: Coordinates, zoom: number, offsetY: number): Coordinates {
   const { x, y } = projectCoordinates(position, zoom);
   return unprojectPoint({ x, y: y + offsetY }, zoom);
 }
@@ -38,6 +46,32 @@ export function shiftPosition(position: Coordinates, zoom: number, offsetY: numb
 /** Returns the position in the middle of the uncovered part of the map. */
 export function getVisibleCenter(camera: MapCamera, { top, bottom }: MapInsets): Coordinates {
   return shiftPosition(camera.center, camera.zoom, (top - bottom) / 2);
+}
+
+/** Returns the screen in the coordinates of `projectCoordinates`. */
+export function getScreenRectangle({ center, zoom }: MapCamera, size: MapSize): MapRectangle {
+  const { x, y } = projectCoordinates(center, zoom);
+  const [left, top] = [x - size.width / 2, y - size.height / 2];
+  return { left, top, right: left + size.width, bottom: top + size.height };
+}
+
+/** Returns the bounds of the uncovered part of the map, grown by `margin` points on each side. */
+export function getVisibleBounds(
+  camera: MapCamera,
+  { size, insets }: Pick<MapViewport, 'size' | 'insets'>,
+  margin = 0,
+): GeoBounds {
+  const { left, top, right, bottom } = getScreenRectangle(camera, size);
+  const { zoom } = camera;
+  const northWest = unprojectPoint({ x: left - margin, y: top + insets.top - margin }, zoom);
+  const southEast = unprojectPoint({ x: right + margin, y: bottom - insets.bottom + margin }, zoom);
+  const spansWorld = size.width + 2 * margin >= TILE_SIZE * 2 ** zoom;
+  return {
+    west: spansWorld ? -180 : northWest.lng,
+    south: southEast.lat,
+    east: spansWorld ? 180 : southEast.lng,
+    north: northWest.lat,
+  };
 }
 
 /** Puts `position` in the middle of the uncovered part, at the allowed zoom closest to `zoom`. */

@@ -4,6 +4,8 @@ export interface MapPin extends Coordinates {
   id: string;
   /** The accessible name. */
   label: string;
+  /** Drawn inside a dashed ring. */
+  isApproximate?: boolean;
 }
 
 /** Pins that would overlap on screen. It is drawn at its first pin. */

@@ -1,4 +1,4 @@
-import type { VenueType } from '@inkgrove/domain';
+import type { Venue, VenueType } from '@inkgrove/domain';
 import Coffee from 'lucide-react-native/icons/coffee';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
@@ -36,3 +36,11 @@ export const VENUE_TYPE_ICONS: Record<VenueType, IconComponent> = {
   address: House,
   home: House,
 };
+
+/** "Library · Fatih, Istanbul", or "Ludlow · the pin is approximate". */
+export function describeVenue(venue: Venue & { isApproximate?: boolean }): string {
+  const parts = venue.isApproximate
+    ? [venue.area, 'the pin is approximate']
+    : [VENUE_TYPE_LABELS[venue.type], venue.area];
+  return parts.filter(Boolean).join(' · ');
+}

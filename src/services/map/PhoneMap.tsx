@@ -1,4 +1,5 @@
 import { MAX_MAP_ZOOM, TILE_SIZE_IN_PIXELS } from '@inkgrove/domain';
+import { useIsFocused } from 'expo-router';
 import { Fragment, type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import MapView, { type MapPressEvent, Marker, type Region, UrlTile } from 'react-native-maps';
@@ -11,8 +12,7 @@ import {
   convertRegionToCamera,
   toGoogleCamera,
 } from './mapRegion';
-import { prepareTileDirectory } from './prepareTileDirectory';
-import { usePreparedTiles } from './usePreparedTiles';
+import { type ExtractedTiles, useExtractedTiles } from './useExtractedTiles';
 
 function renderMarker(marker: MapMarker): ReactElement {
   return (
@@ -43,10 +43,9 @@ function renderMarkers(markers: MapMarker[]): ReactElement {
   return <Fragment key={groupKey}>{markers.map(renderMarker)}</Fragment>;
 }
 
-export function PhoneMap(props: MapProps): ReactElement {
-  const { camera, size, isInteractive } = props;
+function NativeMap(props: MapProps & { tiles: ExtractedTiles }): ReactElement {
+  const { camera, size, isInteractive, tiles } = props;
   const isAndroid = Platform.OS === 'android';
-  const tileDirectoryUri = usePreparedTiles(prepareTileDirectory, props.onError);
   const mapRef = useRef<MapView>(null);
   const reportedCameraRef = useRef<MapCamera | null>(null);
   const [isReady, setIsReady] = useState(false);
@@ -81,8 +80,6 @@ export function PhoneMap(props: MapProps): ReactElement {
     }
   }
 
-  if (tileDirectoryUri === undefined) return props.loadingPlaceholder;
-
   return (
     <MapView
       ref={mapRef}
@@ -108,8 +105,9 @@ export function PhoneMap(props: MapProps): ReactElement {
     >
       {/* Offline mode reads only `tileCachePath`, and enlarges a parent of a missing tile. */}
       <UrlTile
-        urlTemplate={`${tileDirectoryUri}/{z}/{x}/{y}`}
-        tileCachePath={tileDirectoryUri}
+        // A new template is never requested, but makes both platforms read the files again.
+        urlTemplate={`${tiles.directoryUri}/{z}/{x}/{y}?revision=${tiles.revision}`}
+        tileCachePath={tiles.directoryUri}
         tileSize={TILE_SIZE_IN_PIXELS}
         offlineMode
         shouldReplaceMapContent
@@ -117,4 +115,24 @@ export function PhoneMap(props: MapProps): ReactElement {
       {renderMarkers(props.markers)}
     </MapView>
   );
+}
+
+/** Counts the times that the screen has regained the focus. */
+function useRefocusCount(): number {
+  const isFocused = useIsFocused();
+  const [focus, setFocus] = useState({ isFocused, refocusCount: 0 });
+  if (isFocused !== focus.isFocused) {
+    setFocus({ isFocused, refocusCount: focus.refocusCount + (isFocused ? 1 : 0) });
+  }
+  return focus.refocusCount;
+}
+
+export function PhoneMap(props: MapProps): ReactElement {
+  const tiles = useExtractedTiles(props);
+  const refocusCount = useRefocusCount();
+  if (tiles === null) return props.loadingPlaceholder;
+
+  // Android saves the markers when another screen covers the map, and later restores all of them,
+  // also those that were removed meanwhile. A new map view has only the current ones.
+  return <NativeMap key={Platform.OS === 'android' ? refocusCount : 0} {...props} tiles={tiles} />;
 }

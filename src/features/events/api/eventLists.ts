@@ -1,12 +1,39 @@
-import { type Coordinates, type Event, eventSchema, listNearbyCells } from '@inkgrove/domain';
-import { orderBy, type Query, query, type QueryConstraint, where } from 'firebase/firestore';
+import { type Event, type EventMode, eventSchema } from '@inkgrove/domain';
+import {
+  limit,
+  orderBy,
+  type Query,
+  query,
+  type QueryConstraint,
+  Timestamp,
+  where,
+} from 'firebase/firestore';
 
-import { fetchPage, type Page, type PageCursor } from '@/lib/firebase/fetchDocuments';
+import {
+  fetchDocuments,
+  fetchPage,
+  type Page,
+  type PageCursor,
+} from '@/lib/firebase/fetchDocuments';
 import { getCollection } from '@/lib/firebase/references';
+import { type Observer, subscribeToQuery, type Unsubscribe } from '@/lib/firebase/subscriptions';
 import type { Session } from '@/lib/session/Session';
 
 export const EVENT_PAGE_SIZE = 20;
 const BOOK_EVENT_PAGE_SIZE = 5;
+const MAP_EVENT_PAGE_SIZE = 50;
+/** Firestore's limit for the values of an `in` filter. */
+const MAX_IN_VALUE_COUNT = 30;
+const MAX_CANCELLED_EVENT_COUNT = 100;
+
+/** Narrows the scheduled events. `mode` and `nearbyCells` exclude each other. */
+export interface EventScope {
+  mode?: EventMode;
+  /** From `listNearbyCells`. They extend past the radius, so the caller filters by distance. */
+  nearbyCells?: string[];
+  /** From `selectEventSearchKey`. */
+  searchKey?: string | null;
+}
 
 /** The rules admit a query on events only when it excludes hidden ones. */
 export function queryVisibleEvents(session: Session, ...constraints: QueryConstraint[]): Query {
@@ -26,26 +53,29 @@ function queryScheduledEvents(session: Session, ...filters: QueryConstraint[]): 
   );
 }
 
-export function fetchScheduledEvents(session: Session, cursor: PageCursor): Promise<Page<Event>> {
-  return fetchPage(queryScheduledEvents(session), eventSchema, EVENT_PAGE_SIZE, cursor);
-}
-
-export function fetchOnlineEvents(session: Session, cursor: PageCursor): Promise<Page<Event>> {
-  const onlineEvents = queryScheduledEvents(session, where('mode', '==', 'online'));
-  return fetchPage(onlineEvents, eventSchema, EVENT_PAGE_SIZE, cursor);
-}
-
-/** The cells extend past the Nearby radius, so the caller still filters by distance. */
-export function fetchEventsInNearbyCells(
+export function fetchScheduledEvents(
   session: Session,
-  origin: Coordinates,
+  { mode, nearbyCells, searchKey }: EventScope,
   cursor: PageCursor,
 ): Promise<Page<Event>> {
-  const nearbyEvents = queryScheduledEvents(
+  const filters: QueryConstraint[] = [];
+  if (mode) filters.push(where('mode', '==', mode));
+  if (nearbyCells) filters.push(where('geohash', 'in', nearbyCells));
+  if (searchKey) filters.push(where('searchKeys', 'array-contains', searchKey));
+  return fetchPage(queryScheduledEvents(session, ...filters), eventSchema, EVENT_PAGE_SIZE, cursor);
+}
+
+/** `viewportCells` comes from `listViewportCells`, and extends past the viewport. */
+export function fetchEventsInViewport(
+  session: Session,
+  viewportCells: string[],
+  cursor: PageCursor,
+): Promise<Page<Event>> {
+  const mapEvents = queryScheduledEvents(
     session,
-    where('geohash', 'in', listNearbyCells(origin)),
+    where('geohashes', 'array-contains-any', viewportCells),
   );
-  return fetchPage(nearbyEvents, eventSchema, EVENT_PAGE_SIZE, cursor);
+  return fetchPage(mapEvents, eventSchema, MAP_EVENT_PAGE_SIZE, cursor);
 }
 
 export function fetchBookEvents(
@@ -55,4 +85,43 @@ export function fetchBookEvents(
 ): Promise<Page<Event>> {
   const bookEvents = queryScheduledEvents(session, where('bookId', '==', bookId));
   return fetchPage(bookEvents, eventSchema, BOOK_EVENT_PAGE_SIZE, cursor);
+}
+
+/** Returns the user's last events by their end, whether they are past or planned. */
+export function fetchLatestHostedEvents(session: Session): Promise<Event[]> {
+  const hostedEvents = queryVisibleEvents(
+    session,
+    where('hostId', '==', session.uid),
+    orderBy('endsAt', 'desc'),
+    limit(EVENT_PAGE_SIZE),
+  );
+  return fetchDocuments(hostedEvents, eventSchema);
+}
+
+/**
+ * Emits cancelled events that start at one of `startTimes`, in several batches. Watching a list
+ * this way costs a read for every 30 events. A query by id cannot be used: the rules deny it when
+ * one of its events is hidden.
+ */
+export function subscribeToCancelledEvents(
+  session: Session,
+  startTimes: number[],
+  observer: Observer<Event[]>,
+): Unsubscribe {
+  const unsubscribes: Unsubscribe[] = [];
+  for (let start = 0; start < startTimes.length; start += MAX_IN_VALUE_COUNT) {
+    const batch = startTimes.slice(start, start + MAX_IN_VALUE_COUNT);
+    const cancelledEvents = queryVisibleEvents(
+      session,
+      where('status', '==', 'cancelled'),
+      where(
+        'startsAt',
+        'in',
+        batch.map((time) => Timestamp.fromMillis(time)),
+      ),
+      limit(MAX_CANCELLED_EVENT_COUNT),
+    );
+    unsubscribes.push(subscribeToQuery(cancelledEvents, eventSchema, observer));
+  }
+  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
 }

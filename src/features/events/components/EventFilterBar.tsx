@@ -1,3 +1,4 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -7,7 +8,8 @@ import { mergeClassNames } from '@/components/mergeClassNames';
 import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
 import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 
-import { type EventFilter, isOwnEventFilter, type OwnEventFilter } from '../eventFilters';
+import { isOwnEventFilter, type OwnEventFilter } from '../eventFilters';
+import type { FilteredEvents } from '../hooks/useFilteredEvents';
 
 const OWN_FILTER_OPTIONS: SegmentOption<OwnEventFilter>[] = [
   { value: 'going', label: 'Going' },
@@ -16,17 +18,15 @@ const OWN_FILTER_OPTIONS: SegmentOption<OwnEventFilter>[] = [
 ];
 
 interface EventFilterBarProps {
-  filter: EventFilter;
-  hasNearby: boolean;
-  onChange: (filter: EventFilter) => void;
+  events: Pick<FilteredEvents, 'filter' | 'setFilter' | 'position' | 'town'>;
+  onChooseTown: () => void;
   /** A button after the chips. */
   trailing?: ReactNode;
 }
 
 export function EventFilterBar({
-  filter,
-  hasNearby,
-  onChange,
+  events: { filter, setFilter, position, town },
+  onChooseTown,
   trailing,
 }: EventFilterBarProps): ReactElement {
   const isOwnFilter = isOwnEventFilter(filter);
@@ -51,29 +51,47 @@ export function EventFilterBar({
             label="All"
             className={chipClassName}
             isSelected={filter === 'all'}
-            onPress={() => onChange('all')}
+            onPress={() => setFilter('all')}
           />
-          {hasNearby && (
+          {position !== null && (
             <Chip
               label="Nearby"
               className={chipClassName}
               icon={trailing || isCompact ? undefined : Navigation}
               isSelected={filter === 'nearby'}
-              onPress={() => onChange('nearby')}
+              onPress={() => setFilter('nearby')}
+            />
+          )}
+          {town && (
+            <Chip
+              label={town.name}
+              className={mergeClassNames('max-w-40', chipClassName)}
+              icon={trailing || isCompact ? undefined : MapPin}
+              isSelected={filter === 'town'}
+              onPress={filter === 'town' ? onChooseTown : () => setFilter('town')}
             />
           )}
           <Chip
             label="Online"
             className={chipClassName}
             isSelected={filter === 'online'}
-            onPress={() => onChange('online')}
+            onPress={() => setFilter('online')}
           />
           <Chip
             label="Mine"
             className={chipClassName}
             isSelected={isOwnFilter}
-            onPress={() => onChange(isOwnFilter ? filter : 'going')}
+            onPress={() => setFilter(isOwnFilter ? filter : 'going')}
           />
+          {!town && (
+            <Chip
+              label="Town"
+              aria-label="Choose a town"
+              icon={MapPin}
+              className={chipClassName}
+              onPress={onChooseTown}
+            />
+          )}
         </ScrollView>
         {trailing && <View className={isDense ? 'pr-3.5' : 'pr-5'}>{trailing}</View>}
       </View>
@@ -82,7 +100,7 @@ export function EventFilterBar({
           label="My meetups"
           options={OWN_FILTER_OPTIONS}
           value={filter}
-          onChange={onChange}
+          onChange={setFilter}
           className="mx-5"
         />
       )}

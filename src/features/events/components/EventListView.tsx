@@ -8,9 +8,9 @@ import { IconButton } from '@/components/IconButton';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
 import { SectionHeader } from '@/components/SectionHeader';
 import { TabHeader } from '@/components/TabHeader';
-import { LocationNotice } from '@/features/location/components/LocationNotice';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { formatEventArea } from '../formatEventArea';
@@ -20,14 +20,20 @@ import { useOpenEventForm } from '../hooks/useOpenEventForm';
 import { EventCard } from './EventCard';
 import { EventFilterBar } from './EventFilterBar';
 import { EventListEmptyState } from './EventListEmptyState';
+import { EventListHeader } from './EventListHeader';
 
 interface EventListViewProps {
   events: FilteredEvents;
+  onChooseTown: () => void;
   onShowMap: () => void;
 }
 
-export function EventListView({ events, onShowMap }: EventListViewProps): ReactElement {
-  const { filter, setFilter, position, query, getRole, now } = events;
+export function EventListView({
+  events,
+  onChooseTown,
+  onShowMap,
+}: EventListViewProps): ReactElement {
+  const { filter, searchText, position, areaCenter, query, getRole, now } = events;
   const openEventForm = useOpenEventForm();
   const isShowingCache = !useIsOnline() && query.items.length > 0;
   const actions = (
@@ -44,21 +50,23 @@ export function EventListView({ events, onShowMap }: EventListViewProps): ReactE
       header={<TabHeader overline="Read together" title="Meetups" actions={actions} />}
       className="gap-1"
     >
-      <EventFilterBar filter={filter} hasNearby={position !== null} onChange={setFilter} />
+      <SearchField
+        placeholder="Search by title or book"
+        value={searchText}
+        onChangeText={events.setSearchText}
+        className="mx-5 mb-1.5"
+      />
+      <EventFilterBar events={events} onChooseTown={onChooseTown} />
       {isShowingCache && <OfflineNotice />}
       <PagedList
         key={filter}
-        query={{
-          ...query,
-          items: groupEvents(query.items, now),
-          error: isShowingCache ? null : query.error,
-        }}
+        query={{ ...query, items: groupEvents(query.items, now) }}
         keyExtractor={({ event }) => event.id}
         gap={12}
         showsVerticalScrollIndicator={false}
-        ListHeaderComponent={<LocationNotice />}
+        ListHeaderComponent={<EventListHeader events={events} onChooseTown={onChooseTown} />}
         skeleton={<CardSkeletons />}
-        emptyState={<EventListEmptyState filter={filter} onBrowse={() => setFilter('all')} />}
+        emptyState={<EventListEmptyState events={events} />}
         renderItem={({ item: { event, sectionTitle } }) => (
           <View>
             {sectionTitle !== null && <SectionHeader title={sectionTitle} />}
@@ -66,7 +74,7 @@ export function EventListView({ events, onShowMap }: EventListViewProps): ReactE
               event={event}
               userRole={getRole(event)}
               now={now}
-              location={formatEventArea(event, position)}
+              location={formatEventArea(event, areaCenter ?? position)}
             />
           </View>
         )}

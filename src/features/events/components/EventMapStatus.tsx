@@ -1,5 +1,6 @@
 import type { Event } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button, type ButtonAction } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -17,12 +18,19 @@ interface EventMapStatusProps {
   onShowList: () => void;
 }
 
-function renderStatusCard(message: string, action: ButtonAction): ReactElement {
+function renderStatusCard(message: string, action: ButtonAction, detail?: string): ReactElement {
   return (
     <Card className="items-center gap-3">
-      <Text variant="label" className="text-center">
-        {message}
-      </Text>
+      <View>
+        <Text variant="label" className="text-center">
+          {message}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="muted" className="text-center">
+            {detail}
+          </Text>
+        )}
+      </View>
       <Button variant="secondary" size="medium" {...action} />
     </Card>
   );
@@ -58,8 +66,9 @@ export function EventMapStatus({ filter, query, onShowList }: EventMapStatusProp
   if (query.items.length > 0 || isOwnEventFilter(filter)) {
     return renderStatusCard('No in-person meetups to show.', showListAction);
   }
-  return renderStatusCard('Create the first meetup.', {
-    label: 'Create a meetup',
-    onPress: openEventForm,
-  });
+  return renderStatusCard(
+    'Create the first meetup.',
+    { label: 'Create a meetup', onPress: openEventForm },
+    filter === 'nearby' ? undefined : 'Nothing is planned in this part of the map.',
+  );
 }

@@ -1,72 +1,91 @@
-import type { Coordinates, Event } from '@inkgrove/domain';
-import { useEffect } from 'react';
+import {
+  type Coordinates,
+  type Event,
+  listNearbyCells,
+  matchesEventQuery,
+  selectEventSearchKey,
+} from '@inkgrove/domain';
+import { useMemo } from 'react';
 
-import type { Page, PageCursor } from '@/lib/firebase/fetchDocuments';
 import { type PagedQuery, usePagedQuery } from '@/lib/firebase/usePagedQuery';
-import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
 import { useInvalidateOnFocus } from '@/lib/useInvalidateOnFocus';
+import { useIsOnline } from '@/lib/useIsOnline';
 
-import {
-  fetchEventsInNearbyCells,
-  fetchOnlineEvents,
-  fetchScheduledEvents,
-} from '../api/eventLists';
+import { type EventScope, fetchScheduledEvents } from '../api/eventLists';
 import { fetchHostedEvents, fetchPastEvents, fetchPlannedEvents } from '../api/ownEvents';
-import type { EventFilter } from '../eventFilters';
+import { type EventFilter, isOwnEventFilter } from '../eventFilters';
 import { EVENT_LISTS_QUERY_KEY } from '../eventQueryKeys';
+import type { PlannedEvent } from '../stores/plannedEventStore';
+import { useFilledPages } from './useFilledPages';
+import { usePlannedEvents } from './usePlannedEvents';
 import { useVisibleEvents } from './useVisibleEvents';
+
+interface EventListOptions {
+  filter: EventFilter;
+  /** The centre of the `nearby` or `town` filter, and otherwise null. */
+  areaCenter: Coordinates | null;
+  searchText: string;
+  isEnabled: boolean;
+}
 
 // A shorter list does not scroll, and so would never request its next page.
 const MIN_VISIBLE_COUNT = 6;
 
-const PAGE_FETCHERS = {
-  all: fetchScheduledEvents,
-  online: fetchOnlineEvents,
+const OWN_PAGE_FETCHERS = {
   going: fetchPlannedEvents,
   hosting: fetchHostedEvents,
   past: fetchPastEvents,
 };
 
-async function fetchEventPage(
-  session: Session,
+function createEventScope({ filter, areaCenter, searchText }: EventListOptions): EventScope {
+  return {
+    mode: filter === 'online' ? 'online' : undefined,
+    nearbyCells: areaCenter ? listNearbyCells(areaCenter) : undefined,
+    searchKey: selectEventSearchKey(searchText),
+  };
+}
+
+/** The device's copies are live and readable offline, so they replace the fetched ones. */
+function listDeviceEvents(
+  plannedEvents: Record<string, PlannedEvent>,
   filter: EventFilter,
-  position: Coordinates | null,
-  cursor: PageCursor,
-): Promise<Page<Event>> {
-  if (filter !== 'nearby') {
-    return PAGE_FETCHERS[filter](session, cursor);
-  }
-  return position === null
-    ? { items: [], nextCursor: null }
-    : fetchEventsInNearbyCells(session, position, cursor);
+): Event[] {
+  return Object.values(plannedEvents)
+    .filter(({ role }) => filter === 'going' || (filter === 'hosting' && role === 'host'))
+    .map(({ event }) => event);
 }
 
 /** Pages through the events of `filter`, and reloads them when the screen regains the focus. */
-export function useEventList(filter: EventFilter, position: Coordinates | null): PagedQuery<Event> {
+export function useEventList(options: EventListOptions): PagedQuery<Event> {
+  const { filter, areaCenter, searchText } = options;
   const session = useSession();
+  const isOnline = useIsOnline();
+  const plannedEvents = usePlannedEvents();
+  const scope = createEventScope(options);
   const query = usePagedQuery({
-    queryKey: [...EVENT_LISTS_QUERY_KEY, filter, filter === 'nearby' ? position : null],
-    fetchPage: (cursor) => fetchEventPage(session, filter, position, cursor),
+    queryKey: [...EVENT_LISTS_QUERY_KEY, isOwnEventFilter(filter) ? filter : scope],
+    fetchPage: (cursor) =>
+      isOwnEventFilter(filter)
+        ? OWN_PAGE_FETCHERS[filter](session, cursor)
+        : fetchScheduledEvents(session, scope, cursor),
+    isEnabled: options.isEnabled,
   });
-  const items = useVisibleEvents(query.items, filter, position);
-
-  const { loadNextPage } = query;
-  const isNextPageNeeded =
-    query.hasNextPage && query.error === null && items.length < MIN_VISIBLE_COUNT;
-  useEffect(() => {
-    if (isNextPageNeeded) {
-      loadNextPage();
-    }
-  }, [isNextPageNeeded, loadNextPage]);
-
   useInvalidateOnFocus(EVENT_LISTS_QUERY_KEY);
 
-  const isSearchingPages = isNextPageNeeded && items.length === 0;
+  const matchingEvents = useMemo(
+    () =>
+      [...query.items, ...listDeviceEvents(plannedEvents, filter)].filter((event) =>
+        matchesEventQuery(event, searchText),
+      ),
+    [query.items, plannedEvents, filter, searchText],
+  );
+  const visibleEvents = useVisibleEvents(matchingEvents, filter, areaCenter);
+  const filledQuery = useFilledPages(query, visibleEvents, MIN_VISIBLE_COUNT);
+  const isShowingCache = !isOnline && visibleEvents.length > 0;
   return {
-    ...query,
-    items,
-    isLoading: query.isLoading || isSearchingPages,
-    isLoadingNextPage: query.isLoadingNextPage && !isSearchingPages,
+    ...filledQuery,
+    isLoading: filledQuery.isLoading || !options.isEnabled,
+    error: isShowingCache ? null : filledQuery.error,
   };
 }

@@ -1,20 +1,27 @@
 import type { Coordinates, Event } from '@inkgrove/domain';
 import { useMemo } from 'react';
 
-import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
+import { useHiddenHostIds } from '@/features/blocking/hooks/useHiddenHostIds';
 import { useNow } from '@/lib/useNow';
 
-import { type EventFilter, selectVisibleEvents } from '../eventFilters';
+import { type EventFilter, isOwnEventFilter, selectVisibleEvents } from '../eventFilters';
+import { useUncancelledEvents } from './useUncancelledEvents';
+
+const NO_EVENTS: Event[] = [];
 
 export function useVisibleEvents(
   events: Event[],
   filter: EventFilter,
-  position: Coordinates | null,
+  areaCenter: Coordinates | null,
 ): Event[] {
-  const blockedUserIds = useBlockedUserIds();
+  const blockedUserIds = useHiddenHostIds();
   const now = useNow();
+  // The user's own lists keep a cancelled event, and mark it.
+  const keepsCancelled = isOwnEventFilter(filter);
+  const uncancelledEvents = useUncancelledEvents(keepsCancelled ? NO_EVENTS : events);
+  const listedEvents = keepsCancelled ? events : uncancelledEvents;
   return useMemo(
-    () => selectVisibleEvents(events, { filter, position, blockedUserIds, now }),
-    [events, filter, position, blockedUserIds, now],
+    () => selectVisibleEvents(listedEvents, { filter, areaCenter, blockedUserIds, now }),
+    [listedEvents, filter, areaCenter, blockedUserIds, now],
   );
 }

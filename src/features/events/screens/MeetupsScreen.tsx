@@ -1,4 +1,8 @@
+import type { Town } from '@inkgrove/domain';
 import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { TownPicker } from '@/features/venues/components/TownPicker';
 
 import { EventListView } from '../components/EventListView';
 import { EventMapView } from '../components/EventMapView';
@@ -7,10 +11,45 @@ import { useFilteredEvents } from '../hooks/useFilteredEvents';
 export function MeetupsScreen(): ReactElement {
   const events = useFilteredEvents();
   const [isMapShown, setIsMapShown] = useState(false);
+  const [isChoosingTown, setIsChoosingTown] = useState(false);
+  const viewProps = { events, onChooseTown: () => setIsChoosingTown(true) };
 
-  return isMapShown ? (
-    <EventMapView events={events} onShowList={() => setIsMapShown(false)} />
-  ) : (
-    <EventListView events={events} onShowMap={() => setIsMapShown(true)} />
+  function selectTown(town: Town | null): void {
+    events.setTown(town);
+    setIsChoosingTown(false);
+  }
+
+  /** The map has no search field, so a search must not filter it unseen. */
+  function showMap(): void {
+    events.setSearchText('');
+    setIsMapShown(true);
+  }
+
+  return (
+    <>
+      {isMapShown ? (
+        <EventMapView {...viewProps} onShowList={() => setIsMapShown(false)} />
+      ) : (
+        <EventListView {...viewProps} onShowMap={showMap} />
+      )}
+      {isChoosingTown && (
+        <TownPicker
+          title="Choose your town"
+          message="See the meetups around it. Your choice stays on this phone."
+          footer={
+            events.town && (
+              <Button
+                label={`Forget ${events.town.name}`}
+                variant="mutedText"
+                size="medium"
+                onPress={() => selectTown(null)}
+              />
+            )
+          }
+          onSelect={selectTown}
+          onClose={() => setIsChoosingTown(false)}
+        />
+      )}
+    </>
   );
 }

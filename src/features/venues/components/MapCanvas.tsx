@@ -1,5 +1,13 @@
-import { type Coordinates, getMaxZoom, MIN_MAP_ZOOM, type Venue } from '@inkgrove/domain';
-import { type ComponentType, type ReactElement, useMemo } from 'react';
+import {
+  type Coordinates,
+  type GeoBounds,
+  getMaxZoom,
+  hasStreets,
+  listPlacesInBounds,
+  MIN_MAP_ZOOM,
+  type Venue,
+} from '@inkgrove/domain';
+import { type ComponentType, type ReactElement, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Skeleton } from '@/components/Skeleton';
@@ -8,16 +16,21 @@ import type { MapCamera, MapProps } from '@/services/map/MapProps';
 
 import { useGeoData } from '../hooks/useGeoData';
 import { useMapCamera } from '../hooks/useMapCamera';
-import { layOutMapLabels, listVisible } from '../layOutMapLabels';
+import { layOutMapLabels, MIN_CITY_ZOOM } from '../layOutMapLabels';
 import {
   centerCamera,
   frameCamera,
+  getScreenRectangle,
+  getVisibleBounds,
   getVisibleCenter,
+  type MapFocus,
+  type MapInsets,
   type MapViewport,
   ZOOM_TOLERANCE,
 } from '../mapCamera';
 import { clusterPins, type MapPin, type PinCluster, selectNextPin } from '../mapPin';
-import { MapControls } from './MapControls';
+import type { Pin } from '../resolveUnlistedPin';
+import { listControlRectangles, MapControls } from './MapControls';
 import {
   createLandmarkMarker,
   createPinMarker,
@@ -30,19 +43,29 @@ export interface MapContentProps {
   selectedPinId?: string | null;
   userPosition?: Coordinates | null;
   /** Framed in place of the pins, again whenever it is a new object. */
-  focus?: Coordinates;
+  focus?: MapFocus;
   isInteractive?: boolean;
   onSelectPin?: (pinId: string) => void;
   onSelectLandmark?: (venue: Venue) => void;
-  onPressMap?: (position: Coordinates) => void;
+  onDropPin?: (pin: Pin) => void;
   onCenterChange?: (center: Coordinates) => void;
+  /** Called with the uncovered part of the map, at first and after each move. */
+  onBoundsChange?: (bounds: GeoBounds) => void;
 }
 
 interface MapCanvasProps extends MapContentProps {
   MapView: ComponentType<MapProps>;
   viewport: MapViewport;
+  /** The edges that the controls stay clear of. */
+  controlInsets: MapInsets;
   onError: (error: unknown) => void;
 }
+
+/** Below this zoom a fingertip covers several blocks. */
+const MIN_EXACT_PIN_ZOOM = 13.5;
+/** Labels this far off screen are drawn too, so that a short pan reveals no gap. */
+const OVERSCAN = 48;
+const MAX_LABEL_CANDIDATE_COUNT = 200;
 
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const {
@@ -51,7 +74,10 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     pins,
     selectedPinId = null,
     isInteractive = true,
+    controlInsets,
     onSelectPin,
+    onDropPin,
+    onBoundsChange,
   } = props;
   const { size, insets, areas } = viewport;
   const userPositions = props.userPosition ? [props.userPosition] : [];
@@ -65,18 +91,40 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const visibleCenter = getVisibleCenter(camera, insets);
   const maxZoom = getMaxZoom(areas, visibleCenter);
 
+  const { top, bottom } = insets;
   const { data: geoData } = useGeoData();
   const visibleData = useMemo(() => {
-    const currentCamera = { center: { lat, lng }, zoom };
+    if (!geoData) return { venues: [], towns: [] };
+    const wholeMap = { size, insets: { top: 0, bottom: 0 } };
+    const bounds = getVisibleBounds({ center: { lat, lng }, zoom }, wholeMap, OVERSCAN);
     return {
-      venues: listVisible(geoData?.venues ?? [], currentCamera, size),
-      towns: listVisible(geoData?.towns ?? [], currentCamera, size),
+      venues:
+        zoom < MIN_CITY_ZOOM
+          ? []
+          : listPlacesInBounds(geoData.venues, bounds, MAX_LABEL_CANDIDATE_COUNT),
+      towns: listPlacesInBounds(geoData.towns, bounds, MAX_LABEL_CANDIDATE_COUNT),
     };
   }, [geoData, lat, lng, zoom, size]);
+  const screen = getScreenRectangle(camera, size);
   const { landmarks, townLabels } = layOutMapLabels(
-    { ...visibleData, pins: [...pins, ...userPositions] },
+    {
+      ...visibleData,
+      pins: [...pins, ...userPositions],
+      coveredRectangles: listControlRectangles(screen, controlInsets, isInteractive),
+    },
     zoom,
   );
+
+  useEffect(() => {
+    onBoundsChange?.(
+      getVisibleBounds({ center: { lat, lng }, zoom }, { size, insets: { top, bottom } }),
+    );
+  }, [onBoundsChange, lat, lng, zoom, size, top, bottom]);
+
+  function dropPin(position: Coordinates, isPreciseTap: boolean): void {
+    const isExact = isPreciseTap && zoom >= MIN_EXACT_PIN_ZOOM && hasStreets(areas, position);
+    onDropPin?.({ lat: position.lat, lng: position.lng, isApproximate: !isExact });
+  }
 
   function moveCamera(nextCamera: MapCamera): void {
     setCamera(nextCamera);
@@ -99,7 +147,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     ),
     ...userPositions.map(createUserMarker),
     ...landmarks.map((venue) => createLandmarkMarker(venue, props.onSelectLandmark)),
-    ...townLabels.map((label) => createTownMarker(label, zoom, props.onPressMap)),
+    ...townLabels.map((label) =>
+      createTownMarker(label, onDropPin && ((position) => dropPin(position, false))),
+    ),
   ];
 
   return (
@@ -122,12 +172,12 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
             </SkeletonGroup>
           }
           onCameraChange={moveCamera}
-          onPress={props.onPressMap}
+          onPress={onDropPin && ((position) => dropPin(position, true))}
           onError={props.onError}
         />
       </View>
       <MapControls
-        insets={insets}
+        insets={controlInsets}
         hasZoomButtons={isInteractive}
         canZoomIn={zoom < maxZoom - ZOOM_TOLERANCE}
         canZoomOut={zoom > MIN_MAP_ZOOM + ZOOM_TOLERANCE}

@@ -1,3 +1,4 @@
+import type { MapRectangle } from '@inkgrove/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -25,6 +26,22 @@ const SCRIM_COLORS = [
   `${colors.background}00`,
 ] as const;
 
+// In screen points, from the right edge and from the bottom inset.
+const CREDIT_BOX = { right: 16, bottom: 6, width: 228, height: 16 };
+const ZOOM_BUTTONS_BOX = { right: 16, bottom: 32, width: 40, height: 88 };
+
+/** Returns the parts of `screen` that the controls cover, which labels must avoid. */
+export function listControlRectangles(
+  screen: MapRectangle,
+  insets: MapInsets,
+  hasZoomButtons: boolean,
+): MapRectangle[] {
+  return (hasZoomButtons ? [CREDIT_BOX, ZOOM_BUTTONS_BOX] : [CREDIT_BOX]).map((box) => {
+    const [right, bottom] = [screen.right - box.right, screen.bottom - insets.bottom - box.bottom];
+    return { left: right - box.width, top: bottom - box.height, right, bottom };
+  });
+}
+
 export function MapControls({
   insets,
   hasZoomButtons,
@@ -43,7 +60,10 @@ export function MapControls({
         </View>
       )}
       {hasZoomButtons && (
-        <View className="absolute right-4 mb-8 gap-2" style={{ bottom: insets.bottom }}>
+        <View
+          className="absolute items-end justify-end gap-2"
+          style={{ ...ZOOM_BUTTONS_BOX, bottom: insets.bottom + ZOOM_BUTTONS_BOX.bottom }}
+        >
           <IconButton
             icon={Plus}
             label="Zoom in"
@@ -61,10 +81,15 @@ export function MapControls({
         </View>
       )}
       <View
-        className="pointer-events-none absolute right-4 mb-1.5 rounded-full bg-background/90 px-2"
-        style={{ bottom: insets.bottom }}
+        className="pointer-events-none absolute items-center rounded-full bg-background/90"
+        style={{ ...CREDIT_BOX, bottom: insets.bottom + CREDIT_BOX.bottom }}
       >
-        <Text allowFontScaling={false} color="muted" className="text-[10px] leading-[16px]">
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          color="muted"
+          className="text-[10px] leading-[16px]"
+        >
           © OpenStreetMap contributors · GeoNames
         </Text>
       </View>

@@ -4,17 +4,16 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { confirmDiscard } from '@/components/confirmDiscard';
-import { ErrorState } from '@/components/ErrorState';
 import { FullScreenModal } from '@/components/FullScreenModal';
-import { RowSkeletons } from '@/components/RowSkeletons';
-import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 
-import { useGeoData } from '../hooks/useGeoData';
+import { GeoDataScreen } from './GeoDataScreen';
 import { PlacePickerContent } from './PlacePickerContent';
 
 interface OpenPlacePickerProps {
   initialPlace: MeetingPlace | null;
+  /** The host's earlier venues, offered before anything is searched. */
+  earlierPlaces?: readonly MeetingPlace[];
   onConfirm: (place: MeetingPlace) => void;
   onClose: () => void;
 }
@@ -25,42 +24,26 @@ interface PlacePickerProps extends OpenPlacePickerProps {
 
 const TITLE = 'Pick a place';
 
-function OpenPlacePicker({ initialPlace, onConfirm, onClose }: OpenPlacePickerProps): ReactElement {
-  const { data: geoData, isPending, isError, refetch } = useGeoData();
-  const initialName = initialPlace?.type === 'other' ? initialPlace.name : '';
+function OpenPlacePicker({ onClose, ...contentProps }: OpenPlacePickerProps): ReactElement {
   const form = useForm<UnlistedVenueInput>({
     resolver: zodResolver(unlistedVenueSchema),
     mode: 'onTouched',
-    defaultValues: { name: initialName, isConfirmedPublic: initialName !== '' },
+    defaultValues: { name: '', isConfirmedPublic: false },
   });
 
   async function requestClose(): Promise<void> {
-    if (form.getValues('name').trim() === initialName || (await confirmDiscard())) onClose();
+    if (form.getValues('name').trim() === '' || (await confirmDiscard())) onClose();
   }
 
   const header = <StackHeader title={TITLE} onBack={() => void requestClose()} />;
 
   return (
     <FullScreenModal isOpen label={TITLE} onClose={() => void requestClose()}>
-      {geoData ? (
-        <PlacePickerContent
-          header={header}
-          geoData={geoData}
-          initialPlace={initialPlace}
-          form={form}
-          onConfirm={onConfirm}
-        />
-      ) : (
-        <Screen header={header} className="px-5">
-          {isPending && <RowSkeletons leading="icon" />}
-          {isError && (
-            <ErrorState
-              message="We couldn’t open the list of places."
-              onRetry={() => void refetch()}
-            />
-          )}
-        </Screen>
-      )}
+      <GeoDataScreen header={header}>
+        {(geoData) => (
+          <PlacePickerContent header={header} geoData={geoData} form={form} {...contentProps} />
+        )}
+      </GeoDataScreen>
     </FullScreenModal>
   );
 }

@@ -1,6 +1,14 @@
-import { isPublicVenue, type MeetingPlace, type UnlistedVenueInput } from '@inkgrove/domain';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  type Coordinates,
+  findTownsInQuery,
+  type GeoData,
+  isPublicVenue,
+  type MeetingPlace,
+  parseMapLocation,
+  type UnlistedVenueInput,
+} from '@inkgrove/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,18 +17,20 @@ import { Button } from '@/components/Button';
 import { pointerEventStyles } from '@/components/pointerEventStyles';
 import { SearchField } from '@/components/SearchField';
 
-import type { GeoData } from '../hooks/useGeoData';
-import { usePlaceSearch } from '../hooks/usePlaceSearch';
 import { usePlaceSelection } from '../hooks/usePlaceSelection';
+import { resolveUnlistedPin } from '../resolveUnlistedPin';
 import { PlacePanel } from './PlacePanel';
 import { PlaceSearchResults } from './PlaceSearchResults';
 import { PlaceSelectionDetails } from './PlaceSelectionDetails';
+import { TownPicker } from './TownPicker';
+import { UnlistedVenueFields } from './UnlistedVenueFields';
 import { VenueMap } from './VenueMap';
 
 interface PlacePickerContentProps {
   header: ReactNode;
   geoData: GeoData;
   initialPlace: MeetingPlace | null;
+  earlierPlaces?: readonly MeetingPlace[];
   form: UseFormReturn<UnlistedVenueInput>;
   onConfirm: (place: MeetingPlace) => void;
 }
@@ -31,46 +41,65 @@ export function PlacePickerContent({
   header,
   geoData,
   initialPlace,
+  earlierPlaces = [],
   form,
   onConfirm,
 }: PlacePickerContentProps): ReactElement {
   const safeAreaInsets = useSafeAreaInsets();
-  const { query, selection, focus, mapCenter, setQuery, setMapCenter, selectResult, dropPin } =
-    usePlaceSelection(geoData, initialPlace);
-  const search = usePlaceSearch(geoData, query, mapCenter);
+  const picker = usePlaceSelection(geoData, initialPlace, (name) => form.setValue('name', name));
+  const { query, selection, pendingPosition, mapCenter } = picker;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const isSearching = query.trim() !== '';
-  const venue = selection?.venue;
+  const unlisted = useMemo(
+    () =>
+      selection.kind === 'unlisted'
+        ? { position: selection, resolvedPin: resolveUnlistedPin(geoData.towns, selection) }
+        : null,
+    [geoData, selection],
+  );
+  const venue = selection.kind === 'venue' ? selection.venue : null;
+  const pin = venue ?? unlisted?.resolvedPin.pin;
+  const hasPositionText = unlisted !== null && unlisted.position.positionText.trim() !== '';
 
   function confirmSelection(): void {
-    if (!venue || !isPublicVenue(venue)) return;
-    if (selection.isUnlisted) void form.handleSubmit(({ name }) => onConfirm({ ...venue, name }))();
-    else onConfirm(venue);
+    if (venue && isPublicVenue(venue)) onConfirm(venue);
+    if (unlisted === null) return;
+    const { name: area, timeZone } = unlisted.position.town;
+    void form.handleSubmit(({ name }) =>
+      onConfirm({ name, type: 'other', area, timeZone, ...unlisted.resolvedPin.pin }),
+    )();
   }
 
-  const footer = venue ? (
-    <Button label="Use this place" disabled={!isPublicVenue(venue)} onPress={confirmSelection} />
+  /** A short plus code is followed by its town, as in "RF22+4G Leeds". */
+  function parsePendingText(text: string): Coordinates | null {
+    const [namedTown] = findTownsInQuery(geoData.towns, text, { ...mapCenter, countryCode: '' });
+    return parseMapLocation(text, namedTown ?? mapCenter);
+  }
+
+  // A pasted position that cannot be used must not be dropped without the host noticing.
+  const isBlocked = venue
+    ? !isPublicVenue(venue)
+    : hasPositionText && unlisted.resolvedPin.problem !== null;
+  const footer = pin ? (
+    <Button label="Use this place" disabled={isBlocked} onPress={confirmSelection} />
   ) : (
-    <Button
-      label="Drop a pin here"
-      icon={MapPin}
-      variant="secondary"
-      onPress={() => dropPin(mapCenter)}
-    />
+    <Button label="Add your own place" icon={Plus} variant="secondary" onPress={picker.addPlace} />
   );
 
   return (
     <>
       <View aria-hidden={isSearching} className="flex-1">
         <VenueMap
-          pins={venue ? [{ ...venue, id: PIN_ID, label: `Selected: ${venue.name}` }] : []}
+          pins={
+            pin ? [{ ...pin, id: PIN_ID, label: `Selected: ${venue?.name ?? 'your place'}` }] : []
+          }
           selectedPinId={PIN_ID}
-          focus={focus}
+          focus={picker.focus}
           insets={{ top: headerHeight, bottom: panelHeight }}
-          onSelectLandmark={selectResult}
-          onPressMap={dropPin}
-          onCenterChange={setMapCenter}
+          onSelectLandmark={picker.selectVenue}
+          onDropPin={picker.dropPin}
+          onCenterChange={picker.setMapCenter}
         />
       </View>
       {isSearching && <View className="absolute inset-0 bg-background" />}
@@ -86,29 +115,35 @@ export function PlacePickerContent({
           <SearchField
             placeholder="Search places"
             value={query}
-            onChangeText={setQuery}
+            onChangeText={picker.setQuery}
             className="mx-5 mb-2"
           />
         </View>
         {isSearching ? (
-          <PlaceSearchResults
-            {...search}
-            origin={mapCenter}
-            onSelect={selectResult}
-            onDropPin={() => dropPin(mapCenter)}
-          />
+          <PlaceSearchResults geoData={geoData} picker={picker} />
         ) : (
           <PlacePanel footer={footer} onHeightChange={setPanelHeight}>
-            <PlaceSelectionDetails
-              selection={selection}
-              mapCenter={mapCenter}
-              venues={geoData.venues}
-              control={form.control}
-              onSelect={selectResult}
-            />
+            {unlisted ? (
+              <UnlistedVenueFields control={form.control} picker={picker} {...unlisted} />
+            ) : (
+              <PlaceSelectionDetails
+                picker={picker}
+                venues={geoData.venues}
+                earlierPlaces={earlierPlaces}
+              />
+            )}
           </PlacePanel>
         )}
       </KeyboardAvoidingView>
+      {pendingPosition && (
+        <TownPicker
+          title="Which town is it in?"
+          message="Choose the town, so that readers there can find your meetup."
+          position={pendingPosition.tappedPin ?? parsePendingText(pendingPosition.positionText)}
+          onSelect={picker.setUnlistedTown}
+          onClose={picker.cancelTownRequest}
+        />
+      )}
     </>
   );
 }

@@ -1,100 +1,84 @@
 import {
   calculateDistanceKm,
-  type Coordinates,
-  type ListedTown,
-  type Venue,
+  containsLink,
+  type GeoData,
+  parseMapLocation,
+  searchPlaces,
 } from '@inkgrove/domain';
-import MapIcon from 'lucide-react-native/icons/map';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useMemo } from 'react';
 
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
-import { RowSkeletons } from '@/components/RowSkeletons';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { useBottomInset } from '@/components/useBottomInset';
-import { SCREEN_PADDING } from '@/theme/layout';
 
 import { formatDistance } from '../formatDistance';
-import { getLocationKey } from '../getLocationKey';
-import type { PlaceSearch } from '../hooks/usePlaceSearch';
-import { VENUE_TYPE_ICONS, VENUE_TYPE_LABELS } from '../venueTypes';
+import { useSearchOrigin } from '../hooks/useHomeArea';
+import type { PlaceSelectionState } from '../hooks/usePlaceSelection';
+import { getPositionTextError } from '../resolveUnlistedPin';
+import { PlaceList } from './PlaceList';
 
-interface PlaceSearchResultsProps extends PlaceSearch {
-  origin: Coordinates;
-  onSelect: (result: Venue | ListedTown) => void;
-  onDropPin: () => void;
+interface PlaceSearchResultsProps {
+  geoData: GeoData;
+  picker: PlaceSelectionState;
 }
 
-export function PlaceSearchResults({
-  results,
-  isIndexing,
-  origin,
-  onSelect,
-  onDropPin,
-}: PlaceSearchResultsProps): ReactElement {
-  const bottomInset = useBottomInset();
+export function PlaceSearchResults({ geoData, picker }: PlaceSearchResultsProps): ReactElement {
+  const { query, addPlace } = picker;
+  const origin = useSearchOrigin(geoData, picker.mapCenter);
+  const places = useMemo(() => searchPlaces(geoData, query, origin), [geoData, query, origin]);
 
-  function renderResult({ item }: { item: Venue | ListedTown }): ReactElement {
-    const isVenue = 'type' in item;
+  if (parseMapLocation(query, origin) !== null) {
     return (
       <ListRow
-        title={item.name}
-        subtitle={
-          isVenue ? `${VENUE_TYPE_LABELS[item.type]} · ${item.area}` : `Area · ${item.region}`
-        }
-        icon={isVenue ? VENUE_TYPE_ICONS[item.type] : MapIcon}
-        trailing={
-          <Text variant="caption" color="muted">
-            {formatDistance(calculateDistanceKm(origin, item))}
-          </Text>
-        }
-        onPress={() => onSelect(item)}
+        icon={LocateFixed}
+        title="Use this position"
+        subtitle="Then confirm the town and name the place"
+        className="mx-5"
+        onPress={() => picker.setPositionText(query)}
       />
     );
   }
+  if (containsLink(query)) {
+    return <Notice tone="warning" message={getPositionTextError(query)} className="mx-5 mt-2" />;
+  }
 
-  const emptyState = (
-    <EmptyState
-      icon={MapPin}
-      title="No places found"
-      message="Search for the town instead, or drop a pin and name the place yourself."
-      action={{ label: 'Drop a pin', onPress: onDropPin }}
+  const listHeader = (
+    <Text variant="caption" color="muted" className="py-1">
+      Distances are from the middle of the map.
+    </Text>
+  );
+  const addRow = (
+    <ListRow
+      icon={Plus}
+      title="Not listed? Add this place"
+      subtitle="Any library, café or park, in any town"
+      onPress={addPlace}
     />
   );
-
   return (
-    <FlatList
-      data={results}
-      keyExtractor={getLocationKey}
-      renderItem={renderResult}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{
-        flexGrow: 1,
-        paddingHorizontal: SCREEN_PADDING,
-        paddingBottom: bottomInset + SCREEN_PADDING,
-      }}
+    <PlaceList
+      places={places}
+      getTrailingText={(place) => formatDistance(calculateDistanceKm(origin, place))}
+      onSelect={(place) => ('type' in place ? picker.selectVenue(place) : picker.selectTown(place))}
       ListHeaderComponent={
-        results.length > 0 ? (
-          <Text variant="caption" color="muted" className="py-1">
-            Distances are from the middle of the map.
-          </Text>
+        places.length > 0 ? (
+          <>
+            {addRow}
+            {listHeader}
+          </>
         ) : null
       }
-      ListEmptyComponent={isIndexing ? <RowSkeletons leading="icon" /> : emptyState}
-      ListFooterComponent={
-        results.length > 0 ? (
-          <Button
-            label="Not listed? Drop a pin"
-            icon={MapPin}
-            variant="text"
-            size="medium"
-            onPress={onDropPin}
-          />
-        ) : null
+      ListEmptyComponent={
+        <EmptyState
+          icon={MapPin}
+          title="No places found"
+          message="You can add it yourself. We’ll keep the name and ask for its town."
+          action={{ label: 'Add this place', onPress: addPlace }}
+        />
       }
     />
   );

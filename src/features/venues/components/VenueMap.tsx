@@ -1,3 +1,4 @@
+import { type Coordinates, getMaxZoom } from '@inkgrove/domain';
 import { type ReactElement, useCallback, useState } from 'react';
 import { Dimensions, type LayoutChangeEvent, View } from 'react-native';
 
@@ -6,12 +7,15 @@ import type { MapSize } from '@/services/map/MapProps';
 import { useServices } from '@/services/useServices';
 
 import areas from '../../../../assets/map/areas.json';
+import { MIN_CITY_ZOOM } from '../layOutMapLabels';
 import type { MapInsets } from '../mapCamera';
 import { MapCanvas, type MapContentProps } from './MapCanvas';
 import { MapUnavailable } from './MapUnavailable';
 
 interface VenueMapProps extends MapContentProps {
   insets?: MapInsets;
+  /** Replaces `insets` for the camera, where a panel's height depends on what is in view. */
+  cameraInsets?: MapInsets;
 }
 
 const NO_INSETS: MapInsets = { top: 0, bottom: 0 };
@@ -21,8 +25,17 @@ function getWindowSize(): MapSize {
   return { width, height };
 }
 
+/** Tells whether a small map around `position` shows enough to help find the building. */
+export function hasCityMap(position: Coordinates): boolean {
+  return getMaxZoom(areas, position) >= MIN_CITY_ZOOM;
+}
+
 /** Fills its parent with a map of `pins`, or with an explanation where no map can be shown. */
-export function VenueMap({ insets = NO_INSETS, ...contentProps }: VenueMapProps): ReactElement {
+export function VenueMap({
+  insets = NO_INSETS,
+  cameraInsets = insets,
+  ...contentProps
+}: VenueMapProps): ReactElement {
   const { Map: MapView } = useServices();
   const [size, setSize] = useState(getWindowSize);
   const [hasFailed, setHasFailed] = useState(false);
@@ -43,7 +56,8 @@ export function VenueMap({ insets = NO_INSETS, ...contentProps }: VenueMapProps)
         <MapCanvas
           {...contentProps}
           MapView={MapView}
-          viewport={{ size, insets, areas }}
+          viewport={{ size, insets: cameraInsets, areas }}
+          controlInsets={insets}
           onError={handleError}
         />
       ) : (

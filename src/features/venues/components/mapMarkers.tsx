@@ -9,7 +9,6 @@ import { colors } from '@/theme/colors';
 
 import { getLocationKey } from '../getLocationKey';
 import { LANDMARK_BOX, type TownLabel } from '../layOutMapLabels';
-import { shiftPosition } from '../mapCamera';
 import type { PinCluster } from '../mapPin';
 import { VENUE_TYPE_ICONS, VENUE_TYPE_LABELS } from '../venueTypes';
 
@@ -23,9 +22,10 @@ export function createPinMarker(
   isSelected: boolean,
   onPress?: () => void,
 ): MapMarker {
-  const diameter = isSelected ? 64 : 44;
+  const isApproximate = cluster.every((pin) => pin.isApproximate === true);
+  const diameter = isSelected || isApproximate ? 64 : 44;
   return {
-    key: `pin:${cluster[0].id}:${cluster.length}:${isSelected}`,
+    key: `pin:${cluster[0].id}:${cluster.length}:${isSelected}:${isApproximate}`,
     position: cluster[0],
     size: { width: diameter, height: diameter },
     offsetY: 0,
@@ -37,6 +37,7 @@ export function createPinMarker(
         className={mergeClassNames(
           'flex-1 items-center justify-center rounded-full',
           isSelected && 'bg-primary/20',
+          isApproximate && 'border border-dashed border-primary',
         )}
       >
         <View
@@ -89,11 +90,10 @@ export function createLandmarkMarker(venue: Venue, onSelect?: (venue: Venue) => 
   };
 }
 
-/** A phone's marker takes every tap on it, so the label passes on a press at its own centre. */
+/** A phone's marker takes every tap on it, and does not report the touch point. */
 export function createTownMarker(
   { town, size, offsetY }: TownLabel,
-  zoom: number,
-  onPressMap?: (position: Coordinates) => void,
+  onPress?: (position: Coordinates) => void,
 ): MapMarker {
   const isMajorCity = town.population >= MIN_MAJOR_CITY_POPULATION;
   return {
@@ -103,7 +103,7 @@ export function createTownMarker(
     offsetY,
     zIndex: Z_INDEXES.town,
     label: town.name,
-    onPress: onPressMap && (() => onPressMap(shiftPosition(town, zoom, offsetY))),
+    onPress: onPress && (() => onPress(town)),
     content: (
       <Text
         allowFontScaling={false}

@@ -1,4 +1,4 @@
-import { parseTowns, parseVenues, type SearchableTown, type Venue } from '@inkgrove/domain';
+import { type GeoData, loadTowns, loadVenues, MINUTE_MS } from '@inkgrove/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/services/useServices';
@@ -6,22 +6,16 @@ import { useServices } from '@/services/useServices';
 import townsAsset from '../../../../assets/generated/towns.inkdata';
 import venuesAsset from '../../../../assets/generated/venues.inkdata';
 
-export interface GeoData {
-  venues: Venue[];
-  /** Most populous first. */
-  towns: SearchableTown[];
-}
-
-/** Loads the bundled venue and town lists, once. */
+/** Opens the bundled venue and town lists. Their memory is freed some minutes after the last use. */
 export function useGeoData(): UseQueryResult<GeoData> {
   const { files } = useServices();
   return useQuery({
     queryKey: ['geoData'],
     queryFn: async () => ({
-      venues: parseVenues(await files.readAssetText(venuesAsset)),
-      towns: parseTowns(await files.readAssetText(townsAsset)),
+      venues: loadVenues(await files.readAssetBytes(venuesAsset)),
+      towns: loadTowns(await files.readAssetBytes(townsAsset)),
     }),
     staleTime: 'static',
-    gcTime: Infinity,
+    gcTime: 5 * MINUTE_MS,
   });
 }

@@ -3,12 +3,18 @@ import { useState } from 'react';
 
 import type { MapCamera } from '@/services/map/MapProps';
 
-import { frameCamera, limitCamera, type MapViewport } from '../mapCamera';
+import {
+  centerCamera,
+  frameCamera,
+  limitCamera,
+  type MapFocus,
+  type MapViewport,
+} from '../mapCamera';
 
 interface MovedCamera {
   camera: MapCamera;
   frameKey: string;
-  focus: Coordinates | undefined;
+  focus: MapFocus | undefined;
 }
 
 /**
@@ -16,7 +22,7 @@ interface MovedCamera {
  * positions or another size frame the map again.
  */
 export function useMapCamera(
-  focus: Coordinates | undefined,
+  focus: MapFocus | undefined,
   positions: readonly Coordinates[],
   viewport: MapViewport,
 ): [camera: MapCamera, moveCamera: (camera: MapCamera) => void] {
@@ -28,8 +34,13 @@ export function useMapCamera(
   ]);
   if (moved && (moved.frameKey !== frameKey || moved.focus !== focus)) setMoved(null);
 
+  const framedCamera =
+    focus?.zoom === undefined
+      ? frameCamera(framedPositions, viewport)
+      : centerCamera(focus, focus.zoom, viewport);
+
   return [
-    moved?.camera ?? frameCamera(framedPositions, viewport),
+    moved?.camera ?? framedCamera,
     (camera) => setMoved({ camera: limitCamera(camera, viewport), frameKey, focus }),
   ];
 }

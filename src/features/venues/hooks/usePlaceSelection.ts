@@ -1,6 +1,9 @@
 import {
   type Coordinates,
-  findLocality,
+  type GeoData,
+  getTypedVenueName,
+  listNearestPlaces,
+  listTownsAround,
   type MeetingPlace,
   type Town,
   type Venue,
@@ -8,71 +11,137 @@ import {
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useLocationSharing } from '@/features/location/hooks/useLocationSharing';
-import { getDeviceTimeZone } from '@/lib/getDeviceTimeZone';
+import { type Pin, resolveUnlistedPin, type UnlistedPosition } from '../resolveUnlistedPin';
+import { PRIME_MERIDIAN, useHomeArea } from './useHomeArea';
 
-import type { GeoData } from './useGeoData';
+export type PlaceSelection =
+  | { kind: 'none' }
+  /** A listed venue, or one that the host has used before. */
+  | { kind: 'venue'; venue: Venue | MeetingPlace }
+  /** A town whose listed venues the host can look through. */
+  | { kind: 'town'; town: Town }
+  | ({ kind: 'unlisted' } & UnlistedPosition);
 
-export interface PlaceSelection {
-  venue: Venue;
-  /** True for a dropped pin, which the host has yet to name. */
-  isUnlisted: boolean;
-}
+/** A position that waits for the host to choose its town. */
+type PendingPosition = Omit<UnlistedPosition, 'town'>;
 
-interface PlaceSelectionState {
+export interface PlaceSelectionState {
   query: string;
-  selection: PlaceSelection | null;
+  selection: PlaceSelection;
+  /** Non-null while the host is asked for the town. */
+  pendingPosition: PendingPosition | null;
   /** The position that the map was last asked to show. */
   focus: Coordinates;
   mapCenter: Coordinates;
   setQuery: (query: string) => void;
   setMapCenter: (center: Coordinates) => void;
-  /** Selects a venue, or only moves the map to a town. */
-  selectResult: (result: Venue | Town) => void;
-  dropPin: (position: Coordinates) => void;
+  selectVenue: (venue: Venue | MeetingPlace) => void;
+  /** Selects a town from the search results. */
+  selectTown: (town: Town) => void;
+  /** Starts an unlisted venue with the query as its name, asking for the town if none is chosen. */
+  addPlace: () => void;
+  /** Opens an unlisted venue that was saved earlier for editing. */
+  editPlace: (place: MeetingPlace) => void;
+  dropPin: (pin: Pin) => void;
+  setPositionText: (text: string) => void;
+  requestTown: () => void;
+  cancelTownRequest: () => void;
+  /** Sets the town of the unlisted venue, and keeps the position that the host has entered. */
+  setUnlistedTown: (town: Town) => void;
 }
 
-/** Needs no permission: defaults to the largest town in the device's time zone. */
-function findDefaultCenter({ towns, venues }: GeoData): Coordinates {
-  const timeZone = getDeviceTimeZone();
-  return towns.find((town) => town.timeZone === timeZone) ?? venues[0] ?? { lat: 0, lng: 0 };
-}
+const NO_POSITION: PendingPosition = { tappedPin: null, positionText: '' };
+const LISTED_VENUE_RADIUS_KM = 5;
 
 export function usePlaceSelection(
   geoData: GeoData,
   initialPlace: MeetingPlace | null,
+  setVenueName: (name: string) => void,
 ): PlaceSelectionState {
-  const { position: userPosition } = useLocationSharing();
+  const homeArea = useHomeArea(geoData);
   const [query, setQuery] = useState('');
-  const [selection, setSelection] = useState<PlaceSelection | null>(
-    initialPlace && { venue: initialPlace, isUnlisted: initialPlace.type === 'other' },
+  const [selection, setSelection] = useState<PlaceSelection>(
+    initialPlace ? { kind: 'venue', venue: initialPlace } : { kind: 'none' },
   );
-  const [focus, setFocus] = useState<Coordinates>(
-    () => initialPlace ?? userPosition ?? findDefaultCenter(geoData),
-  );
-  const [mapCenter, setMapCenter] = useState(focus);
+  const [pendingPosition, setPendingPosition] = useState<PendingPosition | null>(null);
+  const [requestedFocus, setRequestedFocus] = useState<Coordinates | null>(initialPlace);
+  const [movedCenter, setMapCenter] = useState<Coordinates | null>(null);
+  const focus = requestedFocus ?? homeArea ?? PRIME_MERIDIAN;
+  const position: PendingPosition = selection.kind === 'unlisted' ? selection : NO_POSITION;
 
-  function applySelection(nextSelection: PlaceSelection | null): void {
+  function applySelection(nextSelection: PlaceSelection, { lat, lng }: Coordinates): void {
     Keyboard.dismiss();
     setQuery('');
+    setPendingPosition(null);
     setSelection(nextSelection);
+    setRequestedFocus({ lat, lng });
+    setMapCenter(null);
   }
 
-  function selectResult(result: Venue | Town): void {
-    applySelection('type' in result ? { venue: result, isUnlisted: false } : null);
-    setFocus({ lat: result.lat, lng: result.lng });
-    setMapCenter(result);
+  function selectUnlisted(unlistedPosition: UnlistedPosition): void {
+    const { pin } = resolveUnlistedPin(geoData.towns, unlistedPosition);
+    applySelection({ kind: 'unlisted', ...unlistedPosition }, pin);
   }
 
-  function dropPin({ lat, lng }: Coordinates): void {
-    // The form that opens could cover the pin, so the first drop centres the map on it.
-    if (!selection?.isUnlisted) setFocus({ lat, lng });
-    const locality = findLocality(geoData.towns, { lat, lng });
-    applySelection({
-      venue: { name: 'Dropped pin', type: 'other', lat, lng, ...locality },
-      isUnlisted: true,
-    });
+  function selectTown(town: Town): void {
+    const venueName = getTypedVenueName(geoData.towns, query, town);
+    const nearbyOptions = { radiusKm: LISTED_VENUE_RADIUS_KM, limit: 1 };
+    const hasListedVenues = listNearestPlaces(geoData.venues, town, nearbyOptions).length > 0;
+    if (venueName !== null) setVenueName(venueName);
+    if (venueName === null && hasListedVenues) applySelection({ kind: 'town', town }, town);
+    else selectUnlisted({ town, ...NO_POSITION });
   }
 
-  return { query, selection, focus, mapCenter, setQuery, setMapCenter, selectResult, dropPin };
+  function setPosition(nextPosition: PendingPosition): void {
+    if (selection.kind === 'unlisted') {
+      const nextSelection = { ...selection, ...nextPosition };
+      setQuery('');
+      setSelection(nextSelection);
+      // A tapped pin is in view already; a pasted one may not be.
+      if (nextPosition.positionText !== '') {
+        setRequestedFocus(resolveUnlistedPin(geoData.towns, nextSelection).pin);
+      }
+    } else if (selection.kind === 'town') {
+      selectUnlisted({ town: selection.town, ...nextPosition });
+    } else {
+      setPendingPosition(nextPosition);
+    }
+  }
+
+  function addPlace(): void {
+    if (query.trim() !== '') setVenueName(query.trim());
+    setPosition(position);
+  }
+
+  function editPlace({ name, area, lat, lng, isApproximate = false }: MeetingPlace): void {
+    const tappedPin = { lat, lng, isApproximate };
+    const town = listTownsAround(geoData.towns, tappedPin).find((nearby) => nearby.name === area);
+    setVenueName(name);
+    if (town) selectUnlisted({ town, tappedPin, positionText: '' });
+    else setPendingPosition({ tappedPin, positionText: '' });
+  }
+
+  function setUnlistedTown(town: Town): void {
+    const { tappedPin, positionText } = pendingPosition ?? position;
+    selectUnlisted({ town, tappedPin, positionText });
+  }
+
+  return {
+    query,
+    selection,
+    pendingPosition,
+    focus,
+    mapCenter: movedCenter ?? focus,
+    setQuery,
+    setMapCenter,
+    selectVenue: (venue) => applySelection({ kind: 'venue', venue }, venue),
+    selectTown,
+    addPlace,
+    editPlace,
+    dropPin: (tappedPin) => setPosition({ tappedPin, positionText: '' }),
+    setPositionText: (positionText) => setPosition({ tappedPin: null, positionText }),
+    requestTown: () => setPendingPosition(position),
+    cancelTownRequest: () => setPendingPosition(null),
+    setUnlistedTown,
+  };
 }

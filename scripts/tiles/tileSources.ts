@@ -1,17 +1,17 @@
-import { MAX_WORLD_TILE_ZOOM } from '@inkgrove/domain';
+import { MAX_WORLD_TILE_ZOOM, type TileAddress } from '@inkgrove/domain';
 import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
 
 import { TILE_EXTENT } from './drawTile';
-import { calculateOverlap, type TileAddress } from './listTiles';
+import { calculateOverlap } from './listTiles';
 import type { MapFeature } from './mapFeature';
-import type { PackageFeatures } from './readPackageFeatures';
+import type { NaturalEarthFeatures } from './readNaturalEarth';
+import { readSchematicFeatures } from './readSchematicFeatures';
+import { readShorelineFeatures } from './readShorelineFeatures';
 import type { StreetExtract } from './readStreetExtract';
 
 /** Returns the features of a tile, clipped to it and in its coordinates. */
-type TileSource = (tile: TileAddress) => LegacyFeature[];
+export type TileSource = (tile: TileAddress) => LegacyFeature[];
 
-/** Natural Earth's rivers and borders are too coarse from this zoom on. */
-const MIN_CITY_DETAIL_ZOOM = 10;
 /** An extract's land comes in overlapping squares; below this zoom, rounded corners leave holes. */
 const MIN_EXTRACT_SHORELINE_ZOOM = 13;
 
@@ -28,27 +28,28 @@ function isLand(feature: LegacyFeature): boolean {
   return feature.tags?.layer === 'land';
 }
 
-export function createTileSource(
-  { worldLand, detailedLand, borders, lakes, rivers }: PackageFeatures,
-  schematicFeatures: MapFeature[],
-  extracts: StreetExtract[],
-): TileSource {
-  const getWorldFeatures = indexFeatures([...worldLand, ...lakes, ...borders]);
-  const getDetailedLand = indexFeatures([...detailedLand, ...lakes]);
-  const getRegionalLines = indexFeatures([...borders, ...rivers]);
-  const getSchematicFeatures = indexFeatures(schematicFeatures);
+export function createWorldTileSource(features: NaturalEarthFeatures): TileSource {
+  const { land, lakes, borders, rivers, urbanAreas, roads } = features;
+  const getOutlines = indexFeatures([...land, ...lakes, ...borders]);
+  const getDetails = indexFeatures([...rivers, ...urbanAreas, ...roads]);
+  return (tile) =>
+    tile.zoom < MAX_WORLD_TILE_ZOOM
+      ? getOutlines(tile)
+      : [...getOutlines(tile), ...getDetails(tile)];
+}
+
+/** Serves city zooms, at which Natural Earth's error of about a kilometre would mislead. */
+export function createAreaTileSource(extracts: StreetExtract[]): TileSource {
+  const getShorelines = indexFeatures(readShorelineFeatures());
+  const getSchematicFeatures = indexFeatures(readSchematicFeatures());
   const getExtractFeatures = indexFeatures(extracts.flatMap(({ features }) => features));
 
   return (tile) => {
-    if (tile.zoom <= MAX_WORLD_TILE_ZOOM) return getWorldFeatures(tile);
-    if (tile.zoom < MIN_CITY_DETAIL_ZOOM)
-      return [...getDetailedLand(tile), ...getRegionalLines(tile)];
-
     const overlap = Math.max(0, ...extracts.map(({ bounds }) => calculateOverlap(tile, bounds)));
-    if (overlap === 0) return [...getDetailedLand(tile), ...getSchematicFeatures(tile)];
+    if (overlap === 0) return [...getShorelines(tile), ...getSchematicFeatures(tile)];
     const features = getExtractFeatures(tile);
     const hasOwnShoreline =
       tile.zoom >= MIN_EXTRACT_SHORELINE_ZOOM && overlap === 1 && features.some(isLand);
-    return hasOwnShoreline ? features : [...getDetailedLand(tile), ...features];
+    return hasOwnShoreline ? features : [...getShorelines(tile), ...features];
   };
 }
