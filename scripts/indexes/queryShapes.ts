@@ -20,11 +20,7 @@ const PARTICIPANT_QUERIES: QueryShape[] = [
 
 /** Every query and count of the app and the functions, except those by document id alone. */
 export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
-  activities: [
-    { where: ['actorId'] },
-    { where: ['actorId', 'bookId'] },
-    { where: ['actorId'], orderBy: ['createdAt desc'] },
-  ],
+  activities: [{ where: ['actorId'] }, { where: ['actorId'], orderBy: ['createdAt desc'] }],
   attendances: [...PARTICIPANT_QUERIES, { where: ['userId'], orderBy: ['eventEndsAt desc'] }],
   blocks: [{ where: ['blockerId'] }, { where: ['blockedId'] }],
   bookCovers: [],
@@ -38,6 +34,7 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
   deletionRequests: [{ where: ['status'] }],
   emailAccounts: [{ where: ['userId'] }],
   entryCovers: [{ where: ['userId'] }],
+  eventDirections: [],
   eventOnlineUrls: [],
   eventRemovals: [{ where: ['eventId'] }, { where: ['userId'] }],
   events: [
@@ -64,7 +61,14 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
     { where: ['actorId'] },
     { where: ['userId'] },
     { where: ['userId', 'actorId'] },
+    { where: ['actorId', 'bookId', 'action'] },
     { where: ['userId'], orderBy: ['createdAt desc'] },
+  ],
+  feedJobs: [{ where: ['actorId'] }],
+  followRequests: [
+    { where: ['followeeId'] },
+    { where: ['followerId'] },
+    { where: ['followeeId'], orderBy: ['createdAt desc'] },
   ],
   follows: [
     { where: ['followeeId'] },
@@ -75,6 +79,7 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
   ],
   handles: [{ where: ['skeleton'] }],
   hiddenContent: [],
+  hiddenHosts: [{ where: ['hostId'] }, { where: ['userId'] }],
   listEntries: [
     { where: ['bookId'] },
     { where: ['bookId', 'deletedAt'] },
@@ -82,11 +87,20 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
     { where: ['userId', 'syncedAt'] },
     { where: ['userId'], orderBy: ['syncedAt'] },
     { where: ['userId', 'deletedAt'] },
-    { where: ['userId', 'deletedAt', 'bookId'] },
-    { where: ['userId', 'deletedAt', 'status', 'isAbandoned'] },
-    { where: ['userId', 'deletedAt', 'status', 'isAbandoned'], orderBy: ['addedAt desc'] },
-    { where: ['userId', 'deletedAt', 'status', 'isAbandoned'], orderBy: ['finishedAt desc'] },
-    { where: ['userId', 'deletedAt', 'status', 'isAbandoned'], orderBy: ['updatedAt desc'] },
+    { where: ['userId', 'deletedAt', 'isPrivate', 'bookId'] },
+    { where: ['userId', 'deletedAt', 'status', 'isAbandoned', 'isPrivate'] },
+    {
+      where: ['userId', 'deletedAt', 'status', 'isAbandoned', 'isPrivate'],
+      orderBy: ['addedAt desc'],
+    },
+    {
+      where: ['userId', 'deletedAt', 'status', 'isAbandoned', 'isPrivate'],
+      orderBy: ['finishedAt desc'],
+    },
+    {
+      where: ['userId', 'deletedAt', 'status', 'isAbandoned', 'isPrivate'],
+      orderBy: ['updatedAt desc'],
+    },
   ],
   messages: [
     { orderBy: ['sentAt'] },
@@ -121,6 +135,8 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
   ],
   reports: [
     { where: ['actionId'] },
+    { where: ['caseId', 'installationHash'] },
+    { where: ['caseId', 'reporterId'] },
     { where: ['caseId', 'status'] },
     { where: ['caseId', 'status', 'content.authorId'] },
   ],

@@ -19,6 +19,7 @@ import { createTestEvent } from '../../tests/support/events';
 import { buildCustomBookRequest } from '../../tests/support/factories';
 import { createTestReport, reportAndResolve, undoAction } from '../../tests/support/moderation';
 import { createTestMessage, createTestRoom } from '../../tests/support/rooms';
+import { createTestNotification } from '../../tests/support/social';
 import { createStoredUser } from '../../tests/support/users';
 
 // Old messages keep their rooms out of the other screenshots' active rooms.
@@ -187,4 +188,39 @@ test('report sheet, and the queue for a reader', async ({ openApp }) => {
   await page.goto('/moderation');
   await expect(page.getByText('For moderators only')).toBeVisible();
   await captureScreen(page, 'moderation-not-allowed');
+});
+
+test('a case about a deleted reader, with their message', async ({ openApp }) => {
+  const room = await createTestRoom();
+  const author = await createTestUser({ isLinked: true, handle: 'gone.reader' });
+  const body = 'I know where your book club meets.';
+  const { id } = await createTestMessage(room.id, { author, body, sentAt: SENT_AT });
+  await createTestReport(
+    { type: 'user', id: author.id },
+    { reason: 'unsafe', sourceMessage: { id, roomId: room.id } },
+  );
+  await author.callFunction('requestDeletion', { shouldEraseMessages: false });
+  const page = await openApp({ user: { uid: getReaderId('noor') }, path: '/moderation' });
+
+  const card = await scrollToCard(page, 'Reports about gone.reader');
+  await expect(card).toContainText('Account deleted');
+  await captureScreen(page, 'moderation-deleted-reader');
+});
+
+test('notices to an author', async ({ openApp }) => {
+  const user = await createStoredUser({ isLinked: true });
+  for (const [type, targetType, violation, subjectTitle] of [
+    ['content_restored', 'event', null, 'Gothic night'],
+    ['content_hidden', 'user', 'other', null],
+    ['content_hidden', 'review', 'spam', 'The Hitchhiker’s Guide to the Galaxy: A Trilogy'],
+    ['content_hidden', 'message', 'abuse', 'Fantasy'],
+    ['content_under_review', 'message', 'abuse', 'Fantasy'],
+  ] as const) {
+    const moderationNotice = { targetType, violation };
+    await createTestNotification({ userId: user.id, type, subjectTitle, moderationNotice });
+  }
+  const page = await openApp({ user, path: '/notifications' });
+
+  await expect(page.getByText(/^Reports hid/)).toBeVisible();
+  await captureScreen(page, 'moderation-notices');
 });

@@ -1,4 +1,4 @@
-import { type FeedItem, HOUR_MS, MINUTE_MS } from '@inkgrove/domain';
+import { type FeedItem, HOUR_MS, MINUTE_MS, redactBook } from '@inkgrove/domain';
 import type { Page } from '@playwright/test';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
@@ -11,8 +11,13 @@ import { goOffline, goOnline, holdRequests } from '../../tests/support/browser/n
 import { removeStorageEntries } from '../../tests/support/browser/removeStorageEntries';
 import { replaceQueryField } from '../../tests/support/browser/replaceQueryField';
 import { createTestUser } from '../../tests/support/createTestUser';
-import { buildBook } from '../../tests/support/factories';
-import { createTestFeedItem, createTestFollow } from '../../tests/support/social';
+import { createTestListEntry } from '../../tests/support/listEntries';
+import { buildBook, buildStartedFields } from '../../tests/support/factories';
+import {
+  createTestFeedItem,
+  createTestFollow,
+  createTestFollowRequest,
+} from '../../tests/support/social';
 import { createStoredUser } from '../../tests/support/users';
 
 const SEEDED_USER = { uid: getReaderId('ana') };
@@ -77,8 +82,13 @@ test('a shared list', async ({ openApp }) => {
   await page.getByRole('tab', { name: /^Read \d/ }).click();
   await page.getByText(/^Fourth time through/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'social-profile-reviews');
-  await clickButton(page, 'Report review');
-  await captureWhenVisible(page, /^Spam/, 'report-review');
+  await page
+    .getByRole('button', { name: /^More options for (?!mira)/ })
+    .first()
+    .click();
+  await captureWhenVisible(page, 'Report title or author', 'book-menu');
+  await clickButton(page, 'Report title or author');
+  await captureWhenVisible(page, /^Spam/, 'report-title');
 });
 
 for (const [name, userId, text] of [
@@ -215,11 +225,67 @@ test('extreme content and blocking', async ({ openApp }) => {
   await expect(page.getByText('For followers only.')).toBeVisible();
   await clickButton(page, `More options for ${LONG_HANDLE}`);
   await clickButton(page, `Block ${LONG_HANDLE}`);
-  await captureWhenVisible(page, /They aren’t told/, 'block-dialog');
+  await captureWhenVisible(page, /you lose your seat/, 'block-dialog');
   await clickButton(page, 'Block');
   await captureWhenVisible(page, 'You blocked this reader.', 'profile-blocked');
   await page.goto('/blocked');
   await captureWhenVisible(page, 'Unblock', 'blocked-readers');
   await goOffline(page);
   await captureWhenVisible(page, /^Offline/, 'blocked-readers-offline');
+});
+
+test('follow requests and removing a follower', async ({ openApp }) => {
+  const user = await createStoredUser({ isLinked: true, requiresFollowApproval: true });
+  for (const handle of ['M'.repeat(20), 'paper.moth', 'lena.reads']) {
+    await createTestFollowRequest(await createStoredUser({ isLinked: true, handle }), user);
+  }
+  const page = await openApp({ user, path: '/profile' });
+  await page.getByRole('switch', { name: 'Approve new followers' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'social-approval-switch');
+  await clickButton(page, 'Follow requests');
+  await captureWhenVisible(page, 'lena.reads', 'requests');
+  await clickButton(page, 'Accept lena.reads');
+  await expect(page.getByRole('link', { name: 'lena.reads' })).toBeHidden();
+  await clickButton(page, 'Back');
+
+  await clickButton(page, 'Followers');
+  await expect(page.getByRole('button', { name: 'Follow lena.reads' })).toBeEnabled();
+  await captureScreen(page, 'social-followers-with-requests');
+  await clickButton(page, 'More options for lena.reads');
+  await clickButton(page, 'Remove follower');
+  await captureWhenVisible(page, 'Remove lena.reads?', 'remove-follower');
+});
+
+test('a sent request, and no requests to answer', async ({ openApp }) => {
+  const user = await createStoredUser({ isLinked: true });
+  const page = await openApp({ user, path: `/reader/${SEEDED_USER.uid}` });
+  await clickButton(page, 'Follow ana_reads');
+  await expect(page.getByRole('button', { name: /^Requested/ })).toBeEnabled();
+  await captureWhenVisible(page, 'Request sent.', 'profile-requested');
+  await page.getByRole('button', { name: /^Requested/ }).click();
+  await expect(page.getByText('For followers only.')).toBeVisible();
+
+  await page.goto('/follow-requests');
+  await captureWhenVisible(page, 'No requests waiting.', 'requests-empty');
+});
+
+test('a private book, and feed cards without actions', async ({ openApp }) => {
+  const user = await createStoredUser({ isLinked: true });
+  const book = getCatalogBook('Rebecca');
+  await createTestListEntry(user, { ...buildStartedFields(), book, isPrivate: true });
+  await createTestListEntry(user, { book: getCatalogBook('Dune'), isPrivate: true });
+  await createTestFeedItem({ userId: user.uid, book: redactBook(buildBook({ source: 'custom' })) });
+  await createTestFeedItem({
+    userId: user.uid,
+    book: buildBook({ source: 'imported', title: 'Diary of a retard' }),
+  });
+  const page = await openApp({ user, path: `/book/${book.id}` });
+  await page.getByRole('switch', { name: 'Private book' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'social-private-book');
+
+  await page.goto('/list');
+  await page.getByRole('tab', { name: /^Want to read/ }).click();
+  await captureWhenVisible(page, 'Private', 'private-book-row');
+  await page.getByRole('tab', { name: 'Readers' }).click();
+  await captureWhenVisible(page, 'Hidden book', 'feed-hidden');
 });

@@ -7,6 +7,7 @@ import { buildFinishedFields, buildListEntry, buildStartedFields } from '../supp
 import { createTestListEntry, readListEntry, writeListEntries } from '../support/listEntries';
 import { createFollowedActor, readFeed, waitUntilFeedMatches } from '../support/social';
 import { waitUntilProfileMatches } from '../support/users';
+import { waitUntilPasses } from '../support/waitUntil';
 
 async function editEntry(before: ListEntry, changes: Partial<ListEntry>) {
   const after = { ...before, ...changes, updatedAt: before.updatedAt + 1 };
@@ -56,6 +57,19 @@ test('a private book leaves the public counts, and returns with its feed item', 
 
   await waitUntilProfileMatches(actor, { readCount: 1 });
   await waitUntilFeedMatches(follower, [{ createdAt: entry.updatedAt }]);
+});
+
+test('a stored fan-out job is continued by its trigger, and then deleted', async () => {
+  const { actor, follower, entry } = await createPublishedEntry();
+  const jobPath = `feedJobs/${entry.id}_finished`;
+  await adminFirestore.doc(`feedItems/${follower.id}_${entry.id}_finished`).delete();
+
+  await adminFirestore
+    .doc(jobPath)
+    .set({ actorId: actor.id, bookId: entry.bookId, action: 'finished', lastFollowId: null });
+
+  await waitUntilPasses(async () => expect(await readFields(jobPath)).toBeNull());
+  expect(await readFeed(follower)).toMatchObject([{ bookId: entry.bookId }]);
 });
 
 test('a later review updates the item without moving it', async () => {

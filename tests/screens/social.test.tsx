@@ -1,15 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
 
-import { createDeepLink } from '@/lib/detailPaths';
+import { getDetailPath } from '@/lib/detailPaths';
 import { createUserStorage } from '@/lib/storage/createUserStorage';
 
+import { DEV_CONFIG } from '../../dev/devConfig';
 import { FakeDeviceStorage } from '../../dev/fakes/FakeDeviceStorage';
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent } from '../support/events';
-import { buildStartedFields } from '../support/factories';
+import { buildBook, buildStartedFields } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import { pressButton } from '../support/pressButton';
 import { pressByLabel } from '../support/pressByLabel';
@@ -38,6 +39,15 @@ test('a started feed card shows the progress as a lower bound', async () => {
     now: 50,
   });
   expect(screen.getByText('At least 50% read')).toBeOnTheScreen();
+});
+
+test('a search without a match leads back to the feed', async () => {
+  await renderApp({ user: await createStoredUser(), initialUrl: '/readers' });
+  fireEvent.changeText(await screen.findByLabelText('Search by handle'), 'zzzzzz');
+
+  await pressButton('Back to your feed');
+
+  expect(await screen.findByText('See what others are reading.')).toBeOnTheScreen();
 });
 
 test('Blocked readers lists a blocked reader and unblocks them', async () => {
@@ -90,6 +100,14 @@ describe('Public Profile', () => {
     expect(await screen.findByText('Link an account to follow readers')).toBeOnTheScreen();
   });
 
+  test('a private list says so', async () => {
+    const owner = await createStoredUser({ isLinked: true, listVisibility: 'private' });
+
+    await renderApp({ user: await createStoredUser(), initialUrl: `/reader/${owner.uid}` });
+
+    expect(await screen.findByText('This list is private.')).toBeOnTheScreen();
+  });
+
   test('a blocked user sees a private list, and a generic error on Follow', async () => {
     const [{ owner }, user] = await Promise.all([
       createPublicList(),
@@ -105,8 +123,9 @@ describe('Public Profile', () => {
     expect(screen.queryByText(/block/i)).toBeNull();
   });
 
-  test('the owner shares the list with a deep link', async () => {
+  test('the owner shares the list with a link, and without a private book', async () => {
     const { owner } = await createPublicList();
+    await createTestListEntry(owner, { isPrivate: true, book: buildBook({ title: 'Diary' }) });
     const app = await renderApp({ user: owner, initialUrl: '/list' });
     await screen.findAllByText('The Salt Orchard');
     await pressByLabel('Profile');
@@ -116,7 +135,7 @@ describe('Public Profile', () => {
     await pressByLabel('Share my list');
 
     expect(app.files.sharedTexts).toEqual([
-      `${owner.handle}’s reading list on Inkgrove\n\nReading\n• The Salt Orchard by Mara Ellison\n\ninkgrove://reader/${owner.uid}`,
+      `${owner.handle}’s reading list on Inkgrove\n\nReading\n• The Salt Orchard by Mara Ellison\n\n${DEV_CONFIG.webUrl}/reader/${owner.uid}`,
     ]);
   });
 });
@@ -130,8 +149,7 @@ test.each([
   'a %s deep link opens from a cold start, through Welcome and when signed in',
   async (target, createTarget, expectedText) => {
     const { id } = await createTarget();
-    // `renderRouter` takes a path; on a phone, Expo Router strips the scheme itself.
-    const path = createDeepLink(target, id).replace('inkgrove://', '/');
+    const path = getDetailPath(target, id);
 
     const app = await renderApp({ initialUrl: path });
     await pressByLabel('Continue anonymously');

@@ -1,4 +1,4 @@
-export { createReport } from './createReport';
+export { createReport } from './submitReport';
 export { getCaseContext } from './getCaseContext';
 export { resolveReport } from './resolveReport';
 export { undoModerationAction } from './undoModerationAction';

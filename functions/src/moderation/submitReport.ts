@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import {
+  createReportContract,
   type CreateReportRequest,
   DAY_MS,
   getModerationCaseId,
@@ -18,6 +19,7 @@ import {
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../lib/admin';
+import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { countDocuments, getCollection, readDocuments } from '../lib/documents';
 import { parseListEntry } from '../lib/parseListEntry';
@@ -149,3 +151,8 @@ export async function submitReport(
     addReport(transaction, { ...request, target }, reporterId),
   );
 }
+
+export const createReport = createCallable(createReportContract, async (request, uid) => {
+  await submitReport(request, uid);
+  return {};
+});
