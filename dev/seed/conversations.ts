@@ -3,7 +3,10 @@ import type { Genre, ReactionType } from '@inkgrove/domain';
 import type { ReaderName } from './readers';
 
 export interface MessageOptions {
+  /** In a book room. Defaults to the start, or to the position of the message that it answers. */
   progressPercent?: number;
+  /** In a genre room. */
+  isSpoiler?: boolean;
   /** The index, in the same conversation, of the message that this one answers. */
   replyToIndex?: number;
   reactions?: Partial<Record<ReaderName, ReactionType>>;
@@ -84,7 +87,7 @@ export const CONVERSATIONS: Conversation[] = [
       [
         'kenji',
         'The further I get, the more it reads like a warning about heroes.',
-        { progressPercent: 80 },
+        { progressPercent: 75 },
       ],
     ],
   },

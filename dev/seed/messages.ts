@@ -34,14 +34,16 @@ function createReactions(
 }
 
 export async function seedMessages(
-  room: Pick<Room, 'id' | 'name'>,
+  room: Pick<Room, 'id' | 'name' | 'bookId'>,
   messages: Conversation['messages'],
   lastMessageAt: number,
 ): Promise<void> {
   const awards: DatedStarAward[] = [];
   for (const [index, [authorName, body, options = {}]] of messages.entries()) {
     const author = await requireUser(getReaderId(authorName));
-    const { replyToIndex, progressPercent = null } = options;
+    const { replyToIndex, isSpoiler = false } = options;
+    const quotedOptions = replyToIndex === undefined ? undefined : messages[replyToIndex]?.[2];
+    const progressPercent = options.progressPercent ?? quotedOptions?.progressPercent ?? 0;
     const message: Message = {
       id: getMessageId(room.id, index),
       roomId: room.id,
@@ -53,7 +55,9 @@ export async function seedMessages(
       hidden: false,
       isDeleted: false,
       replyToId: replyToIndex === undefined ? null : getMessageId(room.id, replyToIndex),
-      progressPercent,
+      bookId: room.bookId,
+      progressPercent: room.bookId === null ? null : progressPercent,
+      isSpoiler,
       reactionCounts: countReactions(options),
     };
     await writeDocuments(getMessageCollection(room.id), [message]);

@@ -44,6 +44,7 @@ async function seedConversation(
     roomId,
     userId,
     joinedAt: createdAt,
+    lastReadAt: null,
   }));
 
   await writeDocuments(getCollection('rooms'), [room]);

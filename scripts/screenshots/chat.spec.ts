@@ -15,7 +15,13 @@ import { sendChatMessage } from '../../tests/support/browser/sendChatMessage';
 import { createTestUser } from '../../tests/support/createTestUser';
 import { buildBook, buildUser } from '../../tests/support/factories';
 import { createTestListEntry } from '../../tests/support/listEntries';
-import { addRoomMember, createTestMessage, createTestRoom } from '../../tests/support/rooms';
+import {
+  addRoomMember,
+  createTestMessage,
+  createTestPrivateRoom,
+  createTestRoom,
+  fillMessageRateLimit,
+} from '../../tests/support/rooms';
 import { waitUntilStarsEqual } from '../../tests/support/users';
 
 const elif = buildUser({ handle: 'elif.reads', stars: 400 });
@@ -57,6 +63,7 @@ test('chat: a conversation, its sheets and offline', async ({ openApp }) => {
     author: user,
     body: 'Same. Walton only wants a friend.',
     replyToId: quoted.id,
+    progressPercent: 25,
   });
   await addMessage({ author: marcus, progressPercent: 78 });
   await waitUntilStarsEqual(user, 4);
@@ -135,8 +142,8 @@ test('chat: shown spoilers, confirmations and a new message below the screen', a
   await closeSheet(page);
   await page.getByRole('log', { name: 'Messages' }).evaluate((list) => list.scrollBy({ top: 200 }));
   await expect(page.getByRole('button', { name: 'Latest' })).toBeVisible();
-  await addMessage({ author: elif });
-  await expect(page.getByRole('button', { name: '1 new message' })).toBeVisible();
+  await addMessage({ author: elif, sentAt: Date.now() });
+  await expect(page.getByRole('button', { name: 'Latest · 1 new' })).toBeVisible();
   await captureScreen(page, 'chat-new-message');
 
   await page.getByRole('button', { name: /^You: / }).click();
@@ -148,6 +155,63 @@ test('chat: shown spoilers, confirmations and a new message below the screen', a
   await sendChatMessage(page, 'Write to me at reader@example.com');
   await expect(page.getByText('Share contact details?')).toBeVisible();
   await captureScreen(page, 'chat-contact-confirmation');
+});
+
+test('chat: unread messages, and the question for an unlisted book', async ({ openApp }) => {
+  const book = buildBook({ title: 'Frankenstein', author: 'Mary Shelley', genre: 'horror' });
+  const [room, user] = await Promise.all([createTestRoom(book), createTestUser()]);
+  let sentAt = Date.now() - 7 * DAY_MS;
+  await createTestMessage(room.id, {
+    author: marcus,
+    body: 'Who else is starting this week?',
+    sentAt,
+  });
+  await addRoomMember(room.id, user.uid, sentAt);
+  for (let index = 0; index < 6; index++) {
+    await createTestMessage(room.id, {
+      author: elif,
+      body: 'Which edition is everyone reading?',
+      sentAt: ++sentAt,
+    });
+    await createTestMessage(room.id, { author: marcus, progressPercent: 25, sentAt: ++sentAt });
+  }
+  const page = await openApp({ user, path: `/room/${room.id}` });
+  await expect(page.getByText('Where are you in this book?')).toBeVisible();
+  await expect(page.getByRole('heading', { name: '12 new messages' })).toBeInViewport();
+  await captureScreen(page, 'chat-unread');
+
+  await page.getByRole('textbox', { name: 'Message' }).fill('The 1818 text.');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await captureSheet(page, 'chat-progress-question');
+  await page.getByRole('button', { name: 'Reading', exact: true }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await captureSheet(page, 'chat-progress-position');
+
+  await page.getByRole('button', { name: 'Finished', exact: true }).click();
+  await expect(page.getByText('6 messages have just opened')).toBeVisible();
+  await captureScreen(page, 'chat-opened');
+  await page.getByRole('button', { name: 'Go to first' }).click();
+  await captureScreen(page, 'chat-highlighted');
+});
+
+test('chat: a member-only room, with marked, long and waiting messages', async ({ openApp }) => {
+  const [room, user] = await Promise.all([createTestPrivateRoom(), createTestUser()]);
+  await createTestMessage(room.id, {
+    author: elif,
+    body: 'A long thought about chapter five. '.repeat(20),
+  });
+  await createTestMessage(room.id, { author: marcus, isSpoiler: true });
+  await addRoomMember(room.id, user.uid);
+  await fillMessageRateLimit(user.uid, Date.now() + DAY_MS);
+  const page = await openApp({ user, path: `/room/${room.id}` });
+  await sendChatMessage(page, 'See you there!');
+  await expect(page.getByText(/^Waiting: /)).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Mark as a spoiler' }).click();
+  await captureScreen(page, 'chat-member-only');
+  await expectNoSeriousAxeViolations(page);
+
+  await page.getByRole('button', { name: /^You: / }).click();
+  await captureSheet(page, 'chat-pending-actions');
 });
 
 test('chat: empty, loading, error and not found', async ({ openApp }) => {

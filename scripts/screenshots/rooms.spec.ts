@@ -13,7 +13,7 @@ test('rooms: joined rooms, search and the full lists', async ({ openApp }) => {
   const page = await openApp({ user: { uid: getReaderId('ana') } });
   const seeAllActiveButton = page.getByRole('button', { name: 'See all: Active book rooms' });
   await expect(seeAllActiveButton).toBeVisible();
-  await expect(page.getByText('New messages').first()).toBeVisible();
+  await expect(page.getByText(/^\d+ new messages?$/).first()).toBeVisible();
   await captureScreen(page, 'rooms');
   await expectNoSeriousAxeViolations(page);
 
@@ -76,7 +76,7 @@ test('rooms: the longest title and author', async ({ openApp }) => {
   // An old message keeps the room out of the other screenshots' active rooms.
   await createTestMessage(unreadRoom.id, { sentAt: Date.now() - 400 * DAY_MS });
   const page = await openApp({ user });
-  await expect(page.getByText('New messages')).toBeVisible();
+  await expect(page.getByText('1 new message')).toBeVisible();
   await expect(page.getByRole('button', { name: 'See all: Active book rooms' })).toBeVisible();
   await captureScreen(page, 'rooms-extreme');
 });

@@ -4,7 +4,7 @@ import { connectToRoom, getHistoryBodies } from '../support/chatDevices';
 import { renderRoom, submitMessage } from '../support/chatScreen';
 import { openTestDevice } from '../support/openTestDevice';
 import { createTestMember, createTestRoom } from '../support/rooms';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntilPasses } from '../support/waitUntil';
 
 test('a message sent offline is pending, then sent and seen by another member after reconnecting', async () => {
   const room = await createTestRoom();
@@ -27,7 +27,7 @@ test('a message sent offline is pending, then sent and seen by another member af
 
   expect(await screen.findByLabelText(/^You: Written on the train, .*, Sent$/)).toBeOnTheScreen();
   expect(screen.queryByText('Pending')).toBeNull();
-  await waitUntil(() =>
+  await waitUntilPasses(() =>
     expect(getHistoryBodies(otherDevice, room.id)).toEqual(['Written on the train']),
   );
 });

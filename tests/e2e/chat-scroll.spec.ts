@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getMessage, scrollUp } from '../support/browser/chatPage';
 import { expect, test } from '../support/browser/fixtures';
-import { holdRequests } from '../support/browser/network';
+import { goOffline, goOnline, holdRequests } from '../support/browser/network';
 import { createTestUser } from '../support/createTestUser';
 import { createTestMessage, createTestMessages, createTestRoom } from '../support/rooms';
 
@@ -15,23 +16,10 @@ async function createRoomWithTwoPages() {
   return { user, roomId: room.id, path: `/room/${room.id}` };
 }
 
-function getMessage(page: Page, body: string) {
-  return page.getByText(body, { exact: true });
-}
-
-function getMessageList(page: Page) {
-  return page.getByRole('log', { name: 'Messages' });
-}
-
 async function waitUntilRoomIsLoaded(page: Page) {
   await expect(getMessage(page, `Message ${MESSAGE_COUNT}`)).toBeVisible();
   // The banner changes the list's height when it appears.
-  await expect(page.getByText('Set your progress to hide spoilers')).toBeVisible();
-}
-
-/** The list is inverted, so its offset grows towards older messages. */
-function scrollUp(page: Page, distance: number) {
-  return getMessageList(page).evaluate((list, top) => list.scrollBy({ top }), distance);
+  await expect(page.getByText('Where are you in this book?')).toBeVisible();
 }
 
 /** The list renders its rows in batches, so its end moves away until all of them are there. */
@@ -82,14 +70,44 @@ test.describe('for a reader who has scrolled up', () => {
     expect(await readBottom(visibleMessage)).toBe(expectedBottom);
   });
 
+  test('reconnecting after many messages does not move the messages on screen', async ({
+    openApp,
+  }) => {
+    const { roomId, ...options } = await createRoomWithTwoPages();
+    const page = await openApp(options);
+    await scrollUpOneScreen(page);
+    const visibleMessage = getMessage(page, 'Message 60');
+    const expectedBottom = await readBottom(visibleMessage);
+    await goOffline(page);
+    await createTestMessages(roomId, 40, { authorId: null, body: 'Missed', sentAt: Date.now() });
+
+    await goOnline(page);
+
+    await expect(page.getByRole('button', { name: 'Latest · 40 new' })).toBeVisible();
+    await expect.poll(() => readBottom(visibleMessage)).toBe(expectedBottom);
+  });
+
   test('a button counts the new messages and leads to the latest', async ({ openApp }) => {
     const { roomId, ...options } = await createRoomWithTwoPages();
     const page = await openApp(options);
     await scrollUpOneScreen(page);
     await createTestMessage(roomId, { body: 'Just arrived' });
 
-    await page.getByRole('button', { name: '1 new message' }).click();
+    await page.getByRole('button', { name: 'Latest · 1 new' }).click();
 
     await expect(getMessage(page, 'Just arrived')).toBeInViewport();
   });
+});
+
+test('a reader at the end follows a burst of messages', async ({ openApp }) => {
+  const { roomId, ...options } = await createRoomWithTwoPages();
+  const page = await openApp(options);
+  await waitUntilRoomIsLoaded(page);
+
+  for (let index = 1; index <= 35; index++) {
+    await createTestMessage(roomId, { authorId: null, body: `Burst ${index}` });
+  }
+
+  await expect(getMessage(page, 'Burst 35')).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^Latest/ })).toBeHidden();
 });

@@ -2,7 +2,12 @@ import { syncRoomMembership } from '../../functions/src/rooms/syncRoomMembership
 import { adminFirestore, readFields, waitUntilFieldsMatch } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createUniqueId } from '../support/factories';
-import { addRoomMember, createTestMember, createTestRoom } from '../support/rooms';
+import {
+  addRoomMember,
+  createTestMember,
+  createTestPrivateRoom,
+  createTestRoom,
+} from '../support/rooms';
 
 test('concurrent joins are all counted', async () => {
   const room = await createTestRoom();
@@ -36,4 +41,14 @@ test('a join event that arrives twice and after the leave gives 2 stars and no m
 
   expect(await readFields(`rooms/${room.id}`)).toMatchObject({ memberCount: 0 });
   expect(await readFields(`users/${user.uid}`)).toMatchObject({ stars: 2 });
+});
+
+test('a member-only room counts its member and awards no stars', async () => {
+  const [room, user] = await Promise.all([createTestPrivateRoom(), createTestUser()]);
+  await addRoomMember(room.id, user.uid);
+
+  await syncRoomMembership({ roomId: room.id, userId: user.uid });
+
+  expect(await readFields(`rooms/${room.id}`)).toMatchObject({ memberCount: 1 });
+  expect(await readFields(`users/${user.uid}`)).toMatchObject({ stars: 0 });
 });

@@ -5,7 +5,7 @@ import { adminFirestore, readFields, writeDocument } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createUniqueId } from '../support/factories';
 import { createTestMessage } from '../support/rooms';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntilPasses } from '../support/waitUntil';
 
 const roomId = createUniqueId('room');
 
@@ -28,7 +28,7 @@ function readMessage(messageId: string) {
 }
 
 function waitUntilCountsMatch(message: Message, reactionCounts: Message['reactionCounts']) {
-  return waitUntil(async () =>
+  return waitUntilPasses(async () =>
     expect(await readMessage(message.id)).toMatchObject({ reactionCounts }),
   );
 }

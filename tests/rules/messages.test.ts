@@ -1,7 +1,7 @@
 import { DAY_MS, type Message, MESSAGE_TOMBSTONE_FIELDS } from '@inkgrove/domain';
-import { serverTimestamp } from 'firebase/firestore';
 
-import { buildMessage, buildRoom } from '../support/factories';
+import { writeMessageAs } from '../support/clientWrites';
+import { buildMessage, buildRoom, createUniqueId } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
@@ -10,7 +10,6 @@ import {
   createRulesUser,
   type RulesUser,
   seedDocument,
-  toStoredFields,
 } from '../support/rules';
 
 const room = buildRoom();
@@ -23,12 +22,7 @@ beforeAll(async () => {
 });
 
 function writeMessage(user: RulesUser, overrides = {}) {
-  const message = {
-    ...buildMessage(room.id, { author: user }),
-    sentAt: serverTimestamp(),
-    ...overrides,
-  };
-  return user.setDocument(`${messagesPath}/${message.id}`, toStoredFields(message));
+  return writeMessageAs(user, room.id, overrides);
 }
 
 /** Returns the message's path. */
@@ -64,6 +58,9 @@ describe('creating', () => {
     ['1,001 characters', { body: 'a'.repeat(1001) }],
     ['501 emoji', { body: '📚'.repeat(501) }],
     ['only whitespace', { body: ' \n ' }],
+    ['only invisible characters', { body: '\u200B\u2060\u3164' }],
+    ['a mark that is no boolean', { isSpoiler: 'yes' }],
+    ['a path as bookId', { bookId: 'a/b' }],
     ["another user's id", { authorId: 'otheruser' }],
     ['another handle', { authorHandle: 'moderator' }],
     ["a level above the author's", { authorLevel: 3 }],
@@ -85,29 +82,50 @@ describe('creating', () => {
     await assertFails(writeMessage(await createRulesUser()));
   });
 
-  test.each(['suspendedUntil', 'rateLimitedUntil'])(
-    'a member cannot send before %s',
-    async (fieldName) => {
-      await assertFails(
-        writeMessage(await createRulesMember(room.id, { [fieldName]: Date.now() + DAY_MS })),
-      );
-    },
-  );
+  test('a suspended member cannot send', async () => {
+    await assertFails(
+      writeMessage(await createRulesMember(room.id, { suspendedUntil: Date.now() + DAY_MS })),
+    );
+  });
 
-  test.each(['suspendedUntil', 'rateLimitedUntil'])(
-    'a member sends after %s',
-    async (fieldName) => {
-      await assertSucceeds(
-        writeMessage(await createRulesMember(room.id, { [fieldName]: Date.now() - DAY_MS })),
-      );
-    },
-  );
+  test('a member sends after a suspension', async () => {
+    await assertSucceeds(
+      writeMessage(await createRulesMember(room.id, { suspendedUntil: Date.now() - DAY_MS })),
+    );
+  });
 
   test('a resend cannot overwrite the stored message', async () => {
     await seedMessage({ id: 'resent' });
 
     await assertFails(writeMessage(author, { id: 'resent' }));
   });
+});
+
+describe('replying', () => {
+  test.each([
+    [
+      'below its position',
+      { progressPercent: 60 },
+      { progressPercent: 59 },
+      { progressPercent: 60 },
+    ],
+    [
+      'before the end, when it has no position',
+      { progressPercent: null },
+      { progressPercent: 99 },
+      { progressPercent: 100 },
+    ],
+    ['without its mark', { isSpoiler: true }, { isSpoiler: false }, { isSpoiler: true }],
+  ])(
+    'a message cannot be answered %s',
+    async (_description, quotedFields, deniedFields, allowedFields) => {
+      const replyToId = createUniqueId('message');
+      await seedMessage({ id: replyToId, ...quotedFields });
+
+      await assertFails(writeMessage(author, { replyToId, ...deniedFields }));
+      await assertSucceeds(writeMessage(author, { replyToId, ...allowedFields }));
+    },
+  );
 });
 
 describe('changing', () => {

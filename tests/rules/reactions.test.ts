@@ -1,7 +1,7 @@
 import { DAY_MS, getReactionId, REACTION_TYPES } from '@inkgrove/domain';
 import { serverTimestamp } from 'firebase/firestore';
 
-import { buildMessage, buildRoom } from '../support/factories';
+import { buildBlock, buildMessage, buildRoom } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
@@ -71,6 +71,20 @@ test('a second reaction under another document id is denied', async () => {
 
 test('a user who has not joined cannot react', async () => {
   await assertFails(writeReaction(await createRulesUser()));
+});
+
+test('a member whom the author has blocked cannot react', async () => {
+  const member = await createRulesMember(room.id);
+  const block = buildBlock(message.authorId ?? '', member.uid);
+  await seedDocument(`blocks/${block.id}`, block);
+
+  await assertFails(writeReaction(member));
+});
+
+test("a member reacts to a deleted user's message", async () => {
+  await seedDocument(`rooms/${room.id}/messages/detached`, { ...message, authorId: null });
+
+  await assertSucceeds(writeReaction(await createRulesMember(room.id), { messageId: 'detached' }));
 });
 
 test('a suspended member cannot react', async () => {

@@ -1,14 +1,12 @@
-import { getRoomMemberId } from '@inkgrove/domain';
+import { DAY_MS, getRoomMemberId } from '@inkgrove/domain';
 import { serverTimestamp } from 'firebase/firestore';
 
-import { buildRoom, createUniqueId } from '../support/factories';
+import { buildRoom } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
-  createRulesClient,
   createRulesMember,
   createRulesUser,
-  type RulesClient,
   seedDocument,
 } from '../support/rules';
 
@@ -16,54 +14,51 @@ const room = buildRoom();
 
 beforeAll(() => seedDocument(`rooms/${room.id}`, room));
 
-function getMemberPath(userId: string, roomId = room.id) {
-  return `roomMembers/${getRoomMemberId(roomId, userId)}`;
+function getMemberPath(userId: string) {
+  return `roomMembers/${getRoomMemberId(room.id, userId)}`;
 }
 
-function writeMembership(client: RulesClient, userId: string, overrides = {}) {
-  const fields = { roomId: room.id, userId, joinedAt: serverTimestamp(), ...overrides };
-  return client.setDocument(getMemberPath(userId, fields.roomId), fields);
-}
-
-test('an anonymous user joins a room', async () => {
-  const user = await createRulesUser();
-
-  await assertSucceeds(writeMembership(user, user.uid));
-});
-
-test.each([
-  ['a room that does not exist', { roomId: 'book-missing' }],
-  ['a client time', { joinedAt: new Date(0) }],
-  ['an extra field', { role: 'moderator' }],
-])('a membership with %s is denied', async (_description, overrides) => {
-  const user = await createRulesUser();
-
-  await assertFails(writeMembership(user, user.uid, overrides));
-});
-
-test('a membership under a document id other than {roomId}_{uid} is denied', async () => {
+test('a client cannot create its membership, which would bypass the limit on joined rooms', async () => {
   const user = await createRulesUser();
   const fields = { roomId: room.id, userId: user.uid, joinedAt: serverTimestamp() };
 
-  await assertFails(user.setDocument(getMemberPath(user.uid, 'book-other'), fields));
+  await assertFails(user.setDocument(getMemberPath(user.uid), fields));
 });
 
-test('a user cannot join for another user', async () => {
-  const [user, otherUser] = await Promise.all([createRulesUser(), createRulesUser()]);
+describe('the read position', () => {
+  test('moves forward only', async () => {
+    const member = await createRulesMember(room.id);
 
-  await assertFails(writeMembership(user, otherUser.uid));
-});
+    await assertSucceeds(
+      member.updateDocument(getMemberPath(member.uid), { lastReadAt: new Date(2000) }),
+    );
+    await assertFails(
+      member.updateDocument(getMemberPath(member.uid), { lastReadAt: new Date(1000) }),
+    );
+  });
 
-test('the token of a deleted user cannot join', async () => {
-  const uid = createUniqueId('user');
+  test('is added to a membership that was stored without one', async () => {
+    const user = await createRulesUser();
+    await seedDocument(getMemberPath(user.uid), { roomId: room.id, userId: user.uid, joinedAt: 0 });
 
-  await assertFails(writeMembership(createRulesClient(uid), uid));
-});
+    await assertSucceeds(user.updateDocument(getMemberPath(user.uid), { lastReadAt: new Date() }));
+  });
 
-test('a member cannot rewrite the membership', async () => {
-  const member = await createRulesMember(room.id);
+  test.each([
+    ['in the future', { lastReadAt: new Date(Date.now() + DAY_MS) }],
+    ['as text', { lastReadAt: 'now' }],
+    ['with another field', { lastReadAt: new Date(0), roomId: 'event-1' }],
+  ])('cannot be written %s', async (_description, fields) => {
+    const member = await createRulesMember(room.id);
 
-  await assertFails(writeMembership(member, member.uid));
+    await assertFails(member.updateDocument(getMemberPath(member.uid), fields));
+  });
+
+  test('cannot be written by another user', async () => {
+    const [user, member] = await Promise.all([createRulesUser(), createRulesMember(room.id)]);
+
+    await assertFails(user.updateDocument(getMemberPath(member.uid), { lastReadAt: new Date() }));
+  });
 });
 
 test('a member gets and lists their own memberships', async () => {

@@ -1,8 +1,10 @@
-import { buildRoom } from '../support/factories';
+import { writeMessageAs } from '../support/clientWrites';
+import { buildPrivateRoom, buildRoom } from '../support/factories';
 import {
   assertFails,
   assertSucceeds,
   createRulesClient,
+  createRulesMember,
   createRulesUser,
   seedDocument,
   toStoredFields,
@@ -17,7 +19,7 @@ test('an anonymous user gets and lists rooms', async () => {
   const user = await createRulesUser();
 
   await assertSucceeds(user.getDocument(roomPath));
-  await assertSucceeds(user.listDocuments('rooms'));
+  await assertSucceeds(user.listDocuments('rooms', { kind: 'book' }));
 });
 
 test('a signed-out client cannot get a room', async () => {
@@ -46,24 +48,41 @@ test('a moderator cannot delete a room', async () => {
   await assertFails(user.deleteDocument(roomPath));
 });
 
-describe('roomChanges', () => {
-  const changePath = `roomChanges/${room.id}`;
-  const change = { roomId: room.id, changedAt: new Date(0) };
+describe('a member-only room', () => {
+  const privateRoom = buildPrivateRoom();
+  const privatePath = `rooms/${privateRoom.id}`;
 
-  beforeAll(() => seedDocument(changePath, change));
+  beforeAll(() => seedDocument(privatePath, privateRoom));
 
-  test('only a signed-in user lists them', async () => {
-    const user = await createRulesUser();
+  test('a member reads it and its messages, and sends one', async () => {
+    const member = await createRulesMember(privateRoom.id);
 
-    await assertSucceeds(user.listDocuments('roomChanges', { roomId: room.id }));
-    await assertFails(createRulesClient(null).listDocuments('roomChanges', { roomId: room.id }));
+    await assertSucceeds(member.getDocument(privatePath));
+    await assertSucceeds(member.listDocuments(`${privatePath}/messages`));
+    await assertSucceeds(writeMessageAs(member, privateRoom.id));
   });
 
-  test('a user cannot write one', async () => {
-    const user = await createRulesUser();
+  test.each(['reader', 'moderator'] as const)(
+    'a %s who is no member can do none of these',
+    async (role) => {
+      const user = await createRulesUser({ isLinked: true, role });
 
-    await assertFails(user.setDocument('roomChanges/new', change));
-    await assertFails(user.updateDocument(changePath, { changedAt: new Date() }));
-    await assertFails(user.deleteDocument(changePath));
+      await assertFails(user.getDocument(privatePath));
+      await assertFails(user.listDocuments(`${privatePath}/messages`));
+      await assertFails(writeMessageAs(user, privateRoom.id));
+    },
+  );
+
+  test.each([{}, { kind: 'event' }, { kind: 'club' }, { name: privateRoom.name }])(
+    'a query with the filters %j, which could return it, is denied',
+    async (filters) => {
+      await assertFails((await createRulesMember(privateRoom.id)).listDocuments('rooms', filters));
+    },
+  );
+
+  test('a member cannot delete the membership', async () => {
+    const member = await createRulesMember(privateRoom.id);
+
+    await assertFails(member.deleteDocument(`roomMembers/${privateRoom.id}_${member.uid}`));
   });
 });

@@ -1,69 +1,90 @@
-import { type ListEntry, MINUTE_MS } from '@inkgrove/domain';
+import { MESSAGE_TOMBSTONE_FIELDS, MINUTE_MS } from '@inkgrove/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderRoom, submitMessage, typeMessage } from '../support/chatScreen';
+import { adminFirestore } from '../support/admin';
+import { createMemberInRoom } from '../support/chatMembers';
+import { expectTextAbsent, renderRoom, submitMessage, typeMessage } from '../support/chatScreen';
 import { createTestUser } from '../support/createTestUser';
-import { buildBook } from '../support/factories';
-import { createTestListEntry, writeListEntries } from '../support/listEntries';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
 import {
   addRoomMember,
   createTestMessage,
   createTestMessages,
-  createTestRoom,
-  readStoredMessages,
+  createTestPrivateRoom,
+  fillMessageRateLimit,
 } from '../support/rooms';
 import { waitUntil } from '../support/waitUntil';
-
-const READING_AT_42: Partial<ListEntry> = { status: 'reading', percent: 42, currentPage: 126 };
-
-async function createMemberInRoom() {
-  const book = buildBook();
-  const [room, user] = await Promise.all([createTestRoom(book), createTestUser()]);
-  await addRoomMember(room.id, user.uid, Date.now() - MINUTE_MS);
-  return { book, roomId: room.id, user };
-}
-
-/** Searches drawn text and labels, also where a screen reader would not reach them. */
-function expectTextAbsent(pattern: RegExp) {
-  const options = { includeHiddenElements: true };
-  expect(
-    screen.queryAllByText(pattern, options).length +
-      screen.queryAllByLabelText(pattern, options).length,
-  ).toBe(0);
-}
-
-test('opening an unread room clears its mark', async () => {
-  const { roomId, user } = await createMemberInRoom();
-  await createTestMessage(roomId, { body: 'Anyone here?' });
-  await renderApp({ user });
-
-  await pressByLabel(/, New messages, /);
-  await screen.findByText('Anyone here?');
-  await pressByLabel('Back');
-
-  await screen.findByText('Your rooms');
-  await waitUntil(() => expect(screen.queryByText('New messages')).toBeNull());
-});
 
 test('offline and after a restart, a room marks the messages that its cache lacks', async () => {
   const { roomId, user } = await createMemberInRoom();
   await createTestMessage(roomId, { body: 'Anyone here?' });
   const app = await renderApp({ user });
-  await pressByLabel(/, New messages, /);
+  await pressByLabel(/, 1 new message, /);
   await screen.findByText('Anyone here?');
   await pressByLabel('Back');
-  await waitUntil(() => screen.queryByText('New messages') === null);
   await createTestMessage(roomId);
-  await screen.findByText('New messages');
+  await screen.findByText('2 new messages');
 
   act(() => app.connectivity.setOnline(false));
   await app.restart();
-  await pressByLabel(/, New messages, /);
+  await pressByLabel(/, 2 new messages, /);
 
   expect(await screen.findByText('Anyone here?')).toBeOnTheScreen();
   expect(screen.getByText('Newer messages load when you reconnect')).toBeOnTheScreen();
+});
+
+test('a message that the rate limit holds says so, and can be cancelled', async () => {
+  const { roomId, user } = await createMemberInRoom();
+  await fillMessageRateLimit(user.uid, Date.now() + MINUTE_MS);
+  await renderRoom(user, roomId);
+  await submitMessage('One too many');
+
+  await pressByLabel(/^You: One too many, .*Waiting: 60 messages a minute at most$/);
+  await pressByLabel('Cancel sending');
+
+  await waitUntil(
+    () => screen.queryByText('One too many', { includeHiddenElements: true }) === null,
+  );
+});
+
+test("a message's sheet closes when the message is deleted", async () => {
+  const { roomId, user } = await createMemberInRoom();
+  const message = await createTestMessage(roomId, { body: 'Soon deleted' });
+  await renderRoom(user, roomId);
+  await pressByLabel(/: Soon deleted/);
+  await screen.findByLabelText('Copy text');
+
+  await adminFirestore
+    .doc(`rooms/${roomId}/messages/${message.id}`)
+    .update(MESSAGE_TOMBSTONE_FIELDS);
+
+  expect(await screen.findByText('This message was deleted.')).toBeOnTheScreen();
+  await waitUntil(() => screen.queryByLabelText('Copy text') === null);
+});
+
+test('a long message is folded until "Show more"', async () => {
+  const { roomId, user } = await createMemberInRoom();
+  await createTestMessage(roomId, { body: 'Line\n'.repeat(100) });
+  await renderRoom(user, roomId);
+  expect(await screen.findByText(/^Line/)).toHaveProp('numberOfLines', 8);
+
+  await pressByLabel('Show more');
+
+  expect(screen.getByText(/^Line/)).not.toHaveProp('numberOfLines');
+});
+
+test('a member-only room closes when the membership is removed', async () => {
+  const [room, user] = await Promise.all([createTestPrivateRoom(), createTestUser()]);
+  await addRoomMember(room.id, user.uid);
+  await createTestMessage(room.id, { body: 'Members only' });
+  await renderRoom(user, room.id);
+  await screen.findByText('Members only');
+
+  await adminFirestore.doc(`roomMembers/${room.id}_${user.uid}`).delete();
+
+  expect(await screen.findByText('Room not found')).toBeOnTheScreen();
+  expectTextAbsent(/Members only/);
 });
 
 describe('the composer', () => {
@@ -78,6 +99,16 @@ describe('the composer', () => {
     expect(await screen.findByDisplayValue('A draft')).toBeOnTheScreen();
   });
 
+  test('asks before it sends an e-mail address', async () => {
+    const { roomId, user } = await createMemberInRoom();
+    await renderRoom(user, roomId);
+
+    await submitMessage('Write to reader@example.com');
+    await pressByLabel('Send anyway');
+
+    expect(await screen.findByLabelText(/^You: Write to .*, Sent$/)).toBeOnTheScreen();
+  });
+
   test('cannot send 1,001 characters', async () => {
     const { roomId, user } = await createMemberInRoom();
     await renderRoom(user, roomId);
@@ -86,20 +117,6 @@ describe('the composer', () => {
 
     expect(await screen.findByText('Too long to send: 1,001 / 1,000 characters')).toBeOnTheScreen();
     expect(screen.getByLabelText('Send')).toBeDisabled();
-  });
-
-  test('sends without the progress after a tap on its label', async () => {
-    const { book, roomId, user } = await createMemberInRoom();
-    await createTestListEntry(user, { book, ...READING_AT_42 });
-    await renderRoom(user, roomId);
-
-    await pressByLabel('At 42%');
-    await screen.findByLabelText('No spoilers');
-    await submitMessage('Nothing about the plot');
-
-    await waitUntil(async () =>
-      expect(await readStoredMessages(roomId)).toMatchObject([{ progressPercent: null }]),
-    );
   });
 });
 
@@ -142,61 +159,6 @@ test('blocking an author removes their message and its quote', async () => {
   expectTextAbsent(/Buy my course/);
 });
 
-describe('spoilers', () => {
-  async function renderRoomWithSpoiler() {
-    const { book, roomId, user } = await createMemberInRoom();
-    const entry = await createTestListEntry(user, { book, ...READING_AT_42 });
-    const spoiler = await createTestMessage(roomId, {
-      body: 'The gardener did it',
-      progressPercent: 78,
-      authorHandle: 'marcus',
-    });
-    await createTestMessage(roomId, { body: 'No way', replyToId: spoiler.id });
-    await renderRoom(user, roomId);
-    await screen.findByText('Spoilers hidden past your 42%');
-    await screen.findByText('No way');
-    return entry;
-  }
-
-  test('a covered text is in no quote or label until a tap reveals it', async () => {
-    await renderRoomWithSpoiler();
-    expectTextAbsent(/gardener/);
-
-    await pressByLabel(/^marcus: Written at 78%/);
-
-    expect(screen.getByLabelText(/^marcus: The gardener did it/)).toBeOnTheScreen();
-  });
-
-  test('a covered message opens when the progress passes it', async () => {
-    const entry = await renderRoomWithSpoiler();
-
-    await writeListEntries([{ ...entry, percent: 80, currentPage: 240, updatedAt: Date.now() }]);
-
-    expect(await screen.findByLabelText(/^marcus: The gardener did it/)).toBeOnTheScreen();
-  });
-
-  test('the room setting shows all messages', async () => {
-    await renderRoomWithSpoiler();
-
-    await pressByLabel('Room options');
-    await pressByLabel('Show all messages');
-    await pressByLabel('Close sheet');
-
-    expect(await screen.findByLabelText(/^marcus: The gardener did it/)).toBeOnTheScreen();
-  });
-
-  test('a reader without the book sees everything, and the offer to set their progress', async () => {
-    const { roomId, user } = await createMemberInRoom();
-    await createTestMessage(roomId, { body: 'The gardener did it', progressPercent: 78 });
-    await renderRoom(user, roomId);
-    await screen.findByText('The gardener did it');
-
-    await pressByLabel('Set your progress to hide spoilers');
-
-    expect(await screen.findByLabelText('Current page')).toBeOnTheScreen();
-  });
-});
-
 describe('render counts', () => {
   /** A row that renders again gives its text element a new props object. */
   async function renderRowCounter() {
@@ -204,7 +166,7 @@ describe('render counts', () => {
     await createTestMessages(roomId, 10);
     await renderRoom(user, roomId);
     await screen.findByLabelText('Message');
-    await screen.findByLabelText('Set your progress to hide spoilers');
+    await screen.findByLabelText('Not started');
     await screen.findByText('Message 10');
     const listRowProps = () => screen.getAllByText(/^Message \d+$/).map(({ props }) => props);
     const initialProps = new Set(listRowProps());

@@ -2,6 +2,8 @@ import { DAY_MS } from '@inkgrove/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
+import { adminFirestore } from '../support/admin';
+import { testCleanup } from '../support/cleanup';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook, createUniqueId } from '../support/factories';
 import { renderApp } from '../support/renderApp';
@@ -21,13 +23,33 @@ test('search lists a joined room first, with its unread mark', async () => {
   await addRoomMember(joinedRoom.id, user.uid, 0);
   await createTestMessage(joinedRoom.id);
   await renderApp({ user });
-  await screen.findByText('New messages');
+  await screen.findByText('1 new message');
 
   fireEvent.changeText(screen.getByLabelText('Search books and genres'), word);
 
   await screen.findByLabelText(new RegExp(`^${word} other, `));
   expect(screen.getAllByLabelText(new RegExp(`^${word} `))[0]).toHaveAccessibleName(
-    /joined, New messages, /,
+    /joined, 1 new message, /,
+  );
+});
+
+test("a joined room's row and its card show the same member count", async () => {
+  const user = await createTestUser();
+  // The latest activity puts the room first among the active ones, until it is deleted.
+  const room = await createTestRoom(buildBook({ title: createUniqueId('Title ') }), {
+    lastMessageAt: Date.now() + DAY_MS,
+  });
+  testCleanup.addTask(() => adminFirestore.doc(`rooms/${room.id}`).delete());
+  await addRoomMember(room.id, user.uid);
+  await renderApp({ user });
+  await waitUntil(
+    () => screen.queryAllByLabelText(new RegExp(`^${room.name}, .*1 member, `)).length === 2,
+  );
+
+  await addRoomMember(room.id, createUniqueId('user'));
+
+  await waitUntil(
+    () => screen.queryAllByLabelText(new RegExp(`^${room.name}, .*2 members, `)).length === 2,
   );
 });
 

@@ -1,11 +1,23 @@
-import { getHistoryStore } from '@/features/chat/stores/historyStore';
+import { createTimelineStore } from '@/features/chat/stores/createTimelineStore';
+import { memoizePerRoom } from '@/features/chat/stores/memoizePerRoom';
+import { getMessageCache } from '@/features/chat/stores/messageCache';
 import { getMessageQueue, sendMessage } from '@/features/chat/stores/messageQueue';
+import { getMembershipStore } from '@/features/rooms/stores/membershipStore';
+import { getReadTimeStore } from '@/features/rooms/stores/readTimeStore';
 
 import type { TestDevice } from './openTestDevice';
 import { waitUntil } from './waitUntil';
 
+const getTimelineStore = memoizePerRoom((session, roomId) => {
+  const store = createTimelineStore(session, roomId);
+  session.onDispose(store.getState().stop);
+  return store;
+});
+
+export const START_POSITION = { bookId: null, progressPercent: 0, isSpoiler: false };
+
 export function sendText(device: TestDevice, roomId: string, body: string) {
-  return sendMessage(device.session, { roomId, body, replyToId: null, progressPercent: null });
+  return sendMessage(device.session, { roomId, body, replyToId: null, ...START_POSITION });
 }
 
 /** Also registers the queue's handler, as the app does at the start of a session. */
@@ -17,22 +29,26 @@ export function waitUntilMessagesSent(device: TestDevice) {
   return waitUntil(() => getQueuedMessages(device).length === 0);
 }
 
-export function getHistory(device: TestDevice, roomId: string) {
-  return getHistoryStore(device.session, roomId).getState();
+export function getTimeline(device: TestDevice, roomId: string) {
+  return getTimelineStore(device.session, roomId).getState();
 }
 
-/** Returns the texts of the room's loaded messages, oldest first. */
+/** Returns the texts of the room's loaded messages, or else of its cached ones, oldest first. */
 export function getHistoryBodies(device: TestDevice, roomId: string) {
-  return getHistory(device, roomId)
-    .messages.map(({ body }) => body)
-    .reverse();
+  const messages =
+    getTimeline(device, roomId).pages?.items ??
+    getMessageCache(device.session, roomId).getState().value.messages;
+  return messages.map(({ body }) => body).reverse();
 }
 
-/** Waits for the first server snapshot, and returns the function that closes the room. */
+/** Opens the room as its screen does, waits for the first server snapshot, and returns the store. */
 export async function connectToRoom(device: TestDevice, roomId: string) {
-  const disconnect = getHistory(device, roomId).connect();
-  await waitUntil(() => getHistory(device, roomId).source === 'server');
-  return disconnect;
+  const { session } = device;
+  await waitUntil(() => getMembershipStore(session).getState().joinTimes);
+  await waitUntil(() => getReadTimeStore(session).getState().isLoaded);
+  getTimeline(device, roomId).showFirstUnread();
+  await waitUntil(() => getTimeline(device, roomId).isLive);
+  return getTimelineStore(session, roomId);
 }
 
 export function readDeviceText({ deviceStorage }: Pick<TestDevice, 'deviceStorage'>) {

@@ -1,4 +1,12 @@
-import { type Book, messageSchema, type Room, SECOND_MS, STAR_POINTS } from '@inkgrove/domain';
+import {
+  type Book,
+  getMessageRateLimitId,
+  MAX_MESSAGES_PER_MINUTE,
+  messageSchema,
+  type Room,
+  SECOND_MS,
+  STAR_POINTS,
+} from '@inkgrove/domain';
 
 import { toStoredFields } from '../../dev/seed/toStoredFields';
 import { getMessageCollection, readDocuments } from '../../functions/src/lib/documents';
@@ -7,6 +15,7 @@ import { createTestUser } from './createTestUser';
 import {
   buildBook,
   buildMessage,
+  buildPrivateRoom,
   buildRoom,
   buildRoomMember,
   type MessageOptions,
@@ -30,6 +39,23 @@ export async function createTestRoom(book?: Book, overrides?: Partial<Room>) {
   const room = buildRoom(book, overrides);
   await writeDocument(`rooms/${room.id}`, room);
   return room;
+}
+
+export async function createTestPrivateRoom(book?: Book) {
+  const room = buildPrivateRoom(book);
+  await writeDocument(`rooms/${room.id}`, room);
+  return room;
+}
+
+/** Stores a rate limit whose slots were all used at `usedAt`. */
+export function fillMessageRateLimit(userId: string, usedAt: number) {
+  const slots = Array.from(
+    { length: MAX_MESSAGES_PER_MINUTE },
+    (_, index) => [index, new Date(usedAt)] as const,
+  );
+  return adminFirestore
+    .doc(`rateLimits/${getMessageRateLimitId(userId)}`)
+    .set({ subjectId: userId, sentTimes: Object.fromEntries(slots) });
 }
 
 export async function addRoomMember(roomId: string, userId: string, joinedAt?: number) {

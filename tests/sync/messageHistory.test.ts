@@ -1,12 +1,14 @@
 import { getBlockStore } from '@/features/blocking/store';
-import { MESSAGE_PAGE_SIZE } from '@/features/chat/api/messages';
+import { updateDraft } from '@/features/chat/stores/draftStore';
+import { getMessageCache } from '@/features/chat/stores/messageCache';
 import { watchMessageCache } from '@/features/chat/stores/watchMessageCache';
 import { getMembershipStore } from '@/features/rooms/stores/membershipStore';
+import { getReadPosition } from '@/features/rooms/stores/readTimeStore';
+import { syncJoinedRooms } from '@/features/rooms/stores/syncJoinedRooms';
 
 import { adminFirestore } from '../support/admin';
 import {
   connectToRoom,
-  getHistory,
   getHistoryBodies,
   readDeviceText,
   sendText,
@@ -18,14 +20,16 @@ import {
   addRoomMember,
   createTestMessage,
   createTestMessages,
+  createTestPrivateRoom,
   createTestRoom,
 } from '../support/rooms';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
-async function openMemberDevice(roomId: string) {
+async function openMemberDevice(roomId: string, joinedAt?: number) {
   const user = await createTestUser();
-  await addRoomMember(roomId, user.uid);
+  await addRoomMember(roomId, user.uid, joinedAt);
   const device = await openTestDevice(user);
+  syncJoinedRooms(device.session);
   watchMessageCache(device.session);
   await waitUntil(() => getMembershipStore(device.session).getState().joinTimes);
   await waitUntil(() => getBlockStore(device.session).getState().blockedUsers);
@@ -35,7 +39,7 @@ async function openMemberDevice(roomId: string) {
 async function restartOffline(device: TestDevice, roomId: string) {
   device.connectivity.setOnline(false);
   await device.restart();
-  await waitUntil(() => getHistory(device, roomId).source !== 'unknown');
+  await waitUntil(() => getMessageCache(device.session, roomId).getState().isLoaded);
 }
 
 describe('a room with one message', () => {
@@ -44,7 +48,9 @@ describe('a room with one message', () => {
     const author = await createTestUser();
     const message = await createTestMessage(roomId, { author, body: 'Cached text' });
     const device = await openMemberDevice(roomId);
-    return { roomId, author, message, device, closeRoom: await connectToRoom(device, roomId) };
+    const store = await connectToRoom(device, roomId);
+    await waitUntil(() => readDeviceText(device).includes('Cached text'));
+    return { roomId, author, message, device, closeRoom: store.getState().stop };
   }
 
   test('opens from the cache after a restart without a connection', async () => {
@@ -63,9 +69,9 @@ describe('a room with one message', () => {
 
     await restartOffline(device, roomId);
 
-    expect(getHistory(device, roomId).deliveredMessages).toMatchObject([
-      { body: 'Sent in the background' },
-    ]);
+    expect(
+      getMessageCache(device.session, roomId).getState().value.deliveredMessages,
+    ).toMatchObject([{ body: 'Sent in the background' }]);
   });
 
   test('drops a hidden text from the cache at the next sync', async () => {
@@ -78,7 +84,7 @@ describe('a room with one message', () => {
 
     await connectToRoom(device, roomId);
 
-    await waitUntil(() => expect(readDeviceText(device)).not.toContain('Cached text'));
+    await waitUntilPasses(() => expect(readDeviceText(device)).not.toContain('Cached text'));
   });
 
   test("drops a blocked author's text from the cache while closed and offline", async () => {
@@ -91,7 +97,7 @@ describe('a room with one message', () => {
       .getState()
       .blockUser({ userId: author.uid, handle: author.handle });
 
-    await waitUntil(() => expect(readDeviceText(device)).not.toContain('Cached text'));
+    await waitUntilPasses(() => expect(readDeviceText(device)).not.toContain('Cached text'));
   });
 
   test('leaves the cache when the user leaves it', async () => {
@@ -100,98 +106,80 @@ describe('a room with one message', () => {
 
     await getMembershipStore(device.session).getState().leaveRoom(roomId);
 
-    await waitUntil(() => expect(readDeviceText(device)).not.toContain('Cached text'));
-  });
-
-  test('shows no gap after missing more than a page of messages', async () => {
-    const { roomId, device } = await openRoom();
-    device.connectivity.setOnline(false);
-    const missedBodies = (await createTestMessages(roomId, 52, { sentAt: Date.now() })).map(
-      ({ body }) => body,
-    );
-
-    device.connectivity.setOnline(true);
-    await waitUntil(() => expect(getHistoryBodies(device, roomId)).toEqual(missedBodies.slice(2)));
-    expect(getHistory(device, roomId).hasOlder).toBe(true);
-
-    getHistory(device, roomId).loadOlderPage();
-    await waitUntil(() =>
-      expect(getHistoryBodies(device, roomId)).toEqual(['Cached text', ...missedBodies]),
-    );
-    expect(getHistory(device, roomId).hasOlder).toBe(false);
+    await waitUntilPasses(() => expect(readDeviceText(device)).not.toContain('Cached text'));
   });
 });
 
-test('a new message in a full page drops the oldest', async () => {
-  const { id: roomId } = await createTestRoom();
-  const messages = await createTestMessages(roomId, 50, { authorId: null });
-  const bodies = messages.map(({ body }) => body);
+test('a member-only room leaves the device with the membership', async () => {
+  const { id: roomId } = await createTestPrivateRoom();
+  await createTestMessage(roomId, { body: 'Members only' });
   const device = await openMemberDevice(roomId);
   await connectToRoom(device, roomId);
+  updateDraft(device.session, roomId, { body: 'Unsent draft' });
+  await waitUntil(() => readDeviceText(device).includes('Unsent draft'));
+  expect(readDeviceText(device)).toMatch(/Members only/);
 
-  await createTestMessage(roomId, { body: 'Newest' });
+  await adminFirestore.doc(`roomMembers/${roomId}_${device.session.uid}`).delete();
 
-  await waitUntil(() =>
-    expect(getHistoryBodies(device, roomId)).toEqual([...bodies.slice(1), 'Newest']),
+  await waitUntilPasses(() =>
+    expect(readDeviceText(device)).not.toMatch(/Members only|Unsent draft|Tuesday circle/),
   );
 });
 
-test('after scrolling up, a new message keeps the oldest loaded, and the cache holds the latest 50', async () => {
-  const { id: roomId } = await createTestRoom();
-  const bodies = (await createTestMessages(roomId, 50)).map(({ body }) => body);
-  const device = await openMemberDevice(roomId);
-  await connectToRoom(device, roomId);
-  getHistory(device, roomId).retainOverflow();
-
-  await createTestMessage(roomId, { body: 'Newest' });
-  await waitUntil(() => expect(getHistoryBodies(device, roomId)).toEqual([...bodies, 'Newest']));
-
-  await restartOffline(device, roomId);
-  expect(getHistoryBodies(device, roomId)).toEqual([...bodies.slice(1), 'Newest']);
-  expect(getHistory(device, roomId).hasOlder).toBe(true);
-});
-
-describe('after scrolling up, a message evicted from the latest page', () => {
-  /** A listener's first snapshot replaces the object of each message that it holds. */
-  async function evictMessages(device: TestDevice, roomId: string, count: number) {
-    const previousMessages = getHistory(device, roomId).messages;
-    const newestEvictedMessage = previousMessages.slice(0, MESSAGE_PAGE_SIZE).at(-count);
-    const sentAt = (previousMessages[0]?.sentAt ?? 0) + 1;
-    await createTestMessages(roomId, count, { sentAt, authorId: null });
-    await waitUntil(() => {
-      const { messages } = getHistory(device, roomId);
-      return (
-        messages.length === previousMessages.length + count &&
-        messages.every((message) => message !== newestEvictedMessage)
+describe('a room with 90 unread messages', () => {
+  async function openBacklog() {
+    const { id: roomId } = await createTestRoom();
+    const messages = await createTestMessages(roomId, 90, { authorId: null });
+    const device = await openMemberDevice(roomId, 0);
+    const store = await connectToRoom(device, roomId);
+    const showMessages = (...numbers: number[]) => {
+      const { pages, markMessagesShown } = store.getState();
+      markMessagesShown(
+        pages?.items.filter(({ body }) => numbers.some((number) => body === `Message ${number}`)) ??
+          [],
       );
-    });
+    };
+    const getLastReadBody = () =>
+      messages.find(({ sentAt }) => sentAt === getReadPosition(device.session, roomId))?.body;
+    return { messages, store, showMessages, getLastReadBody };
   }
 
-  test.each([
-    ['by one message', [1]],
-    ['by more than a page, in steps', [20, 20, 20]],
-  ])('%s loses its text when it is hidden', async (_description, batchSizes) => {
-    const { id: roomId } = await createTestRoom();
-    const [oldestMessage] = await createTestMessages(roomId, MESSAGE_PAGE_SIZE, {
-      authorId: null,
-    });
-    const device = await openMemberDevice(roomId);
-    await connectToRoom(device, roomId);
-    getHistory(device, roomId).retainOverflow();
-    for (const batchSize of batchSizes) {
-      await evictMessages(device, roomId, batchSize);
-    }
+  test('opens at the first, under a divider that counts all', async () => {
+    const { messages, store } = await openBacklog();
 
-    await adminFirestore
-      .doc(`rooms/${roomId}/messages/${oldestMessage?.id}`)
-      .update({ hidden: true, body: '' });
-
-    await waitUntil(() =>
-      expect(getHistory(device, roomId).messages.at(-1)).toMatchObject({
-        id: oldestMessage?.id,
-        hidden: true,
-        body: '',
+    await waitUntilPasses(() =>
+      expect(store.getState()).toMatchObject({
+        divider: { messageId: messages[0]?.id, count: 90 },
+        scrollTarget: { messageId: messages[0]?.id },
       }),
     );
+  });
+
+  test('is read only as far as it was shown', async () => {
+    const { showMessages, getLastReadBody } = await openBacklog();
+
+    showMessages(1, 2, 3);
+
+    expect(getLastReadBody()).toBe('Message 3');
+  });
+
+  test('stays unread after a jump over the first unread message', async () => {
+    const { messages, store, showMessages, getLastReadBody } = await openBacklog();
+    await store.getState().showMessage(messages[89]?.id ?? '');
+    await waitUntil(() => store.getState().highlightedId);
+
+    showMessages(89, 90);
+
+    expect(getLastReadBody()).toBeUndefined();
+  });
+
+  test('is read after a jump to the latest', async () => {
+    const { store, showMessages, getLastReadBody } = await openBacklog();
+    store.getState().showLatest();
+    await waitUntil(() => store.getState().isLive);
+
+    showMessages(89, 90);
+
+    expect(getLastReadBody()).toBe('Message 90');
   });
 });

@@ -5,7 +5,7 @@ import { testCleanup } from '../support/cleanup';
 import { createTestUser } from '../support/createTestUser';
 import { openTestDevice } from '../support/openTestDevice';
 import { createTestNotification } from '../support/social';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 /** Registers the shipped service on a device that already has one unread notification. */
 async function registerPushService() {
@@ -34,7 +34,7 @@ test('the push service delivers a new notification, and no earlier one', async (
 
   await sendNotification('Poetry in the park');
 
-  await waitUntil(() => expect(receivedTitles).toEqual(['Poetry in the park']));
+  await waitUntilPasses(() => expect(receivedTitles).toEqual(['Poetry in the park']));
 });
 
 test('the push service delivers nothing after it is unregistered', async () => {

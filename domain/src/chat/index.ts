@@ -1,4 +1,6 @@
 export * from './message';
+export * from './messageRateLimit';
 export * from './outgoingMessage';
+export * from './position';
 export * from './reaction';
-export * from './spoilers';
+export * from './readingProgress';

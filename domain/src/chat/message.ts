@@ -1,13 +1,16 @@
 import { z } from 'zod';
 
+import { cleanText } from '../moderation/cleanText';
 import { countSchema, percentSchema, timestampSchema } from '../schemas';
 import { reactionTypeSchema } from './reaction';
 
 export const MAX_MESSAGE_LENGTH = 1000;
-export const MAX_MESSAGES_PER_MINUTE = 60;
 
 /** What an author may send. */
-export const messageBodySchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
+export const messageBodySchema = z
+  .string()
+  .transform(cleanText)
+  .pipe(z.string().min(1).max(MAX_MESSAGE_LENGTH));
 
 export const messageSchema = z.object({
   id: z.string(),
@@ -24,8 +27,12 @@ export const messageSchema = z.object({
   /** The author replaced the message with a tombstone. */
   isDeleted: z.boolean(),
   replyToId: z.string().nullable(),
-  /** The author's progress in the room's book; null marks the message as free of spoilers. */
+  /** Read it through `getMessageBookId`. */
+  bookId: z.string().nullable().default(null),
+  /** The percent of the book from which the message is safe. Read it through `getSafePercent`. */
   progressPercent: percentSchema.nullable(),
+  /** The author's mark, for a message that has no position because it is about no one book. */
+  isSpoiler: z.boolean().default(false),
   reactionCounts: z.record(reactionTypeSchema, countSchema),
 });
 export type Message = z.infer<typeof messageSchema>;

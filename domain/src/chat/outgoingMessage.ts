@@ -1,19 +1,26 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { User } from '../accounts/user';
-import { type Message, messageBodySchema, messageSchema } from './message';
+import { MAX_MESSAGE_LENGTH, type Message, messageSchema } from './message';
 
 /** A message as the outbox holds it. The author's handle and level are added when it is sent. */
 export const outgoingMessageSchema = messageSchema
-  .pick({ id: true, roomId: true, replyToId: true, progressPercent: true })
-  .extend({ body: messageBodySchema });
+  .pick({
+    id: true,
+    roomId: true,
+    replyToId: true,
+    bookId: true,
+    progressPercent: true,
+    isSpoiler: true,
+  })
+  .extend({ body: z.string().min(1).max(MAX_MESSAGE_LENGTH) });
 export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>;
 
 /** The only change that an author can make to a stored message. */
 export const MESSAGE_TOMBSTONE_FIELDS = { body: '', isDeleted: true };
 
 export function createMessageFields(
-  { roomId, body, replyToId, progressPercent }: OutgoingMessage,
+  { roomId, body, replyToId, bookId, progressPercent, isSpoiler }: OutgoingMessage,
   author: Pick<User, 'id' | 'handle' | 'level'>,
 ): Omit<Message, 'id' | 'sentAt'> {
   return {
@@ -25,7 +32,9 @@ export function createMessageFields(
     hidden: false,
     isDeleted: false,
     replyToId,
+    bookId,
     progressPercent,
+    isSpoiler,
     reactionCounts: {},
   };
 }

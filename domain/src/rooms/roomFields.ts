@@ -1,9 +1,15 @@
 import type { Book } from '../books/book';
 import { type Genre, GENRE_LABELS } from '../books/genres';
 import { createSearchPrefixes } from '../search/searchPrefixes';
-import { getBookRoomId, getGenreRoomId, type Room } from './room';
+import {
+  getBookRoomId,
+  getGenreRoomId,
+  getPrivateRoomId,
+  type PrivateRoomKind,
+  type Room,
+} from './room';
 
-/** The stored fields that derive from a room's book or genre. */
+/** The stored fields that derive from a room's subject. */
 export interface RoomFields extends Pick<
   Room,
   'kind' | 'bookId' | 'book' | 'genre' | 'name' | 'conversationId'
@@ -33,5 +39,25 @@ export function createGenreRoomFields(genre: Genre): RoomFields {
     conversationId: getGenreRoomId(genre),
     // With the genre's id, "science fiction" finds the room named "Sci-Fi".
     searchPrefixes: createSearchPrefixes(`${GENRE_LABELS[genre]} ${genre}`),
+  };
+}
+
+/** The club or event that a member-only room belongs to. */
+export interface PrivateRoomSubject {
+  kind: PrivateRoomKind;
+  id: string;
+  name: string;
+  book: Book | null;
+}
+
+export function createPrivateRoomFields({ kind, id, name, book }: PrivateRoomSubject): RoomFields {
+  return {
+    kind,
+    bookId: book?.id ?? null,
+    book,
+    genre: null,
+    name,
+    conversationId: getPrivateRoomId(kind, id),
+    searchPrefixes: {},
   };
 }

@@ -1,2 +1,3 @@
 export { onMessageCreated } from './processNewMessage';
+export { onMessageUpdated } from './replyNotifications';
 export { onReactionWritten } from './updateReactionCount';

@@ -1,42 +1,12 @@
-import {
-  isMessageRemoved,
-  type Message,
-  messageSchema,
-  MINUTE_MS,
-  type Room,
-} from '@inkgrove/domain';
+import { MINUTE_MS } from '@inkgrove/domain';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 
-import { getMessageCollection, readDocument } from '../lib/documents';
-import { createNotification } from '../notifications/createNotification';
 import { updateLastMessageAt } from '../rooms/roomCounters';
-import { findRoom } from '../rooms/roomDocuments';
+import { findMessage, findRoom } from '../rooms/roomDocuments';
 import { awardStars } from '../stars/awardStars';
-import { applyMessageRateLimit } from './applyMessageRateLimit';
+import { notifyQuotedAuthor } from './replyNotifications';
 
-function findMessage(roomId: string, messageId: string): Promise<Message | null> {
-  return readDocument(getMessageCollection(roomId).doc(messageId), messageSchema);
-}
-
-async function notifyQuotedAuthor(message: Message, room: Room): Promise<void> {
-  if (message.replyToId === null || isMessageRemoved(message)) {
-    return;
-  }
-  const quotedMessage = await findMessage(room.id, message.replyToId);
-  if (quotedMessage === null || quotedMessage.authorId === null) {
-    return;
-  }
-  await createNotification({
-    userId: quotedMessage.authorId,
-    type: 'message_reply',
-    actorId: message.authorId,
-    subjectId: room.id,
-    subjectTitle: room.name,
-    sourceId: message.id,
-  });
-}
-
-/** Applies a message's effects: a star, the rate limit, the room's time and a reply notification. */
+/** Applies a message's effects: a star, the room's time and a reply notification. */
 export async function processNewMessage(roomId: string, messageId: string): Promise<void> {
   const [room, message] = await Promise.all([findRoom(roomId), findMessage(roomId, messageId)]);
   if (room === null || message === null || message.authorId === null) {
@@ -51,7 +21,6 @@ export async function processNewMessage(roomId: string, messageId: string): Prom
       targetTitle: room.name,
       occurredAt: message.sentAt,
     }),
-    applyMessageRateLimit(message.authorId, message.sentAt),
     notifyQuotedAuthor(message, room),
     isFirstOfMinute && updateLastMessageAt(roomId),
   ]);
@@ -59,5 +28,10 @@ export async function processNewMessage(roomId: string, messageId: string): Prom
 
 export const onMessageCreated = onDocumentCreated(
   { document: 'rooms/{roomId}/messages/{messageId}', retry: true },
-  ({ params }) => processNewMessage(params.roomId, params.messageId),
+  async ({ data, params }) => {
+    // A message that a book merge has moved here had its effects in its first room.
+    if (data?.get('movedFromRoomId') === undefined) {
+      await processNewMessage(params.roomId, params.messageId);
+    }
+  },
 );

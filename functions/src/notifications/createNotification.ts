@@ -1,5 +1,10 @@
-import { getNotificationId, isSocialNotification, type Notification } from '@inkgrove/domain';
-import { FieldValue } from 'firebase-admin/firestore';
+import {
+  getNotificationId,
+  isSocialNotification,
+  type Notification,
+  type User,
+} from '@inkgrove/domain';
+import { type DocumentReference, FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../lib/admin';
 import { hasBlocked } from '../lib/blocks';
@@ -9,7 +14,7 @@ import { findUser } from '../lib/users';
 export interface NotificationInput
   extends
     Pick<Notification, 'userId' | 'type' | 'subjectId'>,
-    Partial<Pick<Notification, 'actorId' | 'subjectTitle' | 'changedFields'>> {
+    Partial<Pick<Notification, 'actorId' | 'subjectTitle' | 'changedFields' | 'moderationNotice'>> {
   /**
    * Identifies the occurrence, such as a message id: a recipient gets one notification per `type`
    * and `sourceId`. Defaults to `subjectId`.
@@ -17,16 +22,41 @@ export interface NotificationInput
   sourceId?: string;
 }
 
+function getNotificationReference(input: NotificationInput): DocumentReference {
+  const { userId, type, subjectId, sourceId = subjectId } = input;
+  return getCollection('notifications').doc(getNotificationId(userId, type, sourceId));
+}
+
+/** Records a notice that must arrive in the transaction that causes it. It checks nothing. */
+export function writeNotification(
+  transaction: Transaction,
+  input: NotificationInput,
+  actor: User | null = null,
+): void {
+  transaction.set(getNotificationReference(input), {
+    userId: input.userId,
+    type: input.type,
+    actorId: actor?.id ?? null,
+    actorHandle: actor?.handle ?? null,
+    subjectId: input.subjectId,
+    subjectTitle: input.subjectTitle ?? null,
+    changedFields: input.changedFields ?? [],
+    moderationNotice: input.moderationNotice ?? null,
+    createdAt: FieldValue.serverTimestamp(),
+    readAt: null,
+  });
+}
+
 /** Creates a notification unless the recipient is deleted, muted it or blocked the actor. */
 export async function createNotification(input: NotificationInput): Promise<void> {
-  const { userId, type, subjectId, sourceId = subjectId } = input;
+  const { userId, type } = input;
   // A cancellation has no actor, so that no block can hide it.
   const actorId = type === 'event_cancelled' ? null : (input.actorId ?? null);
   if (actorId === userId) {
     return;
   }
 
-  const reference = getCollection('notifications').doc(getNotificationId(userId, type, sourceId));
+  const reference = getNotificationReference(input);
   await firestore.runTransaction(async (transaction) => {
     const recipient = await findUser(userId, transaction);
     if (recipient === null || (await transaction.get(reference)).exists) {
@@ -40,16 +70,6 @@ export async function createNotification(input: NotificationInput): Promise<void
       return;
     }
 
-    transaction.create(reference, {
-      userId,
-      type,
-      actorId: actor?.id ?? null,
-      actorHandle: actor?.handle ?? null,
-      subjectId,
-      subjectTitle: input.subjectTitle ?? null,
-      changedFields: input.changedFields ?? [],
-      createdAt: FieldValue.serverTimestamp(),
-      readAt: null,
-    });
+    writeNotification(transaction, input, actor);
   });
 }

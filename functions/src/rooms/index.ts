@@ -1,2 +1,3 @@
 export { createBookRoom } from './createBookRoom';
-export { onRoomMemberWritten } from './syncRoomMembership';
+export { joinRoom } from './joinRoom';
+export { onRoomMemberCreated, onRoomMemberDeleted } from './syncRoomMembership';

@@ -8,19 +8,15 @@ import {
   readDocuments,
 } from '../lib/documents';
 import { reconcileField } from '../lib/reconcileField';
-import { markRoomChanged } from './markRoomChanged';
 
 export async function updateMemberCount(roomId: string): Promise<void> {
   await reconcileField(getCollection('rooms').doc(roomId), 'memberCount', () =>
     countDocuments(getCollection('roomMembers').where('roomId', '==', roomId)),
   );
-  await markRoomChanged(roomId);
 }
 
 /** Stores the newest message's time rounded down to the minute: at most one write a minute. */
 export async function updateLastMessageAt(roomId: string): Promise<void> {
-  // This goes first, because a retried trigger skips this function once the time is stored.
-  await markRoomChanged(roomId);
   await reconcileField(getCollection('rooms').doc(roomId), 'lastMessageAt', async () => {
     const query = getMessageCollection(roomId).orderBy('sentAt', 'desc').limit(1);
     const [message] = await readDocuments(query, messageSchema.pick({ sentAt: true }));

@@ -1,10 +1,20 @@
-import { type Room, type RoomFields, roomSchema } from '@inkgrove/domain';
+import {
+  type Message,
+  messageSchema,
+  type Room,
+  type RoomFields,
+  roomSchema,
+} from '@inkgrove/domain';
 import { type DocumentData, FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 
-import { getCollection, readDocument } from '../lib/documents';
+import { getCollection, getMessageCollection, readDocument } from '../lib/documents';
 
 export function findRoom(roomId: string): Promise<Room | null> {
   return readDocument(getCollection('rooms').doc(roomId), roomSchema);
+}
+
+export function findMessage(roomId: string, messageId: string): Promise<Message | null> {
+  return readDocument(getMessageCollection(roomId).doc(messageId), messageSchema);
 }
 
 export function createRoomDocument(fields: RoomFields): DocumentData {
@@ -14,6 +24,10 @@ export function createRoomDocument(fields: RoomFields): DocumentData {
     lastMessageAt: null,
     createdAt: FieldValue.serverTimestamp(),
   };
+}
+
+export function createMemberDocument(roomId: string, userId: string): DocumentData {
+  return { roomId, userId, joinedAt: FieldValue.serverTimestamp(), lastReadAt: null };
 }
 
 /** A room's id derives from its subject, so a concurrent request has created the same room. */

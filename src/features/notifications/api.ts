@@ -1,22 +1,28 @@
 import { type Notification, notificationSchema } from '@inkgrove/domain';
-import { orderBy, query, serverTimestamp, where, writeBatch } from 'firebase/firestore';
+import {
+  getDocsFromServer,
+  limit,
+  query,
+  serverTimestamp,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
 
-import { fetchPage, type Page, type PageCursor } from '@/lib/firebase/fetchDocuments';
+import { createLivePager, type LivePager } from '@/lib/firebase/createLivePager';
 import { getCollection, getDocumentReference } from '@/lib/firebase/references';
+import { requireOnline } from '@/lib/session/requireOnline';
 import type { Session } from '@/lib/session/Session';
 
 const PAGE_SIZE = 20;
+const MAX_BATCH_SIZE = 200;
 
-export function fetchNotificationPage(
-  session: Session,
-  cursor: PageCursor,
-): Promise<Page<Notification>> {
-  const notificationsQuery = query(
-    getCollection(session.firebase, 'notifications'),
-    where('userId', '==', session.uid),
-    orderBy('createdAt', 'desc'),
-  );
-  return fetchPage(notificationsQuery, notificationSchema, PAGE_SIZE, cursor);
+export function createNotificationPager({ firebase, uid }: Session): LivePager<Notification> {
+  return createLivePager({
+    baseQuery: query(getCollection(firebase, 'notifications'), where('userId', '==', uid)),
+    schema: notificationSchema,
+    timeField: 'createdAt',
+    pageSize: PAGE_SIZE,
+  });
 }
 
 export async function markNotificationsRead(
@@ -30,4 +36,23 @@ export async function markNotificationsRead(
     });
   }
   await batch.commit();
+}
+
+export async function markAllNotificationsRead(session: Session): Promise<void> {
+  requireOnline(session);
+  const unreadQuery = query(
+    getCollection(session.firebase, 'notifications'),
+    where('userId', '==', session.uid),
+    where('readAt', '==', null),
+    limit(MAX_BATCH_SIZE),
+  );
+  let batchSize = MAX_BATCH_SIZE;
+  while (batchSize === MAX_BATCH_SIZE) {
+    const { docs } = await getDocsFromServer(unreadQuery);
+    await markNotificationsRead(
+      session,
+      docs.map(({ id }) => id),
+    );
+    batchSize = docs.length;
+  }
 }

@@ -21,3 +21,8 @@ function createNotificationsStore(session: Session): StoreApi<NotificationsState
 }
 
 export const getNotificationsStore = memoizePerSession(createNotificationsStore);
+
+/** The room whose newest messages are on screen, so that a reply there needs no banner. */
+export const getFollowedRoomStore = memoizePerSession(() =>
+  createStore<{ roomId: string | null }>(() => ({ roomId: null })),
+);

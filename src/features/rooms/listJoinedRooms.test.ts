@@ -1,47 +1,23 @@
-import { createGenreRoomFields, type Genre } from '@inkgrove/domain';
-
+import { buildMessage, buildPrivateRoom, buildRoom } from '../../../tests/support/factories';
 import { listJoinedRooms } from './listJoinedRooms';
 
-function buildSummary(genre: Genre, sentAt: number) {
-  return {
-    room: {
-      ...createGenreRoomFields(genre),
-      id: genre,
-      memberCount: 1,
-      lastMessageAt: null,
-      createdAt: 0,
+test('joined rooms are ordered by their latest message, without deleted and member-only ones', () => {
+  const [quietRoom, activeRoom, privateRoom] = [buildRoom(), buildRoom(), buildPrivateRoom()];
+  const summaries = {
+    [quietRoom.id]: {
+      room: quietRoom,
+      latestHeaders: [buildMessage(quietRoom.id, { sentAt: 200 })],
     },
-    latestMessage: { authorId: 'ana', sentAt, hidden: false, isDeleted: false },
+    [activeRoom.id]: {
+      room: activeRoom,
+      latestHeaders: [buildMessage(activeRoom.id, { sentAt: 300 })],
+    },
+    [privateRoom.id]: { room: privateRoom },
+    'book-deleted': { room: null },
   };
-}
+  const joinTimes = Object.fromEntries(Object.keys(summaries).map((roomId) => [roomId, 100]));
 
-const sources = {
-  userId: 'viewer',
-  blockedUserIds: new Set<string>(),
-  joinTimes: { poetry: 100 },
-  readTimes: {},
-  summaries: {
-    poetry: buildSummary('poetry', 200),
-    horror: buildSummary('horror', 300),
-    deleted: { room: null },
-  },
-};
+  const joinedRooms = listJoinedRooms({ blockedUserIds: new Set(), joinTimes, summaries });
 
-test.each([
-  ['arrived after joining', {}, true],
-  ['precedes joining', { joinTimes: { poetry: 201 } }, false],
-  ['has been shown', { readTimes: { poetry: 200 } }, false],
-  ["is the user's own", { userId: 'ana' }, false],
-  ['is by a blocked author', { blockedUserIds: new Set(['ana']) }, false],
-])('the unread mark when the latest message %s', (_description, overrides, isUnread) => {
-  expect(listJoinedRooms({ ...sources, ...overrides })).toMatchObject([{ isUnread }]);
-});
-
-test('rooms are ordered by their latest message, without those that no longer exist', () => {
-  const joinedRooms = listJoinedRooms({
-    ...sources,
-    joinTimes: { poetry: 100, deleted: 100, horror: 100 },
-  });
-
-  expect(joinedRooms.map(({ room }) => room.id)).toEqual(['horror', 'poetry']);
+  expect(joinedRooms.map(({ room }) => room.id)).toEqual([activeRoom.id, quietRoom.id]);
 });

@@ -4,6 +4,7 @@ import {
   type Book,
   createBookRoomFields,
   createMessageFields,
+  createPrivateRoomFields,
   getBookRoomId,
   getRoomMemberId,
   type Message,
@@ -28,8 +29,19 @@ export function buildRoom(book: Book = buildBook(), overrides: Partial<Room> = {
   };
 }
 
+/** Returns the member-only room of a new event. */
+export function buildPrivateRoom(book: Book | null = null): Room {
+  const fields = createPrivateRoomFields({
+    kind: 'event',
+    id: randomUUID(),
+    name: 'Tuesday circle',
+    book,
+  });
+  return { ...buildRoom(), ...fields, id: fields.conversationId };
+}
+
 export function buildRoomMember(roomId: string, userId: string, joinedAt = Date.now()): RoomMember {
-  return { id: getRoomMemberId(roomId, userId), roomId, userId, joinedAt };
+  return { id: getRoomMemberId(roomId, userId), roomId, userId, joinedAt, lastReadAt: null };
 }
 
 export function buildMessage(
@@ -42,7 +54,9 @@ export function buildMessage(
     roomId,
     body: 'The second chapter changed my mind.',
     replyToId: null,
-    progressPercent: null,
+    bookId: null,
+    progressPercent: 0,
+    isSpoiler: false,
   };
   return { ...createMessageFields(fields, author), id, sentAt: Date.now(), ...overrides };
 }

@@ -1,82 +1,52 @@
 import {
   createMessageFields,
+  createRateLimitFields,
+  getMessageRateLimitId,
   type Message,
   MESSAGE_TOMBSTONE_FIELDS,
+  type MessageRateLimit,
+  messageRateLimitSchema,
   messageSchema,
   type OutgoingMessage,
-  type Schema,
 } from '@inkgrove/domain';
 import {
   doc,
-  documentId,
   type DocumentReference,
-  limit,
-  orderBy,
-  query,
   serverTimestamp,
-  setDoc,
-  startAfter,
-  Timestamp,
   updateDoc,
+  writeBatch,
 } from 'firebase/firestore';
 
 import { getMessageCollection } from '@/features/rooms/api/messageHeaders';
+import { createLivePager, type LivePager } from '@/lib/firebase/createLivePager';
 import { fetchDocument } from '@/lib/firebase/fetchDocuments';
-import {
-  type Observer,
-  subscribeToDocument,
-  subscribeToQuery,
-  type Unsubscribe,
-} from '@/lib/firebase/subscriptions';
-import { reportError } from '@/lib/reportError';
+import { getDocumentReference } from '@/lib/firebase/references';
+import { type Observer, subscribeToDocument, type Unsubscribe } from '@/lib/firebase/subscriptions';
 import { requireOnline } from '@/lib/session/requireOnline';
 import type { Session } from '@/lib/session/Session';
 
 export const MESSAGE_PAGE_SIZE = 50;
+/** The list renders every message after the one that it opens at, so these pages are smaller. */
+export const NEWER_PAGE_SIZE = 30;
 
 export type MessageKey = Pick<Message, 'roomId' | 'id'>;
-
-export interface MessagePage {
-  /** The messages that the server has confirmed, newest first. */
-  messages: Message[];
-  /** Own messages that the listener has not confirmed yet. */
-  pendingIds: ReadonlySet<string>;
-  isFull: boolean;
-}
-
-// An invalid document stays in the result as null, so that a full page is still recognized.
-const pageItemSchema: Schema<Message | null> = messageSchema.nullable().catch(({ error }) => {
-  reportError('parseMessage', error);
-  return null;
-});
 
 function getMessageReference(session: Session, { roomId, id }: MessageKey): DocumentReference {
   return doc(getMessageCollection(session, roomId), id);
 }
 
-/** Listens to the `pageSize` messages that precede `cursor`, or to the latest when `cursor` is null. */
-export function subscribeToMessagePage(
+/** Starts with the messages on both sides of `anchorTime`. */
+export function createMessagePager(
   session: Session,
   roomId: string,
-  cursor: Message | null,
-  pageSize: number,
-  { onData, onError }: Observer<MessagePage>,
-): Unsubscribe {
-  const pageQuery = query(
-    getMessageCollection(session, roomId),
-    orderBy('sentAt', 'desc'),
-    orderBy(documentId(), 'desc'),
-    ...(cursor ? [startAfter(Timestamp.fromMillis(cursor.sentAt), cursor.id)] : []),
-    limit(pageSize),
-  );
-  return subscribeToQuery(pageQuery, pageItemSchema, {
-    onData: (items, pendingIds) => {
-      const messages = items
-        .filter((item) => item !== null)
-        .filter(({ id, isDeleted }) => isDeleted || !pendingIds.has(id));
-      onData({ messages, pendingIds, isFull: items.length === pageSize });
-    },
-    onError,
+  anchorTime: number,
+): LivePager<Message> {
+  return createLivePager({
+    baseQuery: getMessageCollection(session, roomId),
+    schema: messageSchema,
+    timeField: 'sentAt',
+    pageSize: MESSAGE_PAGE_SIZE,
+    anchor: { time: anchorTime, newerPageSize: NEWER_PAGE_SIZE },
   });
 }
 
@@ -92,12 +62,31 @@ export function fetchMessage(session: Session, key: MessageKey): Promise<Message
   return fetchDocument(getMessageReference(session, key), messageSchema);
 }
 
-/** The client id is the document id, so the rules reject a resend instead of storing a copy. */
-export function createMessage(session: Session, message: OutgoingMessage): Promise<void> {
-  return setDoc(getMessageReference(session, message), {
-    ...createMessageFields(message, session.userStore.getState()),
-    sentAt: serverTimestamp(),
-  });
+function getRateLimitReference({ firebase, uid }: Session): DocumentReference {
+  return getDocumentReference(firebase, 'rateLimits', getMessageRateLimitId(uid));
+}
+
+export function fetchMessageRateLimit(session: Session): Promise<MessageRateLimit | null> {
+  return fetchDocument(getRateLimitReference(session), messageRateLimitSchema);
+}
+
+/**
+ * Uses the rate limit's slot at `slotIndex`. The client id is the document id, so the rules reject
+ * a resend instead of storing a copy.
+ */
+export function createMessage(
+  session: Session,
+  message: OutgoingMessage,
+  slotIndex: number,
+): Promise<void> {
+  const rateLimitFields = createRateLimitFields(session.uid, message, slotIndex, serverTimestamp());
+  return writeBatch(session.firebase.firestore)
+    .set(getMessageReference(session, message), {
+      ...createMessageFields(message, session.userStore.getState()),
+      sentAt: serverTimestamp(),
+    })
+    .set(getRateLimitReference(session), rateLimitFields, { merge: true })
+    .commit();
 }
 
 export async function writeMessageTombstone(session: Session, key: MessageKey): Promise<void> {

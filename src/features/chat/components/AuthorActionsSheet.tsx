@@ -1,4 +1,4 @@
-import type { Message, ReportTarget } from '@inkgrove/domain';
+import type { Message, ReportSubject } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/Sheet';
@@ -8,7 +8,7 @@ import { SheetActionList } from './SheetActionList';
 
 interface AuthorActionsSheetProps {
   message: Message;
-  onReport: (target: ReportTarget) => void;
+  onReport: (subject: ReportSubject) => void;
   onClose: () => void;
 }
 
@@ -17,10 +17,11 @@ export function AuthorActionsSheet({
   onReport,
   onClose,
 }: AuthorActionsSheetProps): ReactElement {
-  const { authorId, authorHandle, authorLevel } = message;
+  const { id, roomId, authorId, authorHandle, authorLevel } = message;
   const actions = useSafetyActions(
     message,
-    () => authorId !== null && onReport({ type: 'user', id: authorId }),
+    () =>
+      authorId !== null && onReport({ type: 'user', id: authorId, sourceMessage: { id, roomId } }),
   );
   return (
     <Sheet isOpen title={authorHandle} subtitle={`Level ${authorLevel} reader`} onClose={onClose}>

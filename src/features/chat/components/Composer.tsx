@@ -1,118 +1,177 @@
-import { containsContactDetails, messageBodySchema, type Room } from '@inkgrove/domain';
+import {
+  containsContactDetails,
+  getAuthorPercent,
+  inheritPosition,
+  isPublicRoomId,
+  listPositionChoices,
+  messageBodySchema,
+  type Room,
+} from '@inkgrove/domain';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Send from 'lucide-react-native/icons/send';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactElement, Ref } from 'react';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type Ref, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BaseTextInput } from '@/components/BaseTextInput';
 import { BottomActionBar } from '@/components/BottomActionBar';
-import { Chip } from '@/components/Chip';
+import { confirmAction } from '@/components/dialogs';
 import { IconButton } from '@/components/IconButton';
 import { IconText } from '@/components/IconText';
-import { mergeClassNames } from '@/components/mergeClassNames';
 import { showErrorToast } from '@/components/showErrorToast';
-import { useFontScale } from '@/components/useFontScale';
-import { useIsCompactHeight } from '@/components/useIsCompactHeight';
+import { showToast } from '@/components/toasts';
 import { useSession } from '@/lib/session/useSession';
 
-import { confirmContactDetails } from '../confirmContactDetails';
-import { useProgressSharing } from '../hooks/useProgressSharing';
-import { getDraftStore, updateDraft } from '../stores/draftStore';
-import { submitDraft } from '../submitDraft';
+import { useBookProgress } from '../hooks/useBookProgress';
+import { useQuotedMessage } from '../hooks/useQuotedMessage';
+import { useTimelineContext } from '../hooks/useTimelineContext';
+import { useLoadedMessages } from '../hooks/useTimelineRows';
+import { getDraftStore, submitDraft, updateDraft } from '../stores/draftStore';
+import { setStatedProgress } from '../stores/spoilerSettingsStore';
 import { CharacterCounter } from './CharacterCounter';
-import { ReplyPreview } from './ReplyPreview';
+import { MessageInput } from './MessageInput';
+import { MessageQuote } from './MessageQuote';
+import { PositionPicker } from './PositionPicker';
+import { ProgressQuestionSheet } from './ProgressQuestionSheet';
 
-/** A longer draft takes the whole width, and the progress chip moves below it. */
-const MAX_INLINE_LENGTH = 24;
-
-/** Above this font scale, the placeholder and the progress chip do not fit on one line. */
-const MAX_INLINE_FONT_SCALE = 1.2;
-
-const LINE_HEIGHT = 22;
-const VERTICAL_PADDING = 12;
-
-interface ComposerProps {
-  room: Room;
-  inputRef: Ref<TextInput>;
-  onSend: () => void;
-  onSetProgress: () => void;
+function confirmContactDetails(roomId: string): Promise<boolean> {
+  const audience = isPublicRoomId(roomId) ? 'Anyone on Inkgrove' : 'Everyone who joins';
+  return confirmAction({
+    icon: ShieldAlert,
+    title: 'Share contact details?',
+    message: `This looks like a phone number or an e-mail address. ${audience} can read this room.`,
+    confirmLabel: 'Send anyway',
+    cancelLabel: 'Edit message',
+    isDestructive: true,
+  });
 }
 
-export function Composer({ room, inputRef, onSend, onSetProgress }: ComposerProps): ReactElement {
+export function Composer({
+  room,
+  inputRef,
+}: {
+  room: Room;
+  inputRef: Ref<TextInput>;
+}): ReactElement {
+  const { id: roomId, bookId, book } = room;
   const session = useSession();
-  const { body, replyToId } = useStore(getDraftStore(session, room.id), (state) => state.value);
-  const { progressPercent, isFirstTime, toggleSharing } = useProgressSharing(room);
-  const fontScale = useFontScale();
-  const isShortDraft = body.length <= MAX_INLINE_LENGTH;
-  const isInline = fontScale <= MAX_INLINE_FONT_SCALE && isShortDraft;
-  // On a small phone, a long draft and the notice do not both fit above the keyboard.
-  const isCompactHeight = useIsCompactHeight();
-  const showsNotice = isFirstTime && progressPercent !== null && (isShortDraft || !isCompactHeight);
-  const maxTextHeight = (isCompactHeight ? 2 : 4) * LINE_HEIGHT * fontScale;
+  const { timelineStore } = useTimelineContext();
+  const draft = useStore(getDraftStore(session, roomId), (state) => state.value);
+  const { body, replyToId } = draft;
+  const loadedQuote = useLoadedMessages(roomId).find(({ id }) => id === replyToId);
+  const quotedMessage = useQuotedMessage(roomId, replyToId, loadedQuote).data;
+  const { authorPercent } = useBookProgress(bookId);
+  // Not part of the stored draft: a later visit, further on in the book, must start from the default.
+  const [chosenPercent, setChosenPercent] = useState<number | null>(null);
+  const [isAskingProgress, setIsAskingProgress] = useState(false);
 
-  async function sendDraft(): Promise<void> {
-    if (!containsContactDetails(body) || (await confirmContactDetails())) {
-      await submitDraft(session, room.id, progressPercent);
-      onSend();
+  const startPosition = { roomId, bookId, progressPercent: 0, isSpoiler: false };
+  const minPosition = quotedMessage ? inheritPosition(startPosition, quotedMessage) : startPosition;
+  const minPercent = minPosition.progressPercent ?? 0;
+  const choices = listPositionChoices(authorPercent ?? 0, minPercent);
+  const defaultPercent = authorPercent === null ? null : Math.max(authorPercent, minPercent);
+  const selectedPercent = choices.find((choice) => choice === chosenPercent) ?? defaultPercent;
+  const isSpoiler = draft.isSpoiler || minPosition.isSpoiler;
+
+  async function sendDraft(progressPercent: number | null): Promise<void> {
+    if (containsContactDetails(body) && !(await confirmContactDetails(roomId))) {
+      return;
     }
+    setChosenPercent(null);
+    await submitDraft(session, roomId, { bookId, progressPercent, isSpoiler });
+    const { isAtEnd, pages, showLatest } = timelineStore.getState();
+    if (replyToId !== null && (!isAtEnd || pages?.hasNewer)) {
+      showToast({
+        message: 'Reply added at the end',
+        action: { label: 'Show', onPress: showLatest },
+      });
+    } else {
+      showLatest();
+    }
+  }
+
+  function handleSend(): void {
+    if (book !== null && selectedPercent === null) {
+      setIsAskingProgress(true);
+    } else {
+      sendDraft(book === null ? null : selectedPercent).catch(showErrorToast);
+    }
+  }
+
+  function sendWithAnswer(answeredBookId: string, statedPercent: number): void {
+    setIsAskingProgress(false);
+    setStatedProgress(session, answeredBookId, statedPercent);
+    const { listVisibility } = session.userStore.getState();
+    const percent = getAuthorPercent({ entry: null, statedPercent }, listVisibility) ?? 0;
+    sendDraft(Math.max(percent, minPercent)).catch(showErrorToast);
   }
 
   return (
     <BottomActionBar>
-      {replyToId !== null && <ReplyPreview roomId={room.id} messageId={replyToId} />}
-      {showsNotice && (
-        <IconText icon={ShieldCheck} variant="footnote" className="px-1">
-          {`The room will see that you’re at ${progressPercent}%. Tap the label to send without it.`}
+      {replyToId !== null && (
+        <View className="flex-row items-center gap-2">
+          <MessageQuote
+            roomId={roomId}
+            messageId={replyToId}
+            loadedMessage={loadedQuote}
+            className="flex-1 bg-surface px-3"
+          />
+          <IconButton
+            icon={X}
+            label="Cancel reply"
+            variant="muted"
+            onPress={() => updateDraft(session, roomId, { replyToId: null })}
+          />
+        </View>
+      )}
+      {book !== null && (
+        <PositionPicker
+          percents={choices}
+          selectedPercent={selectedPercent}
+          authorPercent={authorPercent}
+          onSelect={setChosenPercent}
+        />
+      )}
+      {isSpoiler && (
+        <IconText icon={EyeOff} variant="footnote" className="px-1">
+          Marked as a spoiler. Others tap to read it.
         </IconText>
       )}
       <CharacterCounter length={body.trim().length} />
       <View className="flex-row items-end gap-2">
-        <View
-          className={mergeClassNames(
-            'flex-1 items-end rounded-card border border-border-strong bg-surface',
-            isInline && 'flex-row',
-          )}
-        >
-          {/* It has no `maxLength`, which would cut pasted text without saying so. */}
-          <BaseTextInput
-            ref={inputRef}
-            multiline
-            aria-label="Message"
-            placeholder="Message"
-            value={body}
-            onChangeText={(text) => updateDraft(session, room.id, { body: text })}
-            style={{ maxHeight: maxTextHeight + (isShortDraft ? 2 * VERTICAL_PADDING : 0) }}
-            className={mergeClassNames(
-              'pl-4 pr-2 leading-[22px]',
-              // Text scrolls through padding, so a long draft uses margins to stay off the border.
-              isShortDraft ? 'min-h-[46px] py-3' : 'my-3',
-              isInline ? 'flex-1' : 'self-stretch',
-            )}
+        {book === null && (
+          <IconButton
+            role="checkbox"
+            aria-checked={isSpoiler}
+            icon={EyeOff}
+            label="Mark as a spoiler"
+            disabled={minPosition.isSpoiler}
+            className={isSpoiler ? 'mb-px border-primary bg-primary/20' : 'mb-px'}
+            onPress={() => updateDraft(session, roomId, { isSpoiler: !isSpoiler })}
           />
-          {room.book && (
-            <Chip
-              label={progressPercent === null ? 'No spoilers' : `At ${progressPercent}%`}
-              accessibilityHint={
-                toggleSharing
-                  ? 'Changes whether your message carries your progress in the book'
-                  : 'Sets your progress in the book'
-              }
-              hitSlop={8}
-              className="mb-2 mr-2 min-h-[30px] border-0 bg-surface-raised px-2.5"
-              onPress={toggleSharing ?? onSetProgress}
-            />
-          )}
-        </View>
+        )}
+        <MessageInput
+          ref={inputRef}
+          value={body}
+          onChangeText={(text) => updateDraft(session, roomId, { body: text })}
+        />
         <IconButton
           icon={Send}
           label="Send"
           variant="primary"
           disabled={!messageBodySchema.safeParse(body).success}
           className="mb-px"
-          onPress={() => void sendDraft().catch(showErrorToast)}
+          onPress={handleSend}
         />
       </View>
+      {book !== null && isAskingProgress && (
+        <ProgressQuestionSheet
+          book={book}
+          onAnswer={(percent) => sendWithAnswer(book.id, percent)}
+          onClose={() => setIsAskingProgress(false)}
+        />
+      )}
     </BottomActionBar>
   );
 }

@@ -1,5 +1,6 @@
 import type { Message, ReportTarget } from '@inkgrove/domain';
 import { setStringAsync } from 'expo-clipboard';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Copy from 'lucide-react-native/icons/copy';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,8 +15,8 @@ import { useIsOnline } from '@/lib/useIsOnline';
 
 import { writeMessageTombstone } from '../api/messages';
 import { useSafetyActions } from '../hooks/useSafetyActions';
-import { acceptsResponses } from '../timeline/acceptsResponses';
-import type { MessageRowData } from '../timeline/buildTimelineRows';
+import { getMessageQueue } from '../stores/messageQueue';
+import { acceptsResponses, type MessageRowData } from '../timeline/buildTimelineRows';
 import { getMessageText } from '../timeline/getMessageText';
 import { ReactionPicker } from './ReactionPicker';
 import { type SheetActionItem, SheetActionList } from './SheetActionList';
@@ -46,6 +47,12 @@ async function confirmAndDeleteMessage(session: Session, message: Message): Prom
   }
 }
 
+async function cancelMessage(session: Session, message: Message): Promise<void> {
+  if (!(await getMessageQueue(session).cancelOperation(message.id))) {
+    showToast({ message: 'It’s already on its way', detail: 'You can delete it once it’s sent.' });
+  }
+}
+
 export function MessageActionsSheet({
   row,
   canPost,
@@ -69,6 +76,13 @@ export function MessageActionsSheet({
       icon: Copy,
       title: 'Copy text',
       runAction: () => copyMessage(message),
+    },
+    {
+      isVisible: state === 'pending' || state === 'rateLimited',
+      icon: CircleX,
+      title: 'Cancel sending',
+      isDanger: true,
+      runAction: () => cancelMessage(session, message),
     },
     {
       isVisible: isOwn && state === 'sent',

@@ -1,5 +1,5 @@
 import { isMessageRemoved } from '@inkgrove/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { LevelBadge } from '@/components/LevelBadge';
 import { mergeClassNames } from '@/components/mergeClassNames';
@@ -13,9 +13,13 @@ import { AuthorButton } from './AuthorButton';
 import { MessageContent } from './MessageContent';
 import { MessageQuote } from './MessageQuote';
 
+/** The second tap of a double tap can land on a cover that the first tap brought on screen. */
+const DOUBLE_TAP_INTERVAL_MS = 700;
+
 const OWN_BUBBLE_CLASS_NAMES = {
   sent: 'bg-own-message-background',
   pending: 'bg-own-message-background/70',
+  rateLimited: 'bg-own-message-background/70',
   failed: 'border border-danger/40 bg-danger/10',
 } as const;
 
@@ -26,18 +30,25 @@ export function MessageBubble({
   row: MessageRowData;
   isOwn: boolean;
 }): ReactElement {
-  const { message, state, isCovered, isFirstInGroup } = row;
+  const { message, state, isCovered, isFirstInGroup, isHighlighted } = row;
   const { revealMessage, openMessageActions } = useTimelineContext();
   const isRemoved = isMessageRemoved(message);
+  const [mountTime] = useState(Date.now);
+
+  function revealCoveredMessage(): void {
+    if (Date.now() - mountTime > DOUBLE_TAP_INTERVAL_MS) {
+      revealMessage(message);
+    }
+  }
 
   function openActions(): void {
     if (!isRemoved) {
       triggerHaptic('medium');
-      openMessageActions(row);
+      openMessageActions(message);
     }
   }
   const pressHandlers = {
-    onPress: isCovered ? () => revealMessage(message) : openActions,
+    onPress: isCovered ? revealCoveredMessage : openActions,
     onLongPress: openActions,
   };
 
@@ -47,6 +58,7 @@ export function MessageBubble({
       {...pressHandlers}
       accessible={false}
       role="group"
+      aria-label={isHighlighted ? 'Highlighted message' : undefined}
       tabIndex={-1}
       haptic="none"
       pressedScale={0.985}
@@ -54,6 +66,7 @@ export function MessageBubble({
         'max-w-full gap-1 rounded-[18px] px-3 pb-1.5 pt-2',
         isOwn ? OWN_BUBBLE_CLASS_NAMES[state] : 'bg-surface-raised',
         isRemoved && 'border border-border-strong bg-transparent',
+        isHighlighted && 'border-2 border-warning',
         isFirstInGroup && (isOwn ? 'rounded-tr' : 'rounded-tl'),
       )}
     >
@@ -80,7 +93,6 @@ export function MessageBubble({
           roomId={message.roomId}
           messageId={message.replyToId}
           loadedMessage={row.quotedMessage}
-          shouldFetch={row.shouldFetchQuote}
           isInOwnBubble={isOwn}
           className="mt-0.5"
         />

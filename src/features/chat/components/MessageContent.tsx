@@ -1,23 +1,33 @@
-import { isMessageRemoved } from '@inkgrove/domain';
+import { isMessageRemoved, MAX_MESSAGES_PER_MINUTE } from '@inkgrove/domain';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
 import { TEXT_COLORS } from '@/components/textColors';
 import { formatTime } from '@/lib/formatDates';
 
 import type { MessageRowData } from '../timeline/buildTimelineRows';
-import { getMessageText } from '../timeline/getMessageText';
+import { describePosition, getMessageText } from '../timeline/getMessageText';
 import { SpoilerCover } from './SpoilerCover';
 
 const DELIVERY_APPEARANCES = {
   pending: { label: 'Pending', icon: Clock, color: 'ownMessageMuted' },
+  rateLimited: {
+    label: `Waiting: ${MAX_MESSAGES_PER_MINUTE} messages a minute at most`,
+    icon: Clock,
+    color: 'ownMessageMuted',
+  },
   sent: { label: 'Sent', icon: Check, color: 'ownMessageMuted' },
   failed: { label: 'Not sent', icon: CircleAlert, color: 'danger' },
 } as const;
+
+const FOLDED_LINE_COUNT = 8;
+const MAX_UNFOLDED_LINE_COUNT = 12;
+const MAX_UNFOLDED_LENGTH = 500;
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'activate' },
@@ -44,39 +54,63 @@ export function MessageContent({
   const delivery = DELIVERY_APPEARANCES[state];
   const showsDelivery = isOwn && !isRemoved;
   const detailColor = showsDelivery ? delivery.color : 'muted';
-  const hasProgress = message.progressPercent !== null && !isCovered && !isRemoved;
-  const details = `${formatTime(message.sentAt)}${hasProgress ? ` · at ${message.progressPercent}%` : ''}`;
+  const position = isCovered || isRemoved ? null : describePosition(message);
+  const details = `${formatTime(message.sentAt)}${position === null ? '' : ` · ${position}`}`;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isFolded =
+    !isExpanded &&
+    (text.length > MAX_UNFOLDED_LENGTH || text.split('\n').length > MAX_UNFOLDED_LINE_COUNT);
   const label = `${isOwn ? 'You' : message.authorHandle}: ${text}, ${details}`;
 
   return (
-    <View
-      accessible
-      role={isRemoved ? 'note' : 'button'}
-      aria-label={showsDelivery ? `${label}, ${delivery.label}` : label}
-      accessibilityHint={isCovered ? 'Reveals a possible spoiler' : undefined}
-      accessibilityActions={isRemoved ? undefined : ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        nativeEvent.actionName === 'activate' ? onPress() : onLongPress()
-      }
-      className="gap-0.5"
-    >
-      {isCovered ? (
-        <SpoilerCover
-          title={text}
-          detail={'Opens when you get there.\nTap to peek.'}
-          className="my-0.5"
-        />
-      ) : (
-        <Text variant={isRemoved ? 'caption' : 'body'} color={isRemoved ? 'muted' : 'default'}>
-          {text}
-        </Text>
-      )}
-      <View className="flex-row items-center justify-end gap-1">
-        <Text color={detailColor} className="shrink text-[11px] leading-[16px]">
-          {state === 'sent' ? details : delivery.label}
-        </Text>
-        {showsDelivery && <delivery.icon size={13} color={TEXT_COLORS[detailColor].value} />}
+    <>
+      <View
+        accessible
+        role={isRemoved ? 'note' : 'button'}
+        aria-label={showsDelivery ? `${label}, ${delivery.label}` : label}
+        accessibilityHint={isCovered ? 'Reveals a possible spoiler' : undefined}
+        accessibilityActions={isRemoved ? undefined : ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'activate' ? onPress() : onLongPress()
+        }
+        className="gap-0.5"
+      >
+        {isCovered ? (
+          <SpoilerCover
+            title={text}
+            detail={
+              message.isSpoiler ? 'Tap to read it.' : 'Opens when you get there.\nTap to peek.'
+            }
+            className="my-0.5"
+          />
+        ) : (
+          <Text
+            variant={isRemoved ? 'caption' : 'body'}
+            color={isRemoved ? 'muted' : 'default'}
+            numberOfLines={isFolded ? FOLDED_LINE_COUNT : undefined}
+          >
+            {text}
+          </Text>
+        )}
+        <View className="flex-row items-center justify-end gap-1">
+          <Text color={detailColor} className="shrink text-[11px] leading-[16px]">
+            {state === 'sent' ? details : delivery.label}
+          </Text>
+          {showsDelivery && <delivery.icon size={13} color={TEXT_COLORS[detailColor].value} />}
+        </View>
       </View>
-    </View>
+      {isFolded && (
+        <PressableScale
+          aria-label="Show more"
+          hitSlop={12}
+          className="self-start pb-1 pr-2"
+          onPress={() => setIsExpanded(true)}
+        >
+          <Text variant="caption" weight="bold" color={isOwn ? 'default' : 'primary'}>
+            Show more
+          </Text>
+        </PressableScale>
+      )}
+    </>
   );
 }

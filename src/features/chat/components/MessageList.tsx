@@ -1,110 +1,124 @@
-import { isAuthorBlocked } from '@inkgrove/domain';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { type ReactElement, type RefObject, useState } from 'react';
-import { FlatList, type NativeScrollEvent, ScrollView, View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { FlatList, type NativeScrollEvent, type ViewToken } from 'react-native';
+import { useStore } from 'zustand';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { getErrorMessage } from '@/lib/errorMessages';
-import { formatCount } from '@/lib/formatNumbers';
+import { mergeClassNames } from '@/components/mergeClassNames';
 import { useIsOnline } from '@/lib/useIsOnline';
 
-import { useMarkRoomRead } from '../hooks/useMarkRoomRead';
-import { useTimeline } from '../hooks/useTimeline';
+import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { useTimelineContext } from '../hooks/useTimelineContext';
-import { MessageListPlaceholder } from './MessageListPlaceholder';
-import { OlderMessagesButton } from './OlderMessagesButton';
+import { findRowIndex, listRowMessages, type TimelineRow } from '../timeline/buildTimelineRows';
+import { LoadMessagesButton } from './LoadMessagesButton';
 import { renderTimelineRow } from './renderTimelineRow';
 
 /** Within this offset from the newest row, the list follows new messages. */
-const AUTOSCROLL_OFFSET = 80;
+const MAX_END_OFFSET = 80;
 const PREFETCH_DISTANCE = 800;
-const VISIBLE_CONTENT_POSITION = {
-  minIndexForVisible: 0,
-  autoscrollToTopThreshold: AUTOSCROLL_OFFSET,
-};
+const ROWS_PER_SCREEN = 14;
+/** From the bottom of the screen (0) to its top (1). Leaves some context above the target row. */
+const TARGET_VIEW_POSITION = 0.85;
+const LAYOUT_DELAY_MS = 30;
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 250 };
+const VISIBLE_CONTENT_POSITION = { minIndexForVisible: 0 };
 
 interface MessageListProps {
-  roomId: string;
-  listRef: RefObject<FlatList | null>;
-  onScrollToLatest: () => void;
+  rows: TimelineRow[];
+  hasOlder: boolean;
+  /** The message that the list starts at, or null for its end. Remount the list to change it. */
+  initialMessageId: string | null;
 }
 
-export function MessageList({ roomId, listRef, onScrollToLatest }: MessageListProps): ReactElement {
-  const { visibility } = useTimelineContext();
+export function MessageList({ rows, hasOlder, initialMessageId }: MessageListProps): ReactElement {
+  const { timelineStore } = useTimelineContext();
+  const { pages, isLive, isAtEnd, setIsAtEnd, loadOlder, loadNewer, markMessagesShown } =
+    useStore(timelineStore);
   const isOnline = useIsOnline();
-  const { rows, history } = useTimeline(roomId, visibility);
-  const latestSentAt = history.messages[0]?.sentAt ?? 0;
-  // The `latestSentAt` at the moment of scrolling up; null while the list is at its newest row.
-  const [seenSentAt, setSeenSentAt] = useState<number | null>(null);
-  useMarkRoomRead(roomId, latestSentAt);
+  const isActive = useIsScreenActive();
+  const listRef = useRef<FlatList<TimelineRow>>(null);
+  const [initialIndex] = useState(() => findRowIndex(rows, initialMessageId));
+  const [isPositioned, setIsPositioned] = useState(initialIndex === -1);
+  const [viewableKeys, setViewableKeys] = useState<string[]>([]);
+  // FlatList requires a callback that never changes.
+  const [handleViewableChange] = useState(
+    () =>
+      ({ viewableItems }: { viewableItems: ViewToken[] }): void =>
+        setViewableKeys(viewableItems.map(({ key }) => key)),
+  );
+
+  useEffect(() => {
+    if (isActive) {
+      markMessagesShown(
+        rows.filter(({ key }) => viewableKeys.includes(key)).flatMap(listRowMessages),
+      );
+    }
+  }, [rows, viewableKeys, isActive, isLive, markMessagesShown]);
+
+  /** Rows differ in height, so this waits until the list has measured those up to the target. */
+  function scrollToInitialRow(): void {
+    setTimeout(() => {
+      const list = listRef.current;
+      const index = findRowIndex(Array.from(list?.props.data ?? []), initialMessageId);
+      setIsPositioned(true);
+      if (index !== -1) {
+        list?.scrollToIndex({ index, viewPosition: TARGET_VIEW_POSITION, animated: false });
+      }
+    }, LAYOUT_DELAY_MS);
+  }
 
   function handleScroll({
     contentOffset,
     contentSize,
     layoutMeasurement,
   }: NativeScrollEvent): void {
-    const isScrolledUp = contentOffset.y > AUTOSCROLL_OFFSET;
-    setSeenSentAt((previous) => (isScrolledUp ? (previous ?? latestSentAt) : null));
-    if (!isScrolledUp) {
-      return;
-    }
-    history.retainOverflow();
+    setIsAtEnd(contentOffset.y <= MAX_END_OFFSET);
     // `onEndReached` would page through a whole room whose messages collapse to one covered row.
     if (contentSize.height - layoutMeasurement.height - contentOffset.y < PREFETCH_DISTANCE) {
-      history.loadOlderPage();
+      loadOlder();
+    }
+    if (contentOffset.y < PREFETCH_DISTANCE) {
+      loadNewer();
     }
   }
 
-  if (rows.length === 0 && !history.hasOlder) {
-    return (
-      <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
-        <MessageListPlaceholder history={history} />
-      </ScrollView>
-    );
-  }
-
-  const unseenCount = history.messages.filter(
-    (message) =>
-      message.sentAt > (seenSentAt ?? Infinity) &&
-      !isAuthorBlocked(message, visibility.blockedUserIds),
-  ).length;
   return (
-    <View className="flex-1">
-      {isOnline && history.error !== null && (
-        <Notice
-          tone="danger"
-          message={getErrorMessage(history.error)}
-          action={{ label: 'Try again', onPress: history.restartListener }}
-          className="mx-3.5 my-2"
-        />
-      )}
-      <FlatList
-        ref={listRef}
-        inverted
-        role="log"
-        aria-label="Messages"
-        data={rows}
-        renderItem={renderTimelineRow}
-        ListFooterComponent={history.hasOlder ? <OlderMessagesButton history={history} /> : null}
-        initialNumToRender={14}
-        windowSize={11}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="pt-3"
-        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
-      />
-      {seenSentAt !== null && (
-        <Button
-          label={unseenCount > 0 ? formatCount(unseenCount, 'new message') : 'Latest'}
-          icon={ArrowDown}
-          variant={unseenCount > 0 ? 'primary' : 'secondary'}
-          size="small"
-          className="absolute bottom-3 right-3.5"
-          onPress={onScrollToLatest}
-        />
-      )}
-    </View>
+    <FlatList
+      ref={listRef}
+      inverted
+      role="log"
+      aria-label="Messages"
+      data={rows}
+      renderItem={renderTimelineRow}
+      ListHeaderComponent={
+        pages?.hasNewer && isOnline ? (
+          <LoadMessagesButton
+            label="Show newer messages"
+            isLoading={pages.isLoadingNewer || !isLive}
+            onPress={loadNewer}
+          />
+        ) : null
+      }
+      ListFooterComponent={
+        hasOlder ? (
+          <LoadMessagesButton
+            label="Show earlier messages"
+            isLoading={pages?.isLoadingOlder === true || !isLive}
+            onPress={loadOlder}
+          />
+        ) : null
+      }
+      initialNumToRender={Math.max(0, initialIndex) + ROWS_PER_SCREEN}
+      // At its end, an inverted list shows new rows without scrolling. With this prop set there, each
+      // new row would change the offset, and a burst would look like a reader who has scrolled up.
+      maintainVisibleContentPosition={isAtEnd ? undefined : VISIBLE_CONTENT_POSITION}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={handleViewableChange}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      className={mergeClassNames(!isPositioned && 'opacity-0')}
+      contentContainerClassName="pt-3"
+      onContentSizeChange={isPositioned ? undefined : scrollToInitialRow}
+      onScrollToIndexFailed={scrollToInitialRow}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+    />
   );
 }

@@ -7,12 +7,12 @@ import { ErrorState } from '@/components/ErrorState';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { useIsOnline } from '@/lib/useIsOnline';
 
-import type { HistoryState } from '../stores/historyStore';
+import type { TimelineState } from '../stores/createTimelineStore';
 import { MessageSkeletons } from './MessageSkeletons';
 
-export function MessageListPlaceholder({ history }: { history: HistoryState }): ReactElement {
+export function MessageListPlaceholder({ timeline }: { timeline: TimelineState }): ReactElement {
   const isOnline = useIsOnline();
-  if (history.source === 'server') {
+  if (timeline.pages !== null) {
     return (
       <EmptyState
         icon={MessagesSquare}
@@ -21,7 +21,7 @@ export function MessageListPlaceholder({ history }: { history: HistoryState }): 
       />
     );
   }
-  if (!isOnline && history.source !== 'unknown') {
+  if (!isOnline && timeline.readAt !== null) {
     return (
       <EmptyState
         icon={WifiOff}
@@ -31,9 +31,9 @@ export function MessageListPlaceholder({ history }: { history: HistoryState }): 
       />
     );
   }
-  if (history.error) {
+  if (timeline.error) {
     return (
-      <ErrorState message={getErrorMessage(history.error)} onRetry={history.restartListener} />
+      <ErrorState message={getErrorMessage(timeline.error)} onRetry={timeline.showFirstUnread} />
     );
   }
   return <MessageSkeletons />;

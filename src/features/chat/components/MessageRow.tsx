@@ -8,8 +8,7 @@ import { mergeClassNames } from '@/components/mergeClassNames';
 import { colors } from '@/theme/colors';
 
 import { useTimelineContext } from '../hooks/useTimelineContext';
-import { acceptsResponses } from '../timeline/acceptsResponses';
-import type { MessageRowData } from '../timeline/buildTimelineRows';
+import { acceptsResponses, type MessageRowData } from '../timeline/buildTimelineRows';
 import { AuthorButton } from './AuthorButton';
 import { FailedMessageActions } from './FailedMessageActions';
 import { MessageBubble } from './MessageBubble';

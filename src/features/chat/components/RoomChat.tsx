@@ -1,88 +1,90 @@
-import type { Message, ReportTarget, Room } from '@inkgrove/domain';
+import { isMessageRemoved, type Message, type ReportSubject, type Room } from '@inkgrove/domain';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import type { FlatList, TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { Screen } from '@/components/Screen';
+import { showErrorToast } from '@/components/showErrorToast';
 import { triggerHaptic } from '@/components/triggerHaptic';
 import { ReportSheet } from '@/features/moderation/components/ReportSheet';
 import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
-import { ProgressSheet } from '@/features/reading-list/components/ProgressSheet';
 import { useMembership } from '@/features/rooms/hooks/useMembership';
 import { useSession } from '@/lib/session/useSession';
 
 import { useMessageVisibility } from '../hooks/useMessageVisibility';
-import { useProgressEditor } from '../hooks/useProgressEditor';
 import { TimelineContext, type TimelineContextValue } from '../hooks/useTimelineContext';
+import { useTimelineStore } from '../hooks/useTimelineStore';
 import { updateDraft } from '../stores/draftStore';
-import type { MessageRowData } from '../timeline/buildTimelineRows';
+import type { TimelineRow } from '../timeline/buildTimelineRows';
 import { AuthorActionsSheet } from './AuthorActionsSheet';
 import { MessageActionsSheet } from './MessageActionsSheet';
-import { MessageList } from './MessageList';
 import { RoomFooter } from './RoomFooter';
 import { RoomHeader } from './RoomHeader';
 import { SpoilerBanner } from './SpoilerBanner';
+import { Timeline } from './Timeline';
 
-export function RoomChat({ room }: { room: Room }): ReactElement {
+interface RoomChatProps {
+  room: Room;
+  /** The message to open at, in place of the first unread one. */
+  messageId?: string;
+}
+
+export function RoomChat({ room, messageId }: RoomChatProps): ReactElement {
   const session = useSession();
   const isSuspended = useSuspensionEnd() !== null;
   const canPost = useMembership(room).isJoined && !isSuspended;
-  const messageVisibility = useMessageVisibility(room);
-  const { editedBookId, openEditor, closeEditor } = useProgressEditor(room.book);
-  const [selectedRow, setSelectedRow] = useState<MessageRowData | null>(null);
+  const timelineStore = useTimelineStore(room.id, messageId);
+  const messageVisibility = useMessageVisibility(room.id);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
   const [authorMessage, setAuthorMessage] = useState<Message | null>(null);
-  const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
-  const listRef = useRef<FlatList>(null);
+  const [reportSubject, setReportSubject] = useState<ReportSubject | null>(null);
   const inputRef = useRef<TextInput>(null);
 
   const timelineContext = useMemo<TimelineContextValue>(
     () => ({
       ...messageVisibility,
+      timelineStore,
       canPost,
+      showMessage: (id) => void timelineStore.getState().showMessage(id).catch(showErrorToast),
       startReply: (message) => {
         triggerHaptic('selection');
         updateDraft(session, message.roomId, { replyToId: message.id });
         inputRef.current?.focus();
       },
-      openMessageActions: setSelectedRow,
+      openMessageActions: ({ id }) => setSelectedId(id),
       openAuthorActions: setAuthorMessage,
     }),
-    [session, messageVisibility, canPost],
+    [session, timelineStore, messageVisibility, canPost],
   );
 
-  function scrollToLatest(): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  /** The sheet acts on the message as it is now, and closes when that is removed. */
+  function renderMessageActions(rows: TimelineRow[]): ReactElement | null {
+    const row = rows.find(({ key }) => key === selectedId);
+    return row?.type === 'message' && !isMessageRemoved(row.data.message) ? (
+      <MessageActionsSheet
+        row={row.data}
+        canPost={canPost}
+        onReply={timelineContext.startReply}
+        onReport={setReportSubject}
+        onClose={() => setSelectedId(null)}
+      />
+    ) : null;
   }
 
   return (
     <TimelineContext value={timelineContext}>
       <Screen header={<RoomHeader room={room} />}>
-        <SpoilerBanner room={room} onSetProgress={openEditor} />
-        <MessageList roomId={room.id} listRef={listRef} onScrollToLatest={scrollToLatest} />
-        <RoomFooter
-          room={room}
-          inputRef={inputRef}
-          onSend={scrollToLatest}
-          onSetProgress={openEditor}
-        />
+        {room.book && <SpoilerBanner key={room.book.id} roomId={room.id} book={room.book} />}
+        <Timeline roomId={room.id} renderOverlays={renderMessageActions} />
+        <RoomFooter room={room} inputRef={inputRef} />
       </Screen>
-      {selectedRow && (
-        <MessageActionsSheet
-          row={selectedRow}
-          canPost={canPost}
-          onReply={timelineContext.startReply}
-          onReport={setReportTarget}
-          onClose={() => setSelectedRow(null)}
-        />
-      )}
       {authorMessage && (
         <AuthorActionsSheet
           message={authorMessage}
-          onReport={setReportTarget}
+          onReport={setReportSubject}
           onClose={() => setAuthorMessage(null)}
         />
       )}
-      <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
-      <ProgressSheet bookId={editedBookId} onClose={closeEditor} />
+      <ReportSheet target={reportSubject} onClose={() => setReportSubject(null)} />
     </TimelineContext>
   );
 }

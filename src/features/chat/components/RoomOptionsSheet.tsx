@@ -1,6 +1,13 @@
-import type { Room } from '@inkgrove/domain';
+import {
+  createWebLink,
+  END_PERCENT,
+  getRoomSubjectId,
+  isPublicRoomId,
+  type Room,
+} from '@inkgrove/domain';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Eye from 'lucide-react-native/icons/eye';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -9,10 +16,11 @@ import type { ReactElement } from 'react';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useMembership } from '@/features/rooms/hooks/useMembership';
-import { createDeepLink, getDetailPath } from '@/lib/detailPaths';
+import { getDetailPath } from '@/lib/detailPaths';
 import { useServices } from '@/services/useServices';
 
-import { useSpoilerProtection } from '../hooks/useSpoilerProtection';
+import { useBookProgress } from '../hooks/useBookProgress';
+import { useShowsAllMessages } from '../hooks/useMessageVisibility';
 import { type SheetActionItem, SheetActionList } from './SheetActionList';
 
 export function RoomOptionsSheet({
@@ -22,11 +30,20 @@ export function RoomOptionsSheet({
   room: Room;
   onClose: () => void;
 }): ReactElement {
-  const { files } = useServices();
+  const { files, config } = useServices();
   const { isJoined, leaveRoom } = useMembership(room);
-  const { isAvailable, showsAllMessages, setShowsAllMessages } = useSpoilerProtection(room);
+  const { readPercent } = useBookProgress(room.bookId);
+  const [showsAllMessages, setShowsAllMessages] = useShowsAllMessages(room.id);
+  const isPublic = isPublicRoomId(room.id);
+  const eventId = getRoomSubjectId(room.id, 'event');
 
   const actions: SheetActionItem[] = [
+    {
+      isVisible: eventId !== null,
+      icon: CalendarDays,
+      title: 'About this meetup',
+      runAction: () => eventId && router.navigate(getDetailPath('meetup', eventId)),
+    },
     {
       isVisible: room.bookId !== null,
       icon: BookOpen,
@@ -34,16 +51,16 @@ export function RoomOptionsSheet({
       runAction: () => room.bookId && router.navigate(getDetailPath('book', room.bookId)),
     },
     {
-      isVisible: true,
+      isVisible: isPublic,
       icon: Share2,
       title: 'Share room',
       runAction: () =>
         files.shareText(
-          `Talk about ${room.name} with me on Inkgrove: ${createDeepLink('room', room.id)}`,
+          `Talk about ${room.name} with me on Inkgrove: ${createWebLink(config.webUrl, 'room', room.id)}`,
         ),
     },
     {
-      isVisible: isJoined,
+      isVisible: isJoined && isPublic,
       icon: LogOut,
       title: 'Leave room',
       subtitle: 'Your messages stay, and you can rejoin',
@@ -53,7 +70,7 @@ export function RoomOptionsSheet({
   ];
   return (
     <Sheet isOpen title={room.name} subtitle={room.book?.author} onClose={onClose}>
-      {isAvailable && (
+      {room.book !== null && readPercent !== END_PERCENT && (
         <SwitchRow
           icon={Eye}
           title="Show all messages"

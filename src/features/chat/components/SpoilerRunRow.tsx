@@ -1,4 +1,4 @@
-import type { Message } from '@inkgrove/domain';
+import { END_PERCENT, getSafePercent, type Message } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 
 import { PressableScale } from '@/components/PressableScale';
@@ -10,8 +10,10 @@ import { SpoilerCover } from './SpoilerCover';
 export function SpoilerRunRow({ messages }: { messages: Message[] }): ReactElement {
   const { expandRun } = useTimelineContext();
   const title = `${formatCount(messages.length, 'message')} from further on`;
-  const firstPercent = Math.min(...messages.map(({ progressPercent }) => progressPercent ?? 0));
-  const detail = `From ${firstPercent}% on. Tap to list them.`;
+  const firstPercent = Math.min(...messages.map((message) => getSafePercent(message) ?? 0));
+  const range =
+    firstPercent === END_PERCENT ? 'For readers who finished' : `From ${firstPercent}% on`;
+  const detail = `${range}. Tap to list them.`;
   return (
     <PressableScale
       aria-label={title}

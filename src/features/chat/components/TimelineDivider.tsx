@@ -3,14 +3,28 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 
-export function TimelineDivider({ label }: { label: string }): ReactElement {
+interface TimelineDividerProps {
+  label: string;
+  isEmphasized?: boolean;
+}
+
+export function TimelineDivider({ label, isEmphasized }: TimelineDividerProps): ReactElement {
+  const line = (
+    <View className={`h-px min-w-4 flex-1 ${isEmphasized ? 'bg-primary/40' : 'bg-border'}`} />
+  );
   return (
     <View className="flex-row items-center gap-3 px-5 pb-0.5 pt-4">
-      <View className="h-px min-w-4 flex-1 bg-border" />
-      <Text variant="footnote" weight="semibold" color="muted" className="shrink text-center">
+      {line}
+      <Text
+        role={isEmphasized ? 'heading' : undefined}
+        variant={isEmphasized ? 'overline' : 'footnote'}
+        weight={isEmphasized ? 'bold' : 'semibold'}
+        color={isEmphasized ? 'primary' : 'muted'}
+        className="shrink text-center"
+      >
         {label}
       </Text>
-      <View className="h-px min-w-4 flex-1 bg-border" />
+      {line}
     </View>
   );
 }

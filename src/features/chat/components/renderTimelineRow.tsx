@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatDay } from '@/lib/formatDates';
+import { formatCount } from '@/lib/formatNumbers';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import type { TimelineRow } from '../timeline/buildTimelineRows';
@@ -23,6 +24,11 @@ export function renderTimelineRow({ item: row }: { item: TimelineRow }): ReactEl
       return <MessageRow {...row.data} />;
     case 'day':
       return <TimelineDivider label={formatDay(row.time)} />;
+    case 'unread': {
+      const { count } = row.divider;
+      const label = count === null ? 'New messages' : formatCount(count, 'new message');
+      return <TimelineDivider label={label} isEmphasized />;
+    }
     case 'spoilerRun':
       return <SpoilerRunRow messages={row.messages} />;
     case 'gap':

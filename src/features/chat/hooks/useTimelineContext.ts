@@ -1,20 +1,23 @@
 import type { Message } from '@inkgrove/domain';
 import { createContext } from 'react';
+import type { StoreApi } from 'zustand/vanilla';
 
 import { useRequiredContext } from '@/lib/useRequiredContext';
 
-import type { MessageRowData } from '../timeline/buildTimelineRows';
+import type { TimelineState } from '../stores/createTimelineStore';
 import type { MessageVisibility } from '../timeline/messageVisibility';
 
 /** Every row reads this value, so it must not change when a message arrives or the draft changes. */
 export interface TimelineContextValue {
+  timelineStore: StoreApi<TimelineState>;
   visibility: MessageVisibility;
   /** False before joining and during a suspension. */
   canPost: boolean;
   revealMessage: (message: Message) => void;
   expandRun: (messages: Message[]) => void;
+  showMessage: (messageId: string) => void;
   startReply: (message: Message) => void;
-  openMessageActions: (row: MessageRowData) => void;
+  openMessageActions: (message: Message) => void;
   openAuthorActions: (message: Message) => void;
 }
 

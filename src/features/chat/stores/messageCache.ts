@@ -2,64 +2,71 @@ import { isAuthorBlocked, type Message, messageSchema } from '@inkgrove/domain';
 import { z } from 'zod';
 
 import { getBlockStore } from '@/features/blocking/store';
+import { getMembershipStore, isRoomJoined } from '@/features/rooms/stores/membershipStore';
+import type { LivePages } from '@/lib/firebase/createLivePager';
 import type { Session } from '@/lib/session/Session';
+import { createPersistedStore } from '@/lib/storage/createPersistedStore';
 
 import { MESSAGE_PAGE_SIZE } from '../api/messages';
+import { memoizePerRoom } from './memoizePerRoom';
 
-const KEY_PREFIX = 'chat/messages/';
+export const MESSAGE_KEY_PREFIX = 'chat/messages/';
 
-export interface MessageHistory {
+const cachedHistorySchema = z.object({
   /** Consecutive messages, newest first. */
-  messages: Message[];
-  /** Own messages that the server has acknowledged and no snapshot has shown yet, oldest first. */
-  deliveredMessages: Message[];
-  hasOlder: boolean;
-}
-
-const messageHistorySchema = z.object({
   messages: z.array(messageSchema),
+  /** Own messages that the server has acknowledged and no snapshot has shown yet, oldest first. */
   deliveredMessages: z.array(messageSchema),
   hasOlder: z.boolean(),
 });
+type CachedHistory = z.infer<typeof cachedHistorySchema>;
 
-export function truncateToLatestPage({
-  messages,
-  deliveredMessages,
-  hasOlder,
-}: MessageHistory): MessageHistory {
-  return {
-    messages: messages.slice(0, MESSAGE_PAGE_SIZE),
-    deliveredMessages,
-    hasOlder: hasOlder || messages.length > MESSAGE_PAGE_SIZE,
-  };
-}
+export const EMPTY_HISTORY: CachedHistory = {
+  messages: [],
+  deliveredMessages: [],
+  hasOlder: false,
+};
 
-export function readCachedHistory(
+/** The newest page that this device has loaded of a joined room. */
+export const getMessageCache = memoizePerRoom((session, roomId) =>
+  createPersistedStore(
+    session.storage.cache,
+    MESSAGE_KEY_PREFIX + roomId,
+    cachedHistorySchema,
+    EMPTY_HISTORY,
+  ),
+);
+
+/** Stores the changes without the messages of blocked authors. Does nothing for a non-member. */
+export function updateMessageCache(
   session: Session,
   roomId: string,
-): Promise<MessageHistory | null> {
-  return session.storage.cache.read(KEY_PREFIX + roomId, messageHistorySchema);
-}
-
-/** Stores the latest page without the messages of blocked authors. */
-export function writeCachedHistory(
-  session: Session,
-  roomId: string,
-  history: MessageHistory,
-): Promise<void> {
+  getChanges: (history: CachedHistory) => Partial<CachedHistory> = () => ({}),
+): void {
+  if (!isRoomJoined(getMembershipStore(session).getState(), roomId)) {
+    return;
+  }
   const { blockedUserIds } = getBlockStore(session).getState();
-  const latestPage = truncateToLatestPage(history);
-  const messages = latestPage.messages.filter(
-    (message) => !isAuthorBlocked(message, blockedUserIds),
-  );
-  return session.storage.cache.write(KEY_PREFIX + roomId, { ...latestPage, messages });
+  getMessageCache(session, roomId)
+    .getState()
+    .updateValue((previousHistory) => {
+      const history = { ...previousHistory, ...getChanges(previousHistory) };
+      const messages = history.messages.filter((item) => !isAuthorBlocked(item, blockedUserIds));
+      return { ...history, messages };
+    });
 }
 
-export function removeCachedHistory(session: Session, roomId: string): Promise<void> {
-  return session.storage.cache.remove(KEY_PREFIX + roomId);
-}
-
-export async function listCachedRoomIds(session: Session): Promise<string[]> {
-  const keys = await session.storage.cache.listKeys(KEY_PREFIX);
-  return keys.map((key) => key.slice(KEY_PREFIX.length));
+/** Caches the newest of `pages`, unless the reader has gone back to before the cached messages. */
+export function cachePages(session: Session, roomId: string, pages: LivePages<Message>): void {
+  const { items, hasOlder, hasNewer, pendingIds } = pages;
+  updateMessageCache(session, roomId, ({ messages, deliveredMessages }) => {
+    if (hasNewer && (items[0]?.sentAt ?? 0) < (messages[0]?.sentAt ?? 0)) {
+      return {};
+    }
+    return {
+      messages: items.slice(0, MESSAGE_PAGE_SIZE),
+      hasOlder: hasOlder || items.length > MESSAGE_PAGE_SIZE,
+      deliveredMessages: deliveredMessages.filter(({ id }) => hasNewer || pendingIds.has(id)),
+    };
+  });
 }

@@ -1,3 +1,4 @@
+import { percentSchema } from '@inkgrove/domain';
 import { z } from 'zod';
 
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
@@ -6,36 +7,22 @@ import { createPersistedStore } from '@/lib/storage/createPersistedStore';
 
 import { memoizePerRoom } from './memoizePerRoom';
 
-const spoilerSettingsSchema = z.object({
-  showsAllMessages: z.boolean(),
-  /** Null until the user chooses; `isProgressSharedByDefault` applies until then. */
-  sharesProgress: z.boolean().nullable(),
-});
-type SpoilerSettings = z.infer<typeof spoilerSettingsSchema>;
-
 export const getSpoilerSettingsStore = memoizePerRoom((session, roomId) =>
   createPersistedStore(
     session.storage.data,
     `chat/spoilerSettings/${roomId}`,
-    spoilerSettingsSchema,
-    {
-      showsAllMessages: false,
-      sharesProgress: null,
-    },
+    z.object({ showsAllMessages: z.boolean() }),
+    { showsAllMessages: false },
   ),
 );
 
-/** True once the user has sent a message with their progress, in any room. */
-export const getHasSharedProgressStore = memoizePerSession((session) =>
-  createPersistedStore(session.storage.data, 'chat/hasSharedProgress', z.boolean(), false),
+/** Where the user said they are in books that are not on their list, by book id. */
+export const getStatedProgressStore = memoizePerSession((session) =>
+  createPersistedStore(session.storage.data, 'chat/statedProgress', z.record(percentSchema), {}),
 );
 
-export function updateSpoilerSettings(
-  session: Session,
-  roomId: string,
-  changes: Partial<SpoilerSettings>,
-): void {
-  getSpoilerSettingsStore(session, roomId)
+export function setStatedProgress(session: Session, bookId: string, percent: number): void {
+  getStatedProgressStore(session)
     .getState()
-    .updateValue((settings) => ({ ...settings, ...changes }));
+    .updateValue((percents) => ({ ...percents, [bookId]: percent }));
 }

@@ -1,26 +1,54 @@
-import { isAuthorBlocked, type Message, MINUTE_MS } from '@inkgrove/domain';
+import { isAuthorBlocked, isMessageRemoved, type Message, MINUTE_MS } from '@inkgrove/domain';
 import { endOfDay } from 'date-fns/endOfDay';
 
+import type { UnreadDivider } from '../stores/createTimelineStore';
 import type { TimelineEntry } from './listTimelineEntries';
 import { isMessageCovered, type MessageVisibility } from './messageVisibility';
 
 const MAX_GROUP_INTERVAL_MS = 5 * MINUTE_MS;
-/** With a page of 50 messages and the room, this keeps opening a room within 60 reads. */
-const MAX_FETCHED_QUOTES = 8;
 
 export interface MessageRowData extends TimelineEntry {
   isCovered: boolean;
   isFirstInGroup: boolean;
+  isHighlighted: boolean;
   /** Undefined when the message is no reply, or answers one that is not loaded. */
   quotedMessage: Message | undefined;
-  shouldFetchQuote: boolean;
 }
 
 export type TimelineRow =
   | { type: 'message'; key: string; data: MessageRowData }
   | { type: 'day'; key: string; time: number }
+  | { type: 'unread'; key: string; divider: UnreadDivider }
   | { type: 'spoilerRun'; key: string; messages: Message[] }
   | { type: 'gap'; key: string };
+
+interface TimelineMarks {
+  /** Unloaded messages precede the entry at this index. */
+  gapIndex?: number | null;
+  divider?: UnreadDivider | null;
+  highlightedId?: string | null;
+}
+
+/** True when the row's message can be replied or reacted to. */
+export function acceptsResponses({ message, state, isCovered }: MessageRowData): boolean {
+  return state === 'sent' && !isCovered && !isMessageRemoved(message);
+}
+
+export function listRowMessages(row: TimelineRow): Message[] {
+  if (row.type === 'spoilerRun') {
+    return row.messages;
+  }
+  return row.type === 'message' ? [row.data.message] : [];
+}
+
+/** Returns the index of the divider above the message, or else of the row that holds it. */
+export function findRowIndex(rows: TimelineRow[], messageId: string | null): number {
+  return rows.findLastIndex((row) =>
+    row.type === 'unread'
+      ? row.divider.messageId === messageId
+      : listRowMessages(row).some(({ id }) => id === messageId),
+  );
+}
 
 function continuesGroup(message: Message, previousRow: TimelineRow | undefined): boolean {
   if (previousRow?.type !== 'message' || message.authorId === null) {
@@ -34,12 +62,16 @@ function continuesGroup(message: Message, previousRow: TimelineRow | undefined):
 function splitIntoSegments(
   entries: TimelineEntry[],
   visibility: MessageVisibility,
+  { divider, highlightedId }: TimelineMarks,
 ): [TimelineEntry, ...TimelineEntry[]][] {
   const isCollapsible = ({ message }: TimelineEntry): boolean =>
-    isMessageCovered(message, visibility) && !visibility.expandedIds.has(message.id);
+    isMessageCovered(message, visibility) &&
+    !message.isSpoiler &&
+    !visibility.expandedIds.has(message.id) &&
+    message.id !== highlightedId;
   const segments: [TimelineEntry, ...TimelineEntry[]][] = [];
   for (const entry of entries) {
-    const lastSegment = segments.at(-1);
+    const lastSegment = entry.message.id === divider?.messageId ? undefined : segments.at(-1);
     if (lastSegment && isCollapsible(lastSegment[0]) && isCollapsible(entry)) {
       lastSegment.push(entry);
     } else {
@@ -49,22 +81,16 @@ function splitIntoSegments(
   return segments;
 }
 
-/**
- * Turns `entries`, oldest first, into the rows of an inverted list, newest first.
- * A `gapIndex` marks that unloaded messages precede the entry at that index.
- */
+/** Turns `entries`, oldest first, into the rows of an inverted list, newest first. */
 export function buildTimelineRows(
   entries: TimelineEntry[],
   visibility: MessageVisibility,
-  gapIndex: number | null = null,
+  marks: TimelineMarks = {},
 ): TimelineRow[] {
+  const { gapIndex = null, divider, highlightedId } = marks;
   const messagesById = new Map<string | null, Message>(
     entries.map(({ message }) => [message.id, message]),
   );
-  const fetchedQuoteIds = entries
-    .map(({ message }) => message.replyToId)
-    .filter((id) => id !== null && !messagesById.has(id))
-    .slice(-MAX_FETCHED_QUOTES);
   const rows: TimelineRow[] = [];
   let dayEndTime = 0;
 
@@ -72,17 +98,20 @@ export function buildTimelineRows(
     const visibleEntries = consecutiveEntries.filter(
       ({ message }) => !isAuthorBlocked(message, visibility.blockedUserIds),
     );
-    for (const segment of splitIntoSegments(visibleEntries, visibility)) {
+    for (const segment of splitIntoSegments(visibleEntries, visibility, marks)) {
       const [entry] = segment;
       const { message } = entry;
       if (message.sentAt > dayEndTime) {
         dayEndTime = endOfDay(message.sentAt).getTime();
         rows.push({ type: 'day', key: `day-${dayEndTime}`, time: message.sentAt });
       }
+      if (message.id === divider?.messageId) {
+        rows.push({ type: 'unread', key: `unread-${message.id}`, divider });
+      }
       if (segment.length > 1) {
         rows.push({
           type: 'spoilerRun',
-          key: message.id,
+          key: `run-${message.id}`,
           messages: segment.map((item) => item.message),
         });
         continue;
@@ -91,8 +120,8 @@ export function buildTimelineRows(
         ...entry,
         isCovered: isMessageCovered(message, visibility),
         isFirstInGroup: !continuesGroup(message, rows.at(-1)),
+        isHighlighted: message.id === highlightedId,
         quotedMessage: messagesById.get(message.replyToId),
-        shouldFetchQuote: fetchedQuoteIds.includes(message.replyToId),
       };
       rows.push({ type: 'message', key: message.id, data });
     }

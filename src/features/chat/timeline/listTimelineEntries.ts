@@ -1,6 +1,6 @@
 import type { ErrorReason, Message } from '@inkgrove/domain';
 
-type DeliveryState = 'pending' | 'sent' | 'failed';
+type DeliveryState = 'pending' | 'rateLimited' | 'sent' | 'failed';
 
 export interface TimelineEntry {
   message: Message;
@@ -17,7 +17,10 @@ export function listTimelineEntries(
   deliveredMessages: Message[],
   queuedEntries: TimelineEntry[],
 ): TimelineEntry[] {
-  const sentMessages = [...messages].reverse().concat(deliveredMessages);
+  const confirmedIds = new Set(messages.map(({ id }) => id));
+  const sentMessages = [...messages]
+    .reverse()
+    .concat(deliveredMessages.filter(({ id }) => !confirmedIds.has(id)));
   const sentIds = new Set(sentMessages.map(({ id }) => id));
   return [
     ...sentMessages.map((message): TimelineEntry => ({

@@ -1,5 +1,5 @@
 import { isFromBlockedUser, type Notification } from '@inkgrove/domain';
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { showToast } from '@/components/toasts';
@@ -10,12 +10,12 @@ import { useServices } from '@/services/useServices';
 
 import { markNotificationsRead } from '../api';
 import { describeNotification } from '../describeNotification';
+import { getFollowedRoomStore } from '../store';
 
 /** Registers for push and shows a banner for each notification that arrives. */
 export function useNotificationBanners(): void {
   const { push } = useServices();
   const session = useSession();
-  const pathname = usePathname();
   const blockedUserIds = useBlockedUserIds();
 
   const showBanner = useEffectEvent((notification: Notification) => {
@@ -23,8 +23,8 @@ export function useNotificationBanners(): void {
     const markRead = (): void =>
       runInBackground('markNotificationsRead', markNotificationsRead(session, [notification.id]));
 
-    // A reply in the open room is already on screen.
-    if (notification.type === 'message_reply' && pathname === path) {
+    const followedRoomId = getFollowedRoomStore(session).getState().roomId;
+    if (notification.type === 'message_reply' && notification.subjectId === followedRoomId) {
       markRead();
     } else if (
       session.userStore.getState().notificationsEnabled &&

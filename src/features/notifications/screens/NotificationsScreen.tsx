@@ -1,21 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { PagedList } from '@/components/PagedList';
 import { RowSkeletons } from '@/components/RowSkeletons';
 import { Screen } from '@/components/Screen';
+import { showErrorToast } from '@/components/showErrorToast';
 import { StackHeader } from '@/components/StackHeader';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
+import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { useNow } from '@/lib/useNow';
 
+import { markAllNotificationsRead } from '../api';
 import { NotificationRow } from '../components/NotificationRow';
 import { useNotificationPages } from '../hooks/useNotificationPages';
+import { useUnreadNotifications } from '../hooks/useUnreadNotifications';
+
+function MarkAllReadButton(): ReactElement {
+  const session = useSession();
+  const hasUnread = useUnreadNotifications().length > 0;
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => markAllNotificationsRead(session),
+    onError: (error) => showErrorToast(error),
+  });
+  return (
+    <Button
+      label="Mark all read"
+      icon={CheckCheck}
+      variant="text"
+      size="small"
+      disabled={!hasUnread}
+      isLoading={isPending}
+      className="mb-1 mr-2 self-end"
+      onPress={mutate}
+    />
+  );
+}
 
 export function NotificationsScreen(): ReactElement {
   const { notificationsEnabled } = useCurrentUser();
@@ -26,6 +54,7 @@ export function NotificationsScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title="Notifications" />}>
       {!isOnline && query.items.length > 0 && <OfflineNotice />}
+      {query.items.length > 0 && <MarkAllReadButton />}
       <PagedList
         query={query}
         gap={8}

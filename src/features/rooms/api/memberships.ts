@@ -1,19 +1,19 @@
 import {
   getRoomMemberId,
-  MAX_JOINED_ROOMS,
+  joinRoomContract,
   type RoomMember,
   roomMemberSchema,
 } from '@inkgrove/domain';
 import {
   deleteDoc,
   type DocumentReference,
-  limit,
   query,
-  serverTimestamp,
-  setDoc,
+  Timestamp,
+  updateDoc,
   where,
 } from 'firebase/firestore';
 
+import { callFunction } from '@/lib/firebase/callFunction';
 import { fetchDocument } from '@/lib/firebase/fetchDocuments';
 import { getCollection, getDocumentReference } from '@/lib/firebase/references';
 import { type Observer, subscribeToQuery, type Unsubscribe } from '@/lib/firebase/subscriptions';
@@ -28,7 +28,7 @@ export function subscribeToMemberships(
   observer: Observer<RoomMember[]>,
 ): Unsubscribe {
   const members = getCollection(session.firebase, 'roomMembers');
-  const ownQuery = query(members, where('userId', '==', session.uid), limit(MAX_JOINED_ROOMS));
+  const ownQuery = query(members, where('userId', '==', session.uid));
   return subscribeToQuery(ownQuery, roomMemberSchema, observer);
 }
 
@@ -36,14 +36,16 @@ export function fetchMembership(session: Session, roomId: string): Promise<RoomM
   return fetchDocument(getMembershipReference(session, roomId), roomMemberSchema);
 }
 
-export function createMembership(session: Session, roomId: string): Promise<void> {
-  return setDoc(getMembershipReference(session, roomId), {
-    roomId,
-    userId: session.uid,
-    joinedAt: serverTimestamp(),
-  });
+export async function createMembership(session: Session, roomId: string): Promise<void> {
+  await callFunction(session.firebase, joinRoomContract, { roomId });
 }
 
 export function deleteMembership(session: Session, roomId: string): Promise<void> {
   return deleteDoc(getMembershipReference(session, roomId));
+}
+
+export function writeReadTime(session: Session, roomId: string, readAt: number): Promise<void> {
+  return updateDoc(getMembershipReference(session, roomId), {
+    lastReadAt: Timestamp.fromMillis(readAt),
+  });
 }

@@ -1,11 +1,13 @@
 import {
+  type Book,
   createBookRoomContract,
   GENRES,
   listQueryPrefixes,
+  PUBLIC_ROOM_KINDS,
   type Room,
   roomSchema,
 } from '@inkgrove/domain';
-import { documentId, FieldPath, limit, orderBy, query, where } from 'firebase/firestore';
+import { FieldPath, limit, orderBy, query, where } from 'firebase/firestore';
 
 import { callFunction } from '@/lib/firebase/callFunction';
 import {
@@ -64,23 +66,35 @@ export async function fetchRoomsByPrefix(session: Session, queryText: string): P
     return [];
   }
   const rooms = getCollection(session.firebase, 'rooms');
-  return fetchDocuments(query(rooms, ...filters, limit(MAX_ROOM_SEARCH_RESULTS)), roomSchema);
+  const publicRooms = query(rooms, where('kind', 'in', PUBLIC_ROOM_KINDS));
+  return fetchDocuments(query(publicRooms, ...filters, limit(MAX_ROOM_SEARCH_RESULTS)), roomSchema);
 }
 
-/** Takes at most 30 ids, the limit of an `in` filter. */
-export async function fetchRoomsById(session: Session, roomIds: string[]): Promise<Room[]> {
-  if (roomIds.length === 0) {
+/**
+ * Takes at most 30 ids, the limit of an `in` filter. It filters by a field, because the rules deny
+ * a filter by document id that names a missing room.
+ */
+export async function fetchBookRooms(session: Session, bookIds: string[]): Promise<Room[]> {
+  if (bookIds.length === 0) {
     return [];
   }
   const rooms = getCollection(session.firebase, 'rooms');
   return fetchDocuments(
-    query(rooms, where(documentId(), 'in', roomIds), limit(roomIds.length)),
+    query(
+      rooms,
+      where('kind', '==', 'book'),
+      where('bookId', 'in', bookIds),
+      limit(bookIds.length),
+    ),
     roomSchema,
   );
 }
 
-export async function createBookRoom(session: Session, bookId: string): Promise<Room> {
+export async function createBookRoom(session: Session, book: Book): Promise<Room> {
   requireOnline(session);
-  const { room } = await callFunction(session.firebase, createBookRoomContract, { bookId });
+  const { room } = await callFunction(session.firebase, createBookRoomContract, {
+    bookId: book.id,
+    unsyncedBook: book,
+  });
   return room;
 }

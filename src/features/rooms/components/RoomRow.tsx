@@ -7,19 +7,24 @@ import { IconText } from '@/components/IconText';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
 import { formatShortAge } from '@/lib/formatDates';
+import { formatCount } from '@/lib/formatNumbers';
 
 import { describeRoomActivity, formatMemberCount } from '../describeRoom';
+import { useUnreadCount } from '../hooks/useUnreadCount';
 import { openRoom } from '../openRoom';
 import { RoomArtwork } from './RoomArtwork';
 
 interface RoomRowProps {
   room: Room;
   now: number;
-  isUnread?: boolean;
 }
 
-export function RoomRow({ room, now, isUnread = false }: RoomRowProps): ReactElement {
-  const subtitle = isUnread ? 'New messages' : (room.book?.author ?? 'Genre room');
+export function RoomRow({ room, now }: RoomRowProps): ReactElement {
+  const unreadCount = useUnreadCount(room.id);
+  const isUnread = unreadCount > 0;
+  const subtitle = isUnread
+    ? formatCount(unreadCount, 'new message')
+    : (room.book?.author ?? 'Genre room');
   return (
     <PressableScale
       aria-label={`${room.name}, ${subtitle}, ${describeRoomActivity(room, now)}`}

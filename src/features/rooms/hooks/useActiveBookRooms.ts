@@ -4,14 +4,16 @@ import { type PagedQuery, usePagedQuery } from '@/lib/firebase/usePagedQuery';
 import { useSession } from '@/lib/session/useSession';
 
 import { fetchBookRoomPage, ROOMS_QUERY_KEY } from '../api/rooms';
+import { useCurrentRooms } from './useJoinedRooms';
 
 const PAGE_SIZE = 10;
 
 export function useActiveBookRooms(isEnabled = true): PagedQuery<Room> {
   const session = useSession();
-  return usePagedQuery({
+  const query = usePagedQuery({
     queryKey: [ROOMS_QUERY_KEY, 'active'],
     fetchPage: (cursor) => fetchBookRoomPage(session, PAGE_SIZE, cursor),
     isEnabled,
   });
+  return { ...query, items: useCurrentRooms(query.items) };
 }

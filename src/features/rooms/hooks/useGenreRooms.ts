@@ -4,11 +4,12 @@ import { type PagedQuery, usePagedQuery } from '@/lib/firebase/usePagedQuery';
 import { useSession } from '@/lib/session/useSession';
 
 import { fetchGenreRooms, ROOMS_QUERY_KEY } from '../api/rooms';
+import { useCurrentRooms } from './useJoinedRooms';
 
 /** Returns the genre rooms as one page, in the order of GENRES. */
 export function useGenreRooms(isEnabled = true): PagedQuery<Room> {
   const session = useSession();
-  return usePagedQuery({
+  const query = usePagedQuery({
     queryKey: [ROOMS_QUERY_KEY, 'genres'],
     fetchPage: async () => {
       const rooms = await fetchGenreRooms(session);
@@ -19,4 +20,5 @@ export function useGenreRooms(isEnabled = true): PagedQuery<Room> {
     },
     isEnabled,
   });
+  return { ...query, items: useCurrentRooms(query.items) };
 }

@@ -1,3 +1,4 @@
+import { isPublicRoomId, type Room } from '@inkgrove/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -6,7 +7,6 @@ import { useSession } from '@/lib/session/useSession';
 
 import { type JoinedRoom, listJoinedRooms } from '../listJoinedRooms';
 import { getMembershipStore } from '../stores/membershipStore';
-import { getReadTimeStore } from '../stores/readTimeStore';
 import { getRoomSummaryStore } from '../stores/roomSummaryStore';
 
 /** Returns null until the device cache or the server has answered. */
@@ -14,25 +14,25 @@ export function useJoinedRooms(): JoinedRoom[] | null {
   const session = useSession();
   const blockedUserIds = useBlockedUserIds();
   const joinTimes = useStore(getMembershipStore(session), (state) => state.joinTimes);
-  const readTimes = useStore(getReadTimeStore(session), (state) =>
-    state.isLoaded ? state.value : null,
-  );
   const summaries = useStore(getRoomSummaryStore(session), (state) => state.value);
 
   return useMemo(() => {
-    if (joinTimes === null || readTimes === null) {
+    if (joinTimes === null) {
       return null;
     }
-    const joinedRooms = listJoinedRooms({
-      userId: session.uid,
-      blockedUserIds,
-      joinTimes,
-      readTimes,
-      summaries,
-    });
+    const joinedRooms = listJoinedRooms({ blockedUserIds, joinTimes, summaries });
     const isAnyRoomLoading = Object.keys(joinTimes).some(
-      (roomId) => summaries[roomId]?.room === undefined,
+      (roomId) => isPublicRoomId(roomId) && summaries[roomId]?.room === undefined,
     );
     return joinedRooms.length === 0 && isAnyRoomLoading ? null : joinedRooms;
-  }, [session, blockedUserIds, joinTimes, readTimes, summaries]);
+  }, [blockedUserIds, joinTimes, summaries]);
+}
+
+/** Replaces each joined room among the fetched `rooms` with its live copy, so that a screen's counts agree. */
+export function useCurrentRooms(rooms: Room[]): Room[] {
+  const joinedRooms = useJoinedRooms();
+  return useMemo(
+    () => rooms.map((room) => joinedRooms?.find((item) => item.room.id === room.id)?.room ?? room),
+    [rooms, joinedRooms],
+  );
 }

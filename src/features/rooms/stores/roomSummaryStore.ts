@@ -11,23 +11,24 @@ import { getMembershipStore } from './membershipStore';
 const roomSummarySchema = z.object({
   /** Null when the room no longer exists. */
   room: roomSchema.nullish(),
-  latestMessage: messageHeaderSchema.nullish(),
-  /** A time at which both fields matched the server. */
-  syncedAt: z.number().optional(),
+  /** Newest first. */
+  latestHeaders: z.array(messageHeaderSchema).optional(),
+  /** The server's count, which applies when all of `latestHeaders` are past the read position. */
+  totalUnreadCount: z.number().optional(),
 });
 export type RoomSummary = z.infer<typeof roomSummarySchema>;
 
-/** The document and the latest message of each joined room, by room id. `syncJoinedRooms` fills it. */
+/** The document and the latest messages of each joined room, by room id. `syncJoinedRooms` fills it. */
 export const getRoomSummaryStore = memoizePerSession((session) =>
   createPersistedStore(session.storage.cache, 'rooms/summaries', z.record(roomSummarySchema), {}),
 );
 
-export function updateSummaries(session: Session, roomIds: string[], changes: RoomSummary): void {
+export function updateSummary(session: Session, roomId: string, changes: RoomSummary): void {
   getRoomSummaryStore(session)
     .getState()
     .updateValue((summaries) => ({
       ...summaries,
-      ...Object.fromEntries(roomIds.map((id) => [id, { ...summaries[id], ...changes }])),
+      [roomId]: { ...summaries[roomId], ...changes },
     }));
 }
 
@@ -42,5 +43,5 @@ export function removeSummary(session: Session, roomId: string): void {
 /** Caches `room` with the membership, so that a room joined offline is listed at once. */
 export async function joinRoom(session: Session, room: Room): Promise<void> {
   await getMembershipStore(session).getState().joinRoom(room.id);
-  updateSummaries(session, [room.id], { room });
+  updateSummary(session, room.id, { room });
 }
