@@ -8,6 +8,7 @@ import { expect, test } from '../../tests/support/browser/fixtures';
 import { LONGEST_BOOK_TEXTS } from '../../tests/support/browser/longestBookTexts';
 import { CATALOG_URL_PATTERN, goOffline } from '../../tests/support/browser/network';
 import { createTestUser } from '../../tests/support/createTestUser';
+import { buildBook } from '../../tests/support/factories';
 import { createTestListEntry } from '../../tests/support/listEntries';
 
 async function createEntryLink(
@@ -66,6 +67,61 @@ test('read', async ({ openApp }) => {
   await captureScreen(page, 'book-dates');
 });
 
+test('reread', async ({ openApp }) => {
+  const page = await openApp(
+    await createEntryLink('Jane Eyre', {
+      status: 'reading',
+      totalPages: 532,
+      currentPage: 96,
+      percent: 18,
+      previousReads: [
+        { startedAt: null, finishedAt: '2019-06-30' },
+        { startedAt: '2025-11-02', finishedAt: '2025-12-31' },
+      ],
+    }),
+  );
+  await page.getByRole('button', { name: 'Finished 30 Jun 2019' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'book-reread');
+
+  await page.getByRole('tab', { name: 'Read', exact: true }).click();
+  await captureScreen(page, 'book-reread-question');
+
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('button', { name: 'Finished 30 Jun 2019' }).click();
+  await captureScreen(page, 'book-earlier-read');
+});
+
+test('removed, then added as already read', async ({ openApp }) => {
+  const page = await openApp(
+    await createEntryLink('Dune', { status: 'reading', percent: 40, rating: 4, deletedAt: 1000 }),
+  );
+  await expect(page.getByText('You removed this book')).toBeVisible();
+  await captureScreen(page, 'book-removed');
+
+  await page.getByRole('button', { name: 'Erase them' }).click();
+  await captureScreen(page, 'book-erase');
+
+  await page.getByRole('button', { name: 'Cancel', exact: true }).click();
+  await page.getByRole('button', { name: 'Already read' }).click();
+  await captureScreen(page, 'book-finish-date');
+});
+
+test('first progress without a page count', async ({ openApp }) => {
+  const book = buildBook({ totalPages: null });
+  for (const otherUser of await Promise.all(
+    [1, 2, 3].map(() => createTestUser({ isLinked: true, listVisibility: 'public' })),
+  )) {
+    await createTestListEntry(otherUser, { book, totalPages: 412 });
+  }
+  const page = await openApp(await createEntryLink('Dune', { book, status: 'reading' }));
+  await expect(page.getByRole('button', { name: 'Use 412, like other readers' })).toBeVisible();
+  await captureScreen(page, 'book-first-progress');
+
+  await page.getByLabel('Current page').fill('120');
+  await page.getByRole('button', { name: 'Save progress' }).click();
+  await captureScreen(page, 'book-first-progress-invalid');
+});
+
 test('did not finish, without a page count, offline', async ({ openApp }) => {
   const page = await openApp(
     await createEntryLink('Middlemarch', {
@@ -113,7 +169,7 @@ test('longest review', async ({ openApp }) => {
 test('imported book outside the catalog', async ({ openApp }) => {
   const book = { ...getCatalogBook('Dune'), id: randomUUID(), source: 'imported' } as const;
   const page = await openApp(await createEntryLink('Dune', { book, status: 'want' }));
-  await expect(page.getByText('Talk in a genre room')).toBeVisible();
+  await expect(page.getByText('Dune room')).toBeVisible();
   await captureScreen(page, 'book-imported');
 });
 

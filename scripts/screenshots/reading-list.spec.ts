@@ -1,7 +1,9 @@
 import { DAY_MS, formatLocalDate, type ListEntry, type User } from '@inkgrove/domain';
+import type { Page } from '@playwright/test';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { captureScreen } from './captureScreen';
+import { adminFirestore } from '../../tests/support/admin';
 import { clickButton } from '../../tests/support/browser/clickButton';
 import { expect, test } from '../../tests/support/browser/fixtures';
 import { LONGEST_BOOK_TEXTS } from '../../tests/support/browser/longestBookTexts';
@@ -156,6 +158,9 @@ test('a suspended reader finishes a book without a page count', async ({ openApp
   });
   const page = await openApp({ user, path: '/list' });
   await clickButton(page, 'Update progress');
+  await captureScreen(page, 'list-progress-first');
+
+  await page.getByRole('radio', { name: 'Percent' }).click();
   await captureScreen(page, 'list-progress-percent');
 
   await page.getByLabel('Percent read').fill('100');
@@ -167,4 +172,47 @@ test('a suspended reader finishes a book without a page count', async ({ openApp
   await clickButton(page, 'Close');
   await page.getByRole('tab', { name: 'Want to read' }).click();
   await captureScreen(page, 'list-empty-segment');
+});
+
+async function writeReviewOffline(page: Page) {
+  await clickButton(page, /^Jane Eyre by/);
+  await clickButton(page, /^Rate and review/);
+  await goOffline(page);
+  await page
+    .getByLabel('Review (optional)')
+    .fill('I did not expect to laugh this often, or to be so angry on her behalf.');
+  await clickButton(page, 'Save review');
+  await clickButton(page, 'Back');
+}
+
+test('a waiting change, then two versions of a review', async ({ openApp }) => {
+  const fields = { book: getCatalogBook('Jane Eyre'), status: 'read', isImported: true } as const;
+  const user = await createReader([fields]);
+  const page = await openApp({ user, path: '/list' });
+  await writeReviewOffline(page);
+  await captureScreen(page, 'list-waiting');
+
+  const review = 'Reader, I loved it. The Lowood chapters are the best thing in it.';
+  await writeListEntries([buildListEntry({ ...fields, userId: user.uid, review })]);
+  await goOnline(page);
+  await expect(page.getByText(/^Two versions/)).toBeVisible();
+  await captureScreen(page, 'list-review-conflict');
+
+  await clickButton(page, /^Two versions/);
+  await captureScreen(page, 'list-review-conflict-sheet');
+});
+
+test('a refused change', async ({ openApp }) => {
+  const user = await createReader([{ book: getCatalogBook('Jane Eyre'), status: 'read' }]);
+  const page = await openApp({ user, path: '/list' });
+  await writeReviewOffline(page);
+  await adminFirestore
+    .doc(`users/${user.uid}`)
+    .update({ suspendedUntil: new Date(Date.now() + DAY_MS) });
+  await goOnline(page);
+  await expect(page.getByText('1 change couldn’t be synced')).toBeVisible();
+  await captureScreen(page, 'list-failed');
+
+  await clickButton(page, '1 change couldn’t be synced');
+  await captureScreen(page, 'list-failed-sheet');
 });

@@ -71,3 +71,30 @@ test('largest numbers', async ({ openApp }) => {
   await page.getByText('Not counted in any year').scrollIntoViewIfNeeded();
   await captureScreen(page, 'statistics-longest-end');
 });
+
+test('books without a page count', async ({ openApp }) => {
+  const user = await createTestUser();
+  const titles = ['Kindred', 'Beloved', 'Piranesi', 'Iron Flame', 'The Salt Orchard'];
+  await writeListEntries(
+    titles.map((title, index) =>
+      buildListEntry({
+        userId: user.uid,
+        book: buildBook({ title, totalPages: index === 0 ? 421 : null }),
+        status: 'read',
+        isImported: true,
+        finishedAt: `${new Date().getFullYear()}-01-01`,
+      }),
+    ),
+  );
+  const page = await openApp({ user, path: '/statistics' });
+  await expect(page.getByText('4 books without a page count')).toBeVisible();
+  await captureScreen(page, 'statistics-missing-pages');
+
+  await clickButton(page, /^4 books without a page count/);
+  await expect(page.getByRole('button', { name: 'Add pages for Beloved' })).toBeVisible();
+  await captureScreen(page, 'statistics-missing-pages-list');
+
+  await page.goto('/missing-details?detail=finishDate');
+  await expect(page.getByText('Nothing is missing')).toBeVisible();
+  await captureScreen(page, 'statistics-missing-none');
+});

@@ -208,6 +208,27 @@ describe('update', () => {
     await assertSucceeds(updateEntry(owner, entry, { percent: 10 }));
   });
 
+  // The rules evaluate at most 1,000 expressions for a request.
+  test('allows an edit of an entry in which every optional value is set', async () => {
+    const dates = { startedAt: '2024-05-01', finishedAt: '2024-05-20' };
+    const { owner, entry } = await seedOwnedEntry({
+      book: buildBook({ series: { name: 'Dune', number: 1 }, isbns: ['9780441172719'] }),
+      status: 'read',
+      ...dates,
+      ownCoverId: 'photo-1',
+    });
+
+    await assertSucceeds(
+      updateEntry(owner, entry, {
+        previousReads: Array(100).fill(dates),
+        editedAt: { review: Date.now() },
+        rating: 4,
+        review: 'Fine.',
+        deletedAt: Date.now(),
+      }),
+    );
+  });
+
   test('allows a tombstone', async () => {
     const { owner, entry } = await seedOwnedEntry();
 

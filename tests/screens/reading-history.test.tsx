@@ -31,6 +31,10 @@ async function enterText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+async function selectStatus(name: string) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
 describe('Already read', () => {
   test('saves the chosen date', async () => {
     const expectStoredEntry = await renderBookDetail(null);
@@ -54,20 +58,30 @@ describe('Already read', () => {
 
 test('Reading and then Read on a finished book keeps its date', async () => {
   await renderBookDetail({ status: 'read', ...FIRST_READ });
-  await pressByLabel('Reading');
+  await selectStatus('Reading');
   await screen.findByText('Earlier reads');
 
-  await pressByLabel('Read');
+  await selectStatus('Read');
   await pressByLabel('No, cancel the re-read');
 
   expect(await screen.findByText('You read this')).toBeOnTheScreen();
   expect(screen.getAllByText('1 May 2024 – 20 May 2024')).toHaveLength(1);
 });
 
+test('Undo after a tap on Read brings the page back', async () => {
+  await renderBookDetail(ON_PAGE_210);
+  await selectStatus('Read');
+  await pressByLabel('Not now');
+
+  await pressByLabel('Undo');
+
+  expect(await screen.findByLabelText('Current page')).toHaveDisplayValue('210');
+});
+
 test('a second read is recorded when the reader confirms it', async () => {
   const expectStoredEntry = await renderBookDetail(REREADING);
 
-  await pressByLabel('Read');
+  await selectStatus('Read');
   await pressByLabel('Yes, count another read');
 
   await expectStoredEntry({ finishedAt: formatLocalDate(Date.now()), previousReads: [FIRST_READ] });

@@ -5,7 +5,7 @@ function isFinishedInApp(entry: ListEntry): boolean {
   if (entry.isImported || entry.isImportedAsRead) {
     return entry.status === 'read' && !entry.isImportedAsRead;
   }
-  // Offline edits coalesce, so the server may first see a finished book during its reread.
+  // Offline edits arrive back to back, so the trigger may read a finished book during its reread.
   return entry.status === 'read' || entry.previousReads.length > 0;
 }
 

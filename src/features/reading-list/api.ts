@@ -32,7 +32,7 @@ import {
 import { reportError } from '@/lib/reportError';
 import type { Session } from '@/lib/session/Session';
 
-import { type SyncCursor, syncCursorSchema } from './sync/syncCursor';
+import { type SyncCursor, syncCursorSchema } from './stores/syncCursor';
 
 /** The SDK decodes and indexes a page in one task, during which the app handles no input. */
 export const SYNC_PAGE_SIZE = 20;

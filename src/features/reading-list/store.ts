@@ -21,11 +21,11 @@ import { runInBackground } from '@/lib/reportError';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
 
-import { createDisplacedReviews, type DisplacedReview } from './sync/createDisplacedReviews';
-import { createListCache } from './sync/createListCache';
-import { createListEditHandler, isRefusedEdit } from './sync/createListEditHandler';
-import { createPreviewWriter, type ListPreview, readListPreview } from './sync/listPreview';
-import { type ListSync, startListSync, type SyncStatus } from './sync/startListSync';
+import { createDisplacedReviews, type DisplacedReview } from './stores/createDisplacedReviews';
+import { createListCache } from './stores/createListCache';
+import { createListEditHandler, isRefusedEdit } from './stores/createListEditHandler';
+import { createPreviewWriter, type ListPreview, readListPreview } from './stores/listPreview';
+import { type ListSync, startListSync, type SyncStatus } from './stores/startListSync';
 
 const SORT_ORDER_KEY = 'list/sortOrder';
 
@@ -96,9 +96,7 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
   }));
   const cache = createListCache(session.storage.cache, publishEntries);
   const schedulePreviewWrite = createPreviewWriter(session, store.getState);
-  const displacedReviews = createDisplacedReviews(session.storage.data, (reviews) =>
-    store.setState({ displacedReviews: reviews }),
-  );
+  const displacedReviews = createDisplacedReviews(session.storage.data, publishEntries);
   const queue = session.outbox.registerHandler(
     createListEditHandler(session, { cache, displacedReviews, waitUntilLoaded: () => loading }),
   );
@@ -109,7 +107,10 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
   function publishEntries(): void {
     const entriesByBookId = new Map(cache.entriesByBookId);
     const { operations } = queue.store.getState();
-    for (const { payload: edit } of operations.filter((operation) => !isRefusedEdit(operation))) {
+    const edits = operations
+      .filter((operation) => !isRefusedEdit(operation))
+      .map(({ payload }) => payload);
+    for (const edit of edits) {
       const entry = applyListEdit(entriesByBookId.get(edit.bookId) ?? null, edit);
       if (entry !== null) {
         entriesByBookId.set(edit.bookId, entry);
@@ -117,7 +118,22 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     }
     const entries = [...entriesByBookId.values()].filter(({ deletedAt }) => deletedAt === null);
     const { isComplete } = cache.getCheckpoint();
-    store.setState({ entries, entriesByBookId, isLoaded: true, isComplete, preview: null });
+    // While a review is being sent, it is not known yet which of the two texts the server keeps.
+    const offeredReviews = displacedReviews
+      .getReviews()
+      .filter(
+        ({ bookId, review }) =>
+          review !== entriesByBookId.get(bookId)?.review &&
+          !edits.some((edit) => edit.bookId === bookId && 'review' in edit.changes),
+      );
+    store.setState({
+      entries,
+      entriesByBookId,
+      displacedReviews: offeredReviews,
+      isLoaded: true,
+      isComplete,
+      preview: null,
+    });
     schedulePreviewWrite();
   }
 

@@ -33,7 +33,7 @@ export function StatusControl({ entry, onMarkedRead }: StatusControlProps): Reac
   const [isAskingDate, setIsAskingDate] = useState(false);
 
   async function finishBook(getChanges: EntryEditor): Promise<void> {
-    if (await editEntry(entry.bookId, getChanges)) {
+    if (await editWithUndo(entry, getChanges, 'Moved to Read')) {
       onMarkedRead();
     }
   }
@@ -42,7 +42,8 @@ export function StatusControl({ entry, onMarkedRead }: StatusControlProps): Reac
     const isFinished = await chooseAction({
       icon: BookCheck,
       title: 'Did you finish it again?',
-      message: 'Your earlier read keeps its dates either way.',
+      message: 'Your earlier read keeps its dates.',
+      cancelLabel: 'Not now',
       actions: [
         { value: true, label: 'Yes, count another read', variant: 'primary' },
         { value: false, label: 'No, cancel the re-read', variant: 'secondary' },

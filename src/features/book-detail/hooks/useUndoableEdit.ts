@@ -4,7 +4,11 @@ import { showToast } from '@/components/toasts';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import type { EntryEditor } from '@/features/reading-list/store';
 
-type UndoableEdit = (entry: ListEntry, getChanges: EntryEditor, message: string) => Promise<void>;
+type UndoableEdit = (
+  entry: ListEntry,
+  getChanges: EntryEditor,
+  message: string,
+) => Promise<boolean>;
 
 /** Offers Undo after an edit that replaces a page, a date or a whole read. */
 export function useUndoableEdit(): UndoableEdit {
@@ -12,8 +16,10 @@ export function useUndoableEdit(): UndoableEdit {
   return async (entry, getChanges, message) => {
     const undoEdit = (): void =>
       void editEntry(entry.bookId, () => pickFieldGroups(entry, READ_GROUPS));
-    if (await editEntry(entry.bookId, getChanges, entry)) {
+    const isSaved = await editEntry(entry.bookId, getChanges, entry);
+    if (isSaved) {
       showToast({ message, action: { label: 'Undo', onPress: undoEdit } });
     }
+    return isSaved;
   };
 }

@@ -23,19 +23,7 @@ interface ProgressFieldsProps {
   onSave?: () => void;
 }
 
-function HeaderControl({ form, onSave }: ProgressFieldsProps): ReactElement {
-  if (onSave) {
-    return (
-      <Button
-        label="Save"
-        aria-label="Save progress"
-        variant="white"
-        size="small"
-        className="px-6"
-        onPress={onSave}
-      />
-    );
-  }
+function UnitChips({ form }: { form: ProgressForm }): ReactElement {
   return (
     <View role="radiogroup" aria-label="Progress unit" className="flex-row gap-1.5">
       <Chip
@@ -53,8 +41,9 @@ function HeaderControl({ form, onSave }: ProgressFieldsProps): ReactElement {
   );
 }
 
-export function ProgressFields(props: ProgressFieldsProps): ReactElement {
-  const { entry, form, onStep } = props;
+export function ProgressFields({ entry, form, onStep, onSave }: ProgressFieldsProps): ReactElement {
+  // A reader who does not know the page count must still be able to switch to percent.
+  const showsUnits = onSave === undefined || form.pageCountField !== null;
 
   useAnnouncement(form.errorMessage);
   return (
@@ -63,7 +52,19 @@ export function ProgressFields(props: ProgressFieldsProps): ReactElement {
         <Text variant="overline" color="muted">
           Your progress
         </Text>
-        <HeaderControl {...props} />
+        <View className="flex-row gap-1.5">
+          {showsUnits && <UnitChips form={form} />}
+          {onSave && (
+            <Button
+              label="Save"
+              aria-label="Save progress"
+              variant="white"
+              size="small"
+              className={showsUnits ? undefined : 'px-6'}
+              onPress={onSave}
+            />
+          )}
+        </View>
       </View>
       <ProgressStepper form={form} onStep={onStep} />
       {form.errorMessage !== undefined && (

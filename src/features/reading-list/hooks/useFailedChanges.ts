@@ -8,7 +8,11 @@ import { useSession } from '@/lib/session/useSession';
 import { useReadingList } from './useReadingList';
 
 /** The `targetId` of each is a book id. */
-export const LIST_OPERATION_KINDS: readonly OperationKind[] = ['list_edit', 'custom_book'];
+export const LIST_OPERATION_KINDS: readonly OperationKind[] = [
+  'list_edit',
+  'custom_book',
+  'entry_cover',
+];
 
 export interface FailedChange {
   operation: Operation;

@@ -1,4 +1,10 @@
-import { type Book, hasHistory, type ListEntry, type ListStatus } from '@inkgrove/domain';
+import {
+  type Book,
+  hasHistory,
+  LIST_STATUS_LABELS,
+  type ListEntry,
+  type ListStatus,
+} from '@inkgrove/domain';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useMemo } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
@@ -34,10 +40,14 @@ function createListActions(store: StoreApi<ReadingListState>): ListActions {
   const list = store.getState();
   return {
     addBook: async (book, status, getChanges) => {
-      const knownEntry = store.getState().entriesByBookId.get(book.id);
+      const getEntry = (): ListEntry | undefined => store.getState().entriesByBookId.get(book.id);
+      const knownEntry = getEntry();
       const isAdded = await reportOutcome(list.addBook(book, status, getChanges));
       if (isAdded && knownEntry && knownEntry.deletedAt !== null && hasHistory(knownEntry)) {
-        showToast({ message: 'Back on your list', detail: 'With all that you had saved for it.' });
+        showToast({
+          message: `Back in ${LIST_STATUS_LABELS[(getEntry() ?? knownEntry).status]}`,
+          detail: 'With all that you had saved for it.',
+        });
       }
       return isAdded;
     },

@@ -13,6 +13,7 @@ type ReviewKey = Pick<DisplacedReview, 'bookId' | 'review'>;
 export interface DisplacedReviews {
   /** Must finish before the first `addReview`. */
   loadReviews: () => Promise<void>;
+  getReviews: () => DisplacedReview[];
   /** Resolves once stored. Does nothing for a text that is already held. */
   addReview: (displacedReview: DisplacedReview) => Promise<void>;
   removeReview: (displacedReview: ReviewKey) => Promise<void>;
@@ -21,7 +22,7 @@ export interface DisplacedReviews {
 
 export function createDisplacedReviews(
   storage: StorageArea,
-  onChanged: (reviews: DisplacedReview[]) => void,
+  onChanged: () => void,
 ): DisplacedReviews {
   let reviews: DisplacedReview[] = [];
 
@@ -29,19 +30,17 @@ export function createDisplacedReviews(
     return reviews.filter((other) => other.bookId !== bookId || other.review !== review);
   }
 
-  function setReviews(nextReviews: DisplacedReview[]): void {
-    reviews = nextReviews;
-    onChanged(reviews);
-  }
-
   function saveReviews(nextReviews: DisplacedReview[]): Promise<void> {
-    setReviews(nextReviews);
+    reviews = nextReviews;
+    onChanged();
     return storage.write(STORAGE_KEY, nextReviews);
   }
 
   return {
-    loadReviews: async () =>
-      setReviews((await storage.read(STORAGE_KEY, z.array(displacedReviewSchema))) ?? []),
+    loadReviews: async () => {
+      reviews = (await storage.read(STORAGE_KEY, z.array(displacedReviewSchema))) ?? [];
+    },
+    getReviews: () => reviews,
     addReview: (review) => saveReviews([...listOtherReviews(review), review]),
     removeReview: (review) => saveReviews(listOtherReviews(review)),
     removeReviewsOfBook: (bookId) =>
