@@ -1,8 +1,9 @@
-// Usage: npm run build:catalog -- [--output FILE] [more.csv …]
+// Usage: npm run build:catalog -- [--output FILE] [--limit N] [--save FILE] [more.csv | ol_dump_….txt.gz …]
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { type CatalogRecord, serializeCatalog } from '@inkgrove/domain';
+import Papa from 'papaparse';
 
 import { listExtraDataFiles } from '../lib/listExtraDataFiles';
 import { reportSkippedRows } from '../lib/reportSkippedRows';
@@ -10,27 +11,52 @@ import { runScript } from '../lib/runScript';
 import { writeFileAtomically } from '../lib/writeFileAtomically';
 import { mergeCatalogRecords } from './mergeCatalogRecords';
 import { readBaseRecords } from './readBaseRecords';
-import { readBookList } from './readBookList';
+import { parseBookRows, readBookList } from './readBookList';
+import { isOpenLibraryDump, readOpenLibraryDumps } from './readOpenLibraryDumps';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const BASE_LIST_PATH = path.join(PROJECT_DIRECTORY, 'data/books.csv');
 const DEFAULT_OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'assets/generated/catalog.inkdata');
+const DEFAULT_WORK_LIMIT = '100000';
 
-function readAdditionalRecords(filePath: string): CatalogRecord[] {
+function readCsvRecords(filePath: string): CatalogRecord[] {
   const bookList = readBookList(filePath);
   reportSkippedRows(filePath, bookList);
   return bookList.rows.map(({ record }) => record);
 }
 
+async function readDumpRecords(
+  filePaths: string[],
+  { limit, save }: { limit: string; save?: string },
+): Promise<CatalogRecord[]> {
+  if (!/^[1-9]\d*$/.test(limit)) {
+    throw new Error(`--limit must be a positive integer, got "${limit}"`);
+  }
+  const cellRows = await readOpenLibraryDumps(filePaths, Number(limit));
+  if (save !== undefined) {
+    writeFileAtomically(save, Papa.unparse(cellRows));
+  }
+  const rows = cellRows.map((cells, index) => ({ rowNumber: index + 2, cells }));
+  const bookList = parseBookRows(rows, 'Open Library');
+  reportSkippedRows('Open Library', bookList);
+  return bookList.rows.map(({ record }) => record);
+}
+
 async function buildCatalog(): Promise<void> {
   const { values, positionals } = parseArgs({
-    options: { output: { type: 'string', default: DEFAULT_OUTPUT_PATH } },
+    options: {
+      output: { type: 'string', default: DEFAULT_OUTPUT_PATH },
+      limit: { type: 'string', default: DEFAULT_WORK_LIMIT },
+      save: { type: 'string' },
+    },
     allowPositionals: true,
   });
-  const records = mergeCatalogRecords(
-    readBaseRecords(BASE_LIST_PATH),
-    [...listExtraDataFiles('books'), ...positionals].flatMap(readAdditionalRecords),
-  );
+  const dumpPaths = positionals.filter(isOpenLibraryDump);
+  const csvPaths = positionals.filter((filePath) => !isOpenLibraryDump(filePath));
+  const records = mergeCatalogRecords(readBaseRecords(BASE_LIST_PATH), [
+    ...[...listExtraDataFiles('books'), ...csvPaths].flatMap(readCsvRecords),
+    ...(dumpPaths.length > 0 ? await readDumpRecords(dumpPaths, values) : []),
+  ]);
   writeFileAtomically(values.output, serializeCatalog(records));
   console.log(`Wrote ${records.length} books to ${path.relative('.', values.output)}`);
 }

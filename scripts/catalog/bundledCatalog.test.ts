@@ -8,11 +8,11 @@ const records = readBaseRecords(path.join(__dirname, '../../data/books.csv'));
 const books = records.map(({ book }) => book);
 const catalog = createCatalog(records);
 
-test('the list has at least 3,000 books', () => {
-  expect(books.length).toBeGreaterThanOrEqual(3000);
+test('the list has at least 4,800 books', () => {
+  expect(books.length).toBeGreaterThanOrEqual(4800);
 });
 
-test('at least 500 books are from 2018 on', () => {
+test('at least 1,500 books are from 2018 on', () => {
   expect(books.filter(({ year }) => year !== null && year >= 2018).length).toBeGreaterThanOrEqual(
     500,
   );
@@ -20,6 +20,20 @@ test('at least 500 books are from 2018 on', () => {
 
 test.each(GENRES)('the genre %s has at least 50 books', (genre) => {
   expect(books.filter((book) => book.genre === genre).length).toBeGreaterThanOrEqual(50);
+});
+
+test('no series skips a position', () => {
+  const positions = new Set(books.map(({ series }) => `${series?.name} #${series?.number}`));
+
+  const gaps = books
+    .flatMap(({ series }) =>
+      series?.number && series.number >= 2
+        ? `${series.name} #${Math.floor(series.number) - 1}`
+        : [],
+    )
+    .filter((position) => !positions.has(position));
+
+  expect(gaps).toEqual([]);
 });
 
 test('no book is a duplicate of another', () => {

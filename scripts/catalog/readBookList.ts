@@ -86,11 +86,11 @@ function isErotica(row: CsvRow): boolean {
   );
 }
 
-/** Reads a CSV file of books. Only the title and author columns are required. */
-export function readBookList(filePath: string): BookList {
+/** `sourceName` starts each rejection message. */
+export function parseBookRows(rows: CsvRow[], sourceName: string): BookList {
   const bookList: BookList = { rows: [], rejections: [] };
-  for (const row of readCsvFile(filePath, ['title', AUTHOR_COLUMNS])) {
-    const location = `${filePath}: row ${row.rowNumber}`;
+  for (const row of rows) {
+    const location = `${sourceName}: row ${row.rowNumber}`;
     const title = getCell(row, 'title');
     // Later names in a "|" list are mostly translators and illustrators.
     const [author = ''] = splitList(getCell(row, ...AUTHOR_COLUMNS));
@@ -129,4 +129,9 @@ export function readBookList(filePath: string): BookList {
     }
   }
   return bookList;
+}
+
+/** Reads a CSV file of books. Only the title and author columns are required. */
+export function readBookList(filePath: string): BookList {
+  return parseBookRows(readCsvFile(filePath, ['title', AUTHOR_COLUMNS]), filePath);
 }
