@@ -77,7 +77,7 @@ test('an import that the server rejects', async ({ openApp }) => {
   const page = await openApp({ user: await createTestUser(), path: '/import' });
   await pickFile(page, generateGoodreadsFile(40));
   // The rules deny an entry with an unknown field.
-  await page.route(/Write\/channel/, (route) =>
+  await page.route(/Write\/channel|documents:commit/, (route) =>
     route.fallback({ postData: route.request().postData()?.replaceAll('hasSpoilers', 'unknown') }),
   );
   await clickButton(page, 'Import 40 books');
@@ -92,7 +92,7 @@ test('the preview while the catalog fails and loads', async ({ openApp }) => {
 
   await page.route(CATALOG_URL_PATTERN, () => undefined);
   await clickButton(page, 'Try again');
-  await expect(page.getByLabel('Loading')).toBeVisible();
+  await expect(page.getByRole('status', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'import-loading');
 });
 
@@ -108,4 +108,40 @@ test('offline, and the longest text', async ({ openApp }) => {
   await pickFile(page, ['Title,Author,Exclusive Shelf,Date Read', ...rows].join('\n'));
   await page.getByText('is not a date').scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-longest');
+});
+
+test('a second file that overlaps the list', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/import' });
+  await pickFile(
+    page,
+    readLibraryFixture('overlap-storygraph').replace(
+      ',read,2024/12/02,2025/06/01,2025/05/20-2025/06/01,1,4.5',
+      ',to-read,2024/12/02,,,0,',
+    ),
+  );
+  await clickButton(page, 'Import 4 books');
+  await clickButton(page, 'Import another file');
+
+  const extraRows = [
+    '9,The Dispossessed: An Ambiguous Utopia,Ursula K. Le Guin,,5,,,,,,read,,,1,0',
+    '10,Piranesi (Bloomsbury Classics),Susanna Clarke,,5,,,2025/06/01,,,read,,,2,0',
+  ];
+  await pickFile(page, readLibraryFixture('overlap-goodreads') + extraRows.join('\n'));
+  await captureAfterText(page, 'on your list to fill in', 'import-merge');
+  await page.getByText('What your books gain').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-merge-question');
+  await page.getByText('same book as line').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-merge-end');
+});
+
+test('an import whose stored copy is corrupt', async ({ openApp }) => {
+  const user = await createTestUser();
+  const page = await openApp({ user, path: '/import' });
+  await expect(page.getByText('Bring your shelves along.')).toBeVisible();
+  await page.evaluate((prefix) => {
+    localStorage.setItem(`${prefix}/job`, '{"version":1,"value":{"batchSizes":[10,10,10]}}');
+    localStorage.setItem(`${prefix}/batch/2`, '{"version":1,"va');
+  }, `inkgrove/${user.uid}/data/import`);
+  await page.reload();
+  await captureAfterText(page, '20 of 30 books imported', 'import-incomplete');
 });

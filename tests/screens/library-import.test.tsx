@@ -1,6 +1,7 @@
 import { DAY_MS } from '@inkgrove/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { FakeFileService } from '../../dev/fakes/FakeFileService';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook } from '../support/factories';
 import { readLibraryFixture } from '../support/libraryFiles';
@@ -87,6 +88,19 @@ test('confirming an uncertain match imports the catalog’s book', async () => {
   fireEvent.press(await screen.findByRole('tab', { name: 'Same book' }));
 
   expect(await screen.findByText('1 book to add, 1 found in our catalog')).toBeOnTheScreen();
+});
+
+test('the preview appears after a failed catalog load is retried', async () => {
+  const files = new FakeFileService();
+  jest.spyOn(files, 'readAssetBytes').mockRejectedValueOnce(new Error('EIO'));
+  files.setFileToPick('library.csv', readLibraryFixture('goodreads'));
+  await renderApp({ user: await createTestUser(), initialUrl: '/import', services: { files } });
+  await pressButton('Choose a CSV file');
+  await screen.findByText(/The catalog didn’t load/);
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('button', { name: 'Import 5 books' })).toBeOnTheScreen();
 });
 
 test('a file over 20 MB is rejected', async () => {

@@ -144,6 +144,17 @@ describe('a book that is already listed', () => {
     });
   });
 
+  test('is merged once the connection returns', async () => {
+    const { user, device, bookId, entries } = await planUpdate();
+    device.connectivity.setOnline(false);
+    await startImport(device, entries, 'merge');
+
+    device.connectivity.setOnline(true);
+    await waitUntilImportEnds(device);
+
+    expect(await readListEntry(user, bookId)).toMatchObject({ status: 'read' });
+  });
+
   test('stays removed when the reader removed it after the preview', async () => {
     const { user, device, id, bookId, entries } = await planUpdate();
     await adminFirestore.doc(`listEntries/${id}`).update({ deletedAt: new Date(5000) });
@@ -153,6 +164,15 @@ describe('a book that is already listed', () => {
 
     expect(await readListEntry(user, bookId)).toMatchObject({ deletedAt: 5000 });
   });
+});
+
+test('an entry that the rules reject stops the import, and is not counted', async () => {
+  const user = await createTestUser();
+  const device = await openTestDevice(user);
+
+  await startImport(device, [buildListEntry({ userId: user.uid, currentPage: 99_999 })]);
+
+  expect(await waitUntilImportEnds(device)).toMatchObject({ status: 'failed', importedCount: 0 });
 });
 
 describe('corrupt storage', () => {

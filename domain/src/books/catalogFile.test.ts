@@ -16,7 +16,7 @@ const record: CatalogRecord = {
 const bytes = serializeCatalog([record]);
 
 test('parseCatalog is the inverse of serializeCatalog', () => {
-  expect(parseCatalog(bytes)).toEqual([record]);
+  expect(parseCatalog(bytes)).toEqual([{ ...record, rank: 0 }]);
 });
 
 test('loadCatalog finds a book by its id', () => {
@@ -39,4 +39,18 @@ test.each([
   ['a JSON file', new TextEncoder().encode('{"formatVersion":1,"rows":[]}')],
 ])('loadCatalog rejects %s', (_, invalidBytes) => {
   expect(() => loadCatalog(invalidBytes)).toThrow();
+});
+
+test.each([
+  [['Dune', 'The Dune Encyclopedia'], 'the dune', 'Dune'],
+  [['Dune', 'Dune Book Club Guide'], 'dune book', 'Dune'],
+  [['A Court of Mist and Fury', 'Court'], 'a court of', 'A Court of Mist and Fury'],
+])('of %j, the better-known book is found first by %j', (titles, query, expectedTitle) => {
+  const records = titles.map((title) => ({
+    ...record,
+    book: buildBook({ title }),
+    alternateTitles: [],
+  }));
+
+  expect(loadCatalog(serializeCatalog(records)).search(query, 1)[0]?.title).toBe(expectedTitle);
 });

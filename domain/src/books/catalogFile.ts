@@ -15,8 +15,14 @@ export interface CatalogRecord {
   alternateAuthors: string[];
 }
 
+export interface RankedRecord extends CatalogRecord {
+  /** 0 for the best-known book. */
+  rank: number;
+}
+
 const { shape } = bookSchema;
 const rowSchema = z.tuple([
+  z.number(),
   shape.id,
   shape.title,
   shape.author,
@@ -29,10 +35,11 @@ const rowSchema = z.tuple([
   z.array(z.string()),
 ]);
 
-function toRow(record: CatalogRecord): z.infer<typeof rowSchema> {
+function toRow(record: RankedRecord): z.infer<typeof rowSchema> {
   const { id, title, author, year, genre, totalPages, series, isbns } = record.book;
-  const { alternateTitles, alternateAuthors } = record;
+  const { rank, alternateTitles, alternateAuthors } = record;
   return [
+    rank,
     id,
     title,
     author,
@@ -46,8 +53,9 @@ function toRow(record: CatalogRecord): z.infer<typeof rowSchema> {
   ];
 }
 
-function parseRow(row: unknown): CatalogRecord {
+function parseRow(row: unknown): RankedRecord {
   const [
+    rank,
     id,
     title,
     author,
@@ -60,6 +68,7 @@ function parseRow(row: unknown): CatalogRecord {
     alternateAuthors,
   ] = rowSchema.parse(row);
   return {
+    rank,
     book: {
       id,
       source: 'catalog',
@@ -91,7 +100,7 @@ function listRecordKeys(record: CatalogRecord): string[] {
   return [...new Set([record.book.id, ...matchKeys, ...listBookSearchKeys(record)])];
 }
 
-export const CATALOG_FORMAT: IndexFormat<CatalogRecord> = {
+export const CATALOG_FORMAT: IndexFormat<RankedRecord> = {
   name: 'catalog 2',
   toRow,
   parseRow,
@@ -101,11 +110,14 @@ export const CATALOG_FORMAT: IndexFormat<CatalogRecord> = {
 
 /** Returns the bytes of catalog.inkdata. The order of `records` is their search rank. */
 export function serializeCatalog(records: CatalogRecord[]): Uint8Array {
-  return buildSearchIndex(records, CATALOG_FORMAT);
+  return buildSearchIndex(
+    records.map((record, rank) => ({ ...record, rank })),
+    CATALOG_FORMAT,
+  );
 }
 
 /** Reads every record of catalog.inkdata, for scripts. The app and the functions use `loadCatalog`. */
-export function parseCatalog(bytes: Uint8Array): CatalogRecord[] {
+export function parseCatalog(bytes: Uint8Array): RankedRecord[] {
   const index = openSearchIndex(bytes, CATALOG_FORMAT);
   return Array.from({ length: index.itemCount }, (_, itemIndex) => index.getItem(itemIndex));
 }

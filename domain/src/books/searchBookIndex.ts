@@ -1,12 +1,12 @@
 import { normalizeSearchText } from '../search/normalizeSearchText';
 import type { SearchIndex } from '../search/openSearchIndex';
 import type { Book } from './book';
-import type { CatalogRecord } from './catalogFile';
+import type { CatalogRecord, RankedRecord } from './catalogFile';
 import { convertNumberWords } from './convertNumberWords';
 import { parseIsbn } from './isbn';
 import { removeLeadingArticle } from './parseBookTitle';
 
-type BookIndex = SearchIndex<CatalogRecord>;
+type BookIndex = SearchIndex<RankedRecord>;
 
 const MAX_QUERY_LENGTH = 200;
 /** A query with this many matches is taken to have no typo. */
@@ -91,12 +91,18 @@ function promoteNamedTitles(records: CatalogRecord[], simplifiedQuery: string): 
 
 function searchRecords(index: BookIndex, query: string, limit: number): CatalogRecord[] {
   const normalizedQuery = normalizeSearchText(query);
-  const directMatches = index.search(query, { limit, correctsTypos: false });
-  if (directMatches[0] !== undefined && hasPhrase(directMatches[0], normalizedQuery)) {
-    return directMatches;
-  }
   const simplifiedQuery = simplifyText(query);
   const isSimplified = simplifiedQuery !== normalizedQuery;
+  const directMatches = index.search(query, { limit, correctsTypos: false });
+  const [bestMatch] = directMatches;
+  if (bestMatch !== undefined && hasPhrase(bestMatch, normalizedQuery)) {
+    // "the dune" means Dune, which is better known than The Dune Encyclopedia.
+    const [namedBook] = isSimplified ? index.findByField(simplifiedQuery) : [];
+    const isWholeTitle = normalizeSearchText(bestMatch.book.title) === normalizedQuery;
+    return namedBook && namedBook.rank < bestMatch.rank && !isWholeTitle
+      ? [namedBook, ...directMatches]
+      : directMatches;
+  }
   const simplifiedMatches = isSimplified
     ? index.search(simplifiedQuery, { limit, correctsTypos: false })
     : [];

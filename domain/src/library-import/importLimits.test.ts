@@ -21,6 +21,11 @@ test.each([
   ['indented JSON', () => `[\n${fillFile('  {\n    "title": "Emma"\n  },\n')}]`, NO_HEADER],
   ['only commas', () => fillFile(','), NO_HEADER],
   ['a book followed by commas', () => `${HEADER}Emma${fillFile(',')}`, ROW_TOO_LONG],
+  [
+    'very wide rows',
+    () => HEADER + fillFile(`Emma${','.repeat(190_000)}\n`),
+    'Line 2 has more than 16,384 columns.',
+  ],
   ['one huge cell', () => `${HEADER}"${fillFile('a ')}",Jane Austen,read`, ROW_TOO_LONG],
   ['only blank lines', () => fillFile('\r\n'), 'This file is empty.'],
   ['a header and blank lines', () => HEADER + fillFile('\n'), 'column names but no books'],

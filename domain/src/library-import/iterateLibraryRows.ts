@@ -7,6 +7,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_NUMBER = 50;
 /** Includes repeats of the header, and rows of empty quoted cells. */
 const MAX_PARSED_ROW_COUNT = 3 * MAX_LIST_ENTRIES;
+/** The width of an Excel sheet. */
+const MAX_COLUMN_COUNT = 16_384;
 const TEXT_CHUNK = /[^]{1,65536}\n?/g;
 const REQUIRED_COLUMNS: Column[] = ['title', 'author', 'shelf'];
 
@@ -91,9 +93,9 @@ function normalizeText(fileText: string): string {
 /** Keeps only the known columns, so that the memory of a row does not grow with its cell count. */
 function createLibraryRow(lineNumber: number, cells: string[], header: Header): LibraryRow {
   const cellsByColumn: Partial<Record<Column, string>> = {};
-  header.indexesByColumn.forEach((index, column) => {
+  for (const [column, index] of header.indexesByColumn) {
     cellsByColumn[column] = cells[index];
-  });
+  }
   const shelfHeader = header.cells[header.indexesByColumn.get('shelf') ?? -1] ?? '';
   return {
     lineNumber,
@@ -117,6 +119,11 @@ export function* iterateLibraryRows(fileText: string): Generator<LibraryRow> {
     // A stray quote joins the rows after it into one cell, so none of them can be trusted.
     if (hasQuoteError) {
       throw new LibraryFileError(`Line ${lineNumber} has a quotation mark that isn’t closed.`);
+    }
+    if (cells.length > MAX_COLUMN_COUNT) {
+      throw new LibraryFileError(
+        `Line ${lineNumber} has more than ${MAX_COLUMN_COUNT.toLocaleString('en-US')} columns.`,
+      );
     }
     const isHeader = cells.every((cell, index) => cell === header.cells[index]);
     const isBook = lineNumber > header.lineNumber && !isHeader && hasText(cells);

@@ -1,6 +1,7 @@
 import { yieldToEventLoop } from '@inkgrove/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { showToast } from '@/components/toasts';
 import { runInBackground } from '@/lib/reportError';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
@@ -68,15 +69,27 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
 
   /** The SDK queues a batch while offline, but fails a transaction. */
   async function writeWhenOnline(items: ImportItem[]): Promise<void> {
+    if (!session.connectivity.getState().isOnline) {
+      await waitUntilOnline();
+    }
     try {
       await writeImportItems(session, items);
     } catch (error) {
       if (session.connectivity.getState().isOnline) {
         throw error;
       }
-      await waitUntilOnline();
       await writeWhenOnline(items);
     }
+  }
+
+  /** The reader may have left the screen. The job stays stored, so a restart tells them again. */
+  function reportIncompleteImport(): void {
+    store.setState({ status: 'incomplete' });
+    showToast({
+      tone: 'error',
+      message: 'Some books weren’t imported.',
+      detail: 'Import the file again to add them.',
+    });
   }
 
   async function writeBatches({ totalCount, pendingBatches }: ImportJob): Promise<void> {
@@ -94,8 +107,7 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
       }
     }
     if (store.getState().importedCount < totalCount) {
-      // The job stays stored, so the reader is told again after a restart.
-      store.setState({ status: 'incomplete' });
+      reportIncompleteImport();
       return;
     }
     await removeImportJob(storage);
@@ -108,7 +120,7 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
       return;
     }
     if (job === 'corrupt') {
-      store.setState({ ...IDLE_PROGRESS, status: 'incomplete' });
+      reportIncompleteImport();
       return;
     }
     const { totalCount, pendingBatches } = job;

@@ -108,6 +108,11 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
             onChange={(dateOrder) => setOptions({ ...options, dateOrder })}
           />
         )}
+        <UncertainMatchGroup
+          matches={preview.uncertainMatches}
+          confirmedLineNumbers={confirmedLineNumbers}
+          onChange={setConfirmedLineNumbers}
+        />
         {withheldCount > 0 && <SuspensionNotice activity="import ratings or reviews" />}
         <ImportSummary
           fileName={file.name}
@@ -117,11 +122,6 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
           withheldCount={withheldCount}
           shouldRestore={shouldRestore}
           onRestoreChange={setShouldRestore}
-        />
-        <UncertainMatchGroup
-          matches={preview.uncertainMatches}
-          confirmedLineNumbers={confirmedLineNumbers}
-          onChange={setConfirmedLineNumbers}
         />
         <EntryUpdateGroup updates={updates} />
         <CustomShelfGroup
