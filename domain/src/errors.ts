@@ -40,6 +40,7 @@ export const ERROR_REASONS = [
   'room_limit',
   'joined_room_limit',
   'not_room_member',
+  'message_not_found',
 
   'event_not_found',
   'event_full',

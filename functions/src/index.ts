@@ -10,3 +10,4 @@ export * from './moderation';
 export * from './reading-list';
 export * from './rooms';
 export * from './social';
+export * from './web';

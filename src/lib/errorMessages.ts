@@ -59,6 +59,7 @@ export const ERROR_MESSAGES: Record<ErrorReason, string> = {
   room_not_found: 'This room was not found.',
   room_limit: `You can open ${MAX_NEW_ROOMS_PER_DAY} new rooms a day. Try again tomorrow.`,
   joined_room_limit: `You can be in up to ${MAX_JOINED_ROOMS} rooms. Leave one to join another.`,
+  message_not_found: 'That message isn’t available.',
   not_room_member: 'Join the room to send messages.',
 
   event_not_found: 'This meetup was not found.',

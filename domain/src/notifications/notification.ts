@@ -59,6 +59,11 @@ export function getNotificationId(
   return `${userId}_${type}_${sourceId}`;
 }
 
+/** Returns the `sourceId` that `getNotificationId` received, such as the id of a reply. */
+export function getNotificationSourceId({ id, userId, type }: Notification): string {
+  return id.slice(getNotificationId(userId, type, '').length);
+}
+
 export function isFromBlockedUser(
   { actorId }: Notification,
   blockedUserIds: ReadonlySet<string>,

@@ -1,7 +1,13 @@
-import { DAY_MS, formatEventLocation, type Notification, SUSPENSION_DAYS } from '@inkgrove/domain';
+import {
+  DAY_MS,
+  formatEventLocation,
+  getNotificationSourceId,
+  type Notification,
+  SUSPENSION_DAYS,
+} from '@inkgrove/domain';
 
 import { describeModerationNotice } from '@/features/moderation/describeModerationNotice';
-import { getDetailPath } from '@/lib/detailPaths';
+import { getDetailPath, getMessagePath } from '@/lib/detailPaths';
 import { formatDate } from '@/lib/formatDates';
 import { formatEventDate, formatEventTimeRange, formatReaderTime } from '@/lib/formatEventTimes';
 
@@ -65,7 +71,7 @@ export function describeNotification(notification: Notification): NotificationDe
       return {
         title: `${actorHandle} replied to you`,
         body: `In ${subjectTitle ?? 'one of your rooms'}`,
-        path: getDetailPath('room', subjectId),
+        path: getMessagePath(subjectId, getNotificationSourceId(notification)),
       };
     case 'event_updated':
       return {
