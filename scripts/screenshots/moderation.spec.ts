@@ -81,6 +81,8 @@ test('queue and history', async ({ openApp }) => {
   await reportAndResolve(moderator, { type: 'user', id: creator.uid }, 'hide');
   const page = await openApp({ user: moderator, path: '/moderation' });
 
+  const bookCard = await scrollToCard(page, `Reports about ${creator.handle}`);
+  await expect(bookCard.getByRole('img', { name: 'The reported book’s cover' })).toBeVisible();
   for (const [handle, name] of [
     ['hazel', 'own-case'],
     [creator.handle, 'book'],

@@ -258,8 +258,13 @@ test('follow requests and removing a follower', async ({ openApp }) => {
 
 test('a sent request, and no requests to answer', async ({ openApp }) => {
   const user = await createStoredUser({ isLinked: true });
-  const page = await openApp({ user, path: `/reader/${SEEDED_USER.uid}` });
-  await clickButton(page, 'Follow ana_reads');
+  const owner = await createStoredUser({
+    isLinked: true,
+    handle: 'quiet.shelf',
+    requiresFollowApproval: true,
+  });
+  const page = await openApp({ user, path: `/reader/${owner.uid}` });
+  await clickButton(page, 'Follow quiet.shelf');
   await expect(page.getByRole('button', { name: /^Requested/ })).toBeEnabled();
   await captureWhenVisible(page, 'Request sent.', 'profile-requested');
   await page.getByRole('button', { name: /^Requested/ }).click();

@@ -1,6 +1,7 @@
 import { createBookId, type ReportTarget } from '@inkgrove/domain';
 
 import { getTargetReference } from '../../functions/src/moderation/moderationDocuments';
+import { awardStars } from '../../functions/src/stars/awardStars';
 import { adminFirestore } from '../support/admin';
 import { createTestUser, type TestUser } from '../support/createTestUser';
 import { createTestCustomBook } from '../support/customBooks';
@@ -23,7 +24,7 @@ import {
   resolveCase,
   undoAction,
 } from '../support/moderation';
-import { createStoredUser, listNotifications } from '../support/users';
+import { createStoredUser, listNotifications, listStarEvents } from '../support/users';
 import { waitUntilPasses } from '../support/waitUntil';
 
 const VISIBLE_MESSAGE = { hidden: false, body: 'Free e-books' };
@@ -119,6 +120,23 @@ describe('Hide and its undo', () => {
     const { id, book } = await createTestListEntry(owner);
 
     await expectHideAndUndo({ type: 'entry', id }, { book: { title: 'Hidden book' } }, { book });
+  });
+
+  test("an event's title leaves and returns to star histories", async () => {
+    const attendee = await createStoredUser();
+    const { id, title } = await createTestEvent({ attendees: [attendee] });
+    await awardStars({
+      userId: attendee.id,
+      action: 'attend_event',
+      targetId: id,
+      targetTitle: title,
+    });
+
+    const action = await reportAndResolve(moderator, { type: 'event', id }, 'hide');
+    expect(await listStarEvents(attendee.id)).toMatchObject([{ targetTitle: 'Hidden meetup' }]);
+
+    await undoAction(moderator, action);
+    expect(await listStarEvents(attendee.id)).toMatchObject([{ targetTitle: title }]);
   });
 
   test('the author is told of both', async () => {

@@ -64,7 +64,7 @@ test('the block dialog warns of the lost seat, and says what stays visible', asy
   await pressButton(`Block ${host.handle}`);
 
   expect(await screen.findByText(/you lose your seat/)).toHaveTextContent(
-    /They still see your profile and what you write in rooms/,
+    /They still see your profile and messages/,
   );
 });
 

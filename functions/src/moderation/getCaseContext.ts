@@ -29,8 +29,9 @@ async function readTargetState({
     return target.type === 'book' && findCatalogBook(target.id) !== null ? 'visible' : 'deleted';
   }
   if (target.type === 'entry' || target.type === 'review') {
+    // A removed entry keeps its text and can return, so it can still be hidden.
     const entry = parseListEntry(snapshot);
-    if (entry?.deletedAt !== null) {
+    if (entry === null) {
       return 'deleted';
     }
     const isHidden =

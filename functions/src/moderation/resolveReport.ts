@@ -10,7 +10,6 @@ import {
 } from '@inkgrove/domain';
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
-import { syncEventRoom } from '../events/eventRoom';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
@@ -23,7 +22,8 @@ import {
   getCaseReference,
 } from './moderationDocuments';
 import { requireModerator, requireOtherAuthor } from './moderators';
-import { notifyAuthor, notifyEventAttendees } from './notifications';
+import { notifyAuthor } from './notifyAuthor';
+import { syncModeratedEvent } from './syncModeratedEvent';
 import { hideTarget, restoreTarget } from './targetVisibility';
 
 interface Decision {
@@ -112,8 +112,7 @@ export const resolveReport = createCallable(
       applyDecision(transaction, { actionId, moderator, caseId, resolution }),
     );
     if (target.type === 'event' && hidesTarget(resolution, target)) {
-      await syncEventRoom(target.id);
-      await notifyEventAttendees(target.id, 'event_hidden', actionId);
+      await syncModeratedEvent(target.id, actionId);
     }
     return {};
   },

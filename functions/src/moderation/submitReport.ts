@@ -32,7 +32,7 @@ import {
   getTargetReference,
   writeCase,
 } from './moderationDocuments';
-import { notifyAuthor } from './notifications';
+import { notifyAuthor } from './notifyAuthor';
 import { readReportedContent } from './readReportedContent';
 import { hideTarget } from './targetVisibility';
 

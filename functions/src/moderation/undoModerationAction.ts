@@ -11,7 +11,6 @@ import {
 } from '@inkgrove/domain';
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
-import { syncEventRoom } from '../events/eventRoom';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
@@ -19,7 +18,8 @@ import { getCollection, readDocument, readDocuments } from '../lib/documents';
 import { writeNotification } from '../notifications/createNotification';
 import { calculateRecordExpiry, findAuthor, findCase, writeCase } from './moderationDocuments';
 import { requireModerator, requireOtherAuthor } from './moderators';
-import { notifyAuthor, notifyEventAttendees } from './notifications';
+import { notifyAuthor } from './notifyAuthor';
+import { syncModeratedEvent } from './syncModeratedEvent';
 import { hideTarget, restoreTarget } from './targetVisibility';
 
 /** Returns the end of the suspension that the author's other actions leave, or null for none. */
@@ -127,8 +127,7 @@ export const undoModerationAction = createCallable(
     );
     const { target } = action.moderationCase;
     if (target.type === 'event' && hidesTarget(action.resolution, target)) {
-      await syncEventRoom(target.id);
-      await notifyEventAttendees(target.id, 'event_restored', actionId);
+      await syncModeratedEvent(target.id, actionId);
     }
     return {};
   },

@@ -10,10 +10,10 @@ import { useSession } from '@/lib/session/useSession';
 import { type BlockedUser, getBlockStore } from '../store';
 
 export const BLOCK_EXPLANATION =
-  'You won’t see their messages or meetups. They can’t follow you or see your list or meetups, and aren’t told.';
-const SEAT_WARNING = 'If you joined a meetup they host, you lose your seat.';
+  'You won’t see each other’s lists or meetups, and their messages are hidden. They aren’t told.';
+const SEAT_WARNING = 'If you joined their meetup, you lose your seat.';
 const BLOCK_LIMITS =
-  'They still see your profile and what you write in rooms. With another account they could see anything public.';
+  'They still see your profile and messages, and anything public from another account.';
 
 async function confirmAndBlock(session: Session, user: BlockedUser): Promise<void> {
   const isConfirmed = await confirmAction({

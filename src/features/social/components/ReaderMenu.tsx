@@ -11,7 +11,6 @@ import { showToast } from '@/components/toasts';
 import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
 import { useBlockUser } from '@/features/blocking/hooks/useBlockUser';
 import { ReportSheet } from '@/features/moderation/components/ReportSheet';
-import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
 
 import { removeFollower } from '../api/follows';
@@ -23,21 +22,17 @@ interface ReaderMenuProps {
   isInRow?: boolean;
 }
 
-async function confirmAndRemove(session: Session, { id, handle }: PublicProfile): Promise<void> {
-  const nextStep = session.userStore.getState().requiresFollowApproval
+function confirmRemoval(handle: string, requiresFollowApproval: boolean): Promise<boolean> {
+  const nextStep = requiresFollowApproval
     ? 'They can ask to follow you again.'
     : 'They can follow you again, unless you turn on “Approve new followers” in Settings.';
-  const isConfirmed = await confirmAction({
+  return confirmAction({
     icon: UserRoundMinus,
     title: `Remove ${handle}?`,
     message: `Your updates leave their feed, and they aren’t told. ${nextStep}`,
     confirmLabel: 'Remove',
     isDestructive: true,
   });
-  if (isConfirmed) {
-    await removeFollower(session, id);
-    showToast({ message: `${handle} no longer follows you` });
-  }
 }
 
 export function ReaderMenu({ profile, isFollower, isInRow }: ReaderMenuProps): ReactElement {
@@ -46,11 +41,21 @@ export function ReaderMenu({ profile, isFollower, isInRow }: ReaderMenuProps): R
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   const blockUser = useBlockUser();
   const isBlocked = useBlockedUserIds().has(id);
-  const removal = useFollowerMutation(() => confirmAndRemove(session, profile));
+  const removal = useFollowerMutation(async () => {
+    await removeFollower(session, id);
+    showToast({ message: `${handle} no longer follows you` });
+  });
+
+  async function confirmAndRemove(): Promise<void> {
+    if (await confirmRemoval(handle, session.userStore.getState().requiresFollowApproval)) {
+      removal.mutate();
+    }
+  }
+
   const removeAction = {
     icon: UserRoundMinus,
     title: 'Remove follower',
-    onPress: () => removal.mutate(),
+    onPress: () => void confirmAndRemove(),
   };
   const reportAction = {
     icon: Flag,

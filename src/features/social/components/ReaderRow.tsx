@@ -8,6 +8,7 @@ import { mergeClassNames } from '@/components/mergeClassNames';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
 import { useFontScale } from '@/components/useFontScale';
+import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { formatNumber } from '@/lib/formatNumbers';
 import { useSession } from '@/lib/session/useSession';
 
@@ -27,14 +28,15 @@ export function ReaderRow({ profile, actions }: ReaderRowProps): ReactElement {
   const { id, handle, level, readCount } = profile;
   const isOwnProfile = id === useSession().uid;
   const fontScale = useFontScale();
+  const isCompact = useIsCompactLayout();
   const readCountText = `${formatNumber(readCount)} read`;
 
   return (
-    // With large text the buttons wrap, and the divider shows whose they are.
+    // In a compact layout the buttons can wrap, and the divider shows whose they are.
     <View
       className={mergeClassNames(
         'flex-row flex-wrap items-center justify-end',
-        fontScale > 1 && 'border-b border-border pb-2',
+        isCompact && 'border-b border-border pb-2',
       )}
     >
       <PressableScale
