@@ -54,7 +54,7 @@ test('an open list drops a meetup when it is cancelled', async () => {
 
 test('a search without a match in the town offers to search everywhere', async () => {
   const event = await createEventIn('Aldeburgh');
-  await openMeetupsIn('Tobermory');
+  await openMeetupsIn('Stromness');
 
   fireEvent.changeText(screen.getByLabelText('Search by title or book'), event.title);
   await pressButton('Search everywhere');

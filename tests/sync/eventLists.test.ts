@@ -130,9 +130,6 @@ test('past events with equal ends are paged 20 at a time without a gap or a repe
   const pastFields = {
     status: 'ended',
     startsAt: Date.now() - 5 * HOUR_MS,
-    listNearbyCells,
-    listViewportCells,
-    selectEventSearchKey,
   } as const;
   await Promise.all(
     Array.from({ length: 25 }, (_, index) =>

@@ -11,6 +11,8 @@ const MAX_RESULT_COUNT = 30;
 const MAX_NEARBY_TOWN_COUNT = 100;
 const MAX_QUERY_TERM_COUNT = 12;
 const MIN_POPULATION = 500;
+/** GeoNames also lists former names, such as York for Toronto. */
+const ALTERNATE_NAME_WEIGHT = 0.05;
 /** About 20 km, squared. Within this distance, size counts for more than being nearer. */
 const MIN_DISTANCE_RANK = 0.03;
 /** Exceeds every distance rank divided by a population, so each tier sorts on its own. */
@@ -77,12 +79,9 @@ export function findTownsInQuery(towns: TownIndex, query: string, origin: Search
       return towns.findByField(run.join(' ')).map((town) => {
         const regionTerms = tokenizeSearchText(`${town.region} ${town.countryCode}`);
         const regionTermCount = otherTerms.filter((term) => regionTerms.includes(term)).length;
-        const cost = getTownCost(
-          town.lat,
-          town.lng,
-          town.population,
-          getCountryId(town.countryCode),
-        );
+        const isOwnName = tokenizeSearchText(town.name).join() === run.join();
+        const population = isOwnName ? town.population : town.population * ALTERNATE_NAME_WEIGHT;
+        const cost = getTownCost(town.lat, town.lng, population, getCountryId(town.countryCode));
         return { town, termCount: run.length + regionTermCount, cost };
       });
     })

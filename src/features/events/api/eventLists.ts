@@ -35,7 +35,7 @@ export interface EventScope {
   searchKey?: string | null;
 }
 
-/** The rules admit a query on events only when it excludes hidden ones. */
+/** The rules admit a query on events only when it excludes hidden ones, and names a club or host. */
 export function queryVisibleEvents(session: Session, ...constraints: QueryConstraint[]): Query {
   return query(
     getCollection(session.firebase, 'events'),
@@ -44,9 +44,11 @@ export function queryVisibleEvents(session: Session, ...constraints: QueryConstr
   );
 }
 
+/** Queries public events. */
 function queryScheduledEvents(session: Session, ...filters: QueryConstraint[]): Query {
   return queryVisibleEvents(
     session,
+    where('clubId', '==', null),
     where('status', '==', 'scheduled'),
     ...filters,
     orderBy('startsAt'),
@@ -87,6 +89,20 @@ export function fetchBookEvents(
   return fetchPage(bookEvents, eventSchema, BOOK_EVENT_PAGE_SIZE, cursor);
 }
 
+export function fetchClubEvents(
+  session: Session,
+  clubId: string,
+  cursor: PageCursor,
+): Promise<Page<Event>> {
+  const clubEvents = queryVisibleEvents(
+    session,
+    where('clubId', '==', clubId),
+    where('status', '==', 'scheduled'),
+    orderBy('startsAt'),
+  );
+  return fetchPage(clubEvents, eventSchema, BOOK_EVENT_PAGE_SIZE, cursor);
+}
+
 /** Returns the user's last events by their end, whether they are past or planned. */
 export function fetchLatestHostedEvents(session: Session): Promise<Event[]> {
   const hostedEvents = queryVisibleEvents(
@@ -113,6 +129,7 @@ export function subscribeToCancelledEvents(
     const batch = startTimes.slice(start, start + MAX_IN_VALUE_COUNT);
     const cancelledEvents = queryVisibleEvents(
       session,
+      where('clubId', '==', null),
       where('status', '==', 'cancelled'),
       where(
         'startsAt',

@@ -1,3 +1,4 @@
+import type { Coordinates, Event } from '@inkgrove/domain';
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -36,6 +37,9 @@ export function EventListView({
   const { filter, searchText, position, areaCenter, query, getRole, now } = events;
   const openEventForm = useOpenEventForm();
   const isShowingCache = !useIsOnline() && query.items.length > 0;
+  // A distance from the middle of the chosen town says nothing about a meetup in that town.
+  const getDistanceOrigin = ({ venueArea }: Event): Coordinates | null =>
+    filter === 'town' && venueArea === events.town?.name ? position : (areaCenter ?? position);
   const actions = (
     <>
       <IconButton icon={MapIcon} label="Show map" onPress={onShowMap} />
@@ -74,7 +78,7 @@ export function EventListView({
               event={event}
               userRole={getRole(event)}
               now={now}
-              location={formatEventArea(event, areaCenter ?? position)}
+              location={formatEventArea(event, getDistanceOrigin(event))}
             />
           </View>
         )}

@@ -65,6 +65,7 @@ interface MapCanvasProps extends MapContentProps {
 const MIN_EXACT_PIN_ZOOM = 13.5;
 /** Labels this far off screen are drawn too, so that a short pan reveals no gap. */
 const OVERSCAN = 48;
+const MIN_ZOOM_BUTTONS_HEIGHT = 130;
 const MAX_LABEL_CANDIDATE_COUNT = 200;
 
 export function MapCanvas(props: MapCanvasProps): ReactElement {
@@ -105,12 +106,21 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       towns: listPlacesInBounds(geoData.towns, bounds, MAX_LABEL_CANDIDATE_COUNT),
     };
   }, [geoData, lat, lng, zoom, size]);
+  const isFocus = (town: Coordinates): boolean =>
+    town.lat === props.focus?.lat && town.lng === props.focus.lng;
+  const uncoveredHeight = size.height - controlInsets.top - controlInsets.bottom;
+  const hasZoomButtons = isInteractive && uncoveredHeight >= MIN_ZOOM_BUTTONS_HEIGHT;
   const screen = getScreenRectangle(camera, size);
   const { landmarks, townLabels } = layOutMapLabels(
     {
-      ...visibleData,
+      venues: visibleData.venues,
+      // The town that the map was asked to show keeps its name beside a larger neighbour.
+      towns: [
+        ...visibleData.towns.filter(isFocus),
+        ...visibleData.towns.filter((town) => !isFocus(town)),
+      ],
       pins: [...pins, ...userPositions],
-      coveredRectangles: listControlRectangles(screen, controlInsets, isInteractive),
+      coveredRectangles: listControlRectangles(screen, controlInsets, hasZoomButtons),
     },
     zoom,
   );
@@ -178,7 +188,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       </View>
       <MapControls
         insets={controlInsets}
-        hasZoomButtons={isInteractive}
+        hasZoomButtons={hasZoomButtons}
         canZoomIn={zoom < maxZoom - ZOOM_TOLERANCE}
         canZoomOut={zoom > MIN_MAP_ZOOM + ZOOM_TOLERANCE}
         onZoom={(zoomDelta) =>
