@@ -20,7 +20,10 @@ const esModuleTransform = {
 };
 const baseProject = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  setupFiles: ['<rootDir>/dev/emulators/environment.ts'],
+  setupFiles: [
+    '<rootDir>/dev/emulators/environment.ts',
+    '<rootDir>/tests/support/jest/disableFetchKeepAlive.ts',
+  ],
 };
 
 function createNodeProject(displayName, testMatch) {
