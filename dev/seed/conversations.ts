@@ -194,6 +194,11 @@ export const CONVERSATIONS: Conversation[] = [
         'And Then There Were None, and then Roger Ackroyd before anybody tells you a thing about it.',
         { replyToIndex: 0, reactions: { priya: 'like' } },
       ],
+      [
+        'kenji',
+        'In And Then There Were None, do not cross anyone off just because they seem to be dead.',
+        { isSpoiler: true },
+      ],
     ],
   },
 ];

@@ -19,5 +19,5 @@ test('joined rooms are ordered by their latest message, without deleted and memb
 
   const joinedRooms = listJoinedRooms({ blockedUserIds: new Set(), joinTimes, summaries });
 
-  expect(joinedRooms.map(({ room }) => room.id)).toEqual([activeRoom.id, quietRoom.id]);
+  expect(joinedRooms.map(({ id }) => id)).toEqual([activeRoom.id, quietRoom.id]);
 });

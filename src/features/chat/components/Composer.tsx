@@ -1,4 +1,5 @@
 import {
+  cleanText,
   containsContactDetails,
   getAuthorPercent,
   inheritPosition,
@@ -138,7 +139,7 @@ export function Composer({
           Marked as a spoiler. Others tap to read it.
         </IconText>
       )}
-      <CharacterCounter length={body.trim().length} />
+      <CharacterCounter length={cleanText(body).length} />
       <View className="flex-row items-end gap-2">
         {book === null && (
           <IconButton

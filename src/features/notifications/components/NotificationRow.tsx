@@ -31,6 +31,7 @@ const ICON_TILES: Record<NotificationType, ComponentProps<typeof IconTile>> = {
   message_reply: { icon: Reply, color: 'primary' },
   event_updated: { icon: CalendarClock, color: 'warning' },
   event_cancelled: { icon: CalendarX, color: 'danger' },
+  event_club_scheduled: { icon: CalendarCheck, color: 'primary' },
   event_next_scheduled: { icon: CalendarClock, color: 'primary' },
   event_waitlist_promoted: { icon: CalendarCheck, color: 'primary' },
   event_attendee_removed: { icon: CalendarX, color: 'warning' },

@@ -8,12 +8,11 @@ import { useCurrentRooms } from './useJoinedRooms';
 
 const PAGE_SIZE = 10;
 
-export function useActiveBookRooms(isEnabled = true): PagedQuery<Room> {
+export function useActiveBookRooms(): PagedQuery<Room> {
   const session = useSession();
   const query = usePagedQuery({
     queryKey: [ROOMS_QUERY_KEY, 'active'],
     fetchPage: (cursor) => fetchBookRoomPage(session, PAGE_SIZE, cursor),
-    isEnabled,
   });
   return { ...query, items: useCurrentRooms(query.items) };
 }

@@ -7,7 +7,7 @@ import { fetchGenreRooms, ROOMS_QUERY_KEY } from '../api/rooms';
 import { useCurrentRooms } from './useJoinedRooms';
 
 /** Returns the genre rooms as one page, in the order of GENRES. */
-export function useGenreRooms(isEnabled = true): PagedQuery<Room> {
+export function useGenreRooms(): PagedQuery<Room> {
   const session = useSession();
   const query = usePagedQuery({
     queryKey: [ROOMS_QUERY_KEY, 'genres'],
@@ -18,7 +18,6 @@ export function useGenreRooms(isEnabled = true): PagedQuery<Room> {
         nextCursor: null,
       };
     },
-    isEnabled,
   });
   return { ...query, items: useCurrentRooms(query.items) };
 }

@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
 import { useSession } from '@/lib/session/useSession';
 
-import { type JoinedRoom, listJoinedRooms } from '../listJoinedRooms';
+import { listJoinedRooms } from '../listJoinedRooms';
 import { getMembershipStore } from '../stores/membershipStore';
 import { getRoomSummaryStore } from '../stores/roomSummaryStore';
 
 /** Returns null until the device cache or the server has answered. */
-export function useJoinedRooms(): JoinedRoom[] | null {
+export function useJoinedRooms(): Room[] | null {
   const session = useSession();
   const blockedUserIds = useBlockedUserIds();
   const joinTimes = useStore(getMembershipStore(session), (state) => state.joinTimes);
@@ -32,7 +32,7 @@ export function useJoinedRooms(): JoinedRoom[] | null {
 export function useCurrentRooms(rooms: Room[]): Room[] {
   const joinedRooms = useJoinedRooms();
   return useMemo(
-    () => rooms.map((room) => joinedRooms?.find((item) => item.room.id === room.id)?.room ?? room),
+    () => rooms.map((room) => joinedRooms?.find(({ id }) => id === room.id) ?? room),
     [rooms, joinedRooms],
   );
 }
