@@ -47,7 +47,10 @@ async function isRoomReadable(roomId: string, userId: string): Promise<boolean> 
   return isPublicRoomId(roomId) || (await memberReference.get()).exists;
 }
 
-async function readMessage(snapshot: DocumentSnapshot, reporterId: string) {
+async function readMessage(
+  snapshot: DocumentSnapshot,
+  reporterId: string,
+): Promise<(TargetContent & { title: string | null; sentAt: number }) | null> {
   const { roomId, authorId, body, sentAt } = parseSnapshot(snapshot, messageSchema);
   if (body === '' || !(await isRoomReadable(roomId, reporterId))) {
     return null;
