@@ -80,6 +80,16 @@ test('two volumes get two rooms', async () => {
   expect(room.bookId).toBe(secondVolume.id);
 });
 
+test("a shared ISBN does not move a book to another reader's unrelated title", async () => {
+  const [book, otherBook] = [
+    buildImportedBook({ isbns: ['9783161484100'] }),
+    buildImportedBook({ isbns: ['9783161484100'] }),
+  ];
+  await openRoom(await importBook(otherBook), otherBook.id);
+
+  expect(await openRoom(await importBook(book), book.id)).toMatchObject({ bookId: book.id });
+});
+
 test('a suspended reader opens the existing room of a book that they spell differently', async () => {
   const book = buildImportedBook();
   const room = await openRoom(await importBook(book), book.id);

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { waitUntilFieldsMatch } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { addTypedBook, readBookRecord } from '../support/customBooks';
-import { buildBook } from '../support/factories';
+import { buildBook, buildImportedBook } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
@@ -81,6 +81,17 @@ test("a link to a merged book shows the reader's entry for the book that stays",
 
   expect(await screen.findByRole('heading', { name: book.title })).toBeOnTheScreen();
   expect(await screen.findByLabelText('Remove from my list')).toBeOnTheScreen();
+});
+
+test('a book that is listed under another spelling shows that entry, and no add button', async () => {
+  const user = await createTestUser();
+  const book = await addTypedBook(await createTestUser());
+  await createTestListEntry(user, { book: buildImportedBook({ title: `${book.title}: A Novel` }) });
+
+  await renderApp({ user, initialUrl: `/book/${book.id}` });
+
+  expect(await screen.findByLabelText('Remove from my list')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Add to Want to read')).not.toBeOnTheScreen();
 });
 
 test('a reader puts their own photo on a catalog book', async () => {

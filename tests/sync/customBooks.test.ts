@@ -9,6 +9,7 @@ import {
   setOwnCover,
 } from '@/features/book-search/store';
 import { fetchCustomBook, fetchEntryCoverBase64, searchCustomBooks } from '@/features/books/api';
+import { startSessionStores } from '@/navigation/startSessionStores';
 
 import { SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
 import { adminFirestore, readFields } from '../support/admin';
@@ -46,7 +47,7 @@ test('a book added offline is uploaded with its cover after a restart', async ()
   const { device, book } = await addCustomBookOffline();
 
   await device.restart();
-  getCustomBookQueue(device.session);
+  startSessionStores(device.session);
   device.connectivity.setOnline(true);
 
   expect(await waitUntil(() => readFields(`bookCovers/${book.id}`))).toEqual({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { containsInvitationCode } from '../clubs/invitationCode';
 import { cleanLine } from '../moderation/cleanText';
 import { containsSlur } from '../moderation/slurs';
 import { timestampSchema } from '../schemas';
@@ -39,7 +40,8 @@ function createTextSchema(label: string, maxLength: number): z.ZodType<string> {
     .refine(
       (text) => !containsSlur(text),
       `${label} includes a word our community rules don’t allow`,
-    );
+    )
+    .refine((text) => !containsInvitationCode(text), `${label} can’t hold a club invitation`);
 }
 
 function createRequiredTextSchema(label: string, maxLength: number): z.ZodType<string> {

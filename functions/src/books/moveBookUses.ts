@@ -19,6 +19,7 @@ import { getCollection, getMessageCollection } from '../lib/documents';
 import { syncBookRoom, syncPrivateRoomBooks } from '../rooms/syncBookRoom';
 import { forEachBookCopy } from './bookRecords';
 import { moveEntry } from './moveEntry';
+import { moveJournalEntries } from './moveJournalEntries';
 
 /** Moves each match of `query` and sets `fields` on it. An existing target is kept as it is. */
 async function moveDocuments(
@@ -85,4 +86,5 @@ export async function moveBookUses(duplicateId: string, book: Book): Promise<voi
   await syncPrivateRoomBooks(duplicateId, book);
   await forEachBookCopy('events', duplicateId, syncEventBook);
   await forEachBookCopy('listEntries', duplicateId, (entryId) => moveEntry(entryId, book));
+  await moveJournalEntries(duplicateId, book.id);
 }

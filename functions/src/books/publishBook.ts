@@ -74,7 +74,10 @@ async function findSameBookId(book: Book): Promise<string | null> {
     .where('matchKeys', 'array-contains-any', matchKeys)
     .limit(MAX_MATCH_CANDIDATES);
   const candidates = await readDocuments(query, customBookSchema);
-  return candidates.find((candidate) => compareBooks(candidate, book) === 'same')?.id ?? null;
+  // A reader supplied the record's ISBNs, so they are no proof that two titles are one book.
+  const isSameBook = (record: Book): boolean =>
+    compareBooks({ ...record, isbns: [] }, book) === 'same';
+  return candidates.find(isSameBook)?.id ?? null;
 }
 
 /**

@@ -107,7 +107,7 @@ export function EditBookForm({ book }: { book: CustomBook }): ReactElement {
           <Button
             label="Save changes"
             isLoading={formState.isSubmitting}
-            disabled={!isChanged || !isOnline || isSuspended || coverPicker.isPicking}
+            disabled={!isChanged || !isOnline || isSuspended || coverPicker.isLoading}
             onPress={() => void handleSubmit(saveDetails)()}
           />
         </>

@@ -35,7 +35,7 @@ export function OwnCoverSheet({ entry, onClose }: OwnCoverSheetProps): ReactElem
       title="Your cover"
       subtitle="A photo of your edition. Only you see it."
       submitLabel="Save cover"
-      formState={{ isDirty: isChanged, isSubmitting: isSubmitting || coverPicker.isPicking }}
+      formState={{ isDirty: isChanged, isSubmitting: isSubmitting || coverPicker.isLoading }}
       onSubmit={saveCover}
       onClose={onClose}
     >

@@ -13,16 +13,16 @@ import { ERROR_MESSAGES } from '@/lib/errorMessages';
 
 import { BookDetails } from '../components/BookDetails';
 import { BookDetailSkeleton } from '../components/BookDetailSkeleton';
+import { useBookEntry } from '../hooks/useBookEntry';
 
 export function BookDetailScreen(): ReactElement {
   const { bookId } = useLocalSearchParams<{ bookId: string }>();
   const isListLoaded = useReadingList((state) => state.isLoaded);
   const isListLoading = useIsListLoading();
   // An entry embeds its book, so only other books need the catalog or the server.
-  const isListed = useListEntry(bookId) !== null;
-  const lookup = useBook(isListLoaded && !isListed ? bookId : null);
-  // After a merge, the reader's entry is under the id of the book that replaced this one.
-  const entry = useListEntry(lookup.book?.id ?? bookId);
+  const listedEntry = useListEntry(bookId);
+  const lookup = useBook(isListLoaded && listedEntry === null ? bookId : null);
+  const entry = useBookEntry(listedEntry?.book ?? lookup.book);
   const removedBook = useReadingList((state) => state.entriesByBookId.get(bookId)?.book);
   const book = entry?.book ?? lookup.book ?? removedBook;
 

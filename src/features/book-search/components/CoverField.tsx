@@ -35,19 +35,19 @@ const SETTINGS_ACTION = {
 export function CoverField({
   coverUri,
   error,
-  isPicking,
+  isLoading,
   pickCover,
   removeCover,
 }: CoverPicker): ReactElement {
-  const isCoverShown = coverUri !== null && !isPicking;
+  const isCoverShown = coverUri !== null && !isLoading;
 
   return (
     <View className="gap-3">
       <View className="self-center">
         <PressableScale
           aria-label={coverUri === null ? 'Add a cover' : 'Change cover'}
-          aria-busy={isPicking}
-          disabled={isPicking}
+          aria-busy={isLoading}
+          disabled={isLoading}
           onPress={() => void pickCover()}
           className="overflow-hidden bg-surface"
           style={COVER_FRAME}
@@ -64,7 +64,7 @@ export function CoverField({
               style={COVER_FRAME}
             >
               <View className="h-8 justify-center">
-                {isPicking ? (
+                {isLoading ? (
                   <ActivityIndicator aria-hidden color={colors.primaryText} />
                 ) : (
                   <ImagePlus size={30} color={colors.primaryText} />

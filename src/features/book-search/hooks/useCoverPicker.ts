@@ -1,6 +1,7 @@
 import { createJpegDataUri, findCoverPhotoError, MAX_COVER_BASE64_LENGTH } from '@inkgrove/domain';
 import { useState } from 'react';
 
+import type { CoverUri } from '@/features/books/hooks/useCoverUri';
 import { reportError } from '@/lib/reportError';
 import { useSession } from '@/lib/session/useSession';
 
@@ -13,13 +14,15 @@ export interface CoverPicker {
   coverUri: string | null;
   isChanged: boolean;
   error: CoverError | null;
-  isPicking: boolean;
+  /** True during a pick, and while the saved photo loads. */
+  isLoading: boolean;
   /** A cancelled or failed pick keeps the current cover. */
   pickCover: () => Promise<void>;
   removeCover: () => void;
 }
 
-export function useCoverPicker(savedUri: string | null = null): CoverPicker {
+/** `savedUri` is the photo that the form starts with. */
+export function useCoverPicker(savedUri: CoverUri): CoverPicker {
   const { covers } = useSession();
   const [coverBase64, setCoverBase64] = useState<string | null>(null);
   const [isRemoved, setIsRemoved] = useState(false);
@@ -61,13 +64,13 @@ export function useCoverPicker(savedUri: string | null = null): CoverPicker {
     setError(null);
   }
 
-  const keptUri = isRemoved ? null : savedUri;
+  const keptUri = isRemoved ? null : (savedUri ?? null);
   return {
     coverBase64,
     coverUri: coverBase64 === null ? keptUri : createJpegDataUri(coverBase64),
     isChanged: coverBase64 !== null || isRemoved,
     error,
-    isPicking,
+    isLoading: isPicking || savedUri === undefined,
     pickCover,
     removeCover,
   };

@@ -21,7 +21,7 @@ import { useCustomBookForm } from '../hooks/useCustomBookForm';
 
 export function AddCustomBookScreen(): ReactElement {
   const { title: queryText = '' } = useLocalSearchParams<{ title?: string }>();
-  const coverPicker = useCoverPicker();
+  const coverPicker = useCoverPicker(null);
   const bookForm = useCustomBookForm(queryText, coverPicker.coverBase64);
   const { errors, isDirty, isSubmitting } = bookForm.form.formState;
   const { allowNavigation } = useDiscardConfirmation(isDirty || coverPicker.isChanged);
@@ -45,7 +45,7 @@ export function AddCustomBookScreen(): ReactElement {
           <Button
             label={`Add to ${LIST_STATUS_LABELS[bookForm.status]}`}
             isLoading={isSubmitting}
-            disabled={isSuspended || coverPicker.isPicking}
+            disabled={isSuspended || coverPicker.isLoading}
             onPress={() => void bookForm.submitForm(showList)}
           />
         </>

@@ -37,10 +37,7 @@ export function useRoomSearch(queryText: string): PagedListQuery<RoomSearchResul
     void refetch();
   }
 
-  const joinedResults = joinedRooms.map((joinedRoom) => ({
-    id: joinedRoom.room.id,
-    ...joinedRoom,
-  }));
+  const joinedResults = joinedRooms.map((room) => ({ id: room.id, room }));
   if (!isOnline) {
     return {
       items: joinedResults.filter(({ room }) => matchesRoomQuery(room, queryText)),
