@@ -14,7 +14,7 @@ test('the list has at least 4,800 books', () => {
 
 test('at least 1,500 books are from 2018 on', () => {
   expect(books.filter(({ year }) => year !== null && year >= 2018).length).toBeGreaterThanOrEqual(
-    500,
+    1500,
   );
 });
 
