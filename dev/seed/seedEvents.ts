@@ -45,6 +45,7 @@ function createEvent(content: EventContent, host: User, now: number): Event {
     startsAt,
     endsAt: fromWallClock(setHours(day, content.endHour), SEED_TIME_ZONE),
     timeZone: SEED_TIME_ZONE,
+    clubId: null,
     series: null,
     nextEventId: null,
     capacity,

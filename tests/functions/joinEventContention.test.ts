@@ -1,7 +1,7 @@
 // In the shared project, these transactions would block other tests' queries of `attendances`.
 import '../support/separateProject';
 
-import { joinEvent } from '../../functions/src/events/joinEvent';
+import { joinEvent } from '../../functions/src/events/reserveSeat';
 import { readFields } from '../support/admin';
 import { createTestEvent, listParticipantIds } from '../support/events';
 import { runCallable } from '../support/runCallable';

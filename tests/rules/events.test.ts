@@ -21,7 +21,7 @@ test('an anonymous user reads and lists visible events', async () => {
   const client = createRulesClient('reader');
 
   await assertSucceeds(client.getDocument('events/visible'));
-  await assertSucceeds(client.listDocuments('events', { hidden: false }));
+  await assertSucceeds(client.listDocuments('events', { hidden: false, clubId: null }));
 });
 
 test('a signed-out client cannot read an event', async () => {

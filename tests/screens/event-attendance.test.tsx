@@ -4,10 +4,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeCalendarService } from '../../dev/fakes/FakeCalendarService';
 import { FakeReminderService } from '../../dev/fakes/FakeReminderService';
 import { adminFirestore, writeDocument } from '../support/admin';
+import { startTestClub } from '../support/clubs';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent } from '../support/events';
+import { buildAttendance } from '../support/factories';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp, type TestServices } from '../support/renderApp';
+import { createStoredUser } from '../support/users';
 import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 const DIRECTIONS = 'First floor, the long table by the window.';
@@ -78,13 +81,13 @@ test('a joined meetup and its directions open offline after a restart', async ()
 });
 
 test('a removed reader is told so, and is not offered Join', async () => {
-  const { user, event } = await renderEventDetail(false);
-  await screen.findByLabelText('Join');
-
+  const [user, event] = await Promise.all([createTestUser(), createTestEvent()]);
   await writeDocument(`eventRemovals/${event.id}_${user.id}`, {
     eventId: event.id,
     userId: user.id,
   });
+
+  await renderApp({ user, initialUrl: `/meetup/${event.id}` });
 
   expect(await screen.findByText(/The host removed you/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Join')).toBeNull();
@@ -112,4 +115,22 @@ test('refused calendar access offers the settings', async () => {
   fireEvent.press(await screen.findByLabelText('Open calendar'));
 
   expect(await screen.findByText('Inkgrove isn’t allowed to open your calendar')).toBeOnTheScreen();
+});
+
+test('a club member sees who is going, and cannot share the meetup', async () => {
+  const [user, attendee] = await Promise.all([
+    createTestUser({ isLinked: true }),
+    createStoredUser({ isLinked: true }),
+  ]);
+  const { clubId } = await startTestClub(attendee, [user]);
+  const event = await createTestEvent({ clubId });
+  const attendance = buildAttendance(event, attendee.id, attendee.handle);
+  await writeDocument(`attendances/${attendance.id}`, { ...attendance, clubId });
+  await renderApp({ user, initialUrl: `/meetup/${event.id}` });
+  await screen.findByText('Club only');
+  expect(screen.queryByLabelText('Share meetup')).toBeNull();
+
+  await pressByLabel('See who’s going');
+
+  expect(await screen.findByText(attendee.handle)).toBeOnTheScreen();
 });

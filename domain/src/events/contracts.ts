@@ -8,7 +8,11 @@ const eventRequestSchema = z.object({ eventId: documentIdSchema });
 const attendeeRequestSchema = eventRequestSchema.extend({ userId: documentIdSchema });
 /** In a series, a change also applies to the later dates unless `isThisDateOnly` is set. */
 const scopedRequestSchema = eventRequestSchema.extend({ isThisDateOnly: z.boolean().optional() });
-const saveRequestSchema = scopedRequestSchema.extend({ input: eventInputSchema });
+const saveRequestSchema = scopedRequestSchema.extend({
+  input: eventInputSchema,
+  /** Ignored by an update: an event keeps the audience that it was created with. */
+  clubId: documentIdSchema.nullish(),
+});
 export type SaveEventRequest = z.infer<typeof saveRequestSchema>;
 
 function createContract<Request>(

@@ -45,6 +45,8 @@ export const eventSchema = z.object({
   startsAt: timestampSchema,
   endsAt: timestampSchema,
   timeZone: z.string(),
+  /** The club whose members alone see the event, or null for a public one. */
+  clubId: z.string().nullable().default(null),
   series: seriesReferenceSchema.nullable().default(null),
   /** The series' following date, once this one has ended or was skipped. */
   nextEventId: z.string().nullable().default(null),

@@ -1,3 +1,4 @@
+import { containsInvitationCode } from '../clubs/invitationCode';
 import type { ErrorReason } from '../errors';
 import { containsSlur } from '../moderation/slurs';
 import type { Event } from './event';
@@ -20,6 +21,11 @@ export function findEventViolations(
   const violations: EventViolation[] = [];
   if (containsSlur(input.title)) {
     violations.push({ field: 'title', reason: 'contains_slur' });
+  }
+  for (const field of ['title', 'description'] as const) {
+    if (containsInvitationCode(input[field])) {
+      violations.push({ field, reason: 'contains_invitation' });
+    }
   }
   const place = input.mode === 'in_person' ? input.place : null;
   if (place !== null && containsSlur(`${place.name}\n${place.area}`)) {

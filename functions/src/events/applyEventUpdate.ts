@@ -8,12 +8,14 @@ import {
   type SaveEventRequest,
   toEditableEventFields,
   toEventInput,
+  updateEventContract,
   type WaitlistEntry,
 } from '@inkgrove/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { publishBook } from '../books/publishBook';
 import { firestore } from '../lib/admin';
+import { createCallable } from '../lib/createCallable';
 import { readDocuments } from '../lib/documents';
 import { applyStarRevocations, planStarRevocations } from '../stars/revokeStars';
 import {
@@ -131,3 +133,8 @@ export async function applyEventUpdate(update: SaveEventRequest, uid: string): P
   await firestore.runTransaction((transaction) => writeEventUpdate(transaction, update, book, uid));
   await syncEventRoom(update.eventId);
 }
+
+export const updateEvent = createCallable(updateEventContract, async (update, uid) => {
+  await applyEventUpdate(update, uid);
+  return {};
+});

@@ -16,6 +16,7 @@ import {
   removePrivateRoomMember,
   updatePrivateRoom,
 } from '../rooms/privateRooms';
+import { readClubMemberIds } from './eventAudience';
 import { findEvent, getEventReference, readParticipants } from './eventDocuments';
 
 // An event's conversation is a room whose members are its host and attendees.
@@ -45,11 +46,13 @@ export async function writeEventRoom(transaction: Transaction, eventId: string):
   }
   const attendances = await readParticipants(transaction, 'attendances', eventId);
   const members = await transaction.get(getCollection('roomMembers').where('roomId', '==', roomId));
+  const clubMemberIds = await readClubMemberIds(event, transaction);
 
   const storedIds = members.docs.map((member) => String(member.get('userId')));
-  const expectedIds = event.hidden
-    ? []
-    : attendances.map(({ userId }) => userId).concat(event.hostId ?? []);
+  const expectedIds = attendances
+    .map(({ userId }) => userId)
+    .concat(event.hostId ?? [])
+    .filter((userId) => !event.hidden && (clubMemberIds?.includes(userId) ?? true));
   const writeRoom = room.exists ? updatePrivateRoom : createPrivateRoom;
   writeRoom(transaction, { kind: 'event', id: eventId, name: event.title, book: event.book });
   for (const userId of expectedIds.filter((id) => !storedIds.includes(id))) {

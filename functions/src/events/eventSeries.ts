@@ -15,6 +15,7 @@ import { z } from 'zod';
 import { firestore } from '../lib/admin';
 import { getCollection, readDocument } from '../lib/documents';
 import { findUser } from '../lib/users';
+import { isInAudience, readClubMemberIds } from './eventAudience';
 import { findEvent, getEventReference, readParticipants } from './eventDocuments';
 import { writeNotices } from './eventNotices';
 import { buildNewEvent, writeNewEvent } from './eventWrites';
@@ -103,7 +104,7 @@ export function updateSeries(
 
 /**
  * Creates the date after an ended or skipped event, and tells that event's attendees. The series
- * ends instead when the event is hidden, or its host is deleted or suspended. Safe to repeat.
+ * ends instead when the event is hidden, or its host is deleted, suspended or out of its club. Safe to repeat.
  */
 export function continueSeries(eventId: string, now: number): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
@@ -114,11 +115,16 @@ export function continueSeries(eventId: string, now: number): Promise<void> {
     const seriesReference = getSeriesReference(previous.series.id);
     const series = await findSeries(transaction, previous);
     const host = series && (await findUser(series.hostId, transaction));
-    if (series === null || host === null || isSuspended(host, now) || previous.hidden) {
+    const canHost =
+      host !== null &&
+      !isSuspended(host, now) &&
+      (await isInAudience(previous, host.id, transaction));
+    if (series === null || !canHost || previous.hidden) {
       transaction.delete(seriesReference);
       return;
     }
     const attendances = await readParticipants(transaction, 'attendances', eventId);
+    const memberIds = await readClubMemberIds(previous, transaction);
 
     const { template, plannedStartsAt } = series;
     const times = calculateNextOccurrence(
@@ -130,10 +136,16 @@ export function continueSeries(eventId: string, now: number): Promise<void> {
     const input = { ...template, ...times, genre: previous.genre };
     const event = {
       ...buildNewEvent(randomUUID(), input, host, previous.book),
+      clubId: previous.clubId,
       series: previous.series,
     };
     writeNewEvent(transaction, event, input);
-    writeNotices(transaction, event, 'event_next_scheduled', attendances);
+    writeNotices(
+      transaction,
+      event,
+      'event_next_scheduled',
+      attendances.filter(({ userId }) => memberIds?.includes(userId) ?? true),
+    );
     transaction.update(seriesReference, { plannedStartsAt: times.startsAt });
     transaction.update(getEventReference(eventId), { nextEventId: event.id });
   });

@@ -51,6 +51,7 @@ export function buildNewEvent(id: string, input: EventInput, host: User, book: B
     hostId: host.id,
     hostHandle: host.handle,
     hostLevel: host.level,
+    clubId: null,
     series: null,
     nextEventId: null,
     attendeeCount: 0,
@@ -100,6 +101,11 @@ export function writeAttendeeDetails(
   } else {
     transaction.set(directionsReference, { text: directions });
   }
+}
+
+export async function deleteAttendeeDetails(eventId: string): Promise<void> {
+  await getCollection('eventOnlineUrls').doc(eventId).delete();
+  await getCollection('eventDirections').doc(eventId).delete();
 }
 
 export function writeNewEvent(transaction: Transaction, event: Event, input: EventInput): void {

@@ -8,6 +8,7 @@ import {
 
 import { hasBlockBetween } from '../lib/blocks';
 import { addPrivateRoomMember } from '../rooms/privateRooms';
+import { isInAudience } from './eventAudience';
 import { getParticipantReference } from './eventDocuments';
 
 /** Returns the fields that a waitlist entry and an attendance share. */
@@ -21,6 +22,8 @@ export function createParticipantFields(
     userId,
     handle,
     hostId: event.hostId,
+    // Lets the rules admit a club member's query of who is going.
+    clubId: event.clubId,
     eventEndsAt: Timestamp.fromMillis(event.endsAt),
     joinedAt: FieldValue.serverTimestamp(),
   };
@@ -41,13 +44,17 @@ export function createAttendance(
   }
 }
 
-/** False when the host is deleted, or when either user has blocked the other. */
+/** False when the host is deleted, the user is outside the event's club, or either blocks the other. */
 export async function canAttend(
-  { hostId }: Event,
+  event: Event,
   userId: string,
   transaction?: Transaction,
 ): Promise<boolean> {
-  return hostId !== null && !(await hasBlockBetween(hostId, userId, transaction));
+  return (
+    event.hostId !== null &&
+    (await isInAudience(event, userId, transaction)) &&
+    !(await hasBlockBetween(event.hostId, userId, transaction))
+  );
 }
 
 /** Updates each participant's copy of `event.endsAt`. */

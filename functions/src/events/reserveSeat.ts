@@ -1,7 +1,13 @@
-import { countFreeSeats, type Event, MAX_WAITLIST_LENGTH } from '@inkgrove/domain';
+import {
+  countFreeSeats,
+  type Event,
+  joinEventContract,
+  MAX_WAITLIST_LENGTH,
+} from '@inkgrove/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../lib/admin';
+import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { requireNotSuspended, requireUser } from '../lib/users';
 import {
@@ -58,7 +64,7 @@ function requireWaitlistSpace(event: Event, { allowWaitlist = false }: SeatReque
 }
 
 /** Creates an attendance, or a waitlist entry at capacity. Does nothing when either exists. */
-export function reserveSeat(request: SeatRequest): Promise<void> {
+function reserveSeat(request: SeatRequest): Promise<void> {
   const { eventId, userId } = request;
   const attendanceReference = getParticipantReference('attendances', eventId, userId);
   const entryReference = getParticipantReference('waitlistEntries', eventId, userId);
@@ -86,3 +92,8 @@ export function reserveSeat(request: SeatRequest): Promise<void> {
     { maxAttempts: MAX_ATTEMPT_COUNT },
   );
 }
+
+export const joinEvent = createCallable(joinEventContract, async (request, uid) => {
+  await reserveSeat({ ...request, userId: uid });
+  return {};
+});

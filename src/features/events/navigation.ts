@@ -5,6 +5,8 @@ import { getDetailPath } from '@/lib/detailPaths';
 /** The parameters that prefill the form for a new event. */
 export type NewEventParams = {
   bookId?: string;
+  /** The club whose members alone will see the event. */
+  clubId?: string;
   /** The event that "Schedule next" repeats. */
   previousEventId?: string;
 };

@@ -55,6 +55,7 @@ export function buildEvent(overrides: Partial<Event> = {}): Event {
     hostHandle: 'elif.reads',
     hostLevel: 1,
     book: null,
+    clubId: null,
     series: null,
     nextEventId: null,
     attendeeCount: 0,

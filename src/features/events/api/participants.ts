@@ -122,3 +122,19 @@ export function subscribeToParticipants<Participant extends WaitlistEntry>(
   );
   return subscribeToQuery(participants, collection.schema, observer);
 }
+
+/** Emits who is going to a club's event. The rules admit the club's members. */
+export function subscribeToClubAttendances(
+  session: Session,
+  clubId: string,
+  eventId: string,
+  observer: Observer<Attendance[]>,
+): Unsubscribe {
+  const attendances = query(
+    getCollection(session.firebase, 'attendances'),
+    where('clubId', '==', clubId),
+    where('eventId', '==', eventId),
+    limit(MAX_EVENT_CAPACITY),
+  );
+  return subscribeToQuery(attendances, attendanceSchema, observer);
+}

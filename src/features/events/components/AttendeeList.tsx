@@ -50,6 +50,7 @@ export function AttendeeList({ event }: { event: Event }): ReactElement {
   const liveWaitlist = useParticipants(WAITLIST_ENTRIES, event.id);
   const attendances = liveAttendances.data ?? [];
   const isOpen = isEventOpen(event, now);
+  const isPublic = event.clubId === null;
   const canCheckIn = isCheckInOpen(event, now);
 
   const header = (
@@ -89,9 +90,11 @@ export function AttendeeList({ event }: { event: Event }): ReactElement {
           <EmptyState
             icon={Users}
             title={isOpen ? 'Nobody has joined yet' : 'Nobody joined'}
-            message="Only you can see who joins."
+            message={isPublic ? 'Only you can see who joins.' : 'Your club can see who joins.'}
             action={
-              isOpen ? { label: 'Share meetup', icon: Share2, onPress: shareEvent } : undefined
+              isOpen && isPublic
+                ? { label: 'Share meetup', icon: Share2, onPress: shareEvent }
+                : undefined
             }
           />
         }

@@ -16,7 +16,7 @@ import { useBookEvents } from '../hooks/useBookEvents';
 import { useOpenEventForm } from '../hooks/useOpenEventForm';
 import { openEvent } from '../navigation';
 
-/** Rows for a ListGroup: the upcoming events of a catalog or custom book, and an offer to host one. */
+/** Rows for a ListGroup: the upcoming events of a book, and an offer to host one. */
 export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement | null {
   const query = useBookEvents(bookId);
   const openEventForm = useOpenEventForm();
@@ -40,16 +40,7 @@ export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement | n
       />
     );
   }
-  if (query.items.length === 0 && !query.hasNextPage) {
-    return (
-      <ListRow
-        icon={CalendarPlus}
-        title="Host a meetup"
-        subtitle="No meetup for this book yet"
-        onPress={() => openEventForm({ bookId })}
-      />
-    );
-  }
+  const hasEvents = query.items.length > 0 || query.hasNextPage;
   return (
     <>
       {query.items.map((event) => (
@@ -70,6 +61,12 @@ export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement | n
           onPress={query.loadNextPage}
         />
       )}
+      <ListRow
+        icon={CalendarPlus}
+        title="Host a meetup"
+        subtitle={hasEvents ? null : 'No meetup for this book yet'}
+        onPress={() => openEventForm({ bookId })}
+      />
     </>
   );
 }

@@ -19,6 +19,7 @@ import { useEventSharing } from '../hooks/useEventSharing';
 import { useParticipation } from '../hooks/useParticipation';
 import { openEvent } from '../navigation';
 import { AttendanceActions } from './AttendanceActions';
+import { ClubAttendees } from './ClubAttendees';
 import { EventAbout } from './EventAbout';
 import { EventConversationRow } from './EventConversationRow';
 import { EventHeading } from './EventHeading';
@@ -40,13 +41,15 @@ export function EventDetail({ event }: { event: Event }): ReactElement {
   const isOnline = useIsOnline();
   const participation = useParticipation(event);
   const { shareEvent } = useEventSharing(event);
-  const { nextEventId } = event;
+  const { clubId, nextEventId } = event;
   const isHost = participation.role === 'host';
   const isOpen = isEventOpen(event, now);
 
   const headerActions = (
     <>
-      {isOpen && <IconButton icon={Share2} label="Share meetup" onPress={shareEvent} />}
+      {isOpen && clubId === null && (
+        <IconButton icon={Share2} label="Share meetup" onPress={shareEvent} />
+      )}
       {isHost && isOpen && <HostMenu event={event} now={now} />}
       {!isHost && <EventSafetyMenu event={event} />}
     </>
@@ -74,6 +77,7 @@ export function EventDetail({ event }: { event: Event }): ReactElement {
         </ListGroup>
       )}
       <EventLogisticsCard event={event} userRole={participation.role} now={now} />
+      {clubId !== null && <ClubAttendees clubId={clubId} eventId={event.id} />}
       <EventConversationRow event={event} />
       <EventAbout event={event} now={now} />
     </ScrollScreen>

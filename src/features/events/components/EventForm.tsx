@@ -9,12 +9,14 @@ import {
   updateEventContract,
 } from '@inkgrove/domain';
 import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactElement, useState } from 'react';
 
 import { chooseAction } from '@/components/dialogs';
 import { FormTextField } from '@/components/FormTextField';
 import { navigateBack } from '@/components/navigateBack';
+import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
@@ -38,6 +40,8 @@ interface EventFormProps {
   initialBook: Book | null;
   /** The event to update, or null to create one. */
   storedEvent: Event | null;
+  /** Null for a public event. */
+  clubId: string | null;
   /** The event that "Schedule next" repeats. */
   previousEvent?: Event;
 }
@@ -71,6 +75,7 @@ export function EventForm({
   initialValues,
   initialBook,
   storedEvent,
+  clubId,
   previousEvent,
 }: EventFormProps): ReactElement {
   const { title, submitLabel, successMessage, contract } = storedEvent
@@ -102,7 +107,7 @@ export function EventForm({
     const keepsPattern = storedEvent?.series?.recurrence === input.recurrence;
     const isThisDateOnly = keepsPattern ? await askIsThisDateOnly() : false;
     if (isThisDateOnly !== null) {
-      saveMutation.mutate({ eventId, input, isThisDateOnly }, { onSuccess: closeForm });
+      saveMutation.mutate({ eventId, input, clubId, isThisDateOnly }, { onSuccess: closeForm });
     }
   }
 
@@ -119,6 +124,9 @@ export function EventForm({
         />
       }
     >
+      {clubId !== null && (
+        <Notice icon={Lock} message="Only your club’s members can see this meetup." />
+      )}
       {previousEvent && <EventOccurrenceField form={form} previousEvent={previousEvent} />}
       <FormTextField
         control={form.control}

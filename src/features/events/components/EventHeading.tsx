@@ -1,4 +1,5 @@
 import { describeRecurrence, type Event, GENRE_LABELS, getEventPhase } from '@inkgrove/domain';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -29,6 +30,7 @@ export function EventHeading({ event, now }: EventHeadingProps): ReactElement {
         <View className="flex-1 gap-1.5">
           <View className="flex-row flex-wrap gap-1.5">
             <Badge label={EVENT_MODE_LABELS[event.mode]} />
+            {event.clubId !== null && <Badge label="Club only" tone="neutral" icon={Lock} />}
             {series !== null && (
               <Badge
                 label={describeRecurrence(series.recurrence, series.startsAt, series.timeZone)}

@@ -26,12 +26,14 @@ export function PrefilledEventForm({ event, purpose }: PrefilledEventFormProps):
       initialValues={createEditValues(event, details)}
       initialBook={event.book}
       storedEvent={event}
+      clubId={event.clubId}
     />
   ) : (
     <EventForm
       initialValues={createNextValues(event, details, now)}
       initialBook={event.book}
       storedEvent={null}
+      clubId={event.clubId}
       previousEvent={event}
     />
   );

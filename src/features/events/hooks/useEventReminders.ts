@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { runInBackground } from '@/lib/reportError';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useSession } from '@/lib/session/useSession';
+import type { Reminder } from '@/services/reminders/ReminderService';
 import { useServices } from '@/services/useServices';
 
 import { listEventReminders } from '../listEventReminders';
@@ -43,8 +44,8 @@ export function useRequestReminderPermission(): () => void {
   };
 }
 
-/** Keeps the device's scheduled reminders equal to the user's plans, for the life of the session. */
-export function useEventReminders(): void {
+/** Keeps the device's scheduled reminders equal to the user's plans and `otherReminders`. */
+export function useEventReminders(otherReminders: Reminder[]): void {
   const { reminders } = useServices();
   const session = useSession();
   const queryClient = useQueryClient();
@@ -53,11 +54,14 @@ export function useEventReminders(): void {
 
   useEffect(() => {
     if (isLoaded && areRemindersOn !== undefined) {
-      const events = areRemindersOn ? Object.values(plannedEvents) : [];
-      const eventReminders = listEventReminders(events, session.clock.getTime());
-      runInBackground('replaceReminders', reminders.replaceReminders(eventReminders));
+      const eventReminders = listEventReminders(
+        Object.values(plannedEvents),
+        session.clock.getTime(),
+      );
+      const allReminders = areRemindersOn ? [...eventReminders, ...otherReminders] : [];
+      runInBackground('replaceReminders', reminders.replaceReminders(allReminders));
     }
-  }, [reminders, session, plannedEvents, isLoaded, areRemindersOn]);
+  }, [reminders, session, plannedEvents, otherReminders, isLoaded, areRemindersOn]);
 
   useEffect(() => {
     // The permission can change in the system's settings, while the app is in the background.

@@ -19,7 +19,7 @@ import { createBlankValues } from '../eventFormValues';
 import type { NewEventParams } from '../navigation';
 
 export function CreateEventScreen(): ReactElement {
-  const { bookId, previousEventId } = useLocalSearchParams<NewEventParams>();
+  const { bookId, clubId, previousEventId } = useLocalSearchParams<NewEventParams>();
   const { isAnonymous } = useCurrentUser();
   // A book that only the user's list holds is published when the event is created.
   const listedBook = useListEntry(bookId ?? '')?.book;
@@ -57,6 +57,7 @@ export function CreateEventScreen(): ReactElement {
       initialValues={createBlankValues(book?.id ?? null, now)}
       initialBook={book}
       storedEvent={null}
+      clubId={clubId ?? null}
     />
   );
 }
