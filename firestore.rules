@@ -46,6 +46,15 @@ service cloud.firestore {
         || exists(getPath('blocks', secondId + '_' + firstId));
     }
 
+    // A club's invitation code, alone or in a link. domain/src/clubs/invitationCode.ts has the pattern.
+    function containsInvitationCode(text) {
+      return text.matches('(?is).*\\b[b-df-hjkmnp-tv-z][2-9][b-df-hjkmnp-tv-z]{2}[ -]?[2-9][b-df-hjkmnp-tv-z]{3}\\b.*');
+    }
+
+    function isClubMember(clubId) {
+      return isSignedIn() && exists(getPath('clubMembers', clubId + '_' + request.auth.uid));
+    }
+
     function isRoomMember(roomId) {
       return exists(getPath('roomMembers', roomId + '_' + request.auth.uid));
     }
@@ -297,6 +306,47 @@ service cloud.firestore {
         && !(publishesReview(request.resource.data, resource.data) && isCallerSuspended());
     }
 
+    match /journalEntries/{documentId} {
+      function isValidRecord(entry) {
+        return hasKeys(entry, [
+            'id', 'bookId', 'date', 'createdAt', 'kind', 'readNumber', 'unit', 'start', 'end'
+          ], [])
+          && isInteger(entry.readNumber, 0, 60000)
+          && entry.unit in ['pages', 'minutes', 'percent']
+          && isInteger(entry.start, 0, 60000)
+          && isInteger(entry.end, entry.start, 60000);
+      }
+
+      function isValidNote(entry) {
+        return hasKeys(entry, ['id', 'bookId', 'date', 'createdAt', 'kind', 'text', 'page'], [])
+          && entry.kind in ['note', 'quote']
+          && isText(entry.text, 0, 5000)
+          && (entry.page == null || isInteger(entry.page, 0, 60000));
+      }
+
+      function isValidOwnChange(change) {
+        let entry = change.entry;
+        return hasKeys(change, ['userId', 'entry', 'isDeleted', 'syncedAt'], [])
+          && isActiveCaller(change.userId)
+          && documentId == change.userId + '_' + entry.id
+          && change.isDeleted is bool
+          && change.syncedAt == request.time
+          && isClientId(entry.id)
+          && isClientId(entry.bookId)
+          && entry.date.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+          && entry.createdAt is number
+          && (entry.kind == 'progress' ? isValidRecord(entry) : isValidNote(entry));
+      }
+
+      allow get: if startsWithCallerId(documentId) && isActiveCaller(request.auth.uid);
+      allow list: if isActiveCaller(resource.data.userId);
+      allow create: if isValidOwnChange(request.resource.data);
+      // Devices file an entry under its date, and forget it once it is deleted.
+      allow update: if isValidOwnChange(request.resource.data)
+        && !resource.data.isDeleted
+        && request.resource.data.entry.date == resource.data.entry.date;
+    }
+
     match /rooms/{roomId} {
       function canReadRoom() {
         return isSignedIn() && (isPublicRoomId(roomId) || isRoomMember(roomId));
@@ -315,6 +365,7 @@ service cloud.firestore {
             && message.roomId == roomId
             && isText(message.body, 1, 1000)
             && message.body.matches('(?s).*[^\\s\\p{Z}\\p{Cc}\\p{Cf}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FFA0}].*')
+            && (roomId.matches('club-.+') || !containsInvitationCode(message.body))
             && message.sentAt == request.time
             && message.hidden == false
             && message.isDeleted == false
@@ -434,6 +485,10 @@ service cloud.firestore {
       allow delete: if endsWithCallerId(reactionId) && isActiveCaller(request.auth.uid);
     }
 
+    function isInAudience(clubId) {
+      return clubId == null || isClubMember(clubId);
+    }
+
     match /events/{eventId} {
       function isCallerBlockedBy(hostId) {
         return hostId != null && exists(getPath('blocks', hostId + '_' + request.auth.uid));
@@ -441,8 +496,11 @@ service cloud.firestore {
 
       allow get: if isSignedIn()
         && (resource == null
-          || (resource.data.hidden == false && !isCallerBlockedBy(resource.data.hostId)));
-      allow list: if isSignedIn() && resource.data.hidden == false;
+          || (resource.data.hidden == false
+            && isInAudience(resource.data.get('clubId', null))
+            && !isCallerBlockedBy(resource.data.hostId)));
+      allow list: if isSignedIn() && resource.data.hidden == false && isInAudience(resource.data.clubId);
+      allow list: if isCaller(resource.data.hostId) && resource.data.hidden == false;
     }
 
     match /hiddenHosts/{blockId} {
@@ -453,6 +511,7 @@ service cloud.firestore {
     function canReadAttendeeDetails(eventId) {
       let event = get(getPath('events', eventId)).data;
       return !event.hidden
+        && isInAudience(event.get('clubId', null))
         && (isCaller(event.hostId)
           || (event.status != 'cancelled'
             && exists(getPath('attendances', eventId + '_' + request.auth.uid))));
@@ -472,6 +531,7 @@ service cloud.firestore {
 
     match /attendances/{attendanceId} {
       allow get: if endsWithCallerId(attendanceId);
+      allow list: if isClubMember(resource.data.clubId);
       allow read: if isCaller(resource.data.userId) || isCaller(resource.data.hostId);
     }
 
@@ -496,6 +556,44 @@ service cloud.firestore {
 
     function requiresFollowApproval(userId) {
       return getUser(userId).get('requiresFollowApproval', false);
+    }
+
+    // No `list`: a club cannot be searched for or browsed, by moderators either.
+    match /clubs/{clubId} {
+      allow get: if isClubMember(clubId) && resource.data.hidden == false;
+
+      match /polls/{pollId} {
+        function isValidVote(vote, poll) {
+          return hasKeys(vote, ['candidateIds'], [])
+            && vote.candidateIds is list
+            && vote.candidateIds.size() <= poll.candidateIds.size()
+            && vote.candidateIds.hasOnly(poll.candidateIds)
+            && poll.tiedIds.size() == 0
+            && request.time < poll.closesAt;
+        }
+
+        allow get: if isClubMember(clubId);
+
+        match /votes/{userId} {
+          allow list: if isClubMember(clubId);
+          allow create, update: if isActiveCaller(userId)
+            && isClubMember(clubId)
+            && !isCallerSuspended()
+            && isValidVote(
+              request.resource.data,
+              get(/databases/$(database)/documents/clubs/$(clubId)/polls/$(pollId)).data
+            );
+        }
+      }
+    }
+
+    match /clubMembers/{memberId} {
+      allow read: if isCaller(resource.data.userId) || isClubMember(resource.data.clubId);
+    }
+
+    match /clubJoinRequests/{requestId} {
+      allow get: if endsWithCallerId(requestId);
+      allow list: if isCaller(get(getPath('clubs', resource.data.clubId)).data.ownerId);
     }
 
     match /follows/{followId} {

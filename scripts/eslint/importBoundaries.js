@@ -6,13 +6,16 @@ const { PHONE_FILES, TEST_FILES } = require('./filePatterns');
 const FEATURE_LAYERS = [
   ['auth'],
   ['blocking', 'moderation', 'location', 'info'],
-  ['notifications', 'books', 'venues', 'deletion'],
+  ['notifications', 'books', 'venues', 'deletion', 'data-download'],
   ['reading-list'],
-  ['book-search'],
+  ['book-search', 'reviews'],
   ['rooms'],
   ['events'],
-  ['chat', 'book-detail', 'social', 'library-import', 'statistics'],
-  ['profile'],
+  ['clubs'],
+  ['chat'],
+  ['journal'],
+  ['book-detail', 'social', 'library-import', 'statistics'],
+  ['home', 'profile'],
 ];
 
 const featureZones = FEATURE_LAYERS.flatMap((layer, layerIndex) =>

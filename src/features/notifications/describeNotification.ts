@@ -47,6 +47,7 @@ export function describeNotification(notification: Notification): NotificationDe
     body: describeEvent(notification),
     path: getDetailPath('meetup', subjectId),
   };
+  const club = { body: subjectTitle ?? 'Your club', path: getDetailPath('club', subjectId) };
 
   switch (type) {
     case 'new_follower':
@@ -73,6 +74,12 @@ export function describeNotification(notification: Notification): NotificationDe
         body: `In ${subjectTitle ?? 'one of your rooms'}`,
         path: getMessagePath(subjectId, getNotificationSourceId(notification)),
       };
+    case 'club_join_requested':
+      return { ...club, title: `${actorHandle} asks to join`, path: `${club.path}/invite` };
+    case 'club_join_accepted':
+      return { ...club, title: `${actorHandle} let you in` };
+    case 'club_transferred':
+      return { ...club, title: 'You now own this club' };
     case 'event_updated':
       return {
         ...meetup,
@@ -83,6 +90,8 @@ export function describeNotification(notification: Notification): NotificationDe
       };
     case 'event_cancelled':
       return { ...meetup, title: 'Meetup cancelled' };
+    case 'event_club_scheduled':
+      return { ...meetup, title: `${actorHandle} planned a club meetup` };
     case 'event_next_scheduled':
       return { ...meetup, title: 'The next date is open. Join again?' };
     case 'event_waitlist_promoted':
