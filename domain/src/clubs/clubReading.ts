@@ -18,6 +18,14 @@ export const milestoneSchema = z.object({
 });
 export type Milestone = z.infer<typeof milestoneSchema>;
 
+/** `id` keys the members' ratings. Unlike the book's id, it survives a merge of duplicates. */
+export const pastBookSchema = z.object({
+  id: z.string(),
+  book: bookSchema,
+  finishedAt: timestampSchema,
+});
+export type PastBook = z.infer<typeof pastBookSchema>;
+
 /** The fields of `clubs/{id}` that say what the club reads. */
 export const clubReadingSchema = z.object({
   currentBook: bookSchema.nullable().default(null),
@@ -28,16 +36,19 @@ export const clubReadingSchema = z.object({
   /** The poll that is open, or that waits for the owner to break a tie. */
   pollId: z.string().nullable().default(null),
   /** Latest first. */
-  pastBooks: z.array(z.object({ book: bookSchema, finishedAt: timestampSchema })).default([]),
+  pastBooks: z.array(pastBookSchema).default([]),
 });
 export type ClubReading = z.infer<typeof clubReadingSchema>;
 
 /** The fields of `clubMembers/{id}` that a member shares from their list. Only functions write them. */
 export const memberReadingSchema = z.object({
   sharesProgress: z.boolean().default(true),
-  /** Null while the member shares no progress, or has not listed the club's current book. */
-  progress: z.object({ bookId: z.string(), percent: percentSchema }).nullable().default(null),
-  /** The ratings that the member chose to share, by the id of a past book. */
+  /** Null while sharing is off or the club has no book. `percent` is null for a private entry. */
+  progress: z
+    .object({ bookId: z.string(), percent: percentSchema.nullable() })
+    .nullable()
+    .default(null),
+  /** The ratings that the member chose to share, by `PastBook.id`. */
   ratings: z.record(z.number()).default({}),
 });
 export type MemberReading = z.infer<typeof memberReadingSchema>;

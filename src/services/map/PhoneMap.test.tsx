@@ -58,7 +58,7 @@ function TestMap({ camera, markerKeys = [] }: TestMapProps) {
 /** `extractTiles` reports one new file each time. */
 async function renderMap(platform: 'ios' | 'android', props: TestMapProps = {}) {
   jest.mocked(useIsFocused).mockReturnValue(true);
-  const extractTiles = jest.fn((_tiles: TileAddress[]) => Promise.resolve(1));
+  const extractTiles = jest.fn<Promise<number>, [TileAddress[]]>().mockResolvedValue(1);
   jest.replaceProperty(Platform, 'OS', platform);
   const queryClient = new QueryClient();
   queryClient.setQueryData(['mapTiles'], { uri: 'file:///cache/map-tiles', extractTiles });

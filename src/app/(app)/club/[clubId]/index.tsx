@@ -1,0 +1,1 @@
+export { ClubHomeScreen as default } from '@/features/clubs/screens/ClubHomeScreen';
