@@ -12,6 +12,7 @@ import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expect
 import { expect, test } from '../../tests/support/browser/fixtures';
 import { goOffline, goOnline, holdRequests } from '../../tests/support/browser/network';
 import { sendChatMessage } from '../../tests/support/browser/sendChatMessage';
+import { createReadingClub } from '../../tests/support/chatClubs';
 import { createTestUser } from '../../tests/support/createTestUser';
 import { buildBook, buildUser } from '../../tests/support/factories';
 import { createTestListEntry } from '../../tests/support/listEntries';
@@ -212,6 +213,30 @@ test('chat: a member-only room, with marked, long and waiting messages', async (
 
   await page.getByRole('button', { name: /^You: / }).click();
   await captureSheet(page, 'chat-pending-actions');
+});
+
+test("chat: a club's chat, one of its parts, and its card on Rooms", async ({ openApp }) => {
+  const { user, roomId, book, pastBook } = await createReadingClub();
+  await createTestMessage(roomId, {
+    author: elif,
+    body: 'He is so kind to the birds.',
+    bookId: book.id,
+    progressPercent: 33,
+  });
+  await createTestMessage(roomId, { author: marcus, bookId: pastBook.id, progressPercent: 58 });
+  const page = await openApp({ user });
+  await expect(page.getByRole('button', { name: /^Tuesday Lanterns, .*2 new$/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Dismiss first steps' }).click();
+  await captureScreen(page, 'rooms-club');
+
+  await page.goto(`/room/${roomId}`);
+  await expect(page.getByText('Written at 58% of Circe')).toBeVisible();
+  await captureScreen(page, 'chat-club');
+  await expectNoSeriousAxeViolations(page);
+
+  await page.getByRole('button', { name: /^Pinned to / }).click();
+  await expect(page.getByText('He is so kind to the birds.')).toBeVisible();
+  await captureScreen(page, 'chat-club-part');
 });
 
 test('chat: empty, loading, error and not found', async ({ openApp }) => {

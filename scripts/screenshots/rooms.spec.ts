@@ -61,6 +61,25 @@ test('rooms: none joined, loading, offline and a new room', async ({ openApp }) 
   await captureScreen(page, 'rooms-new-offline');
 });
 
+test('rooms: the first steps', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser() });
+  await expect(page.getByText('Make Inkgrove yours')).toBeVisible();
+  await captureScreen(page, 'rooms-first-steps');
+  await expectNoSeriousAxeViolations(page);
+
+  await page.getByRole('button', { name: 'Pick genres' }).click();
+  await page.getByRole('checkbox', { name: 'Fantasy' }).click();
+  await captureScreen(page, 'rooms-pick-genres');
+  await page.getByRole('button', { name: 'Join 1 room' }).click();
+
+  await page.getByRole('button', { name: 'What are you reading?' }).click();
+  await page.getByRole('searchbox', { name: 'Search by title or author' }).fill('dune');
+  await captureScreen(page, 'rooms-pick-book');
+  await page.getByRole('button', { name: /^Dune by / }).click();
+  await expect(page.getByRole('button', { name: /^Talk about Dune/ })).toBeVisible();
+  await captureScreen(page, 'rooms-own-books');
+});
+
 test('rooms: the longest title and author', async ({ openApp }) => {
   const book = buildBook({
     title: 'The Strange Surprising Adventures '.repeat(9).slice(0, MAX_TITLE_LENGTH),

@@ -1,4 +1,4 @@
-import { MESSAGE_TOMBSTONE_FIELDS, MINUTE_MS } from '@inkgrove/domain';
+import { generateInvitationCode, MESSAGE_TOMBSTONE_FIELDS, MINUTE_MS } from '@inkgrove/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { adminFirestore } from '../support/admin';
@@ -107,6 +107,16 @@ describe('the composer', () => {
     await pressByLabel('Send anyway');
 
     expect(await screen.findByLabelText(/^You: Write to .*, Sent$/)).toBeOnTheScreen();
+  });
+
+  test('keeps a club invitation out of a public room, and says why', async () => {
+    const { roomId, user } = await createMemberInRoom();
+    await renderRoom(user, roomId);
+
+    await typeMessage(`Join us: ${generateInvitationCode(() => 3)}`);
+
+    expect(await screen.findByText(/^Club invitations can’t be posted here/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Send')).toBeDisabled();
   });
 
   test('cannot send 1,001 characters', async () => {

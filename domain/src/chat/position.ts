@@ -52,7 +52,6 @@ export function inheritPosition(
   return { bookId, progressPercent, isSpoiler };
 }
 
-/** A quarter is chosen or rounded, so it does not say where the author is. */
 export function isQuarterPercent(percent: number): boolean {
   return QUARTER_PERCENTS.includes(percent);
 }
@@ -61,10 +60,17 @@ export function roundUpToQuarter(percent: number): number {
   return QUARTER_PERCENTS.find((quarter) => quarter >= percent) ?? END_PERCENT;
 }
 
-/** Returns the positions that an author can choose, in ascending order. The last is the default. */
-export function listPositionChoices(authorPercent: number, minPercent: number): number[] {
-  const quarters = QUARTER_PERCENTS.filter(
-    (quarter) => quarter > minPercent && quarter < authorPercent,
+/**
+ * Returns the positions that an author can choose, in ascending order. The last is the default.
+ * `landmarkPercents` are the ones on offer between the two bounds, such as a club's milestones.
+ */
+export function listPositionChoices(
+  authorPercent: number,
+  minPercent: number,
+  landmarkPercents = QUARTER_PERCENTS,
+): number[] {
+  const landmarks = landmarkPercents.filter(
+    (percent) => percent > minPercent && percent < authorPercent,
   );
-  return authorPercent > minPercent ? [minPercent, ...quarters, authorPercent] : [minPercent];
+  return authorPercent > minPercent ? [minPercent, ...landmarks, authorPercent] : [minPercent];
 }

@@ -12,22 +12,35 @@ import {
 import {
   doc,
   type DocumentReference,
+  limit,
+  query,
   serverTimestamp,
   updateDoc,
   writeBatch,
 } from 'firebase/firestore';
 
-import { getMessageCollection } from '@/features/rooms/api/messageHeaders';
+import {
+  createRangeQuery,
+  getMessageCollection,
+  type PercentRange,
+} from '@/features/rooms/api/messageHeaders';
 import { createLivePager, type LivePager } from '@/lib/firebase/createLivePager';
 import { fetchDocument } from '@/lib/firebase/fetchDocuments';
 import { getDocumentReference } from '@/lib/firebase/references';
-import { type Observer, subscribeToDocument, type Unsubscribe } from '@/lib/firebase/subscriptions';
+import {
+  type Observer,
+  subscribeToDocument,
+  subscribeToQuery,
+  type Unsubscribe,
+} from '@/lib/firebase/subscriptions';
 import { requireOnline } from '@/lib/session/requireOnline';
 import type { Session } from '@/lib/session/Session';
 
 export const MESSAGE_PAGE_SIZE = 50;
 /** The list renders every message after the one that it opens at, so these pages are smaller. */
 export const NEWER_PAGE_SIZE = 30;
+
+export const MAX_PART_MESSAGE_COUNT = 300;
 
 export type MessageKey = Pick<Message, 'roomId' | 'id'>;
 
@@ -48,6 +61,28 @@ export function createMessagePager(
     pageSize: MESSAGE_PAGE_SIZE,
     anchor: { time: anchorTime, newerPageSize: NEWER_PAGE_SIZE },
   });
+}
+
+/** Emits the first MAX_PART_MESSAGE_COUNT confirmed messages whose position is in `range`, oldest first. */
+export function subscribeToPartMessages(
+  session: Session,
+  roomId: string,
+  range: PercentRange,
+  { onData, onError }: Observer<Message[]>,
+): Unsubscribe {
+  const rangeQuery = createRangeQuery(session, roomId, range);
+  return subscribeToQuery(query(rangeQuery, limit(MAX_PART_MESSAGE_COUNT)), messageSchema, {
+    onData: (messages, pendingIds) => onData(omitPendingMessages(messages, pendingIds)),
+    onError,
+  });
+}
+
+/** An own message counts as sent only once confirmed, while its tombstone applies at once. */
+export function omitPendingMessages(
+  messages: Message[],
+  pendingIds: ReadonlySet<string>,
+): Message[] {
+  return messages.filter(({ id, isDeleted }) => isDeleted || !pendingIds.has(id));
 }
 
 export function subscribeToMessage(

@@ -1,11 +1,12 @@
 import {
   cleanText,
   containsContactDetails,
+  containsInvitationCode,
   getAuthorPercent,
-  inheritPosition,
+  getRoomSubjectId,
   isPublicRoomId,
-  listPositionChoices,
   messageBodySchema,
+  type MessagePosition,
   type Room,
 } from '@inkgrove/domain';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -24,12 +25,13 @@ import { showErrorToast } from '@/components/showErrorToast';
 import { showToast } from '@/components/toasts';
 import { useSession } from '@/lib/session/useSession';
 
-import { useBookProgress } from '../hooks/useBookProgress';
+import { useDraftPosition } from '../hooks/useDraftPosition';
 import { useQuotedMessage } from '../hooks/useQuotedMessage';
 import { useTimelineContext } from '../hooks/useTimelineContext';
 import { useLoadedMessages } from '../hooks/useTimelineRows';
 import { getDraftStore, submitDraft, updateDraft } from '../stores/draftStore';
 import { setStatedProgress } from '../stores/spoilerSettingsStore';
+import { isInPart } from '../timeline/clubParts';
 import { CharacterCounter } from './CharacterCounter';
 import { MessageInput } from './MessageInput';
 import { MessageQuote } from './MessageQuote';
@@ -55,34 +57,27 @@ export function Composer({
   room: Room;
   inputRef: Ref<TextInput>;
 }): ReactElement {
-  const { id: roomId, bookId, book } = room;
+  const roomId = room.id;
   const session = useSession();
-  const { timelineStore } = useTimelineContext();
+  const { timelineStore, openPart, showPart } = useTimelineContext();
   const draft = useStore(getDraftStore(session, roomId), (state) => state.value);
   const { body, replyToId } = draft;
   const loadedQuote = useLoadedMessages(roomId).find(({ id }) => id === replyToId);
   const quotedMessage = useQuotedMessage(roomId, replyToId, loadedQuote).data;
-  const { authorPercent } = useBookProgress(bookId);
-  // Not part of the stored draft: a later visit, further on in the book, must start from the default.
-  const [chosenPercent, setChosenPercent] = useState<number | null>(null);
+  const position = useDraftPosition(room, quotedMessage ?? null);
+  const { book, selectedPercent, minPercent } = position;
   const [isAskingProgress, setIsAskingProgress] = useState(false);
+  const isSpoiler = draft.isSpoiler || position.inheritsSpoilerMark;
+  const hasInvitation = getRoomSubjectId(roomId, 'club') === null && containsInvitationCode(body);
 
-  const startPosition = { roomId, bookId, progressPercent: 0, isSpoiler: false };
-  const minPosition = quotedMessage ? inheritPosition(startPosition, quotedMessage) : startPosition;
-  const minPercent = minPosition.progressPercent ?? 0;
-  const choices = listPositionChoices(authorPercent ?? 0, minPercent);
-  const defaultPercent = authorPercent === null ? null : Math.max(authorPercent, minPercent);
-  const selectedPercent = choices.find((choice) => choice === chosenPercent) ?? defaultPercent;
-  const isSpoiler = draft.isSpoiler || minPosition.isSpoiler;
-
-  async function sendDraft(progressPercent: number | null): Promise<void> {
-    if (containsContactDetails(body) && !(await confirmContactDetails(roomId))) {
-      return;
-    }
-    setChosenPercent(null);
-    await submitDraft(session, roomId, { bookId, progressPercent, isSpoiler });
+  function showSentMessage(sentPosition: MessagePosition): void {
     const { isAtEnd, pages, showLatest } = timelineStore.getState();
-    if (replyToId !== null && (!isAtEnd || pages?.hasNewer)) {
+    if (openPart !== null) {
+      if (!isInPart({ ...sentPosition, roomId }, openPart)) {
+        showPart(null);
+        showLatest();
+      }
+    } else if (replyToId !== null && (!isAtEnd || pages?.hasNewer)) {
       showToast({
         message: 'Reply added at the end',
         action: { label: 'Show', onPress: showLatest },
@@ -90,6 +85,16 @@ export function Composer({
     } else {
       showLatest();
     }
+  }
+
+  async function sendDraft(progressPercent: number | null): Promise<void> {
+    if (containsContactDetails(body) && !(await confirmContactDetails(roomId))) {
+      return;
+    }
+    const sentPosition = { bookId: book?.id ?? null, progressPercent, isSpoiler };
+    position.resetChoices();
+    await submitDraft(session, roomId, sentPosition);
+    showSentMessage(sentPosition);
   }
 
   function handleSend(): void {
@@ -126,13 +131,17 @@ export function Composer({
           />
         </View>
       )}
-      {book !== null && (
-        <PositionPicker
-          percents={choices}
-          selectedPercent={selectedPercent}
-          authorPercent={authorPercent}
-          onSelect={setChosenPercent}
-        />
+      <PositionPicker position={position} />
+      {hasInvitation && (
+        <IconText
+          role="alert"
+          icon={ShieldAlert}
+          variant="footnote"
+          color="danger"
+          className="px-1"
+        >
+          Club invitations can’t be posted here. Share one outside Inkgrove.
+        </IconText>
       )}
       {isSpoiler && (
         <IconText icon={EyeOff} variant="footnote" className="px-1">
@@ -141,13 +150,13 @@ export function Composer({
       )}
       <CharacterCounter length={cleanText(body).length} />
       <View className="flex-row items-end gap-2">
-        {book === null && (
+        {(book === null || draft.isSpoiler) && (
           <IconButton
             role="checkbox"
             aria-checked={isSpoiler}
             icon={EyeOff}
             label="Mark as a spoiler"
-            disabled={minPosition.isSpoiler}
+            disabled={position.inheritsSpoilerMark}
             className={isSpoiler ? 'mb-px border-primary bg-primary/20' : 'mb-px'}
             onPress={() => updateDraft(session, roomId, { isSpoiler: !isSpoiler })}
           />
@@ -161,7 +170,7 @@ export function Composer({
           icon={Send}
           label="Send"
           variant="primary"
-          disabled={!messageBodySchema.safeParse(body).success}
+          disabled={hasInvitation || !messageBodySchema.safeParse(body).success}
           className="mb-px"
           onPress={handleSend}
         />

@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { TEXT_COLORS } from '@/components/textColors';
 import { formatTime } from '@/lib/formatDates';
 
+import { useTimelineContext } from '../hooks/useTimelineContext';
 import type { MessageRowData } from '../timeline/buildTimelineRows';
 import { describePosition, getMessageText } from '../timeline/getMessageText';
 import { SpoilerCover } from './SpoilerCover';
@@ -49,12 +50,13 @@ export function MessageContent({
   onPress,
   onLongPress,
 }: MessageContentProps): ReactElement {
-  const text = getMessageText(message, isCovered);
+  const { club } = useTimelineContext();
+  const text = getMessageText(message, isCovered, club);
   const isRemoved = isMessageRemoved(message);
   const delivery = DELIVERY_APPEARANCES[state];
   const showsDelivery = isOwn && !isRemoved;
   const detailColor = showsDelivery ? delivery.color : 'muted';
-  const position = isCovered || isRemoved ? null : describePosition(message);
+  const position = isCovered || isRemoved ? null : describePosition(message, club);
   const details = `${formatTime(message.sentAt)}${position === null ? '' : ` · ${position}`}`;
   const [isExpanded, setIsExpanded] = useState(false);
   const isFolded =

@@ -45,6 +45,9 @@ export function MessageList({ rows, hasOlder, initialMessageId }: MessageListPro
         setViewableKeys(viewableItems.map(({ key }) => key)),
   );
 
+  // A list starts at its end, wherever an earlier one was when it unmounted.
+  useEffect(() => setIsAtEnd(true), [setIsAtEnd]);
+
   useEffect(() => {
     if (isActive) {
       markMessagesShown(

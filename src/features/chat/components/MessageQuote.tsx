@@ -35,13 +35,13 @@ export function MessageQuote({
   isInOwnBubble = false,
   className,
 }: MessageQuoteProps): ReactElement {
-  const { visibility, showMessage } = useTimelineContext();
+  const { visibility, club, showMessage } = useTimelineContext();
   const quote = useQuotedMessage(roomId, messageId, loadedMessage);
   const message =
     quote.data && !isAuthorBlocked(quote.data, visibility.blockedUserIds) ? quote.data : null;
   const title = message?.authorHandle ?? 'Earlier message';
   const text = message
-    ? getMessageText(message, isMessageCovered(message, visibility))
+    ? getMessageText(message, isMessageCovered(message, visibility), club)
     : describeMissingQuote(quote);
 
   return (

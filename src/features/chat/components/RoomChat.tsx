@@ -1,10 +1,17 @@
-import { isMessageRemoved, type Message, type ReportSubject, type Room } from '@inkgrove/domain';
+import {
+  getRoomSubjectId,
+  isMessageRemoved,
+  type Message,
+  type ReportSubject,
+  type Room,
+} from '@inkgrove/domain';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 import { showErrorToast } from '@/components/showErrorToast';
 import { triggerHaptic } from '@/components/triggerHaptic';
+import { useOwnClubs } from '@/features/clubs/hooks/useClub';
 import { ReportSheet } from '@/features/moderation/components/ReportSheet';
 import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { useMembership } from '@/features/rooms/hooks/useMembership';
@@ -15,8 +22,11 @@ import { TimelineContext, type TimelineContextValue } from '../hooks/useTimeline
 import { useTimelineStore } from '../hooks/useTimelineStore';
 import { updateDraft } from '../stores/draftStore';
 import type { TimelineRow } from '../timeline/buildTimelineRows';
+import { findClubPart } from '../timeline/clubParts';
 import { AuthorActionsSheet } from './AuthorActionsSheet';
+import { ClubPanel } from './ClubPanel';
 import { MessageActionsSheet } from './MessageActionsSheet';
+import { PartMessages } from './PartMessages';
 import { RoomFooter } from './RoomFooter';
 import { RoomHeader } from './RoomHeader';
 import { SpoilerBanner } from './SpoilerBanner';
@@ -26,14 +36,20 @@ interface RoomChatProps {
   room: Room;
   /** The message to open at, in place of the first unread one. */
   messageId?: string;
+  /** In a club, the milestone whose messages are shown first, in place of the whole chat. */
+  milestoneId?: string;
 }
 
-export function RoomChat({ room, messageId }: RoomChatProps): ReactElement {
+export function RoomChat({ room, messageId, milestoneId }: RoomChatProps): ReactElement {
   const session = useSession();
   const isSuspended = useSuspensionEnd() !== null;
   const canPost = useMembership(room).isJoined && !isSuspended;
   const timelineStore = useTimelineStore(room.id, messageId);
   const messageVisibility = useMessageVisibility(room.id);
+  const clubId = getRoomSubjectId(room.id, 'club');
+  const club = useOwnClubs().find((ownClub) => ownClub.club.id === clubId)?.club ?? null;
+  const [openMilestoneId, setOpenMilestoneId] = useState(milestoneId ?? null);
+  const openPart = useMemo(() => findClubPart(club, openMilestoneId), [club, openMilestoneId]);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [authorMessage, setAuthorMessage] = useState<Message | null>(null);
   const [reportSubject, setReportSubject] = useState<ReportSubject | null>(null);
@@ -44,7 +60,13 @@ export function RoomChat({ room, messageId }: RoomChatProps): ReactElement {
       ...messageVisibility,
       timelineStore,
       canPost,
-      showMessage: (id) => void timelineStore.getState().showMessage(id).catch(showErrorToast),
+      club,
+      openPart,
+      showPart: setOpenMilestoneId,
+      showMessage: (id) => {
+        setOpenMilestoneId(null);
+        timelineStore.getState().showMessage(id).catch(showErrorToast);
+      },
       startReply: (message) => {
         triggerHaptic('selection');
         updateDraft(session, message.roomId, { replyToId: message.id });
@@ -53,7 +75,7 @@ export function RoomChat({ room, messageId }: RoomChatProps): ReactElement {
       openMessageActions: ({ id }) => setSelectedId(id),
       openAuthorActions: setAuthorMessage,
     }),
-    [session, timelineStore, messageVisibility, canPost],
+    [session, timelineStore, messageVisibility, canPost, club, openPart],
   );
 
   /** The sheet acts on the message as it is now, and closes when that is removed. */
@@ -74,7 +96,12 @@ export function RoomChat({ room, messageId }: RoomChatProps): ReactElement {
     <TimelineContext value={timelineContext}>
       <Screen header={<RoomHeader room={room} />}>
         {room.book && <SpoilerBanner key={room.book.id} roomId={room.id} book={room.book} />}
-        <Timeline roomId={room.id} renderOverlays={renderMessageActions} />
+        {club && <ClubPanel club={club} />}
+        {openPart ? (
+          <PartMessages roomId={room.id} part={openPart} renderOverlays={renderMessageActions} />
+        ) : (
+          <Timeline roomId={room.id} renderOverlays={renderMessageActions} />
+        )}
         <RoomFooter room={room} inputRef={inputRef} />
       </Screen>
       {authorMessage && (

@@ -11,6 +11,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Eye from 'lucide-react-native/icons/eye';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Share2 from 'lucide-react-native/icons/share-2';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/Sheet';
@@ -35,9 +36,16 @@ export function RoomOptionsSheet({
   const { readPercent } = useBookProgress(room.bookId);
   const [showsAllMessages, setShowsAllMessages] = useShowsAllMessages(room.id);
   const isPublic = isPublicRoomId(room.id);
+  const clubId = getRoomSubjectId(room.id, 'club');
   const eventId = getRoomSubjectId(room.id, 'event');
 
   const actions: SheetActionItem[] = [
+    {
+      isVisible: clubId !== null,
+      icon: UsersRound,
+      title: 'Club home',
+      runAction: () => clubId && router.navigate(getDetailPath('club', clubId)),
+    },
     {
       isVisible: eventId !== null,
       icon: CalendarDays,

@@ -56,7 +56,7 @@ function ProgressQuestion({ onAnswer, onReading }: ProgressQuestionProps): React
 
 function describeProtection(readPercent: number | null): string {
   if (readPercent === END_PERCENT) {
-    return 'You’ve finished, so nothing is hidden';
+    return 'You’ve finished this book';
   }
   return readPercent
     ? `Spoilers hidden past your ${readPercent}%`

@@ -13,7 +13,7 @@ import { buildTimelineRows, type TimelineRow } from '../timeline/buildTimelineRo
 import { listTimelineEntries, type TimelineEntry } from '../timeline/listTimelineEntries';
 import { useTimelineContext } from './useTimelineContext';
 
-function useQueuedEntries(roomId: string): TimelineEntry[] {
+export function useQueuedEntries(roomId: string): TimelineEntry[] {
   const session = useSession();
   const operations = useStore(getMessageQueue(session).store, (state) => state.operations);
   const waitingState = useStore(getRateLimitStore(session), ({ isLimited }) =>

@@ -1,6 +1,6 @@
 import { documentIdSchema, isPublicRoomId } from '@inkgrove/domain';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { ErrorState } from '@/components/ErrorState';
@@ -27,7 +27,10 @@ function RoomNotFoundScreen({ message }: { message?: string }): ReactElement {
   );
 }
 
-function RoomLoader({ roomId, messageId }: { roomId: string; messageId?: string }): ReactElement {
+function RoomLoader({
+  roomId,
+  ...chatProps
+}: { roomId: string } & Omit<ComponentProps<typeof RoomChat>, 'room'>): ReactElement {
   const { room, error, retry } = useRoom(roomId);
   if (room === undefined) {
     return error ? (
@@ -38,7 +41,7 @@ function RoomLoader({ roomId, messageId }: { roomId: string; messageId?: string 
       <RoomChatSkeleton />
     );
   }
-  return room === null ? <RoomNotFoundScreen /> : <RoomChat room={room} messageId={messageId} />;
+  return room === null ? <RoomNotFoundScreen /> : <RoomChat room={room} {...chatProps} />;
 }
 
 export function RoomChatScreen(): ReactElement {
@@ -46,6 +49,7 @@ export function RoomChatScreen(): ReactElement {
   // A deep link can carry any text, and Firestore throws on an id with a slash.
   const roomId = documentIdSchema.safeParse(params.roomId).data;
   const messageId = documentIdSchema.safeParse(params.messageId).data;
+  const milestoneId = documentIdSchema.safeParse(params.milestone).data;
   const joinTimes = useStore(getMembershipStore(useSession()), (state) => state.joinTimes);
 
   if (roomId === undefined) {
@@ -54,5 +58,7 @@ export function RoomChatScreen(): ReactElement {
   if (!isPublicRoomId(roomId) && joinTimes !== null && !(roomId in joinTimes)) {
     return <RoomNotFoundScreen message="It has closed, or it is only open to its members." />;
   }
-  return <RoomLoader key={roomId} roomId={roomId} messageId={messageId} />;
+  return (
+    <RoomLoader key={roomId} roomId={roomId} messageId={messageId} milestoneId={milestoneId} />
+  );
 }

@@ -10,7 +10,7 @@ import type { Unsubscribe } from '@/lib/firebase/subscriptions';
 import { runInBackground } from '@/lib/reportError';
 import type { Session } from '@/lib/session/Session';
 
-import { createMessagePager, fetchMessage } from '../api/messages';
+import { createMessagePager, fetchMessage, omitPendingMessages } from '../api/messages';
 import { cachePages, getMessageCache } from './messageCache';
 
 export interface UnreadDivider {
@@ -55,12 +55,6 @@ export interface TimelineState {
 }
 
 type History = Pick<LivePages<Message>, 'items' | 'hasOlder' | 'hasNewer'>;
-
-/** An own message counts as sent only once confirmed, while its tombstone applies at once. */
-function omitPendingMessages(pages: LivePages<Message>): LivePages<Message> {
-  const items = pages.items.filter(({ id, isDeleted }) => isDeleted || !pages.pendingIds.has(id));
-  return { ...pages, items };
-}
 
 /** The messages that one room screen has loaded, and the reader's position among them. */
 export function createTimelineStore(session: Session, roomId: string): StoreApi<TimelineState> {
@@ -151,7 +145,10 @@ export function createTimelineStore(session: Session, roomId: string): StoreApi<
     pager = createMessagePager(session, roomId, anchorTime);
     unsubscribe = pager.subscribe({
       onData: (snapshot) => {
-        const pages = omitPendingMessages(snapshot);
+        const pages = {
+          ...snapshot,
+          items: omitPendingMessages(snapshot.items, snapshot.pendingIds),
+        };
         const { isLive, pages: previousPages } = store.getState();
         store.setState({ pages, isLive: true, error: null });
         if (isLive && previousPages) {

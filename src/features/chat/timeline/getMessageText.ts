@@ -1,4 +1,5 @@
 import {
+  type ClubReading,
   END_PERCENT,
   getSafePercent,
   isQuarterPercent,
@@ -6,20 +7,33 @@ import {
   type Message,
 } from '@inkgrove/domain';
 
-function describeCover(message: Message): string {
+import { findPastBook, listMilestones } from './clubParts';
+
+/** A quarter or a milestone is chosen or rounded, so it does not say where the author is. */
+function isLandmark(percent: number, { bookId }: Message, club: ClubReading | null): boolean {
+  return (
+    isQuarterPercent(percent) ||
+    listMilestones(club, bookId).some((item) => item.percent === percent)
+  );
+}
+
+function describeCover(message: Message, club: ClubReading | null): string {
   const percent = getSafePercent(message);
+  const pastTitle = findPastBook(club, message.bookId)?.title;
   if (percent === null || message.isSpoiler) {
     return 'Marked as a spoiler';
   }
   if (percent === END_PERCENT) {
-    return 'For readers who finished';
+    return `For readers who finished${pastTitle ? ` ${pastTitle}` : ''}`;
   }
-  return isQuarterPercent(percent) ? `Safe from ${percent}%` : `Written at ${percent}%`;
+  const prefix = isLandmark(percent, message, club) ? 'Safe from' : 'Written at';
+  return `${prefix} ${percent}%${pastTitle ? ` of ${pastTitle}` : ''}`;
 }
 
 /** Returns the note beside an uncovered message's time, or null for a message that is always safe. */
-export function describePosition(message: Message): string | null {
+export function describePosition(message: Message, club: ClubReading | null): string | null {
   const percent = getSafePercent(message);
+  const pastTitle = findPastBook(club, message.bookId)?.title;
   if (message.isSpoiler) {
     return 'spoiler';
   }
@@ -27,18 +41,23 @@ export function describePosition(message: Message): string | null {
     return null;
   }
   if (percent === END_PERCENT) {
-    return 'whole book';
+    return pastTitle ? `all of ${pastTitle}` : 'whole book';
   }
-  return isQuarterPercent(percent) ? `from ${percent}%` : `at ${percent}%`;
+  const prefix = isLandmark(percent, message, club) ? 'from' : 'at';
+  return `${prefix} ${percent}%${pastTitle ? ` of ${pastTitle}` : ''}`;
 }
 
 /** The only source of the text that is drawn, read aloud or copied for a message. */
-export function getMessageText(message: Message, isCovered: boolean): string {
+export function getMessageText(
+  message: Message,
+  isCovered: boolean,
+  club: ClubReading | null = null,
+): string {
   if (message.isDeleted) {
     return 'This message was deleted.';
   }
   if (message.hidden) {
     return 'This message was hidden after a report.';
   }
-  return isCovered ? describeCover(message) : maskSlurs(message.body);
+  return isCovered ? describeCover(message, club) : maskSlurs(message.body);
 }

@@ -1,10 +1,11 @@
-import { END_PERCENT, messageSchema } from '@inkgrove/domain';
+import { END_PERCENT, getBookRoomId, messageSchema } from '@inkgrove/domain';
 import {
   collection,
   type CollectionReference,
   getCountFromServer,
   limit,
   orderBy,
+  type Query,
   query,
   Timestamp,
   where,
@@ -29,9 +30,6 @@ export const messageHeaderSchema = messageSchema.pick({
   isDeleted: true,
 });
 export type MessageHeader = z.infer<typeof messageHeaderSchema>;
-
-const positionedHeaderSchema = messageSchema.omit({ body: true });
-type PositionedHeader = z.infer<typeof positionedHeaderSchema>;
 
 export function getMessageCollection(session: Session, roomId: string): CollectionReference {
   return collection(getDocumentReference(session.firebase, 'rooms', roomId), 'messages');
@@ -75,29 +73,45 @@ export async function fetchUnreadCount(
   return Math.max(0, laterCount - excludedCounts.reduce((sum, count) => sum + count));
 }
 
-/** Returns the messages whose position is above `fromPercent` and at most `toPercent`, oldest first. */
+/** The positions in a book that are above `fromPercent` and at most `toPercent`. */
+export interface PercentRange {
+  bookId: string;
+  fromPercent: number;
+  toPercent: number;
+}
+
+/** Orders by time, oldest first. A book's own room needs no filter, and its old messages lack `bookId`. */
+export function createRangeQuery(
+  session: Session,
+  roomId: string,
+  { bookId, fromPercent, toPercent }: PercentRange,
+): Query {
+  const rangeQuery = query(
+    getMessageCollection(session, roomId),
+    orderBy('sentAt'),
+    where('progressPercent', '>', fromPercent),
+    where('progressPercent', '<=', toPercent),
+  );
+  return roomId === getBookRoomId(bookId)
+    ? rangeQuery
+    : query(rangeQuery, where('bookId', '==', bookId));
+}
+
+/** Returns the messages whose position is in `range`, oldest first. */
 export async function fetchHeadersInRange(
   session: Session,
   roomId: string,
-  fromPercent: number,
-  toPercent: number,
-): Promise<PositionedHeader[]> {
+  range: PercentRange,
+): Promise<MessageHeader[]> {
   const messages = getMessageCollection(session, roomId);
-  const queries = [
-    query(
-      messages,
-      orderBy('sentAt'),
-      where('progressPercent', '>', fromPercent),
-      where('progressPercent', '<=', toPercent),
-    ),
-  ];
-  // A message without a position opens at the end.
-  if (toPercent === END_PERCENT) {
+  const queries = [createRangeQuery(session, roomId, range)];
+  // In a book's room, a message without a position opens at the end.
+  if (range.toPercent === END_PERCENT && roomId === getBookRoomId(range.bookId)) {
     queries.push(query(messages, where('progressPercent', '==', null), orderBy('sentAt')));
   }
   const results = await Promise.all(
     queries.map((item) =>
-      fetchDocuments(query(item, limit(MAX_OPENED_MESSAGE_COUNT)), positionedHeaderSchema),
+      fetchDocuments(query(item, limit(MAX_OPENED_MESSAGE_COUNT)), messageHeaderSchema),
     ),
   );
   return results.flat().sort((left, right) => left.sentAt - right.sentAt);

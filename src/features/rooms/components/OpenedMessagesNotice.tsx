@@ -1,4 +1,3 @@
-import { getMessageBookId } from '@inkgrove/domain';
 import { useQuery } from '@tanstack/react-query';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactElement, useState } from 'react';
@@ -48,13 +47,11 @@ export function OpenedMessagesNotice({
     setFromPercent(readPercent);
   }
   const { data: headers = [] } = useQuery({
-    queryKey: ['openedMessages', roomId, fromPercent, toPercent],
-    queryFn: () => fetchHeadersInRange(session, roomId, fromPercent, toPercent),
+    queryKey: ['openedMessages', roomId, bookId, fromPercent, toPercent],
+    queryFn: () => fetchHeadersInRange(session, roomId, { bookId, fromPercent, toPercent }),
     enabled: hasAdvanced,
   });
-  const openedHeaders = headers.filter(
-    (header) => getMessageBookId(header) === bookId && isIncomingMessage(header, viewer),
-  );
+  const openedHeaders = headers.filter((header) => isIncomingMessage(header, viewer));
   const [firstHeader] = hasAdvanced ? openedHeaders : [];
   const text = describeOpenedMessages(
     openedHeaders.length,

@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { type ReactElement, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { renderRefreshControl } from '@/components/renderRefreshControl';
@@ -11,10 +11,11 @@ import { useJoinedRooms } from '../hooks/useJoinedRooms';
 import { ActiveRoomSection } from './ActiveRoomSection';
 import { GenreSection } from './GenreSection';
 import { JoinedRoomsPlaceholder } from './JoinedRoomsPlaceholder';
+import { OwnBookRoomSection } from './OwnBookRoomSection';
 import { RoomRow } from './RoomRow';
 
-/** The joined rooms, then the genre rooms and the active book rooms. */
-export function RoomDirectory({ now }: { now: number }): ReactElement {
+/** `children`, the joined rooms, those of the user's books, the genre rooms and the active ones. */
+export function RoomDirectory({ now, children }: PropsWithChildren<{ now: number }>): ReactElement {
   const joinedRooms = useJoinedRooms();
   const genreRooms = useGenreRooms();
   const activeRooms = useActiveBookRooms();
@@ -35,10 +36,16 @@ export function RoomDirectory({ now }: { now: number }): ReactElement {
           <RoomRow room={item} now={now} />
         </View>
       )}
-      ListHeaderComponent={<SectionHeader title="Your rooms" className="px-5" />}
+      ListHeaderComponent={
+        <>
+          {children}
+          <SectionHeader title="Your rooms" className="px-5" />
+        </>
+      }
       ListEmptyComponent={<JoinedRoomsPlaceholder isLoaded={joinedRooms !== null} />}
       ListFooterComponent={
         <View className="pb-10">
+          <OwnBookRoomSection activeRooms={activeRooms.items} now={now} />
           <GenreSection rooms={genreRooms.items} now={now} />
           <ActiveRoomSection query={activeRooms} now={now} />
         </View>

@@ -10,14 +10,16 @@ import { TabHeader } from '@/components/TabHeader';
 import { useAndroidBack } from '@/components/useAndroidBack';
 import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { NotificationsButton } from '@/features/notifications/components/NotificationsButton';
+import { RoomDirectory } from '@/features/rooms/components/RoomDirectory';
+import { RoomSearchResults } from '@/features/rooms/components/RoomSearchResults';
+import { useRefetchRoomsOnFocus } from '@/features/rooms/hooks/useRefetchRoomsOnFocus';
+import { NEW_BOOK_ROOM_ACTION } from '@/features/rooms/openRoom';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { useNow } from '@/lib/useNow';
 
-import { RoomDirectory } from '../components/RoomDirectory';
-import { RoomSearchResults } from '../components/RoomSearchResults';
+import { ClubSection } from '../components/ClubSection';
+import { GettingStartedCard } from '../components/GettingStartedCard';
 import { getGreeting } from '../getGreeting';
-import { useRefetchRoomsOnFocus } from '../hooks/useRefetchRoomsOnFocus';
-import { NEW_BOOK_ROOM_ACTION } from '../openRoom';
 
 const SEARCH_LABEL = 'Search books and genres';
 
@@ -52,7 +54,10 @@ export function RoomsScreen(): ReactElement {
       />
       {!isOnline && <OfflineNotice message="Offline. Your rooms still open." />}
       {queryText.trim() === '' ? (
-        <RoomDirectory now={now} />
+        <RoomDirectory now={now}>
+          <GettingStartedCard now={now} />
+          <ClubSection />
+        </RoomDirectory>
       ) : (
         <RoomSearchResults queryText={queryText.trim()} now={now} onClear={clearQuery} />
       )}
