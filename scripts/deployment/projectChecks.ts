@@ -73,9 +73,11 @@ export async function checkPrivateFunctions({ functionsUrl }: Deployment): Promi
 
 function createStructuredQuery(collectionId: string, shape: QueryShape): object {
   const { where = [], orderBy = [], isCollectionGroup = false } = shape;
-  const filters = where.map((fieldPath) => ({
-    fieldFilter: { field: { fieldPath }, op: 'EQUAL', value: { stringValue: 'check' } },
-  }));
+  const filters = where.map((text) => {
+    const [fieldPath, operator] = text.split(' ');
+    const op = operator === 'contains' ? 'ARRAY_CONTAINS' : 'EQUAL';
+    return { fieldFilter: { field: { fieldPath }, op, value: { stringValue: 'check' } } };
+  });
   return {
     select: { fields: [{ fieldPath: '__name__' }] },
     from: [{ collectionId, allDescendants: isCollectionGroup }],

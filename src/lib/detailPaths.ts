@@ -1,5 +1,5 @@
 /** The first path segment of each screen that shows one entity. */
-type DetailScreen = 'book' | 'meetup' | 'reader' | 'room';
+type DetailScreen = 'book' | 'club' | 'invitation' | 'meetup' | 'reader' | 'room';
 
 export function getDetailPath(screen: DetailScreen, id: string): string {
   return `/${screen}/${encodeURIComponent(id)}`;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { containsInvitationCode } from '../clubs/invitationCode';
 import { DAY_MS } from '../durations';
 import { getHandleSkeleton, listWordSequences, listWordSplits } from './handleWords';
 import { isOffensiveHandle } from './isOffensiveHandle';
@@ -52,7 +53,7 @@ export const handleSchema = z
       .string()
       .refine((handle) => !isReservedHandle(handle), 'This handle is reserved')
       .refine(
-        (handle) => !isOffensiveHandle(handle),
+        (handle) => !isOffensiveHandle(handle) && !containsInvitationCode(handle),
         'Our community rules don’t allow this handle',
       ),
   );

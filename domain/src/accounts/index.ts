@@ -8,3 +8,4 @@ export * from './mergeAccountEntry';
 export * from './publicProfile';
 export * from './signInCode';
 export * from './user';
+export * from './dataDownload';

@@ -44,6 +44,7 @@ export const COMMUNITY_RULES_PAGE: InfoPageContent = {
       title: 'Keep private things private',
       paragraphs: [
         'Don’t share or ask for a phone number, address, school or photo. Don’t ask anyone to move to another app.',
+        'Invite only people you know to a club, and never post an invitation in public. These rules apply inside clubs too.',
       ],
     },
     {
@@ -57,7 +58,7 @@ export const COMMUNITY_RULES_PAGE: InfoPageContent = {
       topic: 'books',
       title: 'Stay with the books',
       paragraphs: [
-        'No ads, scams or pirated books. Mark a message “No spoilers” only when it has none.',
+        'No ads, scams or pirated books. Choose an earlier “Safe from” only when your message is safe from there.',
       ],
     },
     ...CHILD_SAFETY_SECTIONS,
@@ -66,7 +67,7 @@ export const COMMUNITY_RULES_PAGE: InfoPageContent = {
       title: 'When a rule is broken',
       paragraphs: [
         `Report it. The reader isn’t told who did. A message is hidden after ${AUTO_HIDE_REPORT_COUNT} reports from different phones, until a moderator has seen it. You are told when something of yours is hidden.`,
-        `Moderators can hide content, reset a handle, and suspend an account for ${SUSPENSION_DAYS} days. Signing out or deleting the account doesn’t end a suspension. To appeal, write to us with your handle.`,
+        `Moderators can hide content, reset a handle, close a club, and suspend an account for ${SUSPENSION_DAYS} days. Signing out or deleting the account doesn’t end a suspension. To appeal, write to us with your handle.`,
       ],
     },
   ],

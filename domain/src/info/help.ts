@@ -16,6 +16,7 @@ export const HELP_PAGE: InfoPageContent = {
       title: 'Why is a message covered?',
       paragraphs: [
         'Its author was further into the book than you are. It opens when your progress gets there, or when you tap it.',
+        'If the book isn’t on your list, the room asks where you are. “Safe from” sets from where your own next message can be read.',
       ],
     },
     {

@@ -41,20 +41,33 @@ export const PRIVACY_PAGE: InfoPageContent = {
       topic: 'books',
       title: 'Your list',
       paragraphs: [
-        'Your books, progress, ratings and reviews stay until you delete your data, even for a book you removed, unless you erase it. Your own photo of a book’s cover is seen only by you. Your list visibility decides who sees them, on your profile and in your followers’ feeds. Nobody else sees a book you mark private, or your list while you are anonymous or suspended.',
+        'Your books, progress, ratings and reviews stay until you delete your data, even for a book you removed, unless you erase it. Your list visibility decides who sees them, on your profile and in your followers’ feeds. Your own photo of a cover is seen only by you. Nobody else sees a book you mark private, or your list while you are anonymous or suspended.',
+        'With a public list, your ratings count toward each book’s rating, your reviews appear on its page, and you can be suggested to readers of the same books. Your likes and content warnings are shown only as totals.',
         'You can approve new followers, and remove one. A follow request is seen only by you and that reader.',
       ],
     },
     {
       topic: 'messages',
       title: 'Messages and books you add',
-      paragraphs: ['Every reader can see these, unless they are in a chat for members only.'],
+      paragraphs: [
+        'Every reader can see these, unless they are in a chat for members only. A message about a book shows the position you choose for it: by default your progress, rounded up to a quarter if your list or that book is private.',
+        'We store how far you have read in each of your rooms, so that your devices agree, and the times of your last 60 messages, for the sending limit. No other reader sees these.',
+      ],
+    },
+    {
+      topic: 'privacy',
+      title: 'Clubs',
+      paragraphs: [
+        'A club’s chat, members, polls and meetups are seen only by its members. Someone with an invitation sees its name, owner and number of members, and the owner sees who asks to join.',
+        'Members see where you are in the club’s book, unless you switch that off, your votes, and the ratings you choose to share. Moderators can’t browse a club: they see what a member reports, and the messages just around it.',
+        'When you leave, your messages stay in the club. If you own it and delete your data, its longest-standing member takes over.',
+      ],
     },
     {
       topic: 'meetups',
       title: 'Meetups',
       paragraphs: [
-        'The host sees your handle when you join. Every reader can see a meetup you host.',
+        'The host sees your handle when you join. Every reader can see a meetup you host, unless it is a club’s.',
       ],
     },
     {

@@ -1,5 +1,5 @@
 /** The first path segment of each screen that a shared link can open. */
-export const LINK_SCREENS = ['book', 'meetup', 'reader', 'room'] as const;
+export const LINK_SCREENS = ['book', 'invitation', 'meetup', 'reader', 'room'] as const;
 export type LinkScreen = (typeof LINK_SCREENS)[number];
 
 /** The same path addresses the app's route and the web page. */

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { emailAccountSchema, getHandleId, type User } from '@inkgrove/domain';
+import { emailAccountSchema, getHandleId, listHandleSearchKeys, type User } from '@inkgrove/domain';
 import { type DocumentReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, readDocument, readDocuments } from '../lib/documents';
@@ -40,6 +40,7 @@ export function insertLinkedDocuments(transaction: Transaction, user: User, emai
   transaction.set(getCollection('publicProfiles').doc(user.id), {
     handle: user.handle,
     handleKey: getHandleId(user.handle),
+    handleSearchKeys: listHandleSearchKeys(user.handle),
     stars: user.stars,
     level: user.level,
     listVisibility: user.listVisibility,

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { getHandleId, getHandleSkeleton, type User } from '@inkgrove/domain';
+import { getHandleId, getHandleSkeleton, listHandleSearchKeys, type User } from '@inkgrove/domain';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import { getCollection } from '../lib/documents';
@@ -61,6 +61,7 @@ export function replaceHandle(transaction: Transaction, user: User, handle: stri
     transaction.update(getCollection('publicProfiles').doc(user.id), {
       handle,
       handleKey: getHandleId(handle),
+      handleSearchKeys: listHandleSearchKeys(handle),
     });
   }
 }

@@ -16,6 +16,7 @@ import { getCollection, readDocuments } from '../lib/documents';
 import { requireUser } from '../lib/users';
 import { updateListCounts } from '../social/profileCounts';
 import { copyBlocks, moveReceivedBlocks } from './copyBlocks';
+import { copyJournalEntries } from './copyJournalEntries';
 import { copyListEntries } from './copyListEntries';
 import { findUserByEmail } from './emailAccounts';
 import { signInCodeKey } from './parameters';
@@ -55,6 +56,7 @@ async function mergeUser(source: User, target: User, shouldKeepPrivate: boolean)
   await copyBlocks(source.id, target.id);
   await moveReceivedBlocks(source.id, target);
   await copyListEntries({ sourceId: source.id, targetId: target.id, shouldKeepPrivate });
+  await copyJournalEntries(source.id, target.id);
   await updateListCounts(target.id);
   const customBooks = getCollection('books').where('createdBy', '==', source.id);
   await updateDocuments(customBooks, { createdBy: target.id });

@@ -4,6 +4,7 @@ import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { firestore } from '../lib/admin';
 import { getCollection } from '../lib/documents';
 import { findUser } from '../lib/users';
+import { syncPublicList } from '../reviews/publicEntries';
 import { syncAllFollowerFeeds } from '../social/feeds';
 import { forwardSuspension } from './suspensionRecords';
 import { syncHandleCopies } from './syncHandleCopies';
@@ -28,6 +29,9 @@ export const onUserUpdated = onDocumentUpdated(
       if ([data?.before, data?.after].some((user) => user?.get('listVisibility') === 'private')) {
         await syncAllFollowerFeeds(params.userId);
       }
+    }
+    if (hasChanged('listVisibility') || hasChanged('isAnonymous')) {
+      await syncPublicList(params.userId);
     }
     if (data?.before.get('mergedIntoId')) {
       const previousEndTime = timestampSchema.nullable().parse(data.before.get('suspendedUntil'));

@@ -20,6 +20,8 @@ const HANDLE_COPIES: HandleCopy[] = [
   { collection: getCollection('events'), userIdField: 'hostId', handleField: 'hostHandle' },
   { collection: getCollection('attendances'), userIdField: 'userId', handleField: 'handle' },
   { collection: getCollection('waitlistEntries'), userIdField: 'userId', handleField: 'handle' },
+  { collection: getCollection('clubMembers'), userIdField: 'userId', handleField: 'handle' },
+  { collection: getCollection('clubJoinRequests'), userIdField: 'userId', handleField: 'handle' },
   { collection: getCollection('blocks'), userIdField: 'blockedId', handleField: 'blockedHandle' },
   { collection: getCollection('feedItems'), userIdField: 'actorId', handleField: 'actorHandle' },
   {

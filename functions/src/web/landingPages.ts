@@ -44,6 +44,11 @@ function findRoomName(roomId: string): string | undefined {
 
 const SUBJECT_DESCRIBERS: Record<LinkScreen, (id: string) => Subject> = {
   book: describeBook,
+  invitation: () => ({
+    overline: 'Book club',
+    title: 'You’re invited to a book club',
+    description: 'Open it in Inkgrove to see the club and ask to join.',
+  }),
   meetup: () => ({
     overline: 'Meetup',
     title: 'You’re invited to meet readers',

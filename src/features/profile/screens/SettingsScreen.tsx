@@ -13,6 +13,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
+import { DownloadDataRow } from '@/features/data-download/components/DownloadDataRow';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 
 import { LinkedEmailRow } from '../components/LinkedEmailRow';
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactElement {
         )}
         {!user.isAnonymous && <LinkedEmailRow />}
         <RouteRow icon={Ban} title="Blocked readers" path="/blocked" />
+        <DownloadDataRow />
       </ListGroup>
       <PreferenceGroup title="Privacy and notifications" />
       <ListGroup title="Inkgrove">

@@ -1,0 +1,1 @@
+export { ClubInviteScreen as default } from '@/features/clubs/screens/ClubInviteScreen';

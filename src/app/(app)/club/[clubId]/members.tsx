@@ -1,0 +1,1 @@
+export { ClubMembersScreen as default } from '@/features/clubs/screens/ClubMembersScreen';

@@ -1,0 +1,1 @@
+export { StartClubScreen as default } from '@/features/clubs/screens/StartClubScreen';
