@@ -4,7 +4,7 @@ const APPLICATION_ID = 'app.inkgrove';
 // The theme's `background` token. Expo evaluates this file without the app's modules.
 const BACKGROUND_COLOR = '#09090b';
 // `LINK_SCREENS` of domain/.
-const LINK_PATH_PREFIXES = ['/book/', '/meetup/', '/reader/', '/room/'];
+const LINK_PATH_PREFIXES = ['/book/', '/invitation/', '/meetup/', '/reader/', '/room/'];
 
 /** The development build runs without maps. The other EAS profiles are release builds. */
 function readAndroidMapKey(): string | undefined {

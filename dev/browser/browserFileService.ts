@@ -4,9 +4,9 @@ import type { FileService } from '@/services/files/FileService';
 
 import { pickBrowserFile } from './pickBrowserFile';
 
-function downloadText(name: string, mimeType: string, text: string): Promise<void> {
+function downloadFile(name: string, mimeType: string, content: BlobPart): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);
@@ -27,8 +27,14 @@ export const browserFileService: FileService = {
     const file = await pickBrowserFile();
     return file && { name: file.name, sizeInBytes: file.size, readText: () => file.text() };
   },
-  shareFile: ({ name, mimeType, text }) => downloadText(name, mimeType, text),
-  shareText: (text) => downloadText('shared.txt', 'text/plain', text),
+  shareFile: ({ name, mimeType, text }) => downloadFile(name, mimeType, text),
+  shareImage: ({ name, pngBase64 }) =>
+    downloadFile(
+      name,
+      'image/png',
+      Uint8Array.from(atob(pngBase64), (byte) => byte.charCodeAt(0)),
+    ),
+  shareText: (text) => downloadFile('shared.txt', 'text/plain', text),
   // The browser makes no copies.
   removeTemporaryFiles: () => undefined,
 };

@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
-import type { FileService, PickedFile, TextFile } from '@/services/files/FileService';
+import type { FileService, ImageFile, PickedFile, TextFile } from '@/services/files/FileService';
 
 export class FakeFileService implements FileService {
   sharedFiles: TextFile[] = [];
+  readonly sharedImages: ImageFile[] = [];
   readonly sharedTexts: string[] = [];
   private fileToPick: PickedFile | null = null;
 
@@ -22,6 +23,11 @@ export class FakeFileService implements FileService {
 
   shareFile(file: TextFile): Promise<void> {
     this.sharedFiles.push(file);
+    return Promise.resolve();
+  }
+
+  shareImage(image: ImageFile): Promise<void> {
+    this.sharedImages.push(image);
     return Promise.resolve();
   }
 

@@ -2,11 +2,14 @@ import '../emulators/environment';
 
 import { findUser } from '../../functions/src/lib/users';
 import { runWithoutTriggers } from '../emulators/runWithoutTriggers';
+import { seedClub } from './clubs';
 import { seedCustomBooks } from './customBooks';
 import { seedFollows } from './follows';
+import { seedJournal } from './journal';
 import { seedLists } from './lists';
 import { getReaderEmail, getReaderId, seedReaders, TEST_LOGINS } from './readers';
 import { seedReports } from './reports';
+import { seedReviews } from './reviews';
 import { seedRooms } from './rooms';
 import { seedEvents } from './seedEvents';
 
@@ -16,8 +19,11 @@ async function seedCommunity(now: number): Promise<void> {
     await seedReaders(now);
     await seedCustomBooks();
     await seedLists(now);
+    await seedJournal(now);
+    await seedReviews();
     await seedRooms(now);
     await seedEvents(now);
+    await seedClub(now);
     await seedReports(now);
   });
   await seedFollows(now);

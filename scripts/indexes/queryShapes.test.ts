@@ -98,6 +98,7 @@ test('every composite index serves a query', () => {
 });
 
 test.each([
+  'clubInvitations',
   'deletionRequests',
   'feedItems',
   'hiddenContent',

@@ -17,7 +17,7 @@ interface FormSheetProps {
   errorMessage?: string;
   /** Disables the submit button, and says why in place of `errorMessage`. */
   offlineMessage?: string;
-  onSubmit: () => Promise<void>;
+  onSubmit: () => Promise<void> | void;
   onClose: () => void;
   children: ReactNode;
 }

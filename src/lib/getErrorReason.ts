@@ -7,6 +7,12 @@ const firebaseErrorSchema = z.object({
   details: z.unknown(),
 });
 
+/**
+ * A callable's network failure and a server fault share their codes. The SDK ends the message with
+ * the HTTP status, which is 0 when no server answered.
+ */
+const SERVER_FAULT_PATTERN = /\[(429|5\d\d)\]$/;
+
 const REASONS_BY_CODE: Partial<Record<string, ErrorReason>> = {
   'auth/network-request-failed': 'unreachable',
   'auth/timeout': 'unreachable',
@@ -14,9 +20,8 @@ const REASONS_BY_CODE: Partial<Record<string, ErrorReason>> = {
   'auth/user-token-expired': 'unauthenticated',
   'deadline-exceeded': 'unreachable',
   'functions/deadline-exceeded': 'unreachable',
-  'functions/resource-exhausted': 'unreachable',
+  'functions/internal': 'unreachable',
   'functions/unauthenticated': 'unauthenticated',
-  'functions/unavailable': 'unreachable',
   'permission-denied': 'permission_denied',
   unauthenticated: 'unauthenticated',
   unavailable: 'unreachable',
@@ -34,9 +39,8 @@ export function getErrorReason(error: unknown): ErrorReason {
   if (details !== undefined) {
     return details.reason;
   }
-  // A network failure and a server crash share this code; only the server writes "INTERNAL".
-  if (firebaseError.code === 'functions/internal') {
-    return firebaseError.message.includes('INTERNAL') ? 'unknown' : 'unreachable';
+  if (SERVER_FAULT_PATTERN.test(firebaseError.message)) {
+    return 'unknown';
   }
   return REASONS_BY_CODE[firebaseError.code] ?? 'unknown';
 }

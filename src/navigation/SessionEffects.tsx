@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useDeviceRegistration } from '@/features/auth/hooks/useDeviceRegistration';
+import { useMilestoneReminders } from '@/features/clubs/hooks/useMilestoneReminders';
 import { useEventReminders } from '@/features/events/hooks/useEventReminders';
 import { useNotificationBanners } from '@/features/notifications/hooks/useNotificationBanners';
 import { LevelUpDialog } from '@/features/profile/components/LevelUpDialog';
@@ -11,6 +12,6 @@ export function SessionEffects(): ReactElement {
   useDeviceRegistration();
   useStarAwardToasts();
   useNotificationBanners();
-  useEventReminders();
+  useEventReminders(useMilestoneReminders());
   return <LevelUpDialog />;
 }

@@ -9,6 +9,7 @@ const SUBJECTS_BY_KIND: Partial<Record<OperationKind, string>> = {
   block: 'blocked readers',
   custom_book: 'added books',
   entry_cover: 'book covers',
+  journal_change: 'journal',
   list_edit: 'reading list',
   message: 'messages',
   room_membership: 'rooms',

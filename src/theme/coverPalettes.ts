@@ -9,7 +9,7 @@ export interface CoverPalette {
   text: string;
 }
 
-function createPalette(base: string, accent: string, text: string): CoverPalette {
+export function createPalette(base: string, accent: string, text: string): CoverPalette {
   return {
     base,
     shade: mixColors(base, accent, 0.3),

@@ -14,7 +14,7 @@ import { createStoredUser, waitUntilStarsEqual } from '../support/users';
 const HEADING_BY_PATH = {
   '/rooms/genres': 'Genre rooms',
   '/rooms/new': 'New book room',
-  '/suggested-readers': 'Readers to follow',
+  '/suggested-readers': 'Readers like you',
   '/settings': 'Settings',
   '/delete-data': 'What stays',
   '/info/about': 'About',

@@ -4,7 +4,7 @@ import '../support/separateProject';
 
 import { toStoredFields } from '../../dev/seed/toStoredFields';
 import { onUserUpdated } from '../../functions/src/accounts/onUserUpdated';
-import { onBookUpdated } from '../../functions/src/books/onBookUpdated';
+import { onBookWritten } from '../../functions/src/books/onBookWritten';
 import { onListEntryWritten } from '../../functions/src/reading-list/onListEntryWritten';
 import { applyBlock } from '../../functions/src/social/applyBlock';
 import { publishListEntry } from '../../functions/src/social/publishListEntry';
@@ -83,13 +83,13 @@ test('onListEntryWritten awards adding and finishing once', async () => {
   expect(await readFields(`users/${user.id}`)).toMatchObject({ stars: 6 });
 });
 
-test('onBookUpdated keeps the room of a restored book, with its last title', async () => {
+test('onBookWritten keeps the room of a restored book, with its last title', async () => {
   const book = buildBook({ source: 'custom' });
   const room = await createTestRoom(book);
   const customFields = { createdBy: 'creator', createdAt: Date.now(), hidden: false };
   await writeDocument(`books/${book.id}`, { ...book, ...customFields });
 
-  await deliverReversedEvents(onBookUpdated, `books/${book.id}`, { bookId: book.id }, [
+  await deliverReversedEvents(onBookWritten, `books/${book.id}`, { bookId: book.id }, [
     { title: 'Earlier', hidden: true },
     { title: 'Later', hidden: false },
   ]);

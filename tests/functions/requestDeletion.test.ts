@@ -2,7 +2,7 @@ import { getReactionId } from '@inkgrove/domain';
 
 import { adminAuth, readFields, waitUntilFieldsMatch, writeDocument } from '../support/admin';
 import { createTestUser, type TestUser } from '../support/createTestUser';
-import { buildCustomBookRequest } from '../support/factories';
+import { buildCustomBookRequest, buildReportRequest } from '../support/factories';
 import { createMessageTarget, readTarget } from '../support/moderation';
 import { createTestMember, createTestMessage, createTestRoom } from '../support/rooms';
 import { createTestFollow } from '../support/social';
@@ -21,7 +21,7 @@ describe('after a deletion', () => {
     await deleteAccount(user);
   });
 
-  test('the Auth user is gone', async () => {
+  test('the Auth user is deleted', async () => {
     await expect(adminAuth.getUser(user.uid)).rejects.toMatchObject({
       code: 'auth/user-not-found',
     });
@@ -30,7 +30,7 @@ describe('after a deletion', () => {
   test.each([
     ['createUser', {}],
     ['createCustomBook', buildCustomBookRequest()],
-    ['createReport', { target: { type: 'user', id: 'user1' }, reason: 'spam', note: '' }],
+    ['createReport', buildReportRequest({ type: 'user', id: 'user1' })],
   ])('the old token cannot call %s', async (name, request) => {
     await expect(user.callFunction(name, request)).rejects.toMatchObject({
       details: { reason: 'account_deleted' },

@@ -58,7 +58,7 @@ test('full storage refuses a message with the reason, and keeps its text and the
   expect(await screen.findByText(/^Your phone is out of storage/)).toBeOnTheScreen();
   await screen.findByDisplayValue('Second');
   app.deviceStorage.capacity = Infinity;
-  await pressByLabel('Send');
+  await submitMessage('Second');
   await expectDeliveryWhenOnline(['First', 'Second']);
 });
 

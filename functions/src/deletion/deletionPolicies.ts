@@ -8,7 +8,9 @@ import {
 } from '@inkgrove/domain';
 import type { Query } from 'firebase-admin/firestore';
 
+import { leaveAllClubs } from '../clubs/clubLifecycle';
 import { cancelEventWithNotices } from '../events/cancelEventWithNotices';
+import { deleteAttendeeDetails } from '../events/eventWrites';
 import { releaseAllSeats } from '../events/releaseUserSeats';
 import { firestore } from '../lib/admin';
 import { iteratePages, updateDocuments } from '../lib/batches';
@@ -37,6 +39,7 @@ export const DELETION_POLICIES: Record<CollectionId | 'messages', DeletionPolicy
   attendances: { action: 'custom', apply: releaseSeats },
   waitlistEntries: { action: 'custom', apply: detachHostedWaitlists },
   messages: { action: 'custom', apply: detachMessages },
+  clubs: { action: 'custom', apply: leaveAllClubs },
   books: { action: 'custom', apply: detachCreatedBooks },
 
   feedJobs: { action: 'delete', userIdFields: ['actorId'] },
@@ -45,9 +48,17 @@ export const DELETION_POLICIES: Record<CollectionId | 'messages', DeletionPolicy
   follows: { action: 'delete', userIdFields: ['followerId', 'followeeId'] },
   followRequests: { action: 'delete', userIdFields: ['followerId', 'followeeId'] },
   blocks: { action: 'delete', userIdFields: ['blockerId', 'blockedId'] },
+  publicEntries: { action: 'delete', userIdFields: ['userId'] },
+  reviewLikes: { action: 'delete', userIdFields: ['userId', 'authorId'] },
+  contentWarnings: { action: 'delete', userIdFields: ['userId'] },
   hiddenHosts: { action: 'delete', userIdFields: ['userId', 'hostId'] },
+  clubMembers: { action: 'delete', userIdFields: ['userId'] },
+  closedClubMembers: { action: 'delete', userIdFields: ['userId'] },
+  clubJoinRequests: { action: 'delete', userIdFields: ['userId'] },
   roomMembers: { action: 'delete', userIdFields: ['userId'] },
   reactions: { action: 'delete', userIdFields: ['userId'] },
+  journalEntries: { action: 'delete', userIdFields: ['userId'] },
+  bookMarks: { action: 'delete', userIdFields: ['userId'] },
   listEntries: { action: 'delete', userIdFields: ['userId'] },
   eventSeries: { action: 'delete', userIdFields: ['hostId'] },
   entryCovers: { action: 'delete', userIdFields: ['userId'] },
@@ -62,6 +73,7 @@ export const DELETION_POLICIES: Record<CollectionId | 'messages', DeletionPolicy
   moderationCases: { action: 'retain', retentionDays: MODERATION_RETENTION_DAYS },
   reports: { action: 'retain', retentionDays: MODERATION_RETENTION_DAYS },
 
+  clubInvitations: { action: 'none' },
   bookCovers: { action: 'none' },
   eventDirections: { action: 'none' },
   eventOnlineUrls: { action: 'none' },
@@ -79,8 +91,7 @@ async function detachHostedEvents({ userId }: DeletionRequest): Promise<void> {
   for await (const documents of iteratePages(queryByUser('events', 'hostId', userId))) {
     for (const { id, ref } of documents) {
       await cancelEventWithNotices(id);
-      await getCollection('eventOnlineUrls').doc(id).delete();
-      await getCollection('eventDirections').doc(id).delete();
+      await deleteAttendeeDetails(id);
       // Last, so that an interrupted run finds the event again.
       await ref.update({
         hostId: null,

@@ -6,7 +6,7 @@ import { buildUser } from '../../../tests/support/factories';
 import { openTestOutbox } from '../../../tests/support/openTestOutbox';
 
 const PERMISSION_ERROR = new AppError('permission_denied', 'denied');
-const SERVER_FAULT = { code: 'functions/internal', message: 'INTERNAL' };
+const SERVER_FAULT = { code: 'functions/internal', message: 'INTERNAL [500]' };
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -230,7 +230,7 @@ test('a stored payload is sent with the default of a field that was added later'
 
 test.each([
   ['a server fault', SERVER_FAULT],
-  ['an unavailable function', { code: 'functions/unavailable', message: 'UNAVAILABLE' }],
+  ['an unreachable function', { code: 'functions/internal', message: 'internal [0]' }],
 ])('%s on one target does not delay an operation on another', async (_name, error) => {
   const outbox = await openTestOutbox();
   outbox.send.mockRejectedValueOnce(error);

@@ -7,8 +7,13 @@ export interface PickedFile {
 
 export interface TextFile {
   name: string;
-  mimeType: 'text/calendar' | 'text/csv';
+  mimeType: 'application/json' | 'text/calendar' | 'text/csv';
   text: string;
+}
+
+export interface ImageFile {
+  name: string;
+  pngBase64: string;
 }
 
 export interface FileService {
@@ -18,6 +23,8 @@ export interface FileService {
   pickFile: () => Promise<PickedFile | null>;
   /** Opens the system share sheet with a file. */
   shareFile: (file: TextFile) => Promise<void>;
+  /** Opens the system share sheet with a picture. */
+  shareImage: (image: ImageFile) => Promise<void>;
   /** Opens the system share sheet with plain text. */
   shareText: (text: string) => Promise<void>;
   /** Removes the copies that picking and sharing leave on the device. */

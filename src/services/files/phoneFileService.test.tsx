@@ -100,6 +100,14 @@ test('shareFile rejects when the share sheet cannot open', async () => {
   await expect(phoneFileService.shareFile(LIBRARY_FILE)).rejects.toThrow('Another share request');
 });
 
+test('shareImage shares the decoded bytes as a PNG', async () => {
+  await phoneFileService.shareImage({ name: 'year.png', pngBase64: 'iVBO\nRw==' });
+
+  const [uri = '', options] = jest.mocked(shareAsync).mock.lastCall ?? [];
+  expect([...(await new File(uri).bytes())]).toEqual([0x89, 0x50, 0x4e, 0x47]);
+  expect(options).toEqual({ mimeType: 'image/png', UTI: 'public.png' });
+});
+
 test('removeTemporaryFiles deletes the picked and the shared copies', async () => {
   const pickedFile = preparePickedFile('Title');
   await phoneFileService.shareFile(LIBRARY_FILE);

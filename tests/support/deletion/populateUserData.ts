@@ -12,6 +12,7 @@ import {
 import { SAMPLE_COVER_BASE64 } from '../../../dev/fakes/FakeCoverService';
 import { processNewMessage } from '../../../functions/src/chat/processNewMessage';
 import { updateReactionCount } from '../../../functions/src/chat/updateReactionCount';
+import { closeClub } from '../../../functions/src/clubs/clubLifecycle';
 import { createEvent } from '../../../functions/src/events/createEvent';
 import { removeAttendee } from '../../../functions/src/events/removeAttendee';
 import { resolveReport } from '../../../functions/src/moderation/resolveReport';
@@ -19,7 +20,8 @@ import { submitReport } from '../../../functions/src/moderation/submitReport';
 import { syncRoomMembership } from '../../../functions/src/rooms/syncRoomMembership';
 import { publishListEntry } from '../../../functions/src/social/publishListEntry';
 import { syncFollow } from '../../../functions/src/social/syncFollow';
-import { writeDocument } from '../admin';
+import { adminFirestore, writeDocument } from '../admin';
+import { startTestClub } from '../clubs';
 import { createTestEvent } from '../events';
 import {
   buildCustomBookRequest,
@@ -27,6 +29,8 @@ import {
   buildFinishedFields,
   buildReportRequest,
 } from '../factories';
+import { buildJournalNote } from '../factories/journal';
+import { writeJournalEntries } from '../journal';
 import { createTestListEntry } from '../listEntries';
 import { addRoomMember, createTestMessage, createTestRoom } from '../rooms';
 import { runBundledCallable, runCallable } from '../runCallable';
@@ -106,6 +110,10 @@ async function populateBlocksAndRequests(user: User) {
     await writeDocument(`hiddenHosts/${block.id}`, { hostId: firstId, userId: secondId });
     await createTestFollowRequest({ uid: firstId }, { uid: secondId });
   }
+  await writeDocument(`publicEntries/${user.id}_dune`, { userId: user.id });
+  await writeDocument(`contentWarnings/${user.id}_dune`, { userId: user.id, warnings: ['death'] });
+  await writeDocument(`reviewLikes/${randomUUID()}`, { userId: user.id, authorId: otherUser.id });
+  await writeDocument(`reviewLikes/${randomUUID()}`, { userId: otherUser.id, authorId: user.id });
   await writeDocument(`feedJobs/${user.id}_dune_finished`, { actorId: user.id });
 }
 
@@ -120,10 +128,20 @@ async function populateModeration(user: User, peer: User, target: ReportTarget) 
   });
 }
 
+async function populateClubs(user: User, peer: User) {
+  await startTestClub(user, [peer]);
+  await startTestClub(peer, [], [user]);
+  const { clubId } = await startTestClub(peer, [user]);
+  await adminFirestore.runTransaction((transaction) => closeClub(transaction, clubId));
+}
+
 /** Gives a linked user data in every collection that can refer to a user. */
 export async function populateUserData(user: User) {
   const peer = await createStoredUser({ isLinked: true });
   await populateBlocksAndRequests(user);
+  await populateClubs(user, peer);
+  await writeJournalEntries({ uid: user.id }, [buildJournalNote()]);
+  await writeDocument(`bookMarks/${user.id}_dune`, { userId: user.id, tags: ['gift'] });
   await populateFeed(user, peer);
   const entry = await populateFeed(peer, user);
   await populateModeration(user, peer, { type: 'review', id: entry.id });

@@ -1,1 +1,1 @@
-export { RoomsScreen as default } from '@/features/rooms/screens/RoomsScreen';
+export { RoomsScreen as default } from '@/features/home/screens/RoomsScreen';

@@ -97,7 +97,7 @@ export function DeleteDataScreen(): ReactElement {
         <ListRow
           icon={BookOpen}
           title="Your reading"
-          subtitle="List, ratings, reviews, rooms, reactions, follows and blocks"
+          subtitle="List, journal, ratings, reviews, rooms, reactions, follows and blocks"
         />
         <ListRow icon={CalendarX} title="Your meetups" subtitle={descriptions.meetups} />
       </ListGroup>

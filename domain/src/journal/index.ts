@@ -1,0 +1,4 @@
+export * from './journalEntry';
+export * from './journalForms';
+export * from './progressRecords';
+export * from './readingDays';

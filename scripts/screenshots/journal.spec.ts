@@ -1,0 +1,104 @@
+import { addLocalDays, formatLocalDate } from '@inkgrove/domain';
+
+import { getCatalogBook } from '../../dev/seed/catalogBooks';
+import { clickButton } from '../../tests/support/browser/clickButton';
+import { expect, test } from '../../tests/support/browser/fixtures';
+import { goOffline } from '../../tests/support/browser/network';
+import { buildFinishedFields, buildStartedFields } from '../../tests/support/factories';
+import { buildJournalNote, buildProgressRecord } from '../../tests/support/factories/journal';
+import { writeJournalEntries } from '../../tests/support/journal';
+import { createTestListEntry } from '../../tests/support/listEntries';
+import { createStoredUser } from '../../tests/support/users';
+import { captureScreen } from './captureScreen';
+
+async function createJournalReader() {
+  const user = await createStoredUser();
+  const today = formatLocalDate(Date.now());
+  const createEntry = (title: string, fields: object) =>
+    createTestListEntry(user, { book: getCatalogBook(title), totalPages: 272, ...fields });
+  const { bookId } = await createEntry('Piranesi', {
+    ...buildStartedFields(),
+    currentPage: 125,
+    percent: 46,
+  });
+  const audioEntry = await createEntry('Dune', buildStartedFields());
+  const finishedEntry = await createEntry('Circe', { ...buildFinishedFields(), rating: 5 });
+  await createEntry('Jane Eyre', { ...buildFinishedFields(), rating: 4 });
+  const earlierRecords = Array.from({ length: 110 }, (_, index) =>
+    buildProgressRecord({
+      bookId: finishedEntry.bookId,
+      date: addLocalDays(today, -2 - index),
+      end: (index * 37) % 70,
+    }),
+  ).filter(({ end }) => end > 18);
+  await writeJournalEntries(user, [
+    ...earlierRecords,
+    buildProgressRecord({ bookId, date: addLocalDays(today, -1), start: 60, end: 88 }),
+    buildProgressRecord({
+      bookId: audioEntry.bookId,
+      date: today,
+      unit: 'minutes',
+      start: 535,
+      end: 580,
+      createdAt: 0,
+    }),
+    buildProgressRecord({ bookId, date: today, start: 88, end: 125 }),
+    buildJournalNote({
+      bookId,
+      date: today,
+      text: 'He numbers the halls the way I number my notebooks. Ask the club about the missing years.',
+    }),
+    buildJournalNote({
+      bookId,
+      date: addLocalDays(today, -1),
+      kind: 'quote',
+      text: 'The tides again.',
+      page: 70,
+    }),
+  ]);
+  return { user, bookId };
+}
+
+test('journal', async ({ openApp }) => {
+  const page = await openApp({ user: (await createJournalReader()).user, path: '/journal' });
+  await expect(page.getByText('+37', { exact: true }).first()).toBeVisible();
+  await captureScreen(page, 'journal');
+
+  await page.getByText('Pages 88–125').click();
+  await captureScreen(page, 'journal-record');
+  await page.keyboard.press('Escape');
+  await page.getByText('“The tides again.”').click();
+  await captureScreen(page, 'journal-quote');
+  await page.keyboard.press('Escape');
+  await clickButton(page, 'Add to your journal');
+  await captureScreen(page, 'journal-add');
+  await page.keyboard.press('Escape');
+
+  await goOffline(page);
+  await clickButton(page, 'Search notes and quotes');
+  await page.getByRole('textbox').fill('zebra');
+  await captureScreen(page, 'journal-no-results');
+});
+
+test('empty journal', async ({ openApp }) => {
+  const page = await openApp({ user: await createStoredUser(), path: '/journal' });
+  await expect(page.getByText('Your journal starts with a page')).toBeVisible();
+  await captureScreen(page, 'journal-empty');
+});
+
+test('journal on a book', async ({ openApp }) => {
+  const { user, bookId } = await createJournalReader();
+  const page = await openApp({ user, path: `/book/${bookId}` });
+  await page.getByText('“The tides again.”').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'journal-book');
+});
+
+test('journal in statistics', async ({ openApp }) => {
+  const page = await openApp({ user: (await createJournalReader()).user, path: '/statistics' });
+  await expect(page.getByText('By day')).toBeVisible();
+  await captureScreen(page, 'journal-statistics');
+  await page.getByRole('button', { name: /in review$/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'journal-statistics-end');
+  await clickButton(page, /in review$/);
+  await captureScreen(page, 'year-in-review');
+});
