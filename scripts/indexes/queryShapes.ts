@@ -28,6 +28,12 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
   ],
   blocks: [{ where: ['blockerId'] }, { where: ['blockedId'] }],
   bookCovers: [],
+  bookCreators: [{ where: ['userId'] }],
+  bookMarks: [
+    { where: ['bookId'] },
+    { where: ['userId'] },
+    { where: ['userId'], orderBy: ['syncedAt'] },
+  ],
   books: [
     { where: ['createdBy'] },
     { where: ['matchKeys'] },
@@ -38,8 +44,17 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
   closedClubMembers: [{ where: ['clubId'] }, { where: ['userId'] }],
   clubInvitations: [{ where: ['clubId'] }],
   clubJoinRequests: [{ where: ['clubId'] }, { where: ['userId'] }],
-  clubMembers: [{ where: ['clubId'] }, { where: ['userId'] }],
-  clubs: [{ where: ['ownerId'] }],
+  clubMembers: [
+    { where: ['clubId'] },
+    { where: ['userId'] },
+    { where: ['userId', 'progress.bookId'] },
+  ],
+  clubs: [{ where: ['bookIds contains'] }, { where: ['ownerId'] }],
+  contentWarnings: [
+    { where: ['bookId'] },
+    { where: ['bookId', 'warnings contains'] },
+    { where: ['userId'] },
+  ],
   deletionRequests: [{ where: ['status'] }],
   emailAccounts: [{ where: ['userId'] }],
   entryCovers: [{ where: ['userId'] }],
@@ -88,7 +103,6 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
   follows: [
     { where: ['followeeId'] },
     { where: ['followerId'] },
-    { where: ['followerId', 'followeeId'] },
     { where: ['followeeId'], orderBy: ['createdAt desc'] },
     { where: ['followerId'], orderBy: ['createdAt desc'] },
   ],
@@ -103,6 +117,7 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
   listEntries: [
     { where: ['bookId'] },
     { where: ['bookId', 'deletedAt'] },
+    { where: ['bookId', 'userId'] },
     { where: ['userId'] },
     { where: ['userId', 'syncedAt'] },
     { where: ['userId'], orderBy: ['syncedAt'] },
@@ -130,6 +145,7 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
     { where: ['hidden', 'isDeleted'], orderBy: ['sentAt'] },
     { where: ['hidden', 'isDeleted', 'authorId'], orderBy: ['sentAt'] },
     { orderBy: ['sentAt', 'progressPercent'] },
+    { where: ['bookId'], orderBy: ['sentAt', 'progressPercent'] },
     { where: ['progressPercent'], orderBy: ['sentAt'] },
   ],
   moderationActions: [{ where: ['suspendedUserId'] }, { orderBy: ['createdAt desc'] }],
@@ -143,9 +159,18 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
     { where: ['userId'], orderBy: ['createdAt desc'] },
     { where: ['userId', 'readAt'], orderBy: ['createdAt desc'] },
   ],
+  publicEntries: [
+    { where: ['userId'] },
+    { where: ['userId', 'bookId'] },
+    { where: ['userId'], orderBy: ['updatedAt desc'] },
+    { where: ['bookId', 'ratingBucket'] },
+    { where: ['bookId'], orderBy: ['rating'] },
+    { where: ['bookId'], orderBy: ['updatedAt desc'] },
+    { where: ['bookId', 'hasReview'], orderBy: ['updatedAt desc'] },
+  ],
   publicProfiles: [
-    { orderBy: ['handleKey'] },
-    { where: ['listVisibility'], orderBy: ['stars desc'] },
+    { where: ['handleSearchKeys contains'], orderBy: ['handleKey'] },
+    { where: ['listVisibility'], orderBy: ['createdAt desc'] },
   ],
   rateLimits: [{ where: ['subjectId'] }],
   reactions: [
@@ -159,6 +184,12 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
     { where: ['caseId', 'reporterId'] },
     { where: ['caseId', 'status'] },
     { where: ['caseId', 'status', 'content.authorId'] },
+  ],
+  reviewLikes: [
+    { where: ['authorId'] },
+    { where: ['bookId'] },
+    { where: ['bookId', 'authorId'] },
+    { where: ['userId'] },
   ],
   roomMembers: [{ where: ['roomId'] }, { where: ['userId'] }],
   rooms: [

@@ -9,7 +9,6 @@ import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expect
 import { expect, test } from '../../tests/support/browser/fixtures';
 import { goOffline, goOnline, holdRequests } from '../../tests/support/browser/network';
 import { removeStorageEntries } from '../../tests/support/browser/removeStorageEntries';
-import { replaceQueryField } from '../../tests/support/browser/replaceQueryField';
 import { createTestUser } from '../../tests/support/createTestUser';
 import { createTestListEntry } from '../../tests/support/listEntries';
 import { buildBook, buildStartedFields } from '../../tests/support/factories';
@@ -144,7 +143,12 @@ test('Blocked readers, with no cache and no answer', async ({ openApp }) => {
 test('an offline feed, and no readers to suggest', async ({ openApp }) => {
   const page = await openApp({ user: await createStoredUser({ isLinked: true }) });
   await expect(page.getByText('Join a room to start talking.')).toBeVisible();
-  await replaceQueryField(page, 'publicProfiles', 'stars');
+  await page.route(/suggestReaders/, (route) =>
+    route.fulfill({
+      json: { result: { suggestions: [] } },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
+  );
   await goOffline(page);
   await page.getByRole('tab', { name: 'Readers' }).click();
   await captureWhenVisible(page, 'Try again', 'feed-error');
@@ -152,7 +156,7 @@ test('an offline feed, and no readers to suggest', async ({ openApp }) => {
   await goOnline(page);
   await captureWhenVisible(page, 'Browse rooms', 'feed-empty-no-suggestions');
   await clickButton(page, 'Find readers');
-  await captureWhenVisible(page, 'No public lists yet.', 'suggestions-empty');
+  await captureWhenVisible(page, 'Nobody to suggest yet.', 'suggestions-empty');
 });
 
 test('a shared list with no books', async ({ openApp }) => {
@@ -178,7 +182,10 @@ test('a shared list, offline', async ({ openApp }) => {
 });
 
 test('an anonymous reader, loading and empty', async ({ openApp }) => {
-  const page = await openApp({ user: await createTestUser() });
+  const user = await createTestUser();
+  const book = getCatalogBook('Middlemarch');
+  await createTestListEntry(user, { ...buildStartedFields(), book });
+  const page = await openApp({ user });
   await expect(page.getByText('Join a room to start talking.')).toBeVisible();
   const releaseRequests = await holdRequests(page);
   await page.getByRole('tab', { name: 'Readers' }).click();

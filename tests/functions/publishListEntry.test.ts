@@ -6,7 +6,7 @@ import { adminFirestore, readFields } from '../support/admin';
 import { buildFinishedFields, buildListEntry, buildStartedFields } from '../support/factories';
 import { createTestListEntry, readListEntry, writeListEntries } from '../support/listEntries';
 import { createFollowedActor, readFeed, waitUntilFeedMatches } from '../support/social';
-import { waitUntilProfileMatches } from '../support/users';
+import { createStoredUser, waitUntilProfileMatches } from '../support/users';
 import { waitUntilPasses } from '../support/waitUntil';
 
 async function editEntry(before: ListEntry, changes: Partial<ListEntry>) {
@@ -70,6 +70,16 @@ test('a stored fan-out job is continued by its trigger, and then deleted', async
 
   await waitUntilPasses(async () => expect(await readFields(jobPath)).toBeNull());
   expect(await readFeed(follower)).toMatchObject([{ bookId: entry.bookId }]);
+});
+
+test('the public index follows the list and its visibility', async () => {
+  const actor = await createStoredUser({ isLinked: true, listVisibility: 'public' });
+  const indexPath = `publicEntries/${(await createTestListEntry(actor)).id}`;
+  await waitUntilPasses(async () => expect(await readFields(indexPath)).not.toBeNull());
+
+  await adminFirestore.doc(`users/${actor.id}`).update({ listVisibility: 'followers' });
+
+  await waitUntilPasses(async () => expect(await readFields(indexPath)).toBeNull());
 });
 
 test('a later review updates the item without moving it', async () => {

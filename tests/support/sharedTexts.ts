@@ -155,7 +155,7 @@ const setUpPublishedImport: SetUp = (author) => async (title) => {
 function setUpEntryField(
   type: 'entry' | 'review',
   buildFields: (text: string) => Partial<ListEntry>,
-  screen: 'list' | 'feed',
+  screen: 'list' | 'feed' | 'book',
 ): SetUp {
   return async (author, viewer) => {
     await createTestFollow(viewer, author);
@@ -167,10 +167,15 @@ function setUpEntryField(
       // Also run here, so that a test need not wait for the trigger to find the feed unchanged.
       await publishListEntry({ before: null, after: entry });
       const feedItemPath = `feedItems/${viewer.id}_${entry.id}_finished`;
+      const screenPaths = {
+        list: `/reader/${author.id}`,
+        feed: '/readers',
+        book: `/reviews/${entry.bookId}`,
+      };
       return {
         target: { type, id: entry.id },
-        documentPaths: [screen === 'list' ? entryPath : feedItemPath],
-        screenPath: screen === 'list' ? `/reader/${author.id}` : '/readers',
+        documentPaths: [screen === 'feed' ? feedItemPath : entryPath],
+        screenPath: screenPaths[screen],
       };
     };
   };
@@ -235,6 +240,12 @@ export const SHARED_TEXT_KINDS: SharedTextKind[] = [
     ...SHARED_NAME,
   },
   { name: 'an imported title with a room', setUp: setUpPublishedImport, ...SHARED_NAME },
+  {
+    name: "a review on its book's page",
+    setUp: setUpEntryField('review', (review) => ({ review }), 'book'),
+    ...ENTRY,
+    suspension: 'refused',
+  },
   ...(['list', 'feed'] as const).flatMap((screen): SharedTextKind[] => [
     {
       name: `an imported title in a ${screen}`,

@@ -2,7 +2,7 @@ import { searchProfiles } from '@/features/social/api/profiles';
 import { fetchSharedEntries, fetchSharedEntriesByBookId } from '@/features/social/api/sharedLists';
 
 import { createTestUser } from '../support/createTestUser';
-import { createUniqueId } from '../support/factories';
+import { createUniqueHandle, createUniqueId } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import { openTestDevice } from '../support/openTestDevice';
 import { createStoredUser } from '../support/users';
@@ -20,6 +20,16 @@ test('search matches the start of linked handles in any case', async () => {
   const { items } = await searchProfiles(session, `${prefix}_`, null);
 
   expect(items.map(({ handle }) => handle)).toEqual([`${prefix}_1`, `${prefix.toUpperCase()}_2`]);
+});
+
+test('search matches a later word of a handle', async () => {
+  const word = createUniqueHandle()
+    .replace(/[^a-z]/g, '')
+    .slice(-12);
+  const { id } = await createStoredUser({ isLinked: true, handle: `bob.${word}` });
+  const { session } = await openTestDevice(await createStoredUser());
+
+  expect((await searchProfiles(session, word, null)).items).toMatchObject([{ id }]);
 });
 
 test('books in common are found past the 30 values of one query', async () => {

@@ -2,7 +2,15 @@ import { z } from 'zod';
 
 import { documentIdSchema } from '../schemas';
 
-export const REPORT_TARGET_TYPES = ['message', 'user', 'event', 'book', 'entry', 'review'] as const;
+export const REPORT_TARGET_TYPES = [
+  'message',
+  'user',
+  'event',
+  'book',
+  'entry',
+  'review',
+  'club',
+] as const;
 
 export const messageReferenceSchema = z.object({ id: documentIdSchema, roomId: documentIdSchema });
 export type MessageReference = z.infer<typeof messageReferenceSchema>;

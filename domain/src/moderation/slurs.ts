@@ -1,5 +1,6 @@
 import type * as Obscenity from 'obscenity';
 
+import { maskInvitationCodes } from '../clubs/invitationCode';
 import { cleanText } from './cleanText';
 
 // The package's ES module entry needs Node's default-import interop, which Metro does not provide.
@@ -102,9 +103,10 @@ export function containsSlur(text: string): boolean {
 
 /**
  * Returns another reader's text as it is shown: cleaned by `cleanText`, with asterisks for each
- * slur. A modified client can store any text, so screens apply this even to validated fields.
+ * slur and club invitation code.
+ * A modified client can store any text, so screens apply this even to validated fields.
  */
 export function maskSlurs(text: string): string {
-  const cleanedText = cleanText(text);
+  const cleanedText = maskInvitationCodes(cleanText(text));
   return censor.applyTo(cleanedText, findSlurs(cleanedText));
 }

@@ -3,4 +3,6 @@ export * from './block';
 export * from './contracts';
 export * from './feedItem';
 export * from './follow';
+export * from './handleSearch';
 export * from './listEntryWrite';
+export * from './readerSuggestion';

@@ -16,6 +16,7 @@ const TARGET_COLLECTIONS = {
   user: 'users',
   event: 'events',
   book: 'books',
+  club: 'clubs',
   entry: 'listEntries',
   review: 'listEntries',
 } as const;

@@ -1,6 +1,7 @@
 import {
   type AttachedMessage,
   type Book,
+  clubSchema,
   type CreateReportRequest,
   DELETED_READER_HANDLE,
   eventSchema,
@@ -17,8 +18,10 @@ import {
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { findCustomBook } from '../books/bookRecords';
+import { findCreatorId } from '../books/bookRecords';
 import { findCatalogBook } from '../books/findCatalogBook';
 import { readAttendeeDetails } from '../events/eventWrites';
+import { findClubMember } from '../clubs/clubDocuments';
 import { getCollection, parseSnapshot } from '../lib/documents';
 import { parseListEntry } from '../lib/parseListEntry';
 import { findUser } from '../lib/users';
@@ -90,7 +93,14 @@ const CONTENT_READERS: Record<ReportTarget['type'], ContentReader> = {
     const book = await findCustomBook(id);
     return book === null || book.hidden
       ? null
-      : { authorId: book.createdBy, title: book.title, text: formatBook(book) };
+      : { authorId: await findCreatorId(book), title: book.title, text: formatBook(book) };
+  },
+  // The texts that the owner wrote. A moderator sees none of the club's messages or members.
+  club: async (snapshot, reporterId) => {
+    const { id, ownerId, name, milestones } = parseSnapshot(snapshot, clubSchema);
+    const text = joinLines([name, ...milestones.flatMap((step) => [step.name, step.question])]);
+    const member = await findClubMember(id, reporterId);
+    return member && { authorId: ownerId, title: name, text };
   },
   entry: async (snapshot, reporterId) => {
     const entry = await findSharedEntry(snapshot, reporterId);

@@ -15,6 +15,7 @@ import {
 import { z } from 'zod';
 
 import { generateHandle, isHandleTaken, replaceHandle } from '../accounts/handles';
+import { closeClub, reopenClub } from '../clubs/clubLifecycle';
 import { getCollection, parseSnapshot, readDocument } from '../lib/documents';
 import { hideEntryBook, restoreEntryBook, updateEntry } from './entryBooks';
 import { calculateRecordExpiry, getTargetReference } from './moderationDocuments';
@@ -86,6 +87,13 @@ async function restoreHandle(
 const HANDLERS: Record<ReportTarget['type'], VisibilityHandler> = {
   event: HIDDEN_FLAG_HANDLER,
   book: HIDDEN_FLAG_HANDLER,
+  club: {
+    hide: async (transaction, { id }) => {
+      await closeClub(transaction, id);
+      return {};
+    },
+    restore: (transaction, { id }) => reopenClub(transaction, id),
+  },
   entry: {
     hide: async (transaction, snapshot) => ({
       book: await hideEntryBook(transaction, snapshot.ref, readEntryBook(snapshot)),

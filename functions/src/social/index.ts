@@ -3,3 +3,4 @@ export { onFeedJobWritten } from './fanOutActivity';
 export { acceptFollowRequest, onFollowRequestCreated, removeFollower } from './followers';
 export { hideHostOnEventCreated } from './hiddenHosts';
 export { onFollowWritten } from './syncFollow';
+export { suggestReaders } from './suggestReaders';

@@ -3,6 +3,7 @@ import {
   type ActivityAction,
   calculateFeedPercent,
   findNewActivity,
+  isEntryShared,
   isImportWrite,
   listActionDates,
   type ListEntry,
@@ -13,12 +14,13 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
 import { getCollection } from '../lib/documents';
+import { syncPublicEntry } from '../reviews/publicEntries';
 import { fanOutActivity } from './fanOutActivity';
 import { updateListCounts } from './profileCounts';
 import { recordActivity } from './recordActivity';
 
 function getCountedStatus(entry: ListEntry | null): ListStatus | null {
-  return entry?.deletedAt === null && !entry.isAbandoned && !entry.isPrivate ? entry.status : null;
+  return isEntryShared(entry) ? entry.status : null;
 }
 
 /** Returns the values that the item of `action` shows, or null when the entry has no such item. */
@@ -86,12 +88,16 @@ async function updateFeeds(write: ListEntryWrite, entry: ListEntry): Promise<voi
 }
 
 /**
- * Updates the owner's public counts and the followers' feeds. A page update reads nothing unless it
+ * Updates the owner's public counts and index, and the followers' feeds. A page update reads nothing unless it
  * crosses a multiple of `FEED_PERCENT_STEP`.
  */
 export async function publishListEntry(write: ListEntryWrite): Promise<void> {
   const entry = write.after ?? write.before;
   if (entry !== null) {
-    await Promise.all([updateCounts(write, entry), updateFeeds(write, entry)]);
+    await Promise.all([
+      updateCounts(write, entry),
+      updateFeeds(write, entry),
+      syncPublicEntry(write),
+    ]);
   }
 }

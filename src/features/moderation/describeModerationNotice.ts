@@ -12,6 +12,7 @@ const SUBJECTS: Record<ReportTarget['type'], { noun: string; titlePrefix: string
   user: { noun: 'your handle', titlePrefix: '' },
   event: { noun: 'your meetup', titlePrefix: '' },
   book: { noun: 'your book', titlePrefix: '' },
+  club: { noun: 'your club', titlePrefix: '' },
   entry: { noun: 'your book', titlePrefix: '' },
   review: { noun: 'your review', titlePrefix: 'of ' },
 };

@@ -5,6 +5,7 @@ const HIDE_RESULTS: Record<ReportTarget['type'], string> = {
   user: 'Handle reset',
   event: 'Meetup hidden',
   book: 'Book hidden',
+  club: 'Club closed',
   entry: 'Book hidden',
   review: 'Review hidden',
 };

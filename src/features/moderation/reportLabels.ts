@@ -14,6 +14,7 @@ export const REPORT_TARGET_LABELS: Record<ReportTarget['type'], string> = {
   user: 'reader',
   event: 'meetup',
   book: 'book',
+  club: 'club',
   entry: 'book',
   review: 'review',
 };

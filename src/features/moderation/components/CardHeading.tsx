@@ -9,6 +9,7 @@ const TARGET_PREFIXES: Record<ReportTarget['type'], string> = {
   user: 'Reader',
   event: 'Meetup:',
   book: 'Book:',
+  club: 'Club:',
   entry: 'Book on their list:',
   review: 'Review of',
 };

@@ -10,7 +10,6 @@ import {
   deleteDoc,
   type DocumentReference,
   getCountFromServer,
-  limit,
   orderBy,
   type Query,
   query,
@@ -28,8 +27,6 @@ import { requireOnline } from '@/lib/session/requireOnline';
 import type { Session } from '@/lib/session/Session';
 
 import { fetchProfiles, PROFILE_PAGE_SIZE } from './profiles';
-
-const MAX_WATCHED_REQUESTS = 500;
 
 const FOLLOW_LISTS = {
   followers: { collectionId: 'follows', ownField: 'followeeId', otherField: 'followerId' },
@@ -53,36 +50,21 @@ function queryFollowList({ firebase, uid }: Session, listName: FollowListName): 
   return query(getCollection(firebase, collectionId), where(ownField, '==', uid));
 }
 
-/** Emits true only once the server holds the follow, since the rules open a list from then on. */
-export function subscribeToIsFollowing(
+/**
+ * Emits whom the user follows, or has asked to follow. An id appears only once the server holds
+ * its document, since the rules open a list from then on.
+ */
+export function subscribeToFolloweeIds(
   { firebase, uid }: Session,
-  followeeId: string,
-  { onData, onError }: Observer<boolean>,
+  collectionId: FollowCollectionId,
+  { onData, onError }: Observer<ReadonlySet<string>>,
 ): Unsubscribe {
-  const followQuery = query(
-    getCollection(firebase, 'follows'),
-    where('followerId', '==', uid),
-    where('followeeId', '==', followeeId),
-    limit(1),
-  );
-  return subscribeToQuery(followQuery, followSchema, {
-    onData: (follows, pendingIds) => onData(follows.some(({ id }) => !pendingIds.has(id))),
-    onError,
-  });
-}
-
-/** Emits whom the user has asked to follow. The SDK serves equal queries from one listener. */
-export function subscribeToRequestedIds(
-  { firebase, uid }: Session,
-  { onData, onError }: Observer<string[]>,
-): Unsubscribe {
-  const requestQuery = query(
-    getCollection(firebase, 'followRequests'),
-    where('followerId', '==', uid),
-    limit(MAX_WATCHED_REQUESTS),
-  );
-  return subscribeToQuery(requestQuery, followSchema, {
-    onData: (requests) => onData(requests.map(({ followeeId }) => followeeId)),
+  const ownQuery = query(getCollection(firebase, collectionId), where('followerId', '==', uid));
+  return subscribeToQuery(ownQuery, followSchema, {
+    onData: (follows, pendingIds) => {
+      const storedFollows = follows.filter(({ id }) => !pendingIds.has(id));
+      onData(new Set(storedFollows.map(({ followeeId }) => followeeId)));
+    },
     onError,
   });
 }

@@ -1,6 +1,13 @@
-import { type PublicProfile, publicProfileSchema } from '@inkgrove/domain';
+import {
+  type PublicProfile,
+  publicProfileSchema,
+  type ReaderSuggestion,
+  suggestReadersContract,
+  type SuggestReadersRequest,
+} from '@inkgrove/domain';
 import { documentId, limit, orderBy, query, where } from 'firebase/firestore';
 
+import { callFunction } from '@/lib/firebase/callFunction';
 import {
   fetchDocuments,
   fetchPage,
@@ -39,30 +46,23 @@ export async function fetchProfiles(
   return profiles.sort((first, second) => userIds.indexOf(first.id) - userIds.indexOf(second.id));
 }
 
+/** Matches the start of the handle, or of a word in it. */
 export function searchProfiles(
   { firebase }: Session,
-  handleKeyPrefix: string,
+  searchKey: string,
   cursor: PageCursor,
 ): Promise<Page<PublicProfile>> {
   const prefixQuery = query(
     getCollection(firebase, 'publicProfiles'),
-    where('handleKey', '>=', handleKeyPrefix),
-    where('handleKey', '<', `${handleKeyPrefix}\uf8ff`),
+    where('handleSearchKeys', 'array-contains', searchKey),
     orderBy('handleKey'),
   );
   return fetchPage(prefixQuery, publicProfileSchema, PROFILE_PAGE_SIZE, cursor);
 }
 
-/** Lists the users with a public list, most stars first. */
-export function fetchSuggestedProfiles(
+export async function fetchReaderSuggestions(
   { firebase }: Session,
-  pageSize: number,
-  cursor: PageCursor,
-): Promise<Page<PublicProfile>> {
-  const publicQuery = query(
-    getCollection(firebase, 'publicProfiles'),
-    where('listVisibility', '==', 'public'),
-    orderBy('stars', 'desc'),
-  );
-  return fetchPage(publicQuery, publicProfileSchema, pageSize, cursor);
+  request: SuggestReadersRequest,
+): Promise<ReaderSuggestion[]> {
+  return (await callFunction(firebase, suggestReadersContract, request)).suggestions;
 }

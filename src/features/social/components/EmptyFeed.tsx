@@ -9,18 +9,18 @@ import { RowSkeletons } from '@/components/RowSkeletons';
 import { SectionHeader } from '@/components/SectionHeader';
 import { getErrorMessage } from '@/lib/errorMessages';
 
-import { useSuggestedProfiles } from '../hooks/useSuggestedProfiles';
+import { useReaderSuggestions } from '../hooks/useReaderSuggestions';
 import { openSuggestedReaders } from '../navigation';
-import { ReaderRow } from './ReaderRow';
+import { SuggestionCard } from './SuggestionCard';
 
-const SUGGESTION_COUNT = 6;
+const SUGGESTION_COUNT = 3;
 const BROWSE_ROOMS_ACTION = {
   label: 'Browse rooms',
   onPress: () => router.navigate('/'),
 };
 
 export function EmptyFeed(): ReactElement {
-  const { items, isLoading, error, refresh } = useSuggestedProfiles(SUGGESTION_COUNT);
+  const { items, isLoading, error, refresh } = useReaderSuggestions();
   const hasSuggestions = items.length > 0 || isLoading || error !== null;
 
   return (
@@ -33,12 +33,14 @@ export function EmptyFeed(): ReactElement {
         className={hasSuggestions ? 'grow-0 px-0 pb-5 pt-2' : 'px-0'}
       />
       {hasSuggestions && (
-        <SectionHeader title="Readers to follow" onActionPress={openSuggestedReaders} />
+        <SectionHeader title="Readers like you" onActionPress={openSuggestedReaders} />
       )}
       {isLoading && <RowSkeletons leading="avatar" count={3} />}
-      {items.map((profile) => (
-        <ReaderRow key={profile.id} profile={profile} />
-      ))}
+      <View className="gap-3">
+        {items.slice(0, SUGGESTION_COUNT).map((suggestion) => (
+          <SuggestionCard key={suggestion.profile.id} suggestion={suggestion} />
+        ))}
+      </View>
       {error !== null && (
         <Notice
           tone="danger"

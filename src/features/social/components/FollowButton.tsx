@@ -43,7 +43,7 @@ export function FollowButton({ profile, size }: FollowButtonProps): ReactElement
     mutationFn: (fromState: FollowState) => ACTIONS_BY_STATE[fromState].write(session, profile.id),
     onError: (error) => showErrorToast(error),
   });
-  const state = mutation.isPending ? mutation.variables : (follow.data ?? 'none');
+  const state = mutation.isPending ? mutation.variables : follow.state;
   // An anonymous user follows nobody, so the button does not wait for the listener.
   const isFollowStateKnown = isAnonymous || !follow.isLoading;
   const { label, accessibleVerb } = ACTIONS_BY_STATE[state];

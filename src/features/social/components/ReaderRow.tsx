@@ -22,9 +22,11 @@ interface ReaderRowProps {
   profile: PublicProfile;
   /** Replaces the Follow button. */
   actions?: ReactNode;
+  /** Why the reader is suggested. Replaces their level and count. */
+  reason?: string;
 }
 
-export function ReaderRow({ profile, actions }: ReaderRowProps): ReactElement {
+export function ReaderRow({ profile, actions, reason }: ReaderRowProps): ReactElement {
   const { id, handle, level, readCount } = profile;
   const isOwnProfile = id === useSession().uid;
   const fontScale = useFontScale();
@@ -36,13 +38,13 @@ export function ReaderRow({ profile, actions }: ReaderRowProps): ReactElement {
     <View
       className={mergeClassNames(
         'flex-row flex-wrap items-center justify-end',
-        isCompact && 'border-b border-border pb-2',
+        isCompact && reason === undefined && 'border-b border-border pb-2',
       )}
     >
       <PressableScale
         role="link"
         aria-label={handle}
-        accessibilityHint={`Level ${level}, ${readCountText}`}
+        accessibilityHint={reason ?? `Level ${level}, ${readCountText}`}
         pressedScale={0.985}
         className="flex-1 flex-row items-center gap-2.5 py-2.5 pr-1"
         style={{ minWidth: LINK_MIN_WIDTH * fontScale }}
@@ -52,9 +54,9 @@ export function ReaderRow({ profile, actions }: ReaderRowProps): ReactElement {
         <View className="flex-1 gap-0.5">
           <Text variant="label">{handle}</Text>
           <View className="flex-row flex-wrap items-center gap-x-1.5">
-            <LevelBadge level={level} />
-            <Text variant="caption" color="muted">
-              {readCountText}
+            {reason === undefined && <LevelBadge level={level} />}
+            <Text variant="caption" color="muted" numberOfLines={3} className="shrink">
+              {reason ?? readCountText}
             </Text>
           </View>
         </View>

@@ -31,7 +31,7 @@ export function ReaderSearchResults({
           icon={SearchX}
           tone="info"
           title="No readers found"
-          message={`No handle starts with “${keyPrefix}”. Anonymous readers don’t appear in search.`}
+          message={`No handle has a word that starts with “${keyPrefix}”. Anonymous readers don’t appear in search.`}
           action={{ label: 'Back to your feed', onPress: onClear }}
         />
       }

@@ -1,30 +1,30 @@
-import { useCallback } from 'react';
+import { AppError } from '@inkgrove/domain';
+import { useStore } from 'zustand';
 
-import { type LiveData, type Subscribe, useLiveData } from '@/lib/firebase/useLiveData';
 import { useSession } from '@/lib/session/useSession';
+import { useIsOnline } from '@/lib/useIsOnline';
 
-import { subscribeToIsFollowing, subscribeToRequestedIds } from '../api/follows';
+import { getFollowStore } from '../store';
 
 export type FollowState = 'none' | 'requested' | 'following';
 
-export function useFollowState(followeeId: string): LiveData<FollowState> {
-  const session = useSession();
-  const follow = useLiveData(
-    useCallback<Subscribe<boolean>>(
-      (observer) => subscribeToIsFollowing(session, followeeId, observer),
-      [session, followeeId],
-    ),
-  );
-  const { data: requestedIds = [] } = useLiveData(
-    useCallback<Subscribe<string[]>>(
-      (observer) => subscribeToRequestedIds(session, observer),
-      [session],
-    ),
-  );
+const OFFLINE_ERROR = new AppError('unreachable', 'the follows were not loaded while online');
 
-  if (follow.data === undefined) {
-    return { ...follow, data: undefined };
+interface FollowStateResult {
+  /** `none` until the follows have loaded. */
+  state: FollowState;
+  isLoading: boolean;
+  error: unknown;
+}
+
+export function useFollowState(followeeId: string): FollowStateResult {
+  const isOnline = useIsOnline();
+  const { followeeIds, requestedIds, error } = useStore(getFollowStore(useSession()));
+  if (followeeIds === null) {
+    const loadError = isOnline ? error : OFFLINE_ERROR;
+    return { state: 'none', isLoading: loadError === null, error: loadError };
   }
-  const stateWithoutFollow = requestedIds.includes(followeeId) ? 'requested' : 'none';
-  return { ...follow, data: follow.data ? 'following' : stateWithoutFollow };
+  const stateWithoutFollow = requestedIds.has(followeeId) ? 'requested' : 'none';
+  const state = followeeIds.has(followeeId) ? 'following' : stateWithoutFollow;
+  return { state, isLoading: false, error: null };
 }

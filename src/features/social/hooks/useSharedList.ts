@@ -43,7 +43,7 @@ export function useSharedList(owner: PublicProfile, status: ListStatus): SharedL
   const session = useSession();
   const queryClient = useQueryClient();
   const isBlocked = useBlockedUserIds().has(owner.id);
-  const { data: followState = 'none', isLoading, error, retry } = useFollowState(owner.id);
+  const { state: followState, isLoading, error } = useFollowState(owner.id);
   const restriction =
     owner.id === session.uid ? null : findRestriction(owner, { isBlocked, followState });
   const query = usePagedQuery({
@@ -61,7 +61,7 @@ export function useSharedList(owner: PublicProfile, status: ListStatus): SharedL
 
   if (restriction !== null) {
     const listenerState = restriction === 'followers' ? { isLoading, error } : {};
-    return { restriction, query: { items: [], refresh: retry, ...listenerState } };
+    return { restriction, query: { items: [], refresh: query.refresh, ...listenerState } };
   }
   if (getErrorReason(query.error) === 'permission_denied') {
     return { restriction: 'private', query: { items: [], refresh: query.refresh } };

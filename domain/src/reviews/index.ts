@@ -1,0 +1,3 @@
+export * from './contentWarnings';
+export * from './contracts';
+export * from './publicEntry';

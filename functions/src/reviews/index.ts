@@ -1,0 +1,3 @@
+export { getBookCommunity, listBookReviews } from './bookCommunity';
+export { setContentWarnings } from './contentWarnings';
+export { setReviewLike } from './reviewLikes';

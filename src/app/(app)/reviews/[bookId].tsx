@@ -1,0 +1,1 @@
+export { BookReviewsScreen as default } from '@/features/reviews/screens/BookReviewsScreen';

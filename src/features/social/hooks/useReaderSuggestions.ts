@@ -1,0 +1,50 @@
+import {
+  describeSuggestion,
+  MAX_SUGGESTION_ROOMS,
+  type ReaderSuggestion,
+  selectSuggestionBookIds,
+} from '@inkgrove/domain';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { PagedListQuery } from '@/components/PagedList';
+import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
+import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
+import { useJoinedRooms } from '@/features/rooms/hooks/useJoinedRooms';
+import { useSession } from '@/lib/session/useSession';
+
+import { fetchReaderSuggestions } from '../api/profiles';
+
+export interface DescribedSuggestion extends ReaderSuggestion {
+  reason: string;
+}
+
+export function useReaderSuggestions(): PagedListQuery<DescribedSuggestion> {
+  const session = useSession();
+  const blockedUserIds = useBlockedUserIds();
+  const entries = useListEntries();
+  const rooms = useJoinedRooms() ?? [];
+  const bookIds = useMemo(() => selectSuggestionBookIds(entries), [entries]);
+  const entriesByBookId = useMemo(
+    () => new Map(entries.map((entry) => [entry.bookId, entry])),
+    [entries],
+  );
+  // Sorted, so that a new message, which reorders the rooms, does not repeat the request.
+  const roomIds = rooms
+    .map(({ id }) => id)
+    .slice(0, MAX_SUGGESTION_ROOMS)
+    .sort();
+  const { data, error, isLoading, refetch } = useQuery({
+    queryKey: ['readerSuggestions', bookIds, roomIds],
+    queryFn: () => fetchReaderSuggestions(session, { bookIds, roomIds }),
+    placeholderData: keepPreviousData,
+  });
+
+  const items = (data ?? [])
+    .filter(({ profile }) => !blockedUserIds.has(profile.id))
+    .map((suggestion) => {
+      const roomName = rooms.find(({ id }) => id === suggestion.roomId)?.name ?? null;
+      return { ...suggestion, reason: describeSuggestion(suggestion, entriesByBookId, roomName) };
+    });
+  return { items, error, isLoading, refresh: () => void refetch() };
+}
