@@ -27,8 +27,19 @@ test('opening the room of an imported book publishes it and leaves the entry as 
   const room = await openRoom(user, book.id);
 
   expect(room).toMatchObject({ id: `book-${book.id}`, name: book.title });
-  expect(await readBookRecord(book.id)).toMatchObject({ series: book.series, createdBy: user.uid });
+  expect(await readBookRecord(book.id)).toMatchObject({ series: book.series, createdBy: null });
   expect(await readListEntry(user, book.id)).toEqual(expectedEntry);
+});
+
+test('the reader who published a book from their list can withdraw it', async () => {
+  const book = buildImportedBook();
+  const user = await importBook(book);
+  await openRoom(user, book.id);
+
+  await user.callFunction('withdrawCustomBook', { bookId: book.id });
+
+  expect(await readBookRecord(book.id)).toBeNull();
+  expect(await readFields(`bookCreators/${book.id}`)).toBeNull();
 });
 
 test('hosting a meetup publishes an imported book', async () => {

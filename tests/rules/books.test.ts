@@ -68,6 +68,17 @@ test('a moderator reads the cover of a hidden book', async () => {
   await assertSucceeds(user.getDocument(`bookCovers/${await seedCustomBook({ hidden: true })}`));
 });
 
+test('only its publisher reads who published a book from a list, and nobody writes it', async () => {
+  const [owner, otherUser] = [await createRulesUser(), await createRulesUser()];
+  const documentPath = `bookCreators/${buildBook().id}`;
+  await seedDocument(documentPath, { userId: owner.uid });
+
+  await assertSucceeds(owner.getDocument(documentPath));
+  await assertFails(otherUser.getDocument(documentPath));
+  await assertFails(otherUser.listDocuments('bookCreators', { userId: owner.uid }));
+  await assertFails(otherUser.setDocument(documentPath, { userId: otherUser.uid }));
+});
+
 describe('entryCovers', () => {
   async function seedEntryCover(userId: string) {
     const documentPath = `entryCovers/${userId}_${buildBook().id}`;

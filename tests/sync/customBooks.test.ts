@@ -99,6 +99,27 @@ test("the photo of a book that another reader added first becomes the reader's o
   expect(await readBookRecord(id)).toMatchObject({ hasCover: false });
 });
 
+test('a book that is listed under another spelling is not added again', async () => {
+  const { device, book } = await addCustomBookOffline();
+
+  const addition = getListState(device).addBook(
+    buildImportedBook({ title: `${book.title}: A Novel` }),
+  );
+
+  await expect(addition).rejects.toMatchObject({ reason: 'book_already_listed' });
+});
+
+test('only the reader who published a book from their list sees themselves as its creator', async () => {
+  const user = await createTestUser();
+  const book = buildImportedBook();
+  await createTestListEntry(user, { book });
+  await user.callFunction('createBookRoom', { bookId: book.id });
+  const { session } = await openTestDevice(user);
+
+  expect(await fetchCustomBook(session, book.id)).toMatchObject({ createdBy: user.uid });
+  expect(await fetchCustomBook(await openSession(), book.id)).toMatchObject({ createdBy: null });
+});
+
 describe('an own cover', () => {
   async function setCoverOnCatalogBook() {
     const user = await createTestUser();

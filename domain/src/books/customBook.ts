@@ -19,7 +19,7 @@ const MAX_BOOK_YEAR = 2100;
 
 /** A `books/{id}` document: the shared record of a book outside the catalog. */
 export const customBookSchema = bookSchema.extend({
-  /** Null once the creator's data is deleted. */
+  /** Who typed the book in. Null for a book published from a list, and after that user's deletion. */
   createdBy: z.string().nullable(),
   createdAt: timestampSchema,
   hidden: z.boolean(),
@@ -31,6 +31,9 @@ export const customBookSchema = bookSchema.extend({
   originalName: bookSchema.pick({ title: true, author: true }).nullable().default(null),
 });
 export type CustomBook = z.infer<typeof customBookSchema>;
+
+/** A `bookCreators/{bookId}` document, which only that user can read. */
+export const bookCreatorSchema = z.object({ userId: z.string() });
 
 function createTextSchema(label: string, maxLength: number): z.ZodType<string> {
   return z

@@ -1,6 +1,7 @@
 import {
   type Book,
   type BookCover,
+  bookCreatorSchema,
   createSearchPrefixes,
   type CustomBook,
   customBookSchema,
@@ -23,6 +24,27 @@ export function getBookReference(bookId: string): DocumentReference {
 
 export function getCoverReference(bookId: string): DocumentReference {
   return getCollection('bookCovers').doc(bookId);
+}
+
+/** Names the reader who published a book from their list, which the readable record must not reveal. */
+export function getCreatorReference(bookId: string): DocumentReference {
+  return getCollection('bookCreators').doc(bookId);
+}
+
+/** Returns the creator of `record`, whether the record names them or not. */
+export async function findCreatorId(
+  record: CustomBook,
+  transaction?: Transaction,
+): Promise<string | null> {
+  if (record.createdBy !== null) {
+    return record.createdBy;
+  }
+  const creator = await readDocument(
+    getCreatorReference(record.id),
+    bookCreatorSchema,
+    transaction,
+  );
+  return creator?.userId ?? null;
 }
 
 /** Also returns a hidden or merged record. */
@@ -49,8 +71,9 @@ export async function requireCustomBook(
   return record;
 }
 
-export function requireCreator({ id, createdBy, isLocked }: CustomBook, uid: string): void {
-  if (createdBy !== uid) {
+export async function requireCreator(record: CustomBook, uid: string): Promise<void> {
+  const { id, isLocked } = record;
+  if ((await findCreatorId(record)) !== uid) {
     throw createError('permission-denied', 'permission_denied', `books/${id} has another creator`);
   }
   if (isLocked) {

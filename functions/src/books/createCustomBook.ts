@@ -3,7 +3,7 @@ import { bookSchema, createCustomBookContract } from '@inkgrove/domain';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { requireNotSuspended, requireUser } from '../lib/users';
-import { findCustomBook, getBookReference, getCoverReference } from './bookRecords';
+import { findCreatorId, findCustomBook, getBookReference, getCoverReference } from './bookRecords';
 import { insertBook } from './publishBook';
 import { sanitizeCover } from './sanitizeCover';
 
@@ -17,12 +17,16 @@ export const createCustomBook = createCallable(createCustomBookContract, async (
     genre: null,
     hasCover: false,
   });
-  const book = await insertBook(uid, typedBook, sanitizedCover);
+  const book = await insertBook(uid, typedBook, sanitizedCover, { isCreatorPublic: true });
 
   // Opening the room can publish the book without its cover before this request arrives.
   const isCoverUsed = await firestore.runTransaction(async (transaction) => {
     const record = await findCustomBook(book.id, transaction);
-    if (sanitizedCover === null || record?.createdBy !== uid) {
+    if (
+      sanitizedCover === null ||
+      record === null ||
+      (await findCreatorId(record, transaction)) !== uid
+    ) {
       return false;
     }
     // A later version means an edit, which a resend must not undo.

@@ -1,7 +1,9 @@
 import {
   type Book,
   getBookRoomId,
+  getListEntryId,
   getReactionId,
+  getReviewLikeId,
   getRoomMemberId,
   getStarEventId,
 } from '@inkgrove/domain';
@@ -12,11 +14,13 @@ import type {
   Query,
 } from 'firebase-admin/firestore';
 
+import { syncClubBooks } from '../clubs/clubBooks';
 import { syncEventBook } from '../events/syncEventBook';
 import { firestore } from '../lib/admin';
 import { iteratePages, updateDocuments } from '../lib/batches';
 import { getCollection, getMessageCollection } from '../lib/documents';
 import { syncBookRoom, syncPrivateRoomBooks } from '../rooms/syncBookRoom';
+import { copyDuplicateMarks } from '../reading-list/copyBookMarks';
 import { forEachBookCopy } from './bookRecords';
 import { moveEntry } from './moveEntry';
 import { moveJournalEntries } from './moveJournalEntries';
@@ -77,6 +81,23 @@ async function moveRoomContent(sourceId: string, roomId: string): Promise<void> 
   });
 }
 
+async function moveLikesAndWarnings(duplicateId: string, bookId: string): Promise<void> {
+  await moveDocuments(
+    getCollection('reviewLikes').where('bookId', '==', duplicateId),
+    (like) =>
+      getCollection('reviewLikes').doc(
+        getReviewLikeId(bookId, like.get('authorId'), like.get('userId')),
+      ),
+    { bookId },
+  );
+  await moveDocuments(
+    getCollection('contentWarnings').where('bookId', '==', duplicateId),
+    (warnings) =>
+      getCollection('contentWarnings').doc(getListEntryId(warnings.get('userId'), bookId)),
+    { bookId },
+  );
+}
+
 /** Moves the room, meetups and list entries of a duplicate to `book`. Safe to repeat. */
 export async function moveBookUses(duplicateId: string, book: Book): Promise<void> {
   const sourceRoomId = getBookRoomId(duplicateId);
@@ -86,5 +107,9 @@ export async function moveBookUses(duplicateId: string, book: Book): Promise<voi
   await syncPrivateRoomBooks(duplicateId, book);
   await forEachBookCopy('events', duplicateId, syncEventBook);
   await forEachBookCopy('listEntries', duplicateId, (entryId) => moveEntry(entryId, book));
+  // After the entries, from which the members' progress in the surviving book is read.
+  await syncClubBooks(duplicateId, book);
+  await moveLikesAndWarnings(duplicateId, book.id);
   await moveJournalEntries(duplicateId, book.id);
+  await copyDuplicateMarks(duplicateId, book.id);
 }

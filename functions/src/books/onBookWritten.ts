@@ -3,6 +3,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
+import { syncClubBooks } from '../clubs/clubBooks';
 import { syncEventBook } from '../events/syncEventBook';
 import { parseSnapshot } from '../lib/documents';
 import { syncEntryBook } from '../reading-list/syncEntryBook';
@@ -38,6 +39,7 @@ export const onBookWritten = onDocumentWritten(
     if (!isDeepStrictEqual(before, after)) {
       await syncBookRoom(bookId);
       await syncPrivateRoomBooks(bookId, book);
+      await syncClubBooks(bookId, book);
       await forEachBookCopy('events', bookId, syncEventBook);
       await forEachBookCopy('listEntries', bookId, syncEntryBook);
     }

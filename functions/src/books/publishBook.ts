@@ -25,6 +25,7 @@ import {
   createMergedFields,
   getBookReference,
   getCoverReference,
+  getCreatorReference,
 } from './bookRecords';
 import { getCatalog } from './findCatalogBook';
 import { moveEntry } from './moveEntry';
@@ -84,7 +85,12 @@ async function findSameBookId(book: Book): Promise<string | null> {
  * Returns the shared book that `book` describes, and creates its record unless one exists. When
  * that book has another id, the id of `book` becomes a pointer to it.
  */
-export async function insertBook(uid: string, book: Book, cover: BookCover | null): Promise<Book> {
+export async function insertBook(
+  uid: string,
+  book: Book,
+  cover: BookCover | null,
+  { isCreatorPublic = false } = {},
+): Promise<Book> {
   const recordId = selectRecordId(book);
   const sameBookId = await findSameBookId(book);
 
@@ -112,7 +118,13 @@ export async function insertBook(uid: string, book: Book, cover: BookCover | nul
     const counter = await requireWithinRateLimit(transaction, CUSTOM_BOOK_RATE_LIMIT, uid);
 
     counter.increment();
-    transaction.create(getBookReference(recordId), createBookRecord(newBook, uid));
+    transaction.create(
+      getBookReference(recordId),
+      createBookRecord(newBook, isCreatorPublic ? uid : null),
+    );
+    if (!isCreatorPublic) {
+      transaction.set(getCreatorReference(recordId), { userId: uid });
+    }
     if (cover !== null) {
       transaction.set(getCoverReference(recordId), cover);
     }

@@ -109,7 +109,7 @@ export const updateCustomBook = createCallable(updateCustomBookContract, async (
   if (user.role === 'moderator') {
     info(`moderator ${uid} corrects books/${bookId}`, { title: record.title, details });
   } else {
-    requireCreator(record, uid);
+    await requireCreator(record, uid);
     if (!isBookCorrection({ ...record, ...record.originalName }, { ...record, ...details })) {
       const book = await replaceBook(uid, record, edit);
       if (book.id !== bookId) {

@@ -10,6 +10,7 @@ import { requireUser } from '../lib/users';
 import {
   getBookReference,
   getCoverReference,
+  getCreatorReference,
   requireCreator,
   requireCustomBook,
 } from './bookRecords';
@@ -48,6 +49,7 @@ export async function deleteBookRecord(bookId: string): Promise<void> {
   await firestore
     .batch()
     .delete(getCoverReference(bookId))
+    .delete(getCreatorReference(bookId))
     .delete(getBookReference(bookId))
     .commit();
 }
@@ -64,7 +66,7 @@ export const withdrawCustomBook = createCallable(
   withdrawCustomBookContract,
   async ({ bookId }, uid) => {
     await requireUser(uid);
-    requireCreator(await requireCustomBook(bookId), uid);
+    await requireCreator(await requireCustomBook(bookId), uid);
     if (await isBookUsedByOthers(bookId, uid)) {
       throw createError('failed-precondition', 'book_in_use', `others use books/${bookId}`);
     }

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Defs, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
+import { Defs, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
 
 import { getCoverFrame } from '@/components/getCoverFrame';
 import { useSvgId } from '@/components/useSvgId';
 import { colors } from '@/theme/colors';
-import { coverPalettes } from '@/theme/coverPalettes';
+import type { CoverPalette } from '@/theme/coverPalettes';
 
 import { COVER_PATTERNS } from './coverPatterns';
-import { COVER_VIEW_BOX } from './coverShapes';
-import { CoverText } from './CoverText';
-import type { CoverDesign } from './getCoverDesign';
+import { COVER_VIEW_BOX, type CoverShape } from './coverShapes';
+import { CoverText, VolumeBadge } from './CoverText';
+import { COVER_ORNAMENTS } from './coverVariations';
+import { type CoverDesign, getDesignPalette } from './getCoverDesign';
 
 export interface CoverContent extends CoverDesign {
   title?: string;
@@ -24,16 +25,37 @@ interface CoverArtworkProps extends CoverContent {
 
 const SPINE_WIDTH = 4;
 
+function renderShapes(shapes: CoverShape[], palette: CoverPalette): ReactElement[] {
+  return shapes.map(({ path, tone, opacity, strokeWidth }, index) =>
+    strokeWidth === undefined ? (
+      <Path key={index} d={path} fill={palette[tone]} fillOpacity={opacity} />
+    ) : (
+      <Path
+        key={index}
+        d={path}
+        fill="none"
+        stroke={palette[tone]}
+        strokeOpacity={opacity}
+        strokeWidth={strokeWidth}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    ),
+  );
+}
+
 export function CoverArtwork({
-  paletteName,
-  patternName,
+  view,
+  ornamentName = 'none',
+  volumeNumber = null,
   title,
   author = '',
   width,
   borderRadius,
+  ...design
 }: CoverArtworkProps): ReactElement {
   const gradientId = useSvgId();
-  const palette = coverPalettes[paletteName];
+  const palette = getDesignPalette(design);
   const frame = getCoverFrame(width);
 
   return (
@@ -55,22 +77,8 @@ export function CoverArtwork({
           </LinearGradient>
         </Defs>
         <Rect {...COVER_VIEW_BOX} fill={`url(#${gradientId})`} />
-        {COVER_PATTERNS[patternName].map(({ path, tone, opacity, strokeWidth }, index) =>
-          strokeWidth === undefined ? (
-            <Path key={index} d={path} fill={palette[tone]} fillOpacity={opacity} />
-          ) : (
-            <Path
-              key={index}
-              d={path}
-              fill="none"
-              stroke={palette[tone]}
-              strokeOpacity={opacity}
-              strokeWidth={strokeWidth}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          ),
-        )}
+        <G transform={view}>{renderShapes(COVER_PATTERNS[design.patternName], palette)}</G>
+        {renderShapes(COVER_ORNAMENTS[ornamentName], palette)}
         <Rect
           width={SPINE_WIDTH}
           height={COVER_VIEW_BOX.height}
@@ -88,6 +96,9 @@ export function CoverArtwork({
       {title ? (
         <CoverText title={title} author={author} color={palette.text} width={width} />
       ) : null}
+      {volumeNumber !== null && (
+        <VolumeBadge number={volumeNumber} palette={palette} width={width} />
+      )}
     </View>
   );
 }

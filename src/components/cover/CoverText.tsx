@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, View, type TextStyle } from 'react-native';
 
+import type { CoverPalette } from '@/theme/coverPalettes';
 import { fontFamilies } from '@/theme/fontFamilies';
 
 import { COVER_VIEW_BOX } from './coverShapes';
@@ -10,6 +11,7 @@ import { fitText, LINE_HEIGHT_RATIO, type TextBox } from './fitText';
 const TITLE_BOX: TextBox = { width: 81, height: 47, maxFontSize: 18, minFontSize: 5 };
 const AUTHOR_BOX: TextBox = { width: 78, height: 10.5, maxFontSize: 6.5, minFontSize: 4.5 };
 const TEXT_OFFSET = { left: 12, top: 11, gap: 4 };
+const BADGE = { size: 21, margin: 7, padding: 4, fontSize: 13 };
 
 /** Below this cover width the author would be too small to read. */
 const MIN_WIDTH_WITH_AUTHOR = 64;
@@ -64,6 +66,41 @@ export function CoverText({ title, author, color, width }: CoverTextProps): Reac
           letterSpacing: 0.3 * scale,
           opacity: 0.85,
         })}
+    </View>
+  );
+}
+
+interface VolumeBadgeProps {
+  number: number;
+  palette: CoverPalette;
+  /** Of the cover. */
+  width: number;
+}
+
+export function VolumeBadge({ number, palette, width }: VolumeBadgeProps): ReactElement {
+  const scale = width / COVER_VIEW_BOX.width;
+  return (
+    <View
+      className="absolute items-center justify-center rounded-full"
+      style={{
+        right: BADGE.margin * scale,
+        bottom: BADGE.margin * scale,
+        minWidth: BADGE.size * scale,
+        height: BADGE.size * scale,
+        paddingHorizontal: BADGE.padding * scale,
+        backgroundColor: palette.base,
+      }}
+    >
+      <Text
+        allowFontScaling={false}
+        style={{
+          color: palette.text,
+          fontFamily: fontFamilies.cover,
+          fontSize: BADGE.fontSize * scale,
+        }}
+      >
+        {number}
+      </Text>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { CoverPalette } from '@/theme/coverPalettes';
 /** Covers are drawn in a view box of this size. Patterns stay below y = 70. */
 export const COVER_VIEW_BOX = { width: 100, height: 150 } as const;
 
-interface CoverShape {
+export interface CoverShape {
   path: string;
   tone: keyof CoverPalette;
   opacity: number;

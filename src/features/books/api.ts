@@ -1,6 +1,7 @@
 import {
   type Book,
   bookCoverSchema,
+  bookCreatorSchema,
   bookSchema,
   type CustomBook,
   customBookSchema,
@@ -31,15 +32,34 @@ const MAX_SINGLE_TERM_QUERIES = 3;
 /** The letters of each word that the tolerant query takes to be typed correctly. */
 const TRUSTED_PREFIX_LENGTH = 3;
 
+/** The rules deny reading who published a book from their list, except to that reader. */
+async function fetchOwnCreatorId(session: Session, bookId: string): Promise<string | null> {
+  const reference = getDocumentReference(session.firebase, 'bookCreators', bookId);
+  try {
+    return (await fetchDocument(reference, bookCreatorSchema))?.userId ?? null;
+  } catch (error) {
+    if (getErrorReason(error) === 'permission_denied') {
+      return null;
+    }
+    throw error;
+  }
+}
+
 /** Returns null for a book that is unpublished, or whose upload is still queued. */
 export async function fetchCustomBook(
   session: Session,
   bookId: string,
 ): Promise<CustomBook | 'hidden' | null> {
   try {
-    return await fetchDocument(
+    const record = await fetchDocument(
       getDocumentReference(session.firebase, 'books', bookId),
       customBookSchema,
+    );
+    return (
+      record && {
+        ...record,
+        createdBy: record.createdBy ?? (await fetchOwnCreatorId(session, bookId)),
+      }
     );
   } catch (error) {
     if (getErrorReason(error) === 'permission_denied') {

@@ -1,4 +1,4 @@
-import { abandonReading, type Book, createWebLink, type ListEntry } from '@inkgrove/domain';
+import { abandonReading, type Book, type ListEntry } from '@inkgrove/domain';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -6,14 +6,11 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Flag from 'lucide-react-native/icons/flag';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
-import { runSystemAction } from '@/components/runSystemAction';
 import { Sheet } from '@/components/Sheet';
 import { SheetAction } from '@/components/SheetAction';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
-import { useServices } from '@/services/useServices';
 
 import type { BookSheetName } from '../EntrySectionProps';
 import type { BookPermissions } from '../hooks/useBookPermissions';
@@ -34,18 +31,7 @@ export function BookActionsSheet({
   onOpenSheet,
   onClose,
 }: BookActionsSheetProps): ReactElement {
-  const { config, files } = useServices();
   const { editEntry } = useListActions();
-
-  function shareBook(): void {
-    onClose();
-    // A link to a book that exists only on this reader's list would open nothing for others.
-    const link = isShared ? `\n${createWebLink(config.webUrl, 'book', book.id)}` : '';
-    runSystemAction(
-      files.shareText(`${book.title} by ${book.author}${link}`),
-      'This book couldn’t be shared.',
-    );
-  }
 
   function editBook(): void {
     onClose();
@@ -59,7 +45,6 @@ export function BookActionsSheet({
 
   return (
     <Sheet isOpen label="Book options" onClose={onClose}>
-      <SheetAction icon={Share2} title="Share book" onPress={shareBook} />
       {entry && (
         <SheetAction
           icon={BookOpen}

@@ -1,26 +1,29 @@
 import { type Book, isHiddenBook, type ListEntry } from '@inkgrove/domain';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { getCoverPalette } from '@/components/getCoverPalette';
-import { IconButton } from '@/components/IconButton';
 import { navigateBack } from '@/components/navigateBack';
 import { ScrollScreen } from '@/components/ScrollScreen';
-import { StackHeader } from '@/components/StackHeader';
+import { BookJournalCard } from '@/features/journal/components/BookJournalCard';
 import { ReportSheet } from '@/features/moderation/components/ReportSheet';
 import { ListOfflineNotice } from '@/features/reading-list/components/ListOfflineNotice';
+import { NextInSeries } from '@/features/reading-list/components/NextInSeries';
 import { PageCountSheet } from '@/features/reading-list/components/PageCountSheet';
 import { ReviewSheet } from '@/features/reading-list/components/ReviewSheet';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
+import { BookReviewsSection } from '@/features/reviews/components/BookReviewsSection';
+import { CommunityRating } from '@/features/reviews/components/CommunityRating';
 
 import type { BookSheetName } from '../EntrySectionProps';
 import { useBookPermissions } from '../hooks/useBookPermissions';
 import { AddBookButtons } from './AddBookButtons';
 import { BookActionsSheet } from './BookActionsSheet';
 import { BookCommunity } from './BookCommunity';
+import { BookDetailHeader } from './BookDetailHeader';
 import { BookHero } from './BookHero';
 import { FinishedCard } from './FinishedCard';
 import { OwnCoverSheet } from './OwnCoverSheet';
@@ -30,6 +33,7 @@ import { PrivateBookRow } from './PrivateBookRow';
 import { ProgressCard } from './ProgressCard';
 import { ReadingDatesSheet } from './ReadingDatesSheet';
 import { ReviewCard } from './ReviewCard';
+import { SeriesSection } from './SeriesSection';
 import { StatusControl } from './StatusControl';
 
 interface BookDetailsProps {
@@ -44,7 +48,7 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
   const [sheetName, setSheetName] = useState<BookSheetName | null>(null);
   const closeSheet = (): void => setSheetName(null);
   const openReviewSheet = (): void => setSheetName('review');
-  const StatusCard = entry?.status === 'read' ? FinishedCard : ProgressCard;
+  const isHidden = isHiddenBook(book);
 
   async function removeAndGoBack(): Promise<void> {
     if (await removeBook(book)) {
@@ -57,33 +61,48 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
       glowColor={getCoverPalette(book).accent}
       className="gap-3 pt-0"
       header={
-        <StackHeader
-          className="pb-0"
-          actions={
-            <IconButton
-              icon={Ellipsis}
-              label="Book options"
-              onPress={() => setSheetName('actions')}
-            />
-          }
+        <BookDetailHeader
+          book={book}
+          isShared={permissions.isShared}
+          onOpenOptions={() => setSheetName('actions')}
         />
       }
       footer={
         entry === null && (
-          <Button label="Add to Want to read" icon={Plus} onPress={() => void addBook(book)} />
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              label="Start reading"
+              variant="secondary"
+              className="grow px-4"
+              onPress={() => void addBook(book, 'reading')}
+            />
+            <Button
+              label="Want to read"
+              aria-label="Add to Want to read"
+              icon={Plus}
+              className="grow px-4"
+              onPress={() => void addBook(book)}
+            />
+          </View>
         )
       }
     >
-      <BookHero book={book} entry={entry} />
+      <BookHero book={book} entry={entry}>
+        <CommunityRating bookId={book.id} />
+      </BookHero>
       <ListOfflineNotice className="px-0 py-0" />
+      {!isHidden && <BookCommunity book={book} isShared={permissions.isShared} />}
       {entry === null ? (
         <AddBookButtons book={book} onMarkedRead={openReviewSheet} />
       ) : (
         <>
           <StatusControl entry={entry} onMarkedRead={openReviewSheet} />
-          <StatusCard entry={entry} onOpenSheet={setSheetName} />
+          {entry.status === 'reading' && <ProgressCard entry={entry} onOpenSheet={setSheetName} />}
+          {entry.status === 'read' && <FinishedCard entry={entry} onOpenSheet={setSheetName} />}
+          <NextInSeries entry={entry} />
           <ReviewCard entry={entry} onOpenSheet={setSheetName} />
           <PreviousReadsCard entry={entry} />
+          <BookJournalCard entry={entry} />
           {sheetName === 'pageCount' && <PageCountSheet entry={entry} onClose={closeSheet} />}
           {sheetName === 'cover' && <OwnCoverSheet entry={entry} onClose={closeSheet} />}
           {sheetName === 'dates' && <ReadingDatesSheet entry={entry} onClose={closeSheet} />}
@@ -91,7 +110,9 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
         </>
       )}
       <OpenedRoomMessages bookId={book.id} entry={entry} />
-      {!isHiddenBook(book) && <BookCommunity book={book} isShared={permissions.isShared} />}
+      {book.series !== null && <SeriesSection book={book} series={book.series} />}
+      {!isHidden && <BookReviewsSection book={book} entry={entry} />}
+      {entry?.status === 'want' && <ProgressCard entry={entry} onOpenSheet={setSheetName} />}
       {entry && <PrivateBookRow entry={entry} />}
       {entry && (
         <Button

@@ -1,8 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import BookPlus from 'lucide-react-native/icons/book-plus';
+import Compass from 'lucide-react-native/icons/compass';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
@@ -18,7 +20,18 @@ export function BookSearchScreen(): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader title="Add book" />}
+      header={
+        <StackHeader
+          title="Add book"
+          actions={
+            <IconButton
+              icon={Compass}
+              label="Suggestions and genres"
+              onPress={() => router.navigate('/discover')}
+            />
+          }
+        />
+      }
       footer={
         <Button
           label="Not in catalog"

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
 
-import { describeBook } from '../describeBook';
+import { describeBook, describeSeries } from '../describeBook';
 import { BookCover } from './BookCover';
 
 const COVER_WIDTH = 54;
@@ -40,6 +40,11 @@ export function BookRow({
           <Text variant="caption" color="muted" numberOfLines={2}>
             {describeBook(book)}
           </Text>
+          {book.series !== null && (
+            <Text variant="footnote" color="warning" numberOfLines={2}>
+              {describeSeries(book.series)}
+            </Text>
+          )}
           {book.source === 'custom' && (
             <Text variant="footnote" color="muted">
               Added by a reader

@@ -1,0 +1,1 @@
+export { AuthorScreen as default } from '@/features/book-detail/screens/AuthorScreen';
