@@ -76,8 +76,14 @@ test('journal', async ({ openApp }) => {
 
   await goOffline(page);
   await clickButton(page, 'Search notes and quotes');
-  await page.getByRole('textbox').fill('zebra');
+  await page.getByLabel('Words, title or author').fill('zebra');
   await captureScreen(page, 'journal-no-results');
+});
+
+test('the way to the journal on My List', async ({ openApp }) => {
+  const page = await openApp({ user: (await createJournalReader()).user, path: '/list' });
+  await expect(page.getByRole('button', { name: 'Journal' })).toBeVisible();
+  await captureScreen(page, 'journal-button');
 });
 
 test('empty journal', async ({ openApp }) => {
@@ -95,7 +101,7 @@ test('journal on a book', async ({ openApp }) => {
 
 test('journal in statistics', async ({ openApp }) => {
   const page = await openApp({ user: (await createJournalReader()).user, path: '/statistics' });
-  await expect(page.getByText('By day')).toBeVisible();
+  await page.getByText('Journal', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'journal-statistics');
   await page.getByRole('button', { name: /in review$/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'journal-statistics-end');

@@ -61,6 +61,7 @@ export const DELETION_POLICIES: Record<CollectionId | 'messages', DeletionPolicy
   bookMarks: { action: 'delete', userIdFields: ['userId'] },
   listEntries: { action: 'delete', userIdFields: ['userId'] },
   eventSeries: { action: 'delete', userIdFields: ['hostId'] },
+  bookCreators: { action: 'delete', userIdFields: ['userId'] },
   entryCovers: { action: 'delete', userIdFields: ['userId'] },
   eventRemovals: { action: 'delete', userIdFields: ['userId'] },
   starEvents: { action: 'delete', userIdFields: ['userId'] },

@@ -3,6 +3,7 @@ import {
   type JournalNote,
   MINUTES_PER_HOUR,
   NO_BREAK_SPACE,
+  type ReadingPosition,
 } from '@inkgrove/domain';
 
 import { formatNumber } from '@/lib/formatNumbers';
@@ -21,14 +22,16 @@ export function formatMinutes(minuteCount: number): string {
   return parts.join(NO_BREAK_SPACE);
 }
 
-export function describeRange({ unit, start, end }: DayRecord): string {
+export function describeRange({ unit, start, end }: DayRecord, position: ReadingPosition): string {
   switch (unit) {
     case 'pages':
       return `Pages ${start}–${end}`;
     case 'percent':
       return `${start}–${end}%`;
     case 'minutes':
-      return `Audio · to ${formatMinutes(end)}`;
+      return position.unit === 'minutes'
+        ? `Audio · ${formatMinutes(end)} of ${formatMinutes(position.total)}`
+        : `Audio · to ${formatMinutes(end)}`;
   }
 }
 

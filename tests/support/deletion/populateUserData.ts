@@ -41,6 +41,7 @@ async function populateBookAndRoom(user: User, peer: User) {
   const request = buildCustomBookRequest({ cover: { jpegBase64: SAMPLE_COVER_BASE64 } });
   const { bookId } = request;
   await runBundledCallable('createCustomBook', user, request);
+  await writeDocument(`bookCreators/${bookId}`, { userId: user.id });
   await runBundledCallable('saveEntryCover', user, {
     bookId,
     coverId: 'cover',

@@ -42,7 +42,7 @@ export function AddEntrySheet({ onSelect, onClose }: AddEntrySheetProps): ReactE
         />
       )}
       {readingEntries.map((entry) => (
-        <View key={entry.bookId} className="flex-row items-center gap-3">
+        <View key={entry.bookId} className="flex-row items-center gap-3 py-2">
           <EntryCover entry={entry} width={COVER_WIDTH} />
           <View className="flex-1 gap-2">
             <Text variant="headline" numberOfLines={2}>

@@ -14,6 +14,7 @@ import { formatDay } from '@/lib/formatDates';
 import { describeAmount, describeRange } from '../describeJournal';
 import type { JournalGroup } from '../groupJournalEntries';
 import { useFinishEstimate } from '../hooks/useFinishEstimate';
+import { useReadingPosition } from '../hooks/useReadingPosition';
 import type { EditTarget } from './JournalEditor';
 import { NoteRow } from './NoteRow';
 
@@ -40,6 +41,7 @@ export function JournalGroupCard({
   onEdit,
 }: JournalGroupCardProps): ReactElement {
   const { date, dayRecords, notes } = group;
+  const position = useReadingPosition(entry);
 
   function renderBookRow(dayRecord: DayRecord | null): ReactElement {
     return (
@@ -56,7 +58,7 @@ export function JournalGroupCard({
             {entry.book.title}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={3}>
-            {dayRecord ? describeRange(dayRecord) : entry.book.author}
+            {dayRecord ? describeRange(dayRecord, position) : entry.book.author}
             {dayRecord && date === today && <FinishEstimateText entry={entry} />}
           </Text>
         </View>

@@ -8,6 +8,7 @@ import {
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FormSheet } from '@/components/FormSheet';
@@ -87,39 +88,41 @@ export function NoteSheet({ entry, note, onClose }: NoteSheetProps): ReactElemen
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <Controller
-        control={control}
-        name="kind"
-        render={({ field }) => (
-          <SegmentedControl
-            label="Kind"
-            options={KIND_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-          />
+      <View className="gap-4">
+        <Controller
+          control={control}
+          name="kind"
+          render={({ field }) => (
+            <SegmentedControl
+              label="Kind"
+              options={KIND_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="text"
+          label="Text"
+          hint="Only you see it."
+          multiline
+          autoFocus={note === null}
+          characterLimit={MAX_NOTE_LENGTH}
+        />
+        <FormTextField
+          control={control}
+          name="page"
+          label="Page (optional)"
+          keyboardType="number-pad"
+          returnKeyType="done"
+          selectTextOnFocus
+        />
+        {note?.kind === 'quote' && !isDirty && !isSuspended && (
+          <SendQuoteButton entry={entry} note={note} onClose={onClose} />
         )}
-      />
-      <FormTextField
-        control={control}
-        name="text"
-        label="Text"
-        hint="Only you see it."
-        multiline
-        autoFocus={note === null}
-        characterLimit={MAX_NOTE_LENGTH}
-      />
-      <FormTextField
-        control={control}
-        name="page"
-        label="Page (optional)"
-        keyboardType="number-pad"
-        returnKeyType="done"
-        selectTextOnFocus
-      />
-      {note?.kind === 'quote' && !isDirty && !isSuspended && (
-        <SendQuoteButton entry={entry} note={note} onClose={onClose} />
-      )}
-      {note && <DeleteEntriesButton noun={note.kind} entries={[note]} onDeleted={onClose} />}
+        {note && <DeleteEntriesButton noun={note.kind} entries={[note]} onDeleted={onClose} />}
+      </View>
     </FormSheet>
   );
 }

@@ -82,41 +82,43 @@ export function RecordSheet({ entry, dayRecord, onClose }: RecordSheetProps): Re
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <View role="radiogroup" aria-label="Recent days" className="flex-row gap-2">
-        {Object.entries(DAY_OFFSETS).map(([label, offset]) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={dateField.value === addLocalDays(today, offset)}
-            onPress={() => dateField.onChange(addLocalDays(today, offset))}
-          />
-        ))}
-      </View>
-      <DateField
-        label="Day"
-        mode="date"
-        value={parseLocalDate(dateField.value)}
-        maximumDate={parseLocalDate(today)}
-        error={dateState.error?.message}
-        onChange={(date) => dateField.onChange(formatLocalDate(date))}
-      />
-      <View className="flex-row gap-3">
-        {(['start', 'end'] as const).map((name) => (
-          <View key={name} className="flex-1">
-            <FormTextField
-              control={control}
-              name={name}
-              label={FIELD_LABELS[unit][name]}
-              keyboardType={unit === 'minutes' ? 'decimal-pad' : 'number-pad'}
-              returnKeyType="done"
-              selectTextOnFocus
+      <View className="gap-4">
+        <View role="radiogroup" aria-label="Recent days" className="flex-row gap-2">
+          {Object.entries(DAY_OFFSETS).map(([label, offset]) => (
+            <Chip
+              key={label}
+              label={label}
+              isSelected={dateField.value === addLocalDays(today, offset)}
+              onPress={() => dateField.onChange(addLocalDays(today, offset))}
             />
-          </View>
-        ))}
+          ))}
+        </View>
+        <DateField
+          label="Day"
+          mode="date"
+          value={parseLocalDate(dateField.value)}
+          maximumDate={parseLocalDate(today)}
+          error={dateState.error?.message}
+          onChange={(date) => dateField.onChange(formatLocalDate(date))}
+        />
+        <View className="flex-row gap-3">
+          {(['start', 'end'] as const).map((name) => (
+            <View key={name} className="flex-1">
+              <FormTextField
+                control={control}
+                name={name}
+                label={FIELD_LABELS[unit][name]}
+                keyboardType={unit === 'minutes' ? 'decimal-pad' : 'number-pad'}
+                returnKeyType="done"
+                selectTextOnFocus
+              />
+            </View>
+          ))}
+        </View>
+        {dayRecord && (
+          <DeleteEntriesButton noun="record" entries={dayRecord.records} onDeleted={onClose} />
+        )}
       </View>
-      {dayRecord && (
-        <DeleteEntriesButton noun="record" entries={dayRecord.records} onDeleted={onClose} />
-      )}
     </FormSheet>
   );
 }

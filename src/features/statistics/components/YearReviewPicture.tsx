@@ -10,7 +10,8 @@ import { fontFamilies } from '@/theme/fontFamilies';
 import { logoPaths } from '@/theme/logoPaths';
 
 const WIDTH = 360;
-const HEIGHT = 500;
+const FOOTER_HEIGHT = 62;
+const FIGURE_OFFSETS = [0, 86, 216];
 const MARGIN = 28;
 const BOOK_LIST_TOP = 222;
 const BOOK_ROW_HEIGHT = 43;
@@ -40,14 +41,15 @@ export function listReviewFigures(review: YearReview): { value: string; label: s
 /** All in SVG, which can draw itself into a PNG. */
 export function YearReviewPicture({ review, width, ref }: YearReviewPictureProps): ReactElement {
   const gradientId = useSvgId();
-  const figureOffsets = [0, 86, 216];
+  const footerTop = BOOK_LIST_TOP + review.favoriteBooks.length * BOOK_ROW_HEIGHT;
+  const height = footerTop + FOOTER_HEIGHT;
 
   return (
     <Svg
       ref={ref}
       width={width}
-      height={(width * HEIGHT) / WIDTH}
-      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      height={(width * height) / WIDTH}
+      viewBox={`0 0 ${WIDTH} ${height}`}
     >
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
@@ -55,7 +57,7 @@ export function YearReviewPicture({ review, width, ref }: YearReviewPictureProps
           <Stop offset="0.7" stopColor={colors.background} />
         </LinearGradient>
       </Defs>
-      <Rect width={WIDTH} height={HEIGHT} fill={`url(#${gradientId})`} />
+      <Rect width={WIDTH} height={height} fill={`url(#${gradientId})`} />
       <G transform={`translate(${MARGIN} 0)`}>
         <Text y={66} {...BOLD} fontSize={30} fill={colors.text}>
           {`My ${review.year} in books`}
@@ -66,7 +68,7 @@ export function YearReviewPicture({ review, width, ref }: YearReviewPictureProps
           </Text>
         )}
         {listReviewFigures(review).map(({ value, label }, index) => (
-          <G key={label} transform={`translate(${figureOffsets[index]} 152)`}>
+          <G key={label} transform={`translate(${FIGURE_OFFSETS[index]} 152)`}>
             <Text {...BOLD} fontSize={30} fill={colors.primaryText}>
               {value}
             </Text>
@@ -86,7 +88,7 @@ export function YearReviewPicture({ review, width, ref }: YearReviewPictureProps
             </Text>
           </G>
         ))}
-        <G transform="translate(0 452) scale(0.24)">
+        <G transform={`translate(0 ${footerTop + 12}) scale(0.24)`}>
           <Path d={logoPaths.book} fill={colors.primary} />
           <Path
             d={`${logoPaths.sprout} ${logoPaths.veins}`}
@@ -94,7 +96,7 @@ export function YearReviewPicture({ review, width, ref }: YearReviewPictureProps
             fillRule="evenodd"
           />
         </G>
-        <Text x={32} y={470} {...BOLD} fontSize={16} fill={colors.primaryText}>
+        <Text x={32} y={footerTop + 30} {...BOLD} fontSize={16} fill={colors.primaryText}>
           Inkgrove
         </Text>
       </G>
