@@ -102,3 +102,22 @@ test.each([
 ])('%j by %s matches no book', (title, author) => {
   expect(catalog.findMatch(title, author)).toBeNull();
 });
+
+test('a series is listed in reading order, under another spelling of its name', () => {
+  expect(catalog.listSeriesBooks('Empyrean series').map(({ title }) => title)).toEqual([
+    'Fourth Wing',
+    'Iron Flame',
+    'Onyx Storm',
+  ]);
+});
+
+test('an author’s books include those written with another', () => {
+  expect(catalog.listAuthorBooks('Neil Gaiman').map(({ title }) => title)).toContain('Good Omens');
+});
+
+test('a genre lists its best-known books', () => {
+  expect(catalog.listGenreBooks('science-fiction', 2).map(({ title }) => title)).toEqual([
+    'Project Hail Mary',
+    'Dune',
+  ]);
+});

@@ -130,7 +130,7 @@ test('a second file that overlaps the list', async ({ openApp }) => {
   await captureAfterText(page, 'on your list to fill in', 'import-merge');
   await page.getByText('What your books gain').scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-merge-question');
-  await page.getByText('same book as line').scrollIntoViewIfNeeded();
+  await page.getByText('Not imported', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-merge-end');
 });
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@inkgrove/domain';
+import { DAY_MS, parseLibraryExport } from '@inkgrove/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeFileService } from '../../dev/fakes/FakeFileService';
@@ -101,6 +101,24 @@ test('the preview appears after a failed catalog load is retried', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'Import 5 books' })).toBeOnTheScreen();
+});
+
+test('an Openreads file’s tags and note come back in the export', async () => {
+  const app = await renderApp({ user: await createTestUser(), initialUrl: '/import' });
+  app.files.setFileToPick('openreads.csv', readLibraryFixture('openreads'));
+  await pressButton('Choose a CSV file');
+  await pressButton('Import 2 books');
+  await pressButton('Go to My List');
+  await screen.findByRole('tab', { name: 'Read 1' });
+  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+
+  await pressButton('Export my list');
+
+  const { text } = await waitUntil(() => app.files.sharedFiles[0]);
+  expect(parseLibraryExport(text)).toMatchObject({
+    entries: [{ format: 'ebook' }, { tags: ['classics', 'book club'] }],
+    journalContents: [{ text: 'Borrowed' }],
+  });
 });
 
 test('a file over 20 MB is rejected', async () => {

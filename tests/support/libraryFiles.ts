@@ -2,7 +2,12 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 export type LibraryFixtureName =
-  'goodreads' | 'goodreads-resaved' | 'storygraph' | 'overlap-goodreads' | 'overlap-storygraph';
+  | 'goodreads'
+  | 'goodreads-resaved'
+  | 'storygraph'
+  | 'openreads'
+  | 'overlap-goodreads'
+  | 'overlap-storygraph';
 
 export function readLibraryFixture(name: LibraryFixtureName) {
   return readFileSync(path.join(__dirname, '../fixtures', `${name}.csv`), 'utf8');

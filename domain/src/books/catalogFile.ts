@@ -5,6 +5,7 @@ import type { IndexFormat } from '../search/IndexFormat';
 import { openSearchIndex } from '../search/openSearchIndex';
 import { type Book, bookSchema } from './book';
 import { type BookDescription, listIdentityKeys, parseBookIdentity } from './compareBooks';
+import { GENRES } from './genres';
 import { listBookSearchFields, listBookSearchKeys } from './searchBookIndex';
 
 export interface CatalogRecord {
@@ -100,12 +101,13 @@ function listRecordKeys(record: CatalogRecord): string[] {
   return [...new Set([record.book.id, ...matchKeys, ...listBookSearchKeys(record)])];
 }
 
-export const CATALOG_FORMAT: IndexFormat<RankedRecord> = {
+export const CATALOG_FORMAT: IndexFormat<RankedRecord, 'genre'> = {
   name: 'catalog 2',
   toRow,
   parseRow,
   getSearchFields: listBookSearchFields,
   getKeys: listRecordKeys,
+  columns: { genre: ({ book }) => GENRES.findIndex((genre) => genre === book.genre) },
 };
 
 /** Returns the bytes of catalog.inkdata. The order of `records` is their search rank. */

@@ -1,5 +1,6 @@
 import { openSearchIndex } from '../search/openSearchIndex';
-import type { Book } from './book';
+import { compareAuthors, parseAuthorNames } from './authorNames';
+import { type Book, MAX_SERIES_NUMBER } from './book';
 import {
   CATALOG_FORMAT,
   type CatalogRecord,
@@ -8,12 +9,23 @@ import {
 } from './catalogFile';
 import { type BookDescription, listIdentityKeys, parseBookIdentity } from './compareBooks';
 import { type BookMatch, selectBestMatch } from './createBookMatcher';
+import { type Genre, GENRES } from './genres';
+import { getSeriesKey } from './parseBookTitle';
 import { searchBookIndex } from './searchBookIndex';
+
+/** More than the longest series or the most prolific author of the bundled list has. */
+const MAX_RELATED_BOOK_COUNT = 300;
 
 export interface Catalog {
   bookCount: number;
   /** Returns the best-known books. */
   listPopularBooks(limit: number): Book[];
+  /** Returns the best-known books of `genre`. */
+  listGenreBooks(genre: Genre, limit: number): Book[];
+  /** Returns the books that have one of the people in `author`, best-known first. */
+  listAuthorBooks(author: string): Book[];
+  /** Returns the books of the series in reading order, unnumbered ones last. */
+  listSeriesBooks(seriesName: string): Book[];
   /** Returns the same object on each call for one `bookId`. */
   getBook(bookId: string): Book | null;
   /** Searches titles, authors, series and ISBNs as the reader types. */
@@ -50,7 +62,51 @@ export function loadCatalog(bytes: Uint8Array): Catalog {
     return selectBestMatch(identity, candidates);
   }
 
+  function listGenreBooks(genre: Genre, limit: number): Book[] {
+    const genreIndexes = index.getColumn('genre');
+    const books: Book[] = [];
+    let itemIndex = genreIndexes.indexOf(GENRES.indexOf(genre));
+    while (itemIndex !== -1 && books.length < limit) {
+      books.push(index.getItem(itemIndex).book);
+      itemIndex = genreIndexes.indexOf(GENRES.indexOf(genre), itemIndex + 1);
+    }
+    return books;
+  }
+
+  function listBooksWithWords(words: string): Book[] {
+    const options = { limit: MAX_RELATED_BOOK_COUNT, correctsTypos: false };
+    return index.search(words, options).map(({ book }) => book);
+  }
+
+  function listAuthorBooks(author: string): Book[] {
+    const names = parseAuthorNames(author);
+    const surnames = author.split(/[,;&]| and /).map(
+      (name) =>
+        name
+          .trim()
+          .replace(/ [JS]r\.?$/, '')
+          .split(' ')
+          .at(-1) ?? '',
+    );
+    const books = surnames
+      .slice(0, names.length)
+      .flatMap(listBooksWithWords)
+      .filter((book) => compareAuthors(names, parseAuthorNames(book.author)) === 'same');
+    return [...new Map(books.map((book) => [book.id, book])).values()];
+  }
+
+  function listSeriesBooks(seriesName: string): Book[] {
+    const key = getSeriesKey(seriesName);
+    const getNumber = ({ series }: Book): number => series?.number ?? MAX_SERIES_NUMBER;
+    return listBooksWithWords(key)
+      .filter(({ series }) => series !== null && getSeriesKey(series.name) === key)
+      .sort((first, second) => getNumber(first) - getNumber(second));
+  }
+
   return {
+    listAuthorBooks,
+    listSeriesBooks,
+    listGenreBooks,
     bookCount: index.itemCount,
     listPopularBooks: (limit) =>
       Array.from(

@@ -137,3 +137,8 @@ export function parseBookTitle(title: string): ParsedTitle {
     volume,
   };
 }
+
+/** Equal for "The Expanse" and "Expanse Series". */
+export function getSeriesKey(seriesName: string): string {
+  return removeLeadingArticle(normalizeSearchText(seriesName)).replace(/ (series|trilogy)$/, '');
+}

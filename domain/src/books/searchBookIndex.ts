@@ -6,7 +6,7 @@ import { convertNumberWords } from './convertNumberWords';
 import { parseIsbn } from './isbn';
 import { removeLeadingArticle } from './parseBookTitle';
 
-type BookIndex = SearchIndex<RankedRecord>;
+type BookIndex = SearchIndex<RankedRecord, 'genre'>;
 
 const MAX_QUERY_LENGTH = 200;
 /** A query with this many matches is taken to have no typo. */

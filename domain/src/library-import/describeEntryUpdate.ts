@@ -1,6 +1,7 @@
 import type { ListEntry } from '../reading-list/listEntry';
 import { listFinishedReads } from '../reading-list/reads';
 import { getShelf, SHELF_LABELS } from '../reading-list/shelf';
+import type { BookAnnotations } from './planAnnotations';
 
 function countDates(entry: ListEntry): number {
   return [entry, ...entry.previousReads]
@@ -31,4 +32,21 @@ export function describeEntryUpdate(before: ListEntry, after: ListEntry): string
   ]
     .filter((sentence) => sentence !== false)
     .join(' ');
+}
+
+/** Returns "Adds tags, format." */
+export function describeAnnotations({
+  addedTags,
+  defaults,
+  journalContents,
+}: BookAnnotations): string {
+  const { format, isOwned, ...otherMarks } = defaults;
+  const additions = [
+    addedTags.length > 0 && `tags (${addedTags.join(', ')})`,
+    format !== undefined && 'format',
+    isOwned !== undefined && 'Owned',
+    Object.keys(otherMarks).length > 0 && 'other marks',
+    journalContents.length > 0 && 'journal entries',
+  ].filter((addition) => addition !== false);
+  return `Adds ${additions.join(', ')}.`;
 }

@@ -1,6 +1,8 @@
 import Papa from 'papaparse';
 
 import type { Series } from '../books/book';
+import { type JournalEntry, journalContentSchema } from '../journal/journalEntry';
+import { type BookMarks, NO_BOOK_MARKS } from '../reading-list/bookMarks';
 import { getBookTextKeys } from '../reading-list/getBookTextKeys';
 import type { ListEntry, ReadingDates } from '../reading-list/listEntry';
 import { listFinishedReads } from '../reading-list/reads';
@@ -8,6 +10,7 @@ import { getShelf, SHELF_LABELS } from '../reading-list/shelf';
 import { sortListEntries } from '../reading-list/sortListEntries';
 import { forEachInSlices, yieldToEventLoop } from '../search/forEachInSlices';
 import { type Column, COLUMN_HEADERS, COLUMNS } from './columns';
+import type { ExportDetails } from './parseRowMarks';
 import { UNKNOWN_DATE } from './splitDateRanges';
 import { escapeSpreadsheetText } from './spreadsheetText';
 
@@ -15,8 +18,20 @@ import { escapeSpreadsheetText } from './spreadsheetText';
 const PAGE_SIZE = 250;
 const LINE_BREAK = '\r\n';
 
-type ExportedColumn = Exclude<Column, 'isbn10'>;
-const EXPORTED_COLUMNS = COLUMNS.filter((column) => column !== 'isbn10');
+/** Only other apps write these. */
+const FOREIGN_COLUMNS = [
+  'isbn10',
+  'reviewTitle',
+  'collections',
+  'notes',
+  'comment',
+  'isDeleted',
+] as const;
+type ExportedColumn = Exclude<Column, (typeof FOREIGN_COLUMNS)[number]>;
+const EXPORTED_COLUMNS = COLUMNS.filter(
+  (column): column is ExportedColumn =>
+    !FOREIGN_COLUMNS.some((foreignColumn) => foreignColumn === column),
+);
 
 function formatFlag(isSet: boolean): string {
   return isSet ? 'true' : '';
@@ -30,7 +45,20 @@ function formatSeries({ name, number }: Series): string {
   return number === null ? name : `${name} #${number}`;
 }
 
-function formatCells(entry: ListEntry): Record<ExportedColumn, string | number | null> {
+function formatDetails(entry: ListEntry, marks: BookMarks): string {
+  const { totalMinutes, listenedMinutes, isPaused, upNextRank } = marks;
+  const details: ExportDetails = {
+    marks: { totalMinutes, listenedMinutes, isPaused, upNextRank },
+    rereadCount: entry.rereadCount,
+    readRatings: entry.previousReads.map(({ rating }) => rating ?? null),
+  };
+  return JSON.stringify(details);
+}
+
+function formatCells(
+  entry: ListEntry,
+  marks: BookMarks,
+): Record<ExportedColumn, string | number | null> {
   const { book } = entry;
   return {
     title: escapeSpreadsheetText(book.title),
@@ -51,11 +79,16 @@ function formatCells(entry: ListEntry): Record<ExportedColumn, string | number |
     isbn13: escapeSpreadsheetText(book.isbns.join(', ')),
     addedAt: new Date(entry.addedAt).toISOString(),
     isPrivate: formatFlag(entry.isPrivate),
+    tags: escapeSpreadsheetText(Papa.unparse([marks.tags])),
+    format: marks.format,
+    isOwned: formatFlag(marks.isOwned),
     genre: book.genre,
     bookId: book.id,
     bookSource: book.source,
     bookPages: book.totalPages,
     hasCover: formatFlag(book.hasCover),
+    details: formatDetails(entry, marks),
+    journalEntry: null,
   };
 }
 
@@ -63,24 +96,44 @@ function formatLine(getCell: (column: ExportedColumn) => string | number | null)
   return Papa.unparse([EXPORTED_COLUMNS.map(getCell)], { quotes: true });
 }
 
-function formatEntryLine(entry: ListEntry): string {
-  const cells = formatCells(entry);
-  return formatLine((column) => cells[column]);
+/** A journal entry has a row of its own, without a title, so that other apps skip it. */
+function formatJournalLine(entry: JournalEntry): string {
+  const json = JSON.stringify(journalContentSchema.parse(entry));
+  return formatLine((column) => (column === 'journalEntry' ? json : null));
+}
+
+async function formatPages<Item>(
+  items: readonly Item[],
+  formatItem: (item: Item) => string,
+): Promise<string[]> {
+  const pages: string[] = [];
+  for (let startIndex = 0; startIndex < items.length; startIndex += PAGE_SIZE) {
+    await yieldToEventLoop();
+    pages.push(
+      items
+        .slice(startIndex, startIndex + PAGE_SIZE)
+        .map(formatItem)
+        .join(LINE_BREAK),
+    );
+  }
+  return pages;
 }
 
 /** Returns a CSV, ordered by title, that `parseLibraryExport` reads back without loss. */
-export async function formatLibraryExport(entries: readonly ListEntry[]): Promise<string> {
+export async function formatLibraryExport(
+  entries: readonly ListEntry[],
+  marksByBookId: ReadonlyMap<string, BookMarks> = new Map(),
+  journalEntries: readonly JournalEntry[] = [],
+): Promise<string> {
   // Caches the sort keys, which take longer to compute than to sort.
   await forEachInSlices(entries, ({ book }) => getBookTextKeys(book));
   await yieldToEventLoop();
-  const sortedEntries = sortListEntries(entries, 'title');
-
-  const pages = [formatLine((column) => COLUMN_HEADERS[column][0])];
-  for (let startIndex = 0; startIndex < sortedEntries.length; startIndex += PAGE_SIZE) {
-    await yieldToEventLoop();
-    const pageEntries = sortedEntries.slice(startIndex, startIndex + PAGE_SIZE);
-    pages.push(pageEntries.map(formatEntryLine).join(LINE_BREAK));
-  }
+  const bookPages = await formatPages(sortListEntries(entries, 'title'), (entry) => {
+    const cells = formatCells(entry, marksByBookId.get(entry.bookId) ?? NO_BOOK_MARKS);
+    return formatLine((column) => cells[column]);
+  });
+  const journalPages = await formatPages(journalEntries, formatJournalLine);
+  const header = formatLine((column) => COLUMN_HEADERS[column][0]);
   // Excel reads a file as UTF-8 only when it starts with the byte order mark.
-  return Papa.BYTE_ORDER_MARK + pages.join(LINE_BREAK);
+  return Papa.BYTE_ORDER_MARK + [header, ...bookPages, ...journalPages].join(LINE_BREAK);
 }

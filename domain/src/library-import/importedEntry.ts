@@ -1,5 +1,7 @@
 import type { Book } from '../books/book';
+import type { BookMarks } from '../reading-list/bookMarks';
 import type { ListEntry } from '../reading-list/listEntry';
+import type { ExportDetails } from './parseRowMarks';
 
 export const MAX_IMPORT_FILE_MEGABYTES = 20;
 export const MAX_IMPORT_FILE_BYTES = MAX_IMPORT_FILE_MEGABYTES * 1024 * 1024;
@@ -23,6 +25,12 @@ export interface ImportedEntry
       | 'isPrivate'
     > {
   lineNumber: number;
+  tags: string[];
+  format: BookMarks['format'];
+  isOwned: boolean;
+  /** Private notes, which go into the journal. */
+  notes: string[];
+  details: ExportDetails;
   addedAt: number | null;
   /** Set when the title is only the name of a series and the row is not its first volume. */
   volumeNumber: string | null;

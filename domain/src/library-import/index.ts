@@ -7,3 +7,4 @@ export * from './parseLibraryExport';
 export * from './planLibraryImport';
 export * from './mergeListEntries';
 export * from './mergeImportedEntry';
+export * from './planAnnotations';

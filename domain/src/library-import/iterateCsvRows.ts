@@ -8,6 +8,11 @@ const PAGE_SIZE = 200;
 export const MAX_ROW_LENGTH = 200_000;
 const CONTENT_CHARACTER = /[^\s,;|]/;
 
+interface CsvSyntax {
+  delimiter: string;
+  isQuoted: boolean;
+}
+
 interface CsvRow {
   /** The line of the file on which the row starts. */
   lineNumber: number;
@@ -36,13 +41,15 @@ function skipEmptyLines(text: string, offset: number): number | null {
 }
 
 /** Parses whole rows from `offset`. It stops at an empty one, since skipping those is much faster. */
-function parsePage(text: string, offset: number, delimiter: string): ParsedRow[] {
+function parsePage(text: string, offset: number, syntax: CsvSyntax): ParsedRow[] {
   const pageText = text.slice(offset, offset + MAX_ROW_LENGTH);
   const isLastPage = offset + pageText.length === text.length;
   const rows: ParsedRow[] = [];
   let rowStart = 0;
   Papa.parse<string[]>(pageText, {
-    delimiter,
+    delimiter: syntax.delimiter,
+    // A byte order mark never occurs in the text, so it turns quoting off.
+    quoteChar: syntax.isQuoted ? '"' : Papa.BYTE_ORDER_MARK,
     newline: '\n',
     // Fast mode splits the whole text into lines on each call.
     fastMode: false,
@@ -65,13 +72,13 @@ function parsePage(text: string, offset: number, delimiter: string): ParsedRow[]
  * Parses `text` lazily, without its empty lines. Its line breaks must be LF, and it must hold no
  * byte order mark. Throws LibraryFileError for a row longer than `MAX_ROW_LENGTH`.
  */
-export function* iterateCsvRows(text: string, delimiter: string): Generator<CsvRow> {
+export function* iterateCsvRows(text: string, syntax: CsvSyntax): Generator<CsvRow> {
   let lineNumber = 1;
   let offset = 0;
   for (let start = skipEmptyLines(text, 0); start !== null; start = skipEmptyLines(text, offset)) {
     lineNumber += countLineBreaks(text, offset, start);
     offset = start;
-    const rows = parsePage(text, offset, delimiter);
+    const rows = parsePage(text, offset, syntax);
     if (rows.length === 0) {
       throw new LibraryFileError(
         `Line ${lineNumber} is longer than ${MAX_ROW_LENGTH.toLocaleString('en-US')} characters, or has a quotation mark that isn’t closed.`,

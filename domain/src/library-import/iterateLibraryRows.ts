@@ -1,16 +1,19 @@
+import { MAX_JOURNAL_ENTRIES } from '../journal/journalEntry';
 import { MAX_LIST_ENTRIES } from '../reading-list/listEntry';
-import { type Column, COLUMN_HEADERS, COLUMNS } from './columns';
+import { type Column, COLUMN_HEADERS, COLUMNS, type RowCells } from './columns';
+import { type FileDialect, findFileDialect } from './fileDialects';
 import { LibraryFileError } from './importErrors';
 import { iterateCsvRows, MAX_ROW_LENGTH } from './iterateCsvRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_NUMBER = 50;
-/** Includes repeats of the header, and rows of empty quoted cells. */
-const MAX_PARSED_ROW_COUNT = 3 * MAX_LIST_ENTRIES;
+/** Includes journal entries, repeats of the header, and rows of empty quoted cells. */
+const MAX_PARSED_ROW_COUNT = MAX_JOURNAL_ENTRIES + 2 * MAX_LIST_ENTRIES;
 /** The width of an Excel sheet. */
 const MAX_COLUMN_COUNT = 16_384;
+const MAX_IGNORED_COLUMN_COUNT = 60;
+const EMPTY_CELL = /^\s*$/;
 const TEXT_CHUNK = /[^]{1,65536}\n?/g;
-const REQUIRED_COLUMNS: Column[] = ['title', 'author', 'shelf'];
 
 export interface LibraryRow {
   /** The line of the file on which the row starts. */
@@ -19,6 +22,8 @@ export interface LibraryRow {
   hasExtraCells: boolean;
   /** True in a Goodreads file, whose Read Count includes the read in progress. */
   countsUnfinishedRead: boolean;
+  /** The headers of the row's other cells that hold text. */
+  ignoredColumns: string[];
   /** Returns an empty string for a column that the file lacks. */
   getCell: (column: Column) => string;
 }
@@ -28,6 +33,7 @@ interface Header {
   lineNumber: number;
   cells: string[];
   indexesByColumn: Map<Column, number>;
+  dialect: FileDialect;
 }
 
 function normalizeHeader(text: string): string {
@@ -48,11 +54,12 @@ function mapColumns(cells: string[]): Map<Column, number> {
 
 function listHeaderCandidates(text: string, delimiter: string): Header[] {
   const candidates: Header[] = [];
-  for (const { lineNumber, cells } of iterateCsvRows(text, delimiter)) {
+  for (const { lineNumber, cells } of iterateCsvRows(text, { delimiter, isQuoted: true })) {
     if (lineNumber > MAX_HEADER_LINE_NUMBER) {
       break;
     }
-    candidates.push({ delimiter, lineNumber, cells, indexesByColumn: mapColumns(cells) });
+    const dialect = findFileDialect(cells.map(normalizeHeader));
+    candidates.push({ delimiter, lineNumber, cells, indexesByColumn: mapColumns(cells), dialect });
   }
   return candidates;
 }
@@ -68,10 +75,13 @@ function findHeader(text: string): Header {
 
   if (header === undefined || header.indexesByColumn.size === 0) {
     throw new LibraryFileError(
-      'This file has no row of column names. Choose a CSV (UTF-8) export from Goodreads, StoryGraph or Inkgrove.',
+      'This file has no row of column names. Choose a CSV (UTF-8) export from Goodreads, StoryGraph, Openreads, BookWyrm, LibraryThing or Inkgrove.',
     );
   }
-  const missingColumn = REQUIRED_COLUMNS.find((column) => !header.indexesByColumn.has(column));
+  const requiredColumns: Column[] = header.dialect.requiresShelf
+    ? ['title', 'author', 'shelf']
+    : ['title', 'author'];
+  const missingColumn = requiredColumns.find((column) => !header.indexesByColumn.has(column));
   if (missingColumn !== undefined) {
     const names = COLUMN_HEADERS[missingColumn].slice(0, 2).map((name) => `“${name}”`);
     throw new LibraryFileError(`This file has no ${names.join(' or ')} column.`);
@@ -92,15 +102,24 @@ function normalizeText(fileText: string): string {
 
 /** Keeps only the known columns, so that the memory of a row does not grow with its cell count. */
 function createLibraryRow(lineNumber: number, cells: string[], header: Header): LibraryRow {
-  const cellsByColumn: Partial<Record<Column, string>> = {};
+  const knownCells: RowCells = {};
+  const otherCells = cells.slice(0, header.cells.length);
   for (const [column, index] of header.indexesByColumn) {
-    cellsByColumn[column] = cells[index];
+    knownCells[column] = cells[index];
+    otherCells[index] = '';
   }
-  const shelfHeader = header.cells[header.indexesByColumn.get('shelf') ?? -1] ?? '';
+  const ignoredColumns: string[] = [];
+  for (const [index, cell] of otherCells.entries()) {
+    if (!EMPTY_CELL.test(cell) && ignoredColumns.length < MAX_IGNORED_COLUMN_COUNT) {
+      ignoredColumns.push(header.cells[index] ?? '');
+    }
+  }
+  const cellsByColumn = header.dialect.convertCells(knownCells);
   return {
     lineNumber,
     hasExtraCells: hasText(cells.slice(header.cells.length)),
-    countsUnfinishedRead: /^\s*exclusive/i.test(shelfHeader),
+    countsUnfinishedRead: header.dialect.countsUnfinishedRead,
+    ignoredColumns,
     getCell: (column) => cellsByColumn[column] ?? '',
   };
 }
@@ -112,10 +131,15 @@ export function* iterateLibraryRows(fileText: string): Generator<LibraryRow> {
   }
   const text = normalizeText(fileText);
   const header = findHeader(text);
+  const { delimiter, dialect } = header;
+  const isQuoted = delimiter !== '\t' || dialect.quotesTabbedCells;
   let parsedRowCount = 0;
   let bookCount = 0;
 
-  for (const { lineNumber, cells, hasQuoteError } of iterateCsvRows(text, header.delimiter)) {
+  for (const { lineNumber, cells, hasQuoteError } of iterateCsvRows(text, {
+    delimiter,
+    isQuoted,
+  })) {
     // A stray quote joins the rows after it into one cell, so none of them can be trusted.
     if (hasQuoteError) {
       throw new LibraryFileError(`Line ${lineNumber} has a quotation mark that isn’t closed.`);
@@ -126,16 +150,19 @@ export function* iterateLibraryRows(fileText: string): Generator<LibraryRow> {
       );
     }
     const isHeader = cells.every((cell, index) => cell === header.cells[index]);
-    const isBook = lineNumber > header.lineNumber && !isHeader && hasText(cells);
+    const row =
+      lineNumber > header.lineNumber && !isHeader && hasText(cells)
+        ? createLibraryRow(lineNumber, cells, header)
+        : null;
     parsedRowCount += 1;
-    bookCount += isBook ? 1 : 0;
+    bookCount += row?.getCell('journalEntry') === '' ? 1 : 0;
     if (bookCount > MAX_LIST_ENTRIES || parsedRowCount > MAX_PARSED_ROW_COUNT) {
       throw new LibraryFileError(
         `This file has more than ${MAX_LIST_ENTRIES.toLocaleString('en-US')} rows, the most books that a list holds.`,
       );
     }
-    if (isBook) {
-      yield createLibraryRow(lineNumber, cells, header);
+    if (row !== null) {
+      yield row;
     }
   }
   if (bookCount === 0) {

@@ -85,3 +85,8 @@ export function convertReviewHtml(html: string): string {
     .replace(FORMATTING_TAG, '');
   return cleanText(decodeHTMLStrict(text).replace(/\u00a0/g, ' '));
 }
+
+/** Splits `text` into parts of at most `maxLength` code units, without splitting a surrogate pair. */
+export function splitText(text: string, maxLength: number): string[] {
+  return text.match(new RegExp(`[^]{1,${maxLength}}(?![\\udc00-\\udfff])`, 'g')) ?? [];
+}

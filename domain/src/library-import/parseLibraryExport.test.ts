@@ -69,8 +69,11 @@ describe('sample files', () => {
     ]);
   });
 
-  test('a private note is not imported', () => {
-    expect(JSON.stringify(parseLibraryExport(goodreadsText))).not.toContain('Borrowed copy');
+  test('a private note is a note and not a review', () => {
+    expect(parseLibraryExport(goodreadsText).entries[4]).toMatchObject({
+      notes: ['Borrowed copy'],
+      review: null,
+    });
   });
 
   test('parsing in slices gives the same result', async () => {

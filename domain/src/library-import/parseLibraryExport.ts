@@ -1,3 +1,4 @@
+import type { JournalContent } from '../journal/journalEntry';
 import { formatLocalDate } from '../reading-list/localDates';
 import type { Shelf } from '../reading-list/shelf';
 import { forEachInSlices } from '../search/forEachInSlices';
@@ -9,6 +10,7 @@ import { parseLineCell } from './parseCells';
 import { type DateOrder, parseDateText } from './parseDateText';
 import { parseLibraryRow } from './parseLibraryRow';
 import { listDateTexts } from './parseRowDates';
+import { parseJournalCell } from './parseRowMarks';
 import { findStandardShelf, proposeShelf } from './shelves';
 
 const MAX_SHELF_NAME_LENGTH = 100;
@@ -38,6 +40,10 @@ export interface LibraryExport {
   rejectedRows: RowNotice[];
   /** Rows that are imported without one of their values. */
   adjustedRows: RowNotice[];
+  /** The headers of the columns that hold data and are left out. */
+  ignoredColumns: string[];
+  /** The journal of an Inkgrove export. */
+  journalContents: JournalContent[];
   customShelves: CustomShelf[];
   /** Set when the file does not show its date order. Such dates are null until `dateOrder` is given. */
   ambiguousDate: AmbiguousDate | null;
@@ -54,6 +60,8 @@ function createLibraryParser(options: LibraryParseOptions): LibraryParser {
   const entries: ImportedEntry[] = [];
   const rejectedRows: RowNotice[] = [];
   const adjustedRows: RowNotice[] = [];
+  const journalContents: JournalContent[] = [];
+  const ignoredColumns = new Set<string>();
   const today = options.today ?? formatLocalDate(Date.now());
   const customShelvesByName = new Map<string, CustomShelf>();
   const observedOrders = new Set<DateOrder>();
@@ -84,7 +92,12 @@ function createLibraryParser(options: LibraryParseOptions): LibraryParser {
     ).toLowerCase();
     const standardShelf = findStandardShelf(name);
     const shelf = standardShelf ?? options.shelvesByName?.get(name) ?? proposeShelf(name);
+    row.ignoredColumns.forEach((header) => ignoredColumns.add(header.trim() || 'Unnamed column'));
     try {
+      if (row.getCell('journalEntry') !== '') {
+        journalContents.push(parseJournalCell(row.getCell('journalEntry')));
+        return;
+      }
       const dateOrder = getFileDateOrder() ?? options.dateOrder ?? null;
       const { entry, adjustments } = parseLibraryRow(row, { shelf, dateOrder, today });
       entries.push(entry);
@@ -119,13 +132,15 @@ function createLibraryParser(options: LibraryParseOptions): LibraryParser {
       entries,
       rejectedRows,
       adjustedRows,
+      ignoredColumns: [...ignoredColumns],
+      journalContents,
       customShelves: [...customShelvesByName.values()],
       ambiguousDate: getFileDateOrder() === undefined ? ambiguousDate : null,
     }),
   };
 }
 
-/** Parses a Goodreads, StoryGraph or Inkgrove CSV. Throws LibraryFileError for an unusable file. */
+/** Parses a reading tracker's export. Throws LibraryFileError for an unusable file. */
 export function parseLibraryExport(text: string, options: LibraryParseOptions = {}): LibraryExport {
   const rows = [...iterateLibraryRows(text)];
   const parser = createLibraryParser(options);

@@ -25,6 +25,7 @@ import {
   requireText,
 } from './parseCells';
 import { parseRowDates, type RowContext } from './parseRowDates';
+import { parseRowMarks } from './parseRowMarks';
 import { unescapeSpreadsheetText } from './spreadsheetText';
 
 const MAX_ABSOLUTE_YEAR = 9999;
@@ -123,6 +124,9 @@ export function parseLibraryRow(
   if (row.hasExtraCells) {
     throw new LibraryRowError('more cells than there are columns');
   }
+  if (parseFlagCell(getCell('isDeleted'))) {
+    throw new LibraryRowError('the file marks it as deleted');
+  }
   const isOwnExport = getCell('bookId').trim() !== '';
   const texts = isOwnExport ? readOwnTexts(row) : readExternalTexts(row);
   if ((texts.title + texts.author + texts.review).includes('\uFFFD')) {
@@ -136,6 +140,7 @@ export function parseLibraryRow(
     isbns: parseIsbnCells(row),
   };
   const { dates, adjustments } = parseRowDates(row, context, isOwnExport);
+  const rowMarks = parseRowMarks(row, context.shelf, isOwnExport);
 
   const entry = {
     lineNumber: row.lineNumber,
@@ -145,10 +150,11 @@ export function parseLibraryRow(
     ...getShelfFields(context.shelf),
     ...parseProgressCells(row),
     ...dates,
+    ...rowMarks.marks,
     rating: parseRatingCell(getCell('rating')),
     review: requireMaxLength(texts.review, 'review', MAX_REVIEW_LENGTH) || null,
     hasSpoilers: texts.hasSpoilers,
     isPrivate: parseFlagCell(getCell('isPrivate')),
   };
-  return { entry, adjustments };
+  return { entry, adjustments: [...adjustments, ...rowMarks.adjustments] };
 }

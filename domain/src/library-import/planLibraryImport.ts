@@ -47,9 +47,11 @@ export interface ImportPlan {
   /** Rows that are combined with another row for the same book. */
   duplicateRows: RowNotice[];
   uncertainMatches: UncertainMatch[];
+  /** The rows of each book, for `planAnnotations`. */
+  bookRows: BookRows[];
 }
 
-interface BookRows {
+export interface BookRows {
   book: Book;
   rows: [ImportedEntry, ...ImportedEntry[]];
 }
@@ -69,7 +71,11 @@ function createRowEntry(row: ImportedEntry, book: Book, { userId, now }: ImportC
     percent: row.percent,
     startedAt: row.startedAt,
     finishedAt: row.finishedAt,
-    previousReads: row.previousReads,
+    previousReads: row.previousReads.map((read, index) => {
+      const rating = row.details.readRatings[index];
+      return rating ? { ...read, rating } : read;
+    }),
+    rereadCount: row.details.rereadCount,
     rating: row.rating,
     review: row.review,
     hasSpoilers: row.hasSpoilers,
@@ -106,7 +112,7 @@ function combineEntries(entry: ListEntry, other: ListEntry): ListEntry {
 async function groupRowsByBook(
   rows: ImportedEntry[],
   { catalog, entriesByBookId, confirmedLineNumbers }: ImportContext,
-): Promise<{ groups: Iterable<BookRows>; uncertainMatches: UncertainMatch[] }> {
+): Promise<{ groups: BookRows[]; uncertainMatches: UncertainMatch[] }> {
   const { resolveRow, addFileBook } = await createRowResolver(catalog, entriesByBookId);
   const groupsByBookId = new Map<string, BookRows>();
   const uncertainMatches: UncertainMatch[] = [];
@@ -126,7 +132,7 @@ async function groupRowsByBook(
       group.rows.push(row);
     }
   });
-  return { groups: groupsByBookId.values(), uncertainMatches };
+  return { groups: [...groupsByBookId.values()], uncertainMatches };
 }
 
 /** Matches each row to a book, and sorts the books by what the import does with them. */
@@ -142,6 +148,7 @@ export async function planLibraryImport(
     existingCount: 0,
     duplicateRows: [],
     uncertainMatches,
+    bookRows: groups,
   };
 
   await forEachInSlices(groups, ({ book, rows }) => {

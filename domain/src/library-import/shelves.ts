@@ -7,6 +7,9 @@ const STANDARD_SHELVES = new Map<string, Shelf>([
   ['currently reading', 'reading'],
   ['reading', 'reading'],
   ['read', 'read'],
+  ['planned', 'want'],
+  ['in progress', 'reading'],
+  ['finished', 'read'],
   ['did not finish', 'abandoned'],
 ]);
 

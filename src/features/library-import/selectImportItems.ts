@@ -1,7 +1,13 @@
 import {
+  type AnnotationPlan,
+  type Book,
+  type BookAnnotations,
+  describeAnnotations,
+  describeEntryUpdate,
   type EntryUpdate,
   hasRatingOrReview,
   type ImportPlan,
+  type JournalContent,
   type ListEntry,
 } from '@inkgrove/domain';
 
@@ -12,10 +18,20 @@ interface ImportChoices {
   isSuspended: boolean;
 }
 
-interface ImportSelection {
+/** A listed book, and what the import adds to it. */
+export interface BookChange {
+  book: Book;
+  description: string;
+}
+
+export interface ImportSelection {
   items: ImportItem[];
   addedEntries: ListEntry[];
-  updates: EntryUpdate[];
+  changes: BookChange[];
+  annotations: BookAnnotations[];
+  journalContents: JournalContent[];
+  /** The books that are added or gain anything. */
+  bookCount: number;
   /** The books that a suspension excludes. */
   withheldCount: number;
 }
@@ -28,13 +44,41 @@ function addsRatingOrReview({ storedEntry, mergedEntry }: EntryUpdate): boolean 
   return mergedEntry.rating !== storedEntry.rating || mergedEntry.review !== storedEntry.review;
 }
 
+function listBookChanges(updates: EntryUpdate[], annotations: BookAnnotations[]): BookChange[] {
+  const changesByBookId = new Map<string, BookChange>();
+  for (const { storedEntry, mergedEntry } of updates) {
+    const { book } = storedEntry;
+    changesByBookId.set(book.id, {
+      book,
+      description: describeEntryUpdate(storedEntry, mergedEntry),
+    });
+  }
+  for (const bookAnnotations of annotations) {
+    const { book } = bookAnnotations;
+    const sentences = [
+      changesByBookId.get(book.id)?.description ?? [],
+      describeAnnotations(bookAnnotations),
+    ];
+    changesByBookId.set(book.id, { book, description: sentences.flat().join(' ') });
+  }
+  return [...changesByBookId.values()];
+}
+
 /** Returns what the Import button writes. A suspended reader cannot publish a rating or review. */
 export function selectImportItems(
-  plan: ImportPlan | undefined,
+  plan: (ImportPlan & AnnotationPlan) | undefined,
   { shouldRestore, isSuspended }: ImportChoices,
 ): ImportSelection {
   if (plan === undefined) {
-    return { items: [], addedEntries: [], updates: [], withheldCount: 0 };
+    return {
+      items: [],
+      addedEntries: [],
+      changes: [],
+      annotations: [],
+      journalContents: [],
+      bookCount: 0,
+      withheldCount: 0,
+    };
   }
   const isAllowed = (entry: ListEntry): boolean => !(isSuspended && hasRatingOrReview(entry));
   const requestedEntries = shouldRestore ? plan.restorableEntries : [];
@@ -49,11 +93,27 @@ export function selectImportItems(
       'merge',
     ),
   ];
+  const writtenIds = new Set(items.map(({ entry }) => entry.bookId));
+  const unlistedIds = new Set(
+    [...plan.newEntries, ...plan.restorableEntries].map(({ bookId }) => bookId),
+  );
+  const annotations = plan.annotations.filter(
+    ({ book }) => writtenIds.has(book.id) || !unlistedIds.has(book.id),
+  );
   const plannedCount = plan.newEntries.length + requestedEntries.length + plan.updates.length;
   return {
     items,
     addedEntries: [...newEntries, ...restoredEntries],
-    updates,
+    changes: listBookChanges(
+      updates,
+      annotations.filter(({ book }) => !unlistedIds.has(book.id)),
+    ),
+    annotations,
+    journalContents: [
+      ...annotations.flatMap(({ journalContents }) => journalContents),
+      ...plan.otherJournalContents,
+    ],
+    bookCount: new Set([...writtenIds, ...annotations.map(({ book }) => book.id)]).size,
     withheldCount: plannedCount - items.length,
   };
 }

@@ -2,6 +2,8 @@ import { yieldToEventLoop } from '@inkgrove/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { showToast } from '@/components/toasts';
+import { getJournalStore } from '@/features/journal/stores/journalStore';
+import { getBookMarksStore } from '@/features/reading-list/stores/bookMarksStore';
 import { runInBackground } from '@/lib/reportError';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
@@ -16,6 +18,7 @@ import {
   removeImportJob,
   saveImportJob,
 } from './importJobStorage';
+import type { ImportSelection } from './selectImportItems';
 
 interface ImportProgress {
   /** `incomplete` means that the device's copy of some books was corrupt. */
@@ -27,6 +30,8 @@ interface ImportProgress {
 }
 
 export interface LibraryImportState extends ImportProgress {
+  /** Adds tags, marks and journal entries. It is not part of the job, but is safe to repeat. */
+  importAnnotations: (selection: ImportSelection) => Promise<void>;
   /** Resolves once the job is stored on the device, from where it resumes after a restart. */
   startImport: (items: ImportItem[]) => Promise<void>;
   resumeImport: () => void;
@@ -47,6 +52,7 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
 
   const store = createStore<LibraryImportState>(() => ({
     ...IDLE_PROGRESS,
+    importAnnotations,
     startImport,
     resumeImport: () => runInBackground('resumeImport', startStoredJob()),
     dismissImport: () => {
@@ -127,6 +133,19 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
     const importedCount = pendingBatches.reduce((count, { size }) => count - size, totalCount);
     store.setState({ status: 'running', importedCount, totalCount, error: null });
     writeBatches(job).catch((error: unknown) => store.setState({ status: 'failed', error }));
+  }
+
+  async function importAnnotations({
+    annotations,
+    journalContents,
+  }: ImportSelection): Promise<void> {
+    if (journalContents.length > 0) {
+      await getJournalStore(session).getState().importEntries(journalContents);
+    }
+    const edits = annotations
+      .map(({ book, addedTags, defaults }) => ({ bookId: book.id, addedTags, defaults }))
+      .filter(({ addedTags, defaults }) => addedTags.length + Object.keys(defaults).length > 0);
+    await getBookMarksStore(session).getState().editMarks(edits);
   }
 
   async function startImport(items: ImportItem[]): Promise<void> {

@@ -1,22 +1,22 @@
-import { describeEntryUpdate, type EntryUpdate } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 
 import { GeneratedCover } from '@/components/GeneratedCover';
 import { ListRow } from '@/components/ListRow';
 
+import type { BookChange } from '../selectImportItems';
 import { ExpandableGroup } from './ExpandableGroup';
 
-export function EntryUpdateGroup({ updates }: { updates: EntryUpdate[] }): ReactElement {
+export function EntryUpdateGroup({ changes }: { changes: BookChange[] }): ReactElement {
   return (
     <ExpandableGroup
       title="What your books gain"
-      items={updates}
-      renderItem={({ storedEntry, mergedEntry }) => (
+      items={changes}
+      renderItem={({ book, description }) => (
         <ListRow
-          key={storedEntry.id}
-          leading={<GeneratedCover book={storedEntry.book} width={36} />}
-          title={storedEntry.book.title}
-          subtitle={describeEntryUpdate(storedEntry, mergedEntry)}
+          key={book.id}
+          leading={<GeneratedCover book={book} width={36} />}
+          title={book.title}
+          subtitle={description}
         />
       )}
     />

@@ -62,8 +62,8 @@ export function FileSelectionStep({
           Bring your shelves along.
         </Text>
         <Text color="muted" className="text-center">
-          Books, dates, ratings and reviews come with you. You see a preview before anything is
-          added.
+          Books, dates, ratings, reviews, tags and notes come with you. You see a preview before
+          anything is added.
         </Text>
       </View>
       <ListGroup title="Where to get your file">
@@ -76,6 +76,11 @@ export function FileSelectionStep({
           icon={ChartColumn}
           title="StoryGraph"
           subtitle="Manage Account, Export StoryGraph Library"
+        />
+        <ListRow
+          icon={Library}
+          title="Openreads, BookWyrm, LibraryThing"
+          subtitle="Their CSV or tab-delimited export"
         />
         <ListRow icon={Sprout} title="Inkgrove" subtitle="Profile, Export my list" />
       </ListGroup>

@@ -1,10 +1,4 @@
-import {
-  groupListEntries,
-  type ImportPlan,
-  type ListEntry,
-  type Shelf,
-  SHELF_LABELS,
-} from '@inkgrove/domain';
+import { groupListEntries, type ImportPlan, type Shelf, SHELF_LABELS } from '@inkgrove/domain';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import BookX from 'lucide-react-native/icons/book-x';
@@ -14,7 +8,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -26,14 +22,12 @@ import { ListRow } from '@/components/ListRow';
 import { StatTile } from '@/components/StatTile';
 import { formatCount, formatNumber } from '@/lib/formatNumbers';
 
+import type { ImportSelection } from '../selectImportItems';
+
 interface ImportSummaryProps {
   fileName: string;
   plan: ImportPlan;
-  /** The entries that the import would add to the list. */
-  entries: ListEntry[];
-  updateCount: number;
-  /** The entries that a suspension excludes. */
-  withheldCount: number;
+  selection: ImportSelection;
   shouldRestore: boolean;
   onRestoreChange: (shouldRestore: boolean) => void;
 }
@@ -41,12 +35,16 @@ interface ImportSummaryProps {
 export function ImportSummary({
   fileName,
   plan,
-  entries,
-  updateCount,
-  withheldCount,
+  selection,
   shouldRestore,
   onRestoreChange,
 }: ImportSummaryProps): ReactElement {
+  const { addedEntries: entries, changes, annotations, journalContents, withheldCount } = selection;
+  const updateCount = changes.length;
+  const unchangedCount = plan.existingCount + plan.updates.length - updateCount;
+  const markedCount = annotations.filter(
+    ({ addedTags, defaults }) => addedTags.length + Object.keys(defaults).length > 0,
+  ).length;
   const groups = groupListEntries(entries);
   const catalogCount = entries.filter(({ book }) => book.source === 'catalog').length;
 
@@ -73,11 +71,25 @@ export function ImportSummary({
             subtitle="Only what is missing is added. Your own edits stay."
           />
         )}
-        {plan.existingCount > 0 && (
+        {unchangedCount > 0 && (
           <ListRow
             icon={Check}
-            title={`${formatNumber(plan.existingCount)} already on your list`}
+            title={`${formatNumber(unchangedCount)} already on your list`}
             subtitle="Nothing is missing from these, so they stay as they are"
+          />
+        )}
+        {markedCount > 0 && (
+          <ListRow
+            icon={Tag}
+            title={`Tags or formats for ${formatCount(markedCount, 'book')}`}
+            subtitle="Only you see them"
+          />
+        )}
+        {journalContents.length > 0 && (
+          <ListRow
+            icon={NotebookPen}
+            title={`${formatNumber(journalContents.length)} journal ${journalContents.length === 1 ? 'entry' : 'entries'}`}
+            subtitle="Private notes stay private"
           />
         )}
         {withheldCount > 0 && (
@@ -110,7 +122,7 @@ export function ImportSummary({
       )}
       <IconText icon={Info}>
         Books that aren’t in our catalog are added too. Imports earn no stars and stay out of feeds.
-        Ratings and reviews follow your list visibility. Private notes are not imported.
+        Ratings and reviews follow your list visibility.
       </IconText>
     </View>
   );

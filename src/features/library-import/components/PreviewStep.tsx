@@ -1,7 +1,7 @@
 import { AppError, type LibraryParseOptions, MAX_LIST_ENTRIES } from '@inkgrove/domain';
 import { useMutation } from '@tanstack/react-query';
 import FileX from 'lucide-react-native/icons/file-x';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { CardSkeletons } from '@/components/CardSkeletons';
@@ -28,6 +28,7 @@ import { CustomShelfGroup } from './CustomShelfGroup';
 import { DateOrderGroup } from './DateOrderGroup';
 import { EntryUpdateGroup } from './EntryUpdateGroup';
 import { ImportSummary } from './ImportSummary';
+import { OmissionGroup } from './OmissionGroup';
 import { RowNoticeGroup } from './RowNoticeGroup';
 import { UncertainMatchGroup } from './UncertainMatchGroup';
 
@@ -48,24 +49,27 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
   } = useImportPreview(file, { ...options, confirmedLineNumbers }, catalogState.catalog);
   const listLength = useReadingList((state) => state.entries.length);
   const isListComplete = useReadingList((state) => state.isComplete);
-  const { startImport } = useLibraryImport();
+  const { importAnnotations, startImport } = useLibraryImport();
   const isSuspended = useSuspensionEnd() !== null;
 
-  const { items, addedEntries, updates, withheldCount } = selectImportItems(preview, {
-    shouldRestore,
-    isSuspended,
-  });
+  const selection = useMemo(
+    () => selectImportItems(preview, { shouldRestore, isSuspended }),
+    [preview, shouldRestore, isSuspended],
+  );
+  const { items, addedEntries, bookCount, withheldCount } = selection;
+  const isEmpty = bookCount === 0 && selection.journalContents.length === 0;
   // A book that is already listed can gain the ambiguous date, so the plan may still be empty.
   const needsDateOrder = Boolean(preview?.ambiguousDate) && options.dateOrder === undefined;
   const startMutation = useMutation({
-    mutationFn: () => {
+    mutationFn: async () => {
       if (listLength + addedEntries.length > MAX_LIST_ENTRIES) {
         throw new AppError(
           'list_full',
           `${addedEntries.length} more entries exceed ${MAX_LIST_ENTRIES}`,
         );
       }
-      return startImport(items);
+      await importAnnotations(selection);
+      await startImport(items);
     },
     onSuccess: onClose,
     gcTime: 0,
@@ -117,13 +121,11 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
         <ImportSummary
           fileName={file.name}
           plan={preview}
-          entries={addedEntries}
-          updateCount={updates.length}
-          withheldCount={withheldCount}
+          selection={selection}
           shouldRestore={shouldRestore}
           onRestoreChange={setShouldRestore}
         />
-        <EntryUpdateGroup updates={updates} />
+        <EntryUpdateGroup changes={selection.changes} />
         <CustomShelfGroup
           customShelves={preview.customShelves}
           shelvesByName={options.shelvesByName}
@@ -132,6 +134,7 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
         <RowNoticeGroup kind="adjusted" rows={preview.adjustedRows} />
         <RowNoticeGroup kind="combined" rows={preview.duplicateRows} />
         <RowNoticeGroup kind="rejected" rows={preview.rejectedRows} />
+        <OmissionGroup columns={preview.ignoredColumns} tags={preview.omittedTags} />
       </>
     );
   }
@@ -151,11 +154,11 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
                 Choose how the dates are written first.
               </Text>
             )}
-            {items.length === 0 && !needsDateOrder ? (
+            {isEmpty && !needsDateOrder ? (
               <Button label="Choose another file" variant="secondary" onPress={onClose} />
             ) : (
               <Button
-                label={`Import ${formatCount(items.length, 'book')}`}
+                label={bookCount === 0 ? 'Import' : `Import ${formatCount(bookCount, 'book')}`}
                 disabled={needsDateOrder}
                 isLoading={startMutation.isPending || isPlaceholderData}
                 onPress={() => startMutation.mutate()}

@@ -87,8 +87,12 @@ export function ProgressStep(): ReactElement {
       {status === 'done' && (
         <EmptyState
           icon={CircleCheck}
-          title={`${formatCount(totalCount, 'book')} imported`}
-          message="Your dates, ratings and reviews came along. Anything you had already entered here was kept."
+          title={
+            totalCount === 0
+              ? 'Your books are up to date'
+              : `${formatCount(totalCount, 'book')} imported`
+          }
+          message="Your dates, ratings, reviews, tags and notes came along. Anything you had already entered here was kept."
           action={{ label: 'Go to My List', onPress: openList }}
           secondaryAction={{ label: 'Import another file', onPress: dismissImport }}
         />

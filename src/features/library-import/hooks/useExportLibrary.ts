@@ -2,18 +2,21 @@ import { formatLibraryExport, formatLocalDate } from '@inkgrove/domain';
 
 import { showErrorToast } from '@/components/showErrorToast';
 import { showToast } from '@/components/toasts';
+import { getJournalStore } from '@/features/journal/stores/journalStore';
 import { getReadingListStore } from '@/features/reading-list/store';
+import { getBookMarksStore } from '@/features/reading-list/stores/bookMarksStore';
 import { useSession } from '@/lib/session/useSession';
 import { useServices } from '@/services/useServices';
 
-/** Returns a function that opens the share sheet with the list as a CSV file. */
+/** Returns a function that opens the share sheet with the list and journal as a CSV file. */
 export function useExportLibrary(): () => void {
   const session = useSession();
   const { files } = useServices();
 
   return () => {
     const { entries, isComplete } = getReadingListStore(session).getState();
-    if (!isComplete) {
+    const marks = getBookMarksStore(session).getState();
+    if (!isComplete || !marks.isComplete) {
       showToast({
         message: 'Your list hasn’t finished loading.',
         detail: 'Export it once it has.',
@@ -25,7 +28,10 @@ export function useExportLibrary(): () => void {
       return;
     }
     const name = `inkgrove-library-${formatLocalDate(session.clock.getTime())}.csv`;
-    formatLibraryExport(entries)
+    getJournalStore(session)
+      .getState()
+      .readAllEntries()
+      .then((journalEntries) => formatLibraryExport(entries, marks.marksByBookId, journalEntries))
       .then((text) => files.shareFile({ name, mimeType: 'text/csv', text }))
       .catch(showErrorToast);
   };

@@ -1,20 +1,25 @@
 import {
+  type AnnotationPlan,
   type Catalog,
   formatLocalDate,
   type ImportPlan,
   type LibraryExport,
   type LibraryParseOptions,
   parseLibraryExportInSlices,
+  planAnnotations,
   planLibraryImport,
 } from '@inkgrove/domain';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
+import { getJournalStore } from '@/features/journal/stores/journalStore';
 import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
+import { getBookMarksStore } from '@/features/reading-list/stores/bookMarksStore';
 import { useSession } from '@/lib/session/useSession';
 
 import type { LibraryFile } from '../pickLibraryFile';
 
-type ImportPreview = LibraryExport & ImportPlan;
+export type ImportPreview = LibraryExport & ImportPlan & AnnotationPlan;
 
 interface PreviewOptions extends LibraryParseOptions {
   confirmedLineNumbers: ReadonlySet<number>;
@@ -26,7 +31,10 @@ export function useImportPreview(
   { confirmedLineNumbers, ...options }: PreviewOptions,
   catalog: Catalog | null,
 ): UseQueryResult<ImportPreview> {
-  const { uid, clock } = useSession();
+  const session = useSession();
+  const { uid, clock } = session;
+  const areMarksComplete = useStore(getBookMarksStore(session), (state) => state.isComplete);
+  const isJournalComplete = useStore(getJournalStore(session), (state) => state.isComplete);
   const entriesByBookId = useReadingList((state) => state.entriesByBookId);
   const isListComplete = useReadingList((state) => state.isComplete);
 
@@ -41,7 +49,17 @@ export function useImportPreview(
       entriesByBookId,
       confirmedLineNumbers,
     });
-    return { ...libraryExport, ...plan };
+    const { journalContents, entries } = libraryExport;
+    const hasJournal = journalContents.length > 0 || entries.some(({ notes }) => notes.length > 0);
+    const annotationPlan = await planAnnotations(plan.bookRows, journalContents, {
+      now,
+      marksByBookId: getBookMarksStore(session).getState().marksByBookId,
+      journalEntries:
+        hasJournal && isJournalComplete
+          ? await getJournalStore(session).getState().readAllEntries()
+          : [],
+    });
+    return { ...libraryExport, ...plan, ...annotationPlan };
   }
 
   return useQuery({
@@ -52,6 +70,8 @@ export function useImportPreview(
       [...(options.shelvesByName ?? [])],
       [...confirmedLineNumbers],
       entriesByBookId.size,
+      areMarksComplete,
+      isJournalComplete,
     ],
     queryFn: catalog !== null && isListComplete ? () => createPreview(catalog) : skipToken,
     placeholderData: keepPreviousData,

@@ -1,0 +1,30 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getCatalogBook } from '../../dev/seed/catalogBooks';
+import { createTestUser } from '../support/createTestUser';
+import { createTestListEntry } from '../support/listEntries';
+import { pressButton } from '../support/pressButton';
+import { renderApp } from '../support/renderApp';
+
+test('the next book of a series is suggested until it is dismissed', async () => {
+  const user = await createTestUser();
+  await createTestListEntry(user, {
+    book: getCatalogBook('Fourth Wing'),
+    status: 'read',
+    percent: 100,
+  });
+  await renderApp({ user, initialUrl: '/discover' });
+  await screen.findByText('Next after Fourth Wing');
+
+  await pressButton('Dismiss Iron Flame');
+
+  expect(screen.queryByText('Next after Fourth Wing')).not.toBeOnTheScreen();
+});
+
+test('a genre lists its books', async () => {
+  await renderApp({ user: await createTestUser(), initialUrl: '/discover' });
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Classics' }));
+
+  expect(await screen.findByRole('button', { name: 'Add The Great Gatsby' })).toBeOnTheScreen();
+});
