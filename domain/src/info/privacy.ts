@@ -41,7 +41,7 @@ export const PRIVACY_PAGE: InfoPageContent = {
       topic: 'books',
       title: 'Your list',
       paragraphs: [
-        'Your books, progress, ratings and reviews stay until you delete your data, even for a book you removed, unless you erase it. Your list visibility decides who sees them, on your profile and in your followers’ feeds. Your own photo of a cover is seen only by you. Nobody else sees a book you mark private, or your list while you are anonymous or suspended.',
+        'Your books, progress, ratings and reviews stay until you delete your data, even for a book you removed, unless you erase it. Your list visibility decides who sees them, on your profile and in your followers’ feeds. Only you see your journal of reading days, notes and quotes, your tags, formats, Up next, and which books you own or paused. Your own photo of a cover is seen only by you. Nobody else sees a book you mark private, or your list while you are anonymous or suspended.',
         'With a public list, your ratings count toward each book’s rating, your reviews appear on its page, and you can be suggested to readers of the same books. Your likes and content warnings are shown only as totals.',
         'You can approve new followers, and remove one. A follow request is seen only by you and that reader.',
       ],
@@ -101,6 +101,6 @@ export const PRIVACY_PAGE: InfoPageContent = {
 export const DELETION_PAGE: InfoPageContent = {
   title: 'Delete your account',
   introduction:
-    'You can delete your Inkgrove account at any time. That removes your profile, e-mail address, list, reviews, follows and meetup seats.',
+    'You can delete your Inkgrove account at any time. That removes your profile, e-mail address, list, journal, reviews, follows and meetup seats.',
   sections: DELETION_SECTIONS,
 };

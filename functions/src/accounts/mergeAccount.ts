@@ -14,6 +14,7 @@ import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { getCollection, readDocuments } from '../lib/documents';
 import { requireUser } from '../lib/users';
+import { copyAccountMarks } from '../reading-list/copyBookMarks';
 import { updateListCounts } from '../social/profileCounts';
 import { copyBlocks, moveReceivedBlocks } from './copyBlocks';
 import { copyJournalEntries } from './copyJournalEntries';
@@ -57,9 +58,12 @@ async function mergeUser(source: User, target: User, shouldKeepPrivate: boolean)
   await moveReceivedBlocks(source.id, target);
   await copyListEntries({ sourceId: source.id, targetId: target.id, shouldKeepPrivate });
   await copyJournalEntries(source.id, target.id);
+  await copyAccountMarks(source.id, target.id);
   await updateListCounts(target.id);
   const customBooks = getCollection('books').where('createdBy', '==', source.id);
   await updateDocuments(customBooks, { createdBy: target.id });
+  const publishedBooks = getCollection('bookCreators').where('userId', '==', source.id);
+  await updateDocuments(publishedBooks, { userId: target.id });
 
   // Nobody can sign in to the source again to delete its messages, leave, or erase its location.
   await updateDocuments(firestore.collectionGroup('messages').where('authorId', '==', source.id), {

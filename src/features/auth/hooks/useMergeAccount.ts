@@ -1,7 +1,9 @@
 import type { MergeAccountRequest, User } from '@inkgrove/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { showToast } from '@/components/toasts';
+import { getDetailPath } from '@/lib/detailPaths';
 import { useSession } from '@/lib/session/useSession';
 import { useSessionManager } from '@/lib/session/useSessionManager';
 
@@ -19,9 +21,18 @@ function announceMerge({ handle }: User): void {
 export function useMergeAccount(): UseMutationResult<void, Error, MergeAccountRequest> {
   const { firebase } = useSession();
   const sessionManager = useSessionManager();
+  const { invitationCode } = useLocalSearchParams<{ invitationCode?: string }>();
+
+  // The end of the anonymous session closes every screen and dismisses every toast.
+  function continueAs(user: User): void {
+    announceMerge(user);
+    if (invitationCode !== undefined) {
+      router.navigate(getDetailPath('invitation', invitationCode));
+    }
+  }
+
   return useMutation({
     mutationFn: (request) => mergeAccount(firebase, request),
-    // The end of the anonymous session dismisses every toast.
-    onSuccess: () => runWhenSessionOpens(sessionManager, announceMerge),
+    onSuccess: () => runWhenSessionOpens(sessionManager, continueAs),
   });
 }

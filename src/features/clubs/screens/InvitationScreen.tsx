@@ -77,7 +77,7 @@ function JoinOffer({ code, preview }: { code: string; preview: InvitationPreview
         <ListRow
           icon={Lock}
           title="Join people you know"
-          subtitle="Its chat is private. Moderators see a message only when a member reports it."
+          subtitle="Its chat is private. Moderators look in only when a member reports something."
         />
       </ListGroup>
       {isSuspended && <SuspensionNotice activity="join a club" />}
@@ -129,7 +129,11 @@ export function InvitationScreen(): ReactElement {
           icon={Users}
           title="You’re invited to a book club."
           message="Link an account to see it and ask to join. You come straight back here."
-          action={{ label: 'Link account', onPress: () => router.navigate('/link-account') }}
+          action={{
+            label: 'Link account',
+            onPress: () =>
+              router.navigate({ pathname: '/link-account', params: { invitationCode: code } }),
+          }}
         />
       );
     }

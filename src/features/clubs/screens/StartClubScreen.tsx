@@ -21,6 +21,7 @@ import { SelectField } from '@/components/SelectField';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { SubmitSection } from '@/features/auth/components/SubmitSection';
 import { SuspensionNotice } from '@/features/moderation/components/SuspensionNotice';
 import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
@@ -44,10 +45,12 @@ function StartClubForm(): ReactElement {
     resolver: zodResolver(formSchema),
     defaultValues: { name: '' },
   });
+  const { allowNavigation } = useDiscardConfirmation(formState.isDirty || book !== null);
 
   async function startClub({ name }: { name: string }): Promise<void> {
     try {
       await createClub(session, { clubId, name, book });
+      allowNavigation();
       router.replace(getDetailPath('club', clubId));
     } catch (error) {
       setError('root', { message: getErrorMessage(error) });

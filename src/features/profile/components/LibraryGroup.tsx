@@ -1,5 +1,6 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
@@ -17,6 +18,12 @@ export function LibraryGroup(): ReactElement {
 
   return (
     <ListGroup title="Your reading" className="mt-2">
+      <RouteRow
+        icon={NotebookPen}
+        title="Journal"
+        subtitle="Your reading days, notes and quotes"
+        path="/journal"
+      />
       <RouteRow
         icon={ChartColumn}
         title="Statistics"
