@@ -1,16 +1,21 @@
 import {
   type Book,
+  BOOK_FORMATS,
+  type BookMarksDocument,
   calculateProgressPercent,
   createListEntry,
   DAY_MS,
   formatUtcDate,
   HOUR_MS,
+  LIST_STATUSES,
   type ListEntry,
   type ListEntryChanges,
+  NO_BOOK_MARKS,
 } from '@inkgrove/domain';
 
 import { getCollection } from '../../functions/src/lib/documents';
 import { requireUser } from '../../functions/src/lib/users';
+import { syncPublicList } from '../../functions/src/reviews/publicEntries';
 import { updateListCounts } from '../../functions/src/social/profileCounts';
 import { seedActivities } from './activities';
 import { getCatalogBook, listCatalogBooks } from './catalogBooks';
@@ -20,6 +25,8 @@ import { type DatedStarAward, seedStars } from './stars';
 import { writeDocuments } from './writeDocuments';
 
 const READING_DURATION_MS = 12 * DAY_MS;
+const AUDIOBOOK_MINUTES = 652;
+const SAMPLE_TAGS = ['book club', 'comfort read'];
 const HISTORY_RATINGS = [4, 5, 3, 4, null, 5, 4];
 
 function createReadingEntry(userId: string, book: Book, percent: number, time: number): ListEntry {
@@ -88,6 +95,28 @@ function listStarAwards(entry: ListEntry): DatedStarAward[] {
   return awards;
 }
 
+/** Gives the first books of each status a format, some tags and a rank in Up next. */
+function createMarks(entries: ListEntry[]): (BookMarksDocument & { id: string; userId: string })[] {
+  return LIST_STATUSES.flatMap((status) =>
+    entries
+      .filter((entry) => entry.status === status)
+      .slice(0, BOOK_FORMATS.length)
+      .map(({ id, userId, bookId, updatedAt }, index) => ({
+        ...NO_BOOK_MARKS,
+        id,
+        userId,
+        bookId,
+        format: BOOK_FORMATS[index] ?? null,
+        totalMinutes: BOOK_FORMATS[index] === 'audio' ? AUDIOBOOK_MINUTES : null,
+        tags: SAMPLE_TAGS.slice(index),
+        isOwned: index === 0,
+        upNextRank: status === 'want' ? index : null,
+        updatedAt,
+        syncedAt: updatedAt,
+      })),
+  );
+}
+
 export async function seedLists(now: number): Promise<void> {
   for (const [index, name] of READER_NAMES.entries()) {
     const user = await requireUser(getReaderId(name));
@@ -99,8 +128,10 @@ export async function seedLists(now: number): Promise<void> {
       getCollection('listEntries'),
       entries.map((entry) => ({ ...entry, syncedAt: entry.updatedAt })),
     );
+    await writeDocuments(getCollection('bookMarks'), createMarks(entries));
     await seedStars(entries.flatMap(listStarAwards));
     await seedActivities(entries);
     await updateListCounts(user.id);
+    await syncPublicList(user.id);
   }
 }

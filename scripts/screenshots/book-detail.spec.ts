@@ -169,7 +169,7 @@ test('longest review', async ({ openApp }) => {
 test('imported book outside the catalog', async ({ openApp }) => {
   const book = { ...getCatalogBook('Dune'), id: randomUUID(), source: 'imported' } as const;
   const page = await openApp(await createEntryLink('Dune', { book, status: 'want' }));
-  await expect(page.getByText('Dune room')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Dune room' })).toBeVisible();
   await captureScreen(page, 'book-imported');
 });
 

@@ -216,3 +216,52 @@ test('a refused change', async ({ openApp }) => {
   await clickButton(page, '1 change couldn’t be synced');
   await captureScreen(page, 'list-failed-sheet');
 });
+
+test('formats, tags, filters, Up next and the cover grid', async ({ openApp }) => {
+  const page = await openApp({ user: await createLibraryReader(), path: '/list' });
+  await clickButton(page, /^Dune by/);
+  await page.getByRole('radio', { name: 'Audio' }).click();
+  await clickButton(page, /^Tags/);
+  await page.getByLabel('New tag').fill('book club');
+  await clickButton(page, 'Add tag');
+  await captureScreen(page, 'book-tags');
+
+  await clickButton(page, 'Done');
+  await captureScreen(page, 'book-marks');
+
+  await page.getByRole('button', { name: 'Update progress', exact: true }).last().click();
+  await page.getByLabel('Total hours').fill('21');
+  await page.getByLabel('Hours', { exact: true }).fill('9');
+  await page.getByLabel('Minutes', { exact: true }).fill('40');
+  await captureScreen(page, 'book-listening');
+
+  await clickButton(page, 'Save progress');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await clickButton(page, 'Back');
+  await captureScreen(page, 'list-audio');
+
+  await page.getByRole('tab', { name: 'Read 3', exact: true }).click();
+  await captureScreen(page, 'list-finished');
+
+  await clickButton(page, 'Filter');
+  await captureScreen(page, 'list-filter');
+
+  await clickButton(page, 'Show books');
+  await clickButton(page, 'Show as covers');
+  await clickButton(page, 'Tag several books');
+  await page.getByRole('checkbox', { name: /^Jane Eyre/ }).click();
+  await captureScreen(page, 'list-grid-selection');
+
+  await clickButton(page, 'Cancel');
+  await page.getByRole('tab', { name: 'Want to read' }).click();
+  for (const title of ['Piranesi', 'Dracula']) {
+    await clickButton(page, new RegExp(`^${title} by`));
+    await page.getByRole('switch', { name: /^Up next/ }).click();
+    await clickButton(page, 'Back');
+  }
+  await captureScreen(page, 'list-up-next');
+
+  await page.goto('/tags');
+  await clickButton(page, /^book club/);
+  await captureScreen(page, 'tags-edit');
+});

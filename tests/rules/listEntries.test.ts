@@ -59,7 +59,7 @@ describe('create', () => {
     ['a rating of 5', { rating: 5 }],
     ['20,000 pages', { totalPages: 20_000, currentPage: 20_000 }],
     ['page 0', { currentPage: 0 }],
-    ['100 previous reads', { previousReads: Array(100).fill('2024-05-01/2024-05-20') }],
+    ['100 previous reads', { previousReads: Array(100).fill('2024-05-01/2024-05-20/4.25') }],
     ['previous reads without dates', { previousReads: ['/', '/2024-05-20', '2025-01-01/'] }],
     [
       'an edit time for each group',

@@ -122,7 +122,7 @@ describe('a screen reader announces', () => {
 });
 
 describe('another reader’s custom book, opened by deep link,', () => {
-  async function openBookOptions() {
+  async function openBook() {
     const book = buildBook({ source: 'custom' });
     await writeDocument(`books/${book.id}`, {
       ...book,
@@ -131,19 +131,20 @@ describe('another reader’s custom book, opened by deep link,', () => {
       hidden: false,
     });
     const app = await renderApp({ user: await createTestUser(), initialUrl: `/book/${book.id}` });
-    await screen.findByText('Start the conversation');
-    await pressByLabel('Book options');
+    await screen.findByText('Be the first');
     return { app, bookId: book.id };
   }
 
   test('offers Report', async () => {
-    await openBookOptions();
+    await openBook();
+
+    await pressByLabel('Book options');
 
     expect(await screen.findByLabelText('Report book')).toBeOnTheScreen();
   });
 
   test('is shared with its link', async () => {
-    const { app, bookId } = await openBookOptions();
+    const { app, bookId } = await openBook();
 
     await pressByLabel('Share book');
 

@@ -101,7 +101,7 @@ test('an earlier read can be corrected', async () => {
   await pressByLabel('1 May 2024 – 20 May 2024');
   await pressByLabel(/^Finished/);
   pickDate(new Date(2024, 5, 2));
-  await pressByLabel('Save dates');
+  await pressByLabel('Save read');
 
   await expectStoredEntry({ previousReads: [{ ...FIRST_READ, finishedAt: '2024-06-02' }] });
 });

@@ -10,7 +10,7 @@ import {
 import type { ListEdit } from './listEdit';
 import type { ListEntry, ListEntryChanges, WrittenReview } from './listEntry';
 import { deriveProgress } from './progress';
-import { listFinishedReads } from './reads';
+import { archiveCurrentRead } from './reads';
 
 /** An edit, the entry that it meets, and that entry as the editing device knew it. */
 interface Merge {
@@ -74,9 +74,16 @@ function selectEarlierReadChanges({ edit, storedEntry, baseEntry }: Merge): List
   if (!isCorrection || storedEntry.rereadCount < baseEntry.rereadCount) {
     return {};
   }
-  const correctedReads = listFinishedReads({ ...baseEntry, ...edit.changes });
-  const laterReads = storedEntry.previousReads.slice(listFinishedReads(baseEntry).length);
-  return { previousReads: [...correctedReads, ...laterReads] };
+  const [archivedRead, ...laterReads] = storedEntry.previousReads.slice(
+    baseEntry.previousReads.length,
+  );
+  const rating = archivedRead?.rating ?? null;
+  return {
+    previousReads: [
+      ...archiveCurrentRead({ ...baseEntry, ...edit.changes, rating }),
+      ...laterReads,
+    ],
+  };
 }
 
 function selectReadChanges(merge: Merge): ListEntryChanges {
@@ -96,7 +103,7 @@ function selectReadChanges(merge: Merge): ListEntryChanges {
   const changes = pickFieldGroups(edit.changes, groups);
   const startsReread = (changes.rereadCount ?? 0) > baseEntry.rereadCount;
   return startsReread && isFinished(storedEntry)
-    ? { ...changes, previousReads: listFinishedReads(storedEntry) }
+    ? { ...changes, previousReads: archiveCurrentRead(storedEntry) }
     : changes;
 }
 

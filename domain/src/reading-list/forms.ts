@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { customBookFormSchema } from '../books/customBook';
+import { containsInvitationCode } from '../clubs/invitationCode';
 import { cleanText } from '../moderation/cleanText';
 import {
   type ListEntry,
@@ -48,7 +49,8 @@ export const reviewFormSchema = reviewSchema
       .string()
       .trim()
       .max(MAX_REVIEW_LENGTH, `Use at most ${MAX_REVIEW_LENGTH.toLocaleString('en-US')} characters`)
-      .transform(cleanText),
+      .transform(cleanText)
+      .refine((text) => !containsInvitationCode(text), 'A review can’t hold a club invitation'),
   })
   .transform((form) => (form.review === '' ? { ...form, review: null, hasSpoilers: false } : form));
 

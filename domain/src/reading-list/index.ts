@@ -1,4 +1,5 @@
 export * from './applyListEdit';
+export * from './bookMarks';
 export * from './createListEdit';
 export * from './createListEntry';
 export * from './editTime';
@@ -7,8 +8,10 @@ export * from './forms';
 export * from './listEarnedStarActions';
 export * from './listEdit';
 export * from './listEntry';
+export * from './listFilter';
 export * from './localDates';
 export * from './progress';
+export * from './readingPosition';
 export * from './reads';
 export * from './searchListEntries';
 export * from './serializeListEntry';

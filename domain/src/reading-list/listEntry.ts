@@ -30,24 +30,33 @@ export const readingDatesSchema = z.object({
 });
 export type ReadingDates = z.infer<typeof readingDatesSchema>;
 
-/** A document stores a read as "start/finish", since the rules cannot validate a list of maps. */
-export function encodeRead({ startedAt, finishedAt }: ReadingDates): string {
-  return `${startedAt ?? ''}/${finishedAt ?? ''}`;
+const ratingSchema = z.number().positive().max(MAX_RATING);
+
+/** Without a `rating` of its own, a read has the entry's. */
+const finishedReadSchema = readingDatesSchema.extend({ rating: ratingSchema.optional() });
+export type FinishedRead = z.infer<typeof finishedReadSchema>;
+
+/** A document stores "start/finish[/rating]", since the rules cannot validate a list of maps. */
+export function encodeRead({ startedAt, finishedAt, rating }: FinishedRead): string {
+  const dates = `${startedAt ?? ''}/${finishedAt ?? ''}`;
+  return rating === undefined ? dates : `${dates}/${Math.max(0.01, Number(rating.toFixed(2)))}`;
 }
 
 function decodeRead(text: string): object {
-  const [startedAt, finishedAt] = text.split('/').map((date) => (date === '' ? null : date));
-  return { startedAt, finishedAt };
+  const [startedAt, finishedAt, rating] = text
+    .split('/')
+    .map((part) => (part === '' ? null : part));
+  return { startedAt, finishedAt, ...(rating && { rating: Number(rating) }) };
 }
 
 /** The device cache and format version 1 documents hold the object itself. */
-const previousReadSchema: Schema<ReadingDates> = z.preprocess(
+const previousReadSchema: Schema<FinishedRead> = z.preprocess(
   (value) => (typeof value === 'string' ? decodeRead(value) : value),
-  readingDatesSchema,
+  finishedReadSchema,
 );
 
 export const reviewSchema = z.object({
-  rating: z.number().positive().max(MAX_RATING).nullable(),
+  rating: ratingSchema.nullable(),
   review: z.string().max(MAX_REVIEW_LENGTH).nullable(),
   hasSpoilers: z.boolean(),
 });

@@ -1,11 +1,17 @@
-import type { ListEntry, ListEntryChanges, ReadingDates } from './listEntry';
+import type { FinishedRead, ListEntry, ListEntryChanges } from './listEntry';
 
 type ReadFields = Pick<ListEntry, 'status' | 'startedAt' | 'finishedAt' | 'previousReads'>;
 
 /** Returns every completed read, oldest first; the last is the current one of a Read entry. */
-export function listFinishedReads(entry: ReadFields): ReadingDates[] {
+export function listFinishedReads(entry: ReadFields): FinishedRead[] {
   const { status, startedAt, finishedAt, previousReads } = entry;
   return status === 'read' ? [...previousReads, { startedAt, finishedAt }] : previousReads;
+}
+
+/** Returns `previousReads` with the finished current read, which keeps the rating that it had. */
+export function archiveCurrentRead(entry: ListEntry): FinishedRead[] {
+  const { startedAt, finishedAt, rating } = entry;
+  return [...entry.previousReads, { startedAt, finishedAt, ...(rating !== null && { rating }) }];
 }
 
 export function hasFinishedBook({ status, previousReads }: ReadFields): boolean {
@@ -20,10 +26,10 @@ export function isReread(entry: ReadFields): boolean {
 export function changePreviousRead(
   { previousReads }: ListEntry,
   readIndex: number,
-  dates: ReadingDates,
+  changedRead: FinishedRead,
 ): ListEntryChanges {
   return {
-    previousReads: previousReads.map((read, index) => (index === readIndex ? dates : read)),
+    previousReads: previousReads.map((read, index) => (index === readIndex ? changedRead : read)),
   };
 }
 

@@ -30,7 +30,7 @@ const readEntry = buildListEntry({
   rating: 4.25,
 });
 
-const FIRST_READ = { startedAt: '2024-05-01', finishedAt: '2024-05-20' };
+const FIRST_READ = { startedAt: '2024-05-01', finishedAt: '2024-05-20', rating: 4.25 };
 const rereadEntry = {
   ...readEntry,
   ...startReread(readEntry, TODAY),
@@ -175,7 +175,7 @@ describe('startReread', () => {
       startedAt: TODAY,
       finishedAt: null,
       rating: 4.25,
-      previousReads: [{ startedAt: '2024-05-01', finishedAt: '2024-05-20' }],
+      previousReads: [FIRST_READ],
     });
   });
 

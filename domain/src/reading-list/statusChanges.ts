@@ -6,7 +6,7 @@ import {
   type ListStatus,
   MAX_PREVIOUS_READS,
 } from './listEntry';
-import { hasFinishedBook, isReread, listFinishedReads } from './reads';
+import { archiveCurrentRead, hasFinishedBook, isReread } from './reads';
 
 const NO_PROGRESS = { isAbandoned: false, percent: 0, currentPage: null, finishedAt: null };
 
@@ -49,7 +49,7 @@ export function startReread(entry: ListEntry, today: string): ListEntryChanges {
     ...NO_PROGRESS,
     status: 'reading',
     startedAt: today,
-    previousReads: listFinishedReads(entry),
+    previousReads: archiveCurrentRead(entry),
     rereadCount: entry.rereadCount + 1,
   };
 }
@@ -62,7 +62,8 @@ export function cancelReread(entry: ListEntry): ListEntryChanges {
   }
   return {
     ...getFinishedProgress(entry),
-    ...latestRead,
+    startedAt: latestRead.startedAt,
+    finishedAt: latestRead.finishedAt,
     previousReads: entry.previousReads.slice(0, -1),
     rereadCount: Math.max(0, entry.rereadCount - 1),
   };
@@ -71,7 +72,7 @@ export function cancelReread(entry: ListEntry): ListEntryChanges {
 /** Deletes a finished current read. Without an earlier one, the book returns to Want to read. */
 export function deleteCurrentRead(entry: ListEntry): ListEntryChanges {
   return entry.previousReads.length > 0
-    ? cancelReread(entry)
+    ? { ...cancelReread(entry), rating: entry.previousReads.at(-1)?.rating ?? entry.rating }
     : { ...NO_PROGRESS, status: 'want', startedAt: null };
 }
 

@@ -85,3 +85,10 @@ test('listUndatedEntries includes an undated book that is being read again', () 
 
   expect(listUndatedEntries([entry, buildListEntry({ userId: 'ana' })])).toEqual([entry]);
 });
+
+test('an earlier read counts with its own rating', () => {
+  const previousReads = [{ startedAt: null, finishedAt: '2019-06-30', rating: 2 }];
+  const entry = buildReadEntry('2026-03-01', { rating: 5, previousReads });
+
+  expect(calculateYearStatistics([entry], 2019).averageRating).toBe(2);
+});

@@ -18,26 +18,30 @@ export interface YearStatistics extends ReadingTotals {
   averageRating: number | null;
 }
 
-interface FinishedRead {
+interface DatedRead {
   entry: ListEntry;
+  rating: number | null;
   year: number;
   monthIndex: number;
 }
 
 /** A book that was read twice appears twice. A read without a finish date is in no year. */
-function listDatedReads(entries: readonly ListEntry[]): FinishedRead[] {
+function listDatedReads(entries: readonly ListEntry[]): DatedRead[] {
   return entries.flatMap((entry) =>
-    listFinishedReads(entry)
-      .flatMap(({ finishedAt }) => finishedAt ?? [])
-      .map((date) => ({
-        entry,
-        year: Number(date.slice(0, 4)),
-        monthIndex: Number(date.slice(5, 7)) - 1,
-      })),
+    listFinishedReads(entry).flatMap(({ finishedAt, rating }) =>
+      finishedAt === null
+        ? []
+        : {
+            entry,
+            rating: rating ?? entry.rating,
+            year: Number(finishedAt.slice(0, 4)),
+            monthIndex: Number(finishedAt.slice(5, 7)) - 1,
+          },
+    ),
   );
 }
 
-function listFinishedReadsInYear(entries: readonly ListEntry[], year: number): FinishedRead[] {
+function listFinishedReadsInYear(entries: readonly ListEntry[], year: number): DatedRead[] {
   return listDatedReads(entries).filter((read) => read.year === year);
 }
 
@@ -45,14 +49,14 @@ function calculateSum(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-function calculateTotals(reads: FinishedRead[]): ReadingTotals {
+function calculateTotals(reads: DatedRead[]): ReadingTotals {
   return {
     bookCount: reads.length,
     pageCount: calculateSum(reads.map(({ entry }) => entry.totalPages ?? 0)),
   };
 }
 
-function countGenres(reads: FinishedRead[]): YearStatistics['genres'] {
+function countGenres(reads: DatedRead[]): YearStatistics['genres'] {
   const countsByGenre = new Map<Genre | null, number>();
   for (const { entry } of reads) {
     countsByGenre.set(entry.book.genre, (countsByGenre.get(entry.book.genre) ?? 0) + 1);
@@ -95,7 +99,7 @@ export function calculateYearStatistics(
   year: number,
 ): YearStatistics {
   const reads = listFinishedReadsInYear(entries, year);
-  const ratings = reads.flatMap(({ entry }) => entry.rating ?? []);
+  const ratings = reads.flatMap(({ rating }) => rating ?? []);
   return {
     ...calculateTotals(reads),
     months: Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) =>

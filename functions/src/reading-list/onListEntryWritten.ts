@@ -1,6 +1,7 @@
 import { listEarnedStarActions, type ListEntryWrite } from '@inkgrove/domain';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
+import { publishClubProgress } from '../clubs/memberProgress';
 import { parseListEntry } from '../lib/parseListEntry';
 import { publishListEntry } from '../social/publishListEntry';
 import { awardListEntryStars } from './awardListEntryStars';
@@ -21,6 +22,7 @@ export const onListEntryWritten = onDocumentWritten(
     if (hasNewStarAction(write)) {
       await awardListEntryStars(params.entryId);
     }
+    await publishClubProgress(write);
     await publishListEntry(write);
   },
 );

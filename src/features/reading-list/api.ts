@@ -1,11 +1,16 @@
 import {
   AppError,
   applyListEdit,
+  applyMarksEdit,
+  type BookMarksDocument,
+  bookMarksDocumentSchema,
   findDisplacedReview,
   getListEntryId,
   type ListEdit,
   type ListEntry,
   listEntrySchema,
+  type MarksEdit,
+  type Schema,
   serializeListEntry,
   type WrittenReview,
 } from '@inkgrove/domain';
@@ -37,19 +42,18 @@ import { type SyncCursor, syncCursorSchema } from './stores/syncCursor';
 /** The SDK decodes and indexes a page in one task, during which the app handles no input. */
 export const SYNC_PAGE_SIZE = 20;
 
-export interface ChangedDocument {
+export interface ChangedDocument<Entry> {
   cursor: SyncCursor;
   /** Null when the document fails its schema; it still advances the cursor. */
-  entry: ListEntry | null;
+  entry: Entry | null;
 }
 
-const changedDocumentSchema = syncCursorSchema.passthrough().transform((data): ChangedDocument => {
-  const result = listEntrySchema.safeParse(data);
-  if (!result.success) {
-    reportError(`parseListEntry(${data.id})`, result.error);
-  }
-  return { cursor: { id: data.id, syncedAt: data.syncedAt }, entry: result.data ?? null };
-});
+/** Listens to the next page of the user's documents that were written after `cursor`. */
+export type ChangeSubscriber<Entry> = (
+  session: Session,
+  cursor: SyncCursor | null,
+  observer: QueryObserver<ChangedDocument<Entry>>,
+) => Unsubscribe;
 
 function getEntryReference({ firebase, uid }: Session, bookId: string): DocumentReference {
   return getDocumentReference(firebase, 'listEntries', getListEntryId(uid, bookId));
@@ -61,21 +65,60 @@ function createExactTimestamp(epochMs: number): Timestamp {
   return new Timestamp(Math.floor(microseconds / 1e6), (microseconds % 1e6) * 1000);
 }
 
-/** Listens to the next page of the user's entries and tombstones written after `cursor`. */
-export function subscribeToChangedEntries(
+function createChangeSubscriber<Entry>(
+  collectionId: 'listEntries' | 'bookMarks',
+  entrySchema: Schema<Entry>,
+): ChangeSubscriber<Entry> {
+  const documentSchema = syncCursorSchema
+    .passthrough()
+    .transform((data): ChangedDocument<Entry> => {
+      const result = entrySchema.safeParse(data);
+      if (!result.success) {
+        reportError(`parseDocument(${collectionId}/${data.id})`, result.error);
+      }
+      return { cursor: { id: data.id, syncedAt: data.syncedAt }, entry: result.data ?? null };
+    });
+  return ({ firebase, uid }, cursor, observer) => {
+    const changesQuery = query(
+      getCollection(firebase, collectionId),
+      where('userId', '==', uid),
+      orderBy('syncedAt'),
+      orderBy(documentId()),
+      ...(cursor === null ? [] : [startAfter(createExactTimestamp(cursor.syncedAt), cursor.id)]),
+      limit(SYNC_PAGE_SIZE),
+    );
+    return subscribeToQuery(changesQuery, documentSchema, observer);
+  };
+}
+
+export const subscribeToChangedEntries = createChangeSubscriber('listEntries', listEntrySchema);
+export const subscribeToChangedMarks = createChangeSubscriber('bookMarks', bookMarksDocumentSchema);
+
+/** Applies the edits to the server's marks in one transaction, and returns the results. */
+export function writeMarksEdits(
   { firebase, uid }: Session,
-  cursor: SyncCursor | null,
-  observer: QueryObserver<ChangedDocument>,
-): Unsubscribe {
-  const changesQuery = query(
-    getCollection(firebase, 'listEntries'),
-    where('userId', '==', uid),
-    orderBy('syncedAt'),
-    orderBy(documentId()),
-    ...(cursor === null ? [] : [startAfter(createExactTimestamp(cursor.syncedAt), cursor.id)]),
-    limit(SYNC_PAGE_SIZE),
-  );
-  return subscribeToQuery(changesQuery, changedDocumentSchema, observer);
+  edits: MarksEdit[],
+): Promise<BookMarksDocument[]> {
+  const getReference = (bookId: string): DocumentReference =>
+    getDocumentReference(firebase, 'bookMarks', getListEntryId(uid, bookId));
+  const bookIds = [...new Set(edits.map(({ bookId }) => bookId))];
+
+  return runTransaction(firebase.firestore, async (transaction) => {
+    const results = await Promise.all(
+      bookIds.map(async (bookId) => {
+        const snapshot = await transaction.get(getReference(bookId));
+        const stored = snapshot.exists() ? parseSnapshot(snapshot, bookMarksDocumentSchema) : null;
+        return edits
+          .filter((edit) => edit.bookId === bookId)
+          .reduce(applyMarksEdit, applyMarksEdit(stored, { bookId }));
+      }),
+    );
+    for (const marks of results) {
+      const fields = { ...marks, userId: uid, syncedAt: serverTimestamp() };
+      transaction.set(getReference(marks.bookId), fields, { merge: true });
+    }
+    return results;
+  });
 }
 
 /**

@@ -1,8 +1,23 @@
-import { type ListEntry, parseLocalDate, type ReadingDates } from '@inkgrove/domain';
+import {
+  BOOK_FORMAT_LABELS,
+  BOOK_FORMATS,
+  type BookMarks,
+  getReadingPosition,
+  isPausedEntry,
+  type ListEntry,
+  MINUTES_PER_HOUR,
+  parseLocalDate,
+  type ReadingDates,
+} from '@inkgrove/domain';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 
 import { formatCount, formatNumber } from '@/lib/formatNumbers';
+
+export const FORMAT_OPTIONS = BOOK_FORMATS.map((value) => ({
+  value,
+  label: BOOK_FORMAT_LABELS[value],
+}));
 
 function formatReadingDate(localDate: string): string {
   const date = parseLocalDate(localDate);
@@ -45,4 +60,26 @@ export function describeProgress(entry: ListEntry): string {
   return currentPage === null
     ? formatCount(totalPages, 'page')
     : `Page ${formatNumber(currentPage)} of ${formatNumber(totalPages)}`;
+}
+
+/** "9 h 40", or "45 min". */
+function formatListeningTime(minutes: number): string {
+  const minuteText = String(minutes % MINUTES_PER_HOUR).padStart(2, '0');
+  return minutes < MINUTES_PER_HOUR
+    ? `${minutes} min`
+    : `${Math.floor(minutes / MINUTES_PER_HOUR)} h ${minuteText}`;
+}
+
+/** `describeProgress` for the entry's owner: "Paused · Audio · 9 h 40 of 21 h 02". */
+export function describeOwnProgress(entry: ListEntry, marks: BookMarks): string {
+  const pausePrefix = isPausedEntry(entry, marks) ? 'Paused · ' : '';
+  if (marks.format !== 'audio' || entry.status === 'read') {
+    return pausePrefix + describeProgress(entry);
+  }
+  const { unit, value, total } = getReadingPosition(entry, marks);
+  const position =
+    unit === 'minutes'
+      ? `${formatListeningTime(value)} of ${formatListeningTime(total)}`
+      : describeStart(entry);
+  return `${pausePrefix}Audio · ${position}`;
 }

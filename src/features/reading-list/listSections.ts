@@ -68,6 +68,13 @@ export function searchListSections(sections: ListSections, query: string): ListS
     : mapGroups(sections, ({ entries }) => createSection(searchListEntries(entries, query)));
 }
 
+export function filterListSections(
+  sections: ListSections,
+  isMatch: (entry: ListEntry) => boolean,
+): ListSections {
+  return mapGroups(sections, ({ entries }) => createSection(entries.filter(isMatch)));
+}
+
 /** Returns the first segment that has an entry, Reading before the others, or null. */
 export function findNonEmptyStatus({
   want,

@@ -6,13 +6,17 @@ import {
   createAddEdit,
   createChangeEdit,
   eraseHistory,
+  findProgressUpdate,
+  findRespelledEntry,
   formatLocalDate,
   LIST_SORT_ORDERS,
   type ListEntry,
   type ListEntryChanges,
+  listEntrySchema,
   type ListSortOrder,
   type ListStatus,
   MAX_LIST_ENTRIES,
+  NO_BOOK_MARKS,
 } from '@inkgrove/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -21,10 +25,13 @@ import { runInBackground } from '@/lib/reportError';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
 
+import { subscribeToChangedEntries } from './api';
+import { getBookMarks, getBookMarksStore } from './stores/bookMarksStore';
 import { createDisplacedReviews, type DisplacedReview } from './stores/createDisplacedReviews';
 import { createListCache } from './stores/createListCache';
 import { createListEditHandler, isRefusedEdit } from './stores/createListEditHandler';
 import { createPreviewWriter, type ListPreview, readListPreview } from './stores/listPreview';
+import { publishProgress } from './stores/progressListeners';
 import { type ListSync, startListSync, type SyncStatus } from './stores/startListSync';
 
 const SORT_ORDER_KEY = 'list/sortOrder';
@@ -61,6 +68,8 @@ export interface ReadingListState extends SyncStatus {
    * what another device changed meanwhile.
    */
   editEntry: (bookId: string, getChanges: EntryEditor, shownEntry?: ListEntry) => Promise<void>;
+  /** Like `editEntry`, but a change of position reaches no progress listener. */
+  editEntrySilently: (bookId: string, getChanges: EntryEditor) => Promise<void>;
   /** The tombstone keeps the rating, review and dates. */
   removeEntry: (bookId: string) => Promise<void>;
   restoreEntry: (bookId: string) => Promise<void>;
@@ -86,15 +95,22 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     dismissDisplacedReview: (displacedReview) => displacedReviews.removeReview(displacedReview),
     addBook,
     editEntry,
+    editEntrySilently,
     removeEntry: (bookId) => editEntry(bookId, () => ({ deletedAt: session.clock.getTime() })),
     restoreEntry: (bookId) => editEntry(bookId, () => ({ deletedAt: null })),
     eraseEntry: async (bookId) => {
       await editEntry(bookId, (entry) => eraseHistory(entry, session.clock.getTime()));
       await displacedReviews.removeReviewsOfBook(bookId);
+      const { tags: _tags, ...fields } = NO_BOOK_MARKS;
+      const removedTags = getBookMarks(session, bookId).tags;
+      await getBookMarksStore(session).getState().editMarks([{ bookId, removedTags, fields }]);
     },
     restartSync: async () => (await loading).restartListener(),
   }));
-  const cache = createListCache(session.storage.cache, publishEntries);
+  const cache = createListCache(session.storage.cache, publishEntries, {
+    keyPrefix: 'list',
+    entrySchema: listEntrySchema,
+  });
   const schedulePreviewWrite = createPreviewWriter(session, store.getState);
   const displacedReviews = createDisplacedReviews(session.storage.data, publishEntries);
   const queue = session.outbox.registerHandler(
@@ -146,7 +162,7 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     await Promise.all([cache.loadEntries(), displacedReviews.loadReviews()]);
     queue.store.subscribe(publishEntries);
     publishEntries();
-    return startListSync(session, cache, store.setState);
+    return startListSync(session, cache, subscribeToChangedEntries, store.setState);
   }
 
   function selectSortOrder(sortOrder: ListSortOrder): void {
@@ -179,6 +195,13 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     if (edit === null) {
       return;
     }
+    const respelledEntry = findRespelledEntry(entries, book);
+    if (respelledEntry !== null) {
+      throw new AppError(
+        'book_already_listed',
+        `book ${book.id} is listed as ${respelledEntry.bookId}`,
+      );
+    }
     if (entries.length >= MAX_LIST_ENTRIES) {
       throw new AppError('list_full', `the list holds its maximum of ${MAX_LIST_ENTRIES} entries`);
     }
@@ -199,7 +222,7 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     }
   }
 
-  async function editEntry(
+  async function editEntrySilently(
     bookId: string,
     getChanges: EntryEditor,
     shownEntry?: ListEntry,
@@ -215,6 +238,23 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     if (edit !== null) {
       await queue.enqueueOperation(bookId, edit);
       deselectEmptiedStatus(entry.status);
+    }
+  }
+
+  async function editEntry(
+    bookId: string,
+    getChanges: EntryEditor,
+    shownEntry?: ListEntry,
+  ): Promise<void> {
+    await loading;
+    const before = store.getState().entriesByBookId.get(bookId);
+    await editEntrySilently(bookId, getChanges, shownEntry);
+    const after = store.getState().entriesByBookId.get(bookId);
+    const today = formatLocalDate(session.clock.getTime());
+    const update =
+      before && after && findProgressUpdate(before, after, getBookMarks(session, bookId), today);
+    if (update) {
+      await publishProgress(session, update);
     }
   }
 

@@ -1,9 +1,7 @@
 import { type Book, finishRead, hasFinishedBook, hasHistory } from '@inkgrove/domain';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookCheck from 'lucide-react-native/icons/book-check';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -11,14 +9,12 @@ import { FinishDateSheet } from '@/features/reading-list/components/FinishDateSh
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
 
-const BUTTON_PROPS = { variant: 'secondary', size: 'medium', className: 'grow' } as const;
-
 interface AddBookButtonsProps {
   book: Book;
   onMarkedRead: () => void;
 }
 
-/** Adds a book as Reading or Read. Want to read is the screen's main action. */
+/** Adds a book as Read. The other two statuses are in the screen's footer. */
 export function AddBookButtons({ book, onMarkedRead }: AddBookButtonsProps): ReactElement {
   const { addBook, eraseBook } = useListActions();
   const removedEntry = useReadingList((state) => state.entriesByBookId.get(book.id));
@@ -40,15 +36,13 @@ export function AddBookButtons({ book, onMarkedRead }: AddBookButtonsProps): Rea
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          {...BUTTON_PROPS}
-          label="Start reading"
-          icon={BookOpen}
-          onPress={() => void addBook(book, 'reading')}
-        />
-        <Button {...BUTTON_PROPS} label="Already read" icon={BookCheck} onPress={markAlreadyRead} />
-      </View>
+      <Button
+        label="Already read"
+        icon={BookCheck}
+        variant="outline"
+        size="medium"
+        onPress={markAlreadyRead}
+      />
       {removedEntry && hasHistory(removedEntry) && (
         <Notice
           icon={ArchiveRestore}

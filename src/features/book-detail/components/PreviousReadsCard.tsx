@@ -1,4 +1,4 @@
-import type { ListEntry } from '@inkgrove/domain';
+import { type ListEntry, MAX_RATING } from '@inkgrove/domain';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import { type ReactElement, useState } from 'react';
 
@@ -17,11 +17,12 @@ export function PreviousReadsCard({ entry }: { entry: ListEntry }): ReactElement
   return (
     <>
       <ListGroup title="Earlier reads">
-        {entry.previousReads.map((dates, index) => (
+        {entry.previousReads.map((read, index) => (
           <ListRow
             key={index}
             icon={BookCheck}
-            title={describeReadingDates(dates)}
+            title={describeReadingDates(read)}
+            subtitle={read.rating === undefined ? null : `Rated ${read.rating} of ${MAX_RATING}`}
             accessibilityHint="Corrects or deletes this read"
             onPress={() => setEditedIndex(index)}
           />

@@ -9,15 +9,18 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { ProgressFields } from '@/features/reading-list/components/ProgressFields';
+import { useMarksOfBook } from '@/features/reading-list/hooks/useBookMarks';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { useProgressForm } from '@/features/reading-list/hooks/useProgressForm';
 
 import type { EntrySectionProps } from '../EntrySectionProps';
 import { useUndoableEdit } from '../hooks/useUndoableEdit';
+import { ListeningCard } from './ListeningCard';
 
 export function ProgressCard({ entry, onOpenSheet }: EntrySectionProps): ReactElement {
   const { editEntry } = useListActions();
   const editWithUndo = useUndoableEdit();
+  const { format } = useMarksOfBook(entry.bookId);
   const form = useProgressForm(entry, ({ isMarkedRead }) => {
     Keyboard.dismiss();
     if (isMarkedRead) {
@@ -42,14 +45,18 @@ export function ProgressCard({ entry, onOpenSheet }: EntrySectionProps): ReactEl
           action={{ label: 'Resume reading', onPress: resumeReading }}
         />
       )}
-      <Card>
-        <ProgressFields
-          entry={entry}
-          form={form}
-          onStep={saveProgress}
-          onSave={hasUnsavedText ? saveProgress : undefined}
-        />
-      </Card>
+      {format === 'audio' ? (
+        <ListeningCard entry={entry} onOpenSheet={onOpenSheet} />
+      ) : (
+        <Card>
+          <ProgressFields
+            entry={entry}
+            form={form}
+            onStep={saveProgress}
+            onSave={hasUnsavedText ? saveProgress : undefined}
+          />
+        </Card>
+      )}
       {isReread(entry) && (
         <Button
           label="Cancel this re-read"

@@ -17,6 +17,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { DateField } from '@/components/DateField';
 import { FormSheet } from '@/components/FormSheet';
+import { RatingInput } from '@/features/reading-list/components/RatingInput';
 import {
   type EntrySheetProps,
   useEntrySheetSave,
@@ -41,6 +42,8 @@ export function ReadingDatesSheet({
   const { startedAt, finishedAt } =
     (isCurrentRead ? entry : entry.previousReads[readIndex]) ?? entry;
   const isFinished = !isCurrentRead || entry.status === 'read';
+  const storedRating = isCurrentRead ? null : (entry.previousReads[readIndex]?.rating ?? null);
+  const [rating, setRating] = useState(storedRating);
   const editWithUndo = useUndoableEdit();
   const now = useNow();
   const saveChanges = useEntrySheetSave({ entry, onClose });
@@ -49,7 +52,11 @@ export function ReadingDatesSheet({
     defaultValues: { startedAt, finishedAt },
   });
   const submitForm = handleSubmit((dates) =>
-    saveChanges(isCurrentRead ? dates : changePreviousRead(entry, readIndex, dates)),
+    saveChanges(
+      isCurrentRead
+        ? dates
+        : changePreviousRead(entry, readIndex, { ...dates, ...(rating !== null && { rating }) }),
+    ),
   );
 
   function deleteRead(): void {
@@ -82,12 +89,16 @@ export function ReadingDatesSheet({
   return (
     <FormSheet
       title={isCurrentRead ? 'Reading dates' : 'Earlier read'}
-      submitLabel="Save dates"
-      formState={formState}
+      submitLabel={isCurrentRead ? 'Save dates' : 'Save read'}
+      formState={{
+        isDirty: formState.isDirty || rating !== storedRating,
+        isSubmitting: formState.isSubmitting,
+      }}
       onSubmit={submitForm}
       onClose={onClose}
     >
       <View className="gap-4">
+        {!isCurrentRead && <RatingInput value={rating} onChange={setRating} />}
         {renderDateField('startedAt', 'Started')}
         {isFinished && (
           <>

@@ -1,4 +1,4 @@
-import { type ListEntry, pickFieldGroups, READ_GROUPS } from '@inkgrove/domain';
+import { type ListEntry, listFieldGroups, pickFieldGroups } from '@inkgrove/domain';
 
 import { showToast } from '@/components/toasts';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
@@ -15,7 +15,9 @@ export function useUndoableEdit(): UndoableEdit {
   const { editEntry } = useListActions();
   return async (entry, getChanges, message) => {
     const undoEdit = (): void =>
-      void editEntry(entry.bookId, () => pickFieldGroups(entry, READ_GROUPS));
+      void editEntry(entry.bookId, (_, today) =>
+        pickFieldGroups(entry, listFieldGroups(getChanges(entry, today))),
+      );
     const isSaved = await editEntry(entry.bookId, getChanges, entry);
     if (isSaved) {
       showToast({ message, action: { label: 'Undo', onPress: undoEdit } });

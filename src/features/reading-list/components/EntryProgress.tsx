@@ -1,23 +1,30 @@
-import type { ListEntry } from '@inkgrove/domain';
+import { type BookMarks, type ListEntry, NO_BOOK_MARKS } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 
-import { describeProgress } from '../describeEntry';
+import { describeOwnProgress } from '../describeEntry';
 import { RatingDisplay } from './RatingDisplay';
 
-export function EntryProgress({ entry }: { entry: ListEntry }): ReactElement {
+interface EntryProgressProps {
+  entry: ListEntry;
+  /** Omitted for another reader's entry. */
+  marks?: BookMarks;
+}
+
+/** A finished book shows its date and rating instead of a full bar. */
+export function EntryProgress({ entry, marks = NO_BOOK_MARKS }: EntryProgressProps): ReactElement {
+  const isFinished = entry.status === 'read';
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         <Text variant="footnote" color="secondary" className="shrink grow">
-          {describeProgress(entry)}
+          {describeOwnProgress(entry, marks)}
         </Text>
-        {entry.status === 'read' && entry.rating !== null ? (
-          <RatingDisplay rating={entry.rating} size={12} />
-        ) : (
+        {isFinished && entry.rating !== null && <RatingDisplay rating={entry.rating} size={14} />}
+        {!isFinished && (
           <Text
             variant="footnote"
             weight="bold"
@@ -27,7 +34,9 @@ export function EntryProgress({ entry }: { entry: ListEntry }): ReactElement {
           </Text>
         )}
       </View>
-      <ProgressBar percent={entry.percent} label={`Progress in ${entry.book.title}`} />
+      {!isFinished && (
+        <ProgressBar percent={entry.percent} label={`Progress in ${entry.book.title}`} />
+      )}
     </View>
   );
 }

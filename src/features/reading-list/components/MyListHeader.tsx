@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -36,6 +37,13 @@ export function MyListHeader({
         onOverlinePress={isListEmpty ? undefined : () => router.navigate('/statistics')}
         actions={
           <>
+            {!isListEmpty && !isSearchOpen && (
+              <IconButton
+                icon={NotebookPen}
+                label="Journal"
+                onPress={() => router.navigate('/journal')}
+              />
+            )}
             {!isListEmpty && (
               <IconButton
                 icon={isSearchOpen ? X : Search}

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 
 import { FormSheet } from '@/components/FormSheet';
 
+import { useMarksOfBook } from '../hooks/useBookMarks';
 import type { EntrySheetProps } from '../hooks/useEntrySheetSave';
 import { useListEntry } from '../hooks/useListEntry';
 import { useProgressForm } from '../hooks/useProgressForm';
+import { ListeningSheet } from './ListeningSheet';
 import { ProgressFields } from './ProgressFields';
 import { ReviewSheet } from './ReviewSheet';
 
@@ -21,14 +23,20 @@ export function ProgressSheet({ bookId, onClose }: ProgressSheetProps): ReactEle
 }
 
 function ProgressSteps({ entry, onClose }: EntrySheetProps): ReactElement {
-  const form = useProgressForm(entry, ({ isMarkedRead }) => {
+  const { format } = useMarksOfBook(entry.bookId);
+  const form = useProgressForm(entry, handleSaved);
+
+  function handleSaved({ isMarkedRead }: { isMarkedRead: boolean }): void {
     if (!isMarkedRead) {
       onClose();
     }
-  });
+  }
 
   if (entry.status === 'read') {
     return <ReviewSheet entry={entry} onClose={onClose} />;
+  }
+  if (format === 'audio') {
+    return <ListeningSheet entry={entry} onSaved={handleSaved} onClose={onClose} />;
   }
   return (
     <FormSheet

@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { EntryCover } from '@/features/books/components/EntryCover';
 
+import { useMarksOfBook } from '../hooks/useBookMarks';
 import { openBookDetail } from '../navigation';
 import { EntryProgress } from './EntryProgress';
 
@@ -25,6 +26,7 @@ interface ReadingNowCardProps {
 
 export function ReadingNowCard({ entry, onUpdateProgress }: ReadingNowCardProps): ReactElement {
   const { book } = entry;
+  const marks = useMarksOfBook(book.id);
   const isCompact = useIsCompactLayout();
   return (
     <Card
@@ -59,7 +61,7 @@ export function ReadingNowCard({ entry, onUpdateProgress }: ReadingNowCardProps)
             {book.author}
           </Text>
         </PressableScale>
-        <EntryProgress entry={entry} />
+        <EntryProgress entry={entry} marks={marks} />
         <Button
           label="Update progress"
           variant="white"

@@ -14,6 +14,7 @@ import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 
 import { type EntrySheetProps, useEntrySheetSave } from '../hooks/useEntrySheetSave';
+import { NextInSeries } from './NextInSeries';
 import { RatingInput } from './RatingInput';
 
 const AUDIENCE_HINTS: Record<ListVisibility, string> = {
@@ -87,6 +88,7 @@ export function ReviewSheet({ entry, onClose }: EntrySheetProps): ReactElement {
           />
         )}
       />
+      <NextInSeries entry={entry} className="mt-2 bg-background" />
     </FormSheet>
   );
 }

@@ -7,11 +7,12 @@ import { useSession } from '@/lib/session/useSession';
 
 import { useReadingList } from './useReadingList';
 
-/** The `targetId` of each is a book id. */
+/** The `targetId` of each but `marks_edit` is a book id. */
 export const LIST_OPERATION_KINDS: readonly OperationKind[] = [
   'list_edit',
   'custom_book',
   'entry_cover',
+  'marks_edit',
 ];
 
 export interface FailedChange {
@@ -39,7 +40,7 @@ export function useFailedChanges(): FailedChange[] {
     return {
       operation,
       reason: operation.failureReason ?? 'unknown',
-      bookTitle: entry?.book.title ?? 'A book',
+      bookTitle: entry?.book.title ?? (edit === null ? 'Tags, formats and marks' : 'A book'),
       review: edit?.changes.review ?? null,
     };
   });

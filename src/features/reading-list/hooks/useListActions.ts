@@ -1,10 +1,12 @@
 import {
   type Book,
+  finishReadToday,
   hasHistory,
   LIST_STATUS_LABELS,
   type ListEntry,
   type ListStatus,
 } from '@inkgrove/domain';
+import BookCheck from 'lucide-react-native/icons/book-check';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useMemo } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
@@ -20,6 +22,8 @@ import { type EntryEditor, getReadingListStore, type ReadingListState } from '..
 interface ListActions {
   addBook: (book: Book, status?: ListStatus, getChanges?: EntryEditor) => Promise<boolean>;
   editEntry: (bookId: string, getChanges: EntryEditor, shownEntry?: ListEntry) => Promise<boolean>;
+  /** Asks whether the book is finished, and marks it as Read if so. */
+  proposeRead: (bookId: string, reason: string) => Promise<boolean>;
   /** Offers Undo in a toast. */
   removeBook: (book: Book) => Promise<boolean>;
   /** Asks first, since it cannot be undone. */
@@ -53,6 +57,16 @@ function createListActions(store: StoreApi<ReadingListState>): ListActions {
     },
     editEntry: (bookId, getChanges, shownEntry) =>
       reportOutcome(list.editEntry(bookId, getChanges, shownEntry)),
+    proposeRead: async (bookId, reason) => {
+      const isAccepted = await confirmAction({
+        icon: BookCheck,
+        title: 'Finished this book?',
+        message: `${reason} Move it to Read?`,
+        confirmLabel: 'Mark as Read',
+        cancelLabel: 'Not yet',
+      });
+      return isAccepted && reportOutcome(list.editEntry(bookId, finishReadToday));
+    },
     removeBook: async (book) => {
       const isRemoved = await reportOutcome(list.removeEntry(book.id));
       if (isRemoved) {

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   changeProgress,
-  finishReadToday,
   firstProgressFormSchema,
   getProgressUnit,
   getProgressValue,
@@ -10,11 +9,9 @@ import {
   type ProgressUnit,
   resolveProgress,
 } from '@inkgrove/domain';
-import BookCheck from 'lucide-react-native/icons/book-check';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { confirmAction } from '@/components/dialogs';
 import { formatCount, formatNumber } from '@/lib/formatNumbers';
 
 import type { PageCountFieldState } from '../components/PageCountField';
@@ -48,7 +45,7 @@ export function useProgressForm(
   entry: ListEntry,
   onSaved: (result: { isMarkedRead: boolean }) => void,
 ): ProgressForm {
-  const { editEntry } = useListActions();
+  const { editEntry, proposeRead } = useListActions();
   const [selectedUnit, setUnit] = useState<ProgressUnit | null>(null);
   const unit = selectedUnit ?? getProgressUnit(entry);
   const needsPageCount = unit === 'pages' && entry.totalPages === null;
@@ -70,21 +67,10 @@ export function useProgressForm(
   );
   const { percent } = maxValue === null ? entry : resolveProgress({ unit, value }, totalPages);
 
-  async function proposeRead(reason: string): Promise<boolean> {
-    const isAccepted = await confirmAction({
-      icon: BookCheck,
-      title: 'Finished this book?',
-      message: `${reason} Move it to Read?`,
-      confirmLabel: 'Mark as Read',
-      cancelLabel: 'Not yet',
-    });
-    return isAccepted && editEntry(entry.bookId, finishReadToday);
-  }
-
   /** A value past the end may be mistyped, so it is never saved as progress. */
   async function submitOverflow(typedValue: number): Promise<void> {
     const message = describeOverflow(typedValue, unit === 'pages' ? totalPages : null);
-    if (await proposeRead(message)) {
+    if (await proposeRead(entry.bookId, message)) {
       onSaved({ isMarkedRead: true });
     } else {
       setError('value', { message });
@@ -101,7 +87,7 @@ export function useProgressForm(
     if (isSaved) {
       reset({ value: String(typedValue), totalPages: '' });
       const isAtEnd = resolveProgress(progress, totalPages).percent === 100;
-      onSaved({ isMarkedRead: isAtEnd && (await proposeRead('You’re at 100%.')) });
+      onSaved({ isMarkedRead: isAtEnd && (await proposeRead(entry.bookId, 'You’re at 100%.')) });
     }
   }
 

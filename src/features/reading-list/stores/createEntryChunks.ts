@@ -1,27 +1,33 @@
-import type { ListEntry } from '@inkgrove/domain';
-
 // One unit is at most 10 kB of JSON, so a chunk stays far below Android's 2 MB for one key.
 const MAX_CHUNK_UNITS = 64;
 const REVIEW_CHARACTERS_PER_UNIT = 1000;
 
-/** Entries partitioned into size-bounded chunks. An entry keeps its chunk until it outgrows it. */
-interface EntryChunks {
-  entriesByBookId: ReadonlyMap<string, ListEntry>;
-  getChunkCount: () => number;
-  getChunk: (chunkIndex: number) => ListEntry[];
-  /** Adds a chunk that was read from the device. */
-  appendChunk: (entries: ListEntry[]) => void;
-  /** Returns the indexes of the changed chunks; none when the same or a newer version is held. */
-  putEntry: (entry: ListEntry) => number[];
+/** One user's document about one book: a list entry, or the book's marks. */
+export interface CachedEntry {
+  bookId: string;
+  updatedAt: number;
+  syncedAt: number | null;
+  review?: string | null;
 }
 
-function calculateUnits(entries: ListEntry[]): number {
+/** Entries partitioned into size-bounded chunks. An entry keeps its chunk until it outgrows it. */
+interface EntryChunks<Entry> {
+  entriesByBookId: ReadonlyMap<string, Entry>;
+  getChunkCount: () => number;
+  getChunk: (chunkIndex: number) => Entry[];
+  /** Adds a chunk that was read from the device. */
+  appendChunk: (entries: Entry[]) => void;
+  /** Returns the indexes of the changed chunks; none when the same or a newer version is held. */
+  putEntry: (entry: Entry) => number[];
+}
+
+function calculateUnits(entries: CachedEntry[]): number {
   const reviewLength = entries.reduce((length, { review }) => length + (review?.length ?? 0), 0);
   return entries.length + reviewLength / REVIEW_CHARACTERS_PER_UNIT;
 }
 
 /** The rules keep `updatedAt` monotonic; a moderator's change advances only `syncedAt`. */
-function isNewerVersion(entry: ListEntry, currentEntry: ListEntry | undefined): boolean {
+function isNewerVersion(entry: CachedEntry, currentEntry: CachedEntry | undefined): boolean {
   if (currentEntry === undefined) {
     return true;
   }
@@ -30,12 +36,12 @@ function isNewerVersion(entry: ListEntry, currentEntry: ListEntry | undefined): 
     : entry.updatedAt > currentEntry.updatedAt;
 }
 
-export function createEntryChunks(): EntryChunks {
-  const entriesByBookId = new Map<string, ListEntry>();
+export function createEntryChunks<Entry extends CachedEntry>(): EntryChunks<Entry> {
+  const entriesByBookId = new Map<string, Entry>();
   const chunkIndexesByBookId = new Map<string, number>();
-  const chunks: Map<string, ListEntry>[] = [];
+  const chunks: Map<string, Entry>[] = [];
 
-  function getChunk(chunkIndex: number): ListEntry[] {
+  function getChunk(chunkIndex: number): Entry[] {
     return [...(chunks[chunkIndex]?.values() ?? [])];
   }
 
@@ -48,14 +54,14 @@ export function createEntryChunks(): EntryChunks {
     return chunkIndex;
   }
 
-  function addToChunk(chunkIndex: number, entry: ListEntry): void {
+  function addToChunk(chunkIndex: number, entry: Entry): void {
     chunks[chunkIndex] ??= new Map();
     chunks[chunkIndex].set(entry.bookId, entry);
     chunkIndexesByBookId.set(entry.bookId, chunkIndex);
     entriesByBookId.set(entry.bookId, entry);
   }
 
-  function putEntry(entry: ListEntry): number[] {
+  function putEntry(entry: Entry): number[] {
     if (!isNewerVersion(entry, entriesByBookId.get(entry.bookId))) {
       return [];
     }
@@ -69,7 +75,7 @@ export function createEntryChunks(): EntryChunks {
     return [...previousIndexes, chunkIndex];
   }
 
-  function appendChunk(entries: ListEntry[]): void {
+  function appendChunk(entries: Entry[]): void {
     const chunkIndex = chunks.push(new Map()) - 1;
     // An interrupted move leaves an entry in two chunks.
     for (const entry of entries) {

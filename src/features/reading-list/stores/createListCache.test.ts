@@ -1,4 +1,4 @@
-import type { ListEntry } from '@inkgrove/domain';
+import { type ListEntry, listEntrySchema } from '@inkgrove/domain';
 
 import { createUserStorage } from '@/lib/storage/createUserStorage';
 
@@ -15,7 +15,10 @@ function buildEntries(count: number, overrides: Partial<ListEntry> = {}) {
 }
 
 async function openCache(deviceStorage: FakeDeviceStorage) {
-  const cache = createListCache(createUserStorage(deviceStorage, 'ana').cache, () => undefined);
+  const cache = createListCache(createUserStorage(deviceStorage, 'ana').cache, () => undefined, {
+    keyPrefix: 'list',
+    entrySchema: listEntrySchema,
+  });
   await cache.loadEntries();
   return cache;
 }

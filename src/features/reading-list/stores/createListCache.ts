@@ -1,13 +1,10 @@
-import { countSchema, type ListEntry, listEntrySchema, yieldToEventLoop } from '@inkgrove/domain';
+import { countSchema, type Schema, yieldToEventLoop } from '@inkgrove/domain';
 import { z } from 'zod';
 
 import type { StorageArea } from '@/lib/storage/createUserStorage';
 
-import { createEntryChunks } from './createEntryChunks';
+import { type CachedEntry, createEntryChunks } from './createEntryChunks';
 import { syncCursorSchema } from './syncCursor';
-
-const MANIFEST_KEY = 'list/manifest';
-const CHUNK_KEY_PREFIX = 'list/chunks/';
 
 const checkpointSchema = z.object({
   cursor: syncCursorSchema.nullable(),
@@ -18,30 +15,36 @@ type SyncCheckpoint = z.infer<typeof checkpointSchema>;
 
 const INITIAL_CHECKPOINT: SyncCheckpoint = { cursor: null, isComplete: false };
 const manifestSchema = z.object({ checkpoint: checkpointSchema, chunkCount: countSchema });
-const chunkSchema = z.array(listEntrySchema);
 
 /** The entries and tombstones that the server has confirmed, in memory and on the device. */
-export interface ListCache {
-  entriesByBookId: ReadonlyMap<string, ListEntry>;
+export interface ListCache<Entry> {
+  entriesByBookId: ReadonlyMap<string, Entry>;
   getCheckpoint: () => SyncCheckpoint;
   /** Reads one chunk per task. Must finish before the first `mergeEntries`. */
   loadEntries: () => Promise<void>;
   /** Keeps the newer version of each entry. Updates memory at once and resolves when stored. */
-  mergeEntries: (entries: ListEntry[], checkpoint?: SyncCheckpoint) => Promise<void>;
+  mergeEntries: (entries: Entry[], checkpoint?: SyncCheckpoint) => Promise<void>;
 }
 
-export function createListCache(storage: StorageArea, onEntriesChanged: () => void): ListCache {
-  const chunks = createEntryChunks();
+export function createListCache<Entry extends CachedEntry>(
+  storage: StorageArea,
+  onEntriesChanged: () => void,
+  { keyPrefix, entrySchema }: { keyPrefix: string; entrySchema: Schema<Entry> },
+): ListCache<Entry> {
+  const manifestKey = `${keyPrefix}/manifest`;
+  const chunkKeyPrefix = `${keyPrefix}/chunks/`;
+  const chunkSchema = z.array(entrySchema);
+  const chunks = createEntryChunks<Entry>();
   const dirtyChunkIndexes = new Set<number>();
   let checkpoint = INITIAL_CHECKPOINT;
   let lastWrite = Promise.resolve();
 
   async function loadEntries(): Promise<void> {
-    const manifest = await storage.read(MANIFEST_KEY, manifestSchema);
+    const manifest = await storage.read(manifestKey, manifestSchema);
     checkpoint = manifest?.checkpoint ?? INITIAL_CHECKPOINT;
     // An interrupted write can leave chunks beyond the manifest's count.
     for (let chunkIndex = 0; ; chunkIndex++) {
-      const entries = await storage.read(CHUNK_KEY_PREFIX + chunkIndex, chunkSchema);
+      const entries = await storage.read(chunkKeyPrefix + chunkIndex, chunkSchema);
       if (entries === null && chunkIndex >= (manifest?.chunkCount ?? 0)) {
         return;
       }
@@ -49,7 +52,7 @@ export function createListCache(storage: StorageArea, onEntriesChanged: () => vo
         // The cursor is past the lost entries, so only a full sync restores them.
         checkpoint = INITIAL_CHECKPOINT;
         dirtyChunkIndexes.add(chunkIndex);
-        await storage.remove(MANIFEST_KEY);
+        await storage.remove(manifestKey);
       }
       chunks.appendChunk(entries ?? []);
       await yieldToEventLoop();
@@ -63,17 +66,17 @@ export function createListCache(storage: StorageArea, onEntriesChanged: () => vo
     const chunkWrites = [...dirtyChunkIndexes]
       .sort((first, second) => second - first)
       .map((chunkIndex) => ({
-        key: CHUNK_KEY_PREFIX + chunkIndex,
+        key: chunkKeyPrefix + chunkIndex,
         entries: chunks.getChunk(chunkIndex),
       }));
     dirtyChunkIndexes.clear();
     for (const { key, entries } of chunkWrites) {
       await storage.write(key, entries);
     }
-    await storage.write(MANIFEST_KEY, manifest);
+    await storage.write(manifestKey, manifest);
   }
 
-  function mergeEntries(entries: ListEntry[], nextCheckpoint = checkpoint): Promise<void> {
+  function mergeEntries(entries: Entry[], nextCheckpoint = checkpoint): Promise<void> {
     checkpoint = nextCheckpoint;
     const changedChunkIndexes = entries.flatMap(chunks.putEntry);
     changedChunkIndexes.forEach((chunkIndex) => dirtyChunkIndexes.add(chunkIndex));

@@ -3,6 +3,7 @@ import {
   correctEditTime,
   type ListEdit,
   listEditSchema,
+  type ListEntry,
 } from '@inkgrove/domain';
 
 import { showRollbackToast } from '@/components/showRollbackToast';
@@ -14,7 +15,7 @@ import type { DisplacedReviews } from './createDisplacedReviews';
 import type { ListCache } from './createListCache';
 
 interface HandlerDependencies {
-  cache: ListCache;
+  cache: ListCache<ListEntry>;
   displacedReviews: DisplacedReviews;
   waitUntilLoaded: () => Promise<unknown>;
 }

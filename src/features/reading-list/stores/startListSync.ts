@@ -4,7 +4,7 @@ import type { Unsubscribe } from '@/lib/firebase/subscriptions';
 import { runInBackground } from '@/lib/reportError';
 import type { Session } from '@/lib/session/Session';
 
-import { type ChangedDocument, subscribeToChangedEntries, SYNC_PAGE_SIZE } from '../api';
+import { type ChangedDocument, type ChangeSubscriber, SYNC_PAGE_SIZE } from '../api';
 import type { ListCache } from './createListCache';
 import { selectResumeCursor } from './syncCursor';
 
@@ -26,20 +26,21 @@ export interface ListSync {
 }
 
 /** One listener pages through the changes since the cache's cursor, then stays on the last page. */
-export function startListSync(
+export function startListSync<Entry extends object>(
   session: Session,
-  cache: ListCache,
+  cache: ListCache<Entry>,
+  subscribeToChanges: ChangeSubscriber<Entry>,
   setStatus: (status: Partial<SyncStatus>) => void,
 ): ListSync {
   let unsubscribe: Unsubscribe | null = null;
   let timeoutTimer: ReturnType<typeof setTimeout> | undefined;
   let isDisposed = false;
 
-  function handlePage(documents: ChangedDocument[], pendingIds: ReadonlySet<string>): void {
+  function handlePage(documents: ChangedDocument<Entry>[], pendingIds: ReadonlySet<string>): void {
     clearTimeout(timeoutTimer);
     const confirmedDocuments = documents.filter(({ cursor }) => !pendingIds.has(cursor.id));
     const cursors = confirmedDocuments.map(({ cursor }) => cursor);
-    const entries = confirmedDocuments.flatMap(({ entry }) => entry ?? []);
+    const entries = confirmedDocuments.flatMap(({ entry }) => (entry === null ? [] : [entry]));
     const isLastPage = documents.length < SYNC_PAGE_SIZE;
     const checkpoint = cache.getCheckpoint();
     runInBackground(
@@ -75,9 +76,9 @@ export function startListSync(
       return;
     }
     timeoutTimer = setTimeout(() => {
-      handleError(new AppError('unreachable', `no listEntries snapshot in ${PAGE_TIMEOUT_MS} ms`));
+      handleError(new AppError('unreachable', `no snapshot in ${PAGE_TIMEOUT_MS} ms`));
     }, PAGE_TIMEOUT_MS);
-    unsubscribe = subscribeToChangedEntries(session, cache.getCheckpoint().cursor, {
+    unsubscribe = subscribeToChanges(session, cache.getCheckpoint().cursor, {
       onData: handlePage,
       onError: handleError,
     });

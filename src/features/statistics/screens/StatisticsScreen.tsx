@@ -6,6 +6,7 @@ import { Chip } from '@/components/Chip';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
+import { useJournal } from '@/features/journal/hooks/useJournalEntries';
 import { IncompleteListState } from '@/features/reading-list/components/IncompleteListState';
 import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
@@ -14,7 +15,9 @@ import { useNow } from '@/lib/useNow';
 
 import { GoalCard } from '../components/GoalCard';
 import { MissingDetailsLink } from '../components/MissingDetailsLink';
+import { ReadingActivity } from '../components/ReadingActivity';
 import { StatisticsSkeleton } from '../components/StatisticsSkeleton';
+import { YearBreakdown } from '../components/YearBreakdown';
 import { YearSummary } from '../components/YearSummary';
 
 export function StatisticsScreen(): ReactElement {
@@ -24,7 +27,14 @@ export function StatisticsScreen(): ReactElement {
   const now = useNow(HOUR_MS);
   const currentYear = new Date(now).getFullYear();
   const [year, setYear] = useState(currentYear);
-  const years = useMemo(() => listReadingYears(entries, currentYear), [entries, currentYear]);
+  const journalYears = useJournal(({ months }) => months.map((month) => Number(month.slice(0, 4))));
+  const years = useMemo(
+    () =>
+      [...new Set([...listReadingYears(entries, currentYear), ...journalYears])].sort(
+        (first, second) => second - first,
+      ),
+    [entries, currentYear, journalYears],
+  );
   const statistics = useMemo(() => calculateYearStatistics(entries, year), [entries, year]);
 
   function renderContent(): ReactElement {
@@ -59,12 +69,19 @@ export function StatisticsScreen(): ReactElement {
           </ScrollView>
         )}
         <GoalCard year={year} finishedCount={statistics.bookCount} now={now} />
+        {statistics.bookCount === 0 && <ReadingActivity year={year} />}
         <YearSummary
           year={year}
           statistics={statistics}
           earlierYear={years.find((option) => option < year)}
           onSelectYear={setYear}
         />
+        {statistics.bookCount > 0 && (
+          <>
+            <ReadingActivity year={year} />
+            <YearBreakdown year={year} />
+          </>
+        )}
         <MissingDetailsLink detail="finishDate" year={year} />
       </>
     );

@@ -1,0 +1,56 @@
+import type { ListEntry } from '@inkgrove/domain';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { PressableScale } from '@/components/PressableScale';
+import { ProgressBar } from '@/components/ProgressBar';
+import { EntryCover } from '@/features/books/components/EntryCover';
+import { SCREEN_PADDING } from '@/theme/layout';
+
+import { describeProgress } from '../describeEntry';
+import { RatingDisplay } from './RatingDisplay';
+import { SelectionMark } from './SelectionMark';
+
+export const GRID_COLUMN_COUNT = 3;
+const COLUMN_GAP = 10;
+
+interface CoverGridRowProps {
+  entries: readonly ListEntry[];
+  /** Null unless books are being selected. */
+  selectedBookIds: ReadonlySet<string> | null;
+  onPress: (bookId: string) => void;
+}
+
+export function CoverGridRow({
+  entries,
+  selectedBookIds,
+  onPress,
+}: CoverGridRowProps): ReactElement {
+  const rowWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
+  const width = Math.floor((rowWidth - COLUMN_GAP * (GRID_COLUMN_COUNT - 1)) / GRID_COLUMN_COUNT);
+  return (
+    <View className="flex-row" style={{ gap: COLUMN_GAP }}>
+      {entries.map((entry) => {
+        const { bookId, book, status, rating, percent } = entry;
+        const isSelected = selectedBookIds?.has(bookId);
+        return (
+          <PressableScale
+            key={bookId}
+            role={isSelected === undefined ? 'button' : 'checkbox'}
+            aria-checked={isSelected}
+            aria-label={`${book.title} by ${book.author}, ${describeProgress(entry)}`}
+            className="gap-1.5"
+            onPress={() => onPress(bookId)}
+          >
+            <EntryCover entry={entry} width={width} />
+            {status === 'reading' && (
+              <ProgressBar percent={percent} label={`Progress in ${book.title}`} />
+            )}
+            {status === 'read' && rating !== null && <RatingDisplay rating={rating} size={12} />}
+            {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import {
+  applyMarksEdit,
+  type BookMarks,
+  bookMarksDocumentSchema,
+  type MarksEdit,
+  marksEditSchema,
+  NO_BOOK_MARKS,
+  prepareMarksEdits,
+} from '@inkgrove/domain';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { showRollbackToast } from '@/components/showRollbackToast';
+import { runInBackground } from '@/lib/reportError';
+import { memoizePerSession } from '@/lib/session/memoizePerSession';
+import type { Session } from '@/lib/session/Session';
+
+import { subscribeToChangedMarks, writeMarksEdits } from '../api';
+import { createListCache } from './createListCache';
+import { startListSync } from './startListSync';
+
+const MAX_EDITS_PER_OPERATION = 50;
+/** One operation can name many books, so all share a target and are sent in order. */
+const TARGET_ID = 'marks';
+
+export interface BookMarksState {
+  /** With queued edits applied. A book without an item has `NO_BOOK_MARKS`. */
+  marksByBookId: ReadonlyMap<string, BookMarks>;
+  /** True when the device holds all marks as of its last sync. */
+  isComplete: boolean;
+  /** Resolves once stored on the device. Rejects with `tag_limit` before it stores anything. */
+  editMarks: (edits: readonly MarksEdit[]) => Promise<void>;
+}
+
+function createBookMarksStore(session: Session): StoreApi<BookMarksState> {
+  const store = createStore<BookMarksState>(() => ({
+    marksByBookId: new Map(),
+    isComplete: false,
+    editMarks,
+  }));
+  const cache = createListCache(session.storage.cache, publishMarks, {
+    keyPrefix: 'marks',
+    entrySchema: bookMarksDocumentSchema,
+  });
+  const queue = session.outbox.registerHandler({
+    kind: 'marks_edit',
+    payloadSchema: z.object({ edits: z.array(marksEditSchema) }),
+    send: async ({ edits }) => {
+      await loading;
+      await cache.mergeEntries(await writeMarksEdits(session, edits));
+    },
+    onFailed: (_, reason) => showRollbackToast('Your tags are only on this device', reason),
+  });
+  const loading = loadMarks();
+  runInBackground('loadMarks', loading);
+
+  function publishMarks(): void {
+    const marksByBookId = new Map(cache.entriesByBookId);
+    for (const edit of queue.store.getState().operations.flatMap(({ payload }) => payload.edits)) {
+      marksByBookId.set(edit.bookId, applyMarksEdit(marksByBookId.get(edit.bookId) ?? null, edit));
+    }
+    store.setState({ marksByBookId, isComplete: cache.getCheckpoint().isComplete });
+  }
+
+  async function loadMarks(): Promise<void> {
+    await cache.loadEntries();
+    queue.store.subscribe(publishMarks);
+    publishMarks();
+    startListSync(session, cache, subscribeToChangedMarks, ({ isComplete }) => {
+      if (isComplete) {
+        store.setState({ isComplete });
+      }
+    });
+  }
+
+  async function editMarks(edits: readonly MarksEdit[]): Promise<void> {
+    await loading;
+    const preparedEdits = prepareMarksEdits(store.getState().marksByBookId, edits);
+    for (let index = 0; index < preparedEdits.length; index += MAX_EDITS_PER_OPERATION) {
+      await queue.enqueueOperation(TARGET_ID, {
+        edits: preparedEdits.slice(index, index + MAX_EDITS_PER_OPERATION),
+      });
+    }
+  }
+
+  return store;
+}
+
+export const getBookMarksStore = memoizePerSession(createBookMarksStore);
+
+export function getBookMarks(session: Session, bookId: string): BookMarks {
+  return getBookMarksStore(session).getState().marksByBookId.get(bookId) ?? NO_BOOK_MARKS;
+}
