@@ -77,7 +77,7 @@ test('club home: progress, poll, schedule and history', async ({ openApp }) => {
   await expect(page.getByText(/both end at 75%/)).toBeVisible();
   await captureScreen(page, 'club-milestone');
 
-  await page.goto('/rooms');
+  await page.goto('/');
   await expect(page.getByText(/you’re on time/)).toBeVisible();
   await captureScreen(page, 'club-card');
 });

@@ -1,9 +1,16 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { type Coordinates, getMaxZoom, projectCoordinates, TILE_SIZE } from '@inkgrove/domain';
+import {
+  type Coordinates,
+  getMaxZoom,
+  getTileId,
+  MAX_WORLD_TILE_ZOOM,
+  projectCoordinates,
+  TILE_SIZE,
+} from '@inkgrove/domain';
 
-import { parseTileArchive } from '@/services/map/tileArchive';
+import { parseTileArchive, serializeTileArchive } from '@/services/map/tileArchive';
 import { mapColors } from '@/theme/mapColors';
 
 import areas from '../../assets/map/areas.json';
@@ -32,8 +39,11 @@ function listPaletteColors(png: Uint8Array) {
     ?.map((color) => `#${color}`);
 }
 
-test('the committed archive is under 27.5 MB', () => {
-  expect(bytes.length).toBeLessThan(27_500_000);
+test("the world's tiles take less than 25 MB, whatever streets an operator has added", () => {
+  const firstAreaTileId = getTileId({ zoom: MAX_WORLD_TILE_ZOOM + 1, x: 0, y: 0 });
+  const worldImages = [...archive.readAllImages()].filter(([tileId]) => tileId < firstAreaTileId);
+
+  expect(serializeTileArchive(new Map(worldImages)).length).toBeLessThan(25_000_000);
 });
 
 test('every listed venue lies in an area with city zoom', () => {

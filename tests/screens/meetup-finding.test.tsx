@@ -9,7 +9,7 @@ import { createTestEvent } from '../support/events';
 import { buildVenueFields, createUniqueId } from '../support/factories';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
-import { waitUntilPasses } from '../support/waitUntil';
+import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 function createEventIn(townName: string, overrides = {}) {
   const { lat, lng } = findBundledTown(townName, 'GB');
@@ -85,4 +85,17 @@ test('an approximate place is a card without a map, whose Directions searches fo
   expect(screen.getByText('London · the pin is approximate')).toBeOnTheScreen();
   expect(screen.UNSAFE_queryByType(FakeMap)).toBeNull();
   expect(openUrlSpy).toHaveBeenCalledWith(expect.stringContaining('?q=Tea%20Room%2C%20London'));
+});
+
+test('Mine lists a joined meetup offline after a restart', async () => {
+  const user = await createTestUser();
+  const event = await createEventIn('Sedbergh', { attendees: [user] });
+  const app = await renderApp({ user, initialUrl: '/meetups' });
+  await waitUntil(() => [...app.deviceStorage.valuesByKey.values()].join().includes(event.title));
+  app.connectivity.setOnline(false);
+  await app.restart('/meetups');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Mine' }));
+
+  expect(await screen.findByText(event.title)).toBeOnTheScreen();
 });

@@ -52,6 +52,6 @@ export function describeOwnProgress(entry: ListEntry | null): string {
   if (entry.percent === 0) return 'You haven’t started';
   const { currentPage, totalPages } = entry;
   return currentPage !== null && totalPages !== null
-    ? `You’re at page ${formatNumber(currentPage)} of ${formatNumber(totalPages)}`
+    ? `Page ${formatNumber(currentPage)} of ${formatNumber(totalPages)}`
     : `You’re at ${entry.percent}%`;
 }

@@ -61,7 +61,7 @@ export async function callReadingFunction<Request>(
   session: Session,
   contract: CallableContract<Request, object>,
   request: Request,
-): Promise<void> {
+): Promise<object> {
   requireOnline(session);
-  await callFunction(session.firebase, contract, request);
+  return callFunction(session.firebase, contract, request);
 }

@@ -1,4 +1,4 @@
-import { type Book, type Club, type ClubMember, setClubSharingContract } from '@inkgrove/domain';
+import type { Book, Club, ClubMember } from '@inkgrove/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -9,7 +9,6 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { PressableScale } from '@/components/PressableScale';
 import { Sheet } from '@/components/Sheet';
-import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
@@ -22,7 +21,6 @@ import { useSession } from '@/lib/session/useSession';
 import { useNow } from '@/lib/useNow';
 
 import { describeOwnProgress, describePace } from '../describeSchedule';
-import { useReadingMutation } from '../hooks/useReadingMutation';
 import { type MemberPosition, MemberProgressTrack } from './MemberProgressTrack';
 
 interface ClubReadingCardProps {
@@ -44,7 +42,6 @@ export function ClubReadingCard({ club, book, members }: ClubReadingCardProps): 
   const blockedUserIds = useBlockedUserIds();
   const entry = useListEntry(book.id);
   const { addBook } = useListActions();
-  const sharing = useReadingMutation(setClubSharingContract);
   const [openSheet, setOpenSheet] = useState<'progress' | 'members' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -57,7 +54,6 @@ export function ClubReadingCard({ club, book, members }: ClubReadingCardProps): 
       return { userId, handle, percent: userId === uid ? ownPercent : sharedPercent };
     })
     .sort((first, second) => (second.percent ?? -1) - (first.percent ?? -1));
-  const isSharing = members.find(({ userId }) => userId === uid)?.sharesProgress ?? false;
 
   const action = entry
     ? {
@@ -116,17 +112,6 @@ export function ClubReadingCard({ club, book, members }: ClubReadingCardProps): 
 
       <ProgressSheet bookId={openSheet === 'progress' ? book.id : null} onClose={closeSheet} />
       <Sheet isOpen={openSheet === 'members'} title="Everyone’s progress" onClose={closeSheet}>
-        <SwitchRow
-          title="Share my progress"
-          subtitle={
-            entry?.isPrivate
-              ? 'This book is private on your list, so it isn’t shared.'
-              : 'Only in the club’s book, and nothing else of your list.'
-          }
-          value={sharing.isPending ? !isSharing : isSharing}
-          disabled={sharing.isPending}
-          onValueChange={(sharesProgress) => sharing.mutate({ clubId: club.id, sharesProgress })}
-        />
         {positions.map(({ userId, handle, percent }) => (
           <ListRow
             key={userId}

@@ -10,9 +10,9 @@ import { callReadingFunction } from '../api/clubReading';
 export function useReadingMutation<Request>(
   contract: CallableContract<Request, object>,
   { hasInlineError = false } = {},
-): UseMutationResult<void, Error, Request> {
+): UseMutationResult<object, Error, Request> {
   const session = useSession();
-  return useMutation<void, Error, Request>({
+  return useMutation<object, Error, Request>({
     mutationFn: (request) => callReadingFunction(session, contract, request),
     onError: hasInlineError ? undefined : showErrorToast,
   });

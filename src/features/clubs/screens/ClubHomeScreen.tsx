@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { getCoverPalette } from '@/components/getCoverPalette';
+import { ListGroup } from '@/components/ListGroup';
 import { Notice } from '@/components/Notice';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -27,6 +28,7 @@ import { ClubPollCard } from '../components/ClubPollCard';
 import { ClubReadingCard } from '../components/ClubReadingCard';
 import { ClubSchedule } from '../components/ClubSchedule';
 import { ClubUnavailable } from '../components/ClubUnavailable';
+import { ProgressSharingRow } from '../components/ProgressSharingRow';
 import { useClub } from '../hooks/useClub';
 
 function ClubHome({ club, members }: { club: Club; members: ClubMember[] }): ReactElement {
@@ -72,6 +74,9 @@ function ClubHome({ club, members }: { club: Club; members: ClubMember[] }): Rea
       <ClubMeetups clubId={club.id} bookId={book?.id} />
       {book && <ClubNextBook club={club} isOwner={isOwner} />}
       <ClubHistory club={club} members={members} />
+      <ListGroup>
+        <ProgressSharingRow club={club} members={members} />
+      </ListGroup>
     </ScrollScreen>
   );
 }
