@@ -6,6 +6,7 @@ import {
 } from '@inkgrove/domain';
 import type { Page } from '@playwright/test';
 
+import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { adminFirestore } from '../../tests/support/admin';
 import { captureScreen } from './captureScreen';
 import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
@@ -216,7 +217,7 @@ test('chat: a member-only room, with marked, long and waiting messages', async (
 });
 
 test("chat: a club's chat, one of its parts, and its card on Rooms", async ({ openApp }) => {
-  const { user, roomId, book, pastBook } = await createReadingClub();
+  const { user, clubId, roomId, book, pastBook } = await createReadingClub();
   await createTestMessage(roomId, {
     author: elif,
     body: 'He is so kind to the birds.',
@@ -237,6 +238,15 @@ test("chat: a club's chat, one of its parts, and its card on Rooms", async ({ op
   await page.getByRole('button', { name: /^Pinned to / }).click();
   await expect(page.getByText('He is so kind to the birds.')).toBeVisible();
   await captureScreen(page, 'chat-club-part');
+
+  await page.getByRole('button', { name: 'Whole chat' }).click();
+  const poll = { clubId, pollId: 'next' };
+  await user.callFunction('startClubPoll', { ...poll, closesAt: Date.now() + 3 * DAY_MS });
+  for (const title of ['Kindred', 'Emma', 'Dune']) {
+    await user.callFunction('suggestClubBook', { ...poll, book: getCatalogBook(title) });
+  }
+  await expect(page.getByText('Dune').last()).toBeVisible();
+  await captureScreen(page, 'chat-club-poll');
 });
 
 test('chat: empty, loading, error and not found', async ({ openApp }) => {

@@ -57,6 +57,8 @@ describe('creating', () => {
   test.each([
     ['1,001 characters', { body: 'a'.repeat(1001) }],
     ['501 emoji', { body: '📚'.repeat(501) }],
+    ['a club invitation code', { body: 'Join\nk7qm-2xwd!' }],
+    ['a club invitation link', { body: 'https://inkgrove.example/invitation/K7QM-2XWD' }],
     ['only whitespace', { body: ' \n ' }],
     ['only invisible characters', { body: '\u200B\u2060\u3164' }],
     ['a mark that is no boolean', { isSpoiler: 'yes' }],

@@ -9,6 +9,7 @@ import { SearchField } from '@/components/SearchField';
 import { TabHeader } from '@/components/TabHeader';
 import { useAndroidBack } from '@/components/useAndroidBack';
 import { useIsCompactLayout } from '@/components/useIsCompactLayout';
+import { DiscoverLink } from '@/features/discover/components/DiscoverLink';
 import { NotificationsButton } from '@/features/notifications/components/NotificationsButton';
 import { RoomDirectory } from '@/features/rooms/components/RoomDirectory';
 import { RoomSearchResults } from '@/features/rooms/components/RoomSearchResults';
@@ -57,6 +58,7 @@ export function RoomsScreen(): ReactElement {
         <RoomDirectory now={now}>
           <GettingStartedCard now={now} />
           <ClubSection />
+          <DiscoverLink />
         </RoomDirectory>
       ) : (
         <RoomSearchResults queryText={queryText.trim()} now={now} onClear={clearQuery} />

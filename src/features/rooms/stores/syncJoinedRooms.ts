@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@inkgrove/domain';
+
 import { getBlockStore } from '@/features/blocking/store';
 import type { Unsubscribe } from '@/lib/firebase/subscriptions';
 import { getErrorReason } from '@/lib/getErrorReason';
@@ -15,11 +17,16 @@ import { getMembershipStore } from './membershipStore';
 import { getReadPosition, syncReadTimes } from './readTimeStore';
 import { getRoomSummaryStore, removeSummary, updateSummary } from './roomSummaryStore';
 
+/** A count costs queries, so a busy room's messages share one. */
+const COUNT_INTERVAL_MS = 3 * SECOND_MS;
+
 /** Keeps one room's summary current. */
 function watchRoom(session: Session, roomId: string): Unsubscribe {
   const blockStore = getBlockStore(session);
   let latestHeaders: MessageHeader[] = [];
   let lastRequestId = 0;
+  let lastCountTime = 0;
+  let countTimer: ReturnType<typeof setTimeout> | undefined;
 
   function onError(error: unknown): void {
     // A member-only room denies its listeners just before the loss of the membership arrives.
@@ -29,11 +36,13 @@ function watchRoom(session: Session, roomId: string): Unsubscribe {
   }
 
   function updateUnreadCount(): void {
+    countTimer = undefined;
     const requestId = ++lastRequestId;
     const readAt = getReadPosition(session, roomId) ?? Infinity;
     if (!mayHaveOlderUnread(latestHeaders, readAt)) {
       return;
     }
+    lastCountTime = Date.now();
     fetchUnreadCount(session, roomId, readAt, blockStore.getState().blockedUserIds)
       .then((totalUnreadCount) => {
         if (requestId === lastRequestId) {
@@ -41,6 +50,13 @@ function watchRoom(session: Session, roomId: string): Unsubscribe {
         }
       })
       .catch(onError);
+  }
+
+  function scheduleCount(): void {
+    countTimer ??= setTimeout(
+      updateUnreadCount,
+      Math.max(0, lastCountTime + COUNT_INTERVAL_MS - Date.now()),
+    );
   }
 
   const unsubscribes = [
@@ -57,23 +73,24 @@ function watchRoom(session: Session, roomId: string): Unsubscribe {
           ...(!hasCount && { totalUnreadCount: 0 }),
         });
         latestHeaders = headers;
-        updateUnreadCount();
+        scheduleCount();
       },
       onError,
     }),
     blockStore.subscribe((state, previousState) => {
       if (state.blockedUserIds !== previousState.blockedUserIds) {
-        updateUnreadCount();
+        scheduleCount();
       }
     }),
     getMembershipStore(session).subscribe((state, previousState) => {
       if (state.lastReadTimes[roomId] !== previousState.lastReadTimes[roomId]) {
-        updateUnreadCount();
+        scheduleCount();
       }
     }),
   ];
   return () => {
     lastRequestId += 1;
+    clearTimeout(countTimer);
     unsubscribes.forEach((unsubscribe) => unsubscribe());
   };
 }
