@@ -8,7 +8,7 @@ import { readLibraryFixture } from '../support/libraryFiles';
 import { createTestListEntry } from '../support/listEntries';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
-import { waitUntilPasses } from '../support/waitUntil';
+import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 async function pickFile(text: string, sizeInBytes?: number) {
   const app = await renderApp({ user: await createTestUser(), initialUrl: '/import' });

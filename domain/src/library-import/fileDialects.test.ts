@@ -22,6 +22,10 @@ describe('Openreads', () => {
     ]);
   });
 
+  test('a space after each separator gives the same books', () => {
+    expect(parseLibraryExport(text.replaceAll(',', ', '))).toEqual(parseLibraryExport(text));
+  });
+
   test('a deleted book is left out', () => {
     expect(parseLibraryExport(text).rejectedRows).toEqual([
       { lineNumber: 4, title: 'Dracula', reason: 'the file marks it as deleted' },

@@ -105,7 +105,7 @@ function createLibraryRow(lineNumber: number, cells: string[], header: Header): 
   const knownCells: RowCells = {};
   const otherCells = cells.slice(0, header.cells.length);
   for (const [column, index] of header.indexesByColumn) {
-    knownCells[column] = cells[index];
+    knownCells[column] = cells[index]?.trim();
     otherCells[index] = '';
   }
   const ignoredColumns: string[] = [];

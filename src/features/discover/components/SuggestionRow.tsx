@@ -16,7 +16,7 @@ export function SuggestionRow({ suggestion, onDismiss }: SuggestionRowProps): Re
     <View className="mb-2.5 rounded-card border border-border bg-surface px-4 pt-2">
       <BookResultRow book={suggestion.book} />
       <View className="flex-row items-center gap-2">
-        <Text variant="caption" color="primary" numberOfLines={3} className="flex-1">
+        <Text variant="caption" color="secondary" numberOfLines={3} className="flex-1 py-2">
           {suggestion.reason}
         </Text>
         <Button
