@@ -47,10 +47,10 @@ export function StatTile({ label, value, icon: Icon, onPress }: StatTileProps): 
       <Text
         variant="overline"
         color="muted"
-        numberOfLines={1}
+        numberOfLines={label.includes(' ') ? 2 : 1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
-        className="tracking-[0.6px]"
+        className="text-center tracking-[0.6px]"
       >
         {label}
       </Text>

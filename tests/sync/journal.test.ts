@@ -23,7 +23,7 @@ import { buildBook } from '../support/factories';
 import { buildJournalNote, buildProgressRecord } from '../support/factories/journal';
 import { readStoredJournal, writeJournalEntries } from '../support/journal';
 import { getListState, waitUntilListSynced } from '../support/listDevices';
-import { createTestListEntry } from '../support/listEntries';
+import { createTestListEntry, readListEntry } from '../support/listEntries';
 import { loadRules } from '../support/loadRules';
 import { openTestDevice, type TestDevice } from '../support/openTestDevice';
 import { createStoredUser } from '../support/users';
@@ -204,6 +204,19 @@ test("an account merge brings the journal to the other account's devices", async
   await copyJournalEntries(source.uid, target.uid);
 
   await waitUntilPasses(async () => expect(await readNoteTexts(device)).toEqual(['Merged']));
+});
+
+test('an account merge keeps the title of a removed book that has notes', async () => {
+  const [source, target] = await Promise.all([createStoredUser(), createStoredUser()]);
+  const { bookId, book } = await createTestListEntry(source, { deletedAt: Date.now() });
+  await writeJournalEntries(source, [buildJournalNote({ bookId })]);
+
+  await copyJournalEntries(source.uid, target.uid);
+
+  expect(await readListEntry(target, bookId)).toMatchObject({
+    book,
+    deletedAt: expect.any(Number),
+  });
 });
 
 test("a book merge moves a device's notes to the surviving book", async () => {

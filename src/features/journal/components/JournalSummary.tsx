@@ -8,13 +8,15 @@ import { View } from 'react-native';
 import { StatTile } from '@/components/StatTile';
 
 import { formatMinutes } from '../describeJournal';
+import { useJournal } from '../hooks/useJournalEntries';
 import { useReadingDays, useStreak } from '../hooks/useReadingDays';
 import { getCalendarStart, ReadingCalendar } from './ReadingCalendar';
 
 const CALENDAR_WEEK_COUNT = 17;
 const AVERAGE_DAY_COUNT = 30;
 
-export function JournalSummary({ today }: { today: string }): ReactElement {
+export function JournalSummary({ today }: { today: string }): ReactElement | null {
+  const isComplete = useJournal((state) => state.isComplete);
   const firstDate = getCalendarStart(today, CALENDAR_WEEK_COUNT);
   const { days } = useReadingDays(firstDate, today);
   const streak = useStreak(today);
@@ -23,6 +25,10 @@ export function JournalSummary({ today }: { today: string }): ReactElement {
   const pageDays = new Map([...days].filter(([, { pages }]) => pages > 0));
   const month = sumReadingDays(pageDays, averageStart, today);
 
+  // During the first sync, the figures would be too low.
+  if (!isComplete) {
+    return null;
+  }
   return (
     <View className="gap-3">
       <View className="flex-row gap-2.5">

@@ -15,6 +15,7 @@ import { StatTile } from '@/components/StatTile';
 import { ReadingCalendar } from '@/features/journal/components/ReadingCalendar';
 import { formatMinutes } from '@/features/journal/describeJournal';
 import { useFinishEstimate } from '@/features/journal/hooks/useFinishEstimate';
+import { useJournal } from '@/features/journal/hooks/useJournalEntries';
 import { useReadingDays, useStreak, useToday } from '@/features/journal/hooks/useReadingDays';
 import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 import { openBookDetail } from '@/features/reading-list/navigation';
@@ -71,7 +72,8 @@ export function ReadingActivity({ year }: { year: number }): ReactElement | null
   const lastDate = isCurrentYear ? today : `${year}-12-31`;
   const { days } = useReadingDays(firstDate, lastDate);
   const { dayCount, pages, minutes } = sumReadingDays(days, firstDate, lastDate);
-  if (dayCount === 0) {
+  const isComplete = useJournal((state) => state.isComplete);
+  if (!isComplete || dayCount === 0) {
     return null;
   }
   const halfYears = [

@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { runSystemAction } from '@/components/runSystemAction';
 import { Sheet } from '@/components/Sheet';
+import { useJournal } from '@/features/journal/hooks/useJournalEntries';
 import { useReadingDays } from '@/features/journal/hooks/useReadingDays';
 import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 import { useServices } from '@/services/useServices';
@@ -26,10 +27,12 @@ interface YearReviewSheetProps {
 export function YearReviewSheet({ year, onClose }: YearReviewSheetProps): ReactElement {
   const { files } = useServices();
   const entries = useListEntries();
-  const { dayRecords } = useReadingDays(`${year}-01-01`, `${year}-12-31`);
+  const { dayRecords, isLoading } = useReadingDays(`${year}-01-01`, `${year}-12-31`);
+  // The picture omits the reading days rather than give too few.
+  const hasAllDays = useJournal((state) => state.isComplete) && !isLoading;
   const review = useMemo(
-    () => createYearReview(entries, dayRecords, year),
-    [entries, dayRecords, year],
+    () => createYearReview(entries, hasAllDays ? dayRecords : [], year),
+    [entries, hasAllDays, dayRecords, year],
   );
   const pictureRef = useRef<Svg>(null);
   const width = Math.min(MAX_PICTURE_WIDTH, useWindowDimensions().width - 2 * SCREEN_PADDING);
