@@ -146,7 +146,7 @@ test('a repeated job frees a seat once and sends each notification once', async 
   await processDeletionRequest(user.id, Date.now());
 
   const types = (await listNotifications(user.peer.id)).map(({ type }) => type);
-  expect(types.sort()).toEqual(['event_cancelled', 'event_waitlist_promoted']);
+  expect(types.sort()).toEqual(['club_transferred', 'event_cancelled', 'event_waitlist_promoted']);
   expect(await readFields(`events/${user.fullEventId}`)).toMatchObject({ attendeeCount: 2 });
 });
 
