@@ -17,8 +17,7 @@ import {
 } from '@inkgrove/domain';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
-import { findCustomBook } from '../books/bookRecords';
-import { findCreatorId } from '../books/bookRecords';
+import { findCreatorId, findCustomBook } from '../books/bookRecords';
 import { findCatalogBook } from '../books/findCatalogBook';
 import { readAttendeeDetails } from '../events/eventWrites';
 import { findClubMember } from '../clubs/clubDocuments';

@@ -14,6 +14,7 @@ import { useJoinedRooms } from '@/features/rooms/hooks/useJoinedRooms';
 import { useSession } from '@/lib/session/useSession';
 
 import { fetchReaderSuggestions } from '../api/profiles';
+import { getFollowStore } from '../store';
 
 export interface DescribedSuggestion extends ReaderSuggestion {
   reason: string;
@@ -21,6 +22,8 @@ export interface DescribedSuggestion extends ReaderSuggestion {
 
 export function useReaderSuggestions(): PagedListQuery<DescribedSuggestion> {
   const session = useSession();
+  // Loads the follows beside the rows, so that their buttons do not start disabled.
+  getFollowStore(session);
   const blockedUserIds = useBlockedUserIds();
   const entries = useListEntries();
   const rooms = useJoinedRooms() ?? [];
