@@ -5,6 +5,7 @@ import { expect, test } from '../../tests/support/browser/fixtures';
 import { LONGEST_BOOK_TEXTS } from '../../tests/support/browser/longestBookTexts';
 import { goOffline } from '../../tests/support/browser/network';
 import { createTestUser } from '../../tests/support/createTestUser';
+import { createTestEvent } from '../../tests/support/events';
 import { buildFinishedFields, buildImportedBook } from '../../tests/support/factories';
 import { createTestListEntry } from '../../tests/support/listEntries';
 import { captureScreen } from './captureScreen';
@@ -17,6 +18,7 @@ test('The book page, its series and its author', async ({ openApp }) => {
   });
   const page = await openApp({ user, path: `/book/${getCatalogBook('Iron Flame').id}` });
   await expect(page.getByText('In this series')).toBeVisible();
+  await expect(page.getByText('Loading…')).toBeHidden();
   await captureScreen(page, 'book-page-unlisted');
   await expectNoSeriousAxeViolations(page);
 
@@ -52,6 +54,15 @@ test('The book page, with the longest texts and an unknown author', async ({ ope
   await page.goto('/books/author?name=Zzyzx');
   await expect(page.getByText('No books found')).toBeVisible();
   await captureScreen(page, 'book-page-author-empty');
+});
+
+test('The book page, with its meetups unfolded', async ({ openApp }) => {
+  const book = getCatalogBook('Piranesi');
+  await createTestEvent({ bookId: book.id, book });
+  const page = await openApp({ user: await createTestUser(), path: `/book/${book.id}` });
+  await page.getByText(/^\d+\+? coming$/).click();
+  await expect(page.getByRole('button', { name: 'Host a meetup' })).toBeVisible();
+  await captureScreen(page, 'book-page-meetups');
 });
 
 test('Covers in a search', async ({ openApp }) => {

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { waitUntilFieldsMatch } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { addTypedBook, readBookRecord } from '../support/customBooks';
 import { buildBook, buildImportedBook } from '../support/factories';
@@ -45,7 +44,8 @@ test('the creator withdraws a book after a question', async () => {
   await pressByLabel('Withdraw this book');
   await pressByLabel('Withdraw');
 
-  await waitUntilPasses(async () => expect(await readBookRecord(book.id)).toBeNull());
+  await screen.findByText('Book withdrawn');
+  expect(await readBookRecord(book.id)).toBeNull();
 });
 
 test('another reader gets no form', async () => {
@@ -67,7 +67,8 @@ test('a moderator merges a book into the one that they pick', async () => {
   await pressByLabel(`${book.title} by ${book.author}`);
   await pressByLabel('Merge');
 
-  await waitUntilFieldsMatch(`books/${duplicate.id}`, { mergedIntoId: book.id });
+  await screen.findByText('Books merged');
+  expect(await readBookRecord(duplicate.id)).toMatchObject({ mergedIntoId: book.id });
 });
 
 test("a link to a merged book shows the reader's entry for the book that stays", async () => {

@@ -48,7 +48,7 @@ function Tile({ icon: Icon, title, subtitle, onPress, ...props }: TileProps): Re
 
 function describeRoom(room: Room | null | undefined): string {
   if (room === undefined) {
-    return 'Talk about it';
+    return 'Join in';
   }
   return room === null || room.memberCount === 0
     ? 'Be the first'

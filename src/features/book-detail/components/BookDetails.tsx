@@ -13,6 +13,7 @@ import { ReportSheet } from '@/features/moderation/components/ReportSheet';
 import { ListOfflineNotice } from '@/features/reading-list/components/ListOfflineNotice';
 import { NextInSeries } from '@/features/reading-list/components/NextInSeries';
 import { PageCountSheet } from '@/features/reading-list/components/PageCountSheet';
+import { ReadingDatesSheet } from '@/features/reading-list/components/ReadingDatesSheet';
 import { ReviewSheet } from '@/features/reading-list/components/ReviewSheet';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { BookReviewsSection } from '@/features/reviews/components/BookReviewsSection';
@@ -25,13 +26,13 @@ import { BookActionsSheet } from './BookActionsSheet';
 import { BookCommunity } from './BookCommunity';
 import { BookDetailHeader } from './BookDetailHeader';
 import { BookHero } from './BookHero';
+import { BookMarksCard } from './BookMarksCard';
 import { FinishedCard } from './FinishedCard';
 import { OwnCoverSheet } from './OwnCoverSheet';
 import { OpenedRoomMessages } from './OpenedRoomMessages';
 import { PreviousReadsCard } from './PreviousReadsCard';
 import { PrivateBookRow } from './PrivateBookRow';
 import { ProgressCard } from './ProgressCard';
-import { ReadingDatesSheet } from './ReadingDatesSheet';
 import { ReviewCard } from './ReviewCard';
 import { SeriesSection } from './SeriesSection';
 import { StatusControl } from './StatusControl';
@@ -113,6 +114,7 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
       {book.series !== null && <SeriesSection book={book} series={book.series} />}
       {!isHidden && <BookReviewsSection book={book} entry={entry} />}
       {entry?.status === 'want' && <ProgressCard entry={entry} onOpenSheet={setSheetName} />}
+      {entry && <BookMarksCard entry={entry} />}
       {entry && <PrivateBookRow entry={entry} />}
       {entry && (
         <Button

@@ -47,6 +47,13 @@ function describeFacts({ genre, year }: Book, totalPages: number | null): string
     .join(' · ');
 }
 
+function selectTitleVariant(title: string, isCompact: boolean): 'heading' | 'section' | 'headline' {
+  if (title.length > MAX_HEADING_TITLE_LENGTH) {
+    return 'headline';
+  }
+  return isCompact ? 'section' : 'heading';
+}
+
 export function BookHero({ book, entry, children }: BookHeroProps): ReactElement {
   const { title, author, series } = book;
   const isCompact = useIsCompactLayout();
@@ -71,10 +78,7 @@ export function BookHero({ book, entry, children }: BookHeroProps): ReactElement
             </Text>
           </PressableScale>
         )}
-        <Text
-          role="heading"
-          variant={isCompact || title.length > MAX_HEADING_TITLE_LENGTH ? 'section' : 'heading'}
-        >
+        <Text role="heading" variant={selectTitleVariant(title, isCompact)}>
           {title}
         </Text>
         <PressableScale

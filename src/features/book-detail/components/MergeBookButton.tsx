@@ -32,7 +32,6 @@ export function MergeBookButton({ duplicate, onMerged }: MergeBookButtonProps): 
   const closePicker = (): void => setIsPicking(false);
   const { mutate, isPending } = useMutation({
     mutationFn: (bookId: string) => mergeBooks(session, { duplicateId: duplicate.id, bookId }),
-    onSuccess: onMerged,
     onError: (error) => showErrorToast(error),
   });
 
@@ -46,7 +45,8 @@ export function MergeBookButton({ duplicate, onMerged }: MergeBookButtonProps): 
     });
     if (isConfirmed) {
       closePicker();
-      mutate(book.id);
+      // Passed here, so that it does not run after the moderator has left the screen.
+      mutate(book.id, { onSuccess: onMerged });
     }
   }
 

@@ -25,7 +25,6 @@ export function WithdrawBookButton({ book, onWithdrawn }: WithdrawBookButtonProp
       await withdrawCustomBook(session, book.id);
       await session.covers.deleteCover(getCoverKey(book));
     },
-    onSuccess: onWithdrawn,
     onError: (error) => showErrorToast(error),
   });
 
@@ -39,7 +38,8 @@ export function WithdrawBookButton({ book, onWithdrawn }: WithdrawBookButtonProp
       isDestructive: true,
     });
     if (isConfirmed) {
-      mutate();
+      // Passed here, so that it does not run after the reader has left the screen.
+      mutate(undefined, { onSuccess: onWithdrawn });
     }
   }
 
