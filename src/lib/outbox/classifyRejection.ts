@@ -33,6 +33,10 @@ export async function classifyRejection(
   if (targetResult === 'duplicate' || targetResult === 'stale') {
     return { type: 'delivered', outcome: targetResult };
   }
+  // At once, because an operation cannot be cancelled while its attempt lasts.
+  if (targetResult !== null && typeof targetResult === 'object') {
+    return { type: 'rate_limited', waitMs: targetResult.waitMs };
+  }
 
   const { user, serverTime } = await fetchAccountStatus();
   if (user === null) {
@@ -40,9 +44,6 @@ export async function classifyRejection(
   }
   if (isSuspended(user, serverTime)) {
     return { type: 'rejected', reason: 'account_suspended' };
-  }
-  if (targetResult !== null && typeof targetResult === 'object') {
-    return { type: 'rate_limited', waitMs: targetResult.waitMs };
   }
   return { type: 'rejected', reason: targetResult ?? 'permission_denied' };
 }
