@@ -13,13 +13,19 @@ import {
   suggestClubBookContract,
   tallyPoll,
 } from '@inkgrove/domain';
-import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  FieldValue,
+  Timestamp,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 import { publishBook } from '../books/publishBook';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
-import { readDocument, readDocuments } from '../lib/documents';
+import { getCollection, readDocument, readDocuments } from '../lib/documents';
 import { requireNotSuspended, requireUser } from '../lib/users';
 import {
   getClubReference,
@@ -158,9 +164,22 @@ export const closeClubPoll = createCallable(closeClubPollContract, async (reques
   return {};
 });
 
+/** Also covers a deleted poll whose votes an interrupted call left behind. */
+async function listVoteReferences(clubId: string, userId: string): Promise<DocumentReference[]> {
+  const polls = await getClubReference(clubId).collection('polls').listDocuments();
+  return polls.map((poll) => poll.collection('votes').doc(userId));
+}
+
 /** Call this when a member leaves, is removed or is deleted. Safe to repeat. */
 export async function deleteMemberVotes(clubId: string, userId: string): Promise<void> {
-  // This also lists a deleted poll whose votes an interrupted call left behind.
-  const polls = await getClubReference(clubId).collection('polls').listDocuments();
-  await Promise.all(polls.map((poll) => poll.collection('votes').doc(userId).delete()));
+  await Promise.all((await listVoteReferences(clubId, userId)).map((vote) => vote.delete()));
+}
+
+/** Returns a snapshot for each poll of the user's clubs; it does not exist if they have not voted. */
+export async function readOwnVotes(userId: string): Promise<DocumentSnapshot[]> {
+  const { docs } = await getCollection('clubMembers').where('userId', '==', userId).get();
+  const references = await Promise.all(
+    docs.map((member) => listVoteReferences(member.get('clubId'), userId)),
+  );
+  return Promise.all(references.flat().map((vote) => vote.get()));
 }
