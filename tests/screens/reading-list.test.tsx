@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { adminFirestore } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
-import { buildBook } from '../support/factories';
+import { buildBook, buildListEntry } from '../support/factories';
 import { createTestListEntry, readListEntry, writeListEntries } from '../support/listEntries';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
@@ -82,4 +82,47 @@ test('a refused review is shown on My List, and Try again sends it', async () =>
   await pressByLabel('Try again');
 
   await expectStoredReview('From the phone.');
+});
+
+async function renderReadingBooks(titles: string[]) {
+  const user = await createTestUser();
+  const entries = titles.map((title, index) =>
+    buildListEntry({
+      userId: user.uid,
+      book: buildBook({ title }),
+      status: 'reading',
+      isImported: true,
+      updatedAt: 1000 - index,
+    }),
+  );
+  await writeListEntries(entries);
+  await renderApp({ user, initialUrl: '/list' });
+}
+
+test('a book other than the last edited is updated from its row', async () => {
+  await renderReadingBooks(['Beloved', 'Kindred']);
+
+  await pressByLabel('Update progress in Kindred');
+  fireEvent.changeText(await screen.findByLabelText('Current page'), '150');
+  await pressByLabel('Save progress');
+
+  expect(await screen.findByText('Page 150 of 300')).toBeOnTheScreen();
+});
+
+test('books that were tagged together are found by that tag', async () => {
+  await renderReadingBooks(['Beloved', 'Kindred', 'Piranesi', 'Emma']);
+  await pressByLabel('Tag several books');
+  await pressByLabel(/^Kindred by/);
+  await pressByLabel(/^Emma by/);
+  await pressByLabel('Tag 2 books');
+  fireEvent.changeText(await screen.findByLabelText('New tag'), 'gift');
+  await pressByLabel('Add tag');
+  await pressByLabel('Done');
+
+  await pressByLabel('Filter');
+  fireEvent.press(await screen.findByRole('radio', { name: 'gift' }));
+  await pressByLabel('Show books');
+
+  expect(await screen.findByText('2 books')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Piranesi by/)).toBeNull();
 });

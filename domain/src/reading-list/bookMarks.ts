@@ -39,6 +39,8 @@ const markFieldsSchema = z.object({
   listenedMinutes: countSchema.max(MAX_TOTAL_MINUTES).nullable(),
   isOwned: z.boolean(),
   isPaused: z.boolean(),
+  /** True when the reader does not want the book suggested. */
+  isDismissed: z.boolean().default(false),
   /** Orders Up next, lowest first; null for a book that is not in it. */
   upNextRank: z.number().nullable(),
 });
@@ -61,6 +63,7 @@ export const NO_BOOK_MARKS: BookMarks = {
   listenedMinutes: null,
   isOwned: false,
   isPaused: false,
+  isDismissed: false,
   upNextRank: null,
 };
 

@@ -9,9 +9,9 @@ import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { describeReadingDates } from '@/features/reading-list/describeEntry';
+import { useUndoableEdit } from '@/features/reading-list/hooks/useUndoableEdit';
 
 import type { EntrySectionProps } from '../EntrySectionProps';
-import { useUndoableEdit } from '../hooks/useUndoableEdit';
 
 export function FinishedCard({ entry, onOpenSheet }: EntrySectionProps): ReactElement {
   const editWithUndo = useUndoableEdit();

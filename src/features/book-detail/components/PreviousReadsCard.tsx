@@ -4,9 +4,8 @@ import { type ReactElement, useState } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { ReadingDatesSheet } from '@/features/reading-list/components/ReadingDatesSheet';
 import { describeReadingDates } from '@/features/reading-list/describeEntry';
-
-import { ReadingDatesSheet } from './ReadingDatesSheet';
 
 export function PreviousReadsCard({ entry }: { entry: ListEntry }): ReactElement | null {
   const [editedIndex, setEditedIndex] = useState<number | null>(null);

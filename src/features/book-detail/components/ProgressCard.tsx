@@ -12,9 +12,9 @@ import { ProgressFields } from '@/features/reading-list/components/ProgressField
 import { useMarksOfBook } from '@/features/reading-list/hooks/useBookMarks';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { useProgressForm } from '@/features/reading-list/hooks/useProgressForm';
+import { useUndoableEdit } from '@/features/reading-list/hooks/useUndoableEdit';
 
 import type { EntrySectionProps } from '../EntrySectionProps';
-import { useUndoableEdit } from '../hooks/useUndoableEdit';
 import { ListeningCard } from './ListeningCard';
 
 export function ProgressCard({ entry, onOpenSheet }: EntrySectionProps): ReactElement {

@@ -16,9 +16,8 @@ import { chooseAction } from '@/components/dialogs';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { FinishDateSheet } from '@/features/reading-list/components/FinishDateSheet';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
+import { useUndoableEdit } from '@/features/reading-list/hooks/useUndoableEdit';
 import type { EntryEditor } from '@/features/reading-list/store';
-
-import { useUndoableEdit } from '../hooks/useUndoableEdit';
 
 const STATUS_OPTIONS = LIST_STATUSES.map((value) => ({ value, label: LIST_STATUS_LABELS[value] }));
 

@@ -10,6 +10,7 @@ import { SCREEN_PADDING } from '@/theme/layout';
 import { describeProgress } from '../describeEntry';
 import { RatingDisplay } from './RatingDisplay';
 import { SelectionMark } from './SelectionMark';
+import { UpdateProgressButton } from './UpdateProgressButton';
 
 export const GRID_COLUMN_COUNT = 3;
 const COLUMN_GAP = 10;
@@ -19,12 +20,14 @@ interface CoverGridRowProps {
   /** Null unless books are being selected. */
   selectedBookIds: ReadonlySet<string> | null;
   onPress: (bookId: string) => void;
+  onUpdateProgress: (bookId: string) => void;
 }
 
 export function CoverGridRow({
   entries,
   selectedBookIds,
   onPress,
+  onUpdateProgress,
 }: CoverGridRowProps): ReactElement {
   const rowWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
   const width = Math.floor((rowWidth - COLUMN_GAP * (GRID_COLUMN_COUNT - 1)) / GRID_COLUMN_COUNT);
@@ -34,21 +37,25 @@ export function CoverGridRow({
         const { bookId, book, status, rating, percent } = entry;
         const isSelected = selectedBookIds?.has(bookId);
         return (
-          <PressableScale
-            key={bookId}
-            role={isSelected === undefined ? 'button' : 'checkbox'}
-            aria-checked={isSelected}
-            aria-label={`${book.title} by ${book.author}, ${describeProgress(entry)}`}
-            className="gap-1.5"
-            onPress={() => onPress(bookId)}
-          >
-            <EntryCover entry={entry} width={width} />
-            {status === 'reading' && (
-              <ProgressBar percent={percent} label={`Progress in ${book.title}`} />
+          <View key={bookId}>
+            <PressableScale
+              role={isSelected === undefined ? 'button' : 'checkbox'}
+              aria-checked={isSelected}
+              aria-label={`${book.title} by ${book.author}, ${describeProgress(entry)}`}
+              className="gap-1.5"
+              onPress={() => onPress(bookId)}
+            >
+              <EntryCover entry={entry} width={width} />
+              {status === 'reading' && (
+                <ProgressBar percent={percent} label={`Progress in ${book.title}`} />
+              )}
+              {status === 'read' && rating !== null && <RatingDisplay rating={rating} size={12} />}
+              {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+            </PressableScale>
+            {isSelected === undefined && (
+              <UpdateProgressButton entry={entry} onPress={onUpdateProgress} />
             )}
-            {status === 'read' && rating !== null && <RatingDisplay rating={rating} size={12} />}
-            {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
-          </PressableScale>
+          </View>
         );
       })}
     </View>

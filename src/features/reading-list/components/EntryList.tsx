@@ -1,15 +1,12 @@
 import type { ListEntry } from '@inkgrove/domain';
 import { type ReactElement, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { PagedList } from '@/components/PagedList';
-import { useSession } from '@/lib/session/useSession';
 
 import { useIsListLoading } from '../hooks/useIsListLoading';
 import { useListRefresh } from '../hooks/useListRefresh';
 import { useReadingList } from '../hooks/useReadingList';
 import { openBookDetail } from '../navigation';
-import { getListLayoutStore } from '../stores/listLayoutStore';
 import { AbandonedGroupToggle } from './AbandonedGroupToggle';
 import { CoverGridRow, GRID_COLUMN_COUNT } from './CoverGridRow';
 import { ListEntryRow } from './ListEntryRow';
@@ -39,6 +36,7 @@ interface EntryListProps {
   /** Listed after `entries`, in a group that starts collapsed. */
   abandonedEntries: readonly ListEntry[];
   isSearching: boolean;
+  isGrid: boolean;
   header: ReactElement | null;
   emptyState: ReactElement | null;
   /** Null unless books are being selected. */
@@ -51,6 +49,7 @@ export function EntryList({
   entries,
   abandonedEntries,
   isSearching,
+  isGrid,
   header,
   emptyState,
   selectedBookIds,
@@ -63,8 +62,6 @@ export function EntryList({
   const { isRefreshing, refresh } = useListRefresh();
   const [isToggledOpen, setIsToggledOpen] = useState<boolean | null>(null);
   const isExpanded = isToggledOpen ?? isSearching;
-
-  const isGrid = useStore(getListLayoutStore(useSession()), (state) => state.isGrid);
 
   const arrangeEntries = (group: readonly ListEntry[]): readonly ListItem[] =>
     isGrid ? createGridRows(group) : group;
@@ -100,7 +97,12 @@ export function EntryList({
       );
     }
     return Array.isArray(item) ? (
-      <CoverGridRow entries={item} selectedBookIds={selectedBookIds} onPress={onPress} />
+      <CoverGridRow
+        entries={item}
+        selectedBookIds={selectedBookIds}
+        onPress={onPress}
+        onUpdateProgress={onUpdateProgress}
+      />
     ) : (
       <ListEntryRow
         entry={item}

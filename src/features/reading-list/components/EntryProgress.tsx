@@ -23,7 +23,7 @@ export function EntryProgress({ entry, marks = NO_BOOK_MARKS }: EntryProgressPro
         <Text variant="footnote" color="secondary" className="shrink grow">
           {describeOwnProgress(entry, marks)}
         </Text>
-        {isFinished && entry.rating !== null && <RatingDisplay rating={entry.rating} size={14} />}
+        {isFinished && entry.rating !== null && <RatingDisplay rating={entry.rating} size={12} />}
         {!isFinished && (
           <Text
             variant="footnote"

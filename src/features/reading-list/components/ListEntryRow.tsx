@@ -1,12 +1,10 @@
 import { type ListEntry, MAX_RATING } from '@inkgrove/domain';
 import Lock from 'lucide-react-native/icons/lock';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { getCoverPalette } from '@/components/getCoverPalette';
-import { IconButton } from '@/components/IconButton';
 import { IconText } from '@/components/IconText';
 import { Text } from '@/components/Text';
 import { EntryCover } from '@/features/books/components/EntryCover';
@@ -16,6 +14,7 @@ import { describeOwnProgress } from '../describeEntry';
 import { useMarksOfBook } from '../hooks/useBookMarks';
 import { EntryProgress } from './EntryProgress';
 import { SelectionMark } from './SelectionMark';
+import { UpdateProgressButton } from './UpdateProgressButton';
 
 const COVER_WIDTH = 80;
 
@@ -36,7 +35,6 @@ export const ListEntryRow = memo(function ListEntryRow({
   const { book, status, rating, percent } = entry;
   const marks = useMarksOfBook(book.id);
   const isSelecting = isSelected !== undefined;
-  const canUpdate = status === 'reading' && !entry.isAbandoned && !isSelecting;
   const summary =
     status === 'read' && rating !== null ? `rated ${rating} of ${MAX_RATING}` : `${percent}%`;
   return (
@@ -61,7 +59,7 @@ export const ListEntryRow = memo(function ListEntryRow({
           <EntryCover entry={entry} width={COVER_WIDTH} borderRadius={0} />
         </View>
         <View className="flex-1 gap-2 px-3.5 py-2.5">
-          <View className={canUpdate || isSelecting ? 'pr-9' : undefined}>
+          <View className={status === 'reading' || isSelecting ? 'pr-9' : undefined}>
             <Text variant="headline" numberOfLines={2} className="leading-[20px]">
               {book.title}
             </Text>
@@ -78,16 +76,7 @@ export const ListEntryRow = memo(function ListEntryRow({
         </View>
         {isSelecting && <SelectionMark isSelected={isSelected} />}
       </Card>
-      {canUpdate && (
-        <View className="absolute right-2.5 top-2.5">
-          <IconButton
-            icon={PencilLine}
-            label={`Update progress in ${book.title}`}
-            size="small"
-            onPress={() => onUpdateProgress(book.id)}
-          />
-        </View>
-      )}
+      {!isSelecting && <UpdateProgressButton entry={entry} onPress={onUpdateProgress} />}
     </View>
   );
 });

@@ -8,11 +8,13 @@ import {
 import ListFilterIcon from 'lucide-react-native/icons/list-filter';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { formatCount } from '@/lib/formatNumbers';
+import { useSession } from '@/lib/session/useSession';
 
 import { EntryList } from '../components/EntryList';
 import { FailedChangesNotice } from '../components/FailedChangesNotice';
@@ -30,6 +32,7 @@ import { useBookMarks } from '../hooks/useBookMarks';
 import { useListSections } from '../hooks/useListSections';
 import { useReadingList } from '../hooks/useReadingList';
 import { findNonEmptyStatus } from '../listSections';
+import { getListLayoutStore } from '../stores/listLayoutStore';
 
 const MIN_TOOLBAR_ROW_COUNT = 3;
 
@@ -43,6 +46,7 @@ export function MyListScreen(): ReactElement {
   const isFiltered = countFilterConditions(filter) > 0;
   const sections = useListSections(query, filter);
   const marksByBookId = useBookMarks((state) => state.marksByBookId);
+  const isGrid = useStore(getListLayoutStore(useSession()), (state) => state.isGrid);
 
   const nonEmptyStatus = findNonEmptyStatus(sections);
   const status = useReadingList((state) => state.selectedStatus) ?? nonEmptyStatus ?? 'want';
@@ -59,7 +63,8 @@ export function MyListScreen(): ReactElement {
     (entry) => entry !== featuredEntry && !upNextEntries.includes(entry),
   );
   const hasCard = rowEntries.length < entries.length;
-  const hasToolbar = isFiltered || rowEntries.length >= MIN_TOOLBAR_ROW_COUNT;
+  // The toolbar is the only way out of a filter or the grid.
+  const hasToolbar = isFiltered || rowEntries.length >= (isGrid ? 1 : MIN_TOOLBAR_ROW_COUNT);
 
   const listHeader = (
     <View className="gap-2">
@@ -141,6 +146,7 @@ export function MyListScreen(): ReactElement {
         // Another status or query starts at scroll offset 0.
         key={`${status}:${query}`}
         entries={rowEntries}
+        isGrid={isGrid}
         abandonedEntries={status === 'reading' ? sections.abandoned.entries : []}
         isSearching={query !== '' || isFiltered}
         header={hasCard || hasToolbar ? listHeader : null}

@@ -17,14 +17,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { DateField } from '@/components/DateField';
 import { FormSheet } from '@/components/FormSheet';
-import { RatingInput } from '@/features/reading-list/components/RatingInput';
-import {
-  type EntrySheetProps,
-  useEntrySheetSave,
-} from '@/features/reading-list/hooks/useEntrySheetSave';
 import { useNow } from '@/lib/useNow';
 
+import { type EntrySheetProps, useEntrySheetSave } from '../hooks/useEntrySheetSave';
 import { useUndoableEdit } from '../hooks/useUndoableEdit';
+import { RatingInput } from './RatingInput';
 
 interface ReadingDatesSheetProps extends EntrySheetProps {
   /** An index into `previousReads`; the current read when omitted. */

@@ -1,8 +1,9 @@
 import { type ListEntry, listFieldGroups, pickFieldGroups } from '@inkgrove/domain';
 
 import { showToast } from '@/components/toasts';
-import { useListActions } from '@/features/reading-list/hooks/useListActions';
-import type { EntryEditor } from '@/features/reading-list/store';
+
+import type { EntryEditor } from '../store';
+import { useListActions } from './useListActions';
 
 type UndoableEdit = (
   entry: ListEntry,
