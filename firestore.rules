@@ -158,8 +158,46 @@ service cloud.firestore {
         && (resource == null || get(getPath('books', bookId)).data.hidden == false || isModerator());
     }
 
+    match /bookCreators/{bookId} {
+      allow get: if isCaller(resource.data.userId);
+    }
+
     match /entryCovers/{entryId} {
       allow get: if startsWithCallerId(entryId);
+    }
+
+    match /bookMarks/{marksId} {
+      // A tag is one line, so the joined list is matched line by line.
+      function areValidTags(tags) {
+        return tags is list
+          && tags.size() <= 50
+          && tags.join('\n').size() <= 41 * tags.size()
+          && tags.join('\n').matches('(.{1,40}(\n.{1,40})*)?');
+      }
+
+      function isValidOwnMarks(marks) {
+        return hasKeys(marks, [
+            'userId', 'bookId', 'tags', 'format', 'totalMinutes', 'listenedMinutes', 'isOwned',
+            'isPaused', 'upNextRank', 'updatedAt', 'syncedAt'
+          ], ['isDismissed'])
+          && isActiveCaller(marks.userId)
+          && isClientId(marks.bookId)
+          && marksId == marks.userId + '_' + marks.bookId
+          && areValidTags(marks.tags)
+          && marks.format in [null, 'print', 'ebook', 'audio']
+          && (marks.totalMinutes == null || isInteger(marks.totalMinutes, 1, 60000))
+          && (marks.listenedMinutes == null || isInteger(marks.listenedMinutes, 0, 60000))
+          && marks.isOwned is bool
+          && marks.isPaused is bool
+          && marks.get('isDismissed', false) is bool
+          && (marks.upNextRank == null || marks.upNextRank is number)
+          && marks.updatedAt is int
+          && marks.syncedAt == request.time;
+      }
+
+      allow get: if startsWithCallerId(marksId) && isActiveCaller(request.auth.uid);
+      allow list: if isActiveCaller(resource.data.userId);
+      allow create, update: if isValidOwnMarks(request.resource.data);
     }
 
     match /listEntries/{entryId} {
@@ -212,14 +250,14 @@ service cloud.firestore {
           && entry.isAbandoned is bool;
       }
 
-      // Each read is "start/finish". Format version 1 stored maps, which only stay as they are.
+      // Each read is "start/finish[/rating]". Format version 1 stored maps, which only stay as they are.
       function hasValidPreviousReads(entry) {
         let date = '([0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01]))?';
-        let dateRange = date + '/' + date;
+        let dateRange = date + '/' + date + '(/[0-5]([.][0-9]{1,2})?)?';
         return (resource != null && entry.previousReads == resource.data.previousReads)
           || (entry.previousReads is list
             && entry.previousReads.size() <= 100
-            && entry.previousReads.join(',').size() <= 22 * entry.previousReads.size()
+            && entry.previousReads.join(',').size() <= 27 * entry.previousReads.size()
             && entry.previousReads.join(',').matches('(' + dateRange + '(,' + dateRange + ')*)?'));
       }
 

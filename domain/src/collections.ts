@@ -4,6 +4,8 @@ export type CollectionId =
   | 'attendances'
   | 'blocks'
   | 'bookCovers'
+  | 'bookCreators'
+  | 'bookMarks'
   | 'books'
   | 'closedClubMembers'
   | 'clubInvitations'

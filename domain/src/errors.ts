@@ -29,6 +29,7 @@ export const ERROR_REASONS = [
   'handle_change_too_soon',
 
   'book_not_found',
+  'book_already_listed',
   'book_edit_limit',
   'book_in_use',
   'book_needs_moderator',
@@ -38,6 +39,7 @@ export const ERROR_REASONS = [
   'journal_incomplete',
   'list_full',
   'read_limit',
+  'tag_limit',
 
   'room_not_found',
   'room_limit',

@@ -23,5 +23,6 @@ export * from './serverTime';
 export * from './social';
 export * from './stars';
 export * from './statistics';
+export * from './suggestions';
 export * from './text';
 export * from './web';

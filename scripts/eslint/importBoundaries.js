@@ -15,6 +15,7 @@ const FEATURE_LAYERS = [
   ['chat'],
   ['journal'],
   ['book-detail', 'social', 'library-import', 'statistics'],
+  ['discover'],
   ['home', 'profile'],
 ];
 

@@ -21,6 +21,8 @@ import {
   MAX_NEW_ROOMS_PER_DAY,
   MAX_PREVIOUS_READS,
   MAX_REPORTS_PER_DAY,
+  MAX_TAGS,
+  MAX_TAGS_PER_BOOK,
   MAX_WAITLIST_LENGTH,
 } from '@inkgrove/domain';
 
@@ -56,6 +58,7 @@ export const ERROR_MESSAGES: Record<ErrorReason, string> = {
   handle_change_too_soon: 'You can change your handle once a week.',
 
   book_not_found: 'This book was not found.',
+  book_already_listed: 'This book is already on your list, under another spelling.',
   book_edit_limit: `You can edit your books ${MAX_BOOK_EDITS_PER_DAY} times a day. Try again tomorrow.`,
   book_in_use: 'This book is in use on other lists, in its room or for a meetup, so it stays.',
   book_needs_moderator: 'This change needs a moderator. Report a wrong detail to ask for it.',
@@ -64,6 +67,7 @@ export const ERROR_MESSAGES: Record<ErrorReason, string> = {
   journal_full: `Your journal is full. It holds up to ${formatNumber(MAX_JOURNAL_ENTRIES)} entries.`,
   journal_incomplete: 'Your journal is still loading. Check your connection and try again.',
   list_full: `Your list is full. It holds up to ${formatNumber(MAX_LIST_ENTRIES)} books.`,
+  tag_limit: `You can have up to ${MAX_TAGS} tags, and ${MAX_TAGS_PER_BOOK} on one book.`,
   read_limit: `A book keeps up to ${MAX_PREVIOUS_READS} earlier reads. Delete one to read it again.`,
 
   room_not_found: 'This room was not found.',
