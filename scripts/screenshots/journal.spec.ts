@@ -6,7 +6,7 @@ import { expect, test } from '../../tests/support/browser/fixtures';
 import { goOffline } from '../../tests/support/browser/network';
 import { buildFinishedFields, buildStartedFields } from '../../tests/support/factories';
 import { buildJournalNote, buildProgressRecord } from '../../tests/support/factories/journal';
-import { writeJournalEntries } from '../../tests/support/journal';
+import { writeBookFormat, writeJournalEntries } from '../../tests/support/journal';
 import { createTestListEntry } from '../../tests/support/listEntries';
 import { createStoredUser } from '../../tests/support/users';
 import { captureScreen } from './captureScreen';
@@ -24,6 +24,7 @@ async function createJournalReader() {
   const audioEntry = await createEntry('Dune', buildStartedFields());
   const finishedEntry = await createEntry('Circe', { ...buildFinishedFields(), rating: 5 });
   await createEntry('Jane Eyre', { ...buildFinishedFields(), rating: 4 });
+  await writeBookFormat(user, finishedEntry.bookId, 'ebook');
   const earlierRecords = Array.from({ length: 110 }, (_, index) =>
     buildProgressRecord({
       bookId: finishedEntry.bookId,

@@ -1,8 +1,12 @@
 import { addLocalDays, formatLocalDate } from '@inkgrove/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { writeStoredValue } from '@/lib/storage/storedValues';
+
+import { FakeDeviceStorage } from '../../dev/fakes/FakeDeviceStorage';
+import { buildFinishedFields } from '../support/factories';
 import { buildJournalNote, buildProgressRecord } from '../support/factories/journal';
-import { readStoredJournal, writeJournalEntries } from '../support/journal';
+import { readStoredJournal, writeBookFormat, writeJournalEntries } from '../support/journal';
 import { createTestListEntry } from '../support/listEntries';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
@@ -92,4 +96,56 @@ test('Statistics shows the pages of a book that is not finished', async () => {
   await renderApp({ user, initialUrl: '/statistics' });
 
   expect(await screen.findByLabelText('120 Pages logged')).toBeOnTheScreen();
+});
+
+test('Statistics counts the formats of finished books', async () => {
+  const user = await createStoredUser();
+  const { bookId } = await createTestListEntry(user, buildFinishedFields());
+  await writeBookFormat(user, bookId, 'ebook');
+
+  await renderApp({ user, initialUrl: '/statistics' });
+
+  expect(await screen.findByText('E-book')).toBeOnTheScreen();
+});
+
+test("erasing a book's history deletes its journal entries, and no others", async () => {
+  const { user, bookId } = await createReaderOnPage120();
+  await writeJournalEntries(user, [
+    buildJournalNote({ bookId }),
+    buildProgressRecord({ bookId, date: '2019-03-01' }),
+    buildJournalNote({ bookId: 'other', text: 'Kept' }),
+  ]);
+  await renderApp({ user, initialUrl: `/book/${bookId}` });
+  await screen.findByText('Ask the club.');
+
+  await pressByLabel('Book options');
+  await pressByLabel('Remove and erase history');
+  await pressByLabel('Erase');
+
+  await waitUntilPasses(async () =>
+    expect(await readStoredJournal(user)).toMatchObject([{ text: 'Kept' }]),
+  );
+});
+
+test('a change that the server refused is shown until it is discarded', async () => {
+  const { user, bookId } = await createReaderOnPage120();
+  const entry = buildJournalNote({ bookId });
+  const operation = {
+    sequence: 1,
+    kind: 'journal_change',
+    targetId: entry.id,
+    payload: { entry, isDeleted: false },
+    queuedAt: 0,
+    rejectionCount: 3,
+    failureReason: 'permission_denied',
+  };
+  const deviceStorage = new FakeDeviceStorage();
+  await writeStoredValue(deviceStorage, `inkgrove/${user.uid}/data/outbox/1`, operation);
+  await renderApp({ user, initialUrl: '/journal', services: { deviceStorage } });
+  await screen.findByText('Ask the club.');
+
+  await pressByLabel('Discard unsynced changes');
+  await pressByLabel('Discard');
+
+  expect(await screen.findByText('Your journal starts with a page')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import type { JournalEntry } from '@inkgrove/domain';
+import { type BookFormat, type JournalEntry, NO_BOOK_MARKS } from '@inkgrove/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { adminFirestore } from './admin';
@@ -23,4 +23,15 @@ export async function readStoredJournal(user: { uid: string }): Promise<JournalE
   return docs
     .filter((document) => !document.get('isDeleted'))
     .map((document) => document.get('entry'));
+}
+
+export async function writeBookFormat(user: { uid: string }, bookId: string, format: BookFormat) {
+  await adminFirestore.doc(`bookMarks/${user.uid}_${bookId}`).set({
+    ...NO_BOOK_MARKS,
+    userId: user.uid,
+    bookId,
+    format,
+    updatedAt: Date.now(),
+    syncedAt: FieldValue.serverTimestamp(),
+  });
 }
