@@ -5,6 +5,7 @@ import { createTestUser } from '../support/createTestUser';
 import { createTestListEntry } from '../support/listEntries';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
+import { waitUntilFieldsMatch } from '../support/admin';
 
 test('the next book of a series is suggested until it is dismissed', async () => {
   const user = await createTestUser();
@@ -18,6 +19,9 @@ test('the next book of a series is suggested until it is dismissed', async () =>
 
   await pressButton('Dismiss Iron Flame');
 
+  await waitUntilFieldsMatch(`bookMarks/${user.uid}_${getCatalogBook('Iron Flame').id}`, {
+    isDismissed: true,
+  });
   expect(screen.queryByText('Next after Fourth Wing')).not.toBeOnTheScreen();
 });
 

@@ -137,7 +137,11 @@ describe('an export', () => {
       createdAt: 0,
     }));
     return planFile(
-      await formatLibraryExport([entry], new Map([[book.id, { tags, ...fields }]]), journal),
+      await formatLibraryExport(
+        [entry],
+        new Map([[book.id, { ...NO_BOOK_MARKS, tags, ...fields }]]),
+        journal,
+      ),
     );
   }
 

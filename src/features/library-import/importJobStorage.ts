@@ -1,8 +1,14 @@
-import { countSchema, listEntrySchema } from '@inkgrove/domain';
+import {
+  countSchema,
+  type JournalContent,
+  journalContentSchema,
+  listEntrySchema,
+} from '@inkgrove/domain';
 import { z } from 'zod';
 
 import type { StorageArea } from '@/lib/storage/createUserStorage';
 
+const KEY_PREFIX = 'import/';
 const JOB_KEY = 'import/job';
 const BATCH_KEY_PREFIX = 'import/batch/';
 /**
@@ -10,6 +16,8 @@ const BATCH_KEY_PREFIX = 'import/batch/';
  * longest reviews, a stored batch stays below Android's limit of 2 MB for one value.
  */
 const BATCH_SIZE = 10;
+const JOURNAL_KEY_PREFIX = 'import/journal/';
+const JOURNAL_CHUNK_SIZE = 50;
 
 const importItemSchema = z.object({
   entry: listEntrySchema,
@@ -37,7 +45,17 @@ function getBatchKey(batchIndex: number): string {
 }
 
 /** Writes the job's key last, so that a job is never resumed with batches missing. */
-export async function saveImportJob(storage: StorageArea, items: ImportItem[]): Promise<void> {
+export async function saveImportJob(
+  storage: StorageArea,
+  items: ImportItem[],
+  journalContents: JournalContent[] = [],
+): Promise<void> {
+  // An interrupted save can have left keys behind.
+  await removeImportJob(storage);
+  for (let startIndex = 0; startIndex < journalContents.length; startIndex += JOURNAL_CHUNK_SIZE) {
+    const chunk = journalContents.slice(startIndex, startIndex + JOURNAL_CHUNK_SIZE);
+    await storage.write(`${JOURNAL_KEY_PREFIX}${startIndex}`, chunk);
+  }
   const batchSizes: number[] = [];
   for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
     const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
@@ -49,7 +67,7 @@ export async function saveImportJob(storage: StorageArea, items: ImportItem[]): 
 
 /** Returns null when no import is stored, and 'corrupt' when its description cannot be read. */
 export async function readImportJob(storage: StorageArea): Promise<ImportJob | 'corrupt' | null> {
-  const keys = new Set(await storage.listKeys('import/'));
+  const keys = new Set(await storage.listKeys(KEY_PREFIX));
   if (!keys.has(JOB_KEY)) {
     return null;
   }
@@ -73,11 +91,19 @@ export function readImportBatch(
   return storage.read(getBatchKey(batchIndex), batchSchema);
 }
 
+/** Returns the job's journal entries in chunks, with null for a corrupt one. */
+export async function readJournalChunks(
+  storage: StorageArea,
+): Promise<(JournalContent[] | null)[]> {
+  const keys = await storage.listKeys(JOURNAL_KEY_PREFIX);
+  return Promise.all(keys.map((key) => storage.read(key, z.array(journalContentSchema))));
+}
+
 export function removeImportBatch(storage: StorageArea, batchIndex: number): Promise<void> {
   return storage.remove(getBatchKey(batchIndex));
 }
 
 export async function removeImportJob(storage: StorageArea): Promise<void> {
   await storage.remove(JOB_KEY);
-  await Promise.all((await storage.listKeys(BATCH_KEY_PREFIX)).map(storage.remove));
+  await Promise.all((await storage.listKeys(KEY_PREFIX)).map(storage.remove));
 }

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '@inkgrove/domain';
+import { type BookAnnotations, type JournalContent, yieldToEventLoop } from '@inkgrove/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { showToast } from '@/components/toasts';
@@ -14,11 +14,11 @@ import {
   type ImportJob,
   readImportBatch,
   readImportJob,
+  readJournalChunks,
   removeImportBatch,
   removeImportJob,
   saveImportJob,
 } from './importJobStorage';
-import type { ImportSelection } from './selectImportItems';
 
 interface ImportProgress {
   /** `incomplete` means that the device's copy of some books was corrupt. */
@@ -30,10 +30,10 @@ interface ImportProgress {
 }
 
 export interface LibraryImportState extends ImportProgress {
-  /** Adds tags, marks and journal entries. It is not part of the job, but is safe to repeat. */
-  importAnnotations: (selection: ImportSelection) => Promise<void>;
+  /** Queues the tags and marks in the outbox. */
+  importMarks: (annotations: BookAnnotations[]) => Promise<void>;
   /** Resolves once the job is stored on the device, from where it resumes after a restart. */
-  startImport: (items: ImportItem[]) => Promise<void>;
+  startImport: (items: ImportItem[], journalContents?: JournalContent[]) => Promise<void>;
   resumeImport: () => void;
   /** Discards an import that has ended. The entries that it wrote stay on the list. */
   dismissImport: () => void;
@@ -52,7 +52,7 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
 
   const store = createStore<LibraryImportState>(() => ({
     ...IDLE_PROGRESS,
-    importAnnotations,
+    importMarks,
     startImport,
     resumeImport: () => runInBackground('resumeImport', startStoredJob()),
     dismissImport: () => {
@@ -112,7 +112,13 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
         store.setState(({ importedCount }) => ({ importedCount: importedCount + size }));
       }
     }
-    if (store.getState().importedCount < totalCount) {
+    const journalChunks = await readJournalChunks(storage);
+    if (journalChunks.length > 0) {
+      await getJournalStore(session)
+        .getState()
+        .importEntries(journalChunks.flatMap((chunk) => chunk ?? []));
+    }
+    if (store.getState().importedCount < totalCount || journalChunks.includes(null)) {
       reportIncompleteImport();
       return;
     }
@@ -135,22 +141,19 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
     writeBatches(job).catch((error: unknown) => store.setState({ status: 'failed', error }));
   }
 
-  async function importAnnotations({
-    annotations,
-    journalContents,
-  }: ImportSelection): Promise<void> {
-    if (journalContents.length > 0) {
-      await getJournalStore(session).getState().importEntries(journalContents);
-    }
+  async function importMarks(annotations: BookAnnotations[]): Promise<void> {
     const edits = annotations
       .map(({ book, addedTags, defaults }) => ({ bookId: book.id, addedTags, defaults }))
       .filter(({ addedTags, defaults }) => addedTags.length + Object.keys(defaults).length > 0);
     await getBookMarksStore(session).getState().editMarks(edits);
   }
 
-  async function startImport(items: ImportItem[]): Promise<void> {
+  async function startImport(
+    items: ImportItem[],
+    journalContents?: JournalContent[],
+  ): Promise<void> {
     try {
-      await saveImportJob(storage, items);
+      await saveImportJob(storage, items, journalContents);
     } catch (error) {
       await removeImportJob(storage);
       throw error;

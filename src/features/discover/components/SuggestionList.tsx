@@ -38,7 +38,7 @@ export function SuggestionList({ catalog }: { catalog: Catalog }): ReactElement 
           {suggestions?.[index - 1]?.kind !== item.kind && (
             <SectionHeader title={SECTION_TITLES[item.kind]} />
           )}
-          <SuggestionRow suggestion={item} onDismiss={() => dismissBook(item.book)} />
+          <SuggestionRow suggestion={item} onDismiss={() => void dismissBook(item.book)} />
         </>
       )}
       ListEmptyComponent={

@@ -49,7 +49,7 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
   } = useImportPreview(file, { ...options, confirmedLineNumbers }, catalogState.catalog);
   const listLength = useReadingList((state) => state.entries.length);
   const isListComplete = useReadingList((state) => state.isComplete);
-  const { importAnnotations, startImport } = useLibraryImport();
+  const { importMarks, startImport } = useLibraryImport();
   const isSuspended = useSuspensionEnd() !== null;
 
   const selection = useMemo(
@@ -68,8 +68,8 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
           `${addedEntries.length} more entries exceed ${MAX_LIST_ENTRIES}`,
         );
       }
-      await importAnnotations(selection);
-      await startImport(items);
+      await importMarks(selection.annotations);
+      await startImport(items, selection.journalContents);
     },
     onSuccess: onClose,
     gcTime: 0,

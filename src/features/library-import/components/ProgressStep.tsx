@@ -47,7 +47,10 @@ export function ProgressStep(): ReactElement {
             message="You can leave this screen. If Inkgrove closes, the import carries on when you open it again."
             className="grow-0 px-0 py-3"
           />
-          <ProgressBar label="Import progress" percent={(importedCount * 100) / totalCount} />
+          <ProgressBar
+            label="Import progress"
+            percent={(importedCount * 100) / Math.max(1, totalCount)}
+          />
           <Text variant="caption" color="muted" className="text-center">
             {progressText}
           </Text>
@@ -79,7 +82,9 @@ export function ProgressStep(): ReactElement {
         <EmptyState
           icon={CircleAlert}
           tone="star"
-          title={totalCount === 0 ? 'Your import didn’t finish' : `${progressText} imported`}
+          title={
+            importedCount === totalCount ? 'Your import didn’t finish' : `${progressText} imported`
+          }
           message="The rest couldn’t be read back from this phone’s storage. Import the file again to add them. Nothing is added twice."
           action={{ label: 'Choose the file again', onPress: dismissImport }}
         />
