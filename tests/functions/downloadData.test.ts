@@ -24,6 +24,18 @@ test("the file holds the user's profile, entries, messages and hosted events' de
   });
 });
 
+test("the file holds the user's own vote in a club's poll", async () => {
+  const user = await createTestUser();
+  const clubId = `club-of-${user.id}`;
+  await writeDocument(`clubMembers/${clubId}_${user.id}`, { clubId, userId: user.id });
+  await writeDocument(`clubs/${clubId}/polls/next/votes/${user.id}`, { candidateIds: ['circe'] });
+  await writeDocument(`clubs/${clubId}/polls/next/votes/other`, { candidateIds: ['babel'] });
+
+  expect(JSON.parse(await fetchAccountData(user.firebase)).votes).toEqual([
+    { id: user.id, candidateIds: ['circe'] },
+  ]);
+});
+
 test('the file does not reveal who has blocked the user', async () => {
   const [user, blocker] = await Promise.all([createTestUser(), createStoredUser()]);
   await createTestBlock(blocker, user);

@@ -1,6 +1,7 @@
 import { type DownloadCursor, downloadDataContract, type DownloadPage } from '@inkgrove/domain';
 import { type DocumentSnapshot, FieldPath, type Query, Timestamp } from 'firebase-admin/firestore';
 
+import { readOwnVotes } from '../clubs/clubPolls';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { getCollection } from '../lib/documents';
@@ -39,6 +40,8 @@ async function readBatch(
       return { snapshots: [], lastPath: null };
     case 'by_id':
       return { snapshots: [await collection.doc(uid).get()], lastPath: null };
+    case 'club_votes':
+      return { snapshots: await readOwnVotes(uid), lastPath: null };
     case 'by_field': {
       const source = section === 'messages' ? firestore.collectionGroup(section) : collection;
       const query = source.where(policy.field, '==', uid);

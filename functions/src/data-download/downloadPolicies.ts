@@ -7,6 +7,8 @@ export type DownloadPolicy =
   | { action: 'by_field'; field: string; fields?: string[] }
   /** The documents whose id is that of one of the user's documents in `owner`. */
   | { action: 'by_owner'; owner: CollectionId; field: string }
+  /** The user's votes, each below the open poll of one of their clubs. */
+  | { action: 'club_votes' }
   /** Holds nothing of the user's own: copies, counters, secrets, or what others did in private. */
   | { action: 'omit' };
 
@@ -14,7 +16,7 @@ const BY_USER_ID: DownloadPolicy = { action: 'by_field', field: 'userId' };
 const OMIT: DownloadPolicy = { action: 'omit' };
 
 /** What "Download my data" includes of each collection. */
-export const DOWNLOAD_POLICIES: Record<CollectionId | 'messages', DownloadPolicy> = {
+export const DOWNLOAD_POLICIES: Record<CollectionId | 'messages' | 'votes', DownloadPolicy> = {
   users: { action: 'by_id' },
   publicProfiles: { action: 'by_id' },
   emailAccounts: BY_USER_ID,
@@ -22,9 +24,11 @@ export const DOWNLOAD_POLICIES: Record<CollectionId | 'messages', DownloadPolicy
   notifications: BY_USER_ID,
 
   listEntries: BY_USER_ID,
+  bookMarks: BY_USER_ID,
   journalEntries: BY_USER_ID,
   entryCovers: BY_USER_ID,
   books: { action: 'by_field', field: 'createdBy' },
+  bookCreators: { action: 'by_field', field: 'userId' },
   bookCovers: { action: 'by_owner', owner: 'books', field: 'createdBy' },
 
   roomMembers: BY_USER_ID,
@@ -67,6 +71,7 @@ export const DOWNLOAD_POLICIES: Record<CollectionId | 'messages', DownloadPolicy
   suspensionRecords: OMIT,
   clubs: { action: 'by_field', field: 'ownerId' },
   clubMembers: BY_USER_ID,
+  votes: { action: 'club_votes' },
   closedClubMembers: BY_USER_ID,
   clubJoinRequests: BY_USER_ID,
   clubInvitations: OMIT,
