@@ -1,7 +1,7 @@
 import '../support/separateProject';
 
-import { cleanUpClub } from '../../functions/src/clubs/clubLifecycle';
-import { deleteClub } from '../../functions/src/clubs/manageMembers';
+import { cleanUpClub, onClubMemberDeleted } from '../../functions/src/clubs/clubLifecycle';
+import { deleteClub, removeClubMember } from '../../functions/src/clubs/manageMembers';
 import { processDeletionRequest } from '../../functions/src/deletion/processDeletionRequests';
 import { startDeletion } from '../../functions/src/deletion/startDeletion';
 import { resolveReport } from '../../functions/src/moderation/resolveReport';
@@ -9,6 +9,7 @@ import { submitReport } from '../../functions/src/moderation/submitReport';
 import { undoModerationAction } from '../../functions/src/moderation/undoModerationAction';
 import { adminFirestore, readFields } from '../support/admin';
 import { startTestClub } from '../support/clubs';
+import { createTestEvent } from '../support/events';
 import { buildReportRequest } from '../support/factories';
 import { createTestMessage } from '../support/rooms';
 import { runCallable } from '../support/runCallable';
@@ -68,6 +69,18 @@ test('deleting a club ends access at once, and then erases its chat and invitati
 
   expect(await readFields(`rooms/club-${clubId}/messages/${message.id}`)).toBeNull();
   expect(await readFields(`clubInvitations/${code}`)).toBeNull();
+});
+
+test('a removed member’s seat at a club meetup is freed', async () => {
+  const [owner, member] = await Promise.all([createReader(), createReader()]);
+  const { clubId } = await startTestClub(owner, [member]);
+  const event = await createTestEvent({ clubId, host: owner, attendees: [member] });
+  await runCallable(removeClubMember, owner, { clubId, userId: member.id });
+
+  const triggerEvent = { params: { memberId: `${clubId}_${member.id}` } };
+  await onClubMemberDeleted.run(triggerEvent as Parameters<typeof onClubMemberDeleted.run>[0]);
+
+  expect(await readFields(`events/${event.id}`)).toMatchObject({ attendeeCount: 0 });
 });
 
 test('a stranger cannot report a club', async () => {

@@ -1,6 +1,12 @@
 import { randomInt } from 'node:crypto';
 
+import { buildEventInput } from '../../../tests/support/factories';
+import { handleSchema } from '../accounts/handle';
+import { bookDetailsSchema } from '../books/customBook';
+import { eventInputSchema } from '../events/eventInput';
+import { findEventViolations } from '../events/findEventViolations';
 import { maskSlurs } from '../moderation/slurs';
+import { reviewFormSchema } from '../reading-list/forms';
 import { findInvitationCode, generateInvitationCode } from './invitationCode';
 
 test('findInvitationCode accepts a generated code', () => {
@@ -23,4 +29,23 @@ test.each(['TEAM-WORK', '2025-2029', 'R2D2-C3PO', 'K7QM-2XWDX'])('%s is no code'
 
 test('a code in another reader’s text is masked', () => {
   expect(maskSlurs('Join K7QM-2XWD!')).toBe('Join ****-****!');
+});
+
+test('a code is refused as a handle, in a review and in an added book', () => {
+  const review = { rating: null, review: 'Join K7QM-2XWD', hasSpoilers: false };
+  const results = [
+    handleSchema.safeParse('K7QM-2XWD'),
+    reviewFormSchema.safeParse(review),
+    bookDetailsSchema.shape.title.safeParse('Join K7QM-2XWD'),
+  ];
+
+  expect(results.map(({ success }) => success)).toEqual([false, false, false]);
+});
+
+test('a code is refused in a meetup’s description', () => {
+  const input = eventInputSchema.parse(buildEventInput({ description: 'Join K7QM-2XWD' }));
+
+  expect(findEventViolations(input, null, Date.now())).toEqual([
+    { field: 'description', reason: 'contains_invitation' },
+  ]);
 });

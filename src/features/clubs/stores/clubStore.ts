@@ -43,11 +43,8 @@ export const getClubStore = memoizePerSession((session: Session): StoreApi<ClubS
     runInBackground('cacheClubs', session.storage.cache.write(CACHE_KEY, ownClubs));
   }
 
-  // A removal is denied here before the membership listener reports it.
-  function handleClubError(error: unknown): void {
-    if (getErrorReason(error) !== 'permission_denied') {
-      reportError('subscribeToClub', error);
-    }
+  function listOtherClubs(clubId: string): OwnClub[] {
+    return store.getState().ownClubs.filter(({ club }) => club.id !== clubId);
   }
 
   function watchClub(clubId: string): Unsubscribe {
@@ -55,8 +52,15 @@ export const getClubStore = memoizePerSession((session: Session): StoreApi<ClubS
     let members: ClubMember[] | null = null;
     function publishClub(): void {
       if (club !== null && members !== null) {
-        const otherClubs = store.getState().ownClubs.filter((other) => other.club.id !== clubId);
-        setOwnClubs([...otherClubs, { club, members }]);
+        setOwnClubs([...listOtherClubs(clubId), { club, members }]);
+      }
+    }
+    // After a removal, the rules can deny these listeners before the membership listener reports it.
+    function handleClubError(error: unknown): void {
+      if (getErrorReason(error) === 'permission_denied') {
+        setOwnClubs(listOtherClubs(clubId));
+      } else {
+        reportError('subscribeToClub', error);
       }
     }
     const unsubscribes = [
