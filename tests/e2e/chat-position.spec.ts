@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { processNewMessage } from '../../functions/src/chat/processNewMessage';
 import { readFields } from '../support/admin';
 import { getMessage, scrollUp } from '../support/browser/chatPage';
 import { clickButton } from '../support/browser/clickButton';
@@ -110,12 +111,14 @@ test('a reply notification goes to the reply, however many messages follow it', 
   const { book, roomId, user } = await createMemberInRoom(30);
   const { user: author } = await addReadingMember({ book, roomId });
   const question = await createTestMessage(roomId, { author: user, sentAt: LONG_AGO });
-  await createTestMessage(roomId, {
+  const reply = await createTestMessage(roomId, {
     author,
     body: 'The answer',
     replyToId: question.id,
     sentAt: LONG_AGO + 1,
   });
+  // Run here, because the emulator may still be working through other tests' triggers.
+  await processNewMessage(roomId, reply.id);
   await createTestMessages(roomId, 60, { ...BULK_OPTIONS, sentAt: LONG_AGO + 2 });
   const page = await openApp({ user, path: '/notifications' });
 
