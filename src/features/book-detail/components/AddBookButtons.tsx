@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { useEraseBook } from '@/features/journal/hooks/useEraseBook';
 import { FinishDateSheet } from '@/features/reading-list/components/FinishDateSheet';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
@@ -16,7 +17,8 @@ interface AddBookButtonsProps {
 
 /** Adds a book as Read. The other two statuses are in the screen's footer. */
 export function AddBookButtons({ book, onMarkedRead }: AddBookButtonsProps): ReactElement {
-  const { addBook, eraseBook } = useListActions();
+  const { addBook } = useListActions();
+  const eraseBook = useEraseBook();
   const removedEntry = useReadingList((state) => state.entriesByBookId.get(book.id));
   const [isAskingDate, setIsAskingDate] = useState(false);
 

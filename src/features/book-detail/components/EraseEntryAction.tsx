@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/components/navigateBack';
 import { SheetAction } from '@/components/SheetAction';
+import { useEraseBook } from '@/features/journal/hooks/useEraseBook';
 import type { EntrySheetProps } from '@/features/reading-list/hooks/useEntrySheetSave';
-import { useListActions } from '@/features/reading-list/hooks/useListActions';
 
 export function EraseEntryAction({ entry, onClose }: EntrySheetProps): ReactElement | null {
-  const { eraseBook } = useListActions();
+  const eraseBook = useEraseBook();
 
   async function eraseAndGoBack(): Promise<void> {
     onClose();
@@ -21,7 +21,7 @@ export function EraseEntryAction({ entry, onClose }: EntrySheetProps): ReactElem
     <SheetAction
       icon={Eraser}
       title="Remove and erase history"
-      subtitle="Your dates, rating and review don’t come back"
+      subtitle="Your dates, rating, review and journal don’t come back"
       isDanger
       onPress={() => void eraseAndGoBack()}
     />

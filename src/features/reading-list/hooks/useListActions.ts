@@ -82,7 +82,7 @@ function createListActions(store: StoreApi<ReadingListState>): ListActions {
       const isConfirmed = await confirmAction({
         icon: Eraser,
         title: 'Erase your history?',
-        message: `Your progress, dates, rating and review of ${book.title} are erased on all your devices. This can’t be undone.`,
+        message: `Your progress, dates, rating, review and journal entries of ${book.title} are erased on all your devices. This can’t be undone.`,
         confirmLabel: 'Erase',
         isDestructive: true,
       });

@@ -4,15 +4,19 @@ import {
   type ListEdit,
   listEditSchema,
   type ListEntry,
+  SECOND_MS,
 } from '@inkgrove/domain';
 
 import { showRollbackToast } from '@/components/showRollbackToast';
 import type { Operation, OperationHandler } from '@/lib/outbox/Operation';
 import type { Session } from '@/lib/session/Session';
+import { withTimeout } from '@/lib/withTimeout';
 
 import { writeListEdit } from '../api';
 import type { DisplacedReviews } from './createDisplacedReviews';
 import type { ListCache } from './createListCache';
+
+const CLOCK_TIMEOUT_MS = 5 * SECOND_MS;
 
 interface HandlerDependencies {
   cache: ListCache<ListEntry>;
@@ -29,12 +33,17 @@ export function createListEditHandler(
   session: Session,
   { cache, displacedReviews, waitUntilLoaded }: HandlerDependencies,
 ): OperationHandler<ListEdit> {
+  /** After the timeout the earlier offset applies, so slow functions cannot hold back the list. */
+  function waitForClock(): Promise<unknown> {
+    return Promise.allSettled([withTimeout(session.clock.waitForMeasurement(), CLOCK_TIMEOUT_MS)]);
+  }
+
   return {
     kind: 'list_edit',
     payloadSchema: listEditSchema,
     mergePayloads: coalesceListEdits,
     send: async (queuedEdit) => {
-      await Promise.all([waitUntilLoaded(), session.clock.waitForMeasurement()]);
+      await Promise.all([waitUntilLoaded(), waitForClock()]);
       const edit = correctEditTime(queuedEdit, session.clock.getReading());
       const entry = await writeListEdit(session, edit, (review) =>
         displacedReviews.addReview({ ...review, bookId: edit.bookId }),
