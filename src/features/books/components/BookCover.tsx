@@ -1,3 +1,4 @@
+import { isHiddenBook } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 
 import { GeneratedCover } from '@/components/GeneratedCover';
@@ -10,5 +11,7 @@ function SharedPhotoCover(props: BookCoverProps): ReactElement {
 }
 
 export function BookCover(props: BookCoverProps): ReactElement {
-  return props.book.hasCover ? <SharedPhotoCover {...props} /> : <GeneratedCover {...props} />;
+  // For a hidden book, `useBookCoverUri` deletes the photo that the device may still hold.
+  const mayHavePhoto = props.book.hasCover || isHiddenBook(props.book);
+  return mayHavePhoto ? <SharedPhotoCover {...props} /> : <GeneratedCover {...props} />;
 }

@@ -1,4 +1,4 @@
-import type { Book } from '@inkgrove/domain';
+import { type Book, isHiddenBook } from '@inkgrove/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import type { Session } from '@/lib/session/Session';
@@ -52,7 +52,7 @@ export function useBookCoverUri(book: Book): CoverUri {
         ? loadCoverUri(session, getCoverKey(currentBook), () => fetchCoverBase64(session, book.id))
         : null;
     },
-    enabled: book.hasCover,
+    enabled: book.hasCover || isHiddenBook(book),
   });
   return isLoading ? undefined : uri;
 }
