@@ -3,7 +3,7 @@ import type { Notification } from '@inkgrove/domain';
 import { describeNotification } from './describeNotification';
 
 const notification: Notification = {
-  id: 'notification1',
+  id: 'user1_message_reply_message1',
   userId: 'user1',
   type: 'event_updated',
   actorId: 'user2',
@@ -11,17 +11,23 @@ const notification: Notification = {
   subjectId: 'subject1',
   subjectTitle: 'Gothic night',
   changedFields: [],
+  eventSummary: null,
+  moderationNotice: null,
   createdAt: 0,
   readAt: null,
 };
 
 test.each([
   ['new_follower', 'elif.reads follows you', '/reader/subject1'],
-  ['message_reply', 'elif.reads replied to you', '/room/subject1'],
+  ['message_reply', 'elif.reads replied to you', '/room/subject1?messageId=message1'],
   ['event_updated', 'Meetup changed', '/meetup/subject1'],
   ['event_cancelled', 'Meetup cancelled', '/meetup/subject1'],
   ['event_waitlist_promoted', 'A seat opened up. You’re going!', '/meetup/subject1'],
   ['event_attendee_removed', 'The host removed you from a meetup', '/meetup/subject1'],
+  ['event_next_scheduled', 'The next date is open. Join again?', '/meetup/subject1'],
+  ['event_club_scheduled', 'elif.reads planned a club meetup', '/meetup/subject1'],
+  ['club_join_requested', 'elif.reads asks to join', '/club/subject1/invite'],
+  ['follow_requested', 'elif.reads asks to follow you', '/follow-requests'],
   ['event_hidden', 'A moderator removed this meetup', '/info/community-rules'],
   ['event_restored', 'This meetup is back on', '/meetup/subject1'],
   ['account_suspended', 'Your account was suspended', '/info/community-rules'],
@@ -45,3 +51,27 @@ test('describeNotification gives the end date of a suspension', () => {
     'Until 8 March 2020, for breaking the community rules',
   );
 });
+
+test.each(['event_updated', 'event_cancelled'] as const)(
+  "describeNotification of %s gives the venue's time, the reader's time and the place",
+  (type) => {
+    const eventSummary = {
+      mode: 'in_person',
+      startsAt: Date.parse('2098-01-15T23:00Z'),
+      endsAt: Date.parse('2098-01-16T01:00Z'),
+      timeZone: 'Australia/Lord_Howe',
+      venueName: 'Island Museum',
+      venueArea: 'Lord Howe Island',
+    } as const;
+
+    const { body } = describeNotification({ ...notification, type, eventSummary });
+
+    expect(body.split('\n')).toEqual([
+      'Gothic night',
+      expect.stringMatching(
+        /^Thursday 16\sJanuary 2098, 10:00–12:00 Lord\sHowe\stime \(.+ your time\)$/,
+      ),
+      'Island Museum, Lord Howe Island',
+    ]);
+  },
+);
