@@ -24,7 +24,7 @@ export async function syncRoomMembership({
 }
 
 async function handleMemberEvent({ data }: { data?: DocumentSnapshot }): Promise<void> {
-  if (data) {
+  if (data?.exists) {
     await syncRoomMembership(parseSnapshot(data, roomMemberSchema));
   }
 }

@@ -38,7 +38,7 @@ import type { Session } from '@/lib/session/Session';
 
 export const MESSAGE_PAGE_SIZE = 50;
 /** The list renders every message after the one that it opens at, so these pages are smaller. */
-export const NEWER_PAGE_SIZE = 30;
+const NEWER_PAGE_SIZE = 30;
 
 export const MAX_PART_MESSAGE_COUNT = 300;
 

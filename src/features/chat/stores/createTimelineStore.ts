@@ -20,7 +20,7 @@ export interface UnreadDivider {
   count: number | null;
 }
 
-export interface ScrollTarget {
+interface ScrollTarget {
   /** Differs for each request, also for the same message. */
   requestId: number;
   /** Null for the end of the list. */
