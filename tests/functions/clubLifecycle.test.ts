@@ -1,6 +1,11 @@
 import '../support/separateProject';
 
+import { randomUUID } from 'node:crypto';
+
+import { DAY_MS } from '@inkgrove/domain';
+
 import { cleanUpClub, onClubMemberDeleted } from '../../functions/src/clubs/clubLifecycle';
+import { startClubPoll } from '../../functions/src/clubs/clubPolls';
 import { deleteClub, removeClubMember } from '../../functions/src/clubs/manageMembers';
 import { processDeletionRequest } from '../../functions/src/deletion/processDeletionRequests';
 import { startDeletion } from '../../functions/src/deletion/startDeletion';
@@ -13,7 +18,7 @@ import { createTestEvent } from '../support/events';
 import { buildReportRequest } from '../support/factories';
 import { createTestMessage } from '../support/rooms';
 import { runCallable } from '../support/runCallable';
-import { createStoredUser } from '../support/users';
+import { createStoredUser, listNotifications } from '../support/users';
 
 const createReader = () => createStoredUser({ isLinked: true });
 
@@ -111,4 +116,23 @@ test('undoing the closure brings the members back', async () => {
 
   expect(await hasAccess(clubId, member)).toEqual([true, true]);
   expect(await readFields(`clubs/${clubId}`)).toMatchObject({ hidden: false, memberCount: 2 });
+});
+
+test('a new poll notifies the other members, unless they turned notifications off', async () => {
+  const [owner, member] = await Promise.all([createReader(), createReader()]);
+  const mutedMember = await createStoredUser({ isLinked: true, notificationsEnabled: false });
+  const { clubId } = await startTestClub(owner, [member, mutedMember]);
+
+  await runCallable(startClubPoll, owner, {
+    clubId,
+    pollId: randomUUID(),
+    closesAt: Date.now() + DAY_MS,
+  });
+
+  const notifications = await Promise.all(
+    [owner, member, mutedMember].map(({ id }) => listNotifications(id)),
+  );
+  expect(notifications.flat().filter(({ type }) => type === 'club_poll_started')).toMatchObject([
+    { userId: member.id, subjectId: clubId },
+  ]);
 });

@@ -60,6 +60,7 @@ test('concurrent createUser calls reserve one handle', async () => {
 test('createUser rejects a deleted uid', async () => {
   const { uid, createUser } = await signInNewUser();
   await writeDocument(`deletionRequests/${uid}`, {
+    shouldEraseMessages: false,
     userId: uid,
     requestedAt: Date.now(),
     status: 'done',

@@ -3,7 +3,7 @@ import { doc, getDoc } from 'firebase/firestore';
 
 import { awardListEntryStars } from '../../functions/src/reading-list/awardListEntryStars';
 import { createConflict } from '../support/accountConflict';
-import { readFields, writeDocument } from '../support/admin';
+import { adminFirestore, readFields, writeDocument } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
@@ -126,4 +126,20 @@ test('mergeAccount skips an entry that the source removed', async () => {
   await mergeAccount();
 
   expect(await readFields(`listEntries/${target.uid}_${bookId}`)).toBeNull();
+});
+
+test('a review that is too long to append goes to the journal whole, once', async () => {
+  const { source, target, mergeAccount } = await createConflict();
+  const { book } = await createTestListEntry(source, { review: 'Second thoughts' });
+  const { id } = await createTestListEntry(target, { book, review: 'a'.repeat(19_999) });
+
+  await mergeAccount();
+  await mergeAccount();
+
+  const { docs } = await adminFirestore
+    .collection('journalEntries')
+    .where('userId', '==', target.uid)
+    .get();
+  expect(docs.map((note) => note.get('entry.text'))).toEqual(['Second thoughts']);
+  expect(await readFields(`listEntries/${id}`)).toMatchObject({ review: 'a'.repeat(19_999) });
 });

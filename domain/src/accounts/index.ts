@@ -5,6 +5,7 @@ export * from './handle';
 export { getHandleSkeleton } from './handleWords';
 export * from './isWiderVisibility';
 export * from './mergeAccountEntry';
+export * from './mergeReviews';
 export * from './publicProfile';
 export * from './signInCode';
 export * from './user';

@@ -1,10 +1,6 @@
 import { mergeListEntries } from '../library-import/mergeListEntries';
-import {
-  getListEntryId,
-  type ListEntry,
-  type ListEntryChanges,
-  MAX_REVIEW_LENGTH,
-} from '../reading-list/listEntry';
+import { getListEntryId, type ListEntry, type ListEntryChanges } from '../reading-list/listEntry';
+import { mergeReviews } from './mergeReviews';
 
 interface EntryMerge {
   /** The anonymous account's entry. */
@@ -15,19 +11,8 @@ interface EntryMerge {
   shouldKeepPrivate: boolean;
 }
 
-/** The reader cannot open the anonymous account again, so a second review is appended, not dropped. */
-function appendReview(entry: ListEntry, other: ListEntry): ListEntryChanges {
-  if (entry.review === null || other.review === null || entry.review.includes(other.review)) {
-    return {};
-  }
-  return {
-    review: `${entry.review}\n\n${other.review}`.slice(0, MAX_REVIEW_LENGTH),
-    hasSpoilers: entry.hasSpoilers || other.hasSpoilers,
-  };
-}
-
 function listChanges(entry: ListEntry, other: ListEntry): ListEntryChanges {
-  return { ...mergeListEntries(entry, other), ...appendReview(entry, other) };
+  return { ...mergeListEntries(entry, other), ...mergeReviews(entry, other) };
 }
 
 /** Returns the existing account's entry after an account merge, or null when it does not change. */

@@ -12,6 +12,7 @@ import { getCollection } from '../lib/documents';
 import { parseListEntry } from '../lib/parseListEntry';
 import { queryListEntries } from '../lib/queryListEntries';
 import { requireUser } from '../lib/users';
+import { writeReviewNotes } from '../lib/writeReviewNotes';
 
 interface ListCopy {
   sourceId: string;
@@ -46,6 +47,9 @@ function mergeEntries(
     sources.forEach((source, index) => {
       const stored = parseListEntry(snapshots[index]);
       const entry = mergeAccountEntry({ source, stored, targetId, shouldKeepPrivate });
+      if (stored !== null) {
+        writeReviewNotes(transaction, entry ?? stored, [source, stored]);
+      }
       if (entry !== null) {
         transaction.set(
           getCollection('listEntries').doc(entry.id),
