@@ -51,6 +51,7 @@ export const PRIVACY_PAGE: InfoPageContent = {
       title: 'Messages and books you add',
       paragraphs: [
         'Every reader can see these, unless they are in a chat for members only. A message about a book shows the position you choose for it: by default your progress, rounded up to a quarter if your list or that book is private.',
+        'Opening a room or meetup for a book that only your list holds shares its title and author. No other reader sees that it came from you.',
         'We store how far you have read in each of your rooms, so that your devices agree, and the times of your last 60 messages, for the sending limit. No other reader sees these.',
       ],
     },
