@@ -68,9 +68,13 @@ const entryArbitrary = fc
     percent: fc.integer({ min: 0, max: 100 }),
     startedAt: dateArbitrary,
     finishedAt: dateArbitrary,
-    previousReads: fc.array(fc.record({ startedAt: dateArbitrary, finishedAt: dateArbitrary }), {
-      maxLength: 3,
-    }),
+    previousReads: fc.array(
+      fc.record(
+        { startedAt: dateArbitrary, finishedAt: dateArbitrary, rating: fc.constantFrom(2, 4.25) },
+        { requiredKeys: ['startedAt', 'finishedAt'] },
+      ),
+      { maxLength: 3 },
+    ),
     rating: fc.option(fc.integer({ min: 1, max: 20 }).map((quarters) => quarters / 4)),
     review: fc.option(textArbitrary),
     hasSpoilers: fc.boolean(),

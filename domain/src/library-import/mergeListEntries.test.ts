@@ -110,18 +110,16 @@ test('a repeated merge changes nothing', () => {
     ['2025-03-08', '2025-03-20'],
     ['2025-08-01', '2025-09-01'],
   ];
-  const readsArbitrary = fc
-    .subarray(periods, { minLength: 1 })
-    .chain((selectedPeriods) =>
-      fc.tuple(
-        ...selectedPeriods.map(([start, finish]) =>
-          fc.record({
-            startedAt: fc.constantFrom(start, null),
-            finishedAt: fc.constantFrom(finish, null),
-          }),
-        ),
+  const readsArbitrary = fc.subarray(periods, { minLength: 1 }).chain((selectedPeriods) =>
+    fc.tuple(
+      ...selectedPeriods.map(([start, finish]) =>
+        fc.record({
+          startedAt: fc.constantFrom(start, null),
+          finishedAt: fc.constantFrom(finish, null),
+        }),
       ),
-    );
+    ),
+  );
   const entryArbitrary = fc
     .tuple(fc.constantFrom(...LIST_STATUSES), readsArbitrary)
     .map(([status, reads]) =>
@@ -170,4 +168,21 @@ describe('mergeImportedEntry', () => {
       expect(mergedEntry && listEarnedStarActions(mergedEntry)).toEqual([]);
     },
   );
+});
+
+test('a read that is added keeps its own rating', () => {
+  const entry = buildEntry({ status: 'read', finishedAt: '2025-05-20', rating: 5 });
+  const source = buildEntry({ status: 'read', finishedAt: '2019-06-30', rating: 2 });
+
+  expect(mergeListEntries(entry, source)).toEqual({
+    previousReads: [{ startedAt: null, finishedAt: '2019-06-30', rating: 2 }],
+  });
+});
+
+test('an earlier read without a rating takes that of its counterpart', () => {
+  const read = { startedAt: null, finishedAt: '2019-06-30' };
+  const entry = buildEntry({ previousReads: [read] });
+  const source = buildEntry({ previousReads: [{ ...read, rating: 2 }] });
+
+  expect(mergeListEntries(entry, source)).toEqual({ previousReads: [{ ...read, rating: 2 }] });
 });

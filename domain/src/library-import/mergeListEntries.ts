@@ -7,7 +7,7 @@ import {
 } from '../reading-list/listEntry';
 import { formatLocalDate } from '../reading-list/localDates';
 import { deriveProgress } from '../reading-list/progress';
-import { listFinishedReads } from '../reading-list/reads';
+import { archiveCurrentRead, listFinishedReads } from '../reading-list/reads';
 import { mergeReads } from './mergeReads';
 
 const UNDATED_READ: ReadingDates = { startedAt: null, finishedAt: null };
@@ -56,11 +56,14 @@ function mergeReading(entry: ListEntry, source: ListEntry): ListEntryChanges {
   const isAhead = isSourceAhead(entry, source);
   const { status, isAbandoned } = isAhead ? source : entry;
   const finishesCurrentRead = isAhead && entry.status === 'reading';
+  // `entry` keeps its rating, so a different one can survive only on the read that it was given for.
+  const hasOwnRating =
+    source.status === 'read' && entry.rating !== null && entry.rating !== source.rating;
   const reads = mergeReads(
     finishesCurrentRead
       ? [...entry.previousReads, { startedAt: entry.startedAt, finishedAt: source.finishedAt }]
       : listFinishedReads(entry),
-    listFinishedReads(source),
+    hasOwnRating ? archiveCurrentRead(source) : listFinishedReads(source),
   );
 
   if (status === 'read') {

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../durations';
-import type { ReadingDates } from '../reading-list/listEntry';
+import type { FinishedRead, ReadingDates } from '../reading-list/listEntry';
 
 /** Two apps, or a reader's correction, can date one finish some days apart. */
 const SAME_READ_TOLERANCE_MS = 14 * DAY_MS;
@@ -46,12 +46,12 @@ function canBeSameRead(first: ReadingDates, second: ReadingDates): boolean {
 /** From the most certain to the least. */
 const PAIRING_RULES = [hasEqualDates, hasEqualFinish, hasEqualStart, hasNearbyDates, canBeSameRead];
 
-function fillDates(read: ReadingDates, other: ReadingDates): ReadingDates {
+function fillRead(read: FinishedRead, other: FinishedRead): FinishedRead {
   const filledRead = {
     startedAt: read.startedAt ?? other.startedAt,
     finishedAt: read.finishedAt ?? other.finishedAt,
   };
-  return startsAfter(filledRead, filledRead) ? read : { ...read, ...filledRead };
+  return startsAfter(filledRead, filledRead) ? read : { ...other, ...read, ...filledRead };
 }
 
 function getSortDate({ startedAt, finishedAt }: ReadingDates): string {
@@ -59,8 +59,8 @@ function getSortDate({ startedAt, finishedAt }: ReadingDates): string {
 }
 
 /** Returns the completed reads of both lists, each once. A date in `reads` is never replaced. */
-export function mergeReads(reads: ReadingDates[], otherReads: ReadingDates[]): ReadingDates[] {
-  const counterpartsByIndex = new Map<number, ReadingDates>();
+export function mergeReads(reads: FinishedRead[], otherReads: FinishedRead[]): FinishedRead[] {
+  const counterpartsByIndex = new Map<number, FinishedRead>();
   // Dated reads pair first, so that an undated one does not take their counterpart.
   let missingReads = [
     ...otherReads.filter(isDated),
@@ -78,7 +78,7 @@ export function mergeReads(reads: ReadingDates[], otherReads: ReadingDates[]): R
     });
   }
   const filledReads = reads.map((read, index) =>
-    fillDates(read, counterpartsByIndex.get(index) ?? read),
+    fillRead(read, counterpartsByIndex.get(index) ?? read),
   );
   if (missingReads.length === 0) {
     return filledReads;
