@@ -87,7 +87,7 @@ test('An imported book, and its own cover', async ({ openApp }) => {
   await captureScreen(page, 'book-edit-own-cover');
 
   await clickButton(page, 'Save cover');
-  await page.getByAltText('Cover of The Salt Ledger').scrollIntoViewIfNeeded();
+  await page.getByRole('img', { name: 'Cover of The Salt Ledger' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'book-edit-own-cover-saved');
 });
 

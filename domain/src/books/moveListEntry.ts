@@ -1,11 +1,7 @@
+import { mergeReviews } from '../accounts/mergeReviews';
 import { mergeListEntries } from '../library-import/mergeListEntries';
 import { listEarnedStarActions } from '../reading-list/listEarnedStarActions';
-import {
-  getListEntryId,
-  type ListEntry,
-  listEntryChangesSchema,
-  MAX_REVIEW_LENGTH,
-} from '../reading-list/listEntry';
+import { getListEntryId, type ListEntry, listEntryChangesSchema } from '../reading-list/listEntry';
 import type { Book } from './book';
 import { updateEntryBook } from './embeddedBook';
 
@@ -25,21 +21,11 @@ function markAsImported(entry: ListEntry, source: ListEntry): ListEntry {
   };
 }
 
-function joinReviews(first: ListEntry, second: ListEntry): Partial<ListEntry> {
-  if (first.review === null || second.review === null || first.review.includes(second.review)) {
-    return {};
-  }
-  return {
-    review: `${first.review}\n\n${second.review}`.slice(0, MAX_REVIEW_LENGTH),
-    hasSpoilers: first.hasSpoilers || second.hasSpoilers,
-  };
-}
-
 function combineEntries(first: ListEntry, second: ListEntry): ListEntry {
   return {
     ...first,
     ...mergeListEntries(first, second),
-    ...joinReviews(first, second),
+    ...mergeReviews(first, second),
     ownCoverId: first.ownCoverId ?? second.ownCoverId,
   };
 }

@@ -13,6 +13,7 @@ import { firestore } from '../lib/admin';
 import { getCollection } from '../lib/documents';
 import { parseListEntry } from '../lib/parseListEntry';
 import { findUser } from '../lib/users';
+import { writeReviewNotes } from '../lib/writeReviewNotes';
 
 async function findEntry(transaction: Transaction, entryId: string): Promise<ListEntry | null> {
   return parseListEntry(await transaction.get(getCollection('listEntries').doc(entryId)));
@@ -50,6 +51,11 @@ export function moveEntry(
 
     if (!isDeepStrictEqual(movedEntry, target)) {
       writeEntry(transaction, movedEntry, target?.updatedAt ?? 0);
+    }
+    if (source.deletedAt === null) {
+      writeReviewNotes(transaction, movedEntry, [source, target]);
+    } else if (isLateEdit && source.review !== previousTombstone.review) {
+      writeReviewNotes(transaction, movedEntry, [source]);
     }
     if (cover.exists && cover.get('coverId') === movedEntry.ownCoverId) {
       transaction.set(getCollection('entryCovers').doc(movedEntry.id), { ...cover.data() });
