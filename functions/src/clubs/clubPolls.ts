@@ -26,7 +26,8 @@ import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { getCollection, readDocument, readDocuments } from '../lib/documents';
-import { requireNotSuspended, requireUser } from '../lib/users';
+import { findUser, requireNotSuspended, requireUser } from '../lib/users';
+import { writeNotification } from '../notifications/createNotification';
 import {
   getClubReference,
   readClubMembers,
@@ -35,6 +36,23 @@ import {
 } from './clubDocuments';
 import { getPollReference, startClubBook } from './clubBooks';
 import { syncClubProgress } from './memberProgress';
+
+/** Reads and then writes, so call it after the transaction's other reads and before its other writes. */
+async function notifyOfPoll(transaction: Transaction, club: Club, pollId: string): Promise<void> {
+  const members = await readClubMembers(club.id, transaction);
+  const users = await Promise.all(members.map(({ userId }) => findUser(userId, transaction)));
+  for (const user of users) {
+    if (user?.notificationsEnabled && user.id !== club.ownerId) {
+      writeNotification(transaction, {
+        userId: user.id,
+        type: 'club_poll_started',
+        subjectId: club.id,
+        subjectTitle: club.name,
+        sourceId: pollId,
+      });
+    }
+  }
+}
 
 export const startClubPoll = createCallable(
   startClubPollContract,
@@ -54,6 +72,7 @@ export const startClubPoll = createCallable(
           `closesAt must be within the next ${MAX_POLL_DAYS} days, got ${closesAt}`,
         );
       }
+      await notifyOfPoll(transaction, club, pollId);
       transaction.set(getPollReference(clubId, pollId), {
         candidates: [],
         // For the rules, which cannot read a field of each element of `candidates`.
