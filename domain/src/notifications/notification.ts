@@ -11,6 +11,7 @@ const NOTIFICATION_TYPES = [
   'message_reply',
   'club_join_requested',
   'club_join_accepted',
+  'club_poll_started',
   'club_transferred',
   'event_updated',
   'event_cancelled',

@@ -27,6 +27,7 @@ test.each([
   ['event_next_scheduled', 'The next date is open. Join again?', '/meetup/subject1'],
   ['event_club_scheduled', 'elif.reads planned a club meetup', '/meetup/subject1'],
   ['club_join_requested', 'elif.reads asks to join', '/club/subject1/invite'],
+  ['club_poll_started', 'Vote on the next book', '/club/subject1'],
   ['follow_requested', 'elif.reads asks to follow you', '/follow-requests'],
   ['event_hidden', 'A moderator removed this meetup', '/info/community-rules'],
   ['event_restored', 'This meetup is back on', '/meetup/subject1'],

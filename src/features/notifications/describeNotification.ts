@@ -78,6 +78,8 @@ export function describeNotification(notification: Notification): NotificationDe
       return { ...club, title: `${actorHandle} asks to join`, path: `${club.path}/invite` };
     case 'club_join_accepted':
       return { ...club, title: `${actorHandle} let you in` };
+    case 'club_poll_started':
+      return { ...club, title: 'Vote on the next book' };
     case 'club_transferred':
       return { ...club, title: 'You now own this club' };
     case 'event_updated':
