@@ -51,13 +51,14 @@ test('an added content warning is shown only behind a tap', async () => {
   expect(await screen.findByText('Death or grief')).toBeOnTheScreen();
 });
 
-test('Readers like you gives the reason for a suggestion', async () => {
+test('Readers like you gives the reason for a suggestion, with Follow enabled from the start', async () => {
   const book = buildBook({ title: 'Tidewrack' });
   await createReviewer({ book, rating: 5 });
-  const user = await createStoredUser();
+  const user = await createStoredUser({ isLinked: true });
   await createTestListEntry(user, { book, status: 'read', percent: 100, rating: 5 });
 
   await renderApp({ user, initialUrl: '/suggested-readers' });
 
   expect(await screen.findByText('You both loved Tidewrack · 1 book in common')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: /^Follow /, disabled: true })).toEqual([]);
 });

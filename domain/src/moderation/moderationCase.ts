@@ -13,7 +13,7 @@ export const AUTO_HIDE_REPORT_COUNT = 3;
 export const SUSPENSION_DAYS = 7;
 export const MODERATION_RETENTION_DAYS = 180;
 
-const VIOLATIONS_BY_GRAVITY: RuleViolationReason[] = ['unsafe', 'abuse', 'spam', 'other'];
+const VIOLATIONS_BY_SEVERITY: RuleViolationReason[] = ['unsafe', 'abuse', 'spam', 'other'];
 
 const attachedMessageSchema = z.object({
   roomName: z.string().nullable(),
@@ -84,13 +84,13 @@ export function calculateCasePriority(moderationCase: ModerationCase): number {
 }
 
 /**
- * Returns the most reported violation, or the gravest of those that tie. Returns null when the
+ * Returns the most reported violation, or the most severe of those that tie. Returns null when the
  * reports only ask for a correction.
  */
 export function findMainViolation({ reasonCounts }: ModerationCase): RuleViolationReason | null {
   const getCount = (reason: ReportReason): number => reasonCounts[reason] ?? 0;
-  const maxCount = Math.max(1, ...VIOLATIONS_BY_GRAVITY.map(getCount));
-  return VIOLATIONS_BY_GRAVITY.find((reason) => getCount(reason) === maxCount) ?? null;
+  const maxCount = Math.max(1, ...VIOLATIONS_BY_SEVERITY.map(getCount));
+  return VIOLATIONS_BY_SEVERITY.find((reason) => getCount(reason) === maxCount) ?? null;
 }
 
 /** Adds up the reports of two cases about one target, and keeps the content of `laterCase`. */

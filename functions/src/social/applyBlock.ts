@@ -53,7 +53,7 @@ export async function applyBlock({
 export const onBlockCreated = onDocumentCreated(
   { document: 'blocks/{blockId}', retry: true },
   async ({ data }) => {
-    if (data !== undefined) {
+    if (data?.exists) {
       // A block copied by an account merge keeps a `createdAt` from before it took effect here.
       const createdAt = data.createTime.toMillis();
       await applyBlock({ ...parseSnapshot(data, blockSchema), createdAt });
@@ -64,7 +64,7 @@ export const onBlockCreated = onDocumentCreated(
 export const onBlockDeleted = onDocumentDeleted(
   { document: 'blocks/{blockId}', retry: true },
   async ({ data }) => {
-    if (data !== undefined) {
+    if (data?.exists) {
       await syncHiddenHost(parseSnapshot(data, blockSchema));
     }
   },

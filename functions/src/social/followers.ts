@@ -19,7 +19,7 @@ import { createNotification } from '../notifications/createNotification';
 export const onFollowRequestCreated = onDocumentCreated(
   { document: 'followRequests/{requestId}', retry: true },
   async ({ data }) => {
-    if (data !== undefined) {
+    if (data?.exists) {
       const { followerId, followeeId } = parseSnapshot(data, followSchema);
       await createNotification({
         userId: followeeId,

@@ -56,16 +56,16 @@ async function sampleNewReaders(): Promise<Candidate[]> {
 
 /** Returns each user once: those found most often first, and otherwise in the order found. */
 function rankCandidates(samples: Candidate[]): Candidate[] {
-  const talliesByUserId = new Map<string, Candidate & { count: number }>();
+  const candidatesByUserId = new Map<string, Candidate & { count: number }>();
   for (const { userId, roomId } of samples) {
-    const tally = talliesByUserId.get(userId);
-    talliesByUserId.set(userId, {
+    const candidate = candidatesByUserId.get(userId);
+    candidatesByUserId.set(userId, {
       userId,
-      roomId: tally?.roomId ?? roomId,
-      count: (tally?.count ?? 0) + 1,
+      roomId: candidate?.roomId ?? roomId,
+      count: (candidate?.count ?? 0) + 1,
     });
   }
-  return [...talliesByUserId.values()].sort((first, second) => second.count - first.count);
+  return [...candidatesByUserId.values()].sort((first, second) => second.count - first.count);
 }
 
 async function canSuggest(userId: string, viewerId: string): Promise<boolean> {
@@ -118,10 +118,12 @@ export const suggestReaders = createCallable(
       sampleNewReaders(),
     ]);
     const candidates = rankCandidates(samples.flat()).slice(0, MAX_CANDIDATES);
-    const verdicts = await Promise.all(candidates.map(({ userId }) => canSuggest(userId, uid)));
+    const eligibilityFlags = await Promise.all(
+      candidates.map(({ userId }) => canSuggest(userId, uid)),
+    );
     const suggestions = await Promise.all(
       candidates
-        .filter((_, index) => verdicts[index])
+        .filter((_, index) => eligibilityFlags[index])
         .slice(0, MAX_SUGGESTIONS)
         .map((candidate) => createSuggestion(candidate, bookIds)),
     );

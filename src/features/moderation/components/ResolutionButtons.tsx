@@ -49,7 +49,7 @@ export function ResolutionButtons({
   // Cards move as their evidence loads, and an undo cannot recall the author's notification.
   async function confirmSuspension(): Promise<void> {
     const hidingNote = hidesTarget('suspend', target)
-      ? ` The ${REPORT_TARGET_LABELS[target.type]} is hidden too.`
+      ? ` The ${REPORT_TARGET_LABELS[target.type]} is ${target.type === 'club' ? 'closed' : 'hidden'} too.`
       : '';
     const isConfirmed = await confirmAction({
       icon: ShieldAlert,
@@ -97,7 +97,12 @@ export function ResolutionButtons({
           {...getButtonProps('dismiss')}
         />
         {canHide && (
-          <Button label="Hide" variant="secondary" className="flex-1" {...getButtonProps('hide')} />
+          <Button
+            label={target.type === 'club' ? 'Close club' : 'Hide'}
+            variant="secondary"
+            className="flex-1"
+            {...getButtonProps('hide')}
+          />
         )}
       </View>
       {canSuspend && (

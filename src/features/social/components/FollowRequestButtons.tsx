@@ -19,11 +19,11 @@ export function FollowRequestButtons({
 }): ReactElement {
   const session = useSession();
   const isOnline = useIsOnline();
-  const acceptance = useFollowerMutation(async () => {
+  const acceptMutation = useFollowerMutation(async () => {
     await acceptFollowRequest(session, id);
     showToast({ tone: 'success', message: `${handle} follows you now` });
   });
-  const refusal = useFollowerMutation(async () => {
+  const declineMutation = useFollowerMutation(async () => {
     await removeFollower(session, id);
     showToast({ message: 'Request declined', detail: `${handle} isn’t told.` });
   });
@@ -34,17 +34,17 @@ export function FollowRequestButtons({
         label="Accept"
         aria-label={`Accept ${handle}`}
         size="small"
-        isLoading={acceptance.isPending}
-        disabled={!isOnline || refusal.isPending}
-        onPress={() => acceptance.mutate()}
+        isLoading={acceptMutation.isPending}
+        disabled={!isOnline || declineMutation.isPending}
+        onPress={() => acceptMutation.mutate()}
       />
       <IconButton
         icon={X}
         label={`Decline ${handle}`}
         size="small"
-        isLoading={refusal.isPending}
-        disabled={!isOnline || acceptance.isPending}
-        onPress={() => refusal.mutate()}
+        isLoading={declineMutation.isPending}
+        disabled={!isOnline || acceptMutation.isPending}
+        onPress={() => declineMutation.mutate()}
       />
     </View>
   );

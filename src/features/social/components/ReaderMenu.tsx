@@ -41,14 +41,14 @@ export function ReaderMenu({ profile, isFollower, isInRow }: ReaderMenuProps): R
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   const blockUser = useBlockUser();
   const isBlocked = useBlockedUserIds().has(id);
-  const removal = useFollowerMutation(async () => {
+  const removeMutation = useFollowerMutation(async () => {
     await removeFollower(session, id);
     showToast({ message: `${handle} no longer follows you` });
   });
 
   async function confirmAndRemove(): Promise<void> {
     if (await confirmRemoval(handle, session.userStore.getState().requiresFollowApproval)) {
-      removal.mutate();
+      removeMutation.mutate();
     }
   }
 
@@ -75,7 +75,7 @@ export function ReaderMenu({ profile, isFollower, isInRow }: ReaderMenuProps): R
         label="Reader options"
         buttonLabel={`More options for ${handle}`}
         variant={isInRow ? 'muted' : undefined}
-        isLoading={removal.isPending}
+        isLoading={removeMutation.isPending}
         actions={[
           ...(isFollower ? [removeAction] : []),
           reportAction,

@@ -28,3 +28,12 @@ export function useFollowState(followeeId: string): FollowStateResult {
   const state = followeeIds.has(followeeId) ? 'following' : stateWithoutFollow;
   return { state, isLoading: false, error: null };
 }
+
+/** A list of readers shows its skeleton meanwhile, so that no Follow button starts disabled. */
+export function useAreFollowsLoading(): boolean {
+  const isOnline = useIsOnline();
+  const store = getFollowStore(useSession());
+  return (
+    useStore(store, ({ followeeIds, error }) => followeeIds === null && error === null) && isOnline
+  );
+}

@@ -7,7 +7,7 @@ import { type PagedQuery, usePagedQuery } from '@/lib/firebase/usePagedQuery';
 import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
 
-import { getFollowStore } from '../store';
+import { useAreFollowsLoading } from './useFollowState';
 
 /** Pages through profiles, without those of blocked users. */
 export function useProfilePages(
@@ -15,9 +15,11 @@ export function useProfilePages(
   fetchPage: (session: Session, cursor: PageCursor) => Promise<Page<PublicProfile>>,
 ): PagedQuery<PublicProfile> {
   const session = useSession();
-  // Loads the follows beside the rows, so that their buttons do not start disabled.
-  getFollowStore(session);
+  const areFollowsLoading = useAreFollowsLoading();
   const blockedUserIds = useBlockedUserIds();
   const query = usePagedQuery({ queryKey, fetchPage: (cursor) => fetchPage(session, cursor) });
+  if (areFollowsLoading) {
+    return { ...query, items: [], isLoading: true };
+  }
   return { ...query, items: query.items.filter(({ id }) => !blockedUserIds.has(id)) };
 }

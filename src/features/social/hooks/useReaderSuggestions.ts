@@ -14,7 +14,7 @@ import { useJoinedRooms } from '@/features/rooms/hooks/useJoinedRooms';
 import { useSession } from '@/lib/session/useSession';
 
 import { fetchReaderSuggestions } from '../api/profiles';
-import { getFollowStore } from '../store';
+import { useAreFollowsLoading } from './useFollowState';
 
 export interface DescribedSuggestion extends ReaderSuggestion {
   reason: string;
@@ -22,8 +22,7 @@ export interface DescribedSuggestion extends ReaderSuggestion {
 
 export function useReaderSuggestions(): PagedListQuery<DescribedSuggestion> {
   const session = useSession();
-  // Loads the follows beside the rows, so that their buttons do not start disabled.
-  getFollowStore(session);
+  const areFollowsLoading = useAreFollowsLoading();
   const blockedUserIds = useBlockedUserIds();
   const entries = useListEntries();
   const rooms = useJoinedRooms() ?? [];
@@ -43,11 +42,12 @@ export function useReaderSuggestions(): PagedListQuery<DescribedSuggestion> {
     placeholderData: keepPreviousData,
   });
 
-  const items = (data ?? [])
+  const suggestions = areFollowsLoading ? [] : (data ?? []);
+  const items = suggestions
     .filter(({ profile }) => !blockedUserIds.has(profile.id))
     .map((suggestion) => {
       const roomName = rooms.find(({ id }) => id === suggestion.roomId)?.name ?? null;
       return { ...suggestion, reason: describeSuggestion(suggestion, entriesByBookId, roomName) };
     });
-  return { items, error, isLoading, refresh: () => void refetch() };
+  return { items, error, isLoading: isLoading || areFollowsLoading, refresh: () => void refetch() };
 }
