@@ -1,10 +1,4 @@
-import {
-  countFilterConditions,
-  countTags,
-  GENRE_LABELS,
-  GENRES,
-  type ListFilter,
-} from '@inkgrove/domain';
+import { countFilterConditions, GENRE_LABELS, GENRES, type ListFilter } from '@inkgrove/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,7 +7,7 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 
 import { FORMAT_OPTIONS } from '../describeEntry';
-import { useBookMarks } from '../hooks/useBookMarks';
+import { useListedTagCounts } from '../hooks/useBookMarks';
 import { useListEntries } from '../hooks/useListEntries';
 import { ChoiceChips } from './ChoiceChips';
 
@@ -34,7 +28,7 @@ interface FilterSheetProps {
 
 export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps): ReactElement {
   const entries = useListEntries();
-  const tags = [...countTags(useBookMarks((state) => state.marksByBookId).values()).keys()];
+  const tags = [...useListedTagCounts().keys()];
   const genres = GENRES.filter((genre) => entries.some(({ book }) => book.genre === genre));
 
   function openTags(): void {

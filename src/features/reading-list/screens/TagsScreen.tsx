@@ -17,24 +17,26 @@ import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { formatCount } from '@/lib/formatNumbers';
 
-import { useBookMarks, useEditMarks } from '../hooks/useBookMarks';
+import { useBookMarks, useEditMarks, useListedTagCounts } from '../hooks/useBookMarks';
 import { useListRefresh } from '../hooks/useListRefresh';
 
 export function TagsScreen(): ReactElement {
-  const countsByTag = countTags(useBookMarks((state) => state.marksByBookId).values());
+  // A tag of removed books is listed too, since it counts towards the limit.
+  const tags = [...countTags(useBookMarks((state) => state.marksByBookId).values()).keys()];
+  const countsByTag = useListedTagCounts();
   const listRefresh = useListRefresh();
   const [editedTag, setEditedTag] = useState<string | null>(null);
 
   return (
     <Screen header={<StackHeader title="Your tags" />}>
       <PagedList
-        query={{ items: [...countsByTag], ...listRefresh }}
-        keyExtractor={([tag]) => tag}
-        renderItem={({ item: [tag, bookCount] }) => (
+        query={{ items: tags, ...listRefresh }}
+        keyExtractor={(tag) => tag}
+        renderItem={({ item: tag }) => (
           <ListRow
             icon={Tag}
             title={tag}
-            subtitle={formatCount(bookCount, 'book')}
+            subtitle={formatCount(countsByTag.get(tag) ?? 0, 'book')}
             onPress={() => setEditedTag(tag)}
           />
         )}
