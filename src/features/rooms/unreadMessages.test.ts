@@ -1,4 +1,4 @@
-import { countUnreadMessages } from './unreadMessages';
+import { countUnreadMessages, isUnreadCountPartial } from './unreadMessages';
 
 const viewer = { viewerId: 'viewer', blockedUserIds: new Set(['blocked']) };
 
@@ -34,3 +34,15 @@ test.each([
     expectedCount,
   );
 });
+
+test.each([
+  [undefined, true],
+  [7, false],
+])(
+  "five unread headers with the server's count %j are partial: %j",
+  (totalUnreadCount, expected) => {
+    const latestHeaders = [5, 4, 3, 2, 1].map((sentAt) => buildHeader(sentAt));
+
+    expect(isUnreadCountPartial({ latestHeaders, totalUnreadCount }, 0)).toBe(expected);
+  },
+);

@@ -61,3 +61,11 @@ export function countUnreadMessages(
     ? Math.max(latestCount, totalUnreadCount)
     : latestCount;
 }
+
+/** True until the server has counted the unread messages that may precede `latestHeaders`. */
+export function isUnreadCountPartial(
+  { latestHeaders = [], totalUnreadCount = 0 }: RoomSummary,
+  readAt: number,
+): boolean {
+  return mayHaveOlderUnread(latestHeaders, readAt) && totalUnreadCount === 0;
+}

@@ -9,6 +9,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import Vote from 'lucide-react-native/icons/vote';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -30,6 +31,7 @@ const ICON_TILES: Record<NotificationType, ComponentProps<typeof IconTile>> = {
   follow_accepted: { icon: UserRoundCheck, color: 'primary' },
   club_join_requested: { icon: UserRoundPlus, color: 'info' },
   club_join_accepted: { icon: UserRoundCheck, color: 'primary' },
+  club_poll_started: { icon: Vote, color: 'primary' },
   club_transferred: { icon: UserRoundCheck, color: 'primary' },
   message_reply: { icon: Reply, color: 'primary' },
   event_updated: { icon: CalendarClock, color: 'warning' },

@@ -10,7 +10,7 @@ import { formatShortAge } from '@/lib/formatDates';
 import { formatCount } from '@/lib/formatNumbers';
 
 import { describeRoomActivity, formatMemberCount } from '../describeRoom';
-import { useUnreadCount } from '../hooks/useUnreadCount';
+import { useUnreadStatus } from '../hooks/useUnreadCount';
 import { openRoom } from '../openRoom';
 import { RoomArtwork } from './RoomArtwork';
 
@@ -20,11 +20,12 @@ interface RoomRowProps {
 }
 
 export function RoomRow({ room, now }: RoomRowProps): ReactElement {
-  const unreadCount = useUnreadCount(room.id);
+  const { count: unreadCount, isPartial } = useUnreadStatus(room.id);
+  const unreadText = isPartial
+    ? `${unreadCount}+ new messages`
+    : formatCount(unreadCount, 'new message');
   const isUnread = unreadCount > 0;
-  const subtitle = isUnread
-    ? formatCount(unreadCount, 'new message')
-    : (room.book?.author ?? 'Genre room');
+  const subtitle = isUnread ? unreadText : (room.book?.author ?? 'Genre room');
   return (
     <PressableScale
       aria-label={`${room.name}, ${subtitle}, ${describeRoomActivity(room, now)}`}
