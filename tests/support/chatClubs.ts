@@ -37,11 +37,9 @@ export async function createReadingClub() {
       milestones: MILESTONES,
       pastBooks: [{ id: 'past', book: pastBook, finishedAt: new Date() }],
     }),
-    adminFirestore
-      .doc(`rooms/${roomId}`)
-      .update({
-        ...createPrivateRoomFields({ kind: 'club', id: clubId, name: 'Tuesday Lanterns', book }),
-      }),
+    adminFirestore.doc(`rooms/${roomId}`).update({
+      ...createPrivateRoomFields({ kind: 'club', id: clubId, name: 'Tuesday Lanterns', book }),
+    }),
     createTestListEntry(user, { book, status: 'reading', percent: 46, currentPage: null }),
     createTestListEntry(user, {
       book: pastBook,
