@@ -57,8 +57,8 @@ export function RoomsScreen(): ReactElement {
       {queryText.trim() === '' ? (
         <RoomDirectory now={now}>
           <GettingStartedCard now={now} />
-          <ClubSection />
           <DiscoverLink />
+          <ClubSection />
         </RoomDirectory>
       ) : (
         <RoomSearchResults queryText={queryText.trim()} now={now} onClear={clearQuery} />
