@@ -7,6 +7,7 @@ import { clickButton } from '../support/browser/clickButton';
 import { expectNoSeriousAxeViolations } from '../support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../support/browser/fixtures';
 import { sendChatMessage } from '../support/browser/sendChatMessage';
+import { startTestClub } from '../support/clubs';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent } from '../support/events';
 import { buildEventInput } from '../support/factories';
@@ -91,6 +92,28 @@ test("the host reads an attendee's message in the meetup's conversation", async 
   const hostPage = await openApp({ user: host, path });
   await clickButton(hostPage, 'Conversation');
   await expect(hostPage.getByText('Is the side door open?')).toBeVisible();
+});
+
+test("a club's member joins the meetup that another planned", async ({ openApp }) => {
+  const [owner, member] = await Promise.all([
+    createTestUser({ isLinked: true }),
+    createTestUser({ isLinked: true }),
+  ]);
+  const { clubId } = await startTestClub(owner, [member]);
+  const ownerPage = await openApp({ user: owner, path: `/club/${clubId}` });
+  await clickButton(ownerPage, 'Plan a meetup');
+  await ownerPage.getByRole('textbox', { name: 'Title' }).fill('The whole house');
+  await ownerPage.getByRole('tab', { name: 'Online' }).click();
+  await ownerPage.getByRole('textbox', { name: 'Online link' }).fill('meet.example.com/house');
+  await clickButton(ownerPage, 'Create meetup');
+  await expect(ownerPage.getByText('Club only')).toBeVisible();
+
+  const memberPage = await openApp({ user: member, path: `/club/${clubId}` });
+  await clickButton(memberPage, /^The whole house/);
+  await clickButton(memberPage, 'Join');
+
+  await clickButton(ownerPage, 'See who’s going');
+  await expect(ownerPage.getByRole('dialog').getByText(member.handle)).toBeVisible();
 });
 
 test.describe('in New York', () => {
