@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from '../../tests/support/browser/viewports';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
@@ -27,8 +28,9 @@ function setFontScale(page: Page, fontScale: number) {
 }
 
 /**
- * Writes three files to screenshots/: <name>.png at 390 points wide, <name>-large-text.png at
- * the same width and 150% font scale, and <name>-320.png at 320 points wide.
+ * Runs the accessibility check, and writes three files to screenshots/: <name>.png at 390 points
+ * wide, <name>-large-text.png at the same width and 150% font scale, and <name>-320.png at 320
+ * points wide.
  */
 export async function captureScreen(page: Page, name: string) {
   await captureStableFrame(page, `${name}.png`);
@@ -38,4 +40,5 @@ export async function captureScreen(page: Page, name: string) {
   await page.setViewportSize(SMALL_PHONE_VIEWPORT);
   await captureStableFrame(page, `${name}-${SMALL_PHONE_VIEWPORT.width}.png`);
   await page.setViewportSize(PHONE_VIEWPORT);
+  await expectNoSeriousAxeViolations(page, name);
 }
