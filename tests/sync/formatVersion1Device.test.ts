@@ -7,28 +7,26 @@ import { getLibraryImportStore } from '@/features/library-import/store';
 import { getMembershipStore } from '@/features/rooms/stores/membershipStore';
 import { startSessionStores } from '@/navigation/startSessionStores';
 
-import { FakeConnectivityService } from '../../dev/fakes/FakeConnectivityService';
 import { readFields } from '../support/admin';
 import { getHistoryBodies } from '../support/chatDevices';
-import {
-  createVersion1DeviceStorage,
-  FRANKENSTEIN_ID,
-  runAllMigrations,
-  VERSION_1_COVERS,
-  VERSION_1_USER,
-  writeVersion1Database,
-} from '../support/formatVersion1';
 import { getListState, waitUntilListLoaded, waitUntilListSynced } from '../support/listDevices';
 import { readListEntry } from '../support/listEntries';
 import { openTestDevice, type TestDevice } from '../support/openTestDevice';
 import { readStoredMessages } from '../support/rooms';
 import { serveCallablesInProcess } from '../support/serveCallablesInProcess';
+import {
+  createStoredDevice,
+  FRANKENSTEIN_ID,
+  JANE_EYRE_ID,
+  runAllMigrations,
+  VERSION_1,
+  writeStoredDatabase,
+} from '../support/storedFormats';
 import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 const FRANKENSTEIN_ROOM_ID = `book-${FRANKENSTEIN_ID}`;
 const DRACULA_ROOM_ID = 'book-04f39eb0-52cf-59f3-81b5-e756c8a51d01';
 const SALT_NOTES_ROOM_ID = 'book-11111111-1111-4111-8111-111111111111';
-const JANE_EYRE_ID = '229ef736-bcf0-5054-ae35-20c71d430597';
 const EMMA_ID = 'e7e0e846-792c-5937-a6e8-186e559ad449';
 const HARBOUR_ZINE_ID = '11111111-1111-4111-8111-111111111112';
 const LISTED_TITLES = [
@@ -46,11 +44,10 @@ const LISTED_TITLES = [
 ];
 
 async function openVersion1DeviceOffline() {
-  const connectivity = new FakeConnectivityService();
-  connectivity.setOnline(false);
-  const deviceStorage = createVersion1DeviceStorage();
-  const device = await openTestDevice(VERSION_1_USER, { deviceStorage, connectivity });
-  VERSION_1_COVERS.forEach(([bookId, cover]) => device.covers.savedCovers.set(bookId, cover));
+  const device = await openTestDevice(VERSION_1.user, createStoredDevice(VERSION_1));
+  Object.entries(VERSION_1.covers).forEach(([bookId, cover]) =>
+    device.covers.savedCovers.set(bookId, cover),
+  );
   startSessionStores(device.session);
   return device;
 }
@@ -67,7 +64,7 @@ async function readBodies(roomId: string) {
 
 beforeAll(async () => {
   await serveCallablesInProcess();
-  await writeVersion1Database();
+  await writeStoredDatabase(VERSION_1);
   await runAllMigrations();
 });
 
@@ -135,7 +132,7 @@ describe('once the device has been online, the server has', () => {
       expect(device.session.outbox.store.getState().operations).toEqual([]),
     );
     await waitUntil(() => getLibraryImportStore(device.session).getState().status === 'done');
-    const secondDevice = await openTestDevice(VERSION_1_USER);
+    const secondDevice = await openTestDevice(VERSION_1.user);
     await waitUntilListSynced(secondDevice);
     syncedTitles = listTitles(secondDevice);
   });
@@ -147,11 +144,11 @@ describe('once the device has been online, the server has', () => {
   });
 
   test('the edits of entries that lacked the newer fields', async () => {
-    expect(await readListEntry(VERSION_1_USER, FRANKENSTEIN_ID)).toMatchObject({
+    expect(await readListEntry(VERSION_1.user, FRANKENSTEIN_ID)).toMatchObject({
       currentPage: 140,
       totalPages: 280,
     });
-    expect(await readListEntry(VERSION_1_USER, JANE_EYRE_ID)).toMatchObject({
+    expect(await readListEntry(VERSION_1.user, JANE_EYRE_ID)).toMatchObject({
       rating: 3,
       review: 'Stalled at Lowood.',
       isAbandoned: true,

@@ -5,9 +5,10 @@ import * as domain from '@inkgrove/domain';
 import { adminFirestore } from '../support/admin';
 import {
   runAllMigrations,
-  VERSION_1_DOCUMENT_PATHS,
-  writeVersion1Database,
-} from '../support/formatVersion1';
+  VERSION_1,
+  VERSION_2,
+  writeStoredDatabase,
+} from '../support/storedFormats';
 
 const SCHEMAS_BY_COLLECTION = {
   activities: domain.activitySchema,
@@ -15,17 +16,22 @@ const SCHEMAS_BY_COLLECTION = {
   blocks: domain.blockSchema,
   bookCovers: domain.bookCoverSchema,
   books: domain.customBookSchema,
+  clubJoinRequests: domain.clubJoinRequestSchema,
+  clubMembers: domain.clubMemberSchema,
+  clubs: domain.clubSchema,
   deletionRequests: domain.deletionRequestSchema,
   emailAccounts: domain.emailAccountSchema,
   eventOnlineUrls: domain.eventOnlineUrlSchema,
   events: domain.eventSchema,
   feedItems: domain.feedItemSchema,
   follows: domain.followSchema,
+  journalEntries: domain.journalChangeSchema,
   listEntries: domain.listEntrySchema,
   messages: domain.messageSchema,
   moderationActions: domain.moderationActionSchema,
   moderationCases: domain.moderationCaseSchema,
   notifications: domain.notificationSchema,
+  polls: domain.clubPollSchema,
   publicProfiles: domain.publicProfileSchema,
   reactions: domain.reactionSchema,
   reports: domain.reportSchema,
@@ -48,32 +54,34 @@ async function listSchemaErrors() {
   return errors;
 }
 
-beforeEach(writeVersion1Database);
+describe.each([VERSION_1, VERSION_2])('a database of format version $version', (storedFormat) => {
+  beforeEach(() => writeStoredDatabase(storedFormat));
 
-test("every document fits today's schema before the migrations have run", async () => {
-  expect(await listSchemaErrors()).toEqual([]);
-});
+  test("every document fits today's schema before the migrations have run", async () => {
+    expect(await listSchemaErrors()).toEqual([]);
+  });
 
-test("every document fits today's schema after the migrations", async () => {
-  await runAllMigrations();
+  test("every document fits today's schema after the migrations", async () => {
+    await runAllMigrations();
 
-  expect(await listSchemaErrors()).toEqual([]);
-});
+    expect(await listSchemaErrors()).toEqual([]);
+  });
 
-test('the migrations delete nothing but the unused roomChanges', async () => {
-  await runAllMigrations();
+  test('the migrations delete nothing but the unused roomChanges', async () => {
+    await runAllMigrations();
 
-  const documents = await adminFirestore.getAll(
-    ...VERSION_1_DOCUMENT_PATHS.map((documentPath) => adminFirestore.doc(documentPath)),
-  );
-  const deletedDocuments = documents.filter(({ exists }) => !exists);
-  expect(new Set(deletedDocuments.map(({ ref }) => ref.parent.id))).toEqual(
-    new Set(['roomChanges']),
-  );
-});
+    const documents = await adminFirestore.getAll(
+      ...Object.keys(storedFormat.documents).map((documentPath) =>
+        adminFirestore.doc(documentPath),
+      ),
+    );
+    const deletedPaths = documents.filter(({ exists }) => !exists).map(({ ref }) => ref.path);
+    expect(deletedPaths.filter((path) => !path.startsWith('roomChanges/'))).toEqual([]);
+  });
 
-test('a second run of the migrations changes nothing', async () => {
-  await runAllMigrations();
+  test('a second run of the migrations changes nothing', async () => {
+    await runAllMigrations();
 
-  expect(await runAllMigrations()).toBe(0);
+    expect(await runAllMigrations()).toBe(0);
+  });
 });
