@@ -4,8 +4,8 @@ import { readFileSync } from 'node:fs';
 import { findBundleProblems, sourceMapSchema } from './findBundleProblems';
 import { readExportedBundles } from './readExportedBundles';
 
-for (const [platform, { bundlePath, megabytes }] of Object.entries(readExportedBundles())) {
-  console.log(`${platform} bundle: ${megabytes.toFixed(2)} MB`);
+for (const [platform, { bundlePath, bytecodeMegabytes }] of Object.entries(readExportedBundles())) {
+  console.log(`${platform} bundle: ${bytecodeMegabytes.toFixed(2)} MB`);
 
   const sourceMap = sourceMapSchema.parse(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')));
   for (const problem of findBundleProblems(sourceMap)) {

@@ -8,13 +8,25 @@ const METADATA_PATH = path.join(EXPORT_DIRECTORY, 'metadata.json');
 
 interface ExportedBundle {
   bundlePath: string;
-  megabytes: number;
+  bytecodeMegabytes: number;
+  /** The bundled data, fonts and images. */
+  assetMegabytes: number;
 }
 
-const platformSchema = z.object({ bundle: z.string() }).transform(({ bundle }): ExportedBundle => {
-  const bundlePath = path.join(EXPORT_DIRECTORY, bundle);
-  return { bundlePath, megabytes: statSync(bundlePath).size / 1e6 };
-});
+function sumMegabytes(exportPaths: string[]): number {
+  return exportPaths.reduce(
+    (sum, exportPath) => sum + statSync(path.join(EXPORT_DIRECTORY, exportPath)).size / 1e6,
+    0,
+  );
+}
+
+const platformSchema = z
+  .object({ bundle: z.string(), assets: z.array(z.object({ path: z.string() })) })
+  .transform(({ bundle, assets }): ExportedBundle => ({
+    bundlePath: path.join(EXPORT_DIRECTORY, bundle),
+    bytecodeMegabytes: sumMegabytes([bundle]),
+    assetMegabytes: sumMegabytes(assets.map((asset) => asset.path)),
+  }));
 const metadataSchema = z.object({
   fileMetadata: z.object({ ios: platformSchema, android: platformSchema }),
 });
