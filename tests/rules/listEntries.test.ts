@@ -7,6 +7,7 @@ import {
 } from '@inkgrove/domain';
 import { serverTimestamp } from 'firebase/firestore';
 
+import { commitListChange } from '../support/commitListChange';
 import { buildBook, buildListEntry, createUniqueId } from '../support/factories';
 import {
   assertFails,
@@ -18,7 +19,7 @@ import {
 } from '../support/rules';
 
 function createEntry(client: RulesClient, entry: ListEntry, storedFields: object = {}) {
-  return client.setDocument(`listEntries/${entry.id}`, {
+  return commitListChange(client, entry.id, null, {
     ...serializeListEntry(entry, serverTimestamp()),
     ...storedFields,
   });
@@ -128,7 +129,7 @@ describe('create', () => {
       (name) => !optionalFieldNames.includes(name),
     )) {
       const { [fieldName]: _omittedValue, ...otherFields } = fields;
-      await assertFails(owner.setDocument(`listEntries/${entry.id}`, otherFields));
+      await assertFails(commitListChange(owner, entry.id, null, otherFields));
     }
   });
 

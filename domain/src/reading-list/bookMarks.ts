@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { AppError } from '../errors';
 import { cleanLine } from '../moderation/cleanText';
-import { countSchema, documentIdSchema, timestampSchema } from '../schemas';
+import { countSchema, documentIdSchema, percentSchema, timestampSchema } from '../schemas';
 
 export const MAX_TAGS = 200;
 export const MAX_TAGS_PER_BOOK = 50;
@@ -41,6 +41,8 @@ const markFieldsSchema = z.object({
   isPaused: z.boolean(),
   /** True when the reader does not want the book suggested. */
   isDismissed: z.boolean().default(false),
+  /** Where the reader said in a room that they are, for a book that is not on their list. */
+  statedPercent: percentSchema.nullable().default(null),
   /** Orders Up next, lowest first; null for a book that is not in it. */
   upNextRank: z.number().nullable(),
 });
@@ -64,6 +66,7 @@ export const NO_BOOK_MARKS: BookMarks = {
   isOwned: false,
   isPaused: false,
   isDismissed: false,
+  statedPercent: null,
   upNextRank: null,
 };
 

@@ -5,6 +5,7 @@ export * from './createListEntry';
 export * from './editTime';
 export * from './fieldGroups';
 export * from './forms';
+export * from './listChange';
 export * from './listEarnedStarActions';
 export * from './listEdit';
 export * from './listEntry';

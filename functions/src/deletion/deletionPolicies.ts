@@ -8,6 +8,7 @@ import {
 } from '@inkgrove/domain';
 import type { Query } from 'firebase-admin/firestore';
 
+import { MESSAGE_EDIT_FIELDS } from '../chat/messageEdits';
 import { leaveAllClubs } from '../clubs/clubLifecycle';
 import { cancelEventWithNotices } from '../events/cancelEventWithNotices';
 import { deleteAttendeeDetails } from '../events/eventWrites';
@@ -15,6 +16,7 @@ import { releaseAllSeats } from '../events/releaseUserSeats';
 import { firestore } from '../lib/admin';
 import { iteratePages, updateDocuments } from '../lib/batches';
 import { getCollection } from '../lib/documents';
+import { removeFromFolloweeIndexes } from '../social/followeeIndex';
 
 type DeletionPolicy =
   /** No document holds a uid, a handle or an e-mail address. */
@@ -46,6 +48,7 @@ export const DELETION_POLICIES: Record<CollectionId | 'messages', DeletionPolicy
   feedItems: { action: 'delete', userIdFields: ['actorId', 'userId'] },
   activities: { action: 'delete', userIdFields: ['actorId'] },
   follows: { action: 'delete', userIdFields: ['followerId', 'followeeId'] },
+  followeeIndexes: { action: 'custom', apply: removeFromFolloweeIndexes },
   followRequests: { action: 'delete', userIdFields: ['followerId', 'followeeId'] },
   blocks: { action: 'delete', userIdFields: ['blockerId', 'blockedId'] },
   publicEntries: { action: 'delete', userIdFields: ['userId'] },
@@ -53,13 +56,13 @@ export const DELETION_POLICIES: Record<CollectionId | 'messages', DeletionPolicy
   contentWarnings: { action: 'delete', userIdFields: ['userId'] },
   hiddenHosts: { action: 'delete', userIdFields: ['userId', 'hostId'] },
   clubMembers: { action: 'delete', userIdFields: ['userId'] },
-  closedClubMembers: { action: 'delete', userIdFields: ['userId'] },
   clubJoinRequests: { action: 'delete', userIdFields: ['userId'] },
   roomMembers: { action: 'delete', userIdFields: ['userId'] },
   reactions: { action: 'delete', userIdFields: ['userId'] },
   journalEntries: { action: 'delete', userIdFields: ['userId'] },
   bookMarks: { action: 'delete', userIdFields: ['userId'] },
   listEntries: { action: 'delete', userIdFields: ['userId'] },
+  listChanges: { action: 'delete', userIdFields: ['userId'] },
   eventSeries: { action: 'delete', userIdFields: ['hostId'] },
   bookCreators: { action: 'delete', userIdFields: ['userId'] },
   entryCovers: { action: 'delete', userIdFields: ['userId'] },
@@ -116,6 +119,7 @@ function detachHostedWaitlists({ userId }: DeletionRequest): Promise<void> {
 
 function detachMessages({ userId, shouldEraseMessages }: DeletionRequest): Promise<void> {
   return updateDocuments(firestore.collectionGroup('messages').where('authorId', '==', userId), {
+    ...MESSAGE_EDIT_FIELDS,
     authorId: null,
     authorLevel: null,
     authorHandle: DELETED_READER_HANDLE,

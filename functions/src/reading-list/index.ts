@@ -1,1 +1,1 @@
-export { onListEntryWritten } from './onListEntryWritten';
+export { onListChangeCreated } from './onListChangeCreated';

@@ -1,5 +1,4 @@
 import { type ListEntry, type ListEntryWrite, updateEntryBook } from '@inkgrove/domain';
-import { FieldValue } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
 import { moveEntry } from '../books/moveEntry';
@@ -8,19 +7,21 @@ import { syncEntryStarTitles } from '../books/syncBookTitle';
 import { firestore } from '../lib/admin';
 import { getCollection } from '../lib/documents';
 import { parseListEntry } from '../lib/parseListEntry';
+import { writeListEntry } from '../lib/writeListEntry';
 
 /** Updates, redacts or restores the entry's copy of its book, by the book's current state. */
 export function syncEntryBook(entryId: string): Promise<void> {
   const reference = getCollection('listEntries').doc(entryId);
   return firestore.runTransaction(async (transaction) => {
-    const entry = parseListEntry(await transaction.get(reference));
+    const snapshot = await transaction.get(reference);
+    const entry = parseListEntry(snapshot);
     const sharedBook = entry && (await resolveBook(entry.bookId, transaction));
     if (entry === null || sharedBook?.id !== entry.bookId) {
       return;
     }
     const book = updateEntryBook(entry.book, sharedBook);
     if (!isDeepStrictEqual(book, entry.book)) {
-      transaction.update(reference, { book, syncedAt: FieldValue.serverTimestamp() });
+      writeListEntry(transaction, snapshot, { book });
     }
   });
 }

@@ -24,15 +24,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { runInBackground } from '@/lib/reportError';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
+import { type ChangeSync, startChangeSync, type SyncStatus } from '@/lib/sync/startChangeSync';
 
-import { subscribeToChangedEntries } from './api';
 import { getBookMarks, getBookMarksStore } from './stores/bookMarksStore';
 import { createDisplacedReviews, type DisplacedReview } from './stores/createDisplacedReviews';
 import { createListCache } from './stores/createListCache';
 import { createListEditHandler, isRefusedEdit } from './stores/createListEditHandler';
 import { createPreviewWriter, type ListPreview, readListPreview } from './stores/listPreview';
 import { publishProgress } from './stores/progressListeners';
-import { type ListSync, startListSync, type SyncStatus } from './stores/startListSync';
 
 const SORT_ORDER_KEY = 'list/sortOrder';
 
@@ -105,7 +104,7 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
       const removedTags = getBookMarks(session, bookId).tags;
       await getBookMarksStore(session).getState().editMarks([{ bookId, removedTags, fields }]);
     },
-    restartSync: async () => (await loading).restartListener(),
+    restartSync: async () => (await loading).restartSync(),
   }));
   const cache = createListCache(session.storage.cache, publishEntries, {
     keyPrefix: 'list',
@@ -153,7 +152,7 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     schedulePreviewWrite();
   }
 
-  async function loadList(): Promise<ListSync> {
+  async function loadList(): Promise<ChangeSync> {
     const [preview, sortOrder] = await Promise.all([
       readListPreview(session),
       session.storage.data.read(SORT_ORDER_KEY, z.enum(LIST_SORT_ORDERS)),
@@ -162,7 +161,12 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     await Promise.all([cache.loadEntries(), displacedReviews.loadReviews()]);
     queue.store.subscribe(publishEntries);
     publishEntries();
-    return startListSync(session, cache, subscribeToChangedEntries, store.setState);
+    return startChangeSync(session, {
+      collectionId: 'listEntries',
+      entrySchema: listEntrySchema,
+      cache,
+      setStatus: store.setState,
+    });
   }
 
   function selectSortOrder(sortOrder: ListSortOrder): void {

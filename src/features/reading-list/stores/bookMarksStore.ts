@@ -14,10 +14,10 @@ import { showRollbackToast } from '@/components/showRollbackToast';
 import { runInBackground } from '@/lib/reportError';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
+import { startChangeSync } from '@/lib/sync/startChangeSync';
 
-import { subscribeToChangedMarks, writeMarksEdits } from '../api';
+import { writeMarksEdits } from '../api';
 import { createListCache } from './createListCache';
-import { startListSync } from './startListSync';
 
 const MAX_EDITS_PER_OPERATION = 50;
 /** One operation can name many books, so all share a target and are sent in order. */
@@ -66,10 +66,15 @@ function createBookMarksStore(session: Session): StoreApi<BookMarksState> {
     await cache.loadEntries();
     queue.store.subscribe(publishMarks);
     publishMarks();
-    startListSync(session, cache, subscribeToChangedMarks, ({ isComplete }) => {
-      if (isComplete) {
-        store.setState({ isComplete });
-      }
+    startChangeSync(session, {
+      collectionId: 'bookMarks',
+      entrySchema: bookMarksDocumentSchema,
+      cache,
+      setStatus: ({ isComplete }) => {
+        if (isComplete) {
+          store.setState({ isComplete });
+        }
+      },
     });
   }
 
