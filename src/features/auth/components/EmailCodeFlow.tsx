@@ -5,7 +5,7 @@ import {
   type VerifyCodeResponse,
 } from '@inkgrove/domain';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StackHeader } from '@/components/StackHeader';
@@ -28,8 +28,6 @@ type Step =
 interface EmailCodeFlowProps {
   title: string;
   description: string;
-  /** Shown above the e-mail field. */
-  notice?: ReactNode;
   onVerified?: () => void;
 }
 
@@ -52,7 +50,6 @@ function CodeHeading({ email, isNewCode }: { email: string; isNewCode: boolean }
 export function EmailCodeFlow({
   title,
   description,
-  notice,
   onVerified,
 }: EmailCodeFlowProps): ReactElement {
   const [step, setStep] = useState<Step>({ name: 'email', email: '' });
@@ -84,7 +81,6 @@ export function EmailCodeFlow({
       {step.name === 'email' && (
         <>
           <AuthHeading title={title}>{description}</AuthHeading>
-          {notice}
           <EmailForm defaultEmail={email} onContinue={openCodeStep} />
         </>
       )}

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { useSessionManager, useSessionState } from '@/lib/session/useSessionManager';
+import { useSessionManager } from '@/lib/session/useSessionManager';
 
 import { EmailCodeFlow } from '../components/EmailCodeFlow';
-import { ExpiredAccountNotice } from '../components/ExpiredAccountNotice';
 import { runWhenSessionOpens } from '../runWhenSessionOpens';
 import { showSignInToast } from '../showSignInToast';
 
 export function SignInScreen(): ReactElement {
   const sessionManager = useSessionManager();
-  const state = useSessionState();
-  const expiredAccount = state.status === 'signed_out' ? state.expiredAccount : null;
 
   function announceSignIn(): void {
     runWhenSessionOpens(sessionManager, ({ handle }) => showSignInToast('Signed in', handle));
@@ -20,7 +17,6 @@ export function SignInScreen(): ReactElement {
     <EmailCodeFlow
       title="Sign in or create an account"
       description="No password to remember. We e-mail you a code, and a new address gets a new account."
-      notice={expiredAccount?.isAnonymous && <ExpiredAccountNotice account={expiredAccount} />}
       onVerified={announceSignIn}
     />
   );

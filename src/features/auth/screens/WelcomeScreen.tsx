@@ -6,42 +6,33 @@ import { Button } from '@/components/Button';
 import { CoverFan } from '@/components/CoverFan';
 import { confirmAction } from '@/components/dialogs';
 import { Logo } from '@/components/Logo';
+import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 import { useIsCompactHeight } from '@/components/useIsCompactHeight';
 import { getErrorMessage } from '@/lib/errorMessages';
-import type { ExpiredAccount } from '@/lib/session/createSessionManager';
 import { useSessionState } from '@/lib/session/useSessionManager';
 import { useServices } from '@/services/useServices';
 import { SCREEN_PADDING } from '@/theme/layout';
 
 import { startAnonymousAccount } from '../api';
-import { ExpiredAccountNotice } from '../components/ExpiredAccountNotice';
 import { SubmitSection } from '../components/SubmitSection';
 import { WelcomeLinks } from '../components/WelcomeLinks';
 
 const COVER_FAN_WIDTHS = { regular: 372, compact: 240 };
 
-const ANONYMOUS_LOSS_WARNING =
-  'Your anonymous account, with its list, rooms and stars, will be lost for good. To keep it, cancel and choose “Try again”.';
+const EXPIRY_MESSAGES = {
+  anonymous: 'Your anonymous account has been closed and can’t be opened again.',
+  linked: 'Your sign-in has expired. Sign in again with the same address.',
+};
 
-/** Another account removes the expired user's credential and device data, including the outbox. */
-function confirmNewAccount({ isAnonymous }: ExpiredAccount): Promise<boolean> {
+/** Another account removes the expired user's device data, including the outbox. */
+function confirmNewAccount(): Promise<boolean> {
   return confirmAction({
     title: 'Start a new account?',
-    message: isAnonymous
-      ? ANONYMOUS_LOSS_WARNING
-      : 'Any unsent changes on this phone will be lost. Sign in with the same address to keep them.',
+    message:
+      'Any unsent changes on this phone will be lost. Sign in with the same address to keep them.',
     confirmLabel: 'Start new account',
-    isDestructive: true,
-  });
-}
-
-function confirmSignIn(): Promise<boolean> {
-  return confirmAction({
-    title: 'Sign in to another account?',
-    message: ANONYMOUS_LOSS_WARNING,
-    confirmLabel: 'Sign in anyway',
     isDestructive: true,
   });
 }
@@ -57,7 +48,7 @@ export function WelcomeScreen(): ReactElement {
   const isCompact = useIsCompactHeight();
 
   async function continueAnonymously(): Promise<void> {
-    if (expiredAccount !== null && !(await confirmNewAccount(expiredAccount))) {
+    if (expiredAccount?.isAnonymous === false && !(await confirmNewAccount())) {
       return;
     }
     setIsSubmitting(true);
@@ -68,12 +59,6 @@ export function WelcomeScreen(): ReactElement {
       setErrorMessage(getErrorMessage(error));
     } finally {
       setIsSubmitting(false);
-    }
-  }
-
-  async function openSignIn(): Promise<void> {
-    if (!expiredAccount?.isAnonymous || (await confirmSignIn())) {
-      router.navigate('/sign-in');
     }
   }
 
@@ -107,7 +92,12 @@ export function WelcomeScreen(): ReactElement {
         </Text>
       </View>
       <View className="gap-2.5">
-        {expiredAccount !== null && <ExpiredAccountNotice account={expiredAccount} />}
+        {expiredAccount !== null && (
+          <Notice
+            tone="warning"
+            message={EXPIRY_MESSAGES[expiredAccount.isAnonymous ? 'anonymous' : 'linked']}
+          />
+        )}
         <SubmitSection
           label="Continue anonymously"
           errorMessage={errorMessage}
@@ -118,7 +108,7 @@ export function WelcomeScreen(): ReactElement {
           label="Sign in / Create account"
           variant="secondary"
           disabled={isStarting}
-          onPress={() => void openSignIn()}
+          onPress={() => router.navigate('/sign-in')}
         />
       </View>
       <WelcomeLinks />
