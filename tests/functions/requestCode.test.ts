@@ -18,12 +18,8 @@ function createUniqueIpv6Prefix() {
   return `2001:db8:${randomInt(1, 0xffff).toString(16)}:${randomInt(1, 0xffff).toString(16)}`;
 }
 
-function requestCodeFrom(forwardedFor: string) {
-  return callSignedOut(
-    'requestCode',
-    { email: createUniqueEmail() },
-    { 'X-Forwarded-For': forwardedFor },
-  );
+function requestCodeFrom(forwardedFor: string, email = createUniqueEmail()) {
+  return callSignedOut('requestCode', { email }, { 'X-Forwarded-For': forwardedFor });
 }
 
 test('requestCode mails the same code as HTML and as text', async () => {
@@ -75,9 +71,9 @@ test('requestCode rejects a resend within 30 seconds, also for another spelling'
   });
 });
 
-test('requestCode sends the 10th code of a day to an address and rejects the 11th', async () => {
+test('requestCode sends the 20th code of a day to an address and rejects the 21st', async () => {
   const { email } = await createCodeSubmission(createUniqueEmail());
-  await getDailyLimitReference(email).update({ count: 9 });
+  await getDailyLimitReference(email).update({ count: 19 });
   await expireResendInterval(email);
   await createCodeSubmission(email);
   await expireResendInterval(email);
@@ -89,11 +85,25 @@ test('requestCode sends the 10th code of a day to an address and rejects the 11t
 
 test('requestCode counts a "+tag" alias against the daily limit of its address', async () => {
   const { email } = await createCodeSubmission(createUniqueEmail());
-  await getDailyLimitReference(email).update({ count: 10 });
+  await getDailyLimitReference(email).update({ count: 20 });
 
   const aliasPromise = callSignedOut('requestCode', { email: email.replace('@', '+1@') });
 
   await expect(aliasPromise).rejects.toMatchObject({ details: { reason: 'code_daily_limit' } });
+});
+
+test('a network that exhausts its 5 codes for a mailbox does not lock another network out', async () => {
+  const email = createUniqueEmail();
+  const address = `${createUniqueIpv6Prefix()}::1`;
+  for (const tag of [1, 2, 3, 4]) {
+    await requestCodeFrom(address, email.replace('@', `+${tag}@`));
+  }
+  await requestCodeFrom(address, email);
+
+  await expect(requestCodeFrom(address, email)).rejects.toMatchObject({
+    details: { reason: 'code_daily_network_limit' },
+  });
+  await expect(requestCodeFrom(`${createUniqueIpv6Prefix()}::1`, email)).resolves.toEqual({});
 });
 
 test('requestCode rejects the 61st code of an hour for a network, whatever the client prepends', async () => {

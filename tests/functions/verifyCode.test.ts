@@ -96,6 +96,25 @@ describe('checking the code', () => {
     expect(await submitCode(await createCodeSubmission(email))).toBe('verified');
   });
 
+  test('a code is rejected from another installation', async () => {
+    const device = { installationId: randomUUID() };
+    const submission = await createCodeSubmission(createUniqueEmail(), device);
+
+    expect(await submitCode({ ...submission, installationId: randomUUID() })).toBe('code_expired');
+  });
+
+  test('the request and attempts of another installation leave a code valid', async () => {
+    const email = createUniqueEmail();
+    const submission = await createCodeSubmission(email, { installationId: randomUUID() });
+    await expireResendInterval(email);
+    const other = await createCodeSubmission(email, { installationId: randomUUID() });
+    for (const offset of [1, 2, 3, 4, 5]) {
+      await submitCode({ ...other, code: createIncorrectCode(other.code, offset) });
+    }
+
+    expect(await submitCode(submission)).toBe('verified');
+  });
+
   test('a code is rejected for another address', async () => {
     const { code } = await createCodeSubmission(createUniqueEmail());
 

@@ -27,9 +27,9 @@ export async function callSignedOut(name: string, data: object, headers?: Record
 }
 
 /** Has a code mailed to `email`, and returns the `verifyCode` request that submits it. */
-export async function createCodeSubmission(email: string) {
-  await callSignedOut('requestCode', { email });
-  return { email, code: await readSignInCode(email), requestId: randomUUID() };
+export async function createCodeSubmission(email: string, device?: { installationId: string }) {
+  await callSignedOut('requestCode', { email, ...device });
+  return { email, ...device, code: await readSignInCode(email), requestId: randomUUID() };
 }
 
 export function createIncorrectCode(code: string, offset = 1) {
@@ -37,7 +37,7 @@ export function createIncorrectCode(code: string, offset = 1) {
 }
 
 export function getStoredCodeReference(email: string) {
-  return adminFirestore.doc(`signInCodes/${createKeyedHash('email', email)}`);
+  return adminFirestore.doc(`signInCodes/${createKeyedHash('email', email, null)}`);
 }
 
 export function getDailyLimitReference(email: string) {
@@ -50,7 +50,7 @@ export function getNetworkLimitReference(network: string) {
 }
 
 async function setResendTime(email: string, time: number) {
-  const path = `rateLimits/codeResend_${createKeyedHash('email', email)}`;
+  const path = `rateLimits/codeResend_${createKeyedHash('email', email, null)}`;
   await adminFirestore.doc(path).update({ expiresAt: new Date(time) });
 }
 

@@ -27,15 +27,17 @@ export const getClientNetworkContract = {
   responseSchema: z.object({ network: z.string().nullable() }),
 };
 
+/** A code that was requested with an `installationId` is accepted only with the same one. */
 export const requestCodeContract = {
   name: 'requestCode',
-  requestSchema: z.object({ email: emailSchema }),
+  requestSchema: z.object({ email: emailSchema, installationId: installationIdSchema.optional() }),
   responseSchema: emptyObjectSchema,
 };
 
 const codeSubmissionSchema = z.object({
   email: emailSchema,
   code: codeSchema,
+  installationId: installationIdSchema.optional(),
   /** An idempotency key: the same caller can repeat a successful submission that carries one. */
   requestId: z.string().uuid().optional(),
 });
@@ -52,7 +54,7 @@ export type AccountConflictResponse = z.infer<typeof accountConflictSchema>;
 /** Signs a signed-out caller in, or links the address to an anonymous caller's uid. */
 export const verifyCodeContract = {
   name: 'verifyCode',
-  requestSchema: codeSubmissionSchema.extend({ installationId: installationIdSchema.optional() }),
+  requestSchema: codeSubmissionSchema,
   responseSchema: z.discriminatedUnion('status', [
     z.object({ status: z.literal('verified'), token: z.string() }),
     accountConflictSchema,
@@ -60,7 +62,7 @@ export const verifyCodeContract = {
 };
 export type VerifyCodeResponse = z.infer<typeof verifyCodeContract.responseSchema>;
 
-/** Resolves a `conflict`: moves the anonymous caller's list and messages to the address's account. */
+/** Resolves a `conflict`: moves the anonymous caller's data to the address's account. */
 export const mergeAccountContract = {
   name: 'mergeAccount',
   requestSchema: codeSubmissionSchema.extend({

@@ -4,7 +4,8 @@ export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const CODE_RESEND_INTERVAL_SECONDS = 30;
 export const MAX_CODE_ATTEMPTS = 5;
-export const MAX_CODES_PER_EMAIL_PER_DAY = 10;
+export const MAX_CODES_PER_EMAIL_PER_DAY = 20;
+export const MAX_CODES_PER_EMAIL_AND_NETWORK_PER_DAY = 5;
 export const MAX_CODES_PER_NETWORK_PER_HOUR = 60;
 const MAX_EMAIL_LENGTH = 254;
 

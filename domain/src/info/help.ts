@@ -37,7 +37,7 @@ export const HELP_PAGE: InfoPageContent = {
       topic: 'mail',
       title: 'My code didn’t arrive',
       paragraphs: [
-        'Look in your spam folder and check the address for a typo. Only the latest code works.',
+        'Look in your spam folder and check the address for a typo. A code works only on the phone that asked for it, and only its latest one.',
       ],
     },
     {

@@ -28,18 +28,20 @@ function createCodeMail(code: string): MailContent {
 export const requestCode = onCall<unknown>(
   { secrets: [signInCodeKey, smtpPassword] },
   async ({ data, rawRequest }) => {
-    const { email } = parseRequest(requestCodeContract, data);
-    await reserveCodeQuota(email, parseClientNetwork(rawRequest.get('x-forwarded-for')));
+    const request = parseRequest(requestCodeContract, data);
+    const { email } = request;
+    const network = parseClientNetwork(rawRequest.get('x-forwarded-for'));
+    await reserveCodeQuota(email, network);
 
     const code = generateCode();
     try {
       await sendMail('sign_in', email, createCodeMail(code));
     } catch (error) {
-      await releaseCodeQuota(email);
+      await releaseCodeQuota(email, network);
       throw error;
     }
     // Stored last: a failed send has its quota released, so it must not leave a code to guess.
-    await storeCode(email, code);
+    await storeCode(request, code);
     return {};
   },
 );

@@ -14,7 +14,7 @@ import { z } from 'zod';
 
 import { firestore } from '../lib/admin';
 import { createError } from '../lib/createError';
-import { getCollection, readDocument } from '../lib/documents';
+import { getCollection, parseSnapshot, readDocument } from '../lib/documents';
 import { createKeyedHash } from './createKeyedHash';
 
 const REJECTION_MESSAGES = {
@@ -30,8 +30,11 @@ const storedCodeSchema = redemptionSchema.extend({
   attemptCount: countSchema,
 });
 
-function getCodeReference(email: string): DocumentReference {
-  return getCollection('signInCodes').doc(createKeyedHash('email', email));
+type CodeRequest = Pick<CodeSubmission, 'email' | 'installationId'>;
+
+/** Each installation has its own code, so nobody else can replace it or exhaust its attempts. */
+function getCodeReference({ email, installationId }: CodeRequest): DocumentReference {
+  return getCollection('signInCodes').doc(createKeyedHash('email', email, installationId ?? null));
 }
 
 /** A redemption records one successful submission, so that only its sender can repeat it. */
@@ -54,10 +57,10 @@ export function generateCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 }
 
-/** Replaces the address's earlier code. */
-export async function storeCode(email: string, code: string): Promise<void> {
-  await getCodeReference(email).set({
-    codeHash: createKeyedHash('code', email, code),
+/** Replaces the installation's earlier code for the address. */
+export async function storeCode(request: CodeRequest, code: string): Promise<void> {
+  await getCodeReference(request).set({
+    codeHash: createKeyedHash('code', request.email, code),
     attemptCount: 0,
     expiresAt: createExpiry(),
   });
@@ -66,11 +69,16 @@ export async function storeCode(email: string, code: string): Promise<void> {
 /** Returns the rejection rather than throwing it: a throw would roll back `attemptCount`. */
 async function consumeCode(
   transaction: Transaction,
-  { email, code }: CodeSubmission,
+  { email, code, installationId }: CodeSubmission,
 ): Promise<RejectionReason | null> {
-  const reference = getCodeReference(email);
-  const storedCode = await readDocument(reference, storedCodeSchema, transaction);
-  if (storedCode === null || storedCode.expiresAt <= Date.now()) {
+  // A code that was requested without an `installationId` is accepted from any installation.
+  const snapshots = await transaction.getAll(
+    getCodeReference({ email, installationId }),
+    getCodeReference({ email }),
+  );
+  const snapshot = snapshots.find(({ exists }) => exists);
+  const storedCode = snapshot && parseSnapshot(snapshot, storedCodeSchema);
+  if (snapshot === undefined || storedCode === undefined || storedCode.expiresAt <= Date.now()) {
     return 'code_expired';
   }
   if (storedCode.attemptCount >= MAX_CODE_ATTEMPTS) {
@@ -80,10 +88,10 @@ async function consumeCode(
   const codeHash = createKeyedHash('code', email, code);
   if (!timingSafeEqual(Buffer.from(codeHash), Buffer.from(storedCode.codeHash))) {
     const attemptCount = storedCode.attemptCount + 1;
-    transaction.update(reference, { attemptCount });
+    transaction.update(snapshot.ref, { attemptCount });
     return attemptCount < MAX_CODE_ATTEMPTS ? 'code_incorrect' : 'code_attempt_limit';
   }
-  transaction.delete(reference);
+  transaction.delete(snapshot.ref);
   return null;
 }
 

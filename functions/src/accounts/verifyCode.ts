@@ -1,4 +1,9 @@
-import { type User, verifyCodeContract, type VerifyCodeResponse } from '@inkgrove/domain';
+import {
+  type CodeSubmission,
+  type User,
+  verifyCodeContract,
+  type VerifyCodeResponse,
+} from '@inkgrove/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 
@@ -25,7 +30,7 @@ async function linkUser(transaction: Transaction, user: User, email: string): Pr
 
 /** Returns the user who has `email`. An unused address goes to the caller, or else to a new user. */
 function resolveEmailOwner(
-  { email, installationId }: { email: string; installationId?: string },
+  { email, installationId }: CodeSubmission,
   callerId: string | null,
 ): Promise<User> {
   return firestore.runTransaction(async (transaction) => {

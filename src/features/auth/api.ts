@@ -16,21 +16,29 @@ import { fetchDocument } from '@/lib/firebase/fetchDocuments';
 import type { FirebaseClient } from '@/lib/firebase/FirebaseClient';
 import { getDocumentReference } from '@/lib/firebase/references';
 import type { Session } from '@/lib/session/Session';
+import { getInstallationId } from '@/lib/storage/installationId';
+import type { Services } from '@/services/Services';
+
+type AuthServices = Pick<Services, 'firebase' | 'deviceStorage'>;
 
 export async function startAnonymousAccount(firebase: FirebaseClient): Promise<void> {
   await signInAnonymously(firebase.auth);
 }
 
-export async function requestCode(firebase: FirebaseClient, email: string): Promise<void> {
-  await callFunction(firebase, requestCodeContract, { email });
+export async function requestCode(
+  { firebase, deviceStorage }: AuthServices,
+  email: string,
+): Promise<void> {
+  const installationId = await getInstallationId(deviceStorage);
+  await callFunction(firebase, requestCodeContract, { email, installationId });
 }
 
 /** Signs in, or links the signed-in anonymous user, unless the response is a conflict. */
 export async function verifyCode(
-  firebase: FirebaseClient,
+  { firebase, deviceStorage }: AuthServices,
   submission: CodeSubmission,
-  installationId: string,
 ): Promise<VerifyCodeResponse> {
+  const installationId = await getInstallationId(deviceStorage);
   const response = await callFunction(firebase, verifyCodeContract, {
     ...submission,
     installationId,

@@ -17,7 +17,6 @@ import { createId } from '@/lib/createId';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { getErrorReason } from '@/lib/getErrorReason';
 import { runInBackground } from '@/lib/reportError';
-import { getInstallationId } from '@/lib/storage/installationId';
 import { useServices } from '@/services/useServices';
 
 import { verifyCode } from '../api';
@@ -34,7 +33,7 @@ interface CodeFormProps {
 }
 
 export function CodeForm({ email, onCodeResent, onResponse }: CodeFormProps): ReactElement {
-  const { firebase, deviceStorage } = useServices();
+  const services = useServices();
   // Every attempt shares one id, so the server accepts a retry after a lost response.
   const [requestId] = useState(createId);
   const { control, handleSubmit, setError, clearErrors, reset, formState } = useForm({
@@ -49,8 +48,7 @@ export function CodeForm({ email, onCodeResent, onResponse }: CodeFormProps): Re
   const submitForm = handleSubmit(async ({ code }) => {
     const submission = { email, code, requestId };
     try {
-      const installationId = await getInstallationId(deviceStorage);
-      onResponse(await verifyCode(firebase, submission, installationId), submission);
+      onResponse(await verifyCode(services, submission), submission);
     } catch (error) {
       const isCodeRejected = getErrorReason(error).startsWith('code_');
       if (isCodeRejected) {
