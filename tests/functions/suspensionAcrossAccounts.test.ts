@@ -9,6 +9,7 @@ import { adminFirestore, readFields } from '../support/admin';
 import { testCleanup } from '../support/cleanup';
 import { createTestUser, type TestUser } from '../support/createTestUser';
 import { createUniqueEmail } from '../support/factories';
+import { createMessageTarget, reportAndResolve, undoAction } from '../support/moderation';
 import { callSignedOut, createCodeSubmission, getTokenUid } from '../support/signInCodes';
 import { closeFirebaseClient, createTestFirebaseClient } from '../support/testFirebaseClient';
 import { createStoredUser } from '../support/users';
@@ -16,11 +17,15 @@ import { waitUntilPasses } from '../support/waitUntil';
 
 const SUSPENDED_UNTIL = Date.now() + 3 * DAY_MS;
 
-async function createSuspendedUser({ isLinked = false, suspendedUntil = SUSPENDED_UNTIL } = {}) {
-  const user = await createTestUser({ isLinked, suspendedUntil });
+async function registerInstallation(user: TestUser) {
   const installationId = randomUUID();
   await user.callFunction('registerDevice', { installationId, timeZone: 'UTC' });
-  return { user, installationId };
+  return installationId;
+}
+
+async function createSuspendedUser({ isLinked = false, suspendedUntil = SUSPENDED_UNTIL } = {}) {
+  const user = await createTestUser({ isLinked, suspendedUntil });
+  return { user, installationId: await registerInstallation(user) };
 }
 
 function deleteUser(user: TestUser) {
@@ -49,7 +54,7 @@ describe('after a suspended linked account is deleted', () => {
   test.each([
     ['the same address', (email: string) => email],
     ['an alias of the address', (email: string) => email.replace('@', '+2@')],
-  ])('a new account with %s serves the rest', async (_description, getEmail) => {
+  ])('a new account with %s inherits the suspension', async (_description, getEmail) => {
     const { user } = await createSuspendedUser({ isLinked: true });
     await deleteUser(user);
 
@@ -58,7 +63,7 @@ describe('after a suspended linked account is deleted', () => {
     expect(await readSuspensionEnd(uid)).toBe(SUSPENDED_UNTIL);
   });
 
-  test('an anonymous account that links the address serves the rest', async () => {
+  test('an anonymous account that links the address inherits the suspension', async () => {
     const { user } = await createSuspendedUser({ isLinked: true });
     await deleteUser(user);
     const newUser = await createTestUser();
@@ -89,7 +94,7 @@ describe('after a suspended linked account is deleted', () => {
 });
 
 describe('on the installation of a suspended anonymous account', () => {
-  test('a new anonymous account serves the rest after a sign-out deleted it', async () => {
+  test('a new anonymous account inherits the suspension after a sign-out deleted it', async () => {
     const { user, installationId } = await createSuspendedUser();
     await deleteUser(user);
 
@@ -98,7 +103,7 @@ describe('on the installation of a suspended anonymous account', () => {
     );
   });
 
-  test('a new anonymous account serves the rest after an offline sign-out', async () => {
+  test('a new anonymous account inherits the suspension after an offline sign-out', async () => {
     const { installationId } = await createSuspendedUser();
 
     expect(await readSuspensionEnd(await continueAnonymously(installationId))).toBe(
@@ -106,7 +111,7 @@ describe('on the installation of a suspended anonymous account', () => {
     );
   });
 
-  test('a new linked account serves the rest', async () => {
+  test('a new linked account inherits the suspension', async () => {
     const { installationId } = await createSuspendedUser();
 
     const uid = await signInWithEmail(createUniqueEmail(), installationId);
@@ -130,16 +135,57 @@ describe('on the installation of a suspended anonymous account', () => {
   });
 });
 
-test.each([
-  ['a suspension', null, SUSPENDED_UNTIL],
-  ['an undo', SUSPENDED_UNTIL, null],
-])('%s of a merged account reaches the account it was merged into', async (_, before, after) => {
-  const target = await createStoredUser({ isLinked: true, suspendedUntil: before });
-  const source = await createStoredUser({ mergedIntoId: target.uid, suspendedUntil: before });
+test('a suspension of a merged account reaches the account it was merged into', async () => {
+  const target = await createStoredUser({ isLinked: true });
+  const source = await createStoredUser({ mergedIntoId: target.uid });
 
   await adminFirestore
     .doc(`users/${source.uid}`)
-    .update({ suspendedUntil: after && new Date(after) });
+    .update({ suspendedUntil: new Date(SUSPENDED_UNTIL) });
 
-  await waitUntilPasses(async () => expect(await readSuspensionEnd(target.uid)).toBe(after));
+  await waitUntilPasses(async () =>
+    expect(await readSuspensionEnd(target.uid)).toBe(SUSPENDED_UNTIL),
+  );
+});
+
+describe('undoing a suspension', () => {
+  async function suspendAuthor() {
+    const moderator = await createTestUser({ isLinked: true, role: 'moderator' });
+    const user = await createTestUser();
+    const installationId = await registerInstallation(user);
+    const suspend = async () =>
+      reportAndResolve(moderator, await createMessageTarget(user), 'suspend');
+    return { moderator, user, installationId, suspend, action: await suspend() };
+  }
+
+  test('lifts it from the account that inherited it, and tells that account', async () => {
+    const { moderator, user, installationId, action } = await suspendAuthor();
+    await deleteUser(user);
+    const uid = await continueAnonymously(installationId);
+    expect(await readSuspensionEnd(uid)).toBe(action.suspendedUntil);
+
+    await undoAction(moderator, action);
+
+    expect(await readSuspensionEnd(uid)).toBeNull();
+    expect(await readFields(`notifications/${uid}_account_restored_${action.id}`)).not.toBeNull();
+  });
+
+  test('keeps a later account from inheriting it', async () => {
+    const { moderator, user, installationId, action } = await suspendAuthor();
+    await deleteUser(user);
+
+    await undoAction(moderator, action);
+
+    expect(await readSuspensionEnd(await continueAnonymously(installationId))).toBeNull();
+  });
+
+  test('leaves the inheriting account with the author’s earlier suspension', async () => {
+    const { moderator, installationId, suspend, action: firstAction } = await suspendAuthor();
+    const secondAction = await suspend();
+    const uid = await continueAnonymously(installationId);
+
+    await undoAction(moderator, secondAction);
+
+    expect(await readSuspensionEnd(uid)).toBe(firstAction.suspendedUntil);
+  });
 });

@@ -1,4 +1,3 @@
-import { timestampSchema } from '@inkgrove/domain';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { firestore } from '../lib/admin';
@@ -34,8 +33,7 @@ export const onUserUpdated = onDocumentUpdated(
       await syncPublicList(params.userId);
     }
     if (data?.before.get('mergedIntoId')) {
-      const previousEndTime = timestampSchema.nullable().parse(data.before.get('suspendedUntil'));
-      await forwardSuspension(params.userId, previousEndTime);
+      await forwardSuspension(params.userId);
     }
     if (hasChanged('handle')) {
       await syncHandleCopies(params.userId);

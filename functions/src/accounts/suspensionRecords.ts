@@ -1,9 +1,9 @@
 import { getMailbox, isSuspended, timestampSchema, type User, userSchema } from '@inkgrove/domain';
-import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { type DocumentReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { firestore } from '../lib/admin';
-import { getCollection, readDocuments } from '../lib/documents';
+import { getCollection, parseSnapshot, readDocuments } from '../lib/documents';
 import { findUser } from '../lib/users';
 import { createKeyedHash } from './createKeyedHash';
 import { findEmailOfUser } from './emailAccounts';
@@ -31,6 +31,14 @@ export async function recordSuspension(transaction: Transaction, user: User): Pr
     hashes: [...user.installationHashes, ...(email === null ? [] : [hashMailbox(email)])],
     expiresAt: Timestamp.fromMillis(user.suspendedUntil),
   });
+}
+
+/** Reads the whole collection, which its TTL policy keeps to a few days' deletions. */
+export async function findSuspensionRecords(endTime: number): Promise<DocumentReference[]> {
+  const { docs } = await getCollection('suspensionRecords').get();
+  return docs
+    .filter((record) => parseSnapshot(record, suspensionRecordSchema).expiresAt === endTime)
+    .map(({ ref }) => ref);
 }
 
 async function readRecordedEndTimes(hash: string): Promise<number[]> {
@@ -80,24 +88,13 @@ export function extendSuspension(
   }
 }
 
-/**
- * Applies a moderator's decision about a merged anonymous account to the account that its reader
- * now uses. `previousEndTime` is the source's before the decision; an undo lifts only that one.
- */
-export function forwardSuspension(sourceId: string, previousEndTime: number | null): Promise<void> {
+/** Applies the suspension of a merged anonymous account to the account that its reader now uses. */
+export function forwardSuspension(sourceId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const source = await findUser(sourceId, transaction);
     const target = source?.mergedIntoId ? await findUser(source.mergedIntoId, transaction) : null;
-    if (source === null || target === null || source.suspendedUntil === previousEndTime) {
-      return;
-    }
-    const { suspendedUntil } = source;
-    if (target.suspendedUntil === previousEndTime) {
-      transaction.update(getCollection('users').doc(target.id), {
-        suspendedUntil: suspendedUntil && Timestamp.fromMillis(suspendedUntil),
-      });
-    } else {
-      extendSuspension(transaction, target, suspendedUntil);
+    if (source !== null && target !== null) {
+      extendSuspension(transaction, target, source.suspendedUntil);
     }
   });
 }
