@@ -1,18 +1,10 @@
-import {
-  isWiderVisibility,
-  mergeAccountContract,
-  type User,
-  waitlistEntrySchema,
-} from '@inkgrove/domain';
-import { Timestamp } from 'firebase-admin/firestore';
+import { isWiderVisibility, mergeAccountContract, type User } from '@inkgrove/domain';
 
-import { findEvent } from '../events/eventDocuments';
-import { releaseSeat } from '../events/releaseSeat';
 import { auth, firestore } from '../lib/admin';
-import { deleteDocuments, updateDocuments } from '../lib/batches';
+import { updateDocuments } from '../lib/batches';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
-import { getCollection, readDocuments } from '../lib/documents';
+import { getCollection } from '../lib/documents';
 import { requireUser } from '../lib/users';
 import { copyAccountMarks } from '../reading-list/copyBookMarks';
 import { updateListCounts } from '../social/profileCounts';
@@ -20,40 +12,27 @@ import { copyBlocks, moveReceivedBlocks } from './copyBlocks';
 import { copyJournalEntries } from './copyJournalEntries';
 import { copyListEntries } from './copyListEntries';
 import { findUserByEmail } from './emailAccounts';
+import { moveChatActivity } from './moveChatActivity';
+import { moveSeats } from './moveSeats';
 import { signInCodeKey } from './parameters';
 import { redeemCode } from './signInCodes';
 import { extendSuspension } from './suspensionRecords';
 
-function readUnfinishedParticipations(
-  collectionId: 'attendances' | 'waitlistEntries',
-  userId: string,
-): Promise<{ eventId: string }[]> {
-  const query = getCollection(collectionId)
-    .where('userId', '==', userId)
-    .where('eventEndsAt', '>', Timestamp.now());
-  return readDocuments(query, waitlistEntrySchema);
-}
-
-/** A seat at an event that has started stays, since it counts toward the host's bonus. */
-async function releaseFutureSeats(userId: string): Promise<void> {
-  // Waitlist entries go first, so that one promoted meanwhile is found among the attendances.
-  for (const { eventId } of await readUnfinishedParticipations('waitlistEntries', userId)) {
-    await releaseSeat(eventId, userId);
-  }
-  for (const { eventId } of await readUnfinishedParticipations('attendances', userId)) {
-    const event = await findEvent(eventId);
-    if (event !== null && event.startsAt > Date.now()) {
-      await releaseSeat(eventId, userId);
-    }
-  }
+/** Copies the suspension, and the goal of each year for which the target has none. */
+function copyUserFields(source: User, targetId: string): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const target = await requireUser(targetId, transaction);
+    extendSuspension(transaction, target, source.suspendedUntil);
+    transaction.update(getCollection('users').doc(targetId), {
+      readingGoals: { ...source.readingGoals, ...target.readingGoals },
+    });
+  });
 }
 
 /** Every step is safe to repeat and the source stays usable, so a failed merge can be retried. */
 async function mergeUser(source: User, target: User, shouldKeepPrivate: boolean): Promise<void> {
   // First, because a suspended user's list is not shared, and so no copied review is published.
-  await firestore.runTransaction(async (transaction) =>
-    extendSuspension(transaction, await requireUser(target.id, transaction), source.suspendedUntil),
-  );
+  await copyUserFields(source, target.id);
   await copyBlocks(source.id, target.id);
   await moveReceivedBlocks(source.id, target);
   await copyListEntries({ sourceId: source.id, targetId: target.id, shouldKeepPrivate });
@@ -64,15 +43,11 @@ async function mergeUser(source: User, target: User, shouldKeepPrivate: boolean)
   await updateDocuments(customBooks, { createdBy: target.id });
   const publishedBooks = getCollection('bookCreators').where('userId', '==', source.id);
   await updateDocuments(publishedBooks, { userId: target.id });
+  // Seats first: each takes along the membership of its event's room.
+  await moveSeats(source.id, target);
+  await moveChatActivity(source.id, target);
 
-  // Nobody can sign in to the source again to delete its messages, leave, or erase its location.
-  await updateDocuments(firestore.collectionGroup('messages').where('authorId', '==', source.id), {
-    authorId: target.id,
-    authorHandle: target.handle,
-    authorLevel: target.level,
-  });
-  await releaseFutureSeats(source.id);
-  await deleteDocuments(getCollection('roomMembers').where('userId', '==', source.id));
+  // Nobody can sign in to the source again to erase its location.
   await getCollection('users').doc(source.id).update({
     locationEnabled: false,
     approxLat: null,

@@ -1,5 +1,7 @@
 import type {
   DocumentData,
+  DocumentReference,
+  DocumentSnapshot,
   Query,
   QueryDocumentSnapshot,
   WriteBatch,
@@ -42,4 +44,25 @@ export function updateDocuments(query: Query, fields: DocumentData): Promise<voi
 
 export function deleteDocuments(query: Query): Promise<void> {
   return writeInBatches(query, (batch, document) => batch.delete(document.ref));
+}
+
+/** Moves each match of `query` and sets `fields` on it. An existing target is kept as it is. */
+export async function moveDocuments(
+  query: Query,
+  getTarget: (document: DocumentSnapshot) => DocumentReference,
+  fields: DocumentData,
+): Promise<void> {
+  for await (const documents of iteratePages(query)) {
+    await firestore.runTransaction(async (transaction) => {
+      const sources = await transaction.getAll(...documents.map(({ ref }) => ref));
+      const targets = await transaction.getAll(...documents.map(getTarget));
+      sources.forEach((source, index) => {
+        const target = targets[index];
+        if (source.exists && target?.exists === false) {
+          transaction.create(target.ref, { ...source.data(), ...fields });
+        }
+        transaction.delete(source.ref);
+      });
+    });
+  }
 }

@@ -4,6 +4,7 @@ import {
   isSuspended,
   isWiderVisibility,
   type ListVisibility,
+  MAX_JOINED_ROOMS,
 } from '@inkgrove/domain';
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
@@ -25,6 +26,7 @@ import { getErrorReason } from '@/lib/getErrorReason';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useSession } from '@/lib/session/useSession';
 import { useNow } from '@/lib/useNow';
+import { useServices } from '@/services/useServices';
 
 import { requestCode } from '../api';
 import { useMergeAccount } from '../hooks/useMergeAccount';
@@ -51,7 +53,8 @@ export function AccountConflict({
   onCodeSent,
   onChangeEmail,
 }: AccountConflictProps): ReactElement {
-  const { firebase, outbox } = useSession();
+  const services = useServices();
+  const { outbox } = useSession();
   const user = useCurrentUser();
   const now = useNow();
   const [shouldKeepBooksPrivate, setShouldKeepBooksPrivate] = useState(
@@ -63,7 +66,7 @@ export function AccountConflict({
   const hasPendingOperations = operations.length > failedCount;
   const merge = useMergeAccount();
   const resend = useMutation({
-    mutationFn: () => requestCode(firebase, submission.email),
+    mutationFn: () => requestCode(services, submission.email),
     onSuccess: onCodeSent,
   });
   const needsNewCode = merge.isError && getErrorReason(merge.error).startsWith('code_');
@@ -78,12 +81,12 @@ export function AccountConflict({
         <ListRow
           icon={Check}
           title="Comes with you"
-          subtitle={`Your list, your blocks, and your messages, which will show as ${account.handle}. A book on both lists is combined.`}
+          subtitle={`Your list, journal, blocks, meetups and rooms (up to ${MAX_JOINED_ROOMS}). Your messages will show as ${account.handle}.`}
         />
         <ListRow
           leading={<IconTile icon={X} color="warning" />}
           title="Stays behind for good"
-          subtitle={`Your ${formatCount(user.stars, 'star')}, rooms and settings. Your seats at coming meetups are given up.`}
+          subtitle={`Your ${formatCount(user.stars, 'star')} and your settings.`}
         />
         <SwitchRow
           icon={Lock}
