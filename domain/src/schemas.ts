@@ -17,6 +17,12 @@ export const timestampSchema: Schema<number> = z.preprocess(
   z.number(),
 );
 
+/** Epoch milliseconds within the range of a Firestore Timestamp. */
+export const storableTimeSchema = z
+  .number()
+  .min(Date.parse('0001-01-01T00:00:00Z'))
+  .max(Date.parse('9999-12-31T23:59:59Z'));
+
 /** A calendar date in the reader's time zone, as YYYY-MM-DD. */
 export const localDateSchema = z.string().date();
 

@@ -1,5 +1,5 @@
-import { captureScreen } from './captureScreen';
 import { expect, test } from '../../tests/support/browser/fixtures';
+import { captureScreen } from './captureScreen';
 
 test('the pages linked from Welcome', async ({ openApp }) => {
   const page = await openApp();

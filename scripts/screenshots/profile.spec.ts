@@ -2,7 +2,6 @@ import { DAY_MS } from '@inkgrove/domain';
 
 import { getReaderId } from '../../dev/seed/readers';
 import { writeDocument } from '../../tests/support/admin';
-import { captureScreen } from './captureScreen';
 import { expect, test } from '../../tests/support/browser/fixtures';
 import {
   failRequests,
@@ -13,6 +12,7 @@ import {
 import { createTestUser } from '../../tests/support/createTestUser';
 import { buildStarEvent } from '../../tests/support/factories';
 import { createTestListEntry } from '../../tests/support/listEntries';
+import { captureScreen } from './captureScreen';
 
 test('Profile, anonymous', async ({ openApp }) => {
   const page = await openApp({ user: { uid: getReaderId('sam') }, path: '/profile' });
@@ -40,6 +40,17 @@ test('Profile and Settings, moderator', async ({ openApp }) => {
   await page.getByRole('switch', { name: 'Notifications' }).click();
   await expect(page.getByText('That setting wasn’t saved')).toBeVisible();
   await captureScreen(page, 'profile-settings-offline');
+});
+
+test('Settings, anonymous and downloading', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/settings' });
+  await holdRequests(page, 'downloadData');
+  await page.getByRole('button', { name: 'Download my data' }).click();
+  await expect(page.getByText('Gathering your data…')).toBeVisible();
+  await captureScreen(page, 'profile-settings-downloading');
+
+  await page.getByRole('button', { name: 'Delete my data' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-settings-end');
 });
 
 test('Profile and star history, extreme content', async ({ openApp }) => {

@@ -8,8 +8,6 @@ import type { OperationKind } from '@/lib/outbox/Operation';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
-import { IconText } from './IconText';
-import { mergeClassNames } from './mergeClassNames';
 import { OfflineNotice } from './OfflineNotice';
 
 /** A change that is sent within this time shows no notice. */
@@ -62,14 +60,6 @@ function DelayedNotice({
   }, []);
 
   return isVisible ? (
-    <IconText
-      role="status"
-      aria-live="polite"
-      icon={CloudUpload}
-      color="warning"
-      className={mergeClassNames('justify-center px-5 py-2', className)}
-    >
-      {message}
-    </IconText>
+    <OfflineNotice icon={CloudUpload} message={message} className={className} />
   ) : null;
 }

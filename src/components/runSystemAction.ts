@@ -1,5 +1,6 @@
-import { showToast } from '@/components/toasts';
 import { reportError } from '@/lib/reportError';
+
+import { showToast } from './toasts';
 
 /** Shows `failureMessage` when a request to the operating system, such as opening a link, fails. */
 export function runSystemAction(action: Promise<unknown>, failureMessage: string): void {

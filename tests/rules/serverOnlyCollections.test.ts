@@ -8,6 +8,7 @@ describe.each([
   'rateLimits',
   'deletionRequests',
   'activities',
+  'followeeIndexes',
   'eventSeries',
 ])('%s', (collectionId) => {
   const createModerator = () => createRulesUser({ isLinked: true, role: 'moderator' });

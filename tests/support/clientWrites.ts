@@ -9,6 +9,7 @@ import {
 import { doc, type Firestore, serverTimestamp, setDoc, writeBatch } from 'firebase/firestore';
 
 import { buildBlock, buildListEntry, buildMessage } from './factories';
+import { commitListChange } from './commitListChange';
 
 type Client = User & { firestore: Firestore };
 
@@ -34,10 +35,7 @@ export function writeMessageAs(user: Client, roomId: string, overrides: object =
 
 export function writeListEntryAs(user: Client) {
   const entry = buildListEntry({ userId: user.id });
-  return setDoc(
-    doc(user.firestore, 'listEntries', entry.id),
-    serializeListEntry(entry, serverTimestamp()),
-  );
+  return commitListChange(user, entry.id, null, serializeListEntry(entry, serverTimestamp()));
 }
 
 export function writeBlockAs(user: Client, blockedId: string) {

@@ -1,8 +1,5 @@
 // Importing this module loads firestore.rules into an empty project of the test file's own. No
 // function listens to that project, so no trigger changes a document under test.
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import {
   collection,
@@ -28,6 +25,7 @@ import {
   createUniqueId,
   type UserOptions,
 } from './factories';
+import { RULES } from './loadRules';
 
 export { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 export { toStoredFields };
@@ -39,7 +37,7 @@ beforeAll(async () => {
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
     projectId: createUniqueId('demo-rules-'),
-    firestore: { rules: readFileSync(path.join(__dirname, '../../firestore.rules'), 'utf8') },
+    firestore: { rules: RULES },
   });
 });
 

@@ -11,7 +11,7 @@ export function runCallable(
   return callable.run({ auth: { uid: user.id }, data } as CallableRequest);
 }
 
-/** Like `runCallable`, on the built functions: only they find the catalog beside them. */
+/** Like `runCallable`, for the export `name` of the built functions. */
 export function runBundledCallable(name: string, user: { id: string }, data: unknown) {
   return runCallable(createRequire(__filename)('../../functions/lib')[name], user, data);
 }

@@ -41,7 +41,7 @@ export const PRIVACY_PAGE: InfoPageContent = {
       topic: 'books',
       title: 'Your list',
       paragraphs: [
-        'Your books, progress, ratings and reviews stay until you delete your data, even for a book you removed, unless you erase it. Your list visibility decides who sees them, on your profile and in your followers’ feeds. Only you see your journal of reading days, notes and quotes, your tags, formats, Up next, and which books you own or paused. Your own photo of a cover is seen only by you. Nobody else sees a book you mark private, or your list while you are anonymous or suspended.',
+        'Your books, progress, ratings and reviews stay until you delete your data, even for a book you removed, unless you erase it. Your list visibility decides who sees them, on your profile and in your followers’ feeds. Only you see your journal of reading days, notes and quotes, your tags, formats, Up next, which books you own or paused, and where you told a room you are in an unlisted book. Your own photo of a cover is seen only by you. Nobody else sees a book you mark private, or your list while you are anonymous or suspended.',
         'With a public list, your ratings count toward each book’s rating, your reviews appear on its page, and you can be suggested to readers of the same books. Your likes and content warnings are shown only as totals.',
         'You can approve new followers, and remove one. A follow request is seen only by you and that reader.',
       ],
@@ -83,7 +83,7 @@ export const PRIVACY_PAGE: InfoPageContent = {
       topic: 'reports',
       title: 'Reports and moderation',
       paragraphs: [
-        `A report holds who sent it, their note, and a copy of the content with its author. One made from a message includes that message. Reports, hidden content and moderators’ decisions are kept for up to ${MODERATION_RETENTION_DAYS} days after the last report or decision, even if you delete your data.`,
+        `A report holds who sent it, their note, and a copy of the content with its author. One made from a message includes that message. So that one person counts once, it also holds a scrambled form of the sender’s e-mail address or, without one, their network address. Reports, hidden content and moderators’ decisions are kept for up to ${MODERATION_RETENTION_DAYS} days after the last report or decision, even if you delete your data.`,
       ],
     },
     {

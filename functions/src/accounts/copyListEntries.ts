@@ -1,10 +1,4 @@
-import {
-  getListEntryId,
-  type ListEntry,
-  mergeAccountEntry,
-  serializeListEntry,
-} from '@inkgrove/domain';
-import { FieldValue } from 'firebase-admin/firestore';
+import { getListEntryId, type ListEntry, mergeAccountEntry } from '@inkgrove/domain';
 
 import { firestore } from '../lib/admin';
 import { iteratePages } from '../lib/batches';
@@ -12,6 +6,7 @@ import { getCollection } from '../lib/documents';
 import { parseListEntry } from '../lib/parseListEntry';
 import { queryListEntries } from '../lib/queryListEntries';
 import { requireUser } from '../lib/users';
+import { writeListEntryBatch } from '../lib/writeListEntry';
 import { writeReviewNotes } from '../lib/writeReviewNotes';
 
 interface ListCopy {
@@ -44,19 +39,15 @@ function mergeEntries(
   return firestore.runTransaction(async (transaction) => {
     await requireUser(targetId, transaction);
     const snapshots = await transaction.getAll(...references);
-    sources.forEach((source, index) => {
+    const entries = sources.flatMap((source, index) => {
       const stored = parseListEntry(snapshots[index]);
       const entry = mergeAccountEntry({ source, stored, targetId, shouldKeepPrivate });
       if (stored !== null) {
         writeReviewNotes(transaction, entry ?? stored, [source, stored]);
       }
-      if (entry !== null) {
-        transaction.set(
-          getCollection('listEntries').doc(entry.id),
-          serializeListEntry(entry, FieldValue.serverTimestamp()),
-        );
-      }
+      return entry ?? [];
     });
+    writeListEntryBatch(transaction, targetId, entries);
   });
 }
 

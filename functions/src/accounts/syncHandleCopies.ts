@@ -1,5 +1,7 @@
-import type { Query } from 'firebase-admin/firestore';
+import type { DocumentData, Query } from 'firebase-admin/firestore';
 
+import { syncMemberHandle } from '../clubs/membership';
+import { MESSAGE_EDIT_FIELDS } from '../chat/messageEdits';
 import { firestore } from '../lib/admin';
 import { iteratePages } from '../lib/batches';
 import { getCollection } from '../lib/documents';
@@ -9,6 +11,8 @@ interface HandleCopy {
   collection: Query;
   userIdField: string;
   handleField: string;
+  /** Written with a changed handle. */
+  extraFields?: DocumentData;
 }
 
 const HANDLE_COPIES: HandleCopy[] = [
@@ -16,11 +20,11 @@ const HANDLE_COPIES: HandleCopy[] = [
     collection: firestore.collectionGroup('messages'),
     userIdField: 'authorId',
     handleField: 'authorHandle',
+    extraFields: MESSAGE_EDIT_FIELDS,
   },
   { collection: getCollection('events'), userIdField: 'hostId', handleField: 'hostHandle' },
   { collection: getCollection('attendances'), userIdField: 'userId', handleField: 'handle' },
   { collection: getCollection('waitlistEntries'), userIdField: 'userId', handleField: 'handle' },
-  { collection: getCollection('clubMembers'), userIdField: 'userId', handleField: 'handle' },
   { collection: getCollection('clubJoinRequests'), userIdField: 'userId', handleField: 'handle' },
   { collection: getCollection('blocks'), userIdField: 'blockedId', handleField: 'blockedHandle' },
   { collection: getCollection('feedItems'), userIdField: 'actorId', handleField: 'actorHandle' },
@@ -33,7 +37,7 @@ const HANDLE_COPIES: HandleCopy[] = [
 
 async function syncCollection(
   userId: string,
-  { collection, userIdField, handleField }: HandleCopy,
+  { collection, userIdField, handleField, extraFields }: HandleCopy,
 ): Promise<void> {
   for await (const documents of iteratePages(collection.where(userIdField, '==', userId))) {
     // Each page re-reads the user, so a slow run cannot overwrite a later rename or a deletion.
@@ -44,7 +48,9 @@ async function syncCollection(
       }
       documents
         .filter((document) => document.get(handleField) !== user.handle)
-        .forEach((document) => transaction.update(document.ref, { [handleField]: user.handle }));
+        .forEach(({ ref }) =>
+          transaction.update(ref, { ...extraFields, [handleField]: user.handle }),
+        );
     });
   }
 }
@@ -54,4 +60,5 @@ export async function syncHandleCopies(userId: string): Promise<void> {
   for (const handleCopy of HANDLE_COPIES) {
     await syncCollection(userId, handleCopy);
   }
+  await syncMemberHandle(userId);
 }

@@ -1,7 +1,12 @@
-import { type DownloadCursor, downloadDataContract, type DownloadPage } from '@inkgrove/domain';
+import {
+  type DownloadCursor,
+  downloadDataContract,
+  type DownloadPage,
+  findClubMember,
+} from '@inkgrove/domain';
 import { type DocumentSnapshot, FieldPath, type Query, Timestamp } from 'firebase-admin/firestore';
 
-import { readOwnVotes } from '../clubs/clubPolls';
+import { readClubsOfUser } from '../clubs/clubDocuments';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { getCollection } from '../lib/documents';
@@ -15,8 +20,10 @@ const BATCH_SIZE = 100;
 
 const SECTIONS = Object.entries(DOWNLOAD_POLICIES);
 
+type Snapshot = Pick<DocumentSnapshot, 'id' | 'exists' | 'data'>;
+
 interface Batch {
-  snapshots: DocumentSnapshot[];
+  snapshots: Snapshot[];
   /** Null when the section has no further batch. */
   lastPath: string | null;
 }
@@ -40,8 +47,14 @@ async function readBatch(
       return { snapshots: [], lastPath: null };
     case 'by_id':
       return { snapshots: [await collection.doc(uid).get()], lastPath: null };
-    case 'club_votes':
-      return { snapshots: await readOwnVotes(uid), lastPath: null };
+    case 'club_member': {
+      const snapshots = (await readClubsOfUser(uid)).map((club) => ({
+        id: club.id,
+        exists: true,
+        data: () => ({ clubName: club.name, ...findClubMember(club, uid) }),
+      }));
+      return { snapshots, lastPath: null };
+    }
     case 'by_field': {
       const source = section === 'messages' ? firestore.collectionGroup(section) : collection;
       const query = source.where(policy.field, '==', uid);
@@ -57,7 +70,7 @@ async function readBatch(
 }
 
 /** Returns the document as JSON, with its id, and with each time in ISO 8601. */
-function formatDocument(snapshot: DocumentSnapshot): string {
+function formatDocument(snapshot: Snapshot): string {
   return JSON.stringify({ id: snapshot.id, ...snapshot.data() }, (_key, value: unknown) =>
     value instanceof Timestamp ? value.toDate().toISOString() : value,
   );

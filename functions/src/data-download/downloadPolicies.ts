@@ -7,8 +7,8 @@ export type DownloadPolicy =
   | { action: 'by_field'; field: string; fields?: string[] }
   /** The documents whose id is that of one of the user's documents in `owner`. */
   | { action: 'by_owner'; owner: CollectionId; field: string }
-  /** The user's votes, each below the open poll of one of their clubs. */
-  | { action: 'club_votes' }
+  /** The user's own element of `members` in each of their clubs. */
+  | { action: 'club_member' }
   /** Holds nothing of the user's own: copies, counters, secrets, or what others did in private. */
   | { action: 'omit' };
 
@@ -16,7 +16,7 @@ const BY_USER_ID: DownloadPolicy = { action: 'by_field', field: 'userId' };
 const OMIT: DownloadPolicy = { action: 'omit' };
 
 /** What "Download my data" includes of each collection. */
-export const DOWNLOAD_POLICIES: Record<CollectionId | 'messages' | 'votes', DownloadPolicy> = {
+export const DOWNLOAD_POLICIES: Record<CollectionId | 'messages', DownloadPolicy> = {
   users: { action: 'by_id' },
   publicProfiles: { action: 'by_id' },
   emailAccounts: BY_USER_ID,
@@ -59,9 +59,11 @@ export const DOWNLOAD_POLICIES: Record<CollectionId | 'messages' | 'votes', Down
   deletionRequests: OMIT,
   feedItems: OMIT,
   feedJobs: OMIT,
+  followeeIndexes: OMIT,
   handles: OMIT,
   hiddenContent: OMIT,
   hiddenHosts: OMIT,
+  listChanges: OMIT,
   publicEntries: OMIT,
   moderationActions: OMIT,
   moderationCases: OMIT,
@@ -69,10 +71,13 @@ export const DOWNLOAD_POLICIES: Record<CollectionId | 'messages' | 'votes', Down
   rooms: OMIT,
   signInCodes: OMIT,
   suspensionRecords: OMIT,
-  clubs: { action: 'by_field', field: 'ownerId' },
-  clubMembers: BY_USER_ID,
-  votes: { action: 'club_votes' },
-  closedClubMembers: BY_USER_ID,
+  // `members` holds other users' progress, ratings and votes.
+  clubs: {
+    action: 'by_field',
+    field: 'ownerId',
+    fields: ['name', 'createdAt', 'currentBook', 'milestones', 'nextBook', 'pastBooks', 'poll'],
+  },
+  clubMembers: { action: 'club_member' },
   clubJoinRequests: BY_USER_ID,
   clubInvitations: OMIT,
 };

@@ -1,5 +1,10 @@
 import type { CallableContract } from '@inkgrove/domain';
-import { type CallableFunction, type CallableOptions, onCall } from 'firebase-functions/https';
+import {
+  type CallableFunction,
+  type CallableOptions,
+  onCall,
+  type Request as HttpRequest,
+} from 'firebase-functions/https';
 
 import { createError } from './createError';
 
@@ -22,10 +27,10 @@ export function parseRequest<Request>(
 /** Creates a callable that requires an authenticated caller and a request that fits `contract`. */
 export function createCallable<Request, Response>(
   contract: CallableContract<Request, Response>,
-  handleRequest: (request: Request, uid: string) => Promise<Response>,
+  handleRequest: (request: Request, uid: string, httpRequest: HttpRequest) => Promise<Response>,
   options: CallableOptions = {},
 ): CallableFunction<unknown, Promise<Response>> {
-  return onCall<unknown, Promise<Response>>(options, async ({ auth, data }) => {
+  return onCall<unknown, Promise<Response>>(options, async ({ auth, data, rawRequest }) => {
     if (auth === undefined) {
       throw createError(
         'unauthenticated',
@@ -33,6 +38,6 @@ export function createCallable<Request, Response>(
         `${contract.name} requires an ID token`,
       );
     }
-    return handleRequest(parseRequest(contract, data), auth.uid);
+    return handleRequest(parseRequest(contract, data), auth.uid, rawRequest);
   });
 }

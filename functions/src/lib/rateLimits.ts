@@ -51,7 +51,7 @@ export async function readRateLimitCounter(
   };
 }
 
-/** Throws `rateLimit.reason` when the window is used up. */
+/** Throws `rateLimit.reason` when the window's count is exhausted. */
 export async function requireWithinRateLimit(
   transaction: Transaction,
   rateLimit: RateLimit,

@@ -13,7 +13,7 @@ import { useServices } from '@/services/useServices';
 import { fetchAccountData } from '../api';
 
 /** Returns why the download has to wait, or null when it can start. */
-function describeObstacle(isOnline: boolean, hasPendingOperations: boolean): string | null {
+function getDisabledReason(isOnline: boolean, hasPendingOperations: boolean): string | null {
   if (!isOnline) {
     return 'Needs a connection';
   }
@@ -27,7 +27,7 @@ export function DownloadDataRow(): ReactElement {
   const hasPendingOperations = useStore(session.outbox.store, ({ operations }) =>
     operations.some(({ failureReason }) => failureReason === null),
   );
-  const obstacle = describeObstacle(useIsOnline(), hasPendingOperations);
+  const disabledReason = getDisabledReason(useIsOnline(), hasPendingOperations);
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
       const name = `inkgrove-data-${formatLocalDate(session.clock.getTime())}.json`;
@@ -42,10 +42,12 @@ export function DownloadDataRow(): ReactElement {
       icon={FileDown}
       title="Download my data"
       subtitle={
-        isPending ? 'Gathering your data…' : (obstacle ?? 'All your account holds, in one file')
+        isPending
+          ? 'Gathering your data…'
+          : (disabledReason ?? 'All your account holds, in one file')
       }
       trailing={null}
-      disabled={isPending || obstacle !== null}
+      disabled={isPending || disabledReason !== null}
       onPress={mutate}
     />
   );

@@ -54,7 +54,7 @@ export function PreferenceGroup({ title }: { title?: string }): ReactElement {
         title="Notifications"
         subtitle={
           user.notificationsEnabled
-            ? 'On, with meetup reminders and e-mails'
+            ? 'On, with reminders and mail'
             : 'Off. Meetup changes still arrive, silently.'
         }
         value={user.notificationsEnabled}

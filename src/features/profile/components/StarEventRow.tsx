@@ -1,4 +1,4 @@
-import type { StarEvent } from '@inkgrove/domain';
+import { type StarEvent, truncateText } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +8,8 @@ import { formatDay, formatTime } from '@/lib/formatDates';
 
 import { STAR_ACTION_DESCRIPTIONS } from '../starActions';
 import { StarPoints } from './StarPoints';
+
+const MAX_TITLE_LENGTH = 70;
 
 interface StarEventRowProps {
   starEvent: StarEvent;
@@ -31,7 +33,7 @@ export function StarEventRow({ starEvent, previousStarEvent }: StarEventRowProps
       <ListRow
         accessible
         icon={icon}
-        title={starEvent.targetTitle}
+        title={truncateText(starEvent.targetTitle, MAX_TITLE_LENGTH)}
         subtitle={`${label} · ${formatTime(starEvent.createdAt)}`}
         trailing={<StarPoints points={starEvent.points} />}
       />

@@ -16,7 +16,7 @@ export function StarRulesSheet(sheetProps: { isOpen: boolean; onClose: () => voi
     <Sheet
       {...sheetProps}
       title="How stars are earned"
-      subtitle="Stars raise your level and are never taken back."
+      subtitle="Stars raise your level. You keep them when you remove a book."
     >
       {STAR_ACTIONS.map((action) => {
         const { icon, instruction, condition } = STAR_ACTION_DESCRIPTIONS[action];

@@ -5,7 +5,6 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { chooseAction } from '@/components/dialogs';
 import { showErrorToast } from '@/components/showErrorToast';
 import { deleteAccountIfAnonymous } from '@/features/deletion/api';
-import { getReadingListStore } from '@/features/reading-list/store';
 import { formatCount } from '@/lib/formatNumbers';
 import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
@@ -13,13 +12,8 @@ import { useSessionManager } from '@/lib/session/useSessionManager';
 
 function confirmSignOut(session: Session, isOnline: boolean): Promise<'link' | 'sign_out' | null> {
   const unsentCount = session.outbox.store.getState().operations.length;
-  const reviewCount = getReadingListStore(session).getState().displacedReviews.length;
-  const unsentWarning = [
-    unsentCount > 0 ? ` ${formatCount(unsentCount, 'unsent change')} will be lost.` : '',
-    reviewCount > 0
-      ? ` The other version of ${formatCount(reviewCount, 'review')} will be lost: see My List.`
-      : '',
-  ].join('');
+  const unsentWarning =
+    unsentCount > 0 ? ` ${formatCount(unsentCount, 'unsent change')} will be lost.` : '';
 
   if (session.userStore.getState().isAnonymous) {
     const deletionWarning = isOnline
