@@ -1,12 +1,13 @@
 import {
   createCatalog,
   DAY_MS,
+  type ImportItem,
   type ListEntry,
   parseLibraryExport,
   planLibraryImport,
 } from '@inkgrove/domain';
 
-import { type ImportItem, saveImportJob } from '@/features/library-import/importJobStorage';
+import { saveImportJob } from '@/features/library-import/importJobStorage';
 import { getLibraryImportStore } from '@/features/library-import/store';
 
 import { adminFirestore } from '../support/admin';

@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { buildBook } from '../../../tests/support/factories';
+import { buildJournalNote } from '../../../tests/support/factories/journal';
 import type { Book } from '../books/book';
+import { createBookId } from '../books/createBookId';
 import { createCatalog } from '../books/createCatalog';
 import { GENRES } from '../books/genres';
 import { createListEntry } from '../reading-list/createListEntry';
@@ -93,7 +95,8 @@ function mapEditableFields(entries: ListEntry[]) {
 
 async function listExportedTitles(titles: string[]) {
   const entries = titles.map((title) => createListEntry('ana', buildBook({ title }), 0));
-  const { data } = Papa.parse<string[]>(await formatLibraryExport(entries));
+  const [text = ''] = await formatLibraryExport(entries);
+  const { data } = Papa.parse<string[]>(text);
   return data.slice(1).map(([title]) => title);
 }
 
@@ -111,7 +114,8 @@ test('export then import changes no editable field', async () => {
 
   await fc.assert(
     fc.asyncProperty(listArbitrary, async (list) => {
-      const { entries } = parseLibraryExport(await formatLibraryExport(list), {
+      const [text = ''] = await formatLibraryExport(list);
+      const { entries } = parseLibraryExport(text, {
         today: '2030-01-01',
       });
       const { newEntries } = await planLibraryImport(entries, context);
@@ -135,4 +139,44 @@ test('rows are ordered by title, without a leading article', async () => {
     'The Hobbit',
     'Kindred',
   ]);
+});
+
+describe('an export over the size limit', () => {
+  const MAX_FILE_BYTES = 20_000;
+  const text = '書'.repeat(2000);
+  const entries = Array.from({ length: 7 }, (_, index) =>
+    createListEntry('ana', buildBook({ id: createBookId(`Book ${index}`, 'Ana') }), 0, {
+      review: text,
+    }),
+  );
+  const bookId = createBookId('Book 3', 'Ana');
+  const buildNotes = (noteBookId: string) =>
+    Array.from({ length: 8 }, (_, page) => buildJournalNote({ bookId: noteBookId, text, page }));
+
+  function formatFiles(notedBookId: string) {
+    return formatLibraryExport(entries, new Map(), buildNotes(notedBookId), MAX_FILE_BYTES);
+  }
+
+  test('is split into files within the limit', async () => {
+    const sizes = (await formatFiles(bookId)).map((file) => Buffer.byteLength(file));
+
+    expect(Math.max(...sizes)).toBeLessThanOrEqual(MAX_FILE_BYTES);
+  });
+
+  test.each([bookId, 'removed-book'])('keeps every book, and each note of %s', async (id) => {
+    const files = (await formatFiles(id)).map((file) => parseLibraryExport(file));
+
+    const bookIds = files.flatMap((file) => file.entries.map((row) => row.exportedBook?.id));
+    expect(new Set(bookIds).size).toBe(7);
+    expect(files.flatMap(({ journalContents }) => journalContents)).toHaveLength(8);
+  });
+
+  test('names a book in each file that holds its notes', async () => {
+    const files = (await formatFiles(bookId)).map((file) => parseLibraryExport(file));
+
+    const namesBook = files
+      .filter(({ journalContents }) => journalContents.length > 0)
+      .map((file) => file.entries.some((row) => row.exportedBook?.id === bookId));
+    expect(new Set(namesBook)).toEqual(new Set([true]));
+  });
 });

@@ -10,12 +10,11 @@ import { getShelf, SHELF_LABELS } from '../reading-list/shelf';
 import { sortListEntries } from '../reading-list/sortListEntries';
 import { forEachInSlices, yieldToEventLoop } from '../search/forEachInSlices';
 import { type Column, COLUMN_HEADERS, COLUMNS } from './columns';
+import { MAX_IMPORT_FILE_BYTES } from './importedEntry';
 import type { ExportDetails } from './parseRowMarks';
 import { UNKNOWN_DATE } from './splitDateRanges';
 import { escapeSpreadsheetText } from './spreadsheetText';
 
-/** The rows that are formatted and joined in one task. */
-const PAGE_SIZE = 250;
 const LINE_BREAK = '\r\n';
 
 /** Only other apps write these. */
@@ -102,38 +101,94 @@ function formatJournalLine(entry: JournalEntry): string {
   return formatLine((column) => (column === 'journalEntry' ? json : null));
 }
 
-async function formatPages<Item>(
-  items: readonly Item[],
-  formatItem: (item: Item) => string,
-): Promise<string[]> {
-  const pages: string[] = [];
-  for (let startIndex = 0; startIndex < items.length; startIndex += PAGE_SIZE) {
-    await yieldToEventLoop();
-    pages.push(
-      items
-        .slice(startIndex, startIndex + PAGE_SIZE)
-        .map(formatItem)
-        .join(LINE_BREAK),
-    );
-  }
-  return pages;
+/** The rows of one book. A removed book has only journal entries. */
+interface BookLines {
+  entryLine: string | null;
+  journalLines: string[];
 }
 
-/** Returns a CSV, ordered by title, that `parseLibraryExport` reads back without loss. */
+/** Returns the books in the order of their titles, and then the removed ones. */
+async function formatBooks(
+  entries: readonly ListEntry[],
+  marksByBookId: ReadonlyMap<string, BookMarks>,
+  journalEntries: readonly JournalEntry[],
+): Promise<Iterable<BookLines>> {
+  // Caches the sort keys, which take longer to compute than to sort.
+  await forEachInSlices(entries, ({ book }) => getBookTextKeys(book));
+  await yieldToEventLoop();
+  const linesByBookId = new Map<string, BookLines>();
+  await forEachInSlices(sortListEntries(entries, 'title'), (entry) => {
+    const cells = formatCells(entry, marksByBookId.get(entry.bookId) ?? NO_BOOK_MARKS);
+    const entryLine = formatLine((column) => cells[column]);
+    linesByBookId.set(entry.bookId, { entryLine, journalLines: [] });
+  });
+  await forEachInSlices(journalEntries, (entry) => {
+    const lines = linesByBookId.get(entry.bookId) ?? { entryLine: null, journalLines: [] };
+    lines.journalLines.push(formatJournalLine(entry));
+    linesByBookId.set(entry.bookId, lines);
+  });
+  return linesByBookId.values();
+}
+
+interface FileLines {
+  entryLines: string[];
+  journalLines: string[];
+  byteCount: number;
+}
+
+const textEncoder = new TextEncoder();
+
+/** Includes the line break. */
+function countBytes(line: string): number {
+  return textEncoder.encode(line).length + LINE_BREAK.length;
+}
+
+/**
+ * Returns CSV files, ordered by title, that `parseLibraryExport` reads back without loss. There is
+ * more than one only when the rows exceed `maxFileBytes`.
+ */
 export async function formatLibraryExport(
   entries: readonly ListEntry[],
   marksByBookId: ReadonlyMap<string, BookMarks> = new Map(),
   journalEntries: readonly JournalEntry[] = [],
-): Promise<string> {
-  // Caches the sort keys, which take longer to compute than to sort.
-  await forEachInSlices(entries, ({ book }) => getBookTextKeys(book));
-  await yieldToEventLoop();
-  const bookPages = await formatPages(sortListEntries(entries, 'title'), (entry) => {
-    const cells = formatCells(entry, marksByBookId.get(entry.bookId) ?? NO_BOOK_MARKS);
-    return formatLine((column) => cells[column]);
-  });
-  const journalPages = await formatPages(journalEntries, formatJournalLine);
-  const header = formatLine((column) => COLUMN_HEADERS[column][0]);
+  maxFileBytes = MAX_IMPORT_FILE_BYTES,
+): Promise<string[]> {
   // Excel reads a file as UTF-8 only when it starts with the byte order mark.
-  return Papa.BYTE_ORDER_MARK + [header, ...bookPages, ...journalPages].join(LINE_BREAK);
+  const header = Papa.BYTE_ORDER_MARK + formatLine((column) => COLUMN_HEADERS[column][0]);
+  const createFile = (): FileLines => ({
+    entryLines: [],
+    journalLines: [],
+    byteCount: countBytes(header),
+  });
+  let file = createFile();
+  const files = [file];
+
+  function addLine(
+    line: string,
+    section: 'entryLines' | 'journalLines',
+    entryLine: string | null,
+  ): void {
+    const byteCount = countBytes(line);
+    if (file.byteCount + byteCount > maxFileBytes) {
+      file = createFile();
+      files.push(file);
+      // An import matches a journal entry to a book by that book's row in the same file.
+      if (entryLine !== null) {
+        addLine(entryLine, 'entryLines', null);
+      }
+    }
+    file[section].push(line);
+    file.byteCount += byteCount;
+  }
+
+  const books = await formatBooks(entries, marksByBookId, journalEntries);
+  await forEachInSlices(books, ({ entryLine, journalLines }) => {
+    if (entryLine !== null) {
+      addLine(entryLine, 'entryLines', null);
+    }
+    journalLines.forEach((line) => addLine(line, 'journalLines', entryLine));
+  });
+  return files.map(({ entryLines, journalLines }) =>
+    [header, ...entryLines, ...journalLines].join(LINE_BREAK),
+  );
 }

@@ -5,6 +5,8 @@ import type { ExportDetails } from './parseRowMarks';
 
 export const MAX_IMPORT_FILE_MEGABYTES = 20;
 export const MAX_IMPORT_FILE_BYTES = MAX_IMPORT_FILE_MEGABYTES * 1024 * 1024;
+/** The limit of firestore.rules. */
+export const MAX_REREAD_COUNT = 20_000;
 
 export interface ImportedEntry
   extends

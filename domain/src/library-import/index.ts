@@ -8,3 +8,4 @@ export * from './planLibraryImport';
 export * from './mergeListEntries';
 export * from './mergeImportedEntry';
 export * from './planAnnotations';
+export * from './importBooks';

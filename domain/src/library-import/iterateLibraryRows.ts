@@ -135,6 +135,7 @@ export function* iterateLibraryRows(fileText: string): Generator<LibraryRow> {
   const isQuoted = delimiter !== '\t' || dialect.quotesTabbedCells;
   let parsedRowCount = 0;
   let bookCount = 0;
+  let hasRows = false;
 
   for (const { lineNumber, cells, hasQuoteError } of iterateCsvRows(text, {
     delimiter,
@@ -162,10 +163,11 @@ export function* iterateLibraryRows(fileText: string): Generator<LibraryRow> {
       );
     }
     if (row !== null) {
+      hasRows = true;
       yield row;
     }
   }
-  if (bookCount === 0) {
+  if (!hasRows) {
     throw new LibraryFileError('This file has column names but no books.');
   }
 }

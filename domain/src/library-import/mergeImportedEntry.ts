@@ -13,7 +13,7 @@ function wasEdited({ editedAt }: ListEntry, group: FieldGroup): boolean {
 function omitEditedValues(importedEntry: ListEntry, storedEntry: ListEntry): ListEntry {
   return {
     ...importedEntry,
-    ...(wasEdited(storedEntry, 'rating') && { rating: null }),
+    ...(wasEdited(storedEntry, 'rating') && storedEntry.rating === null && { rating: null }),
     ...(wasEdited(storedEntry, 'review') && { review: null }),
     ...(wasEdited(storedEntry, 'privacy') && { isPrivate: false }),
     ...(wasEdited(storedEntry, 'pageCount') && { totalPages: storedEntry.totalPages }),

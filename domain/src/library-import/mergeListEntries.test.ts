@@ -121,10 +121,11 @@ test('a repeated merge changes nothing', () => {
     ),
   );
   const entryArbitrary = fc
-    .tuple(fc.constantFrom(...LIST_STATUSES), readsArbitrary)
-    .map(([status, reads]) =>
+    .tuple(fc.constantFrom(...LIST_STATUSES), readsArbitrary, fc.constantFrom(null, 2, 5))
+    .map(([status, reads, rating]) =>
       buildEntry({
         status,
+        rating,
         ...reads.at(-1),
         ...(status !== 'read' && { finishedAt: null }),
         previousReads: reads.slice(0, -1),
@@ -185,4 +186,41 @@ test('an earlier read without a rating takes that of its counterpart', () => {
   const source = buildEntry({ previousReads: [{ ...read, rating: 2 }] });
 
   expect(mergeListEntries(entry, source)).toEqual({ previousReads: [{ ...read, rating: 2 }] });
+});
+
+describe('a later read with another rating', () => {
+  const source = buildRead('2025-05-20', { rating: 5 });
+  const earlierRead = { startedAt: null, finishedAt: '2019-06-30', rating: 2 };
+
+  test('brings its rating, and the earlier read keeps its own', () => {
+    expect(mergeListEntries(buildRead('2019-06-30', { rating: 2 }), source)).toEqual({
+      finishedAt: '2025-05-20',
+      rating: 5,
+      previousReads: [earlierRead],
+    });
+  });
+
+  test('brings its rating to the reread that it finishes', () => {
+    const entry = buildEntry({ status: 'reading', rating: 2, previousReads: [earlierRead] });
+
+    expect(mergeListEntries(entry, source)).toMatchObject({ status: 'read', rating: 5 });
+  });
+
+  test('brings its rating to an entry that the reader rated by hand', () => {
+    const entry = buildRead('2019-06-30', {
+      rating: 2,
+      editedAt: { review: 0, rating: EDIT_TIME },
+    });
+
+    expect(mergeImportedEntry(entry, source)).toMatchObject({
+      rating: 5,
+      previousReads: [earlierRead],
+    });
+  });
+});
+
+test('another rating for the same read does not replace the reader’s', () => {
+  const entry = buildRead('2025-05-20', { rating: 2 });
+
+  expect(mergeListEntries(entry, buildRead('2025-05-20', { rating: 5 }))).toEqual({});
 });

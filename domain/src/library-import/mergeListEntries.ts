@@ -1,5 +1,6 @@
 import { DAY_MS } from '../durations';
 import {
+  type FinishedRead,
   type ListEntry,
   type ListEntryChanges,
   MAX_PREVIOUS_READS,
@@ -51,20 +52,47 @@ function copyProgress(source: ListEntry, totalPages: number | null): ListEntryCh
   return deriveProgress({ ...source, currentPage, totalPages });
 }
 
+/** True during a reread that the reader has not rated: `rating` is that of the read before. */
+function isRatingInherited({ status, previousReads, rating }: ListEntry): boolean {
+  const latestRead = previousReads.at(-1);
+  return status !== 'read' && latestRead !== undefined && (latestRead.rating ?? rating) === rating;
+}
+
+/**
+ * Returns the merged entry's finished reads and its rating. When the two ratings differ and were
+ * given for different reads, the latest read's becomes the entry's, and the other stays on its read.
+ */
+function mergeRatedReads(
+  entry: ListEntry,
+  entryReads: FinishedRead[],
+  source: ListEntry,
+  mergedStatus: ListEntry['status'],
+): { reads: FinishedRead[]; rating: number | null } {
+  const { rating } = entry;
+  if (source.status !== 'read' || rating === null || [null, rating].includes(source.rating)) {
+    const reads = mergeReads(entryReads, listFinishedReads(source));
+    return { reads, rating: rating ?? source.rating };
+  }
+  const sourceReads = archiveCurrentRead(source);
+  const reads = mergeReads(entryReads, sourceReads);
+  // `mergeReads` returns a read without a counterpart as the same object.
+  const addsLatestRead = entryReads.length > 0 && reads.at(-1) === sourceReads.at(-1);
+  if (mergedStatus !== 'read' || !(addsLatestRead || isRatingInherited(entry))) {
+    return { reads, rating };
+  }
+  const ratedReads = entryReads.map((read) => ({ rating, ...read }));
+  return { reads: mergeReads(ratedReads, sourceReads), rating: source.rating };
+}
+
 function mergeReading(entry: ListEntry, source: ListEntry): ListEntryChanges {
   const totalPages = entry.totalPages ?? source.totalPages;
   const isAhead = isSourceAhead(entry, source);
   const { status, isAbandoned } = isAhead ? source : entry;
   const finishesCurrentRead = isAhead && entry.status === 'reading';
-  // `entry` keeps its rating, so a different one can survive only on the read that it was given for.
-  const hasOwnRating =
-    source.status === 'read' && entry.rating !== null && entry.rating !== source.rating;
-  const reads = mergeReads(
-    finishesCurrentRead
-      ? [...entry.previousReads, { startedAt: entry.startedAt, finishedAt: source.finishedAt }]
-      : listFinishedReads(entry),
-    hasOwnRating ? archiveCurrentRead(source) : listFinishedReads(source),
-  );
+  const entryReads = finishesCurrentRead
+    ? [...entry.previousReads, { startedAt: entry.startedAt, finishedAt: source.finishedAt }]
+    : listFinishedReads(entry);
+  const { reads, rating } = mergeRatedReads(entry, entryReads, source, status);
 
   if (status === 'read') {
     return {
@@ -74,6 +102,7 @@ function mergeReading(entry: ListEntry, source: ListEntry): ListEntryChanges {
       currentPage: totalPages === entry.totalPages && !isAhead ? entry.currentPage : totalPages,
       percent: 100,
       ...(reads.at(-1) ?? UNDATED_READ),
+      rating,
       previousReads: reads.slice(0, -1).slice(-MAX_PREVIOUS_READS),
     };
   }
@@ -81,6 +110,7 @@ function mergeReading(entry: ListEntry, source: ListEntry): ListEntryChanges {
     status,
     isAbandoned,
     totalPages,
+    rating,
     ...(totalPages !== entry.totalPages && deriveProgress({ ...entry, totalPages })),
     previousReads: reads.slice(-MAX_PREVIOUS_READS),
   };
@@ -105,14 +135,13 @@ function mergeReading(entry: ListEntry, source: ListEntry): ListEntryChanges {
 
 /**
  * Returns the fields of `entry` that change when `source`, another entry for the same book, is
- * merged into it: empty fields are filled and missing reads are added, but no value is replaced.
+ * merged into it: empty fields are filled and missing reads are added, but no value is lost.
  * The result is empty when `source` adds nothing, so a repeated merge changes nothing.
  */
 export function mergeListEntries(entry: ListEntry, source: ListEntry): ListEntryChanges {
   const { review, hasSpoilers } = entry.review === null && source.review !== null ? source : entry;
   const mergedFields: ListEntryChanges = {
     ...mergeReading(entry, source),
-    rating: entry.rating ?? source.rating,
     review,
     hasSpoilers,
     isPrivate: entry.isPrivate || source.isPrivate,

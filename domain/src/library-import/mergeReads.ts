@@ -61,10 +61,11 @@ function getSortDate({ startedAt, finishedAt }: ReadingDates): string {
 /** Returns the completed reads of both lists, each once. A date in `reads` is never replaced. */
 export function mergeReads(reads: FinishedRead[], otherReads: FinishedRead[]): FinishedRead[] {
   const counterpartsByIndex = new Map<number, FinishedRead>();
-  // Dated reads pair first, so that an undated one does not take their counterpart.
+  // Dated reads pair first, so that an undated one does not take their counterpart. Undated reads
+  // pair from the latest backwards, as the current read is the one with a rating.
   let missingReads = [
     ...otherReads.filter(isDated),
-    ...otherReads.filter((read) => !isDated(read)),
+    ...otherReads.filter((read) => !isDated(read)).reverse(),
   ];
   for (const isSameRead of PAIRING_RULES) {
     missingReads = missingReads.filter((otherRead) => {
@@ -77,13 +78,18 @@ export function mergeReads(reads: FinishedRead[], otherReads: FinishedRead[]): F
       return readIndex === -1;
     });
   }
-  const filledReads = reads.map((read, index) =>
-    fillRead(read, counterpartsByIndex.get(index) ?? read),
-  );
+  const filledReads = reads.map((read, index) => {
+    const counterpart = counterpartsByIndex.get(index) ?? read;
+    // An undated read can pair differently in a repeated merge, which must not copy its rating again.
+    const addsNothing =
+      !isDated(counterpart) && reads.some(({ rating }) => rating === counterpart.rating);
+    return fillRead(read, addsNothing ? read : counterpart);
+  });
   if (missingReads.length === 0) {
     return filledReads;
   }
-  return [...filledReads, ...missingReads].sort((first, second) =>
+  const addedReads = otherReads.filter((read) => missingReads.includes(read));
+  return [...addedReads, ...filledReads].sort((first, second) =>
     getSortDate(first).localeCompare(getSortDate(second)),
   );
 }

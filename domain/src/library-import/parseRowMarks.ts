@@ -12,7 +12,7 @@ import {
 import { reviewSchema } from '../reading-list/listEntry';
 import type { Shelf } from '../reading-list/shelf';
 import { countSchema, type Schema } from '../schemas';
-import type { ImportedEntry } from './importedEntry';
+import { type ImportedEntry, MAX_REREAD_COUNT } from './importedEntry';
 import { LibraryRowError } from './importErrors';
 import type { LibraryRow } from './iterateLibraryRows';
 import { convertReviewHtml, parseFlagCell, parseLineCell, splitText } from './parseCells';
@@ -35,7 +35,7 @@ export const exportDetailsSchema = z.object({
     .pick({ totalMinutes: true, listenedMinutes: true, isPaused: true, upNextRank: true })
     .partial()
     .default({}),
-  rereadCount: countSchema.default(0),
+  rereadCount: countSchema.max(MAX_REREAD_COUNT).default(0),
   /** One for each earlier read. */
   readRatings: z.array(reviewSchema.shape.rating).default([]),
 });

@@ -136,13 +136,9 @@ describe('an export', () => {
       id: `j${index}`,
       createdAt: 0,
     }));
-    return planFile(
-      await formatLibraryExport(
-        [entry],
-        new Map([[book.id, { ...NO_BOOK_MARKS, tags, ...fields }]]),
-        journal,
-      ),
-    );
+    const marksByBookId = new Map([[book.id, { ...NO_BOOK_MARKS, tags, ...fields }]]);
+    const [text = ''] = await formatLibraryExport([entry], marksByBookId, journal);
+    return planFile(text);
   }
 
   test('imports back to the same marks', async () => {
@@ -160,4 +156,24 @@ describe('an export', () => {
   test('imports back to the same reads and their ratings', async () => {
     expect((await importExport()).newEntries).toMatchObject([{ previousReads, rereadCount: 1 }]);
   });
+});
+
+test('a tag takes the spelling that the reader or an earlier row has', async () => {
+  const text = `${HEADER}\nKindred,Octavia E. Butler,read,"CLASSICS, Funny",,\nCirce,Madeline Miller,read,funny,,`;
+
+  const { annotations } = await planFile(text, { tags: ['Classics'] });
+
+  expect(annotations.map(({ addedTags }) => addedTags)).toEqual([['Classics', 'Funny'], ['Funny']]);
+});
+
+test('a second row’s review that does not fit beside the first becomes notes', async () => {
+  const [first, second] = ['a'.repeat(15_000), 'b'.repeat(6000)];
+  const text = `Title,Author,Exclusive Shelf,My Review\nEmma,Jane Austen,read,${first}\nEmma,Jane Austen,read,${second}`;
+
+  const { annotations } = await planFile(text);
+
+  expect(annotations[0]?.journalContents).toMatchObject([
+    { text: 'b'.repeat(5000) },
+    { text: 'b'.repeat(1000) },
+  ]);
 });

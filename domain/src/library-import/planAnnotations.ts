@@ -7,6 +7,8 @@ import {
 } from '../journal/journalEntry';
 import {
   type BookMarks,
+  countTags,
+  getTagKey,
   MAX_TAGS,
   MAX_TAGS_PER_BOOK,
   NO_BOOK_MARKS,
@@ -40,30 +42,36 @@ interface AnnotationContext {
   journalEntries: readonly JournalEntry[];
 }
 
-/** Returns the lower-case names of the reader's tags and of the file's most used, up to the limit. */
+/**
+ * Returns the reader's tags and the file's most used, up to the limit, by their keys. Tags that
+ * differ only in case take the reader's spelling, or else the file's first.
+ */
 function selectAllowedTags(
   bookRows: BookRows[],
   { marksByBookId }: AnnotationContext,
-): Set<string> {
-  const countsByTag = new Map<string, number>();
-  for (const tag of bookRows.flatMap(({ rows }) => rows.flatMap(({ tags }) => tags))) {
-    countsByTag.set(tag.toLowerCase(), (countsByTag.get(tag.toLowerCase()) ?? 0) + 1);
+): Map<string, string> {
+  const fileTags = bookRows.flatMap(({ rows }) => rows.flatMap(({ tags }) => tags));
+  const countsByKey = new Map<string, number>();
+  for (const key of fileTags.map(getTagKey)) {
+    countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
   }
-  const fileTags = [...countsByTag]
-    .sort(([, first], [, second]) => second - first)
-    .map(([tag]) => tag);
-  const ownTags = [...marksByBookId.values()].flatMap(({ tags }) =>
-    tags.map((tag) => tag.toLowerCase()),
-  );
-  return new Set([...new Set([...ownTags, ...fileTags])].slice(0, MAX_TAGS));
+  const getUseCount = (tag: string): number => countsByKey.get(getTagKey(tag)) ?? 0;
+  const tagsByKey = new Map<string, string>();
+  for (const tag of [
+    ...countTags(marksByBookId.values()).keys(),
+    ...[...new Set(fileTags)].sort((first, second) => getUseCount(second) - getUseCount(first)),
+  ]) {
+    if (tagsByKey.size < MAX_TAGS && !tagsByKey.has(getTagKey(tag))) {
+      tagsByKey.set(getTagKey(tag), tag);
+    }
+  }
+  return tagsByKey;
 }
 
 function listMissingTags(rows: ImportedEntry[], marks: BookMarks): string[] {
-  const tagsByName = new Map(
-    rows.flatMap(({ tags }) => tags).map((tag) => [tag.toLowerCase(), tag]),
-  );
-  marks.tags.forEach((tag) => tagsByName.delete(tag.toLowerCase()));
-  return [...tagsByName.values()];
+  const tagsByKey = new Map(rows.flatMap(({ tags }) => tags).map((tag) => [getTagKey(tag), tag]));
+  marks.tags.forEach((tag) => tagsByKey.delete(getTagKey(tag)));
+  return [...tagsByKey.values()];
 }
 
 function listMissingMarks(rows: ImportedEntry[], marks: BookMarks): BookAnnotations['defaults'] {
@@ -115,16 +123,19 @@ export async function planAnnotations(
     contentsByBookId.set(content.bookId, contents);
   }
 
-  const allowedTags = selectAllowedTags(bookRows, context);
+  const allowedTagsByKey = selectAllowedTags(bookRows, context);
   const omittedTags = new Set<string>();
   const annotations: BookAnnotations[] = [];
   await forEachInSlices(bookRows, ({ book, rows }) => {
     const marks = context.marksByBookId.get(book.id) ?? NO_BOOK_MARKS;
     const missingTags = listMissingTags(rows, marks);
     const addedTags = missingTags
-      .filter((tag) => allowedTags.has(tag.toLowerCase()))
+      .flatMap((tag) => allowedTagsByKey.get(getTagKey(tag)) ?? [])
       .slice(0, Math.max(0, MAX_TAGS_PER_BOOK - marks.tags.length));
-    missingTags.filter((tag) => !addedTags.includes(tag)).forEach((tag) => omittedTags.add(tag));
+    const addedKeys = addedTags.map(getTagKey);
+    missingTags
+      .filter((tag) => !addedKeys.includes(getTagKey(tag)))
+      .forEach((tag) => omittedTags.add(tag));
     const defaults = listMissingMarks(rows, marks);
     const journalContents = contentsByBookId.get(book.id) ?? [];
     contentsByBookId.delete(book.id);

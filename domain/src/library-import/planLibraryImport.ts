@@ -1,17 +1,16 @@
+import { mergeReviews } from '../accounts/mergeReviews';
 import type { Book } from '../books/book';
 import type { Catalog } from '../books/createCatalog';
 import { fillBookDetails } from '../books/fillBookDetails';
 import { createListEntry } from '../reading-list/createListEntry';
-import { LIST_STATUSES, type ListEntry, MAX_REVIEW_LENGTH } from '../reading-list/listEntry';
+import { LIST_STATUSES, type ListEntry } from '../reading-list/listEntry';
 import { deriveProgress } from '../reading-list/progress';
 import { forEachInSlices } from '../search/forEachInSlices';
 import { createRowResolver } from './createRowResolver';
+import { IMPORT_UPDATED_AT } from './importBooks';
 import type { ImportedEntry, RowNotice } from './importedEntry';
 import { mergeImportedEntry } from './mergeImportedEntry';
 import { mergeListEntries } from './mergeListEntries';
-
-/** The rules let a write with this time create an entry, but never replace one. */
-const IMPORT_UPDATED_AT = 0;
 
 interface ImportContext {
   userId: string;
@@ -97,16 +96,34 @@ function compareDuplicates(first: ImportedEntry, second: ImportedEntry): number 
   );
 }
 
-/** Neither row is an edit of the other, so two reviews are both kept. */
+/** Neither row is an edit of the other, so two reviews are joined if they fit the limit. */
 function combineEntries(entry: ListEntry, other: ListEntry): ListEntry {
-  const reviews = new Set([entry.review, other.review].filter((review) => review !== null));
   return {
     ...entry,
     ...mergeListEntries(entry, other),
+    ...mergeReviews(entry, other),
     book: fillBookDetails(entry.book, other.book),
-    review: [...reviews].join('\n\n').slice(0, MAX_REVIEW_LENGTH) || null,
-    hasSpoilers: entry.hasSpoilers || other.hasSpoilers,
   };
+}
+
+/** Returns one entry for the rows of a book. A review that it cannot hold becomes a row's note. */
+function combineRows(
+  { book, rows }: BookRows,
+  context: ImportContext,
+): { importedEntry: ListEntry; bookRows: BookRows; notices: RowNotice[] } {
+  const [mainRow, ...otherRows] = rows.sort(compareDuplicates);
+  const bookRows: BookRows = { book, rows: [mainRow] };
+  const notices: RowNotice[] = [];
+  let importedEntry = createRowEntry(mainRow, book, context);
+  for (const row of otherRows) {
+    importedEntry = combineEntries(importedEntry, createRowEntry(row, book, context));
+    const { lineNumber, title, review, notes } = row;
+    const isReviewOmitted = review !== null && !importedEntry.review?.includes(review);
+    const remark = isReviewOmitted ? '; its review doesn’t fit, so it goes into your journal' : '';
+    bookRows.rows.push(isReviewOmitted ? { ...row, notes: [...notes, review] } : row);
+    notices.push({ lineNumber, title, reason: `same book as line ${mainRow.lineNumber}${remark}` });
+  }
+  return { importedEntry, bookRows, notices };
 }
 
 async function groupRowsByBook(
@@ -148,19 +165,15 @@ export async function planLibraryImport(
     existingCount: 0,
     duplicateRows: [],
     uncertainMatches,
-    bookRows: groups,
+    bookRows: [],
   };
 
-  await forEachInSlices(groups, ({ book, rows }) => {
-    const [mainRow, ...otherRows] = rows.sort(compareDuplicates);
-    let importedEntry = createRowEntry(mainRow, book, context);
-    for (const row of otherRows) {
-      importedEntry = combineEntries(importedEntry, createRowEntry(row, book, context));
-      const reason = `same book as line ${mainRow.lineNumber}`;
-      plan.duplicateRows.push({ lineNumber: row.lineNumber, title: row.title, reason });
-    }
+  await forEachInSlices(groups, (group) => {
+    const { importedEntry, bookRows, notices } = combineRows(group, context);
+    plan.bookRows.push(bookRows);
+    plan.duplicateRows.push(...notices);
 
-    const storedEntry = context.entriesByBookId.get(book.id);
+    const storedEntry = context.entriesByBookId.get(group.book.id);
     if (storedEntry === undefined) {
       plan.newEntries.push(importedEntry);
       return;

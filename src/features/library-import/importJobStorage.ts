@@ -1,8 +1,13 @@
 import {
   countSchema,
+  IMPORT_UPDATED_AT,
+  type ImportItem,
+  importItemSchema,
   type JournalContent,
   journalContentSchema,
   listEntrySchema,
+  MAX_IMPORT_BATCH_SIZE,
+  yieldToEventLoop,
 } from '@inkgrove/domain';
 import { z } from 'zod';
 
@@ -11,25 +16,16 @@ import type { StorageArea } from '@/lib/storage/createUserStorage';
 const KEY_PREFIX = 'import/';
 const JOB_KEY = 'import/job';
 const BATCH_KEY_PREFIX = 'import/batch/';
-/**
- * The SDK applies a batch in one task, whose duration grows with the square of the count. With the
- * longest reviews, a stored batch stays below Android's limit of 2 MB for one value.
- */
-const BATCH_SIZE = 10;
+/** In characters of JSON. Keeps a stored batch below Android's limit of 2 MB for one value. */
+const MAX_BATCH_LENGTH = 300_000;
 const JOURNAL_KEY_PREFIX = 'import/journal/';
 const JOURNAL_CHUNK_SIZE = 50;
-
-const importItemSchema = z.object({
-  entry: listEntrySchema,
-  /** What the preview found: no entry, a listed one, or a tombstone that the reader wants back. */
-  action: z.enum(['add', 'merge', 'restore']),
-});
-export type ImportItem = z.infer<typeof importItemSchema>;
 
 /** Format version 1 stored bare entries, and gave a restored one the time of its tombstone. */
 const version1ItemSchema = listEntrySchema.transform((entry): ImportItem => ({
   entry,
-  action: entry.updatedAt === 0 ? 'add' : 'restore',
+  action: entry.updatedAt === IMPORT_UPDATED_AT ? 'add' : 'restore',
+  marksEdit: null,
 }));
 const batchSchema = z.array(importItemSchema.or(version1ItemSchema));
 const jobSchema = z.object({ batchSizes: z.array(countSchema) });
@@ -42,6 +38,23 @@ export interface ImportJob {
 
 function getBatchKey(batchIndex: number): string {
   return `${BATCH_KEY_PREFIX}${batchIndex}`;
+}
+
+function* iterateBatches(items: ImportItem[]): Generator<ImportItem[]> {
+  let batch: ImportItem[] = [];
+  let batchLength = 0;
+  for (const item of items) {
+    batch.push(item);
+    batchLength += JSON.stringify(item).length;
+    if (batch.length === MAX_IMPORT_BATCH_SIZE || batchLength >= MAX_BATCH_LENGTH) {
+      yield batch;
+      batch = [];
+      batchLength = 0;
+    }
+  }
+  if (batch.length > 0) {
+    yield batch;
+  }
 }
 
 /** Writes the job's key last, so that a job is never resumed with batches missing. */
@@ -57,10 +70,10 @@ export async function saveImportJob(
     await storage.write(`${JOURNAL_KEY_PREFIX}${startIndex}`, chunk);
   }
   const batchSizes: number[] = [];
-  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
-    const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
+  for (const batch of iterateBatches(items)) {
     await storage.write(getBatchKey(batchSizes.length), batch);
     batchSizes.push(batch.length);
+    await yieldToEventLoop();
   }
   await storage.write(JOB_KEY, { batchSizes });
 }

@@ -1,17 +1,16 @@
 import {
+  addsRatingOrReview,
   type AnnotationPlan,
   type Book,
   type BookAnnotations,
   describeAnnotations,
   describeEntryUpdate,
   type EntryUpdate,
-  hasRatingOrReview,
+  type ImportItem,
   type ImportPlan,
   type JournalContent,
   type ListEntry,
 } from '@inkgrove/domain';
-
-import type { ImportItem } from './importJobStorage';
 
 interface ImportChoices {
   shouldRestore: boolean;
@@ -28,7 +27,6 @@ export interface ImportSelection {
   items: ImportItem[];
   addedEntries: ListEntry[];
   changes: BookChange[];
-  annotations: BookAnnotations[];
   journalContents: JournalContent[];
   /** The books that are added or gain anything. */
   bookCount: number;
@@ -36,12 +34,24 @@ export interface ImportSelection {
   withheldCount: number;
 }
 
-function createItems(entries: ListEntry[], action: ImportItem['action']): ImportItem[] {
-  return entries.map((entry) => ({ entry, action }));
+type EntryItem = ImportItem & { entry: ListEntry };
+
+function createItems(entries: ListEntry[], action: ImportItem['action']): EntryItem[] {
+  return entries.map((entry) => ({ entry, action, marksEdit: null }));
 }
 
-function addsRatingOrReview({ storedEntry, mergedEntry }: EntryUpdate): boolean {
-  return mergedEntry.rating !== storedEntry.rating || mergedEntry.review !== storedEntry.review;
+/** A listed book that gains only marks becomes an item without an entry. */
+function addMarksEdits(entryItems: EntryItem[], annotations: BookAnnotations[]): ImportItem[] {
+  const itemsByBookId = new Map<string, ImportItem>(
+    entryItems.map((item) => [item.entry.bookId, item]),
+  );
+  for (const { book, addedTags, defaults } of annotations) {
+    if (addedTags.length + Object.keys(defaults).length > 0) {
+      const item = itemsByBookId.get(book.id) ?? { entry: null, action: 'merge' };
+      itemsByBookId.set(book.id, { ...item, marksEdit: { bookId: book.id, addedTags, defaults } });
+    }
+  }
+  return [...itemsByBookId.values()];
 }
 
 function listBookChanges(updates: EntryUpdate[], annotations: BookAnnotations[]): BookChange[] {
@@ -74,18 +84,21 @@ export function selectImportItems(
       items: [],
       addedEntries: [],
       changes: [],
-      annotations: [],
       journalContents: [],
       bookCount: 0,
       withheldCount: 0,
     };
   }
-  const isAllowed = (entry: ListEntry): boolean => !(isSuspended && hasRatingOrReview(entry));
+  const isAllowed = (entry: ListEntry): boolean =>
+    !(isSuspended && addsRatingOrReview(null, entry));
   const requestedEntries = shouldRestore ? plan.restorableEntries : [];
   const newEntries = plan.newEntries.filter(isAllowed);
   const restoredEntries = requestedEntries.filter(isAllowed);
-  const updates = plan.updates.filter((update) => !(isSuspended && addsRatingOrReview(update)));
-  const items = [
+  const updates = plan.updates.filter(
+    ({ storedEntry, mergedEntry }) =>
+      !(isSuspended && addsRatingOrReview(storedEntry, mergedEntry)),
+  );
+  const entryItems = [
     ...createItems(newEntries, 'add'),
     ...createItems(restoredEntries, 'restore'),
     ...createItems(
@@ -93,7 +106,7 @@ export function selectImportItems(
       'merge',
     ),
   ];
-  const writtenIds = new Set(items.map(({ entry }) => entry.bookId));
+  const writtenIds = new Set(entryItems.map(({ entry }) => entry.bookId));
   const unlistedIds = new Set(
     [...plan.newEntries, ...plan.restorableEntries].map(({ bookId }) => bookId),
   );
@@ -102,18 +115,17 @@ export function selectImportItems(
   );
   const plannedCount = plan.newEntries.length + requestedEntries.length + plan.updates.length;
   return {
-    items,
+    items: addMarksEdits(entryItems, annotations),
     addedEntries: [...newEntries, ...restoredEntries],
     changes: listBookChanges(
       updates,
       annotations.filter(({ book }) => !unlistedIds.has(book.id)),
     ),
-    annotations,
     journalContents: [
       ...annotations.flatMap(({ journalContents }) => journalContents),
       ...plan.otherJournalContents,
     ],
     bookCount: new Set([...writtenIds, ...annotations.map(({ book }) => book.id)]).size,
-    withheldCount: plannedCount - items.length,
+    withheldCount: plannedCount - entryItems.length,
   };
 }

@@ -1,16 +1,16 @@
-import { type BookAnnotations, type JournalContent, yieldToEventLoop } from '@inkgrove/domain';
+import { AppError, type ErrorReason, type ImportItem, type JournalContent } from '@inkgrove/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { showToast } from '@/components/toasts';
 import { getJournalStore } from '@/features/journal/stores/journalStore';
-import { getBookMarksStore } from '@/features/reading-list/stores/bookMarksStore';
+import { calculateBackoffMs } from '@/lib/calculateBackoffMs';
+import { getErrorReason } from '@/lib/getErrorReason';
 import { runInBackground } from '@/lib/reportError';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
 
 import { writeImportItems } from './api';
 import {
-  type ImportItem,
   type ImportJob,
   readImportBatch,
   readImportJob,
@@ -30,8 +30,6 @@ interface ImportProgress {
 }
 
 export interface LibraryImportState extends ImportProgress {
-  /** Queues the tags and marks in the outbox. */
-  importMarks: (annotations: BookAnnotations[]) => Promise<void>;
   /** Resolves once the job is stored on the device, from where it resumes after a restart. */
   startImport: (items: ImportItem[], journalContents?: JournalContent[]) => Promise<void>;
   resumeImport: () => void;
@@ -46,13 +44,15 @@ const IDLE_PROGRESS: ImportProgress = {
   error: null,
 };
 
+/** Both end by themselves: the journal is incomplete only until its first sync has finished. */
+const RETRIED_REASONS: ErrorReason[] = ['unreachable', 'journal_incomplete'];
+
 function createLibraryImportStore(session: Session): StoreApi<LibraryImportState> {
   const storage = session.storage.data;
   let isDisposed = false;
 
   const store = createStore<LibraryImportState>(() => ({
     ...IDLE_PROGRESS,
-    importMarks,
     startImport,
     resumeImport: () => runInBackground('resumeImport', startStoredJob()),
     dismissImport: () => {
@@ -73,19 +73,22 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
     });
   }
 
-  /** The SDK queues a batch while offline, but fails a transaction. */
-  async function writeWhenOnline(items: ImportItem[]): Promise<void> {
-    if (!session.connectivity.getState().isOnline) {
-      await waitUntilOnline();
-    }
-    try {
-      await writeImportItems(session, items);
-    } catch (error) {
-      if (session.connectivity.getState().isOnline) {
-        throw error;
+  /** Repeats `write` with a backoff for as long as it fails with one of `RETRIED_REASONS`. */
+  async function writeWhenOnline(write: () => Promise<void>): Promise<void> {
+    for (let attemptCount = 1; !isDisposed; attemptCount++) {
+      if (!session.connectivity.getState().isOnline) {
+        await waitUntilOnline();
       }
-      await writeWhenOnline(items);
+      try {
+        return await write();
+      } catch (error) {
+        if (!RETRIED_REASONS.includes(getErrorReason(error))) {
+          throw error;
+        }
+      }
+      await new Promise((resolve) => setTimeout(resolve, calculateBackoffMs(attemptCount)));
     }
+    throw new AppError('unauthenticated', 'the session ended during the import');
   }
 
   /** The reader may have left the screen. The job stays stored, so a restart tells them again. */
@@ -100,23 +103,17 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
 
   async function writeBatches({ totalCount, pendingBatches }: ImportJob): Promise<void> {
     for (const { batchIndex, size } of pendingBatches) {
-      // The SDK is still applying the previous batch's acknowledgement in this task.
-      await yieldToEventLoop();
       const items = await readImportBatch(storage, batchIndex);
-      if (isDisposed) {
-        return;
-      }
       if (items !== null) {
-        await writeWhenOnline(items);
+        await writeWhenOnline(() => writeImportItems(session, items));
         await removeImportBatch(storage, batchIndex);
         store.setState(({ importedCount }) => ({ importedCount: importedCount + size }));
       }
     }
     const journalChunks = await readJournalChunks(storage);
     if (journalChunks.length > 0) {
-      await getJournalStore(session)
-        .getState()
-        .importEntries(journalChunks.flatMap((chunk) => chunk ?? []));
+      const contents = journalChunks.flatMap((chunk) => chunk ?? []);
+      await writeWhenOnline(() => getJournalStore(session).getState().importEntries(contents));
     }
     if (store.getState().importedCount < totalCount || journalChunks.includes(null)) {
       reportIncompleteImport();
@@ -139,13 +136,6 @@ function createLibraryImportStore(session: Session): StoreApi<LibraryImportState
     const importedCount = pendingBatches.reduce((count, { size }) => count - size, totalCount);
     store.setState({ status: 'running', importedCount, totalCount, error: null });
     writeBatches(job).catch((error: unknown) => store.setState({ status: 'failed', error }));
-  }
-
-  async function importMarks(annotations: BookAnnotations[]): Promise<void> {
-    const edits = annotations
-      .map(({ book, addedTags, defaults }) => ({ bookId: book.id, addedTags, defaults }))
-      .filter(({ addedTags, defaults }) => addedTags.length + Object.keys(defaults).length > 0);
-    await getBookMarksStore(session).getState().editMarks(edits);
   }
 
   async function startImport(

@@ -4,133 +4,80 @@ import {
   applyMarksEdit,
   type BookMarksDocument,
   bookMarksDocumentSchema,
-  findDisplacedReview,
+  createDisplacedReviewEdit,
+  createEmptyMarks,
+  createListChange,
   getListEntryId,
   type ListEdit,
   type ListEntry,
   listEntrySchema,
   type MarksEdit,
-  type Schema,
   serializeListEntry,
-  type WrittenReview,
 } from '@inkgrove/domain';
 import {
-  documentId,
+  doc,
   type DocumentReference,
-  limit,
-  orderBy,
-  query,
   runTransaction,
   serverTimestamp,
-  startAfter,
-  Timestamp,
-  where,
+  type Transaction,
 } from 'firebase/firestore';
 
 import { parseSnapshot } from '@/lib/firebase/parseSnapshot';
 import { getCollection, getDocumentReference } from '@/lib/firebase/references';
-import {
-  type QueryObserver,
-  subscribeToQuery,
-  type Unsubscribe,
-} from '@/lib/firebase/subscriptions';
-import { reportError } from '@/lib/reportError';
 import type { Session } from '@/lib/session/Session';
 
-import { type SyncCursor, syncCursorSchema } from './stores/syncCursor';
-
-/** The SDK decodes and indexes a page in one task, during which the app handles no input. */
-export const SYNC_PAGE_SIZE = 20;
-
-export interface ChangedDocument<Entry> {
-  cursor: SyncCursor;
-  /** Null when the document fails its schema; it still advances the cursor. */
-  entry: Entry | null;
-}
-
-/** Listens to the next page of the user's documents that were written after `cursor`. */
-export type ChangeSubscriber<Entry> = (
-  session: Session,
-  cursor: SyncCursor | null,
-  observer: QueryObserver<ChangedDocument<Entry>>,
-) => Unsubscribe;
-
-function getEntryReference({ firebase, uid }: Session, bookId: string): DocumentReference {
-  return getDocumentReference(firebase, 'listEntries', getListEntryId(uid, bookId));
-}
-
-/** `Timestamp.fromMillis` truncates fractional milliseconds, which would move a cursor. */
-function createExactTimestamp(epochMs: number): Timestamp {
-  const microseconds = Math.round(epochMs * 1000);
-  return new Timestamp(Math.floor(microseconds / 1e6), (microseconds % 1e6) * 1000);
-}
-
-function createChangeSubscriber<Entry>(
-  collectionId: 'listEntries' | 'bookMarks',
-  entrySchema: Schema<Entry>,
-): ChangeSubscriber<Entry> {
-  const documentSchema = syncCursorSchema
-    .passthrough()
-    .transform((data): ChangedDocument<Entry> => {
-      const result = entrySchema.safeParse(data);
-      if (!result.success) {
-        reportError(`parseDocument(${collectionId}/${data.id})`, result.error);
-      }
-      return { cursor: { id: data.id, syncedAt: data.syncedAt }, entry: result.data ?? null };
-    });
-  return ({ firebase, uid }, cursor, observer) => {
-    const changesQuery = query(
-      getCollection(firebase, collectionId),
-      where('userId', '==', uid),
-      orderBy('syncedAt'),
-      orderBy(documentId()),
-      ...(cursor === null ? [] : [startAfter(createExactTimestamp(cursor.syncedAt), cursor.id)]),
-      limit(SYNC_PAGE_SIZE),
-    );
-    return subscribeToQuery(changesQuery, documentSchema, observer);
-  };
-}
-
-export const subscribeToChangedEntries = createChangeSubscriber('listEntries', listEntrySchema);
-export const subscribeToChangedMarks = createChangeSubscriber('bookMarks', bookMarksDocumentSchema);
-
-/** Applies the edits to the server's marks in one transaction, and returns the results. */
-export function writeMarksEdits(
+function getBookDocumentReference(
   { firebase, uid }: Session,
+  collectionId: 'listEntries' | 'bookMarks',
+  bookId: string,
+): DocumentReference {
+  return getDocumentReference(firebase, collectionId, getListEntryId(uid, bookId));
+}
+
+/** Reads and then writes, so it must follow the transaction's other reads. */
+async function mergeMarksEdits(
+  session: Session,
+  transaction: Transaction,
   edits: MarksEdit[],
 ): Promise<BookMarksDocument[]> {
   const getReference = (bookId: string): DocumentReference =>
-    getDocumentReference(firebase, 'bookMarks', getListEntryId(uid, bookId));
+    getBookDocumentReference(session, 'bookMarks', bookId);
   const bookIds = [...new Set(edits.map(({ bookId }) => bookId))];
-
-  return runTransaction(firebase.firestore, async (transaction) => {
-    const results = await Promise.all(
-      bookIds.map(async (bookId) => {
-        const snapshot = await transaction.get(getReference(bookId));
-        const stored = snapshot.exists() ? parseSnapshot(snapshot, bookMarksDocumentSchema) : null;
-        return edits
-          .filter((edit) => edit.bookId === bookId)
-          .reduce(applyMarksEdit, applyMarksEdit(stored, { bookId }));
-      }),
-    );
-    for (const marks of results) {
-      const fields = { ...marks, userId: uid, syncedAt: serverTimestamp() };
-      transaction.set(getReference(marks.bookId), fields, { merge: true });
+  const results = await Promise.all(
+    bookIds.map(async (bookId) => {
+      const snapshot = await transaction.get(getReference(bookId));
+      const before = snapshot.exists()
+        ? parseSnapshot(snapshot, bookMarksDocumentSchema)
+        : createEmptyMarks(bookId);
+      const after = edits.filter((edit) => edit.bookId === bookId).reduce(applyMarksEdit, before);
+      return { before, after };
+    }),
+  );
+  for (const { before, after } of results) {
+    if (after !== before) {
+      const fields = { ...after, userId: session.uid, syncedAt: serverTimestamp() };
+      transaction.set(getReference(after.bookId), fields, { merge: true });
     }
-    return results;
-  });
+  }
+  return results.map(({ after }) => after);
+}
+
+/** Applies the edits to the server's marks in one transaction, and returns the results. */
+export function writeMarksEdits(
+  session: Session,
+  edits: MarksEdit[],
+): Promise<BookMarksDocument[]> {
+  return runTransaction(session.firebase.firestore, (transaction) =>
+    mergeMarksEdits(session, transaction, edits),
+  );
 }
 
 /**
- * Merges `edit` into the server's entry and returns the result. `saveDisplacedReview` is awaited
- * before the commit, so a text is stored on the device before the server's copy is replaced.
+ * Merges `edit` into the server's entry and returns the result. A review text that loses is stored
+ * among the book's marks in the same commit.
  */
-export function writeListEdit(
-  session: Session,
-  edit: ListEdit,
-  saveDisplacedReview: (review: WrittenReview) => Promise<void>,
-): Promise<ListEntry> {
-  const reference = getEntryReference(session, edit.bookId);
+export function writeListEdit(session: Session, edit: ListEdit): Promise<ListEntry> {
+  const reference = getBookDocumentReference(session, 'listEntries', edit.bookId);
   return runTransaction(session.firebase.firestore, async (transaction) => {
     const snapshot = await transaction.get(reference);
     const storedEntry = snapshot.exists() ? parseSnapshot(snapshot, listEntrySchema) : null;
@@ -138,13 +85,20 @@ export function writeListEdit(
     if (entry === null) {
       throw new AppError('book_not_found', `${reference.path} does not exist`);
     }
-    const displacedReview = findDisplacedReview(storedEntry, edit);
-    if (displacedReview !== null) {
-      await saveDisplacedReview(displacedReview);
+    const marksEdit = createDisplacedReviewEdit(storedEntry, edit);
+    if (marksEdit !== null) {
+      await mergeMarksEdits(session, transaction, [marksEdit]);
     }
     if (entry !== storedEntry) {
-      // Merged, so that the fields of a later release survive an edit made by this one.
-      transaction.set(reference, serializeListEntry(entry, serverTimestamp()), { merge: true });
+      // The rules require this record, on whose creation the functions process the write.
+      const changeReference = doc(getCollection(session.firebase, 'listChanges'));
+      const change = createListChange(reference.id, snapshot.data() ?? null, {
+        ...serializeListEntry(entry, serverTimestamp()),
+        // Parsing drops the book fields of a later release, which must survive this edit.
+        book: { ...snapshot.get('book'), ...entry.book },
+        changeId: changeReference.id,
+      });
+      transaction.set(reference, change.after).set(changeReference, change);
     }
     return entry;
   });

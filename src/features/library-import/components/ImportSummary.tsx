@@ -39,12 +39,10 @@ export function ImportSummary({
   shouldRestore,
   onRestoreChange,
 }: ImportSummaryProps): ReactElement {
-  const { addedEntries: entries, changes, annotations, journalContents, withheldCount } = selection;
+  const { addedEntries: entries, items, changes, journalContents, withheldCount } = selection;
   const updateCount = changes.length;
   const unchangedCount = plan.existingCount + plan.updates.length - updateCount;
-  const markedCount = annotations.filter(
-    ({ addedTags, defaults }) => addedTags.length + Object.keys(defaults).length > 0,
-  ).length;
+  const markedCount = items.filter(({ marksEdit }) => marksEdit !== null).length;
   const groups = groupListEntries(entries);
   const catalogCount = entries.filter(({ book }) => book.source === 'catalog').length;
 

@@ -49,7 +49,7 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
   } = useImportPreview(file, { ...options, confirmedLineNumbers }, catalogState.catalog);
   const listLength = useReadingList((state) => state.entries.length);
   const isListComplete = useReadingList((state) => state.isComplete);
-  const { importMarks, startImport } = useLibraryImport();
+  const { startImport } = useLibraryImport();
   const isSuspended = useSuspensionEnd() !== null;
 
   const selection = useMemo(
@@ -68,7 +68,6 @@ export function PreviewStep({ file, onClose }: PreviewStepProps): ReactElement {
           `${addedEntries.length} more entries exceed ${MAX_LIST_ENTRIES}`,
         );
       }
-      await importMarks(selection.annotations);
       await startImport(items, selection.journalContents);
     },
     onSuccess: onClose,

@@ -8,10 +8,24 @@ import { getBookMarksStore } from '@/features/reading-list/stores/bookMarksStore
 import { useSession } from '@/lib/session/useSession';
 import { useServices } from '@/services/useServices';
 
-/** Returns a function that opens the share sheet with the list and journal as a CSV file. */
+/** Returns a function that opens the share sheet with the list and journal as CSV files. */
 export function useExportLibrary(): () => void {
   const session = useSession();
   const { files } = useServices();
+
+  async function shareFiles(texts: string[]): Promise<void> {
+    const baseName = `inkgrove-library-${formatLocalDate(session.clock.getTime())}`;
+    if (texts.length > 1) {
+      showToast({
+        message: `Your library fills ${texts.length} files.`,
+        detail: 'Save each one, and import them in any order.',
+      });
+    }
+    for (const [index, text] of texts.entries()) {
+      const suffix = texts.length > 1 ? `-${index + 1}-of-${texts.length}` : '';
+      await files.shareFile({ name: `${baseName}${suffix}.csv`, mimeType: 'text/csv', text });
+    }
+  }
 
   return () => {
     const { entries, isComplete } = getReadingListStore(session).getState();
@@ -27,12 +41,11 @@ export function useExportLibrary(): () => void {
       showToast({ message: 'Your list is empty, so there is nothing to export.' });
       return;
     }
-    const name = `inkgrove-library-${formatLocalDate(session.clock.getTime())}.csv`;
     getJournalStore(session)
       .getState()
       .readAllEntries()
       .then((journalEntries) => formatLibraryExport(entries, marks.marksByBookId, journalEntries))
-      .then((text) => files.shareFile({ name, mimeType: 'text/csv', text }))
+      .then(shareFiles)
       .catch(showErrorToast);
   };
 }

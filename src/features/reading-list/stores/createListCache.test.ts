@@ -26,7 +26,8 @@ async function openCache(deviceStorage: FakeDeviceStorage) {
 async function createFilledCache(entries: ListEntry[]) {
   const deviceStorage = new FakeDeviceStorage();
   const cache = await openCache(deviceStorage);
-  await cache.mergeEntries(entries, CHECKPOINT);
+  await cache.mergeEntries(entries);
+  await cache.saveCheckpoint(CHECKPOINT);
   return { deviceStorage, cache };
 }
 
@@ -119,7 +120,8 @@ test('full storage keeps the entries in memory and stores no checkpoint', async 
   const { deviceStorage, cache } = await createFilledCache(buildEntries(10));
   deviceStorage.capacity = deviceStorage.calculateSize();
 
-  await cache.mergeEntries(buildEntries(10), CHECKPOINT);
+  await cache.mergeEntries(buildEntries(10));
+  await cache.saveCheckpoint(CHECKPOINT);
 
   expect(cache.entriesByBookId.size).toBe(20);
   expect((await openCache(deviceStorage)).getCheckpoint().cursor).toBeNull();

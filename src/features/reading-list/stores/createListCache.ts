@@ -2,28 +2,24 @@ import { countSchema, type Schema, yieldToEventLoop } from '@inkgrove/domain';
 import { z } from 'zod';
 
 import type { StorageArea } from '@/lib/storage/createUserStorage';
+import type { SyncedCache } from '@/lib/sync/startChangeSync';
+import {
+  INITIAL_CHECKPOINT,
+  type SyncCheckpoint,
+  syncCheckpointSchema,
+} from '@/lib/sync/syncCheckpoint';
 
 import { type CachedEntry, createEntryChunks } from './createEntryChunks';
-import { syncCursorSchema } from './syncCursor';
 
-const checkpointSchema = z.object({
-  cursor: syncCursorSchema.nullable(),
-  /** True once a sync has reached the last page. */
-  isComplete: z.boolean(),
-});
-type SyncCheckpoint = z.infer<typeof checkpointSchema>;
-
-const INITIAL_CHECKPOINT: SyncCheckpoint = { cursor: null, isComplete: false };
-const manifestSchema = z.object({ checkpoint: checkpointSchema, chunkCount: countSchema });
+const manifestSchema = z.object({ checkpoint: syncCheckpointSchema, chunkCount: countSchema });
 
 /** The entries and tombstones that the server has confirmed, in memory and on the device. */
-export interface ListCache<Entry> {
+export interface ListCache<Entry> extends SyncedCache<Entry> {
   entriesByBookId: ReadonlyMap<string, Entry>;
-  getCheckpoint: () => SyncCheckpoint;
   /** Reads one chunk per task. Must finish before the first `mergeEntries`. */
   loadEntries: () => Promise<void>;
   /** Keeps the newer version of each entry. Updates memory at once and resolves when stored. */
-  mergeEntries: (entries: Entry[], checkpoint?: SyncCheckpoint) => Promise<void>;
+  mergeEntries: (entries: Entry[]) => Promise<void>;
 }
 
 export function createListCache<Entry extends CachedEntry>(
@@ -76,20 +72,29 @@ export function createListCache<Entry extends CachedEntry>(
     await storage.write(manifestKey, manifest);
   }
 
-  function mergeEntries(entries: Entry[], nextCheckpoint = checkpoint): Promise<void> {
-    checkpoint = nextCheckpoint;
+  function enqueueWrite(): Promise<void> {
+    lastWrite = lastWrite.then(writeChanges);
+    return lastWrite;
+  }
+
+  function mergeEntries(entries: Entry[]): Promise<void> {
     const changedChunkIndexes = entries.flatMap(chunks.putEntry);
     changedChunkIndexes.forEach((chunkIndex) => dirtyChunkIndexes.add(chunkIndex));
     if (changedChunkIndexes.length > 0) {
       onEntriesChanged();
     }
-    lastWrite = lastWrite.then(writeChanges);
-    return lastWrite;
+    return enqueueWrite();
+  }
+
+  function saveCheckpoint(nextCheckpoint: SyncCheckpoint): Promise<void> {
+    checkpoint = nextCheckpoint;
+    return enqueueWrite();
   }
 
   return {
     entriesByBookId: chunks.entriesByBookId,
     getCheckpoint: () => checkpoint,
+    saveCheckpoint,
     loadEntries,
     mergeEntries,
   };

@@ -1,13 +1,18 @@
-import { MINUTE_MS, timestampSchema } from '@inkgrove/domain';
+import { MINUTE_MS, type SyncCursor, syncCursorSchema } from '@inkgrove/domain';
 import { z } from 'zod';
 
 const OVERLAP_MS = 5 * MINUTE_MS;
-/** Must stay well below `SYNC_PAGE_SIZE`: each page of recent writes reads this many again. */
+/** Must stay well below `LISTENER_PAGE_SIZE`: each page of recent writes reads this many again. */
 const MAX_OVERLAP_COUNT = 4;
 
-/** A position in server write order. The id orders a batch, whose documents share `syncedAt`. */
-export const syncCursorSchema = z.object({ syncedAt: timestampSchema, id: z.string() });
-export type SyncCursor = z.infer<typeof syncCursorSchema>;
+export const syncCheckpointSchema = z.object({
+  cursor: syncCursorSchema.nullable(),
+  /** True once a sync has reached the last page. */
+  isComplete: z.boolean(),
+});
+export type SyncCheckpoint = z.infer<typeof syncCheckpointSchema>;
+
+export const INITIAL_CHECKPOINT: SyncCheckpoint = { cursor: null, isComplete: false };
 
 /**
  * Returns the position from which to resume after reading `cursors`, or null to keep the current

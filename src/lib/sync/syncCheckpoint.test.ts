@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@inkgrove/domain';
 
-import { selectResumeCursor } from './syncCursor';
+import { selectResumeCursor } from './syncCheckpoint';
 
 const NOW = 100 * HOUR_MS;
 
