@@ -10,7 +10,11 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { getClubReference, getJoinRequestReference } from '../../functions/src/clubs/clubDocuments';
 import { syncClubProgress } from '../../functions/src/clubs/memberProgress';
-import { insertMember } from '../../functions/src/clubs/membership';
+import {
+  createMember,
+  createMemberFields,
+  grantAccess,
+} from '../../functions/src/clubs/membership';
 import { firestore } from '../../functions/src/lib/admin';
 import { getCollection } from '../../functions/src/lib/documents';
 import { requireUser } from '../../functions/src/lib/users';
@@ -24,7 +28,6 @@ export const SEED_CLUB_ID = 'seed-lanterns';
 const NAME = 'Tuesday Lanterns';
 const MEMBER_NAMES: ReaderName[] = ['mira', 'ana', 'theo', 'deniz', 'kenji'];
 const REQUESTER_NAMES: ReaderName[] = ['priya', 'kwame'];
-const POLL_ID = 'seed-poll';
 
 const MESSAGES: Conversation['messages'] = [
   ['mira', 'Welcome, everyone. A quarter a week, and no shame in falling behind.'],
@@ -44,21 +47,32 @@ export async function seedClub(now: number): Promise<void> {
   const requesters = await Promise.all(
     REQUESTER_NAMES.map((name) => requireUser(getReaderId(name))),
   );
-  const clubReference = getClubReference(SEED_CLUB_ID);
-  const pollReference = clubReference.collection('polls').doc(POLL_ID);
+  const candidateIds = pollBooks.map(({ id }) => id);
 
   await firestore.runTransaction((transaction) => {
-    transaction.set(clubReference, {
-      ...clubReadingSchema.parse({ currentBook: book, milestones, pollId: POLL_ID }),
+    transaction.set(getClubReference(SEED_CLUB_ID), {
+      ...clubReadingSchema.parse({ currentBook: book, milestones }),
       bookIds: [book, ...pollBooks].map(({ id }) => id),
       name: NAME,
       ownerId: getReaderId('mira'),
-      memberCount: members.length,
+      ...createMemberFields(
+        members.map((user, index) => ({
+          ...createMember(user),
+          // The first two members have not voted.
+          votedIds: candidateIds.slice(0, Math.max(0, index - 1)),
+        })),
+      ),
+      poll: {
+        id: 'seed-poll',
+        candidates: pollBooks.map((pollBook) => ({ id: pollBook.id, book: pollBook })),
+        closesAt: now + 4 * DAY_MS,
+        tiedIds: [],
+      },
       hidden: false,
       createdAt: Timestamp.fromMillis(now - 30 * DAY_MS),
     });
     createPrivateRoom(transaction, { kind: 'club', id: SEED_CLUB_ID, name: NAME, book });
-    members.forEach((member) => insertMember(transaction, SEED_CLUB_ID, member));
+    members.forEach(({ id }) => grantAccess(transaction, SEED_CLUB_ID, id));
     for (const { id: userId, handle } of requesters) {
       const request = {
         clubId: SEED_CLUB_ID,
@@ -68,18 +82,6 @@ export async function seedClub(now: number): Promise<void> {
       };
       transaction.set(getJoinRequestReference(SEED_CLUB_ID, userId), request);
     }
-    const candidateIds = pollBooks.map(({ id }) => id);
-    transaction.set(pollReference, {
-      candidates: pollBooks.map((pollBook) => ({ id: pollBook.id, book: pollBook })),
-      candidateIds,
-      closesAt: Timestamp.fromMillis(now + 4 * DAY_MS),
-      tiedIds: [],
-    });
-    members.slice(2).forEach(({ id }, index) => {
-      transaction.set(pollReference.collection('votes').doc(id), {
-        candidateIds: candidateIds.slice(0, index + 1),
-      });
-    });
     return Promise.resolve();
   });
 

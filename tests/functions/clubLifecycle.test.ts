@@ -32,13 +32,18 @@ async function hasAccess(clubId: string, { id }: { id: string }) {
   return Promise.all(paths.map(async (path) => (await readFields(path)) !== null));
 }
 
+function runMembershipTrigger(clubId: string, { id }: { id: string }) {
+  const triggerEvent = { params: { memberId: `${clubId}_${id}` } };
+  return onClubMemberDeleted.run(triggerEvent as Parameters<typeof onClubMemberDeleted.run>[0]);
+}
+
 async function closeReportedClub() {
   const [owner, member] = await Promise.all([createReader(), createReader()]);
   const moderator = await createStoredUser({ isLinked: true, role: 'moderator' });
-  const { clubId } = await startTestClub(owner, [member]);
+  const { clubId, code } = await startTestClub(owner, [member]);
   await submitReport(buildReportRequest({ type: 'club', id: clubId }), member.id);
   await runCallable(resolveReport, moderator, { caseId: `club_${clubId}`, resolution: 'hide' });
-  return { clubId, member, moderator };
+  return { clubId, code, owner, member, moderator };
 }
 
 test('the longest-standing member takes over from a deleted owner', async () => {
@@ -51,7 +56,10 @@ test('the longest-standing member takes over from a deleted owner', async () => 
 
   await deleteUser(owner);
 
-  expect(await readFields(`clubs/${clubId}`)).toMatchObject({ ownerId: first.id, memberCount: 2 });
+  expect(await readFields(`clubs/${clubId}`)).toMatchObject({
+    ownerId: first.id,
+    memberIds: [first.id, second.id],
+  });
 });
 
 test('a club is deleted with its only member', async () => {
@@ -82,8 +90,7 @@ test('a removed member’s seat at a club meetup is freed', async () => {
   const event = await createTestEvent({ clubId, host: owner, attendees: [member] });
   await runCallable(removeClubMember, owner, { clubId, userId: member.id });
 
-  const triggerEvent = { params: { memberId: `${clubId}_${member.id}` } };
-  await onClubMemberDeleted.run(triggerEvent as Parameters<typeof onClubMemberDeleted.run>[0]);
+  await runMembershipTrigger(clubId, member);
 
   expect(await readFields(`events/${event.id}`)).toMatchObject({ attendeeCount: 0 });
 });
@@ -105,6 +112,22 @@ test('a moderator closes a reported club for its members', async () => {
   expect(await hasAccess(clubId, member)).toEqual([false, false]);
 });
 
+test('closing a club ends its invitation', async () => {
+  const { clubId, code, owner } = await closeReportedClub();
+
+  await runMembershipTrigger(clubId, owner);
+
+  expect(await readFields(`clubInvitations/${code}`)).toBeNull();
+});
+
+test('a closed club is deleted with its owner', async () => {
+  const { clubId, owner } = await closeReportedClub();
+
+  await deleteUser(owner);
+
+  expect(await readFields(`clubs/${clubId}`)).toBeNull();
+});
+
 test('undoing the closure brings the members back', async () => {
   const { clubId, member, moderator } = await closeReportedClub();
   const { docs } = await adminFirestore
@@ -115,7 +138,7 @@ test('undoing the closure brings the members back', async () => {
   await runCallable(undoModerationAction, moderator, { actionId: docs[0]?.id });
 
   expect(await hasAccess(clubId, member)).toEqual([true, true]);
-  expect(await readFields(`clubs/${clubId}`)).toMatchObject({ hidden: false, memberCount: 2 });
+  expect(await readFields(`clubs/${clubId}`)).toMatchObject({ hidden: false });
 });
 
 test('a new poll notifies the other members, unless they turned notifications off', async () => {

@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { type ClubInvitation, DAY_MS } from '@inkgrove/domain';
 
 import * as clubs from '../../functions/src/clubs';
+import { createMember } from '../../functions/src/clubs/membership';
 import { adminFirestore, readFields, writeDocument } from '../support/admin';
 import { startTestClub } from '../support/clubs';
 import { runCallable } from '../support/runCallable';
@@ -195,7 +196,9 @@ test('an expired code stops working, and the owner gets a new one', async () => 
 test('the 51st member cannot be let in', async () => {
   const [owner, requester] = await Promise.all([createReader(), createReader()]);
   const { clubId } = await startTestClub(owner, [], [requester]);
-  await adminFirestore.doc(`clubs/${clubId}`).update({ memberCount: 50 });
+  const otherUsers = Array.from({ length: 49 }, (_, index) => ({ id: `u${index}`, handle: 'ana' }));
+  const members = [owner, ...otherUsers].map(createMember);
+  await adminFirestore.doc(`clubs/${clubId}`).update({ members });
 
   await expectRejection(
     runCallable(clubs.acceptJoinRequest, owner, { clubId, userId: requester.id }),
@@ -219,5 +222,8 @@ test('after handing the club over, the former owner can leave', async () => {
   await runCallable(clubs.transferClub, owner, { clubId, userId: member.id });
   await runCallable(clubs.removeClubMember, owner, { clubId, userId: owner.id });
 
-  expect(await readFields(`clubs/${clubId}`)).toMatchObject({ ownerId: member.id, memberCount: 1 });
+  expect(await readFields(`clubs/${clubId}`)).toMatchObject({
+    ownerId: member.id,
+    memberIds: [member.id],
+  });
 });

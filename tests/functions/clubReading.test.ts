@@ -1,12 +1,19 @@
 import '../support/separateProject';
 
-import { type Book, DAY_MS, type ListEntry, proposeMilestones } from '@inkgrove/domain';
+import {
+  type Book,
+  DAY_MS,
+  type ListEntry,
+  MAX_PAST_BOOKS,
+  proposeMilestones,
+} from '@inkgrove/domain';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import * as clubFunctions from '../../functions/src/clubs';
 import { syncClubBooks } from '../../functions/src/clubs/clubBooks';
-import { deleteMemberVotes } from '../../functions/src/clubs/clubPolls';
+import { requireClubMember } from '../../functions/src/clubs/clubDocuments';
 import { publishClubProgress } from '../../functions/src/clubs/memberProgress';
+import { syncMemberHandle } from '../../functions/src/clubs/membership';
 import { adminFirestore, readFields } from '../support/admin';
 import { startTestClub } from '../support/clubs';
 import { buildBook } from '../support/factories';
@@ -30,25 +37,22 @@ async function createClub(book: Book | null = PIRANESI) {
   const call = (user: { id: string }, name: ReadingFunctionName, request: object) =>
     runCallable(clubFunctions[name], user, { clubId, ...request });
   await call(owner, 'setClubBook', { book, isCurrentBookFinished: false });
-  const readClub = () => readFields(`clubs/${clubId}`);
-  const readMember = () => readFields(`clubMembers/${clubId}_${member.id}`);
-  return { clubId, owner, member, requester, call, readClub, readMember };
+  const readClub = async () => (await requireClubMember(clubId, owner.id)).club;
+  const readMember = async () => (await requireClubMember(clubId, member.id)).member;
+  const updateClub = (fields: object) => adminFirestore.doc(`clubs/${clubId}`).update(fields);
+  return { clubId, owner, member, requester, call, readClub, readMember, updateClub };
 }
 
 async function createClubWithPoll(book: Book | null = PIRANESI) {
   const club = await createClub(book);
   const pollId = 'next';
-  const poll = adminFirestore.doc(`clubs/${club.clubId}/polls/${pollId}`);
   await club.call(club.owner, 'startClubPoll', { pollId, closesAt: Date.now() + DAY_MS });
   await club.call(club.owner, 'suggestClubBook', { pollId, book: KINDRED });
   await club.call(club.member, 'suggestClubBook', { pollId, book: CIRCE });
-  const vote = (user: { id: string }, books: Book[]) =>
-    poll
-      .collection('votes')
-      .doc(user.id)
-      .set({ candidateIds: books.map(({ id }) => id) });
-  const passClosingTime = () => poll.update({ closesAt: new Date(Date.now() - 1000) });
-  return { ...club, pollId, poll, vote, passClosingTime };
+  const vote = (user: { id: string }, { id: candidateId }: Book, isSelected = true) =>
+    club.call(user, 'setClubVote', { pollId, candidateId, isSelected });
+  const passClosingTime = () => club.updateClub({ 'poll.closesAt': Date.now() - 1000 });
+  return { ...club, pollId, vote, passClosingTime };
 }
 
 async function saveProgress(user: { uid: string }, book: Book, changes: Partial<ListEntry>) {
@@ -58,23 +62,26 @@ async function saveProgress(user: { uid: string }, book: Book, changes: Partial<
 
 describe('polls', () => {
   test('after the closing time a member has the votes counted, and the winner is next', async () => {
-    const { owner, member, call, readClub, pollId, poll, vote, passClosingTime } =
+    const { owner, member, call, readClub, pollId, vote, passClosingTime } =
       await createClubWithPoll();
-    await Promise.all([vote(owner, [KINDRED, CIRCE]), vote(member, [CIRCE]), passClosingTime()]);
+    await vote(owner, KINDRED);
+    await vote(owner, CIRCE);
+    await vote(member, CIRCE);
+    await passClosingTime();
 
     await call(member, 'closeClubPoll', { pollId });
 
     expect(await readClub()).toMatchObject({
       currentBook: { title: 'Piranesi' },
       nextBook: { title: 'Circe' },
-      pollId: null,
+      poll: null,
+      members: [{ votedIds: [] }, { votedIds: [] }],
     });
-    expect((await poll.collection('votes').get()).empty).toBe(true);
   });
 
   test('a club without a book starts the winner', async () => {
     const { owner, call, readClub, readMember, pollId, vote } = await createClubWithPoll(null);
-    await vote(owner, [KINDRED]);
+    await vote(owner, KINDRED);
 
     await call(owner, 'closeClubPoll', { pollId });
 
@@ -83,11 +90,10 @@ describe('polls', () => {
   });
 
   test('a tie waits for the owner, who alone can break it', async () => {
-    const { owner, member, call, readClub, pollId, poll, passClosingTime } =
-      await createClubWithPoll();
+    const { owner, member, call, readClub, pollId, passClosingTime } = await createClubWithPoll();
     await passClosingTime();
     await call(member, 'closeClubPoll', { pollId });
-    expect((await poll.get()).get('tiedIds')).toEqual([KINDRED.id, CIRCE.id]);
+    expect((await readClub()).poll?.tiedIds).toEqual([KINDRED.id, CIRCE.id]);
 
     await expect(
       call(member, 'closeClubPoll', { pollId, winnerId: CIRCE.id }),
@@ -97,10 +103,10 @@ describe('polls', () => {
     expect(await readClub()).toMatchObject({ nextBook: { title: 'Kindred' } });
   });
 
-  test('a poll refuses an eleventh book', async () => {
-    const { member, call, pollId, poll } = await createClubWithPoll();
-    await poll.update({
-      candidates: Array.from({ length: 10 }, (_, index) => ({
+  test('a poll rejects an eleventh book', async () => {
+    const { member, call, pollId, updateClub } = await createClubWithPoll();
+    await updateClub({
+      'poll.candidates': Array.from({ length: 10 }, (_, index) => ({
         id: `b${index}`,
         book: buildBook(),
       })),
@@ -111,13 +117,40 @@ describe('polls', () => {
     });
   });
 
-  test("a departed member's vote is deleted", async () => {
-    const { clubId, member, poll, vote } = await createClubWithPoll();
-    await vote(member, [CIRCE]);
+  test('a repeated vote counts once, and can be withdrawn', async () => {
+    const { member, readMember, vote } = await createClubWithPoll();
+    await vote(member, CIRCE);
+    await vote(member, CIRCE);
+    expect((await readMember()).votedIds).toEqual([CIRCE.id]);
 
-    await deleteMemberVotes(clubId, member.id);
+    await vote(member, CIRCE, false);
 
-    expect((await poll.collection('votes').get()).empty).toBe(true);
+    expect((await readMember()).votedIds).toEqual([]);
+  });
+
+  test('a vote for a book outside the poll is rejected', async () => {
+    const { member, vote } = await createClubWithPoll();
+
+    await expect(vote(member, PIRANESI)).rejects.toMatchObject({
+      details: { reason: 'book_not_found' },
+    });
+  });
+
+  test('a vote after the closing time is rejected', async () => {
+    const { member, vote, passClosingTime } = await createClubWithPoll();
+    await passClosingTime();
+
+    await expect(vote(member, CIRCE)).rejects.toMatchObject({ details: { reason: 'poll_closed' } });
+  });
+
+  test("a suspended member's vote is rejected", async () => {
+    const { member, vote } = await createClubWithPoll();
+    const suspendedUntil = new Date(Date.now() + DAY_MS);
+    await adminFirestore.doc(`users/${member.id}`).update({ suspendedUntil });
+
+    await expect(vote(member, CIRCE)).rejects.toMatchObject({
+      details: { reason: 'account_suspended' },
+    });
   });
 });
 
@@ -128,7 +161,7 @@ describe('progress', () => {
     await saveProgress(member, PIRANESI, { percent: 46 });
     await saveProgress(member, CIRCE, { percent: 80 });
 
-    expect((await readMember())?.progress).toEqual({ bookId: PIRANESI.id, percent: 46 });
+    expect((await readMember()).progress).toEqual({ bookId: PIRANESI.id, percent: 46 });
   });
 
   test('a private entry shares no percent', async () => {
@@ -136,18 +169,18 @@ describe('progress', () => {
 
     await saveProgress(member, PIRANESI, { percent: 46, isPrivate: true });
 
-    expect((await readMember())?.progress.percent).toBeNull();
+    expect((await readMember()).progress?.percent).toBeNull();
   });
 
   test('progress made while sharing is off appears only when it is on again', async () => {
     const { member, call, readMember } = await createClub();
     await call(member, 'setClubSharing', { sharesProgress: false });
     await saveProgress(member, PIRANESI, { percent: 46 });
-    expect((await readMember())?.progress).toBeNull();
+    expect((await readMember()).progress).toBeNull();
 
     await call(member, 'setClubSharing', { sharesProgress: true });
 
-    expect((await readMember())?.progress.percent).toBe(46);
+    expect((await readMember()).progress?.percent).toBe(46);
   });
 });
 
@@ -155,7 +188,7 @@ describe('books and the schedule', () => {
   test('starting a book moves the last one to the history, and its schedule and room follow', async () => {
     const { clubId, owner, call, readClub } = await createClub();
     await call(owner, 'setClubSchedule', { bookId: PIRANESI.id, milestones: MILESTONES });
-    expect((await readClub())?.milestones).toEqual(MILESTONES);
+    expect((await readClub()).milestones).toEqual(MILESTONES);
 
     await call(owner, 'setClubBook', { book: CIRCE, isCurrentBookFinished: true });
     await call(owner, 'setClubBook', { book: CIRCE, isCurrentBookFinished: true });
@@ -167,7 +200,22 @@ describe('books and the schedule', () => {
     expect(await readFields(`rooms/club-${clubId}`)).toMatchObject({ bookId: CIRCE.id });
   });
 
-  test('a schedule for a book that the club has left is refused', async () => {
+  test('a full history rejects another book, and loses none', async () => {
+    const { owner, call, readClub, updateClub } = await createClub();
+    const pastBooks = Array.from({ length: MAX_PAST_BOOKS }, (_, index) => ({
+      id: String(index),
+      book: KINDRED,
+      finishedAt: index,
+    }));
+    await updateClub({ pastBooks });
+
+    await expect(
+      call(owner, 'setClubBook', { book: CIRCE, isCurrentBookFinished: true }),
+    ).rejects.toMatchObject({ details: { reason: 'club_history_full' } });
+    expect((await readClub()).pastBooks).toEqual(pastBooks);
+  });
+
+  test('a schedule for a book that the club has left is rejected', async () => {
     const { owner, call } = await createClub();
 
     await expect(
@@ -178,22 +226,31 @@ describe('books and the schedule', () => {
   test('a member shares and withdraws a rating of a past book', async () => {
     const { owner, member, call, readClub, readMember } = await createClub();
     await call(owner, 'setClubBook', { book: null, isCurrentBookFinished: true });
-    const pastBookId = (await readClub())?.pastBooks[0].id;
+    const pastBookId = (await readClub()).pastBooks[0].id;
 
     await call(member, 'setClubSharing', { pastBookRating: { pastBookId, rating: 4.5 } });
-    expect((await readMember())?.ratings).toEqual({ [pastBookId]: 4.5 });
+    expect((await readMember()).ratings).toEqual({ [pastBookId]: 4.5 });
     await call(member, 'setClubSharing', { pastBookRating: { pastBookId, rating: null } });
 
-    expect((await readMember())?.ratings).toEqual({});
+    expect((await readMember()).ratings).toEqual({});
   });
 
   test("a book's correction reaches a poll that lists it", async () => {
-    const { poll } = await createClubWithPoll();
+    const { readClub } = await createClubWithPoll();
 
     await syncClubBooks(CIRCE.id, { ...CIRCE, year: 1999 });
 
-    expect((await poll.get()).get('candidates')[1].book.year).toBe(1999);
+    expect((await readClub()).poll?.candidates[1].book.year).toBe(1999);
   });
+});
+
+test("a member's new handle reaches the club", async () => {
+  const { member, readMember } = await createClub();
+  await adminFirestore.doc(`users/${member.id}`).update({ handle: 'renamed' });
+
+  await syncMemberHandle(member.id);
+
+  expect((await readMember()).handle).toBe('renamed');
 });
 
 describe('who may call', () => {
@@ -217,6 +274,7 @@ describe('who may call', () => {
   test.each([
     ...OWNER_REQUESTS,
     ['suggestClubBook', { pollId: 'next', book: PIRANESI }],
+    ['setClubVote', { pollId: 'next', candidateId: CIRCE.id, isSelected: true }],
     ['setClubSharing', { sharesProgress: true }],
   ] as const)('a requester finds no club through %s', async (name, request) => {
     await expect(club.call(club.requester, name, request)).rejects.toMatchObject({

@@ -3,11 +3,12 @@ import { type Book, getReactionId, type Room } from '@inkgrove/domain';
 import { SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
 import { awardListEntryStars } from '../../functions/src/reading-list/awardListEntryStars';
 import { syncRoomMembership } from '../../functions/src/rooms/syncRoomMembership';
-import { adminFirestore, readFields, waitUntilFieldsMatch, writeDocument } from '../support/admin';
+import { readFields, waitUntilFieldsMatch, writeDocument } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
+import { addTypedBook, readBookActions } from '../support/customBooks';
 import { createTestEvent } from '../support/events';
 import { buildFinishedFields } from '../support/factories';
-import { createTestListEntry, readListEntry } from '../support/listEntries';
+import { createTestListEntry, readListEntry, updateListEntry } from '../support/listEntries';
 import {
   createTestMember,
   createTestMessage,
@@ -25,6 +26,7 @@ async function createBookPair() {
 async function mergeBooks(duplicate: Book, book: Book) {
   const moderator = await createTestUser({ isLinked: true, role: 'moderator' });
   await moderator.callFunction('mergeBooks', { duplicateId: duplicate.id, bookId: book.id });
+  return moderator;
 }
 
 test('an entry follows with its review and own cover, and earns no stars again', async () => {
@@ -86,7 +88,7 @@ test('a review that an offline device sends after the merge reaches the moved en
   await mergeBooks(duplicate, book);
   const entry = await waitUntil(() => readListEntry(user, book.id));
 
-  await adminFirestore.doc(`listEntries/${id}`).update({ review: 'Final.' });
+  await updateListEntry(id, { review: 'Final.' });
 
   await waitUntilFieldsMatch(`listEntries/${entry.id}`, { review: 'Final.' });
 });
@@ -160,6 +162,32 @@ test('a book cannot be merged into its own duplicate', async () => {
   await expect(mergeBooks(book, duplicate)).rejects.toMatchObject({
     details: { reason: 'invalid_request' },
   });
+});
+
+test("the duplicate's photo becomes its creator's own cover", async () => {
+  const [creator, book] = await Promise.all([createTestUser(), writeCustomBook()]);
+  const cover = { jpegBase64: SAMPLE_COVER_BASE64 };
+  const duplicate = await addTypedBook(creator, { cover });
+
+  await mergeBooks(duplicate, book);
+
+  const entry = await waitUntil(() => readListEntry(creator, book.id));
+  expect(await readFields(`entryCovers/${entry.id}`)).toMatchObject({
+    ...cover,
+    coverId: entry.ownCoverId,
+  });
+});
+
+test('a merge is in the moderation history, and an undo of it is rejected', async () => {
+  const { duplicate, book } = await createBookPair();
+
+  const moderator = await mergeBooks(duplicate, book);
+
+  const [action] = await readBookActions(duplicate.id);
+  expect(action).toMatchObject({ resolution: 'merge', moderatorId: moderator.id });
+  await expect(
+    moderator.callFunction('undoModerationAction', { actionId: action?.id }),
+  ).rejects.toMatchObject({ details: { reason: 'invalid_request' } });
 });
 
 test('only a moderator merges', async () => {

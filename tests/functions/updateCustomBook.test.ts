@@ -7,9 +7,9 @@ import {
 } from '@inkgrove/domain';
 
 import { SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
-import { adminFirestore, readFields, waitUntilFieldsMatch } from '../support/admin';
+import { adminFirestore, readFields, waitUntilFieldsMatch, writeDocument } from '../support/admin';
 import { createTestUser, type TestUser } from '../support/createTestUser';
-import { addTypedBook, readBookRecord } from '../support/customBooks';
+import { addTypedBook, readBookActions, readBookRecord } from '../support/customBooks';
 import { createTestEvent } from '../support/events';
 import { createUniqueId } from '../support/factories';
 import { createTestListEntry, readListEntry } from '../support/listEntries';
@@ -118,6 +118,16 @@ describe('updateCustomBook', () => {
     await waitUntilFieldsMatch(`listEntries/${otherEntry.id}`, { book: { ...book, title } });
   });
 
+  test("a moderator's correction is in the moderation history, with the old details", async () => {
+    const { book } = await createSharedBook();
+
+    await editBook(await createModerator(), book, { title: 'Tax Law' });
+
+    const [action] = await readBookActions(book.id);
+    expect(action?.resolution).toBe('correct');
+    expect(action?.moderationCase.content.text).toMatch(`Was: ${book.title} by ${book.author}`);
+  });
+
   test('a moderator removes only the cover, and the creator cannot put it back', async () => {
     const { creator, book } = await createSharedBook({ cover: COVER });
 
@@ -154,6 +164,7 @@ describe('withdrawCustomBook', () => {
     ['lists', async (book) => createTestListEntry(await createStoredUser(), { book })],
     ['has joined', async ({ id }) => addRoomMember(`book-${id}`, (await createStoredUser()).id)],
     ['has written about', ({ id }) => createTestMessage(`book-${id}`)],
+    ['reads in a club', ({ id }) => writeDocument(`clubs/reading-${id}`, { bookIds: [id] })],
     ['hosts a meetup for', (book) => createTestEvent({ bookId: book.id, book })],
   ])('rejects a book that another reader %s', async (_, addUse) => {
     const creator = await createTestUser();

@@ -1,6 +1,7 @@
 import { serializeListEntry } from '@inkgrove/domain';
 import { serverTimestamp } from 'firebase/firestore';
 
+import { commitListChange } from '../support/commitListChange';
 import { buildBook, buildListEntry } from '../support/factories';
 import {
   assertFails,
@@ -107,7 +108,7 @@ describe("an entry's book", () => {
   async function writeEntryWithBook(bookFields: object) {
     const user = await createRulesUser();
     const entry = buildListEntry({ userId: user.uid });
-    return user.setDocument(`listEntries/${entry.id}`, {
+    return commitListChange(user, entry.id, null, {
       ...serializeListEntry(entry, serverTimestamp()),
       book: { ...entry.book, ...bookFields },
     });

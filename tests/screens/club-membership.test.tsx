@@ -32,7 +32,7 @@ test('the owner removes a member', async () => {
   await pressByLabel('Remove from club');
   await pressByLabel('Remove');
 
-  await waitUntilFieldsMatch(`clubs/${clubId}`, { memberCount: 1 });
+  await waitUntilFieldsMatch(`clubs/${clubId}`, { memberIds: [owner.id] });
 });
 
 test('a member leaves', async () => {

@@ -1,6 +1,12 @@
-import { type Book, type CreateCustomBookRequest, customBookSchema } from '@inkgrove/domain';
+import {
+  type Book,
+  type CreateCustomBookRequest,
+  customBookSchema,
+  moderationActionSchema,
+} from '@inkgrove/domain';
 
-import { readFields } from './admin';
+import { readDocuments } from '../../functions/src/lib/documents';
+import { adminFirestore, readFields } from './admin';
 import { createTestUser, type TestUser } from './createTestUser';
 import { buildCustomBookRequest, buildImportedBook } from './factories';
 import { createTestListEntry } from './listEntries';
@@ -31,4 +37,13 @@ export async function addTypedBook(
 export async function readBookRecord(bookId: string) {
   const fields = await readFields(`books/${bookId}`);
   return fields && customBookSchema.parse({ ...fields, id: bookId });
+}
+
+/** Returns what the moderation history holds about the book. */
+export function readBookActions(bookId: string) {
+  const actions = adminFirestore.collection('moderationActions');
+  return readDocuments(
+    actions.where('moderationCase.id', '==', `book_${bookId}`),
+    moderationActionSchema,
+  );
 }

@@ -1,4 +1,4 @@
-import { getClubStore } from '@/features/clubs/stores/clubStore';
+import { getClubStore } from '@/features/clubs/store';
 
 import { startTestClub } from '../support/clubs';
 import { createTestUser } from '../support/createTestUser';
@@ -6,7 +6,7 @@ import { openTestDevice, type TestDevice } from '../support/openTestDevice';
 import { waitUntil } from '../support/waitUntil';
 
 function listOwnClubs(device: TestDevice) {
-  return getClubStore(device.session).getState().ownClubs;
+  return getClubStore(device.session).getState().clubs;
 }
 
 async function isStoredOnDevice({ deviceStorage, session }: TestDevice, text: string) {
@@ -33,7 +33,7 @@ test('a club opens offline after a restart', async () => {
 
   await device.restart();
 
-  expect(await waitUntil(() => listOwnClubs(device)[0])).toMatchObject({ club: { id: clubId } });
+  expect(await waitUntil(() => listOwnClubs(device)[0])).toMatchObject({ id: clubId });
 });
 
 test('a club leaves the device of a removed member', async () => {

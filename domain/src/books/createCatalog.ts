@@ -17,7 +17,6 @@ import { searchBookIndex } from './searchBookIndex';
 const MAX_RELATED_BOOK_COUNT = 300;
 
 export interface Catalog {
-  bookCount: number;
   /** Returns the best-known books. */
   listPopularBooks(limit: number): Book[];
   /** Returns the best-known books of `genre`. */
@@ -107,7 +106,6 @@ export function loadCatalog(bytes: Uint8Array): Catalog {
     listAuthorBooks,
     listSeriesBooks,
     listGenreBooks,
-    bookCount: index.itemCount,
     listPopularBooks: (limit) =>
       Array.from(
         { length: Math.min(limit, index.itemCount) },

@@ -1,5 +1,9 @@
 import { normalizeSearchText } from '../search/normalizeSearchText';
-import type { SearchIndex } from '../search/openSearchIndex';
+import {
+  MAX_SEARCH_QUERY_LENGTH,
+  MIN_DIRECT_MATCH_COUNT,
+  type SearchIndex,
+} from '../search/openSearchIndex';
 import type { Book } from './book';
 import type { CatalogRecord, RankedRecord } from './catalogFile';
 import { convertNumberWords } from './convertNumberWords';
@@ -8,9 +12,6 @@ import { removeLeadingArticle } from './parseBookTitle';
 
 type BookIndex = SearchIndex<RankedRecord, 'genre'>;
 
-const MAX_QUERY_LENGTH = 200;
-/** A query with this many matches is taken to have no typo. */
-const MIN_DIRECT_MATCH_COUNT = 3;
 /** The book that the query names can rank below the rest of its series, until it is promoted. */
 const MIN_CANDIDATE_COUNT = 20;
 const MIN_ACRONYM_LENGTH = 3;
@@ -126,7 +127,7 @@ function searchRecords(index: BookIndex, query: string, limit: number): CatalogR
  * "100 years of solitude", "acotar". The words as typed come first, and corrected typos last.
  */
 export function searchBookIndex(index: BookIndex, query: string, limit: number): Book[] {
-  const text = query.slice(0, MAX_QUERY_LENGTH);
+  const text = query.slice(0, MAX_SEARCH_QUERY_LENGTH);
   const isbn = parseIsbn(text);
   const records =
     isbn === null

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { cleanLine } from '../moderation/cleanText';
 import { containsSlur } from '../moderation/slurs';
-import { countSchema, timestampSchema } from '../schemas';
+import { timestampSchema } from '../schemas';
+import { clubPollSchema } from './clubPoll';
 import { clubReadingSchema, memberReadingSchema } from './clubReading';
 
 export const MAX_CLUB_MEMBERS = 50;
@@ -18,11 +19,22 @@ export const clubNameSchema = z
   .refine((name) => name !== '', 'Name required')
   .refine((name) => !containsSlur(name), 'Our community rules don’t allow this name');
 
+export const clubMemberSchema = memberReadingSchema.extend({
+  userId: z.string(),
+  handle: z.string(),
+  joinedAt: timestampSchema,
+});
+export type ClubMember = z.infer<typeof clubMemberSchema>;
+
+/** One document holds all that members share, so a club of any size costs one read. */
 export const clubSchema = clubReadingSchema.extend({
   id: z.string(),
   name: z.string(),
   ownerId: z.string(),
-  memberCount: countSchema,
+  /** Longest-standing first. */
+  members: z.array(clubMemberSchema).default([]),
+  /** The poll that is open, or that waits for the owner to break a tie. */
+  poll: clubPollSchema.nullable().default(null),
   /** True while a moderator has closed the club. */
   hidden: z.boolean(),
   createdAt: timestampSchema,
@@ -38,14 +50,9 @@ export const clubJoinRequestSchema = z.object({
 });
 export type ClubJoinRequest = z.infer<typeof clubJoinRequestSchema>;
 
-export const clubMemberSchema = memberReadingSchema.extend({
-  id: z.string(),
-  clubId: z.string(),
-  userId: z.string(),
-  handle: z.string(),
-  joinedAt: timestampSchema,
-});
-export type ClubMember = z.infer<typeof clubMemberSchema>;
+export function findClubMember(club: Club, userId: string): ClubMember | null {
+  return club.members.find((member) => member.userId === userId) ?? null;
+}
 
 /** The id of a user's membership, and of their join request. */
 export function getClubMemberId(clubId: string, userId: string): string {

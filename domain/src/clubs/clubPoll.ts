@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { bookSchema } from '../books/book';
 import { timestampSchema } from '../schemas';
+import type { MemberReading } from './clubReading';
 
 export const MAX_POLL_BOOKS = 10;
 export const MAX_POLL_DAYS = 60;
@@ -10,7 +11,6 @@ export const MAX_POLL_DAYS = 60;
 const candidateSchema = z.object({ id: z.string(), book: bookSchema });
 export type PollCandidate = z.infer<typeof candidateSchema>;
 
-/** `clubs/{clubId}/polls/{id}`. It is deleted with its votes once it has a winner. */
 export const clubPollSchema = z.object({
   id: z.string(),
   candidates: z.array(candidateSchema),
@@ -20,10 +20,6 @@ export const clubPollSchema = z.object({
 });
 export type ClubPoll = z.infer<typeof clubPollSchema>;
 
-/** `clubs/{clubId}/polls/{pollId}/votes/{id}`, where `id` is the uid of its voter and owner. */
-export const pollVoteSchema = z.object({ id: z.string(), candidateIds: z.array(z.string()) });
-export type PollVote = z.infer<typeof pollVoteSchema>;
-
 export interface PollTally {
   /** In the order of the poll's candidates. */
   rows: (PollCandidate & { voteCount: number })[];
@@ -32,23 +28,18 @@ export interface PollTally {
   leaders: PollCandidate[];
 }
 
-/** Counts only the votes of current members, and each of them once for a candidate. */
 export function tallyPoll(
   { candidates }: Pick<ClubPoll, 'candidates'>,
-  votes: readonly PollVote[],
-  memberIds: readonly string[],
+  members: readonly Pick<MemberReading, 'votedIds'>[],
 ): PollTally {
-  const memberVotes = votes.filter(
-    ({ id, candidateIds }) => memberIds.includes(id) && candidateIds.length > 0,
-  );
   const rows = candidates.map((candidate) => ({
     ...candidate,
-    voteCount: memberVotes.filter(({ candidateIds }) => candidateIds.includes(candidate.id)).length,
+    voteCount: members.filter(({ votedIds }) => votedIds.includes(candidate.id)).length,
   }));
   const highestCount = Math.max(...rows.map(({ voteCount }) => voteCount));
   return {
     rows,
-    voterCount: memberVotes.length,
+    voterCount: members.filter(({ votedIds }) => votedIds.length > 0).length,
     leaders: candidates.filter((_, index) => rows[index]?.voteCount === highestCount),
   };
 }

@@ -4,7 +4,8 @@ import { bookSchema } from '../books/book';
 import { documentIdSchema, localDateSchema, percentSchema, timestampSchema } from '../schemas';
 
 export const MAX_MILESTONES = 52;
-export const MAX_PAST_BOOKS = 100;
+/** With every member's ratings, this many books still fit the 1 MiB of the club's document. */
+export const MAX_PAST_BOOKS = 250;
 
 export const milestoneSchema = z.object({
   id: documentIdSchema,
@@ -33,14 +34,11 @@ export const clubReadingSchema = z.object({
   milestones: z.array(milestoneSchema).default([]),
   /** The winner of the latest poll, until the owner starts it. */
   nextBook: bookSchema.nullable().default(null),
-  /** The poll that is open, or that waits for the owner to break a tie. */
-  pollId: z.string().nullable().default(null),
   /** Latest first. */
   pastBooks: z.array(pastBookSchema).default([]),
 });
-export type ClubReading = z.infer<typeof clubReadingSchema>;
 
-/** The fields of `clubMembers/{id}` that a member shares from their list. Only functions write them. */
+/** What a member shares with the club. */
 export const memberReadingSchema = z.object({
   sharesProgress: z.boolean().default(true),
   /** Null while sharing is off or the club has no book. `percent` is null for a private entry. */
@@ -50,5 +48,7 @@ export const memberReadingSchema = z.object({
     .default(null),
   /** The ratings that the member chose to share, by `PastBook.id`. */
   ratings: z.record(z.number()).default({}),
+  /** The candidates of the club's poll that the member votes for. */
+  votedIds: z.array(z.string()).default([]),
 });
 export type MemberReading = z.infer<typeof memberReadingSchema>;

@@ -32,7 +32,7 @@ export const milestoneInputSchema = milestoneSchema.extend({
   question: createTextSchema(cleanText, MAX_MILESTONE_QUESTION_LENGTH),
 });
 
-/** Returns why `milestones`, sorted by position, are no schedule; null if they are one. */
+/** Returns why `milestones`, sorted by position, are not a valid schedule, or null. */
 function findScheduleError(milestones: Milestone[]): string | null {
   if (new Set(milestones.map(({ id }) => id)).size < milestones.length) {
     return 'Each milestone needs its own id';

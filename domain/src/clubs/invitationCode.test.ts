@@ -18,18 +18,29 @@ test('findInvitationCode accepts a generated code', () => {
 test.each([
   'k7qm2xwd',
   ' K7QM 2XWD ',
+  'k 7 q m 2 x w d',
+  'K.7.Q.M - 2.X.W.D',
+  '_K7QM_2XWD_',
+  'K7QM📚2XWD',
+  'Ｋ７ＱＭ－２ＸＷＤ',
   'Join us: https://inkgrove.example/invitation/K7QM-2XWD now',
 ])('findInvitationCode reads %j', (text) => {
   expect(findInvitationCode(text)).toBe('K7QM-2XWD');
 });
 
-test.each(['TEAM-WORK', '2025-2029', 'R2D2-C3PO', 'K7QM-2XWDX'])('%s is no code', (text) => {
-  expect(findInvitationCode(text)).toBeNull();
-});
+test.each(['TEAM-WORK', '2025-2029', 'R2D2-C3PO', 'K7QM-2XWDX', 'book 2 ch 5 through 9'])(
+  '%s is no code',
+  (text) => {
+    expect(findInvitationCode(text)).toBeNull();
+  },
+);
 
-test('a code in another reader’s text is masked', () => {
-  expect(maskSlurs('Join K7QM-2XWD!')).toBe('Join ****-****!');
-});
+test.each(['K7QM-2XWD', 'k 7 q m 2 x w d', 'Ｋ７ＱＭ２ＸＷＤ'])(
+  '%s in another reader’s text is masked',
+  (code) => {
+    expect(maskSlurs(`Join ${code}!`)).toBe('Join ****-****!');
+  },
+);
 
 test('a code is refused as a handle, in a review and in an added book', () => {
   const review = { rating: null, review: 'Join K7QM-2XWD', hasSpoilers: false };

@@ -8,10 +8,13 @@ const DIGITS = '23456789';
 /** The alphabet of each position of "K7QM-2XWD". No word or number has this shape. */
 const POSITION_ALPHABETS = [LETTERS, DIGITS, LETTERS, LETTERS, DIGITS, LETTERS, LETTERS, LETTERS];
 
-/** `containsInvitationCode` in firestore.rules repeats this pattern. */
+/**
+ * Also matches a code with spaces, punctuation or emoji between its characters.
+ * `containsInvitationCode` in firestore.rules repeats this pattern.
+ */
 const CODE_PATTERN = new RegExp(
-  `\\b[${LETTERS}][${DIGITS}][${LETTERS}]{2}[ -]?[${DIGITS}][${LETTERS}]{3}\\b`,
-  'gi',
+  `(?<![a-z0-9])${POSITION_ALPHABETS.map((alphabet) => `[${alphabet}]`).join('[^a-z0-9]{0,3}')}(?![a-z0-9])`,
+  'giu',
 );
 
 function formatCode(characters: string): string {
@@ -28,8 +31,9 @@ export function generateInvitationCode(getRandomIndex: (length: number) => numbe
 
 /** Returns the code in typed text, a link or a whole shared message, as "K7QM-2XWD", or null. */
 export function findInvitationCode(text: string): string | null {
-  const match = text.match(CODE_PATTERN)?.[0];
-  return match === undefined ? null : formatCode(match.replace(/[ -]/, '').toUpperCase());
+  // NFKC turns full-width, bold and circled characters into plain ones.
+  const match = text.normalize('NFKC').match(CODE_PATTERN)?.[0];
+  return match === undefined ? null : formatCode(match.replace(/[^a-z0-9]/gi, '').toUpperCase());
 }
 
 /** An invitation's link contains its code, so this finds links too. */
@@ -38,5 +42,7 @@ export function containsInvitationCode(text: string): boolean {
 }
 
 export function maskInvitationCodes(text: string): string {
-  return text.replace(CODE_PATTERN, '****-****');
+  return containsInvitationCode(text)
+    ? text.normalize('NFKC').replace(CODE_PATTERN, '****-****')
+    : text;
 }

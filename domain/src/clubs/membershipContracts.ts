@@ -4,7 +4,7 @@ import { bookSchema } from '../books/book';
 import { countSchema, documentIdSchema, emptyObjectSchema } from '../schemas';
 import { clubNameSchema } from './club';
 
-const clubRequestSchema = z.object({ clubId: documentIdSchema });
+export const clubRequestSchema = z.object({ clubId: documentIdSchema });
 const memberRequestSchema = clubRequestSchema.extend({ userId: documentIdSchema });
 const codeRequestSchema = z.object({ code: z.string().max(20) });
 

@@ -5,8 +5,8 @@ import type { CallableContract } from '../callableContract';
 import { reviewSchema } from '../reading-list/listEntry';
 import { documentIdSchema, emptyObjectSchema, type Schema } from '../schemas';
 import { scheduleInputSchema } from './clubSchedule';
+import { clubRequestSchema } from './membershipContracts';
 
-const clubRequestSchema = z.object({ clubId: documentIdSchema });
 const pollRequestSchema = clubRequestSchema.extend({ pollId: documentIdSchema });
 
 function createContract<Request>(
@@ -54,6 +54,12 @@ export const startClubPollContract = createContract(
 export const suggestClubBookContract = createContract(
   'suggestClubBook',
   pollRequestSchema.extend({ book: bookSchema }),
+);
+
+/** Casts the caller's vote for one candidate, or withdraws it. */
+export const setClubVoteContract = createContract(
+  'setClubVote',
+  pollRequestSchema.extend({ candidateId: documentIdSchema, isSelected: z.boolean() }),
 );
 
 /**

@@ -1,5 +1,6 @@
 import {
   FIELD_BOUNDARY,
+  type IndexFile,
   type PackedLists,
   selectIdArrayType,
   serializeIndexFile,
@@ -21,6 +22,22 @@ function packLists<Values extends Uint8Array | Uint16Array | Uint32Array>(
     offsets[index + 1] = offset;
   });
   return { offsets, values };
+}
+
+function packTexts(texts: string[]): PackedLists<Uint8Array> {
+  const encoder = new TextEncoder();
+  return packLists(
+    texts.map((text) => encoder.encode(text)),
+    Uint8Array,
+  );
+}
+
+function packSharedRows(rows: unknown[]): Pick<IndexFile, 'sharedRows' | 'sharedRowIds'> {
+  const texts = rows.map((row) => JSON.stringify(row));
+  const idsByText = new Map([...new Set(texts)].map((text, id) => [text, id]));
+  const sharedRowIds = new (selectIdArrayType(idsByText.size))(texts.length);
+  sharedRowIds.set(texts.map((text) => idsByText.get(text) ?? 0));
+  return { sharedRows: packTexts([...idsByText.keys()]), sharedRowIds };
 }
 
 /** Maps each term to the ascending indexes of the items that contain it. */
@@ -54,14 +71,11 @@ export function buildSearchIndex<Item, Column extends string = never>(
   const terms = [...postingsByTerm.keys()].sort();
   const termIds = new Map(terms.map((term, termId) => [term, termId]));
   const getTermId = (term: string): number => termIds.get(term) ?? FIELD_BOUNDARY;
-  const encoder = new TextEncoder();
   const columnGetters: Record<string, (item: Item) => number> = format.columns ?? {};
 
   return serializeIndexFile(format.name, {
-    rows: packLists(
-      items.map((item) => encoder.encode(JSON.stringify(format.toRow(item)))),
-      Uint8Array,
-    ),
+    rows: packTexts(items.map((item) => JSON.stringify(format.toRow(item)))),
+    ...packSharedRows(format.toSharedRow ? items.map(format.toSharedRow) : []),
     terms: packLists(terms.map(listCodeUnits), Uint16Array),
     postings: packLists(
       terms.map((term) => postingsByTerm.get(term) ?? []),

@@ -20,6 +20,10 @@ export interface KeyTable {
 export interface IndexFile {
   /** By item index: the row, as UTF-8 JSON. */
   rows: PackedLists<Uint8Array>;
+  /** The distinct shared rows, as UTF-8 JSON. */
+  sharedRows: PackedLists<Uint8Array>;
+  /** By item index: its index in `sharedRows`. Empty for a format without shared rows. */
+  sharedRowIds: IdArray;
   /** By term id: the UTF-16 code units. Terms are sorted, so a prefix is a range of ids. */
   terms: PackedLists<Uint16Array>;
   /** By term id: the indexes of the items that contain the term, in ascending order. */
@@ -58,12 +62,13 @@ function alignToWord(byteLength: number): number {
 }
 
 function listSections(file: IndexFile): [name: string, array: NumberArray][] {
-  const { keys, columns, ...lists } = file;
+  const { sharedRowIds, keys, columns, ...lists } = file;
   return [
     ...Object.entries(lists).flatMap(([name, { offsets, values }]): [string, NumberArray][] => [
       [`${name}.offsets`, offsets],
       [`${name}.values`, values],
     ]),
+    ['sharedRowIds', sharedRowIds],
     ['keys.hashes', keys.hashes],
     ['keys.itemIndexes', keys.itemIndexes],
     ...Object.entries(columns).map(([name, column]): [string, NumberArray] => [
@@ -159,6 +164,11 @@ export function parseIndexFile(formatName: string, bytes: Uint8Array): IndexFile
       offsets: viewOffsets('rows'),
       values: viewSection<Uint8Array>('rows.values', Uint8Array),
     },
+    sharedRows: {
+      offsets: viewOffsets('sharedRows'),
+      values: viewSection<Uint8Array>('sharedRows.values', Uint8Array),
+    },
+    sharedRowIds: viewIds('sharedRowIds'),
     terms: {
       offsets: viewOffsets('terms'),
       values: viewSection<Uint16Array>('terms.values', Uint16Array),

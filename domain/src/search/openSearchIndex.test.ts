@@ -164,3 +164,23 @@ test('a file that is no index is rejected', () => {
 
   expect(() => openSearchIndex(bytes, TEXT_FORMAT)).toThrow('is not an index file');
 });
+
+test('a shared row is stored once, and reaches each of its items', () => {
+  const format: IndexFormat<{ title: string; author: string }> = {
+    name: 'books 1',
+    toRow: ({ title }) => title,
+    toSharedRow: ({ author }) => author,
+    parseRow: (row, { sharedRow }) => ({ title: String(row), author: String(sharedRow) }),
+    getSearchFields: ({ title }) => [title],
+  };
+  const books = [
+    { title: 'Emma', author: 'Jane Austen' },
+    { title: 'Dune', author: 'Frank Herbert' },
+    { title: 'Persuasion', author: 'Jane Austen' },
+  ];
+
+  const bytes = buildSearchIndex(books, format);
+
+  expect(new TextDecoder().decode(bytes).match(/Jane Austen/g)).toHaveLength(1);
+  expect([0, 1, 2].map(openSearchIndex(bytes, format).getItem)).toEqual(books);
+});

@@ -1,4 +1,4 @@
-import { parseIndexFile } from './indexFile';
+import { type PackedLists, parseIndexFile } from './indexFile';
 import type { IndexFormat } from './IndexFormat';
 import { listKeyCandidates } from './keyTable';
 import { listTypoCorrections } from './listTypoCorrections';
@@ -32,9 +32,9 @@ export interface SearchIndex<Item, Column extends string = never> {
   search(query: string, options: IndexSearchOptions): Item[];
 }
 
-const MAX_QUERY_LENGTH = 200;
+export const MAX_SEARCH_QUERY_LENGTH = 200;
 /** A query with this many matches is taken to have no typo. */
-const MIN_DIRECT_MATCH_COUNT = 3;
+export const MIN_DIRECT_MATCH_COUNT = 3;
 
 /** Returns `terms`, and for "j r r tolkien" also "jrr tolkien", which is how initials are indexed. */
 function listQuerySpellings(terms: string[]): string[][] {
@@ -57,12 +57,19 @@ export function openSearchIndex<Item, Column extends string = never>(
   const itemCount = file.rows.offsets.length - 1;
   const decoder = new TextDecoder();
 
+  function decodeRow({ offsets, values }: PackedLists<Uint8Array>, index: number): unknown {
+    return JSON.parse(decoder.decode(values.subarray(offsets[index], offsets[index + 1])));
+  }
+
   function getItem(itemIndex: number): Item {
-    const [start, end] = [file.rows.offsets[itemIndex], file.rows.offsets[itemIndex + 1]];
-    if (start === undefined || end === undefined) {
+    if (!Number.isInteger(itemIndex) || itemIndex < 0 || itemIndex >= itemCount) {
       throw new RangeError(`itemIndex must be from 0 to ${itemCount - 1}, got ${itemIndex}`);
     }
-    return format.parseRow(JSON.parse(decoder.decode(file.rows.values.subarray(start, end))));
+    const sharedRowId = file.sharedRowIds[itemIndex];
+    return format.parseRow(decodeRow(file.rows, itemIndex), {
+      sharedRow: sharedRowId === undefined ? null : decodeRow(file.sharedRows, sharedRowId),
+      getColumnValue: (name) => getColumn(name)[itemIndex] ?? 0,
+    });
   }
 
   function getColumn(name: Column): Float32Array {
@@ -88,7 +95,7 @@ export function openSearchIndex<Item, Column extends string = never>(
 
   function search(query: string, options: IndexSearchOptions): Item[] {
     const { limit, getCost = getDefaultCost, correctsTypos = true } = options;
-    const terms = tokenizeSearchText(query.slice(0, MAX_QUERY_LENGTH));
+    const terms = tokenizeSearchText(query.slice(0, MAX_SEARCH_QUERY_LENGTH));
     if (terms.length === 0) return [];
     const directMatches = rankMatches(file, listQuerySpellings(terms), { limit, getCost });
     const needsCorrection =

@@ -7,44 +7,16 @@ import {
   getRoomMemberId,
   getStarEventId,
 } from '@inkgrove/domain';
-import type {
-  DocumentData,
-  DocumentReference,
-  DocumentSnapshot,
-  Query,
-} from 'firebase-admin/firestore';
 
 import { syncClubBooks } from '../clubs/clubBooks';
 import { syncEventBook } from '../events/syncEventBook';
-import { firestore } from '../lib/admin';
-import { iteratePages, updateDocuments } from '../lib/batches';
+import { moveDocuments, updateDocuments } from '../lib/batches';
 import { getCollection, getMessageCollection } from '../lib/documents';
 import { syncBookRoom, syncPrivateRoomBooks } from '../rooms/syncBookRoom';
 import { copyDuplicateMarks } from '../reading-list/copyBookMarks';
 import { forEachBookCopy } from './bookRecords';
 import { moveEntry } from './moveEntry';
 import { moveJournalEntries } from './moveJournalEntries';
-
-/** Moves each match of `query` and sets `fields` on it. An existing target is kept as it is. */
-async function moveDocuments(
-  query: Query,
-  getTarget: (document: DocumentSnapshot) => DocumentReference,
-  fields: DocumentData,
-): Promise<void> {
-  for await (const documents of iteratePages(query)) {
-    await firestore.runTransaction(async (transaction) => {
-      const sources = await transaction.getAll(...documents.map(({ ref }) => ref));
-      const targets = await transaction.getAll(...documents.map(getTarget));
-      sources.forEach((source, index) => {
-        const target = targets[index];
-        if (source.exists && target?.exists === false) {
-          transaction.create(target.ref, { ...source.data(), ...fields });
-        }
-        transaction.delete(source.ref);
-      });
-    });
-  }
-}
 
 async function moveRoomContent(sourceId: string, roomId: string): Promise<void> {
   // First, so that the moved memberships do not earn the stars for joining again.

@@ -4,27 +4,24 @@ import {
   getListEntryId,
   type ListEntry,
   moveListEntry,
-  serializeListEntry,
 } from '@inkgrove/domain';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
 import { firestore } from '../lib/admin';
 import { getCollection } from '../lib/documents';
 import { parseListEntry } from '../lib/parseListEntry';
 import { findUser } from '../lib/users';
+import { writeListEntry } from '../lib/writeListEntry';
 import { writeReviewNotes } from '../lib/writeReviewNotes';
 
-async function findEntry(transaction: Transaction, entryId: string): Promise<ListEntry | null> {
-  return parseListEntry(await transaction.get(getCollection('listEntries').doc(entryId)));
+function readEntry(transaction: Transaction, entryId: string): Promise<DocumentSnapshot> {
+  return transaction.get(getCollection('listEntries').doc(entryId));
 }
 
-function writeEntry(transaction: Transaction, entry: ListEntry, previousUpdatedAt: number): void {
-  const updatedAt = Math.max(entry.updatedAt, previousUpdatedAt) + 1;
-  transaction.set(
-    getCollection('listEntries').doc(entry.id),
-    serializeListEntry({ ...entry, updatedAt }, FieldValue.serverTimestamp()),
-  );
+function writeEntry(transaction: Transaction, snapshot: DocumentSnapshot, entry: ListEntry): void {
+  const updatedAt = Math.max(entry.updatedAt, parseListEntry(snapshot)?.updatedAt ?? 0) + 1;
+  writeListEntry(transaction, snapshot, { ...entry, updatedAt });
 }
 
 /**
@@ -38,11 +35,13 @@ export function moveEntry(
   previousTombstone: ListEntry | null = null,
 ): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
-    const source = await findEntry(transaction, entryId);
+    const sourceSnapshot = await readEntry(transaction, entryId);
+    const source = parseListEntry(sourceSnapshot);
     if (source === null || (await findUser(source.userId, transaction)) === null) {
       return;
     }
-    const target = await findEntry(transaction, getListEntryId(source.userId, book.id));
+    const targetSnapshot = await readEntry(transaction, getListEntryId(source.userId, book.id));
+    const target = parseListEntry(targetSnapshot);
     const cover = await transaction.get(getCollection('entryCovers').doc(source.id));
     const isLateEdit = target !== null && previousTombstone !== null && source.deletedAt !== null;
     const movedEntry = isLateEdit
@@ -50,7 +49,7 @@ export function moveEntry(
       : moveListEntry(source, target, book);
 
     if (!isDeepStrictEqual(movedEntry, target)) {
-      writeEntry(transaction, movedEntry, target?.updatedAt ?? 0);
+      writeEntry(transaction, targetSnapshot, movedEntry);
     }
     if (source.deletedAt === null) {
       writeReviewNotes(transaction, movedEntry, [source, target]);
@@ -62,7 +61,7 @@ export function moveEntry(
       transaction.delete(cover.ref);
     }
     if (source.deletedAt === null) {
-      writeEntry(transaction, { ...source, deletedAt: Date.now() }, source.updatedAt);
+      writeEntry(transaction, sourceSnapshot, { ...source, deletedAt: Date.now() });
     }
   });
 }

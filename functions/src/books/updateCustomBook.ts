@@ -12,7 +12,6 @@ import {
   updateCustomBookContract,
   type User,
 } from '@inkgrove/domain';
-import { info } from 'firebase-functions/logger';
 
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
@@ -28,6 +27,7 @@ import {
   requireCustomBook,
   writeBookCover,
 } from './bookRecords';
+import { logBookEdit } from './logBookEdit';
 import { moveBookUses } from './moveBookUses';
 import { insertBook } from './publishBook';
 import { sanitizeCover } from './sanitizeCover';
@@ -51,7 +51,11 @@ function correctBook(user: User, bookId: string, { details, cover }: BookEdit): 
   return firestore.runTransaction(async (transaction) => {
     const record = await requireCustomBook(bookId, transaction);
     const isModerator = user.role === 'moderator';
-    if (!isModerator) {
+    if (isModerator) {
+      const hasCover = cover === 'keep' ? record.hasCover : cover !== null;
+      const after = { ...record, ...details, hasCover };
+      logBookEdit(transaction, { resolution: 'correct', moderator: user, before: record, after });
+    } else {
       (await requireWithinRateLimit(transaction, BOOK_EDIT_RATE_LIMIT, user.id)).increment();
     }
     const originalName = record.originalName ?? { title: record.title, author: record.author };
@@ -106,9 +110,7 @@ export const updateCustomBook = createCallable(updateCustomBookContract, async (
   requireNotSuspended(user);
   const record = await requireCustomBook(bookId);
 
-  if (user.role === 'moderator') {
-    info(`moderator ${uid} corrects books/${bookId}`, { title: record.title, details });
-  } else {
+  if (user.role !== 'moderator') {
     await requireCreator(record, uid);
     if (!isBookCorrection({ ...record, ...record.originalName }, { ...record, ...details })) {
       const book = await replaceBook(uid, record, edit);

@@ -1,12 +1,14 @@
 import { getBookRoomId, getListEntryId, withdrawCustomBookContract } from '@inkgrove/domain';
-import { FieldValue, type Query } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 
 import { firestore } from '../lib/admin';
 import { deleteDocuments } from '../lib/batches';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
 import { countDocuments, getCollection, getMessageCollection } from '../lib/documents';
+import { parseListEntry } from '../lib/parseListEntry';
 import { requireUser } from '../lib/users';
+import { writeListEntry } from '../lib/writeListEntry';
 import {
   getBookReference,
   getCoverReference,
@@ -27,18 +29,20 @@ async function hasMessageByOthers(roomId: string, uid: string): Promise<boolean>
   return (await countDocuments(messages)) > (await countDocuments(ownMessages));
 }
 
-/** Any meetup counts, since other readers can see and join it. */
+/** Any meetup or club counts, since other readers can see and join it. */
 export async function isBookUsedByOthers(bookId: string, uid: string): Promise<boolean> {
   const roomId = getBookRoomId(bookId);
   const entries = getCollection('listEntries')
     .where('bookId', '==', bookId)
     .where('deletedAt', '==', null);
   const events = getCollection('events').where('bookId', '==', bookId).limit(1);
+  const clubs = getCollection('clubs').where('bookIds', 'array-contains', bookId).limit(1);
   const uses = await Promise.all([
     matchesOtherUser(entries, uid),
     matchesOtherUser(getCollection('roomMembers').where('roomId', '==', roomId), uid),
     hasMessageByOthers(roomId, uid),
     countDocuments(events).then((eventCount) => eventCount > 0),
+    countDocuments(clubs).then((clubCount) => clubCount > 0),
   ]);
   return uses.includes(true);
 }
@@ -73,14 +77,16 @@ export const withdrawCustomBook = createCallable(
     await deleteBookRoom(bookId);
     await deleteBookRecord(bookId);
 
-    const entry = await getCollection('listEntries').doc(getListEntryId(uid, bookId)).get();
-    if (entry.exists) {
-      await entry.ref.update({
-        'book.source': 'imported',
-        'book.hasCover': false,
-        syncedAt: FieldValue.serverTimestamp(),
-      });
-    }
+    const entryReference = getCollection('listEntries').doc(getListEntryId(uid, bookId));
+    await firestore.runTransaction(async (transaction) => {
+      const snapshot = await transaction.get(entryReference);
+      const entry = parseListEntry(snapshot);
+      if (entry !== null) {
+        writeListEntry(transaction, snapshot, {
+          book: { ...entry.book, source: 'imported', hasCover: false },
+        });
+      }
+    });
     return {};
   },
 );

@@ -1,26 +1,21 @@
 import {
   type Book,
   type Club,
-  clubPollSchema,
   MAX_PAST_BOOKS,
   setClubBookContract,
   setClubScheduleContract,
 } from '@inkgrove/domain';
-import { type DocumentReference, FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { publishBook } from '../books/publishBook';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
-import { getCollection, readDocument } from '../lib/documents';
+import { getCollection } from '../lib/documents';
 import { requireNotSuspended, requireUser } from '../lib/users';
 import { updatePrivateRoom } from '../rooms/privateRooms';
 import { findClub, getClubReference, requireClubOwner } from './clubDocuments';
 import { syncClubProgress } from './memberProgress';
-
-export function getPollReference(clubId: string, pollId: string): DocumentReference {
-  return getClubReference(clubId).collection('polls').doc(pollId);
-}
 
 /** Makes `book` the club's book, without a schedule. Call `syncClubProgress` after the commit. */
 export function startClubBook(
@@ -35,11 +30,16 @@ export function startClubBook(
     currentBook && isCurrentBookFinished
       ? [{ id: String(now), book: currentBook, finishedAt: now }]
       : [];
+  const pastBooks = [...finishedBooks, ...club.pastBooks];
+  if (pastBooks.length > MAX_PAST_BOOKS) {
+    const message = `club ${id} has ${MAX_PAST_BOOKS} past books`;
+    throw createError('resource-exhausted', 'club_history_full', message);
+  }
   transaction.update(getClubReference(id), {
     currentBook: book,
     milestones: [],
     nextBook: nextBook?.id === book?.id ? null : nextBook,
-    pastBooks: [...finishedBooks, ...club.pastBooks].slice(0, MAX_PAST_BOOKS),
+    pastBooks,
     ...(book && { bookIds: FieldValue.arrayUnion(book.id) }),
   });
   updatePrivateRoom(transaction, { kind: 'club', id, name, book });
@@ -85,21 +85,20 @@ async function replaceClubBook(clubId: string, bookId: string, book: Book): Prom
   await firestore.runTransaction(async (transaction) => {
     const club = await findClub(clubId, transaction);
     if (club === null) return;
-    const pollReference = club.pollId === null ? null : getPollReference(clubId, club.pollId);
-    const poll = pollReference && (await readDocument(pollReference, clubPollSchema, transaction));
+    const { currentBook, nextBook, pastBooks, poll } = club;
     transaction.update(getClubReference(clubId), {
-      currentBook: club.currentBook && replaceBook(club.currentBook),
-      nextBook: club.nextBook && replaceBook(club.nextBook),
-      pastBooks: club.pastBooks.map((past) => ({ ...past, book: replaceBook(past.book) })),
+      currentBook: currentBook && replaceBook(currentBook),
+      nextBook: nextBook && replaceBook(nextBook),
+      pastBooks: pastBooks.map((past) => ({ ...past, book: replaceBook(past.book) })),
+      poll: poll && {
+        ...poll,
+        candidates: poll.candidates.map(({ id, book: other }) => ({
+          id,
+          book: replaceBook(other),
+        })),
+      },
       bookIds: FieldValue.arrayUnion(book.id),
     });
-    if (pollReference && poll) {
-      const candidates = poll.candidates.map(({ id, book: other }) => ({
-        id,
-        book: replaceBook(other),
-      }));
-      transaction.update(pollReference, { candidates });
-    }
   });
   if (book.id !== bookId) await syncClubProgress(clubId);
 }

@@ -1,11 +1,11 @@
 import {
   type Club,
   type ClubMember,
-  clubMemberSchema,
   clubSchema,
+  findClubMember,
   getClubMemberId,
 } from '@inkgrove/domain';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 
 import { createError } from '../lib/createError';
 import { getCollection, readDocument, readDocuments } from '../lib/documents';
@@ -14,7 +14,8 @@ export function getClubReference(clubId: string): DocumentReference {
   return getCollection('clubs').doc(clubId);
 }
 
-export function getClubMemberReference(clubId: string, userId: string): DocumentReference {
+/** `clubMembers/{id}` only grants access: the rules and the meetups check that it exists. */
+export function getMembershipReference(clubId: string, userId: string): DocumentReference {
   return getCollection('clubMembers').doc(getClubMemberId(clubId, userId));
 }
 
@@ -27,22 +28,32 @@ export function findClub(clubId: string, transaction?: Transaction): Promise<Clu
   return readDocument(getClubReference(clubId), clubSchema, transaction);
 }
 
-export function findClubMember(
+/** Includes the clubs that a moderator has closed. */
+export function queryClubsOfUser(userId: string): Query {
+  return getCollection('clubs').where('memberIds', 'array-contains', userId);
+}
+
+export function readClubsOfUser(userId: string): Promise<Club[]> {
+  return readDocuments(queryClubsOfUser(userId), clubSchema);
+}
+
+/** False while the club is closed. */
+export async function isClubMember(
   clubId: string,
   userId: string,
   transaction?: Transaction,
-): Promise<ClubMember | null> {
-  return readDocument(getClubMemberReference(clubId, userId), clubMemberSchema, transaction);
+): Promise<boolean> {
+  const reference = getMembershipReference(clubId, userId);
+  return (await (transaction ? transaction.get(reference) : reference.get())).exists;
 }
 
-/** Returns the members, longest-standing first. */
-export async function readClubMembers(
+/** Empty while the club is closed. */
+export async function listClubMemberIds(
   clubId: string,
-  transaction?: Transaction,
-): Promise<ClubMember[]> {
+  transaction: Transaction,
+): Promise<string[]> {
   const query = getCollection('clubMembers').where('clubId', '==', clubId);
-  const members = await readDocuments(query, clubMemberSchema, transaction);
-  return members.sort((first, second) => first.joinedAt - second.joinedAt);
+  return (await transaction.get(query)).docs.map((membership) => membership.get('userId'));
 }
 
 /** A stranger gets the same error as for a club that does not exist. */
@@ -52,7 +63,7 @@ export async function requireClubMember(
   transaction?: Transaction,
 ): Promise<{ club: Club; member: ClubMember }> {
   const club = await findClub(clubId, transaction);
-  const member = await findClubMember(clubId, userId, transaction);
+  const member = club && findClubMember(club, userId);
   if (club === null || club.hidden || member === null) {
     throw createError('not-found', 'club_not_found', `user ${userId} is in no club ${clubId}`);
   }

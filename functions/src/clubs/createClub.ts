@@ -16,7 +16,7 @@ import { requireLinkedAccount, requireNotSuspended, requireUser } from '../lib/u
 import { createPrivateRoom } from '../rooms/privateRooms';
 import { findClub, getClubReference } from './clubDocuments';
 import { syncMemberProgress } from './memberProgress';
-import { insertMember, requireBelowClubLimit } from './membership';
+import { createMember, createMemberFields, grantAccess, requireBelowClubLimit } from './membership';
 
 const NEW_CLUB_LIMIT: RateLimit = {
   name: 'createClub',
@@ -56,12 +56,13 @@ export const createClub = createCallable(
         bookIds: currentBook === null ? [] : [currentBook.id],
         name,
         ownerId: uid,
-        memberCount: 1,
+        ...createMemberFields([createMember(user)]),
+        poll: null,
         hidden: false,
         createdAt: FieldValue.serverTimestamp(),
       });
       createPrivateRoom(transaction, { kind: 'club', id: clubId, name, book: currentBook });
-      insertMember(transaction, clubId, user);
+      grantAccess(transaction, clubId, uid);
     });
     await syncMemberProgress(clubId, uid);
     return {};

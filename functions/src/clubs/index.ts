@@ -1,6 +1,6 @@
 export { setClubBook, setClubSchedule } from './clubBooks';
-export { onClubMemberDeleted, onClubWritten } from './clubLifecycle';
-export { closeClubPoll, startClubPoll, suggestClubBook } from './clubPolls';
+export { onClubDeleted, onClubMemberDeleted } from './clubLifecycle';
+export { closeClubPoll, setClubVote, startClubPoll, suggestClubBook } from './clubPolls';
 export { createClub } from './createClub';
 export { getClubInvitation, previewInvitation, requestToJoinClub } from './invitations';
 export { acceptJoinRequest, deleteClub, removeClubMember, transferClub } from './manageMembers';

@@ -8,7 +8,6 @@ import {
   getClubInvitationContract,
   HOUR_MS,
   INVITATION_LIFETIME_DAYS,
-  MAX_CLUB_MEMBERS,
   MAX_INCORRECT_INVITATIONS_PER_HOUR,
   MAX_JOIN_REQUESTS_PER_CLUB,
   previewInvitationContract,
@@ -27,13 +26,8 @@ import { countDocuments, getCollection, readDocument, readDocuments } from '../l
 import { type RateLimit, requireWithinRateLimit } from '../lib/rateLimits';
 import { findUser, requireLinkedAccount, requireNotSuspended, requireUser } from '../lib/users';
 import { createNotification } from '../notifications/createNotification';
-import {
-  findClub,
-  findClubMember,
-  getJoinRequestReference,
-  requireClubOwner,
-} from './clubDocuments';
-import { requireBelowClubLimit } from './membership';
+import { findClub, getJoinRequestReference, isClubMember, requireClubOwner } from './clubDocuments';
+import { requireBelowClubLimit, requireBelowMemberLimit } from './membership';
 
 /** The id is the code. */
 const invitationSchema = z.object({
@@ -134,7 +128,7 @@ export const previewInvitation = createCallable(
       clubId: club.id,
       name: club.name,
       ownerHandle: owner.handle,
-      memberCount: club.memberCount,
+      memberCount: club.members.length,
     };
   },
 );
@@ -147,19 +141,13 @@ export const requestToJoinClub = createCallable(
     const isWaiting = await firestore.runTransaction(async (transaction) => {
       const user = await requireUser(uid, transaction);
       requireNotSuspended(user);
-      if ((await findClubMember(club.id, uid, transaction)) !== null) {
+      if (await isClubMember(club.id, uid, transaction)) {
         return false;
       }
       if ((await transaction.get(reference)).exists) {
         return true;
       }
-      if (club.memberCount >= MAX_CLUB_MEMBERS) {
-        throw createError(
-          'resource-exhausted',
-          'club_full',
-          `club ${club.id} has ${MAX_CLUB_MEMBERS} members`,
-        );
-      }
+      requireBelowMemberLimit(club);
       await requireBelowClubLimit(transaction, uid);
       const requests = getCollection('clubJoinRequests').where('clubId', '==', club.id);
       if ((await countDocuments(requests, transaction)) >= MAX_JOIN_REQUESTS_PER_CLUB) {

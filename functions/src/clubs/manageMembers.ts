@@ -1,7 +1,7 @@
 import {
   acceptJoinRequestContract,
   deleteClubContract,
-  MAX_CLUB_MEMBERS,
+  findClubMember,
   removeClubMemberContract,
   transferClubContract,
 } from '@inkgrove/domain';
@@ -14,14 +14,19 @@ import { findUser, requireNotSuspended, requireUser } from '../lib/users';
 import { writeNotification } from '../notifications/createNotification';
 import {
   findClub,
-  findClubMember,
   getClubReference,
   getJoinRequestReference,
-  readClubMembers,
   requireClubOwner,
 } from './clubDocuments';
 import { syncMemberProgress } from './memberProgress';
-import { deleteMember, insertMember, requireBelowClubLimit, writeNewOwner } from './membership';
+import {
+  deleteMember,
+  insertMember,
+  requireBelowClubLimit,
+  requireBelowMemberLimit,
+  revokeAccess,
+  writeNewOwner,
+} from './membership';
 
 export const acceptJoinRequest = createCallable(
   acceptJoinRequestContract,
@@ -31,7 +36,7 @@ export const acceptJoinRequest = createCallable(
       const owner = await requireUser(uid, transaction);
       requireNotSuspended(owner);
       // A retry after a lost response succeeds.
-      if ((await findClubMember(clubId, userId, transaction)) !== null) {
+      if (findClubMember(club, userId) !== null) {
         return;
       }
       const request = await transaction.get(getJoinRequestReference(clubId, userId));
@@ -43,18 +48,11 @@ export const acceptJoinRequest = createCallable(
           `${request.ref.path} cannot be accepted`,
         );
       }
-      if (club.memberCount >= MAX_CLUB_MEMBERS) {
-        throw createError(
-          'resource-exhausted',
-          'club_full',
-          `club ${clubId} has ${MAX_CLUB_MEMBERS} members`,
-        );
-      }
+      requireBelowMemberLimit(club);
       await requireBelowClubLimit(transaction, userId);
 
       transaction.delete(request.ref);
-      insertMember(transaction, clubId, user);
-      transaction.update(getClubReference(clubId), { memberCount: club.memberCount + 1 });
+      insertMember(transaction, club, user);
       writeNotification(
         transaction,
         { userId, type: 'club_join_accepted', subjectId: clubId, subjectTitle: club.name },
@@ -80,12 +78,10 @@ export const removeClubMember = createCallable(
           `user ${userId} owns ${clubId}`,
         );
       }
-      const member = await findClubMember(clubId, userId, transaction);
 
       transaction.delete(getJoinRequestReference(clubId, userId));
-      if (club !== null && member !== null) {
-        deleteMember(transaction, clubId, userId);
-        transaction.update(getClubReference(clubId), { memberCount: club.memberCount - 1 });
+      if (club !== null && findClubMember(club, userId) !== null) {
+        deleteMember(transaction, club, userId);
       }
     });
     return {};
@@ -97,8 +93,7 @@ export const transferClub = createCallable(
   async ({ clubId, userId }, uid) => {
     await firestore.runTransaction(async (transaction) => {
       const club = await requireClubOwner(clubId, uid, transaction);
-      const member = await findClubMember(clubId, userId, transaction);
-      if (member === null || (await findUser(userId, transaction)) === null) {
+      if (findClubMember(club, userId) === null || (await findUser(userId, transaction)) === null) {
         throw createError('not-found', 'user_not_found', `user ${userId} is not in club ${clubId}`);
       }
       writeNewOwner(transaction, club, userId);
@@ -107,12 +102,11 @@ export const transferClub = createCallable(
   },
 );
 
-/** Ends everyone's access at once. `onClubWritten` deletes the rest. */
+/** Ends everyone's access at once. `onClubDeleted` deletes the rest. */
 export const deleteClub = createCallable(deleteClubContract, async ({ clubId }, uid) => {
   await firestore.runTransaction(async (transaction) => {
-    await requireClubOwner(clubId, uid, transaction);
-    const members = await readClubMembers(clubId, transaction);
-    members.forEach(({ userId }) => deleteMember(transaction, clubId, userId));
+    const { members } = await requireClubOwner(clubId, uid, transaction);
+    members.forEach(({ userId }) => revokeAccess(transaction, clubId, userId));
     transaction.delete(getClubReference(clubId));
   });
   return {};

@@ -10,6 +10,7 @@ import {
   getListEntryId,
   listBookMatchKeys,
   listQueryPrefixes,
+  MIN_DIRECT_MATCH_COUNT,
   parseIsbn,
   removeFillerWords,
   searchBooks,
@@ -26,8 +27,6 @@ import type { Session } from '@/lib/session/Session';
 export const CUSTOM_BOOK_QUERY_KEY = 'customBook';
 
 const MAX_BOOKS_PER_QUERY = 20;
-/** As in the catalog, a query with this many matches is taken to have no typo. */
-const MIN_EXACT_MATCH_COUNT = 3;
 const MAX_SINGLE_TERM_QUERIES = 3;
 /** The letters of each word that the tolerant query takes to be typed correctly. */
 const TRUSTED_PREFIX_LENGTH = 3;
@@ -120,6 +119,15 @@ export function fetchMatchCandidates(session: Session, book: Book): Promise<Book
   return fetchBooksByMatchKeys(session, listBookMatchKeys(book));
 }
 
+/** Returns the reader-added books that have every word of `authorQuery`. Tolerates no typo. */
+export async function fetchAuthorCandidates(
+  session: Session,
+  authorQuery: string,
+): Promise<Book[]> {
+  const prefixes = listQueryPrefixes(authorQuery);
+  return prefixes.length === 0 ? [] : fetchBooksByPrefixes(session, prefixes);
+}
+
 /** A typo is either late in its word, or leaves one of the other words whole. */
 function listTolerantQueries(prefixes: string[]): string[][] {
   const shortPrefixes = prefixes.map((prefix) =>
@@ -145,7 +153,7 @@ export async function searchCustomBooks(session: Session, queryText: string): Pr
     return [];
   }
   const exactMatches = await fetchBooksByPrefixes(session, prefixes);
-  if (exactMatches.length >= MIN_EXACT_MATCH_COUNT) {
+  if (exactMatches.length >= MIN_DIRECT_MATCH_COUNT) {
     return exactMatches;
   }
   const candidates = await Promise.all(

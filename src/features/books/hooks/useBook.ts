@@ -1,11 +1,20 @@
-import { type Book, type Catalog, createEmbeddedBook, documentIdSchema } from '@inkgrove/domain';
+import {
+  type Book,
+  bookSchema,
+  type Catalog,
+  createEmbeddedBook,
+  documentIdSchema,
+} from '@inkgrove/domain';
 import { useQuery } from '@tanstack/react-query';
 
 import type { Session } from '@/lib/session/Session';
 import { useSession } from '@/lib/session/useSession';
+import { useDeviceCopy } from '@/lib/storage/useDeviceCopy';
 
 import { CUSTOM_BOOK_QUERY_KEY, fetchCustomBook } from '../api';
 import { LOAD_STATUSES, type LoadState, useCatalog } from './useCatalog';
+
+const sharedBookSchema = bookSchema.nullable();
 
 async function fetchSharedBook(
   session: Session,
@@ -40,13 +49,21 @@ export function useBook(bookId: string | null): LoadState & { book: Book | null 
     enabled: isSharedBookNeeded,
     staleTime: 0,
   });
+  const sharedBook = useDeviceCopy(data, {
+    kind: 'sharedBook',
+    id: validBookId,
+    schema: sharedBookSchema,
+  });
 
   if (!isSharedBookNeeded) {
     return { book: catalogBook, status: hasBookId ? catalogStatus : 'ready', retry };
+  }
+  if (sharedBook) {
+    return { book: sharedBook, status: 'ready', retry };
   }
   if (data === undefined) {
     return { book: null, status: LOAD_STATUSES[status], retry: () => void refetch() };
   }
   // Without the catalog, a book that is not found may still be in it.
-  return { book: data, status: data === null ? catalogStatus : 'ready', retry };
+  return { book: null, status: catalogStatus, retry };
 }

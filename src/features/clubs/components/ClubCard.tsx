@@ -1,4 +1,4 @@
-import { type Club, type ClubMember, getPrivateRoomId, maskSlurs } from '@inkgrove/domain';
+import { type Club, getPrivateRoomId, maskSlurs } from '@inkgrove/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
@@ -24,8 +24,8 @@ import { describePace } from '../describeSchedule';
 const MAX_AVATAR_COUNT = 5;
 
 /** A club at the top of Rooms. */
-export function ClubCard({ club, members }: { club: Club; members: ClubMember[] }): ReactElement {
-  const { currentBook: book } = club;
+export function ClubCard({ club }: { club: Club }): ReactElement {
+  const { currentBook: book, members } = club;
   const now = useNow();
   const percent = useListEntry(book?.id ?? null)?.percent ?? 0;
   const unreadCount = useUnreadCount(getPrivateRoomId('club', club.id));
@@ -33,7 +33,7 @@ export function ClubCard({ club, members }: { club: Club; members: ClubMember[] 
   const bookStatus = book ? `Reading ${book.title}` : 'No book yet';
   const status =
     describePace(club.milestones, percent, now) ??
-    (club.pollId === null ? bookStatus : 'Voting on the next book');
+    (club.poll === null ? bookStatus : 'Voting on the next book');
   const accent = book ? getCoverPalette(book).accent : colors.primary;
 
   return (
@@ -84,7 +84,7 @@ export function ClubCard({ club, members }: { club: Club; members: ClubMember[] 
             />
           ))}
           <Text variant="caption" color="muted" className="ml-3.5">
-            {formatCount(club.memberCount, 'member')}
+            {formatCount(members.length, 'member')}
           </Text>
         </View>
       </View>

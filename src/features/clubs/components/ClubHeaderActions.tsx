@@ -1,3 +1,4 @@
+import { type Club, deleteClubContract, removeClubMemberContract } from '@inkgrove/domain';
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -14,16 +15,26 @@ import { ReportSheet } from '@/features/moderation/components/ReportSheet';
 import { getDetailPath } from '@/lib/detailPaths';
 import { useSession } from '@/lib/session/useSession';
 
-import { deleteClub, removeClubMember } from '../api/membership';
-import { useClub } from '../hooks/useClub';
 import { useClubMutation } from '../hooks/useClubMutation';
 import { useJoinRequests } from '../hooks/useJoinRequests';
 
-export function ClubHeaderActions({ clubId }: { clubId: string }): ReactElement {
+function returnToRooms(message: string): void {
+  router.dismissTo('/');
+  showToast({ message });
+}
+
+export function ClubHeaderActions({ club }: { club: Club }): ReactElement {
+  const { id: clubId } = club;
   const session = useSession();
-  const isOwner = useClub(clubId).ownClub?.club.ownerId === session.uid;
+  const isOwner = club.ownerId === session.uid;
   const requests = useJoinRequests(isOwner ? clubId : null);
-  const { runAction, isPending } = useClubMutation();
+  // The hook's own callbacks still run after the listener has removed the club from this screen.
+  const removal = useClubMutation(removeClubMemberContract, {
+    onSuccess: () => returnToRooms('You left the club'),
+  });
+  const deletion = useClubMutation(deleteClubContract, {
+    onSuccess: () => returnToRooms('Club deleted'),
+  });
   const [isReporting, setIsReporting] = useState(false);
   const clubPath = getDetailPath('club', clubId);
 
@@ -37,9 +48,7 @@ export function ClubHeaderActions({ clubId }: { clubId: string }): ReactElement 
       isDestructive: true,
     });
     if (isConfirmed) {
-      await removeClubMember(session, clubId, session.uid);
-      router.dismissTo('/');
-      showToast({ message: 'You left the club' });
+      removal.mutate({ clubId, userId: session.uid });
     }
   }
 
@@ -53,9 +62,7 @@ export function ClubHeaderActions({ clubId }: { clubId: string }): ReactElement 
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteClub(session, clubId);
-      router.dismissTo('/');
-      showToast({ message: 'Club deleted' });
+      deletion.mutate({ clubId });
     }
   }
 
@@ -64,7 +71,7 @@ export function ClubHeaderActions({ clubId }: { clubId: string }): ReactElement 
       icon: Trash,
       title: 'Delete club',
       isDanger: true,
-      onPress: () => runAction(confirmAndDelete),
+      onPress: () => void confirmAndDelete(),
     },
   ];
   const memberActions = [
@@ -73,7 +80,7 @@ export function ClubHeaderActions({ clubId }: { clubId: string }): ReactElement 
       icon: LogOut,
       title: 'Leave club',
       isDanger: true,
-      onPress: () => runAction(confirmAndLeave),
+      onPress: () => void confirmAndLeave(),
     },
   ];
 
@@ -89,7 +96,7 @@ export function ClubHeaderActions({ clubId }: { clubId: string }): ReactElement 
       )}
       <OptionsMenu
         label="Club options"
-        isLoading={isPending}
+        isLoading={removal.isPending || deletion.isPending}
         actions={[
           { icon: Users, title: 'Members', onPress: () => router.navigate(`${clubPath}/members`) },
           ...(isOwner ? ownerActions : memberActions),

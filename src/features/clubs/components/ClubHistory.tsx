@@ -23,7 +23,7 @@ import { useListEntry } from '@/features/reading-list/hooks/useListEntry';
 import { getDetailPath } from '@/lib/detailPaths';
 import { useSession } from '@/lib/session/useSession';
 
-import { useReadingMutation } from '../hooks/useReadingMutation';
+import { useClubMutation } from '../hooks/useClubMutation';
 
 interface SharedRating {
   userId: string;
@@ -58,7 +58,7 @@ function PastBookSheet({ clubId, pastBook, ratings, onClose }: PastBookSheetProp
   const { book } = pastBook;
   const ownRating = useListEntry(book.id)?.rating ?? null;
   const sharedRating = ratings.find(({ userId }) => userId === uid)?.rating ?? null;
-  const { mutate, isPending } = useReadingMutation(setClubSharingContract);
+  const { mutate, isPending } = useClubMutation(setClubSharingContract);
   const shareRating = (rating: number | null): void =>
     mutate({ clubId, pastBookRating: { pastBookId: pastBook.id, rating } });
 
@@ -110,14 +110,8 @@ function PastBookSheet({ clubId, pastBook, ratings, onClose }: PastBookSheetProp
 }
 
 /** The club's past books, with the ratings that members chose to share. */
-export function ClubHistory({
-  club,
-  members,
-}: {
-  club: Club;
-  members: ClubMember[];
-}): ReactElement | null {
-  const { pastBooks } = club;
+export function ClubHistory({ club }: { club: Club }): ReactElement | null {
+  const { pastBooks, members } = club;
   const blockedUserIds = useBlockedUserIds();
   const [isExpanded, setIsExpanded] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);

@@ -13,7 +13,7 @@ import { BookCover } from '@/features/books/components/BookCover';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { useListEntry } from '@/features/reading-list/hooks/useListEntry';
 
-import { useReadingMutation } from '../hooks/useReadingMutation';
+import { useClubMutation } from '../hooks/useClubMutation';
 import { ClubBookPicker } from './ClubBookPicker';
 import { StartPollSheet } from './StartPollSheet';
 
@@ -52,10 +52,10 @@ export function ClubNextBook({
   club: Club;
   isOwner: boolean;
 }): ReactElement | null {
-  const { id: clubId, currentBook, nextBook, pollId } = club;
+  const { id: clubId, currentBook, nextBook, poll } = club;
   const [openPicker, setOpenPicker] = useState<'book' | 'poll' | null>(null);
   const closePicker = (): void => setOpenPicker(null);
-  const { mutate, isPending } = useReadingMutation(setClubBookContract);
+  const { mutate, isPending } = useClubMutation(setClubBookContract);
   if (!isOwner && nextBook === null) return null;
 
   async function startBook(book: Book | null): Promise<void> {
@@ -86,7 +86,7 @@ export function ClubNextBook({
           onPress={() => void startBook(nextBook)}
         />
       )}
-      {isOwner && pollId === null && (
+      {isOwner && poll === null && (
         <ListRow
           icon={Vote}
           title="Start a vote"

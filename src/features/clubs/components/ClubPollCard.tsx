@@ -1,67 +1,70 @@
 import {
-  type ClubMember,
+  type Club,
+  type ClubPoll,
   closeClubPollContract,
+  findClubMember,
+  isPollOpen,
   MAX_POLL_BOOKS,
   suggestClubBookContract,
+  tallyPoll,
 } from '@inkgrove/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Vote from 'lucide-react-native/icons/vote';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { CardSkeletons } from '@/components/CardSkeletons';
 import { chooseAction } from '@/components/dialogs';
-import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { getErrorMessage } from '@/lib/errorMessages';
 import { formatTime } from '@/lib/formatDates';
+import { runInBackground } from '@/lib/reportError';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { useNow } from '@/lib/useNow';
 
-import type { PollAddress } from '../api/clubReading';
+import { callClubFunction } from '../api';
 import { formatDueDay } from '../describeSchedule';
-import { useClub } from '../hooks/useClub';
-import { type LivePoll, useClubPoll } from '../hooks/useClubPoll';
-import { useReadingMutation } from '../hooks/useReadingMutation';
+import { useClubMutation } from '../hooks/useClubMutation';
 import { ClubBookPicker } from './ClubBookPicker';
 import { PollCandidateRow } from './PollCandidateRow';
 
-interface PollCardProps {
-  address: PollAddress;
-  members: ClubMember[];
-  isOwner: boolean;
-}
-
-function describePollState({ poll, isOpen }: LivePoll, now: number): string {
-  if (isOpen) return `closes ${formatDueDay(poll.closesAt, now)} ${formatTime(poll.closesAt)}`;
+function describePollState(poll: ClubPoll, now: number): string {
+  if (isPollOpen(poll, now)) {
+    return `closes ${formatDueDay(poll.closesAt, now)} ${formatTime(poll.closesAt)}`;
+  }
   return poll.tiedIds.length > 0 ? 'a tie' : 'counting the votes';
 }
 
-function PollCard({ address, members, isOwner }: PollCardProps): ReactElement | null {
+/** Has the votes counted once the closing time has passed. */
+function useCloseDuePoll(clubId: string, { id: pollId, tiedIds, closesAt }: ClubPoll): void {
+  const session = useSession();
   const now = useNow();
-  const isOnline = useIsOnline();
-  const { livePoll, error, retry } = useClubPoll(address, members);
-  const [isSuggesting, setIsSuggesting] = useState(false);
-  const suggestion = useReadingMutation(suggestClubBookContract);
-  const closing = useReadingMutation(closeClubPollContract);
+  const shouldClose = useIsOnline() && tiedIds.length === 0 && closesAt <= now;
+  useEffect(() => {
+    if (shouldClose) {
+      const closing = callClubFunction(session, closeClubPollContract, { clubId, pollId });
+      runInBackground('closeClubPoll', closing);
+    }
+    // `now` repeats the call, which the server rejects while its own clock is before `closesAt`.
+  }, [session, clubId, pollId, shouldClose, now]);
+}
 
-  if (livePoll === null) return null;
-  if (livePoll === undefined) {
-    if (!isOnline)
-      return <Notice icon={Vote} message="Reconnect to see the vote on the next book." />;
-    if (!error) return <CardSkeletons count={1} />;
-    return (
-      <Notice
-        tone="danger"
-        message={getErrorMessage(error)}
-        action={{ label: 'Try again', onPress: retry }}
-      />
-    );
-  }
-  const { poll, tally, isOpen, ownCandidateIds, toggleVote } = livePoll;
+/** The vote on a club's next book. */
+export function ClubPollCard({ club, poll }: { club: Club; poll: ClubPoll }): ReactElement {
+  const { members } = club;
+  const { uid } = useSession();
+  const now = useNow();
+  const [isSuggesting, setIsSuggesting] = useState(false);
+  const suggestion = useClubMutation(suggestClubBookContract);
+  const closing = useClubMutation(closeClubPollContract);
+  useCloseDuePoll(club.id, poll);
+
+  const address = { clubId: club.id, pollId: poll.id };
+  const tally = tallyPoll(poll, members);
+  const ownVotedIds = findClubMember(club, uid)?.votedIds ?? [];
+  const isOwner = club.ownerId === uid;
+  const isOpen = isPollOpen(poll, now);
   const isTied = poll.tiedIds.length > 0;
 
   async function endPoll(): Promise<void> {
@@ -88,7 +91,7 @@ function PollCard({ address, members, isOwner }: PollCardProps): ReactElement | 
     <Card className="gap-1 pb-1.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-1">
         <Text role="heading" variant="overline" color="muted">
-          {`Next book · ${describePollState(livePoll, now)}`}
+          {`Next book · ${describePollState(poll, now)}`}
         </Text>
         <Text
           variant="caption"
@@ -98,11 +101,12 @@ function PollCard({ address, members, isOwner }: PollCardProps): ReactElement | 
       {tally.rows.map(({ id, book, voteCount }) => (
         <PollCandidateRow
           key={id}
+          vote={{ ...address, candidateId: id }}
           book={book}
           voteCount={voteCount}
           memberCount={members.length}
-          isChecked={ownCandidateIds.includes(id)}
-          onToggle={isOpen ? () => toggleVote(id) : undefined}
+          hasOwnVote={ownVotedIds.includes(id)}
+          isOpen={isOpen}
           onChoose={
             isOwner && poll.tiedIds.includes(id)
               ? () => closing.mutate({ ...address, winnerId: id })
@@ -148,19 +152,5 @@ function PollCard({ address, members, isOwner }: PollCardProps): ReactElement | 
         onClose={() => setIsSuggesting(false)}
       />
     </Card>
-  );
-}
-
-/** The vote on a club's next book. Renders nothing while there is none. */
-export function ClubPollCard({ clubId }: { clubId: string }): ReactElement | null {
-  const { uid } = useSession();
-  const { club, members = [] } = useClub(clubId).ownClub ?? {};
-  if (!club?.pollId) return null;
-  return (
-    <PollCard
-      address={{ clubId, pollId: club.pollId }}
-      members={members}
-      isOwner={club.ownerId === uid}
-    />
   );
 }

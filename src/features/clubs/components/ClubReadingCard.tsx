@@ -1,4 +1,4 @@
-import type { Book, Club, ClubMember } from '@inkgrove/domain';
+import type { Book, Club } from '@inkgrove/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -26,7 +26,6 @@ import { type MemberPosition, MemberProgressTrack } from './MemberProgressTrack'
 interface ClubReadingCardProps {
   club: Club;
   book: Book;
-  members: ClubMember[];
 }
 
 function describePercent(percent: number | null): string {
@@ -35,7 +34,7 @@ function describePercent(percent: number | null): string {
 }
 
 /** The club's book, the user's progress in it, and where the other members are. */
-export function ClubReadingCard({ club, book, members }: ClubReadingCardProps): ReactElement {
+export function ClubReadingCard({ club, book }: ClubReadingCardProps): ReactElement {
   const { uid } = useSession();
   const now = useNow();
   const isCompact = useIsCompactLayout();
@@ -47,7 +46,7 @@ export function ClubReadingCard({ club, book, members }: ClubReadingCardProps): 
 
   const ownPercent = entry?.percent ?? 0;
   const pace = describePace(club.milestones, ownPercent, now);
-  const positions = members
+  const positions = club.members
     .filter(({ userId }) => !blockedUserIds.has(userId))
     .map(({ userId, handle, progress }): MemberPosition => {
       const sharedPercent = progress?.bookId === book.id ? progress.percent : null;

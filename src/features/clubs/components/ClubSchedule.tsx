@@ -44,7 +44,6 @@ import { PlanScheduleSheet } from './PlanScheduleSheet';
 interface ClubScheduleProps {
   club: Club;
   book: Book;
-  members: ClubMember[];
   isOwner: boolean;
 }
 
@@ -67,13 +66,8 @@ function describeArrivals({ percent }: Milestone, members: ClubMember[], bookId:
   return arrivedCount === 0 ? '' : `${arrivedCount} of ${members.length} there`;
 }
 
-export function ClubSchedule({
-  club,
-  book,
-  members,
-  isOwner,
-}: ClubScheduleProps): ReactElement | null {
-  const { milestones } = club;
+export function ClubSchedule({ club, book, isOwner }: ClubScheduleProps): ReactElement | null {
+  const { milestones, members } = club;
   const now = useNow();
   const entry = useListEntry(book.id);
   const { notificationsEnabled } = useCurrentUser();

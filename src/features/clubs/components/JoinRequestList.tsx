@@ -1,4 +1,8 @@
-import type { ClubJoinRequest } from '@inkgrove/domain';
+import {
+  acceptJoinRequestContract,
+  type ClubJoinRequest,
+  removeClubMemberContract,
+} from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,17 +14,14 @@ import { Text } from '@/components/Text';
 import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { ProfileLinkRow } from '@/features/auth/components/ProfileLinkRow';
 import { getErrorMessage } from '@/lib/errorMessages';
-import { useSession } from '@/lib/session/useSession';
 
-import { acceptJoinRequest, removeClubMember } from '../api/membership';
 import { useClubMutation } from '../hooks/useClubMutation';
 import { useJoinRequests } from '../hooks/useJoinRequests';
 
 function JoinRequestRow({ request }: { request: ClubJoinRequest }): ReactElement {
   const { clubId, userId, handle } = request;
-  const session = useSession();
-  const acceptance = useClubMutation();
-  const refusal = useClubMutation();
+  const acceptance = useClubMutation(acceptJoinRequestContract);
+  const rejection = useClubMutation(removeClubMemberContract);
   const isCompact = useIsCompactLayout();
   const buttons = (
     <View className="flex-row justify-end gap-2">
@@ -29,17 +30,17 @@ function JoinRequestRow({ request }: { request: ClubJoinRequest }): ReactElement
         aria-label={`Decline ${handle}`}
         variant="secondary"
         size="small"
-        isLoading={refusal.isPending}
+        isLoading={rejection.isPending}
         disabled={acceptance.isPending}
-        onPress={() => refusal.runAction(() => removeClubMember(session, clubId, userId))}
+        onPress={() => rejection.mutate({ clubId, userId })}
       />
       <Button
         label="Let in"
         aria-label={`Let in ${handle}`}
         size="small"
         isLoading={acceptance.isPending}
-        disabled={refusal.isPending}
-        onPress={() => acceptance.runAction(() => acceptJoinRequest(session, clubId, userId))}
+        disabled={rejection.isPending}
+        onPress={() => acceptance.mutate({ clubId, userId })}
       />
     </View>
   );

@@ -20,7 +20,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { getErrorMessage } from '@/lib/errorMessages';
 
 import { formatPosition } from '../describeSchedule';
-import { useReadingMutation } from '../hooks/useReadingMutation';
+import { useClubMutation } from '../hooks/useClubMutation';
 
 interface MilestoneSheetProps {
   clubId: string;
@@ -56,7 +56,7 @@ export function MilestoneSheet({
   const { field: dateField } = useController({ control, name: 'dueDate' });
   const { field: percentField } = useController({ control, name: 'percent' });
   const [orderError, setOrderError] = useState<string>();
-  const { mutate, isPending, error } = useReadingMutation(setClubScheduleContract, {
+  const { mutate, isPending, error } = useClubMutation(setClubScheduleContract, {
     hasInlineError: true,
   });
   const otherMilestones = milestones.filter(({ id }) => id !== milestone.id);

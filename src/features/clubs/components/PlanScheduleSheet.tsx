@@ -7,7 +7,7 @@ import { FormSheet } from '@/components/FormSheet';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { useNow } from '@/lib/useNow';
 
-import { useReadingMutation } from '../hooks/useReadingMutation';
+import { useClubMutation } from '../hooks/useClubMutation';
 
 interface PlanScheduleSheetProps {
   clubId: string;
@@ -26,7 +26,7 @@ export function PlanScheduleSheet({
 }: PlanScheduleSheetProps): ReactElement {
   const now = useNow();
   const [endDate, setEndDate] = useState(() => addWeeks(now, DEFAULT_WEEK_COUNT));
-  const { mutate, isPending, error } = useReadingMutation(setClubScheduleContract, {
+  const { mutate, isPending, error } = useClubMutation(setClubScheduleContract, {
     hasInlineError: true,
   });
   const milestones = proposeMilestones(formatLocalDate(now), formatLocalDate(endDate));

@@ -1,4 +1,4 @@
-import type { Book } from '@inkgrove/domain';
+import { type Book, setClubVoteContract } from '@inkgrove/domain';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -12,13 +12,15 @@ import { BookCover } from '@/features/books/components/BookCover';
 import { formatCount } from '@/lib/formatNumbers';
 import { colors } from '@/theme/colors';
 
+import { useClubMutation } from '../hooks/useClubMutation';
+
 interface PollCandidateRowProps {
+  vote: { clubId: string; pollId: string; candidateId: string };
   book: Book;
   voteCount: number;
   memberCount: number;
-  isChecked: boolean;
-  /** Absent once the poll has closed. */
-  onToggle?: () => void;
+  hasOwnVote: boolean;
+  isOpen: boolean;
   /** Present for the owner on a tied book. */
   onChoose?: () => void;
 }
@@ -26,13 +28,16 @@ interface PollCandidateRowProps {
 const ROW_CLASS_NAME = 'flex-row items-center gap-3 py-1';
 
 export function PollCandidateRow({
+  vote,
   book,
   voteCount,
   memberCount,
-  isChecked,
-  onToggle,
+  hasOwnVote,
+  isOpen,
   onChoose,
 }: PollCandidateRowProps): ReactElement {
+  const { mutate, isPending, variables } = useClubMutation(setClubVoteContract);
+  const isChecked = isPending ? variables.isSelected : hasOwnVote;
   const label = `${book.title}, ${formatCount(voteCount, 'vote')}`;
   const content = (
     <>
@@ -55,7 +60,7 @@ export function PollCandidateRow({
     </>
   );
 
-  if (!onToggle) {
+  if (!isOpen) {
     return (
       <View className={ROW_CLASS_NAME}>
         {content}
@@ -80,7 +85,8 @@ export function PollCandidateRow({
       haptic="selection"
       pressedScale={0.985}
       className={ROW_CLASS_NAME}
-      onPress={onToggle}
+      aria-busy={isPending}
+      onPress={() => !isPending && mutate({ ...vote, isSelected: !isChecked })}
     >
       {content}
       <Icon size={24} color={isChecked ? colors.primaryText : colors.textMuted} />

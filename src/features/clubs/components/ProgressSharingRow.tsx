@@ -1,23 +1,17 @@
-import { type Club, type ClubMember, setClubSharingContract } from '@inkgrove/domain';
+import { type Club, findClubMember, setClubSharingContract } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 
 import { SwitchRow } from '@/components/SwitchRow';
 import { useListEntry } from '@/features/reading-list/hooks/useListEntry';
 import { useSession } from '@/lib/session/useSession';
 
-import { useReadingMutation } from '../hooks/useReadingMutation';
+import { useClubMutation } from '../hooks/useClubMutation';
 
-export function ProgressSharingRow({
-  club,
-  members,
-}: {
-  club: Club;
-  members: ClubMember[];
-}): ReactElement {
+export function ProgressSharingRow({ club }: { club: Club }): ReactElement {
   const { uid } = useSession();
   const entry = useListEntry(club.currentBook?.id ?? null);
-  const { mutate, isPending, variables } = useReadingMutation(setClubSharingContract);
-  const isSharing = members.find(({ userId }) => userId === uid)?.sharesProgress ?? false;
+  const { mutate, isPending, variables } = useClubMutation(setClubSharingContract);
+  const isSharing = findClubMember(club, uid)?.sharesProgress ?? false;
 
   return (
     <SwitchRow

@@ -9,7 +9,7 @@ import { createId } from '@/lib/createId';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { useNow } from '@/lib/useNow';
 
-import { useReadingMutation } from '../hooks/useReadingMutation';
+import { useClubMutation } from '../hooks/useClubMutation';
 
 const DEFAULT_DAY_COUNT = 5;
 const DEFAULT_CLOSING_TIME = { hours: 20, minutes: 0, seconds: 0, milliseconds: 0 };
@@ -26,7 +26,7 @@ export function StartPollSheet({
   const [closingDate, setClosingDate] = useState(() =>
     set(addDays(now, DEFAULT_DAY_COUNT), DEFAULT_CLOSING_TIME),
   );
-  const { mutate, isPending, error } = useReadingMutation(startClubPollContract, {
+  const { mutate, isPending, error } = useClubMutation(startClubPollContract, {
     hasInlineError: true,
   });
 

@@ -1,19 +1,21 @@
+import type { Club } from '@inkgrove/domain';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
-import { getClubStore, type OwnClub } from '../stores/clubStore';
+import { getClubStore } from '../store';
 
-export function useOwnClubs(): OwnClub[] {
-  return useStore(getClubStore(useSession()), ({ ownClubs }) => ownClubs);
+export function useOwnClubs(): Club[] {
+  return useStore(getClubStore(useSession()), ({ clubs }) => clubs);
 }
 
-/** `ownClub` is null while loading, and for a club that the user is not in. */
-export function useClub(clubId: string): { ownClub: OwnClub | null; isLoading: boolean } {
+/** `club` is null while loading, for a null `clubId`, and for a club that the user is not in. */
+export function useClub(clubId: string | null): { club: Club | null; isLoading: boolean } {
   const isOnline = useIsOnline();
-  const { ownClubs, isCacheLoaded, liveClubIds } = useStore(getClubStore(useSession()));
-  const ownClub = ownClubs.find(({ club }) => club.id === clubId) ?? null;
-  const isExpected = isOnline && (liveClubIds?.includes(clubId) ?? true);
-  return { ownClub, isLoading: ownClub === null && (!isCacheLoaded || isExpected) };
+  const store = getClubStore(useSession());
+  const club = useStore(store, ({ clubs }) => clubs.find(({ id }) => id === clubId) ?? null);
+  const source = useStore(store, (state) => state.source);
+  const isWaiting = source === null || (source === 'cache' && isOnline);
+  return { club, isLoading: club === null && isWaiting };
 }

@@ -5,7 +5,7 @@ import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
 import { type LiveData, type Subscribe, useLiveData } from '@/lib/firebase/useLiveData';
 import { useSession } from '@/lib/session/useSession';
 
-import { subscribeToJoinRequests } from '../api/membership';
+import { subscribeToJoinRequests } from '../api';
 
 /** The readers who wait to be let in, oldest first. Pass null unless the user owns the club. */
 export function useJoinRequests(clubId: string | null): LiveData<ClubJoinRequest[]> {

@@ -15,7 +15,7 @@ export function useMilestoneReminders(): Reminder[] {
   // Selects only the clubs' books, so that another list edit does not reschedule every reminder.
   const entries = useReadingList(
     useShallow(({ entriesByBookId }) =>
-      ownClubs.map(({ club }) => {
+      ownClubs.map((club) => {
         const entry = club.currentBook && entriesByBookId.get(club.currentBook.id);
         return entry?.deletedAt === null ? entry : null;
       }),
@@ -23,7 +23,7 @@ export function useMilestoneReminders(): Reminder[] {
   );
   return useMemo(
     () =>
-      ownClubs.flatMap(({ club }, index) =>
+      ownClubs.flatMap((club, index) =>
         listMilestoneReminders(club, entries[index] ?? null, clock.getTime()),
       ),
     [ownClubs, entries, clock],

@@ -1,4 +1,4 @@
-import { type Club, type ClubMember, getPrivateRoomId, maskSlurs } from '@inkgrove/domain';
+import { type Club, getPrivateRoomId, maskSlurs } from '@inkgrove/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -31,8 +31,8 @@ import { ClubUnavailable } from '../components/ClubUnavailable';
 import { ProgressSharingRow } from '../components/ProgressSharingRow';
 import { useClub } from '../hooks/useClub';
 
-function ClubHome({ club, members }: { club: Club; members: ClubMember[] }): ReactElement {
-  const { currentBook: book } = club;
+function ClubHome({ club }: { club: Club }): ReactElement {
+  const { currentBook: book, poll } = club;
   const isOwner = club.ownerId === useSession().uid;
   const isOnline = useIsOnline();
   const roomId = getPrivateRoomId('club', club.id);
@@ -41,7 +41,7 @@ function ClubHome({ club, members }: { club: Club; members: ClubMember[] }): Rea
   return (
     <ScrollScreen
       glowColor={book ? getCoverPalette(book).accent : colors.primary}
-      header={<StackHeader actions={<ClubHeaderActions clubId={club.id} />} />}
+      header={<StackHeader actions={<ClubHeaderActions club={club} />} />}
       footer={
         <Button
           label={unreadCount > 0 ? `Open club chat · ${unreadCount} new` : 'Open club chat'}
@@ -54,28 +54,28 @@ function ClubHome({ club, members }: { club: Club; members: ClubMember[] }): Rea
         <Text
           variant="overline"
           color="secondary"
-        >{`Private club · ${formatCount(club.memberCount, 'member')}`}</Text>
+        >{`Private club · ${formatCount(club.members.length, 'member')}`}</Text>
         <Text role="heading" variant="title">
           {maskSlurs(club.name)}
         </Text>
       </View>
       {!isOnline && <OfflineNotice className="py-0" />}
-      {book && <ClubReadingCard club={club} book={book} members={members} />}
-      {!book && !isOwner && club.pollId === null && (
+      {book && <ClubReadingCard club={club} book={book} />}
+      {!book && !isOwner && poll === null && (
         <Notice
           icon={BookOpen}
           title="No book yet"
           message="The owner can pick one or start a vote. Say what you’d like in the chat."
         />
       )}
-      <ClubPollCard clubId={club.id} />
-      {book && <ClubSchedule club={club} book={book} members={members} isOwner={isOwner} />}
+      {poll && <ClubPollCard club={club} poll={poll} />}
+      {book && <ClubSchedule club={club} book={book} isOwner={isOwner} />}
       {!book && <ClubNextBook club={club} isOwner={isOwner} />}
       <ClubMeetups clubId={club.id} bookId={book?.id} />
       {book && <ClubNextBook club={club} isOwner={isOwner} />}
-      <ClubHistory club={club} members={members} />
+      <ClubHistory club={club} />
       <ListGroup>
-        <ProgressSharingRow club={club} members={members} />
+        <ProgressSharingRow club={club} />
       </ListGroup>
     </ScrollScreen>
   );
@@ -83,6 +83,6 @@ function ClubHome({ club, members }: { club: Club; members: ClubMember[] }): Rea
 
 export function ClubHomeScreen(): ReactElement {
   const { clubId } = useLocalSearchParams<{ clubId: string }>();
-  const { ownClub, isLoading } = useClub(clubId);
-  return ownClub ? <ClubHome {...ownClub} /> : <ClubUnavailable isLoading={isLoading} />;
+  const { club, isLoading } = useClub(clubId);
+  return club ? <ClubHome club={club} /> : <ClubUnavailable isLoading={isLoading} />;
 }

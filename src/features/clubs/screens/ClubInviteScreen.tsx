@@ -1,4 +1,4 @@
-import { type Club, createWebLink } from '@inkgrove/domain';
+import { type Club, createWebLink, getClubInvitationContract } from '@inkgrove/domain';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
@@ -23,7 +23,7 @@ import { formatDate } from '@/lib/formatDates';
 import { useSession } from '@/lib/session/useSession';
 import { useServices } from '@/services/useServices';
 
-import { fetchClubInvitation } from '../api/membership';
+import { callClubFunction } from '../api';
 import { ClubUnavailable } from '../components/ClubUnavailable';
 import { JoinRequestList } from '../components/JoinRequestList';
 import { useClub } from '../hooks/useClub';
@@ -33,15 +33,21 @@ function OwnerInvite({ club }: { club: Club }): ReactElement {
   const session = useSession();
   const { config, files } = useServices();
   const queryClient = useQueryClient();
-  const { runAction, isPending } = useClubMutation();
   const queryKey = ['clubInvitation', club.id];
+  const replacement = useClubMutation(getClubInvitationContract, {
+    onSuccess: (newInvitation) => queryClient.setQueryData(queryKey, newInvitation),
+  });
   const {
     data: invitation,
     error,
     refetch,
   } = useQuery({
     queryKey,
-    queryFn: () => fetchClubInvitation(session, { clubId: club.id, shouldReplace: false }),
+    queryFn: () =>
+      callClubFunction(session, getClubInvitationContract, {
+        clubId: club.id,
+        shouldReplace: false,
+      }),
   });
 
   async function confirmAndReplace(): Promise<void> {
@@ -51,8 +57,7 @@ function OwnerInvite({ club }: { club: Club }): ReactElement {
       confirmLabel: 'Replace code',
     });
     if (isConfirmed) {
-      const request = { clubId: club.id, shouldReplace: true };
-      queryClient.setQueryData(queryKey, await fetchClubInvitation(session, request));
+      replacement.mutate({ clubId: club.id, shouldReplace: true });
     }
   }
 
@@ -104,8 +109,8 @@ function OwnerInvite({ club }: { club: Club }): ReactElement {
             label="Make a new code"
             variant="text"
             size="medium"
-            isLoading={isPending}
-            onPress={() => runAction(confirmAndReplace)}
+            isLoading={replacement.isPending}
+            onPress={() => void confirmAndReplace()}
           />
         </Card>
       )}
@@ -117,12 +122,12 @@ function OwnerInvite({ club }: { club: Club }): ReactElement {
 export function ClubInviteScreen(): ReactElement {
   const { clubId } = useLocalSearchParams<{ clubId: string }>();
   const { uid } = useSession();
-  const { ownClub, isLoading } = useClub(clubId);
+  const { club, isLoading } = useClub(clubId);
 
-  if (ownClub === null) {
+  if (club === null) {
     return <ClubUnavailable isLoading={isLoading} />;
   }
-  if (ownClub.club.ownerId !== uid) {
+  if (club.ownerId !== uid) {
     return (
       <ScrollScreen header={<StackHeader title="Invite" />}>
         <EmptyState
@@ -134,5 +139,5 @@ export function ClubInviteScreen(): ReactElement {
       </ScrollScreen>
     );
   }
-  return <OwnerInvite club={ownClub.club} />;
+  return <OwnerInvite club={club} />;
 }

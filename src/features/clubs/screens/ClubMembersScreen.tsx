@@ -1,4 +1,10 @@
-import { type Club, type ClubMember, MAX_CLUB_MEMBERS } from '@inkgrove/domain';
+import {
+  type Club,
+  type ClubMember,
+  MAX_CLUB_MEMBERS,
+  removeClubMemberContract,
+  transferClubContract,
+} from '@inkgrove/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -20,15 +26,18 @@ import { formatDate } from '@/lib/formatDates';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
-import { removeClubMember, transferClub } from '../api/membership';
 import { ClubUnavailable } from '../components/ClubUnavailable';
 import { useClub } from '../hooks/useClub';
 import { useClubMutation } from '../hooks/useClubMutation';
 
-function MemberMenu({ member }: { member: ClubMember }): ReactElement {
-  const { clubId, userId, handle } = member;
-  const session = useSession();
-  const { runAction, isPending } = useClubMutation();
+interface MemberProps {
+  club: Club;
+  member: ClubMember;
+}
+
+function MemberMenu({ club, member: { userId, handle } }: MemberProps): ReactElement {
+  const transfer = useClubMutation(transferClubContract);
+  const removal = useClubMutation(removeClubMemberContract);
 
   async function confirmAndTransfer(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -39,7 +48,7 @@ function MemberMenu({ member }: { member: ClubMember }): ReactElement {
       confirmLabel: 'Hand over',
     });
     if (isConfirmed) {
-      await transferClub(session, clubId, userId);
+      transfer.mutate({ clubId: club.id, userId });
     }
   }
 
@@ -52,7 +61,7 @@ function MemberMenu({ member }: { member: ClubMember }): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await removeClubMember(session, clubId, userId);
+      removal.mutate({ clubId: club.id, userId });
     }
   }
 
@@ -60,23 +69,23 @@ function MemberMenu({ member }: { member: ClubMember }): ReactElement {
     <OptionsMenu
       label={handle}
       buttonLabel={`Options for ${handle}`}
-      isLoading={isPending}
+      isLoading={transfer.isPending || removal.isPending}
       actions={[
-        { icon: Crown, title: 'Make owner', onPress: () => runAction(confirmAndTransfer) },
+        { icon: Crown, title: 'Make owner', onPress: () => void confirmAndTransfer() },
         {
           icon: UserRoundX,
           title: 'Remove from club',
           isDanger: true,
-          onPress: () => runAction(confirmAndRemove),
+          onPress: () => void confirmAndRemove(),
         },
       ]}
     />
   );
 }
 
-function MemberRow({ club, member }: { club: Club; member: ClubMember }): ReactElement {
+function MemberRow({ club, member }: MemberProps): ReactElement {
   const canManage = club.ownerId === useSession().uid;
-  const menu = canManage ? <MemberMenu member={member} /> : null;
+  const menu = canManage ? <MemberMenu club={club} member={member} /> : null;
   return (
     <ProfileLinkRow
       userId={member.userId}
@@ -90,13 +99,13 @@ function MemberRow({ club, member }: { club: Club; member: ClubMember }): ReactE
 export function ClubMembersScreen(): ReactElement {
   const { clubId } = useLocalSearchParams<{ clubId: string }>();
   const { uid } = useSession();
-  const { ownClub, isLoading } = useClub(clubId);
+  const { club, isLoading } = useClub(clubId);
   const isOnline = useIsOnline();
-  if (ownClub === null) {
+  if (club === null) {
     return <ClubUnavailable isLoading={isLoading} />;
   }
 
-  const { club, members } = ownClub;
+  const { members } = club;
   const openInvite = (): void => router.navigate(`${getDetailPath('club', clubId)}/invite`);
   return (
     <ScrollScreen
@@ -113,7 +122,7 @@ export function ClubMembersScreen(): ReactElement {
       </Text>
       <View>
         {members.map((member) => (
-          <MemberRow key={member.id} club={club} member={member} />
+          <MemberRow key={member.userId} club={club} member={member} />
         ))}
       </View>
     </ScrollScreen>

@@ -1,4 +1,10 @@
-import type { ClubJoinRequest, InvitationPreview } from '@inkgrove/domain';
+import {
+  type ClubJoinRequest,
+  type InvitationPreview,
+  previewInvitationContract,
+  removeClubMemberContract,
+  requestToJoinClubContract,
+} from '@inkgrove/domain';
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -29,21 +35,17 @@ import { getErrorReason } from '@/lib/getErrorReason';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useSession } from '@/lib/session/useSession';
 
-import {
-  fetchInvitationPreview,
-  removeClubMember,
-  requestToJoinClub,
-  subscribeToOwnJoinRequest,
-} from '../api/membership';
+import { callClubFunction, subscribeToOwnJoinRequest } from '../api';
 import { useClub } from '../hooks/useClub';
 import { useClubMutation } from '../hooks/useClubMutation';
 
 function JoinOffer({ code, preview }: { code: string; preview: InvitationPreview }): ReactElement {
   const { clubId, name, ownerHandle, memberCount } = preview;
   const session = useSession();
-  const { ownClub } = useClub(clubId);
+  const { club } = useClub(clubId);
   const isSuspended = useSuspensionEnd() !== null;
-  const { runAction, isPending } = useClubMutation();
+  const submission = useClubMutation(requestToJoinClubContract);
+  const withdrawal = useClubMutation(removeClubMemberContract);
   const request = useLiveData(
     useCallback<Subscribe<ClubJoinRequest | null>>(
       (observer) => subscribeToOwnJoinRequest(session, clubId, observer),
@@ -51,7 +53,7 @@ function JoinOffer({ code, preview }: { code: string; preview: InvitationPreview
     ),
   );
 
-  if (ownClub !== null) {
+  if (club !== null) {
     return <Redirect href={getDetailPath('club', clubId)} />;
   }
   return (
@@ -90,16 +92,16 @@ function JoinOffer({ code, preview }: { code: string; preview: InvitationPreview
           <Button
             label="Withdraw request"
             variant="secondary"
-            isLoading={isPending}
-            onPress={() => runAction(() => removeClubMember(session, clubId, session.uid))}
+            isLoading={withdrawal.isPending}
+            onPress={() => withdrawal.mutate({ clubId, userId: session.uid })}
           />
         </>
       ) : (
         <Button
           label="Ask to join"
-          isLoading={isPending || request.isLoading}
+          isLoading={submission.isPending || request.isLoading}
           disabled={isSuspended}
-          onPress={() => runAction(() => requestToJoinClub(session, code))}
+          onPress={() => submission.mutate({ code })}
         />
       )}
     </>
@@ -116,7 +118,7 @@ export function InvitationScreen(): ReactElement {
     refetch,
   } = useQuery({
     queryKey: ['invitationPreview', code],
-    queryFn: () => fetchInvitationPreview(session, code),
+    queryFn: () => callClubFunction(session, previewInvitationContract, { code }),
     enabled: !isAnonymous,
     // Each request for an incorrect code counts against the limit on guesses.
     refetchOnWindowFocus: false,

@@ -31,7 +31,7 @@ import { getErrorMessage } from '@/lib/errorMessages';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useSession } from '@/lib/session/useSession';
 
-import { createClub } from '../api/membership';
+import { callClubFunction } from '../api';
 import { ClubBookPicker } from '../components/ClubBookPicker';
 
 const formSchema = createClubContract.requestSchema.pick({ name: true });
@@ -49,7 +49,7 @@ function StartClubForm(): ReactElement {
 
   async function startClub({ name }: { name: string }): Promise<void> {
     try {
-      await createClub(session, { clubId, name, book });
+      await callClubFunction(session, createClubContract, { clubId, name, book });
       allowNavigation();
       router.replace(getDetailPath('club', clubId));
     } catch (error) {
