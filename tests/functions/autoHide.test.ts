@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, type ReportTarget } from '@inkgrove/domain';
 import { doc, getDoc } from 'firebase/firestore';
 
+import { submitReport } from '../../functions/src/moderation/submitReport';
 import { createTestUser, type TestUser } from '../support/createTestUser';
-import { buildReportRequest } from '../support/factories';
+import { buildReportRequest, createUniqueId } from '../support/factories';
 import {
   createMessageTarget,
   createTestReport,
@@ -13,7 +14,7 @@ import {
   readTarget,
   resolveCase,
 } from '../support/moderation';
-import { createStoredUser, listNotifications } from '../support/users';
+import { createStoredUser, listNotifications, type StoredUserOptions } from '../support/users';
 
 let reporter: TestUser;
 let moderator: TestUser;
@@ -25,6 +26,14 @@ beforeAll(async () => {
 
 function sendReport(target: ReportTarget, user = reporter) {
   return user.callFunction('createReport', buildReportRequest(target));
+}
+
+/** Each report comes from a new user and a new installation id. */
+async function reportFromOneNetwork(target: ReportTarget, userOptions: StoredUserOptions[]) {
+  for (const options of userOptions) {
+    const { id } = await createStoredUser(options);
+    await submitReport(buildReportRequest(target), id, '192.0.2.1');
+  }
 }
 
 test('the third report removes the text from the document that clients read', async () => {
@@ -50,6 +59,15 @@ test('the author of an auto-hidden message is told, and again when it is restore
   expect(types.sort()).toEqual(['content_restored', 'content_under_review']);
 });
 
+test('linked users on one network each count', async () => {
+  const target = await createMessageTarget();
+  await createTestReport(target);
+
+  await reportFromOneNetwork(target, [{ isLinked: true }, { isLinked: true }]);
+
+  expect(await readTarget(target)).toMatchObject({ hidden: true });
+});
+
 describe('a third report that is queued but hides nothing', () => {
   async function expectVisibleWithThreeReports(target: ReportTarget) {
     expect(await readTarget(target)).toMatchObject({ hidden: false });
@@ -63,6 +81,28 @@ describe('a third report that is queued but hides nothing', () => {
     await createTestReport(target, { installationId });
 
     await createTestReport(target, { installationId });
+
+    await expectVisibleWithThreeReports(target);
+  });
+
+  test('comes from an anonymous user on a network that has reported', async () => {
+    const target = await createMessageTarget();
+    await createTestReport(target);
+
+    await reportFromOneNetwork(target, [{}, {}]);
+
+    await expectVisibleWithThreeReports(target);
+  });
+
+  test('comes from an alias of a mailbox that has reported', async () => {
+    const target = await createMessageTarget();
+    const name = createUniqueId('reader').toLowerCase();
+    await createTestReport(target);
+
+    await reportFromOneNetwork(target, [
+      { isLinked: true, email: `${name}+1@example.com` },
+      { isLinked: true, email: `${name}+2@example.com` },
+    ]);
 
     await expectVisibleWithThreeReports(target);
   });

@@ -31,6 +31,10 @@ function readCommunity(user: { id: string } = viewer) {
   return runCallable(getBookCommunity, user, { bookId: book.id }) as Promise<BookCommunity>;
 }
 
+function readReviewPage(cursor: ReviewPage['nextCursor']) {
+  return runCallable(listBookReviews, viewer, { bookId: book.id, cursor }) as Promise<ReviewPage>;
+}
+
 describe('the rating', () => {
   test('counts public lists only, and no private book', async () => {
     await createReviewer({ book, rating: 5 });
@@ -85,6 +89,18 @@ describe('reviews', () => {
     });
   });
 
+  test('of a followee are found among 200 other followees', async () => {
+    const followee = await createReviewer(
+      { book, review: 'Mine' },
+      { listVisibility: 'followers' },
+    );
+    const followeeIds = Array.from({ length: 200 }, (_, index) => `followee${index}`);
+    await adminFirestore.doc(`followeeIndexes/${viewer.id}`).set({ followeeIds });
+    await createTestFollow(viewer, followee);
+
+    expect((await readCommunity()).followees).toMatchObject([{ userId: followee.id }]);
+  });
+
   test.each<[string, (id: string, entryId: string) => Promise<unknown>]>([
     [
       'a private list',
@@ -111,15 +127,24 @@ describe('reviews', () => {
     expect(await readCommunity()).toMatchObject({ followees: [], reviews: [] });
   });
 
+  test('start with those of followees, each once, on the first page', async () => {
+    await createTestFollow(viewer, await createReviewer({ book, review: 'Mine', updatedAt: 1 }));
+    await createReviewer({ book, review: 'Public', rating: 4 });
+
+    expect(await readReviewPage(null)).toMatchObject({
+      rating: { count: 1 },
+      reviews: [{ review: 'Mine' }, { review: 'Public' }],
+    });
+  });
+
   test('continue on a second page, without a gap among equal times', async () => {
     const updatedAt = Date.now();
     await Promise.all(
       Array.from({ length: 11 }, () => createReviewer({ book, review: 'Good.', updatedAt })),
     );
-    const { reviews, nextCursor } = await readCommunity();
+    const { reviews, nextCursor } = await readReviewPage(null);
 
-    const request = { bookId: book.id, cursor: nextCursor };
-    const page = (await runCallable(listBookReviews, viewer, request)) as ReviewPage;
+    const page = await readReviewPage(nextCursor);
 
     expect(new Set([...reviews, ...page.reviews].map(({ userId }) => userId)).size).toBe(11);
     expect(page.nextCursor).toBeNull();

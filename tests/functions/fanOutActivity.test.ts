@@ -2,10 +2,14 @@
 import '../support/separateProject';
 
 import type { ListEntry } from '@inkgrove/domain';
-import { Transaction } from 'firebase-admin/firestore';
+import { type DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { countDocuments } from '../../functions/src/lib/documents';
-import { FAN_OUT_PAGE_SIZE, resumeFanOut } from '../../functions/src/social/fanOutActivity';
+import {
+  FAN_OUT_PAGE_SIZE,
+  onFeedJobWritten,
+  resumeFanOut,
+} from '../../functions/src/social/fanOutActivity';
 import { syncAllFollowerFeeds } from '../../functions/src/social/feeds';
 import { publishListEntry } from '../../functions/src/social/publishListEntry';
 import { adminFirestore, readFields } from '../support/admin';
@@ -75,6 +79,27 @@ test('going private during a delivery withdraws every item and delivers no more'
   await finishFanOut(entry);
 
   expect(await countDocuments(queryFeedItems(entry))).toBe(0);
+});
+
+test.each<[string, (entry: ListEntry) => Promise<void>]>([
+  ['list', makeListPrivate],
+  ['book', (entry) => publishEdit(entry, { isPrivate: true })],
+])('a private %s flags the profile until the last page is withdrawn', async (_name, withdraw) => {
+  const entry = await createPublishedEntry(FOLLOWER_COUNT, buildFinishedFields());
+  await finishFanOut(entry);
+  const reference = adminFirestore.doc(`feedJobs/${entry.id}_finished`);
+  const runTrigger = async (before?: DocumentSnapshot) => {
+    const data = { before, after: await reference.get() };
+    await onFeedJobWritten.run({ data, params: { activityId: reference.id } } as never);
+    return readFields(`publicProfiles/${entry.userId}`);
+  };
+
+  await withdraw(entry);
+  expect(await runTrigger()).toMatchObject({ isWithdrawing: true });
+
+  const lastJob = await reference.get();
+  await finishFanOut(entry);
+  expect(await runTrigger(lastJob)).toMatchObject({ isWithdrawing: false });
 });
 
 test('an edit during a delivery also reaches the followers who were already served', async () => {

@@ -1,3 +1,4 @@
+import { listFolloweeIds } from '../../functions/src/social/followeeIndex';
 import { syncFollow } from '../../functions/src/social/syncFollow';
 import { adminFirestore, readFields } from '../support/admin';
 import { buildFinishedFields } from '../support/factories';
@@ -9,7 +10,7 @@ import {
   waitUntilFeedMatches,
 } from '../support/social';
 import { createStoredUser, listNotifications, waitUntilProfileMatches } from '../support/users';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 test('a follow backfills the feed and updates both counts', async () => {
   const [actor, follower] = await Promise.all([
@@ -38,6 +39,15 @@ test('an unfollow withdraws the items, and a late follow event does not restore 
   expect(await readFeed(follower)).toEqual([]);
   await waitUntilProfileMatches(actor, { followerCount: 0 });
   await waitUntilProfileMatches(follower, { followingCount: 0 });
+});
+
+test('an unfollow leaves the followee index', async () => {
+  const { actor, follower, follow } = await createFollowedActor();
+  expect(await listFolloweeIds(follower.id)).toEqual([actor.id]);
+
+  await adminFirestore.doc(`follows/${follow.id}`).delete();
+
+  await waitUntilPasses(async () => expect(await listFolloweeIds(follower.id)).toEqual([]));
 });
 
 test('following again, with a repeated event, counts and notifies once', async () => {

@@ -7,7 +7,7 @@ import { createUserStorage } from '@/lib/storage/createUserStorage';
 import { DEV_CONFIG } from '../../dev/devConfig';
 import { FakeDeviceStorage } from '../../dev/fakes/FakeDeviceStorage';
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
-import { readFields } from '../support/admin';
+import { adminFirestore, readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent } from '../support/events';
 import { buildBook, buildStartedFields } from '../support/factories';
@@ -39,6 +39,20 @@ test('a started feed card shows the progress as a lower bound', async () => {
     now: 50,
   });
   expect(screen.getByText('At least 50% read')).toBeOnTheScreen();
+});
+
+test('the feed leaves out a reader whose items are still being withdrawn', async () => {
+  const [user, actor] = await Promise.all([
+    createStoredUser({ isLinked: true }),
+    createStoredUser({ isLinked: true }),
+  ]);
+  await createTestFeedItem({ userId: user.uid, actorId: actor.id });
+  await renderApp({ user, initialUrl: '/readers' });
+  await screen.findByText('elif.reads finished The Salt Orchard');
+
+  await adminFirestore.doc(`publicProfiles/${actor.id}`).update({ isWithdrawing: true });
+
+  expect(await screen.findByText('See what others are reading.')).toBeOnTheScreen();
 });
 
 test('a search without a match leads back to the feed', async () => {

@@ -1,6 +1,6 @@
 import type { ListEntry } from '@inkgrove/domain';
 
-import { syncPublicEntry } from '../../functions/src/reviews/publicEntries';
+import { syncPublicEntries } from '../../functions/src/reviews/publicEntries';
 import type { UserOptions } from './factories';
 import { createTestListEntry } from './listEntries';
 import { createStoredUser } from './users';
@@ -9,6 +9,6 @@ import { createStoredUser } from './users';
 export async function createReviewer(fields: Partial<ListEntry>, userOptions: UserOptions = {}) {
   const user = await createStoredUser({ isLinked: true, listVisibility: 'public', ...userOptions });
   const entry = await createTestListEntry(user, { status: 'read', percent: 100, ...fields });
-  await syncPublicEntry({ before: null, after: entry });
+  await syncPublicEntries(user.id, [entry.id]);
   return { ...user, entry };
 }

@@ -12,10 +12,11 @@ import {
   type ReportTarget,
   serializeListEntry,
 } from '@inkgrove/domain';
-import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore';
 
 import { publishListEntry } from '../../functions/src/social/publishListEntry';
 import { writeMessageAs } from './clientWrites';
+import { commitListChange } from './commitListChange';
 import { createTestUser, type TestUser } from './createTestUser';
 import {
   buildBook,
@@ -163,7 +164,7 @@ function setUpEntryField(
       const fields = { ...buildFinishedFields(), ...buildFields(text) };
       const entry = buildListEntry({ userId: author.id, ...fields });
       const entryPath = `listEntries/${entry.id}`;
-      await setDoc(doc(author.firestore, entryPath), serializeListEntry(entry, serverTimestamp()));
+      await commitListChange(author, entry.id, null, serializeListEntry(entry, serverTimestamp()));
       // Also run here, so that a test need not wait for the trigger to find the feed unchanged.
       await publishListEntry({ before: null, after: entry });
       const feedItemPath = `feedItems/${viewer.id}_${entry.id}_finished`;

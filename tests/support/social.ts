@@ -1,6 +1,7 @@
 import { type FeedItem, feedItemSchema } from '@inkgrove/domain';
 
 import { getCollection, readDocuments } from '../../functions/src/lib/documents';
+import { syncFolloweeIndex } from '../../functions/src/social/followeeIndex';
 import { adminFirestore, writeDocument } from './admin';
 import { buildBlock, buildFeedItem, buildFollow, buildNotification } from './factories';
 import { createStoredUser } from './users';
@@ -15,6 +16,7 @@ export async function createTestBlock(blocker: { id: string }, blocked: { id: st
 export async function createTestFollow(follower: { uid: string }, followee: { uid: string }) {
   const follow = buildFollow(follower.uid, followee.uid);
   await writeDocument(`follows/${follow.id}`, follow);
+  await syncFolloweeIndex(follow);
   return follow;
 }
 

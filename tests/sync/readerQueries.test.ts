@@ -1,8 +1,8 @@
 import { searchProfiles } from '@/features/social/api/profiles';
-import { fetchSharedEntries, fetchSharedEntriesByBookId } from '@/features/social/api/sharedLists';
+import { fetchSharedEntries } from '@/features/social/api/sharedLists';
 
 import { createTestUser } from '../support/createTestUser';
-import { createUniqueHandle, createUniqueId } from '../support/factories';
+import { buildFinishedFields, createUniqueHandle, createUniqueId } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import { openTestDevice } from '../support/openTestDevice';
 import { createStoredUser } from '../support/users';
@@ -32,18 +32,17 @@ test('search matches a later word of a handle', async () => {
   expect((await searchProfiles(session, word, null)).items).toMatchObject([{ id }]);
 });
 
-test('books in common are found past the 30 values of one query', async () => {
+test('Read on a shared list includes a book that is being reread', async () => {
   const owner = await createStoredUser({ isLinked: true, listVisibility: 'public' });
-  const [entry] = await Promise.all([createTestListEntry(owner), createTestListEntry(owner)]);
-  const otherBookIds = Array.from({ length: 30 }, () => createUniqueId('book'));
-  const { session } = await openTestDevice(await createStoredUser({ isLinked: true }));
+  const previousReads = [{ startedAt: null, finishedAt: '2020-05-01' }];
+  const reread = await createTestListEntry(owner, { status: 'reading', previousReads });
+  const finished = await createTestListEntry(owner, { ...buildFinishedFields(), previousReads });
+  await createTestListEntry(owner, { status: 'reading' });
+  const { session } = await openTestDevice(await createStoredUser());
 
-  const entries = await fetchSharedEntriesByBookId(session, owner.uid, [
-    ...otherBookIds,
-    entry.bookId,
-  ]);
+  const { items } = await fetchSharedEntries(session, owner.uid, 'read', null);
 
-  expect(entries.map(({ id }) => id)).toEqual([entry.id]);
+  expect(items.map(({ id }) => id)).toEqual([reread.id, finished.id]);
 });
 
 test('a shared list omits abandoned and private books', async () => {

@@ -7,9 +7,13 @@ import type { ReportTarget } from './reportTarget';
 export const resolutionSchema = z.enum(['hide', 'dismiss', 'suspend']);
 export type Resolution = z.infer<typeof resolutionSchema>;
 
+/** A moderator's change of a book. It is logged without a report, and has no undo. */
+const bookEditActionSchema = z.enum(['merge', 'correct']);
+export type BookEditAction = z.infer<typeof bookEditActionSchema>;
+
 export const moderationActionSchema = z.object({
   id: z.string(),
-  resolution: resolutionSchema,
+  resolution: z.union([resolutionSchema, bookEditActionSchema]),
   /** The case as it was when resolved; an undo reopens it. */
   moderationCase: moderationCaseSchema,
   moderatorId: z.string(),
@@ -21,7 +25,14 @@ export const moderationActionSchema = z.object({
 });
 export type ModerationAction = z.infer<typeof moderationActionSchema>;
 
+export function isBookEditAction({ resolution }: ModerationAction): boolean {
+  return bookEditActionSchema.safeParse(resolution).success;
+}
+
 /** A suspension also hides the reported content, but does not reset a handle. */
-export function hidesTarget(resolution: Resolution, target: ReportTarget): boolean {
+export function hidesTarget(
+  resolution: ModerationAction['resolution'],
+  target: ReportTarget,
+): boolean {
   return resolution === 'hide' || (resolution === 'suspend' && target.type !== 'user');
 }

@@ -44,8 +44,6 @@ export const reportSchema = reportFormSchema.extend({
   caseId: z.string(),
   content: reportedContentSchema,
   status: z.enum(['open', 'actioned', 'dismissed']),
-  /** A hash of the case id and the reporter's installation id. Set when the report was counted. */
-  installationHash: z.string().nullable().default(null),
 });
 export type Report = z.infer<typeof reportSchema>;
 

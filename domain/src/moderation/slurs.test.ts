@@ -14,6 +14,11 @@ test.each([
   'fags',
   'dirty kike',
   'abbos',
+  'r e t a r d',
+  'R.E.T.A.R.D.',
+  'r - 3 - t - 4 - r - d',
+  'u r a f a g',
+  'k_i_k_e',
 ])('containsSlur detects %j', (text) => {
   expect(containsSlur(text)).toBe(true);
 });
@@ -38,6 +43,10 @@ test.each([
   'SachinKumar',
   'Je suis en retard',
   'Saya tinggal di Jakarta',
+  'F. A. G. Smith and J.R.R. Tolkien',
+  'P a c h i n k o',
+  'a b o u t   t i m e',
+  'Blood groups A, B, O or A/B/O',
   'Damn, that ending was shit.',
 ])('containsSlur accepts %j', (text) => {
   expect(containsSlur(text)).toBe(false);
@@ -47,6 +56,10 @@ test('maskSlurs replaces each slur and keeps the other words', () => {
   expect(maskSlurs('Only a retard or a r3tard skips Moby-Dick 🐋')).toBe(
     'Only a ****** or a ****** skips Moby-Dick 🐋',
   );
+});
+
+test('maskSlurs replaces spaced-out letters that spell a slur, and no others', () => {
+  expect(maskSlurs('W o w, you f a g!')).toBe('W o w, you *****!');
 });
 
 test('maskSlurs removes a direction override', () => {

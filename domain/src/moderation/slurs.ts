@@ -63,6 +63,13 @@ const ORDINARY_USES = [
   /\bKike [A-Z][a-zá-ú]/g,
 ];
 
+/** Three or more single characters with separators: "w o r d", "w.o.r.d". Initials ("J. R. R.") differ. */
+const SPACED_LETTERS =
+  /(?<![\p{L}\p{N}'’])(?:[\p{L}\p{N}@$](?: +| ?[-_*/] ?|\.)){2,}[\p{L}\p{N}@$](?![\p{L}\p{N}])/gu;
+const SEPARATORS = /[ ._*/-]/g;
+/** Words of one letter that can stand before spaced letters, as in "u r a". */
+const LEADING_WORDS = /^[aiur]{0,3}/i;
+
 const censor = new TextCensor().setStrategy(asteriskCensorStrategy());
 let cachedMatcher: Obscenity.RegExpMatcher | undefined;
 
@@ -88,7 +95,7 @@ function isOrdinaryUse(text: string, { startIndex }: Obscenity.MatchPayload): bo
   );
 }
 
-function findSlurs(text: string): Obscenity.MatchPayload[] {
+function findUnspacedSlurs(text: string): Obscenity.MatchPayload[] {
   cachedMatcher ??= createMatcher();
   // An underscore separates the words of a handle, but is no word boundary to the matcher.
   const spacedText = text.replaceAll('_', ' ');
@@ -97,8 +104,23 @@ function findSlurs(text: string): Obscenity.MatchPayload[] {
     .filter((match) => !isOrdinaryUse(spacedText, match));
 }
 
+function spellsSlur(spacedLetters: string): boolean {
+  const word = spacedLetters.replace(SEPARATORS, '');
+  const maxStartIndex = LEADING_WORDS.exec(word)?.[0].length ?? 0;
+  return Array.from({ length: maxStartIndex + 1 }, (_, index) => word.slice(index)).some(
+    (suffix) => findUnspacedSlurs(suffix).length > 0,
+  );
+}
+
+function maskSpacedSlurs(text: string): string {
+  return text.replace(SPACED_LETTERS, (letters) =>
+    spellsSlur(letters) ? '*'.repeat(letters.length) : letters,
+  );
+}
+
 export function containsSlur(text: string): boolean {
-  return findSlurs(cleanText(text)).length > 0;
+  const cleanedText = cleanText(text);
+  return findUnspacedSlurs(cleanedText).length > 0 || maskSpacedSlurs(cleanedText) !== cleanedText;
 }
 
 /**
@@ -108,5 +130,5 @@ export function containsSlur(text: string): boolean {
  */
 export function maskSlurs(text: string): string {
   const cleanedText = maskInvitationCodes(cleanText(text));
-  return censor.applyTo(cleanedText, findSlurs(cleanedText));
+  return maskSpacedSlurs(censor.applyTo(cleanedText, findUnspacedSlurs(cleanedText)));
 }

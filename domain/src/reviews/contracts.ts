@@ -4,6 +4,8 @@ import { listEntrySchema } from '../reading-list/listEntry';
 import { countSchema, documentIdSchema, emptyObjectSchema } from '../schemas';
 import { CONTENT_WARNINGS, contentWarningsSchema } from './contentWarnings';
 
+export const PREVIEW_REVIEW_COUNT = 2;
+
 const bookRequestSchema = z.object({ bookId: documentIdSchema });
 
 const bookReaderSchema = listEntrySchema
@@ -22,12 +24,6 @@ export type BookReview = z.infer<typeof bookReviewSchema>;
 const reviewCursorSchema = z.object({ updatedAt: z.number().int(), id: documentIdSchema });
 export type ReviewCursor = z.infer<typeof reviewCursorSchema>;
 
-const reviewPageSchema = z.object({
-  reviews: z.array(bookReviewSchema),
-  nextCursor: reviewCursorSchema.nullable(),
-});
-export type ReviewPage = z.infer<typeof reviewPageSchema>;
-
 /** Of public lists only. `spread` counts the ratings of each of `RATING_BUCKETS`. */
 const communityRatingSchema = z.object({
   average: z.number(),
@@ -36,9 +32,20 @@ const communityRatingSchema = z.object({
 });
 export type CommunityRating = z.infer<typeof communityRatingSchema>;
 
-/** `reviews` holds those of the followees, then the first page of public ones. */
-const bookCommunitySchema = reviewPageSchema.extend({
+const reviewPageSchema = z.object({
+  /** Null on every page but the first. */
   rating: communityRatingSchema.nullable(),
+  reviews: z.array(bookReviewSchema),
+  nextCursor: reviewCursorSchema.nullable(),
+});
+export type ReviewPage = z.infer<typeof reviewPageSchema>;
+
+const bookCommunitySchema = z.object({
+  rating: communityRatingSchema.nullable(),
+  /** The first `PREVIEW_REVIEW_COUNT`, those of followees before public ones. */
+  reviews: z.array(bookReviewSchema),
+  /** Can be true with no `reviews`, when the caller may not read the newest. */
+  hasReviews: z.boolean(),
   followees: z.array(bookReaderSchema),
   /** Most often given first. */
   warningCounts: z.array(z.object({ warning: z.enum(CONTENT_WARNINGS), count: countSchema })),
@@ -52,10 +59,10 @@ export const getBookCommunityContract = {
   responseSchema: bookCommunitySchema,
 };
 
-/** Continues the public reviews, newest first. */
+/** Pages through the public reviews, newest first. The first page starts with those of followees. */
 export const listBookReviewsContract = {
   name: 'listBookReviews',
-  requestSchema: bookRequestSchema.extend({ cursor: reviewCursorSchema }),
+  requestSchema: bookRequestSchema.extend({ cursor: reviewCursorSchema.nullable() }),
   responseSchema: reviewPageSchema,
 };
 

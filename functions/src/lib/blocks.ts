@@ -17,8 +17,9 @@ export async function hasBlockBetween(
   secondId: string,
   transaction?: Transaction,
 ): Promise<boolean> {
-  return (
-    (await hasBlocked(firstId, secondId, transaction)) ||
-    (await hasBlocked(secondId, firstId, transaction))
-  );
+  const blockFlags = await Promise.all([
+    hasBlocked(firstId, secondId, transaction),
+    hasBlocked(secondId, firstId, transaction),
+  ]);
+  return blockFlags.includes(true);
 }

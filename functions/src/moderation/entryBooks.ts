@@ -1,8 +1,9 @@
 import { type Book, createBookId, isHiddenBook, redactBook } from '@inkgrove/domain';
-import { type DocumentReference, FieldValue, type Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { createBookRecord, findCustomBook, getBookReference } from '../books/bookRecords';
 import { resolveBook } from '../books/resolveBook';
+import { writeListEntry } from '../lib/writeListEntry';
 
 /** True when an entry's `book` only repeats the name of a record that a user has published. */
 export async function isCopyOfRecord(book: Book, transaction?: Transaction): Promise<boolean> {
@@ -14,15 +15,6 @@ export async function isCopyOfRecord(book: Book, transaction?: Transaction): Pro
   );
 }
 
-/** `syncedAt` makes the owner's devices fetch the change. */
-export function updateEntry(
-  transaction: Transaction,
-  reference: DocumentReference,
-  fields: { book: Book } | { review: string | null },
-): void {
-  transaction.update(reference, { ...fields, syncedAt: FieldValue.serverTimestamp() });
-}
-
 /**
  * An unpublished book's id derives from its name, so a hidden record under that id also redacts the
  * copies that other users took, and a later import. Any other name exists in this entry only, which
@@ -30,7 +22,7 @@ export function updateEntry(
  */
 export async function hideEntryBook(
   transaction: Transaction,
-  entryReference: DocumentReference,
+  entrySnapshot: DocumentSnapshot,
   book: Book,
 ): Promise<Book | null> {
   const recordReference = getBookReference(book.id);
@@ -43,18 +35,18 @@ export async function hideEntryBook(
     transaction.create(recordReference, { ...createBookRecord(book, null), hidden: true });
     return null;
   }
-  updateEntry(transaction, entryReference, { book: redactBook(book) });
+  writeListEntry(transaction, entrySnapshot, { book: redactBook(book) });
   return book;
 }
 
 export async function restoreEntryBook(
   transaction: Transaction,
-  entryReference: DocumentReference,
+  entrySnapshot: DocumentSnapshot,
   currentBook: Book,
   redactedBook: Book | null,
 ): Promise<void> {
   if (redactedBook !== null && isHiddenBook(currentBook)) {
-    updateEntry(transaction, entryReference, { book: redactedBook });
+    writeListEntry(transaction, entrySnapshot, { book: redactedBook });
   } else if (
     redactedBook === null &&
     (await findCustomBook(currentBook.id, transaction)) !== null

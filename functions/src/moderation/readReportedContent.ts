@@ -20,7 +20,7 @@ import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { findCreatorId, findCustomBook } from '../books/bookRecords';
 import { findCatalogBook } from '../books/findCatalogBook';
 import { readAttendeeDetails } from '../events/eventWrites';
-import { findClubMember } from '../clubs/clubDocuments';
+import { isClubMember } from '../clubs/clubDocuments';
 import { getCollection, parseSnapshot } from '../lib/documents';
 import { parseListEntry } from '../lib/parseListEntry';
 import { findUser } from '../lib/users';
@@ -98,8 +98,7 @@ const CONTENT_READERS: Record<ReportTarget['type'], ContentReader> = {
   club: async (snapshot, reporterId) => {
     const { id, ownerId, name, milestones } = parseSnapshot(snapshot, clubSchema);
     const text = joinLines([name, ...milestones.flatMap((step) => [step.name, step.question])]);
-    const member = await findClubMember(id, reporterId);
-    return member && { authorId: ownerId, title: name, text };
+    return (await isClubMember(id, reporterId)) ? { authorId: ownerId, title: name, text } : null;
   },
   entry: async (snapshot, reporterId) => {
     const entry = await findSharedEntry(snapshot, reporterId);

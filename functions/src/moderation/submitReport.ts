@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import {
   createReportContract,
   type CreateReportRequest,
@@ -14,14 +12,15 @@ import {
   type ReportedContent,
   reportSchema,
   type ReportTarget,
-  type User,
 } from '@inkgrove/domain';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
+import { parseClientNetwork } from '../accounts/clientNetwork';
+import { signInCodeKey } from '../accounts/parameters';
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
-import { countDocuments, getCollection, readDocuments } from '../lib/documents';
+import { getCollection, readDocuments } from '../lib/documents';
 import { parseListEntry } from '../lib/parseListEntry';
 import { type RateLimit, requireWithinRateLimit } from '../lib/rateLimits';
 import { requireUser } from '../lib/users';
@@ -34,6 +33,7 @@ import {
 } from './moderationDocuments';
 import { notifyAuthor } from './notifyAuthor';
 import { readReportedContent } from './readReportedContent';
+import { findUncountedSource } from './reportSources';
 import { hideTarget } from './targetVisibility';
 
 const REPORT_RATE_LIMIT: RateLimit = {
@@ -52,31 +52,21 @@ async function resolveTarget(target: ReportTarget): Promise<ReportTarget> {
     : target;
 }
 
-/**
- * Throws when the reporter has an open report in the case. Otherwise returns the hash to store on
- * a report that counts toward hiding, or null. A user or an installation counts once for a target,
- * so reports that a moderator dismissed cannot hide it again.
- */
-async function requireNewReport(
+/** Throws when the reporter has an open report in the case. A user counts once for a target. */
+async function requireNoOpenReport(
   transaction: Transaction,
   caseId: string,
-  reporter: User,
-  installationId: string,
-): Promise<string | null> {
-  const caseReports = getCollection('reports').where('caseId', '==', caseId);
-  const ownQuery = caseReports.where('reporterId', '==', reporter.id);
+  reporterId: string,
+): Promise<{ hasReportedBefore: boolean }> {
+  const ownQuery = getCollection('reports')
+    .where('caseId', '==', caseId)
+    .where('reporterId', '==', reporterId);
   const ownReports = await readDocuments(ownQuery, reportSchema, transaction);
   if (ownReports.some(({ status }) => status === 'open')) {
-    const message = `user ${reporter.id} has an open report in case ${caseId}`;
+    const message = `user ${reporterId} has an open report in case ${caseId}`;
     throw createError('already-exists', 'report_duplicate', message);
   }
-  if (ownReports.length > 0 || isSuspended(reporter, Date.now())) {
-    return null;
-  }
-  // With the case id in it, the hash cannot link one installation's reports about two targets.
-  const hash = createHash('sha256').update(`${caseId}/${installationId}`).digest('hex');
-  const installationQuery = caseReports.where('installationHash', '==', hash);
-  return (await countDocuments(installationQuery, transaction)) === 0 ? hash : null;
+  return { hasReportedBefore: ownReports.length > 0 };
 }
 
 async function requireReportableContent(
@@ -100,11 +90,16 @@ async function addReport(
   transaction: Transaction,
   request: CreateReportRequest,
   reporterId: string,
+  network: string | null,
 ): Promise<void> {
   const { target, reason, note, installationId } = request;
   const caseId = getModerationCaseId(target);
   const reporter = await requireUser(reporterId, transaction);
-  const installationHash = await requireNewReport(transaction, caseId, reporter, installationId);
+  const { hasReportedBefore } = await requireNoOpenReport(transaction, caseId, reporterId);
+  const sourceHashes =
+    hasReportedBefore || isSuspended(reporter, Date.now())
+      ? null
+      : await findUncountedSource(transaction, caseId, { reporterId, installationId, network });
   const content = await requireReportableContent(transaction, request, reporterId);
   const counter = await requireWithinRateLimit(transaction, REPORT_RATE_LIMIT, reporterId);
 
@@ -114,7 +109,7 @@ async function addReport(
     target,
     content,
     reasonCounts: { [reason]: 1 },
-    uncountedReportCount: installationHash === null ? 1 : 0,
+    uncountedReportCount: sourceHashes === null ? 1 : 0,
     createdAt: Date.now(),
   };
   const mergedCase = openCase === null ? newCase : mergeModerationCases(openCase, newCase);
@@ -128,7 +123,7 @@ async function addReport(
   writeCase(transaction, mergedCase);
   transaction.create(reportReference, {
     reporterId,
-    installationHash,
+    ...sourceHashes,
     targetType: target.type,
     targetId: target.id,
     caseId,
@@ -145,14 +140,19 @@ async function addReport(
 export async function submitReport(
   request: CreateReportRequest,
   reporterId: string,
+  network: string | null = null,
 ): Promise<void> {
   const target = await resolveTarget(request.target);
   await firestore.runTransaction((transaction) =>
-    addReport(transaction, { ...request, target }, reporterId),
+    addReport(transaction, { ...request, target }, reporterId, network),
   );
 }
 
-export const createReport = createCallable(createReportContract, async (request, uid) => {
-  await submitReport(request, uid);
-  return {};
-});
+export const createReport = createCallable(
+  createReportContract,
+  async (request, uid, httpRequest) => {
+    await submitReport(request, uid, parseClientNetwork(httpRequest.get('x-forwarded-for')));
+    return {};
+  },
+  { secrets: [signInCodeKey] },
+);

@@ -15,9 +15,11 @@ import {
 import { z } from 'zod';
 
 import { generateHandle, isHandleTaken, replaceHandle } from '../accounts/handles';
+import { MESSAGE_EDIT_FIELDS } from '../chat/messageEdits';
 import { closeClub, reopenClub } from '../clubs/clubLifecycle';
 import { getCollection, parseSnapshot, readDocument } from '../lib/documents';
-import { hideEntryBook, restoreEntryBook, updateEntry } from './entryBooks';
+import { writeListEntry } from '../lib/writeListEntry';
+import { hideEntryBook, restoreEntryBook } from './entryBooks';
 import { calculateRecordExpiry, getTargetReference } from './moderationDocuments';
 
 /** What a hidden target lost. Readers fetch a document whole, so it cannot stay there. */
@@ -96,30 +98,31 @@ const HANDLERS: Record<ReportTarget['type'], VisibilityHandler> = {
   },
   entry: {
     hide: async (transaction, snapshot) => ({
-      book: await hideEntryBook(transaction, snapshot.ref, readEntryBook(snapshot)),
+      book: await hideEntryBook(transaction, snapshot, readEntryBook(snapshot)),
     }),
     restore: (transaction, snapshot, { book }) =>
-      restoreEntryBook(transaction, snapshot.ref, readEntryBook(snapshot), book),
+      restoreEntryBook(transaction, snapshot, readEntryBook(snapshot), book),
   },
   message: {
     hide: (transaction, snapshot) => {
-      transaction.update(snapshot.ref, { hidden: true, body: '' });
+      transaction.update(snapshot.ref, { ...MESSAGE_EDIT_FIELDS, hidden: true, body: '' });
       return { text: readText(snapshot, 'body') };
     },
     restore: (transaction, snapshot, { text }) =>
       transaction.update(snapshot.ref, {
+        ...MESSAGE_EDIT_FIELDS,
         hidden: false,
         body: snapshot.get('isDeleted') === true ? '' : text,
       }),
   },
   review: {
     hide: (transaction, snapshot) => {
-      updateEntry(transaction, snapshot.ref, { review: null });
+      writeListEntry(transaction, snapshot, { review: null });
       return { text: readText(snapshot, 'review') };
     },
     // A review that the owner has written since is kept.
     restore: (transaction, snapshot, { text }) =>
-      updateEntry(transaction, snapshot.ref, { review: readText(snapshot, 'review') ?? text }),
+      writeListEntry(transaction, snapshot, { review: readText(snapshot, 'review') ?? text }),
   },
   user: { hide: resetHandle, restore: restoreHandle },
 };

@@ -1,7 +1,7 @@
 import {
   hidesTarget,
   isAutoHidden,
-  isSuspended,
+  isBookEditAction,
   mergeModerationCases,
   type ModerationAction,
   moderationActionSchema,
@@ -9,52 +9,18 @@ import {
   undoModerationActionContract,
   type User,
 } from '@inkgrove/domain';
-import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
 import { createError } from '../lib/createError';
-import { getCollection, readDocument, readDocuments } from '../lib/documents';
-import { writeNotification } from '../notifications/createNotification';
+import { getCollection, readDocument } from '../lib/documents';
+import { applySuspensionLift, planSuspensionLift } from './liftSuspension';
 import { calculateRecordExpiry, findAuthor, findCase, writeCase } from './moderationDocuments';
 import { requireModerator, requireOtherAuthor } from './moderators';
 import { notifyAuthor } from './notifyAuthor';
 import { syncModeratedEvent } from './syncModeratedEvent';
 import { hideTarget, restoreTarget } from './targetVisibility';
-
-/** Returns the end of the suspension that the author's other actions leave, or null for none. */
-async function readRemainingSuspension(
-  transaction: Transaction,
-  action: ModerationAction,
-  author: User,
-): Promise<number | null> {
-  const query = getCollection('moderationActions').where('suspendedUserId', '==', author.id);
-  const endTimes = (await readDocuments(query, moderationActionSchema, transaction))
-    .filter(({ id, undoneAt }) => id !== action.id && undoneAt === null)
-    .flatMap(({ suspendedUntil }) => suspendedUntil ?? []);
-  return endTimes.length === 0 ? null : Math.max(...endTimes);
-}
-
-/** Notifies the user only when this ends a suspension that was in force. */
-function shortenSuspension(
-  transaction: Transaction,
-  user: User,
-  suspendedUntil: number | null,
-  actionId: string,
-): void {
-  transaction.update(getCollection('users').doc(user.id), {
-    suspendedUntil: suspendedUntil === null ? null : Timestamp.fromMillis(suspendedUntil),
-  });
-  const now = Date.now();
-  if (isSuspended(user, now) && !isSuspended({ suspendedUntil }, now)) {
-    writeNotification(transaction, {
-      userId: user.id,
-      type: 'account_restored',
-      subjectId: user.id,
-      sourceId: actionId,
-    });
-  }
-}
 
 /** Gives the target the visibility of `reopenedCase`, and returns the notice that its author is due. */
 async function revertVisibility(
@@ -85,12 +51,13 @@ async function revertAction(
       `action ${actionId} is missing or undone`,
     );
   }
-  const { moderationCase, resolution } = action;
+  if (isBookEditAction(action)) {
+    throw createError('invalid-argument', 'invalid_request', `action ${actionId} has no undo`);
+  }
+  const { moderationCase } = action;
   requireOtherAuthor(moderator, moderationCase);
   const author = await findAuthor(transaction, moderationCase);
-  const suspendedUser = resolution === 'suspend' ? author : null;
-  const remainingEnd =
-    suspendedUser && (await readRemainingSuspension(transaction, action, suspendedUser));
+  const suspensionLift = await planSuspensionLift(transaction, action);
   const reports = await transaction.get(getCollection('reports').where('actionId', '==', actionId));
   const laterCase = await findCase(transaction, moderationCase.id);
   const reopenedCase =
@@ -100,8 +67,8 @@ async function revertAction(
   if (noticeType !== null && author !== null) {
     notifyAuthor(transaction, moderationCase, noticeType, actionId);
   }
-  if (suspendedUser !== null) {
-    shortenSuspension(transaction, suspendedUser, remainingEnd, actionId);
+  if (suspensionLift !== null) {
+    applySuspensionLift(transaction, suspensionLift);
   }
 
   const expiresAt = calculateRecordExpiry();

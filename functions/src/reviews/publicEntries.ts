@@ -1,6 +1,5 @@
-import { type ListEntryWrite, selectPublicFields, type User } from '@inkgrove/domain';
+import { selectPublicFields, type User } from '@inkgrove/domain';
 import { type DocumentSnapshot, Timestamp, type Transaction } from 'firebase-admin/firestore';
-import { isDeepStrictEqual } from 'node:util';
 
 import { firestore } from '../lib/admin';
 import { iteratePages } from '../lib/batches';
@@ -28,7 +27,7 @@ export function writePublicEntry(
   }
 }
 
-function syncEntries(userId: string, entryIds: string[]): Promise<void> {
+function writePublicEntries(userId: string, entryIds: string[]): Promise<void> {
   const references = entryIds.map((id) => getCollection('listEntries').doc(id));
   return firestore.runTransaction(async (transaction) => {
     const owner = await findUser(userId, transaction);
@@ -37,12 +36,10 @@ function syncEntries(userId: string, entryIds: string[]): Promise<void> {
   });
 }
 
-/** Reads nothing unless the write changes an indexed field. Safe to repeat. */
-export async function syncPublicEntry({ before, after }: ListEntryWrite): Promise<void> {
-  const entry = after ?? before;
-  const isChanged = !isDeepStrictEqual(selectPublicFields(before), selectPublicFields(after));
-  if (entry !== null && isChanged && hasPublicList(await findUser(entry.userId))) {
-    await syncEntries(entry.userId, [entry.id]);
+/** Indexes or withdraws some of a user's entries. Safe to repeat. */
+export async function syncPublicEntries(userId: string, entryIds: string[]): Promise<void> {
+  if (entryIds.length > 0 && hasPublicList(await findUser(userId))) {
+    await writePublicEntries(userId, entryIds);
   }
 }
 
@@ -51,7 +48,7 @@ export async function syncPublicList(userId: string): Promise<void> {
   const collectionId = hasPublicList(await findUser(userId)) ? 'listEntries' : 'publicEntries';
   const query = getCollection(collectionId).where('userId', '==', userId).select();
   for await (const documents of iteratePages(query)) {
-    await syncEntries(
+    await writePublicEntries(
       userId,
       documents.map(({ id }) => id),
     );

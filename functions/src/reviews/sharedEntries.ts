@@ -5,14 +5,21 @@ import {
   type ListEntry,
   type User,
 } from '@inkgrove/domain';
+import type { Query } from 'firebase-admin/firestore';
 
 import { hasBlockBetween } from '../lib/blocks';
 import { getCollection } from '../lib/documents';
+import { queryListEntries } from '../lib/queryListEntries';
 import { findUser } from '../lib/users';
 
 export interface SharedEntry {
   entry: ListEntry;
   owner: User;
+}
+
+/** Matches the user's entries that satisfy `isEntryShared`. */
+export function querySharedEntries(userId: string): Query {
+  return queryListEntries(userId).where('isAbandoned', '==', false).where('isPrivate', '==', false);
 }
 
 /** Repeats `isSharedWithCaller` of the rules. Returns null when the viewer may not read the list. */

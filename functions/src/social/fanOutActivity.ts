@@ -11,6 +11,7 @@ import { z } from 'zod';
 
 import { firestore } from '../lib/admin';
 import { getCollection, readDocument, readDocuments } from '../lib/documents';
+import { reconcileField } from '../lib/reconcileField';
 import { findFeedSource, writeFeedItem } from './feedItems';
 
 export const FAN_OUT_PAGE_SIZE = 250;
@@ -19,6 +20,7 @@ export const FAN_OUT_PAGE_SIZE = 250;
 const feedJobSchema = activitySchema.pick({ actorId: true, bookId: true, action: true }).extend({
   /** The last follow that was served. Null starts from the first follower. */
   lastFollowId: z.string().nullable(),
+  isWithdrawal: z.boolean().default(false),
 });
 type FeedJob = z.infer<typeof feedJobSchema>;
 
@@ -32,7 +34,9 @@ async function withdrawPage(transaction: Transaction, job: FeedJob): Promise<Fee
     .limit(FAN_OUT_PAGE_SIZE)
     .get();
   docs.forEach(({ ref }) => transaction.delete(ref));
-  return docs.length < FAN_OUT_PAGE_SIZE ? null : { ...job, lastFollowId: null };
+  return docs.length < FAN_OUT_PAGE_SIZE
+    ? null
+    : { ...job, lastFollowId: null, isWithdrawal: true };
 }
 
 /** Delivers or withdraws one page of items. Returns the remaining job, or null at the end. */
@@ -53,7 +57,9 @@ async function processPage(
   const follows = await readDocuments(pageQuery, followSchema, transaction);
   follows.forEach(({ followerId }) => writeFeedItem(transaction, followerId, source));
   const lastFollow = follows[FAN_OUT_PAGE_SIZE - 1];
-  return lastFollow === undefined ? null : { ...job, lastFollowId: lastFollow.id };
+  return lastFollow === undefined
+    ? null
+    : { ...job, lastFollowId: lastFollow.id, isWithdrawal: false };
 }
 
 /** Processes the first page of `newJob`, or for null the next page of the stored job. */
@@ -82,7 +88,13 @@ export function fanOutActivity({
   action,
 }: Pick<Activity, 'actorId' | 'bookId' | 'action'>): Promise<void> {
   const activityId = getActivityId(getListEntryId(actorId, bookId), action);
-  return advanceFeedJob(activityId, { actorId, bookId, action, lastFollowId: null });
+  return advanceFeedJob(activityId, {
+    actorId,
+    bookId,
+    action,
+    lastFollowId: null,
+    isWithdrawal: false,
+  });
 }
 
 /** Safe to repeat: a repeated event only processes a later page sooner. */
@@ -90,9 +102,33 @@ export function resumeFanOut(activityId: string): Promise<void> {
   return advanceFeedJob(activityId, null);
 }
 
+/**
+ * Rules cannot filter a query, so feeds leave out the items of every profile with `isWithdrawing`.
+ * A withdrawal of several pages thus takes effect for all followers at its first. Safe to repeat.
+ */
+function updateWithdrawalFlag(actorId: string): Promise<void> {
+  const query = getCollection('feedJobs')
+    .where('actorId', '==', actorId)
+    .where('isWithdrawal', '==', true)
+    .select()
+    .limit(1);
+  return reconcileField(
+    getCollection('publicProfiles').doc(actorId),
+    'isWithdrawing',
+    async () => !(await query.get()).empty,
+  );
+}
+
 export const onFeedJobWritten = onDocumentWritten(
   { document: 'feedJobs/{activityId}', retry: true },
   async ({ data, params }) => {
+    const withdrawalSnapshots = [data?.before, data?.after].filter((snapshot) =>
+      snapshot?.get('isWithdrawal'),
+    );
+    // The write starts or ends a withdrawal.
+    if (withdrawalSnapshots.length === 1) {
+      await updateWithdrawalFlag(withdrawalSnapshots[0]?.get('actorId'));
+    }
     if (data?.after.exists) {
       await resumeFanOut(params.activityId);
     }

@@ -1,23 +1,37 @@
-import { LIST_STATUSES, type PublicProfile } from '@inkgrove/domain';
-import type { Query } from 'firebase-admin/firestore';
+import { LIST_STATUSES, type ListStatus, type PublicProfile } from '@inkgrove/domain';
 
 import { countDocuments, getCollection } from '../lib/documents';
-import { queryListEntries } from '../lib/queryListEntries';
 import { reconcileField } from '../lib/reconcileField';
+import { querySharedEntries } from '../reviews/sharedEntries';
 
-function updateCount(userId: string, field: keyof PublicProfile, query: Query): Promise<void> {
-  const reference = getCollection('publicProfiles').doc(userId);
-  return reconcileField(reference, field, () => countDocuments(query));
+function updateCount(
+  userId: string,
+  field: keyof PublicProfile,
+  computeCount: () => Promise<number>,
+): Promise<void> {
+  return reconcileField(getCollection('publicProfiles').doc(userId), field, computeCount);
 }
 
-/** Like the shared list, the counts leave out abandoned and private books. */
-export async function updateListCounts(userId: string): Promise<void> {
-  const entries = queryListEntries(userId)
-    .where('isAbandoned', '==', false)
-    .where('isPrivate', '==', false);
+/** As on the owner's own list, a book that is being reread also counts as read. */
+export async function countSharedEntries(userId: string, status: ListStatus): Promise<number> {
+  const entries = querySharedEntries(userId);
+  const rereads = entries
+    .where('status', 'in', ['want', 'reading'])
+    .where('previousReads', '!=', []);
+  const [statusCount, rereadCount] = await Promise.all([
+    countDocuments(entries.where('status', '==', status)),
+    status === 'read' ? countDocuments(rereads) : 0,
+  ]);
+  return statusCount + rereadCount;
+}
+
+export async function updateListCounts(
+  userId: string,
+  statuses: readonly ListStatus[] = LIST_STATUSES,
+): Promise<void> {
   await Promise.all(
-    LIST_STATUSES.map((status) =>
-      updateCount(userId, `${status}Count`, entries.where('status', '==', status)),
+    statuses.map((status) =>
+      updateCount(userId, `${status}Count`, () => countSharedEntries(userId, status)),
     ),
   );
 }
@@ -25,7 +39,11 @@ export async function updateListCounts(userId: string): Promise<void> {
 export async function updateFollowCounts(followerId: string, followeeId: string): Promise<void> {
   const follows = getCollection('follows');
   await Promise.all([
-    updateCount(followerId, 'followingCount', follows.where('followerId', '==', followerId)),
-    updateCount(followeeId, 'followerCount', follows.where('followeeId', '==', followeeId)),
+    updateCount(followerId, 'followingCount', () =>
+      countDocuments(follows.where('followerId', '==', followerId)),
+    ),
+    updateCount(followeeId, 'followerCount', () =>
+      countDocuments(follows.where('followeeId', '==', followeeId)),
+    ),
   ]);
 }

@@ -1,26 +1,30 @@
 import {
   ACTIVITY_ACTIONS,
   type ActivityAction,
+  activitySchema,
   calculateFeedPercent,
   findNewActivity,
+  hasFinishedBook,
   isEntryShared,
-  isImportWrite,
+  LIST_STATUSES,
   listActionDates,
   type ListEntry,
   type ListEntryWrite,
   type ListStatus,
+  selectPublicFields,
 } from '@inkgrove/domain';
-import { Timestamp } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
-import { getCollection } from '../lib/documents';
-import { syncPublicEntry } from '../reviews/publicEntries';
+import { getCollection, readDocuments } from '../lib/documents';
+import { syncPublicEntries } from '../reviews/publicEntries';
 import { fanOutActivity } from './fanOutActivity';
 import { updateListCounts } from './profileCounts';
 import { recordActivity } from './recordActivity';
 
-function getCountedStatus(entry: ListEntry | null): ListStatus | null {
-  return isEntryShared(entry) ? entry.status : null;
+function isCountedUnder(entry: ListEntry | null, status: ListStatus): boolean {
+  return (
+    isEntryShared(entry) && (status === 'read' ? hasFinishedBook(entry) : entry.status === status)
+  );
 }
 
 /** Returns the values that the item of `action` shows, or null when the entry has no such item. */
@@ -51,27 +55,6 @@ function changesFeedItem(write: ListEntryWrite, action: ActivityAction): boolean
   );
 }
 
-/** The entries of one batch share `syncedAt`. The lowest id passes, whatever was edited since. */
-async function isFirstInBatch({ id, userId, syncedAt }: ListEntry): Promise<boolean> {
-  const { docs } = await getCollection('listEntries')
-    .where('userId', '==', userId)
-    .where('syncedAt', '==', syncedAt === null ? null : Timestamp.fromMillis(syncedAt))
-    .select()
-    .limit(1)
-    .get();
-  return docs.every((document) => document.id >= id);
-}
-
-async function updateCounts(write: ListEntryWrite, entry: ListEntry): Promise<void> {
-  // An import fires this for every entry, and one recount for each batch is enough.
-  const needsRecount = isImportWrite(write)
-    ? await isFirstInBatch(entry)
-    : getCountedStatus(write.before) !== getCountedStatus(write.after);
-  if (needsRecount) {
-    await updateListCounts(entry.userId);
-  }
-}
-
 async function updateFeeds(write: ListEntryWrite, entry: ListEntry): Promise<void> {
   if (write.before === null && entry.isImported) {
     return;
@@ -88,16 +71,39 @@ async function updateFeeds(write: ListEntryWrite, entry: ListEntry): Promise<voi
 }
 
 /**
- * Updates the owner's public counts and index, and the followers' feeds. A page update reads nothing unless it
- * crosses a multiple of `FEED_PERCENT_STEP`.
+ * Updates the owner's public counts and index, and the followers' feeds. A page update reads
+ * nothing unless it crosses a multiple of `FEED_PERCENT_STEP`. Safe to repeat.
  */
 export async function publishListEntry(write: ListEntryWrite): Promise<void> {
-  const entry = write.after ?? write.before;
-  if (entry !== null) {
-    await Promise.all([
-      updateCounts(write, entry),
-      updateFeeds(write, entry),
-      syncPublicEntry(write),
-    ]);
+  const { before, after } = write;
+  const entry = after ?? before;
+  if (entry === null) {
+    return;
   }
+  const changedStatuses = LIST_STATUSES.filter(
+    (status) => isCountedUnder(before, status) !== isCountedUnder(after, status),
+  );
+  const changesIndex = !isDeepStrictEqual(selectPublicFields(before), selectPublicFields(after));
+  await Promise.all([
+    updateListCounts(entry.userId, changedStatuses),
+    syncPublicEntries(entry.userId, changesIndex ? [entry.id] : []),
+    updateFeeds(write, entry),
+  ]);
+}
+
+async function refreshFeedItems(actorId: string, entries: ListEntry[]): Promise<void> {
+  const bookIds = new Set(entries.map(({ bookId }) => bookId));
+  const query = getCollection('activities').where('actorId', '==', actorId);
+  const activities = await readDocuments(query, activitySchema);
+  await Promise.all(activities.filter(({ bookId }) => bookIds.has(bookId)).map(fanOutActivity));
+}
+
+/** `publishListEntry` for an import or an account merge, which records no new activity. */
+export async function publishListBatch(userId: string, entries: ListEntry[]): Promise<void> {
+  const entryIds = entries.map(({ id }) => id);
+  await Promise.all([
+    updateListCounts(userId),
+    syncPublicEntries(userId, entryIds),
+    refreshFeedItems(userId, entries),
+  ]);
 }

@@ -1,5 +1,4 @@
 import {
-  getFollowId,
   isPublicRoomId,
   messageSchema,
   type PublicEntry,
@@ -14,6 +13,7 @@ import { createCallable } from '../lib/createCallable';
 import { getCollection, getMessageCollection, readDocument, readDocuments } from '../lib/documents';
 import { hasPublicList } from '../reviews/publicEntries';
 import { findListOwner } from '../reviews/sharedEntries';
+import { listFolloweeIds } from './followeeIndex';
 
 // Every query has a fixed limit, so the cost does not grow with the number of users.
 const SAMPLED_BOOK_COUNT = 10;
@@ -68,13 +68,6 @@ function rankCandidates(samples: Candidate[]): Candidate[] {
   return [...candidatesByUserId.values()].sort((first, second) => second.count - first.count);
 }
 
-async function canSuggest(userId: string, viewerId: string): Promise<boolean> {
-  const follow = await getCollection('follows').doc(getFollowId(viewerId, userId)).get();
-  return (
-    userId !== viewerId && !follow.exists && hasPublicList(await findListOwner(userId, viewerId))
-  );
-}
-
 async function listCommonEntries(userId: string, bookIds: string[]): Promise<PublicEntry[]> {
   if (bookIds.length === 0) {
     return [];
@@ -112,14 +105,17 @@ async function createSuggestion(
 export const suggestReaders = createCallable(
   suggestReadersContract,
   async ({ bookIds, roomIds }, uid) => {
-    const samples = await Promise.all([
+    const [followeeIds, ...samples] = await Promise.all([
+      listFolloweeIds(uid),
       ...bookIds.slice(0, SAMPLED_BOOK_COUNT).map(sampleBookReaders),
       ...roomIds.filter(isPublicRoomId).map(sampleRoomAuthors),
       sampleNewReaders(),
     ]);
-    const candidates = rankCandidates(samples.flat()).slice(0, MAX_CANDIDATES);
+    const candidates = rankCandidates(samples.flat())
+      .filter(({ userId }) => userId !== uid && !followeeIds.includes(userId))
+      .slice(0, MAX_CANDIDATES);
     const eligibilityFlags = await Promise.all(
-      candidates.map(({ userId }) => canSuggest(userId, uid)),
+      candidates.map(async ({ userId }) => hasPublicList(await findListOwner(userId, uid))),
     );
     const suggestions = await Promise.all(
       candidates

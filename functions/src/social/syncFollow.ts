@@ -5,6 +5,7 @@ import { getCollection, parseSnapshot } from '../lib/documents';
 import { findUser } from '../lib/users';
 import { createNotification } from '../notifications/createNotification';
 import { syncFollowerFeed } from './feeds';
+import { syncFolloweeIndex } from './followeeIndex';
 import { updateFollowCounts } from './profileCounts';
 
 /**
@@ -30,6 +31,7 @@ export async function syncFollow({
 }: Pick<Follow, 'followerId' | 'followeeId'>): Promise<void> {
   await Promise.all([
     updateFollowCounts(followerId, followeeId),
+    syncFolloweeIndex({ followerId, followeeId }),
     syncFollowerFeed(followerId, followeeId),
     notifyFollowee(followerId, followeeId),
   ]);

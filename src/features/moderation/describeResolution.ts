@@ -1,4 +1,4 @@
-import { type ReportTarget, type Resolution, SUSPENSION_DAYS } from '@inkgrove/domain';
+import { type ModerationAction, type ReportTarget, SUSPENSION_DAYS } from '@inkgrove/domain';
 
 const HIDE_RESULTS: Record<ReportTarget['type'], string> = {
   message: 'Message hidden',
@@ -10,12 +10,19 @@ const HIDE_RESULTS: Record<ReportTarget['type'], string> = {
   review: 'Review hidden',
 };
 
-export function describeResolution(resolution: Resolution, target: ReportTarget): string {
+export function describeResolution(
+  resolution: ModerationAction['resolution'],
+  target: ReportTarget,
+): string {
   switch (resolution) {
     case 'hide':
       return HIDE_RESULTS[target.type];
     case 'dismiss':
       return 'Dismissed';
+    case 'merge':
+      return 'Books merged';
+    case 'correct':
+      return 'Book corrected';
     case 'suspend':
       return `Suspended for ${SUSPENSION_DAYS} days`;
   }

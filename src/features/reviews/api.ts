@@ -19,7 +19,7 @@ export function fetchBookCommunity({ firebase }: Session, bookId: string): Promi
 export function fetchReviewPage(
   { firebase }: Session,
   bookId: string,
-  cursor: ReviewCursor,
+  cursor: ReviewCursor | null,
 ): Promise<ReviewPage> {
   return callFunction(firebase, listBookReviewsContract, { bookId, cursor });
 }

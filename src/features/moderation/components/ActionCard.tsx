@@ -1,4 +1,4 @@
-import type { ModerationAction, Resolution } from '@inkgrove/domain';
+import { isBookEditAction, type ModerationAction } from '@inkgrove/domain';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -18,10 +18,12 @@ import { useModerationMutation } from '../hooks/useModerationMutation';
 import { CardHeading } from './CardHeading';
 import { CaseEvidence } from './CaseEvidence';
 
-const RESOLUTION_TONES: Record<Resolution, BadgeTone> = {
+const RESOLUTION_TONES: Record<ModerationAction['resolution'], BadgeTone> = {
   hide: 'warning',
   dismiss: 'primary',
   suspend: 'danger',
+  merge: 'info',
+  correct: 'info',
 };
 
 interface ActionCardProps {
@@ -58,17 +60,19 @@ export function ActionCard({ action, now }: ActionCardProps): ReactElement {
           By {moderatorHandle}
           {isUndone && ` · undone by ${undoneByHandle}`}
         </Text>
-        {!isUndone && moderationCase.content.authorId !== session.uid && (
-          <Button
-            label="Undo"
-            icon={RotateCcw}
-            variant="outline"
-            size="small"
-            disabled={!isOnline}
-            isLoading={isPending}
-            onPress={() => mutate(action.id)}
-          />
-        )}
+        {!isUndone &&
+          !isBookEditAction(action) &&
+          moderationCase.content.authorId !== session.uid && (
+            <Button
+              label="Undo"
+              icon={RotateCcw}
+              variant="outline"
+              size="small"
+              disabled={!isOnline}
+              isLoading={isPending}
+              onPress={() => mutate(action.id)}
+            />
+          )}
       </View>
     </Card>
   );

@@ -5,7 +5,6 @@ import {
   maskSlurs,
   type ReportTarget,
 } from '@inkgrove/domain';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Flag from 'lucide-react-native/icons/flag';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { type ReactElement, useState } from 'react';
@@ -15,7 +14,6 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
-import { showErrorToast } from '@/components/showErrorToast';
 import { Text } from '@/components/Text';
 import { ProfileLink } from '@/features/auth/components/ProfileLink';
 import { useRequireLinkedAccount } from '@/features/auth/hooks/useRequireLinkedAccount';
@@ -24,11 +22,9 @@ import { RatingDisplay } from '@/features/reading-list/components/RatingDisplay'
 import { ReviewText } from '@/features/reading-list/components/ReviewText';
 import { useListEntry } from '@/features/reading-list/hooks/useListEntry';
 import { formatCount, formatNumber } from '@/lib/formatNumbers';
-import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
-import { setReviewLike } from '../api';
-import { getReviewsQueryKey } from '../hooks/useBookCommunity';
+import { applyLike, useReviewLike } from '../hooks/useReviewLike';
 
 interface BookReviewCardProps {
   bookId: string;
@@ -36,18 +32,10 @@ interface BookReviewCardProps {
 }
 
 function LikeButton({ bookId, review }: BookReviewCardProps): ReactElement {
-  const session = useSession();
-  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const requireLinkedAccount = useRequireLinkedAccount();
-  const { mutate, isPending, variables } = useMutation({
-    mutationFn: (isLiked: boolean) =>
-      setReviewLike(session, { bookId, authorId: review.userId, isLiked }),
-    onError: (error) => showErrorToast(error),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: getReviewsQueryKey(bookId) }),
-  });
-  const isLiked = isPending ? variables : review.isLiked;
-  const likeCount = review.likeCount + Number(isLiked) - Number(review.isLiked);
+  const { mutate, isPending, variables } = useReviewLike(bookId, review.userId);
+  const { isLiked, likeCount } = isPending ? applyLike(review, variables) : review;
 
   return (
     <Button

@@ -23,7 +23,6 @@ import { BookReviewCard } from './BookReviewCard';
 import { ContentWarningGroup } from './ContentWarningGroup';
 import { RatingSpreadCard } from './RatingSpreadCard';
 
-const PREVIEW_REVIEW_COUNT = 2;
 const STATUS_CAPTIONS: Record<ListStatus, string> = {
   want: 'Wants to read it',
   reading: 'Reading it',
@@ -75,8 +74,7 @@ export function BookReviewsSection({ book, entry }: BookReviewsSectionProps): Re
     );
   }
 
-  const { followees, rating, reviews, nextCursor } = community;
-  const hasReviews = reviews.length > 0 || nextCursor !== null;
+  const { followees, rating, reviews, hasReviews } = community;
   const openReviews = (): void => router.navigate(`/reviews/${book.id}`);
   return (
     <>
@@ -101,7 +99,7 @@ export function BookReviewsSection({ book, entry }: BookReviewsSectionProps): Re
         />
       )}
       {rating !== null && <RatingSpreadCard rating={rating} />}
-      {reviews.slice(0, PREVIEW_REVIEW_COUNT).map((review) => (
+      {reviews.map((review) => (
         <BookReviewCard key={review.userId} bookId={book.id} review={review} />
       ))}
       <ContentWarningGroup

@@ -10,7 +10,7 @@ import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { setContentWarnings } from '../api';
-import { getReviewsQueryKey } from '../hooks/useBookCommunity';
+import { getCommunityQueryKey } from '../hooks/useBookCommunity';
 
 interface ContentWarningSheetProps {
   bookId: string;
@@ -42,7 +42,7 @@ export function ContentWarningSheet({
   const submitForm = handleSubmit(async ({ warnings }) => {
     try {
       await setContentWarnings(session, bookId, warnings);
-      await queryClient.invalidateQueries({ queryKey: getReviewsQueryKey(bookId) });
+      await queryClient.invalidateQueries({ queryKey: getCommunityQueryKey(bookId) });
       onClose();
     } catch (error) {
       setError('root', { message: getErrorMessage(error) });

@@ -1,16 +1,19 @@
-import type { BookCommunity, BookReview, ReviewCursor, ReviewPage } from '@inkgrove/domain';
+import type { BookReview, CommunityRating, ReviewCursor } from '@inkgrove/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import type { PagedListQuery } from '@/components/PagedList';
 import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
 import { useSession } from '@/lib/session/useSession';
 
-import { fetchBookCommunity, fetchReviewPage } from '../api';
-import { getReviewsQueryKey } from './useBookCommunity';
+import { fetchReviewPage } from '../api';
 
 interface BookReviews {
   query: PagedListQuery<BookReview>;
-  rating: BookCommunity['rating'];
+  rating: CommunityRating | null;
+}
+
+export function getReviewPagesQueryKey(bookId: string): string[] {
+  return ['reviewPages', bookId];
 }
 
 /** Pages through a book's reviews: those of the followees, then the public ones. */
@@ -18,15 +21,9 @@ export function useBookReviews(bookId: string): BookReviews {
   const session = useSession();
   const blockedUserIds = useBlockedUserIds();
   const result = useInfiniteQuery({
-    queryKey: [...getReviewsQueryKey(bookId), 'pages'],
-    queryFn: ({
-      pageParam,
-    }: {
-      pageParam: ReviewCursor | null;
-    }): Promise<ReviewPage & Partial<BookCommunity>> =>
-      pageParam === null
-        ? fetchBookCommunity(session, bookId)
-        : fetchReviewPage(session, bookId, pageParam),
+    queryKey: getReviewPagesQueryKey(bookId),
+    queryFn: ({ pageParam }: { pageParam: ReviewCursor | null }) =>
+      fetchReviewPage(session, bookId, pageParam),
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     staleTime: 0,

@@ -1,6 +1,13 @@
-import { type ListEntry, listEntrySchema, type ListStatus } from '@inkgrove/domain';
-import { limit, orderBy, type Query, query, where } from 'firebase/firestore';
+import {
+  type CommonBooks,
+  getCommonBooksContract,
+  type ListEntry,
+  listEntrySchema,
+  type ListStatus,
+} from '@inkgrove/domain';
+import { orderBy, type Query, query, where } from 'firebase/firestore';
 
+import { callFunction } from '@/lib/firebase/callFunction';
 import {
   fetchDocuments,
   fetchPage,
@@ -11,7 +18,6 @@ import { getCollection } from '@/lib/firebase/references';
 import type { Session } from '@/lib/session/Session';
 
 const ENTRY_PAGE_SIZE = 20;
-const MAX_IN_FILTER_VALUES = 30;
 const ORDER_FIELDS: Record<ListStatus, keyof ListEntry> = {
   want: 'addedAt',
   reading: 'updatedAt',
@@ -25,10 +31,21 @@ function querySharedEntries({ firebase }: Session, ownerId: string): Query {
     where('userId', '==', ownerId),
     where('deletedAt', '==', null),
     where('isPrivate', '==', false),
+    where('isAbandoned', '==', false),
   );
 }
 
-export function fetchSharedEntries(
+function fetchRereads(session: Session, ownerId: string): Promise<ListEntry[]> {
+  const rereadQuery = query(
+    querySharedEntries(session, ownerId),
+    where('status', 'in', ['want', 'reading']),
+    where('previousReads', '!=', []),
+  );
+  return fetchDocuments(rereadQuery, listEntrySchema);
+}
+
+/** As on the owner's own list, Read also holds the books that are being reread. They come first. */
+export async function fetchSharedEntries(
   session: Session,
   ownerId: string,
   status: ListStatus,
@@ -37,25 +54,19 @@ export function fetchSharedEntries(
   const statusQuery = query(
     querySharedEntries(session, ownerId),
     where('status', '==', status),
-    where('isAbandoned', '==', false),
     orderBy(ORDER_FIELDS[status], 'desc'),
   );
-  return fetchPage(statusQuery, listEntrySchema, ENTRY_PAGE_SIZE, cursor);
+  const [rereads, page] = await Promise.all([
+    status === 'read' && cursor === null ? fetchRereads(session, ownerId) : [],
+    fetchPage(statusQuery, listEntrySchema, ENTRY_PAGE_SIZE, cursor),
+  ]);
+  return { ...page, items: [...rereads, ...page.items] };
 }
 
-export async function fetchSharedEntriesByBookId(
-  session: Session,
+export function fetchCommonBooks(
+  { firebase }: Session,
   ownerId: string,
   bookIds: string[],
-): Promise<ListEntry[]> {
-  const requests: Promise<ListEntry[]>[] = [];
-  for (let offset = 0; offset < bookIds.length; offset += MAX_IN_FILTER_VALUES) {
-    const bookQuery = query(
-      querySharedEntries(session, ownerId),
-      where('bookId', 'in', bookIds.slice(offset, offset + MAX_IN_FILTER_VALUES)),
-      limit(MAX_IN_FILTER_VALUES),
-    );
-    requests.push(fetchDocuments(bookQuery, listEntrySchema));
-  }
-  return (await Promise.all(requests)).flat();
+): Promise<CommonBooks> {
+  return callFunction(firebase, getCommonBooksContract, { ownerId, bookIds });
 }

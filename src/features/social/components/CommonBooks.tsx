@@ -4,29 +4,23 @@ import { View } from 'react-native';
 
 import { CardCarousel } from '@/components/CardCarousel';
 import { SectionHeader } from '@/components/SectionHeader';
-import { Text } from '@/components/Text';
 import { formatCount } from '@/lib/formatNumbers';
 
-import { MAX_COMPARED_BOOKS, useCommonBooks } from '../hooks/useCommonBooks';
+import { useCommonBooks } from '../hooks/useCommonBooks';
 import { BookCoverLink } from './BookCoverLink';
 
 export function CommonBooks({ ownerId }: { ownerId: string }): ReactElement | null {
-  const { books, isPartial } = useCommonBooks(ownerId);
-  if (books.length === 0) {
+  const commonBooks = useCommonBooks(ownerId);
+  if (!commonBooks?.count) {
     return null;
   }
 
   return (
     <View>
-      <SectionHeader title={`${formatCount(books.length, 'book')} in common`} />
-      {isPartial && (
-        <Text variant="caption" color="muted" className="-mt-1.5 mb-2.5">
-          {`Among the last ${MAX_COMPARED_BOOKS} you added`}
-        </Text>
-      )}
+      <SectionHeader title={`${formatCount(commonBooks.count, 'book')} in common`} />
       <View className="-mx-5">
         <CardCarousel
-          data={books}
+          data={commonBooks.books}
           renderItem={({ item }) => <BookCoverLink book={maskBook(item)} />}
         />
       </View>

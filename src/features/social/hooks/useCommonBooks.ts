@@ -1,43 +1,32 @@
-import type { Book } from '@inkgrove/domain';
+import type { CommonBooks } from '@inkgrove/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
+import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
 import { useSession } from '@/lib/session/useSession';
 
-import { fetchSharedEntriesByBookId } from '../api/sharedLists';
+import { fetchCommonBooks } from '../api/sharedLists';
 import { SHARED_LIST_QUERY_KEY } from './useSharedList';
 
-/** Bounds the comparison at five queries, however long either list is. */
-export const MAX_COMPARED_BOOKS = 150;
-
-interface CommonBooks {
-  /** Empty while loading and after an error, which the shared list beside it reports. */
-  books: Book[];
-  /** True when the viewer's list has more than `MAX_COMPARED_BOOKS` entries. */
-  isPartial: boolean;
-}
-
-export function useCommonBooks(ownerId: string): CommonBooks {
+/** Undefined while loading and after an error, which the shared list beside it reports. */
+export function useCommonBooks(ownerId: string): CommonBooks | undefined {
   const session = useSession();
-  const ownEntries = useListEntries();
-  const bookIds = useMemo(
-    () =>
-      ownEntries
-        .filter(({ isPrivate }) => !isPrivate)
-        .sort((first, second) => second.addedAt - first.addedAt)
-        .slice(0, MAX_COMPARED_BOOKS)
-        .map(({ bookId }) => bookId),
-    [ownEntries],
-  );
-  const { data: sharedEntries = [] } = useQuery({
-    queryKey: [...SHARED_LIST_QUERY_KEY, ownerId, bookIds],
-    queryFn: () => fetchSharedEntriesByBookId(session, ownerId, bookIds),
-    placeholderData: keepPreviousData,
-  });
+  const ownEntries = useListEntries().filter(({ isPrivate }) => !isPrivate);
+  const isListComplete = useReadingList((state) => state.isComplete);
 
-  return {
-    books: sharedEntries.map(({ book }) => book),
-    isPartial: ownEntries.length > MAX_COMPARED_BOOKS,
-  };
+  function compareLists(): Promise<CommonBooks> {
+    const latestEntries = [...ownEntries].sort((first, second) => second.addedAt - first.addedAt);
+    return fetchCommonBooks(
+      session,
+      ownerId,
+      latestEntries.map(({ bookId }) => bookId),
+    );
+  }
+
+  return useQuery({
+    queryKey: [...SHARED_LIST_QUERY_KEY, ownerId, 'commonBooks', ownEntries.length],
+    queryFn: compareLists,
+    enabled: isListComplete && ownEntries.length > 0,
+    placeholderData: keepPreviousData,
+  }).data;
 }

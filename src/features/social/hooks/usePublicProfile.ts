@@ -1,8 +1,9 @@
 import { documentIdSchema, type PublicProfile } from '@inkgrove/domain';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { type LiveData, type Subscribe, useLiveData } from '@/lib/firebase/useLiveData';
 import { useSession } from '@/lib/session/useSession';
+import { removeDeviceCopies } from '@/lib/storage/deviceCopies';
 
 import { subscribeToProfile } from '../api/profiles';
 
@@ -15,5 +16,9 @@ export function usePublicProfile(userId: string): LiveData<PublicProfile | null>
     [session, userId],
   );
   const liveProfile = useLiveData(isValidId ? subscribe : null);
+  const isRemoved = liveProfile.data === null;
+  useEffect(() => {
+    if (isRemoved) removeDeviceCopies(session, userId);
+  }, [session, userId, isRemoved]);
   return isValidId ? liveProfile : { ...liveProfile, data: null };
 }

@@ -3,6 +3,7 @@ import {
   MAX_SUGGESTION_ROOMS,
   type ReaderSuggestion,
   selectSuggestionBookIds,
+  suggestReadersContract,
 } from '@inkgrove/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -12,6 +13,7 @@ import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
 import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 import { useJoinedRooms } from '@/features/rooms/hooks/useJoinedRooms';
 import { useSession } from '@/lib/session/useSession';
+import { useDeviceCopy } from '@/lib/storage/useDeviceCopy';
 
 import { fetchReaderSuggestions } from '../api/profiles';
 import { useAreFollowsLoading } from './useFollowState';
@@ -42,12 +44,21 @@ export function useReaderSuggestions(): PagedListQuery<DescribedSuggestion> {
     placeholderData: keepPreviousData,
   });
 
-  const suggestions = areFollowsLoading ? [] : (data ?? []);
-  const items = suggestions
+  const suggestions = useDeviceCopy(areFollowsLoading ? undefined : data, {
+    kind: 'readerSuggestions',
+    id: 'latest',
+    schema: suggestReadersContract.responseSchema.shape.suggestions,
+  });
+  const items = (suggestions ?? [])
     .filter(({ profile }) => !blockedUserIds.has(profile.id))
     .map((suggestion) => {
       const roomName = rooms.find(({ id }) => id === suggestion.roomId)?.name ?? null;
       return { ...suggestion, reason: describeSuggestion(suggestion, entriesByBookId, roomName) };
     });
-  return { items, error, isLoading: isLoading || areFollowsLoading, refresh: () => void refetch() };
+  return {
+    items,
+    error,
+    isLoading: items.length === 0 && (isLoading || areFollowsLoading),
+    refresh: () => void refetch(),
+  };
 }
