@@ -114,6 +114,7 @@ test('first progress without a page count', async ({ openApp }) => {
     await createTestListEntry(otherUser, { book, totalPages: 412 });
   }
   const page = await openApp(await createEntryLink('Dune', { book, status: 'reading' }));
+  await page.getByLabel('Pages in your edition').click();
   await expect(page.getByRole('button', { name: 'Use 412, like other readers' })).toBeVisible();
   await captureScreen(page, 'book-first-progress');
 

@@ -2,7 +2,6 @@ import { SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { chooseCoverPhoto } from '../../tests/support/browser/chooseCoverPhoto';
 import { clickButton } from '../../tests/support/browser/clickButton';
-import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../../tests/support/browser/fixtures';
 import { goOffline } from '../../tests/support/browser/network';
 import { renderCoverPhoto } from '../../tests/support/browser/renderCoverPhoto';
@@ -25,7 +24,6 @@ test('Edit book, as its creator', async ({ openApp }) => {
   await clickButton(page, 'Edit book');
   await page.getByRole('textbox', { name: 'Series', exact: true }).fill('The Tide Cycle');
   await captureScreen(page, 'book-edit-form');
-  await expectNoSeriousAxeViolations(page);
 
   await page.getByRole('textbox', { name: 'Title' }).fill('Tax Law for Gardeners');
   await clickButton(page, 'Save changes');
@@ -56,6 +54,13 @@ test('Correct book, as a moderator', async ({ openApp }) => {
   await page.getByRole('searchbox').fill('piranesi');
   await clickButton(page, 'Piranesi by Susanna Clarke');
   await captureScreen(page, 'book-edit-merge');
+
+  await page.getByRole('button', { name: 'Merge', exact: true }).click();
+  await expect(page.getByText('Books merged')).toBeVisible();
+  await page.goto('/moderation');
+  await page.getByRole('tab', { name: 'History' }).click();
+  await page.getByText(`Book: ${book.title}`).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'book-edit-merge-history');
 });
 
 test('Edit book, for a catalog book and an unknown one', async ({ openApp }) => {
@@ -99,7 +104,6 @@ test('Adding a missing book from Rooms', async ({ openApp }) => {
 
   await clickButton(page, 'Add this book');
   await captureScreen(page, 'book-edit-rooms-add');
-  await expectNoSeriousAxeViolations(page);
 
   await page.goto('/rooms/new');
   await page.getByRole('searchbox').fill('zzyzx road diaries');

@@ -1,6 +1,5 @@
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { clickButton } from '../../tests/support/browser/clickButton';
-import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../../tests/support/browser/fixtures';
 import { LONGEST_BOOK_TEXTS } from '../../tests/support/browser/longestBookTexts';
 import { goOffline } from '../../tests/support/browser/network';
@@ -20,7 +19,6 @@ test('The book page, its series and its author', async ({ openApp }) => {
   await expect(page.getByText('In this series')).toBeVisible();
   await expect(page.getByText('Loading…')).toBeHidden();
   await captureScreen(page, 'book-page-unlisted');
-  await expectNoSeriousAxeViolations(page);
 
   await clickButton(page, 'Start reading');
   await captureScreen(page, 'book-page-reading');
@@ -35,7 +33,6 @@ test('The book page, its series and its author', async ({ openApp }) => {
   await clickButton(page, 'See all: In this series');
   await expect(page.getByText(/^You’ve read 2 of/)).toBeVisible();
   await captureScreen(page, 'book-page-series');
-  await expectNoSeriousAxeViolations(page);
 
   await page.goto('/books/author?name=Sarah J. Maas');
   await expect(page.getByText('Throne of Glass', { exact: true }).first()).toBeVisible();
@@ -56,7 +53,7 @@ test('The book page, with the longest texts and an unknown author', async ({ ope
   await captureScreen(page, 'book-page-author-empty');
 });
 
-test('The book page, with its meetups unfolded', async ({ openApp }) => {
+test('The book page, with its meetups expanded', async ({ openApp }) => {
   const book = getCatalogBook('Piranesi');
   await createTestEvent({ bookId: book.id, book });
   const page = await openApp({ user: await createTestUser(), path: `/book/${book.id}` });

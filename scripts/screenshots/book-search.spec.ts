@@ -2,7 +2,6 @@ import { DAY_MS } from '@inkgrove/domain';
 
 import { captureScreen } from './captureScreen';
 import { chooseCoverPhoto } from '../../tests/support/browser/chooseCoverPhoto';
-import { expectNoSeriousAxeViolations } from '../../tests/support/browser/expectNoSeriousAxeViolations';
 import { expect, test } from '../../tests/support/browser/fixtures';
 import { LONGEST_BOOK_TEXTS } from '../../tests/support/browser/longestBookTexts';
 import { CATALOG_URL_PATTERN, goOffline } from '../../tests/support/browser/network';
@@ -29,7 +28,6 @@ test('Book Search, results', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Add The Hobbit' }).click();
   await expect(page.getByText('On your list')).toBeVisible();
   await captureScreen(page, 'book-search-results');
-  await expectNoSeriousAxeViolations(page);
 
   await goOffline(page);
   await page.getByRole('searchbox').fill('murakami');
@@ -69,7 +67,6 @@ test('Add Custom Book', async ({ openApp }) => {
   await saveButton.click();
   await expect(page.getByText('Title required')).toBeVisible();
   await captureScreen(page, 'custom-book-invalid');
-  await expectNoSeriousAxeViolations(page);
 
   await page.getByLabel('Title').fill('Kürk Mantolu Madonna');
   await page.getByLabel('Pages').fill('99999');

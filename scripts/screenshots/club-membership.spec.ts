@@ -43,3 +43,13 @@ test('an invitation', async ({ openApp }) => {
   await expect(page.getByText('This invitation doesn’t work.')).toBeVisible();
   await captureScreen(page, 'club-invitation-invalid');
 });
+
+test('an anonymous reader', async ({ openApp }) => {
+  const page = await openApp({ user: await createStoredUser(), path: '/clubs/new' });
+  await expect(page.getByText('Read with your own people.')).toBeVisible();
+  await captureScreen(page, 'club-start-anonymous');
+
+  await page.goto('/invitation/B2BB-2BBB');
+  await expect(page.getByText('You’re invited to a book club.')).toBeVisible();
+  await captureScreen(page, 'club-invitation-anonymous');
+});

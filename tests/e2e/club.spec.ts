@@ -68,6 +68,7 @@ test('three readers read a book together, and a fourth sees none of it', async (
     await clickButton(slowPage, 'Suggest a book');
     await pickBook(slowPage, 'Kindred');
     await newcomerPage.getByRole('checkbox', { name: /^Kindred/ }).click();
+    await expect(ownerPage.getByText('1 of 3 voted')).toBeVisible();
     await clickButton(ownerPage, 'End vote');
     await clickButton(ownerPage, 'Count the votes now');
     await expect(slowPage.getByRole('button', { name: 'Add Kindred to my list' })).toBeVisible();

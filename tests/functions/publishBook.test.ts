@@ -111,7 +111,7 @@ test('a suspended reader opens the existing room of a book that they spell diffe
 });
 
 describe('a book is not published', () => {
-  async function expectRefusal(user: TestUser, book: Book, reason: string) {
+  async function expectRejection(user: TestUser, book: Book, reason: string) {
     await expect(openRoom(await importBook(book, user), book.id)).rejects.toMatchObject({
       details: { reason },
     });
@@ -121,13 +121,13 @@ describe('a book is not published', () => {
   test('by a suspended reader', async () => {
     const user = await createTestUser({ suspendedUntil: Date.now() + DAY_MS });
 
-    await expectRefusal(user, buildImportedBook(), 'account_suspended');
+    await expectRejection(user, buildImportedBook(), 'account_suspended');
   });
 
   test('with a slur in its series', async () => {
     const book = buildImportedBook({ series: { name: 'The faggot years', number: 1 } });
 
-    await expectRefusal(await createTestUser(), book, 'contains_slur');
+    await expectRejection(await createTestUser(), book, 'contains_slur');
   });
 
   test('past the daily limit', async () => {
@@ -137,11 +137,15 @@ describe('a book is not published', () => {
       expiresAt: Date.now() + DAY_MS,
     });
 
-    await expectRefusal(user, buildImportedBook(), 'custom_book_limit');
+    await expectRejection(user, buildImportedBook(), 'custom_book_limit');
   });
 
   test('from an entry whose title a moderator has hidden', async () => {
-    await expectRefusal(await createTestUser(), redactBook(buildImportedBook()), 'book_not_found');
+    await expectRejection(
+      await createTestUser(),
+      redactBook(buildImportedBook()),
+      'book_not_found',
+    );
   });
 
   test('as another spelling of a hidden book', async () => {
@@ -149,6 +153,6 @@ describe('a book is not published', () => {
     await adminFirestore.doc(`books/${bookId}`).update({ hidden: true });
     const book = buildImportedBook({ title, author: 'Ana M. Reyes' });
 
-    await expectRefusal(await createTestUser(), book, 'book_not_found');
+    await expectRejection(await createTestUser(), book, 'book_not_found');
   });
 });

@@ -10,6 +10,7 @@ import { createTestListEntry, readListEntry } from '../support/listEntries';
 import { pickDate } from '../support/pickDate';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
+import { createStoredUser } from '../support/users';
 import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 const READ_IN_2024 = { status: 'read', startedAt: '2024-05-01', finishedAt: '2024-05-20' } as const;
@@ -37,6 +38,18 @@ test.each([
 
   const entry = await waitUntil(() => readListEntry(user, book.id));
   expect(entry.status).toBe(expectedStatus);
+});
+
+test('the usual page count is offered once its field has the focus', async () => {
+  const book = buildBook({ totalPages: null });
+  const otherUser = await createStoredUser({ isLinked: true, listVisibility: 'public' });
+  await createTestListEntry(otherUser, { book, totalPages: 412 });
+  await renderBookDetail({ book, status: 'reading' });
+
+  fireEvent(await screen.findByLabelText('Pages in your edition'), 'focus');
+  await pressByLabel('Use 412, like other readers');
+
+  expect(screen.getByLabelText('Pages in your edition')).toHaveDisplayValue('412');
 });
 
 test('an edited finish date is saved', async () => {

@@ -22,6 +22,7 @@ async function openOwnClub(reminders = new FakeReminderService()) {
     totalPages: 200,
     currentPage: 60,
     percent: 30,
+    rating: 4.5,
   });
   await renderApp({ user: owner, initialUrl: `/club/${clubId}`, services: { reminders } });
 }
@@ -60,4 +61,15 @@ test('a suggested book wins the vote, and one tap puts it on the list', async ()
   await pressButton('Add Kindred to my list');
 
   expect(await screen.findByText('On your list')).toBeOnTheScreen();
+});
+
+test('a member shares their rating of a finished book', async () => {
+  await openOwnClub();
+  await pressButton('Finish the current book');
+  await pressButton('Move it to past books');
+  fireEvent.press(await screen.findByText(/no ratings shared$/));
+
+  await pressButton('Share my rating of 4.5');
+
+  expect(await screen.findByRole('button', { name: 'Stop sharing my rating' })).toBeOnTheScreen();
 });

@@ -1,17 +1,9 @@
-import { type Book, bookSchema } from './book';
+import { buildImportedBook } from '../../../tests/support/factories';
+import type { Book } from './book';
 import { mergeBookResults, searchBooks, splitBookQuery } from './searchBooks';
 
 function buildBook(title: string, author = 'Ana Reyes'): Book {
-  return bookSchema.parse({
-    id: `${title} ${author}`.replace(/\W/g, '-'),
-    source: 'custom',
-    title,
-    author,
-    year: null,
-    genre: null,
-    totalPages: null,
-    hasCover: false,
-  });
+  return buildImportedBook({ title, author, source: 'custom', genre: null });
 }
 
 test('searchBooks finds a title that has a typo, once', () => {

@@ -60,7 +60,7 @@ test.each([
   ],
   [{ percent: 12.5 }, 'Enter a whole number from 1 to 100'],
   [{ name: '\u200b' }, 'Name required'],
-])('a first milestone with %j is refused', (changes, expectedMessage) => {
+])('a first milestone with %j is rejected', (changes, expectedMessage) => {
   const [first, ...others] = MILESTONES;
 
   const result = scheduleInputSchema.safeParse([{ ...first, ...changes }, ...others]);

@@ -42,7 +42,7 @@ test.each(['K7QM-2XWD', 'k 7 q m 2 x w d', 'Ｋ７ＱＭ２ＸＷＤ'])(
   },
 );
 
-test('a code is refused as a handle, in a review and in an added book', () => {
+test('a code is rejected as a handle, in a review and in an added book', () => {
   const review = { rating: null, review: 'Join K7QM-2XWD', hasSpoilers: false };
   const results = [
     handleSchema.safeParse('K7QM-2XWD'),
@@ -53,7 +53,7 @@ test('a code is refused as a handle, in a review and in an added book', () => {
   expect(results.map(({ success }) => success)).toEqual([false, false, false]);
 });
 
-test('a code is refused in a meetup’s description', () => {
+test('a code is rejected in a meetup’s description', () => {
   const input = eventInputSchema.parse(buildEventInput({ description: 'Join K7QM-2XWD' }));
 
   expect(findEventViolations(input, null, Date.now())).toEqual([

@@ -1,8 +1,8 @@
 import {
   getBookStatisticsContract,
+  isSuspended,
   type ListEntry,
   selectUsualPageCount,
-  isSuspended,
 } from '@inkgrove/domain';
 
 import { createCallable } from '../lib/createCallable';

@@ -87,17 +87,18 @@ function requirePastBook({ id, pastBooks }: Club, pastBookId: string): void {
 export const setClubSharing = createCallable(setClubSharingContract, async (request, uid) => {
   await firestore.runTransaction(async (transaction) => {
     const { club, member } = await requireClubMember(request.clubId, uid, transaction);
-    const ratings = { ...member.ratings };
+    const ratingsById = new Map(Object.entries(member.ratings));
     if (request.pastBookRating !== undefined) {
       const { pastBookId, rating } = request.pastBookRating;
       requirePastBook(club, pastBookId);
       if (rating === null) {
-        delete ratings[pastBookId];
+        ratingsById.delete(pastBookId);
       } else {
         requireNotSuspended(await requireUser(uid, transaction));
-        ratings[pastBookId] = rating;
+        ratingsById.set(pastBookId, rating);
       }
     }
+    const ratings = Object.fromEntries(ratingsById);
     const sharesProgress = request.sharesProgress ?? member.sharesProgress;
     const progress = await readSharedProgress(transaction, club, { ...member, sharesProgress });
     updateMember(transaction, club, { ...member, sharesProgress, progress, ratings });

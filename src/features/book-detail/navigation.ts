@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { getDetailPath } from '@/lib/detailPaths';
 
-// These push, so that Back returns along the way from one book to the next.
+// These push, so that Back returns to each book that was opened before.
 
 export function openBook(bookId: string): void {
   router.push(getDetailPath('book', bookId));

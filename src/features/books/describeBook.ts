@@ -1,4 +1,4 @@
-import type { Book, Series } from '@inkgrove/domain';
+import { type Book, NO_BREAK_SPACE, type Series } from '@inkgrove/domain';
 
 export function formatBookYear(year: number): string {
   return year < 0 ? `${-year} BCE` : String(year);
@@ -14,5 +14,5 @@ export function describeBook({ author, year }: Pick<Book, 'author' | 'year'>): s
 
 /** Returns "The Empyrean · Book 2", or only the name of an unnumbered series. */
 export function describeSeries({ name, number }: Series): string {
-  return number === null ? name : `${name} · Book ${number}`;
+  return number === null ? name : `${name} · Book${NO_BREAK_SPACE}${number}`;
 }

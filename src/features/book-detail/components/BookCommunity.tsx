@@ -61,7 +61,7 @@ interface MeetupsTileProps {
   onToggle: () => void;
 }
 
-/** Unfolds the upcoming meetups, or goes straight to hosting when there are none. */
+/** Expands the upcoming meetups, or goes straight to hosting when there are none. */
 function MeetupsTile({ bookId, isExpanded, onToggle }: MeetupsTileProps): ReactElement {
   const { items, hasNextPage, isLoading, error, refresh } = useBookEvents(bookId);
   const openEventForm = useOpenEventForm();

@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { getCoverPalette } from '@/components/getCoverPalette';
 import { navigateBack } from '@/components/navigateBack';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { useIsCompactLayout } from '@/components/useIsCompactLayout';
 import { BookJournalCard } from '@/features/journal/components/BookJournalCard';
 import { ReportSheet } from '@/features/moderation/components/ReportSheet';
 import { ListOfflineNotice } from '@/features/reading-list/components/ListOfflineNotice';
@@ -28,8 +29,8 @@ import { BookDetailHeader } from './BookDetailHeader';
 import { BookHero } from './BookHero';
 import { BookMarksCard } from './BookMarksCard';
 import { FinishedCard } from './FinishedCard';
-import { OwnCoverSheet } from './OwnCoverSheet';
 import { OpenedRoomMessages } from './OpenedRoomMessages';
+import { OwnCoverSheet } from './OwnCoverSheet';
 import { PreviousReadsCard } from './PreviousReadsCard';
 import { PrivateBookRow } from './PrivateBookRow';
 import { ProgressCard } from './ProgressCard';
@@ -45,6 +46,7 @@ interface BookDetailsProps {
 
 export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
   const { addBook, removeBook } = useListActions();
+  const isCompact = useIsCompactLayout();
   const permissions = useBookPermissions(book);
   const [sheetName, setSheetName] = useState<BookSheetName | null>(null);
   const closeSheet = (): void => setSheetName(null);
@@ -74,14 +76,14 @@ export function BookDetails({ book, entry }: BookDetailsProps): ReactElement {
             <Button
               label="Start reading"
               variant="secondary"
-              className="grow px-4"
+              className="grow px-3"
               onPress={() => void addBook(book, 'reading')}
             />
             <Button
               label="Want to read"
               aria-label="Add to Want to read"
-              icon={Plus}
-              className="grow px-4"
+              icon={isCompact ? undefined : Plus}
+              className="grow px-3"
               onPress={() => void addBook(book)}
             />
           </View>

@@ -5,7 +5,6 @@ import {
   finishReadToday,
   isReread,
   LIST_STATUS_LABELS,
-  LIST_STATUSES,
   type ListEntry,
   type ListStatus,
 } from '@inkgrove/domain';
@@ -14,12 +13,11 @@ import { type ReactElement, useState } from 'react';
 
 import { chooseAction } from '@/components/dialogs';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { STATUS_OPTIONS } from '@/features/book-search/components/CustomBookFields';
 import { FinishDateSheet } from '@/features/reading-list/components/FinishDateSheet';
 import { useListActions } from '@/features/reading-list/hooks/useListActions';
 import { useUndoableEdit } from '@/features/reading-list/hooks/useUndoableEdit';
 import type { EntryEditor } from '@/features/reading-list/store';
-
-const STATUS_OPTIONS = LIST_STATUSES.map((value) => ({ value, label: LIST_STATUS_LABELS[value] }));
 
 interface StatusControlProps {
   entry: ListEntry;

@@ -22,7 +22,10 @@ export const NUMBER_FIELD_PROPS = {
   className: 'flex-1',
 } as const;
 
-const STATUS_OPTIONS = LIST_STATUSES.map((value) => ({ value, label: LIST_STATUS_LABELS[value] }));
+export const STATUS_OPTIONS = LIST_STATUSES.map((value) => ({
+  value,
+  label: LIST_STATUS_LABELS[value],
+}));
 
 /** What a book needs comes first: title, author and status. */
 export function CustomBookFields({ form, status, selectStatus }: CustomBookForm): ReactElement {

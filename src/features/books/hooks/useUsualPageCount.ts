@@ -6,13 +6,16 @@ import { useIsOnline } from '@/lib/useIsOnline';
 
 import { fetchUsualPageCount } from '../api';
 
-/** Returns the page count that most public lists give the book, or null while none is known. */
-export function useUsualPageCount(bookId: string): number | null {
+/**
+ * Returns the page count that most public lists give the book, or null while none is known. The
+ * call samples entries, so enable it only once the reader is about to type a count.
+ */
+export function useUsualPageCount(bookId: string, isEnabled: boolean): number | null {
   const session = useSession();
   const { data = null } = useQuery({
     queryKey: ['usualPageCount', bookId],
     queryFn: () => fetchUsualPageCount(session, bookId),
-    enabled: useIsOnline(),
+    enabled: useIsOnline() && isEnabled,
     staleTime: HOUR_MS,
   });
   return data;

@@ -38,7 +38,9 @@ interface PastBookSheetProps {
   onClose: () => void;
 }
 
-const COLLAPSED_ROW_COUNT = 3;
+const INITIAL_ROW_COUNT = 3;
+/** The rows are not virtualized, so a long history opens in pages. */
+const PAGE_ROW_COUNT = 20;
 
 function listSharedRatings({ id }: PastBook, members: ClubMember[]): SharedRating[] {
   return members.flatMap(({ userId, handle, ratings }) => {
@@ -113,19 +115,16 @@ function PastBookSheet({ clubId, pastBook, ratings, onClose }: PastBookSheetProp
 export function ClubHistory({ club }: { club: Club }): ReactElement | null {
   const { pastBooks, members } = club;
   const blockedUserIds = useBlockedUserIds();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const [openId, setOpenId] = useState<string | null>(null);
   if (pastBooks.length === 0) return null;
 
   const raters = members.filter(({ userId }) => !blockedUserIds.has(userId));
-  const shownBooks = isExpanded ? pastBooks : pastBooks.slice(0, COLLAPSED_ROW_COUNT);
+  const shownBooks = pastBooks.slice(0, rowCount);
   const openBook = pastBooks.find(({ id }) => id === openId);
   return (
     <View>
-      <SectionHeader
-        title="Past books"
-        onActionPress={shownBooks.length < pastBooks.length ? () => setIsExpanded(true) : undefined}
-      />
+      <SectionHeader title="Past books" />
       <ListGroup>
         {shownBooks.map((pastBook) => (
           <ListRow
@@ -136,6 +135,14 @@ export function ClubHistory({ club }: { club: Club }): ReactElement | null {
             onPress={() => setOpenId(pastBook.id)}
           />
         ))}
+        {rowCount < pastBooks.length && (
+          <Button
+            label="Show earlier books"
+            variant="text"
+            size="medium"
+            onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+          />
+        )}
       </ListGroup>
       {openBook && (
         <PastBookSheet

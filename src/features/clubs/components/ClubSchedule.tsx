@@ -8,6 +8,7 @@ import {
   maskSlurs,
   MAX_MILESTONES,
   type Milestone,
+  NO_BREAK_SPACE,
   parseLocalDate,
 } from '@inkgrove/domain';
 import { router } from 'expo-router';
@@ -59,11 +60,15 @@ function renderStateIcon(isReached: boolean, isNext: boolean): ReactElement {
   );
 }
 
-function describeArrivals({ percent }: Milestone, members: ClubMember[], bookId: string): string {
-  const arrivedCount = members.filter(
+function describeReachedCount(
+  { percent }: Milestone,
+  members: ClubMember[],
+  bookId: string,
+): string {
+  const reachedCount = members.filter(
     ({ progress }) => progress?.bookId === bookId && (progress.percent ?? 0) >= percent,
   ).length;
-  return arrivedCount === 0 ? '' : `${arrivedCount} of ${members.length} there`;
+  return reachedCount === 0 ? '' : `${reachedCount} of ${members.length} there`;
 }
 
 export function ClubSchedule({ club, book, isOwner }: ClubScheduleProps): ReactElement | null {
@@ -93,16 +98,20 @@ export function ClubSchedule({ club, book, isOwner }: ClubScheduleProps): ReactE
   const firstUnreached = milestones.find((milestone) => milestone.percent > percent);
 
   function openMilestone(milestone: Milestone): void {
-    if (isEditing) setEditedMilestone(milestone);
-    else
-      router.push(
-        `${getDetailPath('room', getPrivateRoomId('club', club.id))}?milestone=${milestone.id}`,
-      );
+    if (isEditing) {
+      setEditedMilestone(milestone);
+    } else {
+      const roomPath = getDetailPath('room', getPrivateRoomId('club', club.id));
+      router.push(`${roomPath}?milestone=${milestone.id}`);
+    }
   }
 
   function renderMilestone(milestone: Milestone): ReactElement {
     const isReached = milestone.percent <= percent;
-    const dueDay = formatDueDay(parseLocalDate(milestone.dueDate), now);
+    const dueDay = formatDueDay(parseLocalDate(milestone.dueDate), now).replaceAll(
+      ' ',
+      NO_BREAK_SPACE,
+    );
     return (
       <ListRow
         key={milestone.id}
@@ -115,7 +124,7 @@ export function ClubSchedule({ club, book, isOwner }: ClubScheduleProps): ReactE
             <Pencil size={18} color={colors.textMuted} />
           ) : (
             <Text variant="caption" color="muted">
-              {describeArrivals(milestone, members, book.id)}
+              {describeReachedCount(milestone, members, book.id)}
             </Text>
           )
         }

@@ -13,6 +13,8 @@ export interface MemberPosition {
   percent: number | null;
 }
 
+type SharedPosition = MemberPosition & { percent: number };
+
 interface MemberProgressTrackProps {
   positions: MemberPosition[];
   ownId: string;
@@ -22,6 +24,24 @@ interface MemberProgressTrackProps {
 
 /** More ticks than this would merge into a band. */
 const MAX_TICK_COUNT = 16;
+
+/** Avatars closer than this would cover each other. */
+const MIN_AVATAR_GAP_PERCENT = 7;
+
+/** Returns the user's position, and then each position whose avatar would be visible. */
+function selectShownPositions(positions: MemberPosition[], ownId: string): SharedPosition[] {
+  const sharedPositions = positions
+    .filter((position): position is SharedPosition => position.percent !== null)
+    .sort((first, second) => Number(second.userId === ownId) - Number(first.userId === ownId));
+  const shownPositions: SharedPosition[] = [];
+  for (const position of sharedPositions) {
+    const isCovered = shownPositions.some(
+      ({ percent }) => Math.abs(percent - position.percent) < MIN_AVATAR_GAP_PERCENT,
+    );
+    if (!isCovered) shownPositions.push(position);
+  }
+  return shownPositions;
+}
 
 /** The members' avatars above the user's own progress, with a tick at each milestone. */
 export function MemberProgressTrack({
@@ -36,20 +56,18 @@ export function MemberProgressTrack({
   return (
     <View aria-hidden className="gap-1.5 px-3">
       <View className="h-8">
-        {positions.map(({ userId, handle, percent }) =>
-          percent === null ? null : (
-            <View
-              key={userId}
-              className={mergeClassNames(
-                'absolute bottom-0 -ml-[15px] rounded-full border-2',
-                userId === ownId ? 'z-10 border-primary' : 'border-surface',
-              )}
-              style={{ left: `${percent}%` }}
-            >
-              <Avatar userId={userId} handle={handle} size={26} shape="circle" />
-            </View>
-          ),
-        )}
+        {selectShownPositions(positions, ownId).map(({ userId, handle, percent }) => (
+          <View
+            key={userId}
+            className={mergeClassNames(
+              'absolute bottom-0 -ml-[15px] rounded-full border-2',
+              userId === ownId ? 'z-10 border-primary' : 'border-surface',
+            )}
+            style={{ left: `${percent}%` }}
+          >
+            <Avatar userId={userId} handle={handle} size={26} shape="circle" />
+          </View>
+        ))}
       </View>
       <View className="h-3.5 justify-center">
         <ProgressBar percent={ownPercent} label="Your progress" />

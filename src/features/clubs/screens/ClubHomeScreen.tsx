@@ -59,7 +59,7 @@ function ClubHome({ club }: { club: Club }): ReactElement {
           {maskSlurs(club.name)}
         </Text>
       </View>
-      {!isOnline && <OfflineNotice className="py-0" />}
+      {!isOnline && <OfflineNotice className="px-0 py-0" />}
       {book && <ClubReadingCard club={club} book={book} />}
       {!book && !isOwner && poll === null && (
         <Notice

@@ -116,7 +116,9 @@ export function ClubMembersScreen(): ReactElement {
         )
       }
     >
-      {!isOnline && <OfflineNotice message="Offline. Changes need a connection." />}
+      {!isOnline && (
+        <OfflineNotice message="Offline. Changes need a connection." className="px-0 py-0" />
+      )}
       <Text variant="overline" color="muted">
         {club.name} · {members.length} of {MAX_CLUB_MEMBERS}
       </Text>

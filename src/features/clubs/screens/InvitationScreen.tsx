@@ -73,7 +73,7 @@ function JoinOffer({ code, preview }: { code: string; preview: InvitationPreview
       <ListGroup>
         <ListRow
           icon={BookOpen}
-          title="Members see where you are"
+          title="Members see your progress"
           subtitle="Only in the club’s book, and nothing else of your list. You can switch it off."
         />
         <ListRow

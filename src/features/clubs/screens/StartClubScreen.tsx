@@ -141,7 +141,7 @@ export function StartClubScreen(): ReactElement {
         <>
           <Text color="muted">
             A private place to choose a book, follow a schedule and talk without spoilers. Members
-            see where you are in the club’s book.
+            see your progress in the club’s book.
           </Text>
           {isSuspended ? <SuspensionNotice activity="start a club" /> : <StartClubForm />}
           <SectionHeader title="Have an invitation?" className="mt-3" />
