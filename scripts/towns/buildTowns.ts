@@ -38,8 +38,8 @@ function parseTown(cells: string[]): TownRecord {
   };
 }
 
-/** Adds a larger neighbour to the region of each town that has a larger namesake in that region. */
-function distinguishNamesakes(towns: TownRecord[]): TownRecord[] {
+/** Adds a larger neighbour to the region of each town whose name a larger town there also has. */
+function distinguishSameNameTowns(towns: TownRecord[]): TownRecord[] {
   const getKey = ({ name, region }: TownRecord): string => `${name}|${region}`;
   const townsByKey = groupBy(towns, getKey);
   const listNearbyTowns = createTownGrid(towns);
@@ -62,6 +62,6 @@ runScript(() => {
     .filter((cells) => cells.length > 17 && !DEFUNCT_FEATURE_CODES.includes(String(cells[7])))
     .map(parseTown)
     .sort((first, second) => second.population - first.population);
-  writeTownList(distinguishNamesakes(towns));
+  writeTownList(distinguishSameNameTowns(towns));
   console.log(`Wrote ${towns.length} towns to data/towns.csv.gz`);
 });

@@ -26,7 +26,7 @@ test.each([
   ]);
 });
 
-test('createVenues drops a repeated venue and keeps a distant namesake', () => {
+test('createVenues drops a repeated venue and keeps a distant one of the same name', () => {
   const rows = [ROW, { ...ROW, name: 'CAFE CHERI', lat: 48.875 }, { ...ROW, lat: 48.85 }];
 
   expect(createVenues(rows, TOWN_GRID).map(({ lat }) => lat)).toEqual([48.874, 48.85]);

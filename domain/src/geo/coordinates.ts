@@ -14,6 +14,11 @@ export function roundCoordinate(degrees: number): number {
   return Math.round(degrees * 100) / 100 + 0;
 }
 
+/** Venues and towns have no id; a name and a position identify one. */
+export function getLocationKey({ name, lat, lng }: Coordinates & { name: string }): string {
+  return `${name}@${lat},${lng}`;
+}
+
 /** Returns the great-circle distance. */
 export function calculateDistanceKm(from: Coordinates, to: Coordinates): number {
   return distanceBetween([from.lat, from.lng], [to.lat, to.lng]);

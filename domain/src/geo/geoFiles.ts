@@ -35,9 +35,13 @@ const VENUE_FORMAT: IndexFormat<Venue, 'lat' | 'lng'> = {
   columns: { lat: ({ lat }) => lat, lng: ({ lng }) => lng },
 };
 
-const townRowSchema = z
-  .tuple([z.string(), z.number(), z.number(), z.number(), z.string(), z.string(), z.string()])
-  .rest(z.string());
+const townRowSchema = z.tuple([z.string()]).rest(z.string());
+const sharedTownRowSchema = z.tuple([z.string(), z.string(), z.string()]);
+
+/** The town list has 3 decimals, which a single-precision column holds only approximately. */
+function restoreCoordinate(columnValue: number): number {
+  return Math.round(columnValue * 1000) / 1000;
+}
 
 /** Returns a number for a two-letter code, since a column holds only numbers. */
 export function getCountryId(countryCode: string): number {
@@ -45,20 +49,15 @@ export function getCountryId(countryCode: string): number {
 }
 
 const TOWN_FORMAT: IndexFormat<TownRecord, 'lat' | 'lng' | 'population' | 'countryId'> = {
-  name: 'towns 2',
-  toRow: ({
-    name,
-    lat,
-    lng,
-    population,
-    timeZone,
-    countryCode,
-    region,
-    defaultForTimeZones = [],
-  }) => [...[name, lat, lng, population, timeZone, countryCode, region], ...defaultForTimeZones],
-  parseRow(row) {
-    const [name, lat, lng, population, timeZone, countryCode, region, ...defaultForTimeZones] =
-      townRowSchema.parse(row);
+  name: 'towns 3',
+  toRow: ({ name, defaultForTimeZones = [] }) => [name, ...defaultForTimeZones],
+  toSharedRow: ({ timeZone, countryCode, region }) => [timeZone, countryCode, region],
+  parseRow(row, { sharedRow, getColumnValue }) {
+    const [name, ...defaultForTimeZones] = townRowSchema.parse(row);
+    const [timeZone, countryCode, region] = sharedTownRowSchema.parse(sharedRow);
+    const lat = restoreCoordinate(getColumnValue('lat'));
+    const lng = restoreCoordinate(getColumnValue('lng'));
+    const population = getColumnValue('population');
     return { name, lat, lng, population, timeZone, countryCode, region, defaultForTimeZones };
   },
   getSearchFields: ({ name, alternateNames = [] }) => [name, ...alternateNames],

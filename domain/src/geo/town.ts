@@ -10,7 +10,7 @@ export const townSchema = coordinatesSchema.extend({
   timeZone: z.string(),
   /** ISO 3166-1 alpha-2. */
   countryCode: z.string(),
-  /** Tells namesakes apart: "Norway", "WI, United States" or "near Cardiff, United Kingdom". */
+  /** Distinguishes towns with the same name: "Norway", "WI, United States" or "near Cardiff, United Kingdom". */
   region: z.string(),
 });
 export type Town = z.infer<typeof townSchema>;

@@ -1,5 +1,5 @@
 import { RELEVANCE, tokenizeSearchText } from '../search';
-import { type Coordinates, createDistanceRanker } from './coordinates';
+import { type Coordinates, createDistanceRanker, getLocationKey } from './coordinates';
 import { getCountryId, type TownIndex } from './geoFiles';
 import { listNearestPlaces } from './placeIndex';
 import { calculateRelativeDistance, MAX_TOWN_RADIUS_KM, type Town } from './town';
@@ -90,7 +90,7 @@ export function findTownsInQuery(towns: TownIndex, query: string, origin: Search
 }
 
 function removeDuplicateTowns(towns: Town[]): Town[] {
-  return [...new Map(towns.map((town) => [`${town.name}@${town.lat},${town.lng}`, town])).values()];
+  return [...new Map(towns.map((town) => [getLocationKey(town), town])).values()];
 }
 
 /** Tells whether `query` holds only words of the town's name and region, as "Madison, GA" does. */

@@ -1,4 +1,4 @@
-import type { Place } from '@inkgrove/domain';
+import { getLocationKey, type Place } from '@inkgrove/domain';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
@@ -8,7 +8,6 @@ import { Text } from '@/components/Text';
 import { useBottomInset } from '@/components/useBottomInset';
 import { SCREEN_PADDING } from '@/theme/layout';
 
-import { getLocationKey } from '../getLocationKey';
 import { describeVenue, VENUE_TYPE_ICONS } from '../venueTypes';
 
 interface PlaceListProps<Item extends Place> extends Pick<

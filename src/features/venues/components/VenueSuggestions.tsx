@@ -1,4 +1,4 @@
-import type { Venue } from '@inkgrove/domain';
+import { getLocationKey, type Venue } from '@inkgrove/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +6,6 @@ import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 
-import { getLocationKey } from '../getLocationKey';
 import { VENUE_TYPE_ICONS } from '../venueTypes';
 
 interface VenueSuggestionsProps<Item extends Venue> {

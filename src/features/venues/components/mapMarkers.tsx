@@ -1,4 +1,4 @@
-import type { Coordinates, Venue } from '@inkgrove/domain';
+import { type Coordinates, getLocationKey, type Venue } from '@inkgrove/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { View } from 'react-native';
 
@@ -7,7 +7,6 @@ import { Text } from '@/components/Text';
 import type { MapMarker } from '@/services/map/MapProps';
 import { colors } from '@/theme/colors';
 
-import { getLocationKey } from '../getLocationKey';
 import { LANDMARK_BOX, type TownLabel } from '../layOutMapLabels';
 import type { PinCluster } from '../mapPin';
 import { VENUE_TYPE_ICONS, VENUE_TYPE_LABELS } from '../venueTypes';
