@@ -47,7 +47,7 @@ test('a removed attendee loses the room', async () => {
   expect(await listMemberIds(eventId)).toEqual(new Set([host.id]));
 });
 
-test("a promoted user takes the leaver's place in the room", async () => {
+test('a promoted user replaces the leaving attendee in the room', async () => {
   const [host, attendee, waitlistedUser] = await Promise.all([
     createStoredUser({ isLinked: true }),
     createTestUser(),

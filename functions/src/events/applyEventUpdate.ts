@@ -27,8 +27,8 @@ import {
   requireHost,
   requireOpen,
 } from './eventDocuments';
-import { planUpdateNotices, type UpdateNotice, writeUpdateNotices } from './eventNotices';
-import { syncEventRoom } from './eventRoom';
+import { planUpdateNotices, type UpdateNotice, writeNotices } from './eventNotices';
+import { hasEventRoom, updateEventRoom } from './eventRoom';
 import { findSeries, startSeries, updateSeries } from './eventSeries';
 import {
   readAttendeeDetails,
@@ -91,6 +91,8 @@ async function writeEventUpdate(
   const attendanceQuery = queryParticipants('attendances', eventId);
   const attendances = await readDocuments(attendanceQuery, attendanceSchema, transaction);
   const waitlist = await readParticipants(transaction, 'waitlistEntries', eventId);
+  const isTopicChanged = event.title !== storedEvent.title || event.bookId !== storedEvent.bookId;
+  const isRoomOutdated = isTopicChanged && (await hasEventRoom(transaction, eventId));
   const promotions = await planPromotions(transaction, event);
   const changedFields = listNotifiableChanges(storedInput, input);
   const notices = await planUpdateNotices(
@@ -115,6 +117,9 @@ async function writeEventUpdate(
   }
   transaction.update(getEventReference(eventId), toStoredEvent(event));
   writeAttendeeDetails(transaction, eventId, input);
+  if (isRoomOutdated) {
+    updateEventRoom(transaction, event);
+  }
   if (event.endsAt !== storedEvent.endsAt) {
     writeParticipantEndTimes(transaction, event, attendances, waitlist);
   }
@@ -123,7 +128,7 @@ async function writeEventUpdate(
     transaction.update(attendanceReference, { checkedIn: false });
   }
   applyStarRevocations(transaction, revocations);
-  writeUpdateNotices(transaction, event, notices);
+  writeNotices(transaction, event, 'event_updated', notices);
   applyPromotions(transaction, event, promotions);
 }
 
@@ -131,7 +136,6 @@ async function writeEventUpdate(
 export async function applyEventUpdate(update: SaveEventRequest, uid: string): Promise<void> {
   const book = await resolveBook(update, uid);
   await firestore.runTransaction((transaction) => writeEventUpdate(transaction, update, book, uid));
-  await syncEventRoom(update.eventId);
 }
 
 export const updateEvent = createCallable(updateEventContract, async (update, uid) => {

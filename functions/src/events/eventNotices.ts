@@ -1,72 +1,43 @@
 import {
   type Event,
   eventSummarySchema,
-  getNotificationId,
   type Notification,
   notificationSchema,
   type NotificationType,
 } from '@inkgrove/domain';
-import {
-  type DocumentData,
-  type DocumentReference,
-  FieldValue,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
-import { getCollection, parseSnapshot } from '../lib/documents';
+import { parseSnapshot } from '../lib/documents';
+import { getNotificationReference, writeNotification } from '../notifications/createNotification';
 
 // A notice is written in the transaction that causes it, so neither can exist without the other.
 // A recipient has one notification of each type for an event; a later one replaces it.
 
-type ChangedFields = Notification['changedFields'];
-
 export interface UpdateNotice {
   userId: string;
-  changedFields: ChangedFields;
+  changedFields: Notification['changedFields'];
+  /** Makes `mailEventNotices` mail the notice too. */
   isMailPending: boolean;
 }
 
-const pendingNoticeSchema = notificationSchema
+const storedNoticeSchema = notificationSchema
   .pick({ changedFields: true, readAt: true })
-  .passthrough();
+  .extend({ isMailPending: z.boolean().default(false) });
 
-function getNoticeReference(
-  userId: string,
-  type: NotificationType,
-  eventId: string,
-): DocumentReference {
-  return getCollection('notifications').doc(getNotificationId(userId, type, eventId));
-}
-
-function createNoticeFields(event: Event, userId: string, type: NotificationType): DocumentData {
-  // A cancellation has no actor, so that no block can hide it.
-  const hasActor = type !== 'event_cancelled';
-  return {
-    userId,
-    type,
-    actorId: hasActor ? event.hostId : null,
-    actorHandle: hasActor ? event.hostHandle : null,
-    subjectId: event.id,
-    subjectTitle: event.title,
-    changedFields: [],
-    eventSummary: eventSummarySchema.parse(event),
-    createdAt: FieldValue.serverTimestamp(),
-    readAt: null,
-  };
-}
-
-/** With `isMailPending`, `mailEventNotices` also mails the notice. */
 export function writeNotices(
   transaction: Transaction,
   event: Event,
   type: NotificationType,
-  recipients: { userId: string; isMailPending?: boolean }[],
+  recipients: (Partial<UpdateNotice> & { userId: string })[],
 ): void {
-  for (const { userId, isMailPending = false } of recipients) {
-    transaction.set(getNoticeReference(userId, type, event.id), {
-      ...createNoticeFields(event, userId, type),
-      isMailPending,
-    });
+  const { id: subjectId, title: subjectTitle, hostId, hostHandle } = event;
+  const subject = { type, subjectId, subjectTitle, eventSummary: eventSummarySchema.parse(event) };
+  // A cancellation has no actor, so that no block can hide it.
+  const actor =
+    hostId === null || type === 'event_cancelled' ? null : { id: hostId, handle: hostHandle };
+  for (const { userId, changedFields, isMailPending } of recipients) {
+    writeNotification(transaction, { ...subject, userId, changedFields, isMailPending }, actor);
   }
 }
 
@@ -80,34 +51,22 @@ export async function planUpdateNotices(
     return [];
   }
   const snapshots = await transaction.getAll(
-    ...notices.map(({ userId }) => getNoticeReference(userId, 'event_updated', eventId)),
+    ...notices.map(({ userId }) =>
+      getNotificationReference({ userId, type: 'event_updated', subjectId: eventId }),
+    ),
   );
   return notices.map((notice, index) => {
     const snapshot = snapshots[index];
     if (!snapshot?.exists) {
       return notice;
     }
-    const earlier = parseSnapshot(snapshot, pendingNoticeSchema);
-    const isEarlierMailPending = earlier.isMailPending === true;
+    const earlier = parseSnapshot(snapshot, storedNoticeSchema);
     const earlierFields =
-      earlier.readAt === null || isEarlierMailPending ? earlier.changedFields : [];
+      earlier.readAt === null || earlier.isMailPending ? earlier.changedFields : [];
     return {
       userId: notice.userId,
       changedFields: [...new Set([...earlierFields, ...notice.changedFields])],
-      isMailPending: notice.isMailPending || isEarlierMailPending,
+      isMailPending: notice.isMailPending || earlier.isMailPending,
     };
   });
-}
-
-export function writeUpdateNotices(
-  transaction: Transaction,
-  event: Event,
-  notices: UpdateNotice[],
-): void {
-  for (const notice of notices) {
-    transaction.set(getNoticeReference(notice.userId, 'event_updated', event.id), {
-      ...createNoticeFields(event, notice.userId, 'event_updated'),
-      ...notice,
-    });
-  }
 }

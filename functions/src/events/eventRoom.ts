@@ -29,6 +29,14 @@ export function createEventRoom(transaction: Transaction, event: Event): void {
   }
 }
 
+export function updateEventRoom(transaction: Transaction, { id, title, book }: Event): void {
+  updatePrivateRoom(transaction, { kind: 'event', id, name: title, book });
+}
+
+export async function hasEventRoom(transaction: Transaction, eventId: string): Promise<boolean> {
+  return (await transaction.get(getCollection('rooms').doc(getEventRoomId(eventId)))).exists;
+}
+
 /**
  * Makes the room agree with the event: its name, book and members. A hidden event's room has no
  * members, so nobody reads or writes in it. An open event gets a room if it has none.
@@ -40,8 +48,8 @@ export async function syncEventRoom(eventId: string): Promise<void> {
 export async function writeEventRoom(transaction: Transaction, eventId: string): Promise<void> {
   const roomId = getEventRoomId(eventId);
   const event = await findEvent(eventId, transaction);
-  const room = await transaction.get(getCollection('rooms').doc(roomId));
-  if (event === null || (!room.exists && event.status !== 'scheduled')) {
+  const hasRoom = await hasEventRoom(transaction, eventId);
+  if (event === null || (!hasRoom && event.status !== 'scheduled')) {
     return;
   }
   const attendances = await readParticipants(transaction, 'attendances', eventId);
@@ -53,7 +61,7 @@ export async function writeEventRoom(transaction: Transaction, eventId: string):
     .map(({ userId }) => userId)
     .concat(event.hostId ?? [])
     .filter((userId) => !event.hidden && (clubMemberIds?.includes(userId) ?? true));
-  const writeRoom = room.exists ? updatePrivateRoom : createPrivateRoom;
+  const writeRoom = hasRoom ? updatePrivateRoom : createPrivateRoom;
   writeRoom(transaction, { kind: 'event', id: eventId, name: event.title, book: event.book });
   for (const userId of expectedIds.filter((id) => !storedIds.includes(id))) {
     addPrivateRoomMember(transaction, roomId, userId);

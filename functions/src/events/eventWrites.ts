@@ -41,7 +41,7 @@ export function requireValidInput(input: EventInput, storedEvent: Event | null):
   }
 }
 
-/** Returns an event that nobody has joined. `book` takes the place of `input.bookId`. */
+/** Returns an event that nobody has joined. `book` replaces `input.bookId`. */
 export function buildNewEvent(id: string, input: EventInput, host: User, book: Book | null): Event {
   return {
     ...toEditableEventFields(input),

@@ -16,7 +16,12 @@ export function setFinalStatus(
   eventId: string,
   status: 'cancelled' | 'ended',
 ): void {
-  transaction.update(getEventReference(eventId), { status, isFinalizationPending: true });
+  transaction.update(getEventReference(eventId), {
+    status,
+    isFinalizationPending: true,
+    // Open lists listen for this field, so they read no earlier cancellation.
+    ...(status === 'cancelled' && { cancelledAt: FieldValue.serverTimestamp() }),
+  });
 }
 
 export function queryPendingFinalizations(): Query {
