@@ -6,7 +6,9 @@ import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { clickButton } from '../../tests/support/browser/clickButton';
 import { expect, test } from '../../tests/support/browser/fixtures';
 import { failRequests, goOffline, holdRequests } from '../../tests/support/browser/network';
+import { startTestClub } from '../../tests/support/clubs';
 import { createTestUser } from '../../tests/support/createTestUser';
+import { createTestEvent } from '../../tests/support/events';
 import { buildEventInput, TEST_PLACE } from '../../tests/support/factories';
 import { captureWithText } from './captureEventScreen';
 import { captureScreen } from './captureScreen';
@@ -93,4 +95,31 @@ test('a repeating meetup', async ({ openApp }) => {
   await captureWithText(page, 'See the next date', 'detail-skipped');
   await page.goto('/notifications');
   await captureWithText(page, 'The next date is open', 'notifications');
+});
+
+test("a club's meetup", async ({ openApp }) => {
+  const [host, member] = await Promise.all([
+    createTestUser({ isLinked: true }),
+    createTestUser({ isLinked: true }),
+  ]);
+  const { clubId } = await startTestClub(host, [member]);
+  const eventId = randomUUID();
+  await host.callFunction('createEvent', { eventId, input: buildEventInput(), clubId });
+  await member.callFunction('joinEvent', { eventId });
+  const page = await openApp({ user: host, path: `/meetup/new?clubId=${clubId}` });
+  await captureWithText(page, 'Only your club’s members', 'form-club');
+  await page.goto(`/meetup/${eventId}`);
+  await captureWithText(page, 'See who’s going', 'detail-club');
+  await clickButton(page, 'See who’s going');
+  await captureWithText(page, member.handle, 'detail-club-attendees');
+});
+
+test('a venue in a time zone that the device lacks', async ({ openApp }) => {
+  const host = await createTestUser({ isLinked: true });
+  const event = await createTestEvent({ host, timeZone: 'Europe/Unknown' });
+  const page = await openApp({ user: host, path: `/meetup/${event.id}` });
+  await captureWithText(page, /your\stime/, 'detail-unknown-time-zone');
+  await clickButton(page, 'Edit');
+  await page.getByRole('button', { name: /^Ends/ }).scrollIntoViewIfNeeded();
+  await captureWithText(page, 'Times are yours', 'form-unknown-time-zone');
 });

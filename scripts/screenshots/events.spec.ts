@@ -3,8 +3,6 @@ import type { Page } from '@playwright/test';
 
 import { getCatalogBook } from '../../dev/seed/catalogBooks';
 import { getReaderId } from '../../dev/seed/readers';
-import { captureScreen } from './captureScreen';
-import { captureWithText } from './captureEventScreen';
 import { clickButton } from '../../tests/support/browser/clickButton';
 import { expect, test } from '../../tests/support/browser/fixtures';
 import { goOffline, goOnline, holdRequests } from '../../tests/support/browser/network';
@@ -12,6 +10,8 @@ import { replaceQueryField } from '../../tests/support/browser/replaceQueryField
 import { createTestUser } from '../../tests/support/createTestUser';
 import { createTestEvent } from '../../tests/support/events';
 import { buildUser } from '../../tests/support/factories';
+import { captureWithText } from './captureEventScreen';
+import { captureScreen } from './captureScreen';
 
 test.use({ timezoneId: 'Europe/Istanbul' });
 
@@ -80,9 +80,10 @@ test('list states', async ({ openApp }) => {
   const page = await openApp({ user: { uid: getReaderId('ana') }, path: '/meetups' });
   await captureWithText(page, 'This week', 'list');
   const releaseRequests = await holdRequests(page, 'firestore');
-  await selectFilter(page, 'Mine');
+  await selectFilter(page, 'Online');
   await captureScreen(page, 'events-list-loading');
   releaseRequests();
+  await selectFilter(page, 'Mine');
   await captureWithText(page, 'Fantasy book swap', 'list-going');
   await goOffline(page);
   await captureWithText(page, 'Offline.', 'list-offline');

@@ -24,10 +24,10 @@ test("an in-person event in the reader's time zone has no label", () => {
   );
 });
 
-test("a time zone that the device lacks falls back to the reader's time", () => {
+test("a time zone that the device lacks shows the reader's time, and says so", () => {
   expect(
     formatEventTimeRange({ ...localTimes, mode: 'in_person', timeZone: 'Europe/Unknown' }),
-  ).toBe('15:00–17:00');
+  ).toBe('15:00–17:00 your\u00a0time');
 });
 
 test("an online event shows the reader's time", () => {

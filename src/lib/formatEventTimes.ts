@@ -2,6 +2,7 @@ import {
   type Event,
   formatTimeZoneName,
   getTimeZoneOffsetMs,
+  isKnownTimeZone,
   MINUTE_MS,
   NO_BREAK_SPACE,
   toWallClock,
@@ -11,11 +12,16 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { formatDate, formatTime } from './formatDates';
 
-type TimedEvent = Pick<Event, 'mode' | 'startsAt' | 'endsAt' | 'timeZone'>;
+export type TimedEvent = Pick<Event, 'mode' | 'startsAt' | 'endsAt' | 'timeZone'>;
 
 /** An in-person time is the venue's; an online time is the reader's. */
 export function toDisplayDate(event: TimedEvent, time: number): Date {
   return event.mode === 'in_person' ? toWallClock(time, event.timeZone) : new Date(time);
+}
+
+/** True when the device lacks the venue's time zone, so that `toDisplayDate` gives the reader's time. */
+export function isVenueTimeUnknown({ mode, timeZone }: TimedEvent): boolean {
+  return mode === 'in_person' && !isKnownTimeZone(timeZone);
 }
 
 /** Returns null when the displayed time is also the reader's. */
@@ -40,7 +46,7 @@ export function formatEventTimeRange(event: TimedEvent): string {
   const range = isSameDay(start, end)
     ? `${formatTime(start)}–${formatTime(end)}`
     : `${formatTime(start)} – ${format(end, 'd MMM')} ${formatTime(end)}`;
-  const timeZoneLabel = formatTimeZoneLabel(event);
+  const timeZoneLabel = isVenueTimeUnknown(event) ? 'your time' : formatTimeZoneLabel(event);
   return timeZoneLabel === null ? range : `${range} ${timeZoneLabel.replace(/ /g, NO_BREAK_SPACE)}`;
 }
 

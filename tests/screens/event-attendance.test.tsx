@@ -69,6 +69,29 @@ test('a cancellation removes the reminders', async () => {
   await waitUntilPasses(() => expect(reminders.scheduledReminders).toEqual([]));
 });
 
+test('a restart does not clear the reminders', async () => {
+  const { app, event, reminders } = await renderWithReminders();
+  const replaceSpy = jest.spyOn(reminders, 'replaceReminders');
+
+  await app.restart(`/meetup/${event.id}`);
+  await screen.findByText('You’re going');
+
+  expect(replaceSpy).not.toHaveBeenCalledWith([]);
+});
+
+test('signing out removes the reminders', async () => {
+  const reminders = Object.assign(new FakeReminderService(), { promptCount: 1 });
+  const user = await createTestUser();
+  await createTestEvent({ attendees: [user] });
+  await renderApp({ user, initialUrl: '/settings', services: { reminders } });
+  await waitUntil(() => reminders.scheduledReminders.length > 0);
+
+  await pressByLabel('Sign out');
+  await pressByLabel('Sign out anyway');
+
+  await waitUntilPasses(() => expect(reminders.scheduledReminders).toEqual([]));
+});
+
 test('a joined meetup and its directions open offline after a restart', async () => {
   const { app, event } = await renderEventDetail(true);
   await waitUntil(() => [...app.deviceStorage.valuesByKey.values()].join().includes(DIRECTIONS));

@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { FakeMap } from '../../dev/fakes/FakeMap';
-import { adminFirestore } from '../support/admin';
 import { findBundledTown } from '../support/bundledGeoData';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent } from '../support/events';
@@ -43,13 +42,28 @@ test('a chosen town lists only its meetups, without a location prompt', async ()
 });
 
 test('an open list drops a meetup when it is cancelled', async () => {
-  const event = await createEventIn('Ullapool');
+  const host = await createTestUser({ isLinked: true });
+  const event = await createEventIn('Ullapool', { host });
   await openMeetupsIn('Ullapool');
   await screen.findByText(event.title);
 
-  await adminFirestore.doc(`events/${event.id}`).update({ status: 'cancelled' });
+  await host.callFunction('cancelEvent', { eventId: event.id });
 
   await waitUntilPasses(() => expect(screen.queryByText(event.title)).toBeNull());
+});
+
+test('the list shows the new attendee count after a join', async () => {
+  const event = await createEventIn('Pitlochry');
+  await openMeetupsIn('Pitlochry');
+  await pressButton(new RegExp(`^${event.title}`));
+  await pressButton('Join');
+  await screen.findByRole('button', { name: 'Leave', disabled: false });
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByLabelText(new RegExp(`^${event.title}.*1 of 12 going`)),
+  ).toBeOnTheScreen();
 });
 
 test('a search without a match in the town offers to search everywhere', async () => {
@@ -75,6 +89,17 @@ test('the map opens on the chosen town, and loads the meetups that a move brings
   expect(await screen.findByLabelText(`Pin: ${event.title}`, { exact: false })).toBeOnTheScreen();
 });
 
+test('the map loads one page of 50 meetups, and marks that there are more', async () => {
+  const { lat, lng } = findBundledTown('Stornoway', 'GB');
+  const venueFields = buildVenueFields({ lat, lng });
+  await Promise.all(Array.from({ length: 51 }, () => createTestEvent(venueFields)));
+  await openMeetupsIn('Stornoway');
+
+  await pressButton('Show map');
+
+  expect(await screen.findByText('1 of 50+')).toBeOnTheScreen();
+});
+
 test('an approximate place is a card without a map, whose Directions searches for it', async () => {
   const openUrlSpy = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const event = await createEventIn('London', { venueName: 'Tea Room', isVenueApproximate: true });
@@ -91,7 +116,8 @@ test('Mine lists a joined meetup offline after a restart', async () => {
   const user = await createTestUser();
   const event = await createEventIn('Sedbergh', { attendees: [user] });
   const app = await renderApp({ user, initialUrl: '/meetups' });
-  await waitUntil(() => [...app.deviceStorage.valuesByKey.values()].join().includes(event.title));
+  const plannedEventsKey = `inkgrove/${user.uid}/cache/events/planned`;
+  await waitUntil(() => app.deviceStorage.valuesByKey.get(plannedEventsKey)?.includes(event.title));
   app.connectivity.setOnline(false);
   await app.restart('/meetups');
 

@@ -12,6 +12,7 @@ import {
   fetchEventsInViewport,
   fetchLatestHostedEvents,
   fetchScheduledEvents,
+  subscribeToCancelledEvents,
 } from '@/features/events/api/eventLists';
 import {
   fetchHostedEvents,
@@ -20,6 +21,7 @@ import {
   fetchPlannedEvents,
 } from '@/features/events/api/ownEvents';
 
+import { adminFirestore } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent } from '../support/events';
 import { buildBook, buildVenueFields, createIsolatedPosition } from '../support/factories';
@@ -87,6 +89,29 @@ test('the map query reads only the events around its bounds', async () => {
   const page = await fetchEventsInViewport(session, listViewportCells(bounds), null);
 
   expect(listTitles(page)).toEqual(['In view']);
+});
+
+test('the cancellation listener reads no event that was cancelled before sinceTime', async () => {
+  const { session } = await openUserSession();
+  const sinceTime = Date.now();
+  const startsAt = sinceTime + DAY_MS;
+  const cancellationTimesByTitle = { Earlier: sinceTime - HOUR_MS, Later: sinceTime + HOUR_MS };
+  for (const [title, time] of Object.entries(cancellationTimesByTitle)) {
+    const { id } = await createTestEvent({ title, startsAt, status: 'cancelled' });
+    await adminFirestore.doc(`events/${id}`).update({ cancelledAt: new Date(time) });
+  }
+
+  const items = await new Promise<Event[]>((onData, onError) =>
+    session.onDispose(
+      subscribeToCancelledEvents(
+        session,
+        { startTimes: [startsAt], sinceTime },
+        { onData, onError },
+      ),
+    ),
+  );
+
+  expect(listTitles({ items })).toEqual(['Later']);
 });
 
 test("a host's latest events include the past ones", async () => {

@@ -51,13 +51,14 @@ export function subscribeToEvent(
 
 export const NO_ATTENDEE_DETAILS: AttendeeDetails = { onlineUrl: null, directions: null };
 
-/** Emits once both documents have answered. The rules admit the host and attendees only. */
+/** Emits once each document has answered. The rules admit the host and attendees only. */
 export function subscribeToAttendeeDetails(
   { firebase }: Session,
-  eventId: string,
+  { id: eventId, mode }: Pick<Event, 'id' | 'mode'>,
   { onData, onError }: Observer<AttendeeDetails>,
 ): Unsubscribe {
-  let receivedDetails: Partial<AttendeeDetails> = {};
+  const isOnline = mode === 'online';
+  let receivedDetails: Partial<AttendeeDetails> = isOnline ? {} : { onlineUrl: null };
 
   function addDetails(details: Partial<AttendeeDetails>): void {
     receivedDetails = { ...receivedDetails, ...details };
@@ -67,18 +68,20 @@ export function subscribeToAttendeeDetails(
     }
   }
 
-  const stopUrlListener = subscribeToDocument(
-    getDocumentReference(firebase, 'eventOnlineUrls', eventId),
-    eventOnlineUrlSchema,
-    { onData: (link) => addDetails({ onlineUrl: link?.url ?? null }), onError },
-  );
+  const stopUrlListener = isOnline
+    ? subscribeToDocument(
+        getDocumentReference(firebase, 'eventOnlineUrls', eventId),
+        eventOnlineUrlSchema,
+        { onData: (link) => addDetails({ onlineUrl: link?.url ?? null }), onError },
+      )
+    : null;
   const stopDirectionsListener = subscribeToDocument(
     getDocumentReference(firebase, 'eventDirections', eventId),
     eventDirectionsSchema,
     { onData: (directions) => addDetails({ directions: directions?.text ?? null }), onError },
   );
   return () => {
-    stopUrlListener();
+    stopUrlListener?.();
     stopDirectionsListener();
   };
 }

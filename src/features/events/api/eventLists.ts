@@ -20,7 +20,8 @@ import { type Observer, subscribeToQuery, type Unsubscribe } from '@/lib/firebas
 import type { Session } from '@/lib/session/Session';
 
 export const EVENT_PAGE_SIZE = 20;
-const BOOK_EVENT_PAGE_SIZE = 5;
+/** For the events of a book or a club, which are one section of a screen. */
+const SECTION_PAGE_SIZE = 5;
 const MAP_EVENT_PAGE_SIZE = 50;
 /** Firestore's limit for the values of an `in` filter. */
 const MAX_IN_VALUE_COUNT = 30;
@@ -86,7 +87,7 @@ export function fetchBookEvents(
   cursor: PageCursor,
 ): Promise<Page<Event>> {
   const bookEvents = queryScheduledEvents(session, where('bookId', '==', bookId));
-  return fetchPage(bookEvents, eventSchema, BOOK_EVENT_PAGE_SIZE, cursor);
+  return fetchPage(bookEvents, eventSchema, SECTION_PAGE_SIZE, cursor);
 }
 
 export function fetchClubEvents(
@@ -100,7 +101,7 @@ export function fetchClubEvents(
     where('status', '==', 'scheduled'),
     orderBy('startsAt'),
   );
-  return fetchPage(clubEvents, eventSchema, BOOK_EVENT_PAGE_SIZE, cursor);
+  return fetchPage(clubEvents, eventSchema, SECTION_PAGE_SIZE, cursor);
 }
 
 /** Returns the user's last events by their end, whether they are past or planned. */
@@ -115,13 +116,13 @@ export function fetchLatestHostedEvents(session: Session): Promise<Event[]> {
 }
 
 /**
- * Emits cancelled events that start at one of `startTimes`, in several batches. Watching a list
- * this way costs a read for every 30 events. A query by id cannot be used: the rules deny it when
- * one of its events is hidden.
+ * Emits the public events that start at one of `startTimes` and were cancelled after `sinceTime`, in
+ * several batches. That costs a read for every 30 start times. A query by id cannot be used: the
+ * rules deny it when one of its events is hidden.
  */
 export function subscribeToCancelledEvents(
   session: Session,
-  startTimes: number[],
+  { startTimes, sinceTime }: { startTimes: number[]; sinceTime: number },
   observer: Observer<Event[]>,
 ): Unsubscribe {
   const unsubscribes: Unsubscribe[] = [];
@@ -130,12 +131,12 @@ export function subscribeToCancelledEvents(
     const cancelledEvents = queryVisibleEvents(
       session,
       where('clubId', '==', null),
-      where('status', '==', 'cancelled'),
       where(
         'startsAt',
         'in',
         batch.map((time) => Timestamp.fromMillis(time)),
       ),
+      where('cancelledAt', '>', Timestamp.fromMillis(sinceTime)),
       limit(MAX_CANCELLED_EVENT_COUNT),
     );
     unsubscribes.push(subscribeToQuery(cancelledEvents, eventSchema, observer));

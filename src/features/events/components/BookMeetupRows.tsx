@@ -1,20 +1,19 @@
 import { format } from 'date-fns/format';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { RowSkeletons } from '@/components/RowSkeletons';
+import { toDisplayDate } from '@/lib/formatEventTimes';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { formatEventArea } from '../formatEventArea';
-import { toDisplayDate } from '@/lib/formatEventTimes';
 import { useBookEvents } from '../hooks/useBookEvents';
 import { useOpenEventForm } from '../hooks/useOpenEventForm';
 import { openEvent } from '../navigation';
+import { MoreEventsButton, RetryEventsRow } from './eventSectionControls';
 
 /** Rows for a ListGroup: the upcoming events of a book, and an offer to host one. */
 export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement | null {
@@ -29,16 +28,7 @@ export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement | n
     return <RowSkeletons count={1} leading="icon" />;
   }
   if (query.items.length === 0 && query.error) {
-    return (
-      <ListRow
-        icon={RotateCw}
-        title="Meetups didn’t load"
-        subtitle="Try again"
-        trailing={null}
-        disabled={query.isRefreshing}
-        onPress={query.refresh}
-      />
-    );
+    return <RetryEventsRow query={query} />;
   }
   const hasEvents = query.items.length > 0 || query.hasNextPage;
   return (
@@ -52,15 +42,7 @@ export function BookMeetupRows({ bookId }: { bookId: string }): ReactElement | n
           onPress={() => openEvent(event.id)}
         />
       ))}
-      {query.hasNextPage && (
-        <Button
-          label="More meetups"
-          variant="text"
-          size="medium"
-          isLoading={query.isLoadingNextPage}
-          onPress={query.loadNextPage}
-        />
-      )}
+      {query.hasNextPage && <MoreEventsButton query={query} />}
       <ListRow
         icon={CalendarPlus}
         title="Host a meetup"

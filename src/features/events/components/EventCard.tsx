@@ -12,10 +12,10 @@ import { Card } from '@/components/Card';
 import { IconText } from '@/components/IconText';
 import { Text } from '@/components/Text';
 import { useIsCompactLayout } from '@/components/useIsCompactLayout';
+import { formatEventDate, formatEventTimeRange, toDisplayDate } from '@/lib/formatEventTimes';
 
 import { formatAttendance, getEventBadge } from '../describeAttendance';
 import type { EventRole } from '../eventRole';
-import { formatEventDate, formatEventTimeRange, toDisplayDate } from '@/lib/formatEventTimes';
 import { openEvent } from '../navigation';
 import { EventArtwork } from './EventArtwork';
 import { EventDateTile } from './EventDateTile';

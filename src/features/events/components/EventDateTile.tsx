@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
-
 import { toDisplayDate } from '@/lib/formatEventTimes';
 
 export function EventDateTile({ event }: { event: Event }): ReactElement {

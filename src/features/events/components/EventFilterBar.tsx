@@ -93,7 +93,7 @@ export function EventFilterBar({
             />
           )}
         </ScrollView>
-        {trailing && <View className={isDense ? 'pr-3.5' : 'pr-5'}>{trailing}</View>}
+        {trailing && <View className={isDense ? 'pl-1 pr-3.5' : 'pl-2 pr-5'}>{trailing}</View>}
       </View>
       {isOwnFilter && (
         <SegmentedControl

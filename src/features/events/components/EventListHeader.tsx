@@ -17,14 +17,15 @@ interface EventListHeaderProps {
 
 /** Says which area the list covers, or how to narrow it from the whole world. */
 export function EventListHeader({ events, onChooseTown }: EventListHeaderProps): ReactElement {
-  const { filter, town, position, searchText, query } = events;
-  const isWorldwide = filter === 'all' && town === null && position === null;
+  const { filter, town, searchText, query } = events;
+  // `LocationNotice` explains a failure, and one notice is enough.
+  const isWorldwide = filter === 'all' && town === null && events.locationStatus === 'off';
 
   return (
     <View className="gap-2">
       <LocationNotice />
       {filter === 'town' && town && (
-        <View className="-mb-3 flex-row items-center justify-between gap-2">
+        <View className="-mb-2 flex-row items-center justify-between gap-2">
           <Text variant="caption" color="muted" className="shrink">
             {`Within ${NEARBY_RADIUS_KM} km of ${town.name}`}
           </Text>

@@ -106,13 +106,14 @@ export function EventLocationFields({ form }: EventFieldsProps): ReactElement {
         characterLimit={MAX_EVENT_DIRECTIONS_LENGTH}
         multiline
       />
-      <PlacePicker
-        isVisible={isPickerVisible}
-        initialPlace={placeField.value}
-        earlierPlaces={earlierPlaces}
-        onConfirm={selectPlace}
-        onClose={() => setIsPickerVisible(false)}
-      />
+      {isPickerVisible && (
+        <PlacePicker
+          initialPlace={placeField.value}
+          earlierPlaces={earlierPlaces}
+          onConfirm={selectPlace}
+          onClose={() => setIsPickerVisible(false)}
+        />
+      )}
     </>
   );
 }

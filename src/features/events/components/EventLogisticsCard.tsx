@@ -54,7 +54,7 @@ export function EventLogisticsCard({
 }: EventLogisticsCardProps): ReactElement {
   const isCancelled = event.status === 'cancelled';
   const isGoing = (userRole === 'host' || userRole === 'attendee') && !isCancelled;
-  const liveDetails = useAttendeeDetails(event.id, isGoing);
+  const liveDetails = useAttendeeDetails(event, isGoing);
   const cachedDetails = usePlannedEvents()[event.id]?.details;
   const details = isGoing ? (liveDetails.data ?? cachedDetails) : undefined;
   const hasReminder = useAreRemindersOn() === true && isGoing && now < event.startsAt - HOUR_MS;

@@ -61,7 +61,7 @@ export function EventMapStatus({ filter, query, onShowList }: EventMapStatusProp
       onPress: query.loadNextPage,
       isLoading: query.isLoadingNextPage,
     };
-    return renderStatusCard('The first meetups are all online.', loadAction);
+    return renderStatusCard('None of the next meetups has a pin here.', loadAction);
   }
   if (query.items.length > 0 || isOwnEventFilter(filter)) {
     return renderStatusCard('No in-person meetups to show.', showListAction);

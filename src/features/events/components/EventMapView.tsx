@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { pointerEventStyles } from '@/components/pointerEventStyles';
 import { useAndroidBack } from '@/components/useAndroidBack';
+import { useFontScale } from '@/components/useFontScale';
 import { VenueMap } from '@/features/venues/components/VenueMap';
 import { useGeoData } from '@/features/venues/hooks/useGeoData';
 import { useHomeArea } from '@/features/venues/hooks/useHomeArea';
@@ -33,6 +34,8 @@ const COUNTRY_ZOOM = 5;
 const WORLD_FOCUS: MapFocus = { lat: 30, lng: 15, zoom: 2 };
 /** The real panels depend on the pins in view, so measuring them would move the view in a loop. */
 const CAMERA_INSETS = { top: 110, bottom: 200 };
+/** The part of the bottom inset that grows with the font scale. */
+const CARD_TEXT_HEIGHT = 120;
 
 function listPins(events: Event[]): (MapPin & { event: Event; name: string })[] {
   return events.flatMap((event) => {
@@ -63,6 +66,7 @@ export function EventMapView({
   const { filter, position, getRole, now } = events;
   const safeAreaInsets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const addedTextHeight = (useFontScale() - 1) * CARD_TEXT_HEIGHT;
   const [topInset, setTopInset] = useState(0);
   const [bottomInset, setBottomInset] = useState(0);
   const [bounds, setBounds] = useState<GeoBounds | null>(null);
@@ -102,7 +106,7 @@ export function EventMapView({
         }
         userPosition={position}
         insets={{ top: topInset, bottom: bottomInset }}
-        cameraInsets={CAMERA_INSETS}
+        cameraInsets={{ ...CAMERA_INSETS, bottom: CAMERA_INSETS.bottom + addedTextHeight }}
         onBoundsChange={areaFocus ? setBounds : undefined}
       />
       <View

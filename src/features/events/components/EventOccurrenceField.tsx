@@ -6,9 +6,9 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
+import { toDisplayDate } from '@/lib/formatEventTimes';
 import { useNow } from '@/lib/useNow';
 
-import { toDisplayDate } from '@/lib/formatEventTimes';
 import { type EventFieldsProps, setEventTimes } from '../hooks/useEventForm';
 
 const LABEL = 'When is the next one?';

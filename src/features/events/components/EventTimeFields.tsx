@@ -3,10 +3,18 @@ import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { DateField } from '@/components/DateField';
+import { formatTimeZoneLabel, isVenueTimeUnknown, type TimedEvent } from '@/lib/formatEventTimes';
 import { useNow } from '@/lib/useNow';
 
-import { formatTimeZoneLabel } from '@/lib/formatEventTimes';
 import { type EventFieldsProps, setEventTimes } from '../hooks/useEventForm';
+
+function describeTimeZone(event: TimedEvent): string | undefined {
+  if (isVenueTimeUnknown(event)) {
+    return 'Times are yours: this phone doesn’t know the venue’s time zone.';
+  }
+  const timeZoneLabel = formatTimeZoneLabel(event);
+  return timeZoneLabel === null ? undefined : `Times are the venue’s: ${timeZoneLabel}.`;
+}
 
 export function EventTimeFields({ form }: EventFieldsProps): ReactElement {
   const { control } = form;
@@ -17,8 +25,7 @@ export function EventTimeFields({ form }: EventFieldsProps): ReactElement {
     name: ['startsAt', 'endsAt', 'mode', 'place', 'timeZone'],
   });
   const timeZone = getEventTimeZone({ mode, place, timeZone: hostTimeZone });
-  const timeZoneLabel = formatTimeZoneLabel({ mode, startsAt, endsAt, timeZone });
-  const hint = timeZoneLabel === null ? undefined : `Times are the venue’s: ${timeZoneLabel}.`;
+  const hint = describeTimeZone({ mode, startsAt, endsAt, timeZone });
   // An error replaces the hint, but a start can be past only in the venue's time zone.
   const startError = errors.startsAt && [errors.startsAt.message, hint].filter(Boolean).join(' ');
 

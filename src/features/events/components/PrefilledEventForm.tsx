@@ -1,5 +1,5 @@
 import type { Event } from '@inkgrove/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useNow } from '@/lib/useNow';
 
@@ -16,7 +16,9 @@ interface PrefilledEventFormProps {
 /** Loads the attendee details of the host's own event, and then opens the form with the event's values. */
 export function PrefilledEventForm({ event, purpose }: PrefilledEventFormProps): ReactElement {
   const now = useNow();
-  const { data: details, error, retry } = useAttendeeDetails(event.id, true);
+  // A saved change of `mode` would otherwise reload the details, and unmount the form.
+  const [initialEvent] = useState(event);
+  const { data: details, error, retry } = useAttendeeDetails(initialEvent, true);
 
   if (details === undefined) {
     return <EventLoadingScreen error={error} onRetry={retry} />;

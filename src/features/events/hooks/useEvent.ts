@@ -1,11 +1,12 @@
 import { documentIdSchema, type Event } from '@inkgrove/domain';
 import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { useHiddenHostIds } from '@/features/blocking/hooks/useHiddenHostIds';
 import type { Page } from '@/lib/firebase/fetchDocuments';
 import { type LiveData, type Subscribe, useLiveData } from '@/lib/firebase/useLiveData';
 import { useSession } from '@/lib/session/useSession';
+import { removeDeviceCopies } from '@/lib/storage/deviceCopies';
 
 import { subscribeToEvent } from '../api/eventDocuments';
 import { isHostBlocked } from '../eventFilters';
@@ -14,7 +15,7 @@ import { usePlannedEvents } from './usePlannedEvents';
 
 function findListedEvent(queryClient: QueryClient, eventId: string): Event | undefined {
   return queryClient
-    .getQueriesData<InfiniteData<Page<Event>>>({ queryKey: EVENT_LISTS_QUERY_KEY, type: 'active' })
+    .getQueriesData<InfiniteData<Page<Event>>>({ queryKey: EVENT_LISTS_QUERY_KEY })
     .flatMap(([, list]) => list?.pages ?? [])
     .flatMap(({ items }) => items)
     .find(({ id }) => id === eventId);
@@ -34,6 +35,10 @@ export function useEvent(eventId: string, allowCached: boolean): LiveData<Event 
     [session, eventId],
   );
   const liveEvent = useLiveData(isValidId ? subscribe : null);
+  const isRemoved = liveEvent.data === null;
+  useEffect(() => {
+    if (isRemoved) removeDeviceCopies(session, eventId);
+  }, [session, eventId, isRemoved]);
   const listedEvent = useMemo(() => findListedEvent(queryClient, eventId), [queryClient, eventId]);
   const plannedEvent = usePlannedEvents()[eventId]?.event;
   const cachedEvent = allowCached ? (plannedEvent ?? listedEvent) : undefined;

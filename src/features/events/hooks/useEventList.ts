@@ -5,19 +5,17 @@ import {
   matchesEventQuery,
   selectEventSearchKey,
 } from '@inkgrove/domain';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
-import { type PagedQuery, usePagedQuery } from '@/lib/firebase/usePagedQuery';
+import type { PagedQuery } from '@/lib/firebase/usePagedQuery';
 import { useSession } from '@/lib/session/useSession';
-import { useInvalidateOnFocus } from '@/lib/useInvalidateOnFocus';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { type EventScope, fetchScheduledEvents } from '../api/eventLists';
 import { fetchHostedEvents, fetchPastEvents, fetchPlannedEvents } from '../api/ownEvents';
 import { type EventFilter, isOwnEventFilter } from '../eventFilters';
-import { EVENT_LISTS_QUERY_KEY } from '../eventQueryKeys';
 import type { PlannedEvent } from '../stores/plannedEventStore';
-import { useFilledPages } from './useFilledPages';
+import { useEventPages } from './useEventPages';
 import { usePlannedEvents } from './usePlannedEvents';
 import { useVisibleEvents } from './useVisibleEvents';
 
@@ -56,22 +54,41 @@ function listDeviceEvents(
     .map(({ event }) => event);
 }
 
-/** Pages through the events of `filter`, and reloads them when the screen regains the focus. */
+/** Requests further pages of `query` until `visibleEvents`, its filtered items, fill the screen. */
+function useFilledPages(query: PagedQuery<Event>, visibleEvents: Event[]): PagedQuery<Event> {
+  const { loadNextPage } = query;
+  const isNextPageNeeded =
+    query.hasNextPage && query.error === null && visibleEvents.length < MIN_VISIBLE_COUNT;
+  useEffect(() => {
+    if (isNextPageNeeded) {
+      loadNextPage();
+    }
+  }, [isNextPageNeeded, loadNextPage]);
+
+  const isSearchingPages = isNextPageNeeded && visibleEvents.length === 0;
+  return {
+    ...query,
+    items: visibleEvents,
+    isLoading: query.isLoading || isSearchingPages,
+    isLoadingNextPage: query.isLoadingNextPage && !isSearchingPages,
+  };
+}
+
+/** Pages through the events of `filter`. */
 export function useEventList(options: EventListOptions): PagedQuery<Event> {
   const { filter, areaCenter, searchText } = options;
   const session = useSession();
   const isOnline = useIsOnline();
   const plannedEvents = usePlannedEvents();
   const scope = createEventScope(options);
-  const query = usePagedQuery({
-    queryKey: [...EVENT_LISTS_QUERY_KEY, isOwnEventFilter(filter) ? filter : scope],
+  const query = useEventPages({
+    listKey: [isOwnEventFilter(filter) ? filter : scope],
     fetchPage: (cursor) =>
       isOwnEventFilter(filter)
         ? OWN_PAGE_FETCHERS[filter](session, cursor)
         : fetchScheduledEvents(session, scope, cursor),
     isEnabled: options.isEnabled,
   });
-  useInvalidateOnFocus(EVENT_LISTS_QUERY_KEY);
 
   const matchingEvents = useMemo(
     () =>
@@ -81,7 +98,7 @@ export function useEventList(options: EventListOptions): PagedQuery<Event> {
     [query.items, plannedEvents, filter, searchText],
   );
   const visibleEvents = useVisibleEvents(matchingEvents, filter, areaCenter);
-  const filledQuery = useFilledPages(query, visibleEvents, MIN_VISIBLE_COUNT);
+  const filledQuery = useFilledPages(query, visibleEvents);
   const isShowingCache = !isOnline && visibleEvents.length > 0;
   return {
     ...filledQuery,

@@ -15,7 +15,7 @@ interface EventMutationOptions {
   hasInlineError?: boolean;
 }
 
-/** Calls an event callable, reports the result, and reloads the event lists. */
+/** Calls an event callable, reports the result, and invalidates the event lists. */
 export function useEventMutation<Request>(
   contract: CallableContract<Request, object>,
   { successMessage, hasInlineError = false }: EventMutationOptions = {},

@@ -11,7 +11,7 @@ import type { Reminder } from '@/services/reminders/ReminderService';
 import { useServices } from '@/services/useServices';
 
 import { listEventReminders } from '../listEventReminders';
-import { getPlannedEventStore } from '../stores/plannedEventStore';
+import { getPlannedEventStore, startPlannedEventSync } from '../stores/plannedEventStore';
 
 const PERMISSION_QUERY_KEY = ['reminderPermission'];
 
@@ -51,6 +51,12 @@ export function useEventReminders(otherReminders: Reminder[]): void {
   const queryClient = useQueryClient();
   const { value: plannedEvents, isLoaded } = useStore(getPlannedEventStore(session));
   const areRemindersOn = useAreRemindersOn();
+  // With no copy to update and no reminder to schedule, the sync waits for a screen that shows events.
+  const isSyncNeeded = areRemindersOn === true || Object.keys(plannedEvents).length > 0;
+
+  useEffect(() => {
+    if (isSyncNeeded) startPlannedEventSync(session);
+  }, [session, isSyncNeeded]);
 
   useEffect(() => {
     if (isLoaded && areRemindersOn !== undefined) {
@@ -72,7 +78,4 @@ export function useEventReminders(otherReminders: Reminder[]): void {
   }, [queryClient]);
 
   useEffect(() => reminders.onOpen((path) => router.navigate(path)), [reminders]);
-  useEffect(() => {
-    session.onDispose(() => runInBackground('replaceReminders', reminders.replaceReminders([])));
-  }, [reminders, session]);
 }

@@ -2,7 +2,10 @@ import type { Coordinates, Event, Town } from '@inkgrove/domain';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useLocationSharing } from '@/features/location/hooks/useLocationSharing';
+import {
+  type LocationStatus,
+  useLocationSharing,
+} from '@/features/location/hooks/useLocationSharing';
 import { getChosenTownStore } from '@/features/venues/store';
 import type { PagedQuery } from '@/lib/firebase/usePagedQuery';
 import { useSession } from '@/lib/session/useSession';
@@ -13,7 +16,7 @@ import { type EventFilter, resolveEventFilter } from '../eventFilters';
 import type { EventRole } from '../eventRole';
 import { getEventFilterStore } from '../stores/eventFilterStore';
 import { useEventList } from './useEventList';
-import { useEventRoles } from './useEventRoles';
+import { useEventRoles } from './usePlannedEvents';
 
 /** The state that the list view and the map view share. */
 export interface FilteredEvents {
@@ -23,6 +26,7 @@ export interface FilteredEvents {
   setSearchText: (text: string) => void;
   /** The user's rounded position; null while location sharing is off. */
   position: Coordinates | null;
+  locationStatus: LocationStatus;
   town: Town | null;
   /** Keeps `town` on the device and selects its filter; null forgets the town. */
   setTown: (town: Town | null) => void;
@@ -35,7 +39,7 @@ export interface FilteredEvents {
 
 export function useFilteredEvents(): FilteredEvents {
   const session = useSession();
-  const { position } = useLocationSharing();
+  const { position, status: locationStatus } = useLocationSharing();
   const {
     value: town,
     isLoaded: isTownLoaded,
@@ -65,6 +69,7 @@ export function useFilteredEvents(): FilteredEvents {
     searchText,
     setSearchText,
     position,
+    locationStatus,
     town,
     setTown,
     areaCenter,

@@ -7,12 +7,11 @@ import {
 } from '@inkgrove/domain';
 import { useState } from 'react';
 
-import { type PagedQuery, usePagedQuery } from '@/lib/firebase/usePagedQuery';
+import type { PagedQuery } from '@/lib/firebase/usePagedQuery';
 import { useSession } from '@/lib/session/useSession';
 
 import { fetchEventsInViewport } from '../api/eventLists';
-import { EVENT_LISTS_QUERY_KEY } from '../eventQueryKeys';
-import { useFilledPages } from './useFilledPages';
+import { useEventPages } from './useEventPages';
 import { useVisibleEvents } from './useVisibleEvents';
 
 interface ViewportEvents {
@@ -22,21 +21,19 @@ interface ViewportEvents {
   loadedEvents: Event[];
 }
 
-/** Past this many pins, the reader asks for more or zooms in. */
-const MIN_PIN_COUNT = 40;
-
-/** Loads the scheduled events in `bounds`; null loads nothing. */
+/** Loads one page of the soonest events around `bounds`, however many there are. Null loads nothing. */
 export function useViewportEvents(bounds: GeoBounds | null): ViewportEvents {
   const session = useSession();
   const cells = bounds ? listViewportCells(bounds) : [];
-  const query = usePagedQuery({
-    queryKey: [...EVENT_LISTS_QUERY_KEY, 'viewport', cells],
+  const query = useEventPages({
+    copyKind: 'mapEvents',
+    listKey: ['viewport', cells],
     fetchPage: (cursor) => fetchEventsInViewport(session, cells, cursor),
     isEnabled: bounds !== null,
   });
   // The previous view's pins stay until the next ones arrive, and also when that request fails.
   const [retainedEvents, setRetainedEvents] = useState(query.items);
-  const hasResult = !query.isLoading && query.error === null;
+  const hasResult = query.items.length > 0 || (!query.isLoading && query.error === null);
   if (hasResult && retainedEvents !== query.items) setRetainedEvents(query.items);
 
   const loadedEvents = useVisibleEvents(hasResult ? query.items : retainedEvents, 'all', null);
@@ -44,5 +41,5 @@ export function useViewportEvents(bounds: GeoBounds | null): ViewportEvents {
     const place = getEventPlace(event);
     return bounds !== null && place !== null && isInBounds(place, bounds);
   });
-  return { query: useFilledPages(query, eventsInView, MIN_PIN_COUNT), loadedEvents };
+  return { query: { ...query, items: eventsInView }, loadedEvents };
 }

@@ -2,6 +2,7 @@ import {
   type AttendeeDetails,
   attendeeDetailsSchema,
   type Event,
+  type EventMode,
   eventSchema,
   isEventOpen,
 } from '@inkgrove/domain';
@@ -33,7 +34,10 @@ const plannedEventSchema = z.object({
 export type PlannedEvent = z.infer<typeof plannedEventSchema>;
 type PlannedRole = PlannedEvent['role'];
 
-type PlannedEventStore = ReturnType<typeof createPersistedStore<Record<string, PlannedEvent>>>;
+/** The upcoming events that the user hosts, attends or waits for, by id. Readable offline. */
+export const getPlannedEventStore = memoizePerSession((session) =>
+  createPersistedStore(session.storage.cache, 'events/planned', z.record(plannedEventSchema), {}),
+);
 
 function createObserver<Value>(onData: (value: Value) => void): Observer<Value> {
   // The listener restarts by itself, and the device's copy stays meanwhile.
@@ -41,13 +45,10 @@ function createObserver<Value>(onData: (value: Value) => void): Observer<Value> 
 }
 
 /** Keeps the device's copy of one event current, with the details that `role` may read. */
-function watchEvent(
-  session: Session,
-  store: PlannedEventStore,
-  eventId: string,
-  role: PlannedRole,
-): Unsubscribe {
-  const { updateValue } = store.getState();
+function watchEvent(session: Session, eventId: string, role: PlannedRole): Unsubscribe {
+  const { updateValue } = getPlannedEventStore(session).getState();
+  /** The `mode` for which the details are watched, or null while they are unreadable. */
+  let watchedMode: EventMode | null = null;
   let stopDetailsListener: Unsubscribe | null = null;
 
   function saveDetails(details: AttendeeDetails): void {
@@ -66,15 +67,13 @@ function watchEvent(
       const details = (canReadDetails && previous?.details) || NO_ATTENDEE_DETAILS;
       return event === null ? otherEvents : { ...otherEvents, [eventId]: { event, role, details } };
     });
-    if (canReadDetails) {
-      stopDetailsListener ??= subscribeToAttendeeDetails(
-        session,
-        eventId,
-        createObserver(saveDetails),
-      );
-    } else {
+    const mode = canReadDetails ? event.mode : null;
+    if (mode !== watchedMode) {
+      watchedMode = mode;
       stopDetailsListener?.();
-      stopDetailsListener = null;
+      stopDetailsListener =
+        mode &&
+        subscribeToAttendeeDetails(session, { id: eventId, mode }, createObserver(saveDetails));
     }
   }
 
@@ -85,50 +84,47 @@ function watchEvent(
   };
 }
 
-function createPlannedEventStore(session: Session): PlannedEventStore {
-  const store = createPersistedStore(
-    session.storage.cache,
-    'events/planned',
-    z.record(plannedEventSchema),
-    {},
-  );
+/** Returns an observer that watches each event of a list, and removes those that leave it. */
+function observeEventIds(session: Session, role: PlannedRole): Observer<string[]> {
+  const { updateValue } = getPlannedEventStore(session).getState();
+  const unsubscribesById = new Map<string, Unsubscribe>();
+  session.onDispose(() => unsubscribesById.forEach((unsubscribe) => unsubscribe()));
 
-  /** Returns an observer that watches each event of the list, and forgets those that leave it. */
-  function observeEventIds(role: PlannedRole): Observer<string[]> {
-    const unsubscribesById = new Map<string, Unsubscribe>();
-    session.onDispose(() => unsubscribesById.forEach((unsubscribe) => unsubscribe()));
-
-    return createObserver((eventIds) => {
-      for (const [eventId, unsubscribe] of unsubscribesById) {
-        if (!eventIds.includes(eventId)) {
-          unsubscribe();
-          unsubscribesById.delete(eventId);
-        }
+  return createObserver((eventIds) => {
+    for (const [eventId, unsubscribe] of unsubscribesById) {
+      if (!eventIds.includes(eventId)) {
+        unsubscribe();
+        unsubscribesById.delete(eventId);
       }
-      for (const eventId of eventIds.filter((id) => !unsubscribesById.has(id))) {
-        unsubscribesById.set(eventId, watchEvent(session, store, eventId, role));
-      }
-      store.getState().updateValue((plannedEvents) => {
-        const entries = Object.entries(plannedEvents);
-        const keptEntries = entries.filter(
-          ([eventId, plannedEvent]) => plannedEvent.role !== role || eventIds.includes(eventId),
-        );
-        return keptEntries.length < entries.length
-          ? Object.fromEntries(keptEntries)
-          : plannedEvents;
-      });
+    }
+    for (const eventId of eventIds.filter((id) => !unsubscribesById.has(id))) {
+      unsubscribesById.set(eventId, watchEvent(session, eventId, role));
+    }
+    updateValue((plannedEvents) => {
+      const entries = Object.entries(plannedEvents);
+      const keptEntries = entries.filter(
+        ([eventId, plannedEvent]) => plannedEvent.role !== role || eventIds.includes(eventId),
+      );
+      return keptEntries.length < entries.length ? Object.fromEntries(keptEntries) : plannedEvents;
     });
-  }
-
-  session.onDispose(subscribeToHostedEventIds(session, observeEventIds('host')));
-  session.onDispose(
-    subscribeToParticipatedEventIds(session, ATTENDANCES, observeEventIds('attendee')),
-  );
-  session.onDispose(
-    subscribeToParticipatedEventIds(session, WAITLIST_ENTRIES, observeEventIds('waitlisted')),
-  );
-  return store;
+  });
 }
 
-/** The upcoming events that the user hosts, attends or waits for, by id. Readable offline. */
-export const getPlannedEventStore = memoizePerSession(createPlannedEventStore);
+const getListeners = memoizePerSession((session) => {
+  const unsubscribes = [
+    subscribeToHostedEventIds(session, observeEventIds(session, 'host')),
+    subscribeToParticipatedEventIds(session, ATTENDANCES, observeEventIds(session, 'attendee')),
+    subscribeToParticipatedEventIds(
+      session,
+      WAITLIST_ENTRIES,
+      observeEventIds(session, 'waitlisted'),
+    ),
+  ];
+  unsubscribes.forEach(session.onDispose);
+  return unsubscribes;
+});
+
+/** Keeps the store current until the session ends. Later calls do nothing. */
+export function startPlannedEventSync(session: Session): void {
+  getListeners(session);
+}

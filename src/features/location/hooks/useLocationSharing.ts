@@ -10,8 +10,10 @@ import { useServices } from '@/services/useServices';
 
 import { getLocationStore, type LocationFailure } from '../store';
 
+export type LocationStatus = 'off' | 'locating' | 'on' | LocationFailure;
+
 interface LocationSharing {
-  status: 'off' | 'locating' | 'on' | LocationFailure;
+  status: LocationStatus;
   /** Rounded to 2 decimals; non-null exactly when `status` is `on`. */
   position: Coordinates | null;
   enableSharing: () => void;

@@ -10,21 +10,18 @@ import { StackHeader } from '@/components/StackHeader';
 import { GeoDataScreen } from './GeoDataScreen';
 import { PlacePickerContent } from './PlacePickerContent';
 
-interface OpenPlacePickerProps {
+interface PlacePickerProps {
   initialPlace: MeetingPlace | null;
   /** The host's earlier venues, offered before anything is searched. */
-  earlierPlaces?: readonly MeetingPlace[];
+  earlierPlaces: readonly MeetingPlace[];
   onConfirm: (place: MeetingPlace) => void;
   onClose: () => void;
 }
 
-interface PlacePickerProps extends OpenPlacePickerProps {
-  isVisible: boolean;
-}
-
 const TITLE = 'Pick a place';
 
-function OpenPlacePicker({ onClose, ...contentProps }: OpenPlacePickerProps): ReactElement {
+/** A full-screen modal that is open while it is mounted. */
+export function PlacePicker({ onClose, ...contentProps }: PlacePickerProps): ReactElement {
   const form = useForm<UnlistedVenueInput>({
     resolver: zodResolver(unlistedVenueSchema),
     mode: 'onTouched',
@@ -46,9 +43,4 @@ function OpenPlacePicker({ onClose, ...contentProps }: OpenPlacePickerProps): Re
       </GeoDataScreen>
     </FullScreenModal>
   );
-}
-
-/** A full-screen modal that starts from `initialPlace` each time it opens. */
-export function PlacePicker({ isVisible, ...pickerProps }: PlacePickerProps): ReactElement | null {
-  return isVisible ? <OpenPlacePicker {...pickerProps} /> : null;
 }

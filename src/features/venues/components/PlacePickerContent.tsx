@@ -30,7 +30,7 @@ interface PlacePickerContentProps {
   header: ReactNode;
   geoData: GeoData;
   initialPlace: MeetingPlace | null;
-  earlierPlaces?: readonly MeetingPlace[];
+  earlierPlaces: readonly MeetingPlace[];
   form: UseFormReturn<UnlistedVenueInput>;
   onConfirm: (place: MeetingPlace) => void;
 }
@@ -41,7 +41,7 @@ export function PlacePickerContent({
   header,
   geoData,
   initialPlace,
-  earlierPlaces = [],
+  earlierPlaces,
   form,
   onConfirm,
 }: PlacePickerContentProps): ReactElement {

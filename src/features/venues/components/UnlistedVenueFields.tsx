@@ -66,7 +66,7 @@ export function UnlistedVenueFields({
       />
       <TextField
         label="Exact position (optional)"
-        placeholder="Coordinates, plus code or link"
+        placeholder="Coordinates or a maps link"
         value={positionText}
         onChangeText={picker.setPositionText}
         hint={pin.isApproximate ? APPROXIMATE_PIN_HINT : EXACT_PIN_HINT}
