@@ -5,7 +5,11 @@ import { writeStoredValue } from '@/lib/storage/storedValues';
 
 import { FakeDeviceStorage } from '../../dev/fakes/FakeDeviceStorage';
 import { buildFinishedFields } from '../support/factories';
-import { buildJournalNote, buildProgressRecord } from '../support/factories/journal';
+import {
+  buildFailedJournalOperation,
+  buildJournalNote,
+  buildProgressRecord,
+} from '../support/factories/journal';
 import { readStoredJournal, writeBookFormat, writeJournalEntries } from '../support/journal';
 import { createTestListEntry } from '../support/listEntries';
 import { pressByLabel } from '../support/pressByLabel';
@@ -129,16 +133,7 @@ test("erasing a book's history deletes its journal entries, and no others", asyn
 
 test('a change that the server refused is shown until it is discarded', async () => {
   const { user, bookId } = await createReaderOnPage120();
-  const entry = buildJournalNote({ bookId });
-  const operation = {
-    sequence: 1,
-    kind: 'journal_change',
-    targetId: entry.id,
-    payload: { entry, isDeleted: false },
-    queuedAt: 0,
-    rejectionCount: 3,
-    failureReason: 'permission_denied',
-  };
+  const operation = buildFailedJournalOperation(buildJournalNote({ bookId }));
   const deviceStorage = new FakeDeviceStorage();
   await writeStoredValue(deviceStorage, `inkgrove/${user.uid}/data/outbox/1`, operation);
   await renderApp({ user, initialUrl: '/journal', services: { deviceStorage } });

@@ -26,6 +26,7 @@ import { getListState, waitUntilListSynced } from '../support/listDevices';
 import { createTestListEntry, readListEntry } from '../support/listEntries';
 import { loadRules } from '../support/loadRules';
 import { openTestDevice, type TestDevice } from '../support/openTestDevice';
+import { serveCallablesInProcess } from '../support/serveCallablesInProcess';
 import { createStoredUser } from '../support/users';
 import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
@@ -65,7 +66,7 @@ async function readNoteTexts(device: TestDevice) {
   return notes.map(({ text }) => text).sort();
 }
 
-beforeAll(() => loadRules());
+beforeAll(() => Promise.all([loadRules(), serveCallablesInProcess()]));
 
 test('two devices on one day do not count the same pages twice', async () => {
   const { user, bookId } = await createReaderOnPage50();
@@ -80,6 +81,30 @@ test('two devices on one day do not count the same pages twice', async () => {
     expect(await readDayRecords(tablet)).toMatchObject([{ amount: 45, records: { length: 2 } }]);
     expect(await readDayRecords(phone)).toMatchObject([{ amount: 45, records: { length: 2 } }]);
   });
+});
+
+test("a device that missed yesterday's reading does not count those pages again", async () => {
+  const { user, bookId } = await createReaderOnPage50();
+  const tablet = await openJournalDevice(user);
+  tablet.connectivity.setOnline(false);
+  const today = formatLocalDate(Date.now());
+  const yesterday = addLocalDays(today, -1);
+  await writeJournalEntries(user, [
+    buildProgressRecord({ bookId, date: yesterday, createdAt: 0, start: 50, end: 95 }),
+  ]);
+  await setPage(tablet, bookId, 120);
+  await waitUntil(async () => (await readDayRecords(tablet)).length === 1);
+
+  tablet.connectivity.setOnline(true);
+
+  await waitUntilPasses(async () =>
+    expect(await readStoredJournal(user)).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ date: yesterday, start: 50, end: 95 }),
+        expect.objectContaining({ date: today, start: 95, end: 120 }),
+      ]),
+    ),
+  );
 });
 
 test('marking an old book as read records no reading day', async () => {
@@ -159,6 +184,21 @@ test('opening one month of ten years reads only the index and that month', async
     `inkgrove/${user.uid}/cache/journal/months/2026-09/0`,
   ]);
   expect(await getJournal(device).readAllEntries()).toHaveLength(120);
+});
+
+test('an index with the cursor of format version 2 opens offline', async () => {
+  const user = await createStoredUser();
+  const device = await openJournalDevice(user);
+  device.connectivity.setOnline(false);
+  await device.session.storage.cache.write('journal/index', {
+    cursor: { id: `${user.uid}_note`, syncedAt: { seconds: 1_800_000_000, nanoseconds: 5000 } },
+    isComplete: true,
+    summariesByMonth: { '2027-01': { entryCount: 1, notedBookIds: [] } },
+  });
+
+  await device.restart();
+
+  await waitUntilPasses(() => expect(getJournal(device).months).toEqual(['2027-01']));
 });
 
 test('a corrupt month is loaded again from the server', async () => {

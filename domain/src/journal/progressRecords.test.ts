@@ -1,6 +1,11 @@
 import { buildProgressRecord as buildRecord } from '../../../tests/support/factories/journal';
 import { applyJournalChanges, type ProgressRecord } from './journalEntry';
-import { combineProgressRecords, planManualRecord, planProgressUpdate } from './progressRecords';
+import {
+  combineProgressRecords,
+  planManualRecord,
+  planProgressUpdate,
+  planStaleRecordTrims,
+} from './progressRecords';
 
 function listRanges(...[records, changes]: Parameters<typeof applyJournalChanges>) {
   return (applyJournalChanges(records, changes) as ProgressRecord[]).map(
@@ -72,4 +77,34 @@ test('a correction that moves a record to an earlier day leaves one record', () 
   expect(listRanges(records, planManualRecord(record, records, records))).toEqual([
     '2027-01-09: 50-80',
   ]);
+});
+
+describe('after a sync', () => {
+  const monday = buildRecord({ date: '2027-01-08', createdAt: 1, start: 50, end: 95 });
+  const tuesday = buildRecord({ date: '2027-01-09', createdAt: 2, start: 95, end: 110 });
+  const staleRecord = buildRecord({ createdAt: 3, start: 50, end: 120 });
+
+  test('a stale record gives up the pages of every earlier day that arrives', () => {
+    const changes = planStaleRecordTrims([staleRecord], [staleRecord, tuesday, monday]);
+
+    expect(listRanges([staleRecord], changes)).toEqual(['2027-01-10: 110-120']);
+  });
+
+  test('a stale record gives up the pages by which a known record was extended', () => {
+    const record = { ...staleRecord, start: 70 };
+
+    const changes = planStaleRecordTrims([{ ...monday, end: 70 }, record], [monday, record]);
+
+    expect(listRanges([record], changes)).toEqual(['2027-01-10: 95-120']);
+  });
+
+  test('pages that the reader went back over stay when the earlier record was known', () => {
+    const records = [monday, staleRecord];
+
+    expect(planStaleRecordTrims(records, records)).toEqual([]);
+  });
+
+  test('records that arrive together are left to the device that made them', () => {
+    expect(planStaleRecordTrims([], [monday, staleRecord])).toEqual([]);
+  });
 });

@@ -65,6 +65,21 @@ export function planProgressUpdate(
   return [changeRange(baseRecord, baseRecord.start, update.end)];
 }
 
+/** Returns the change that takes the pages of `earlierRecords` off the start of `record`, if any. */
+function trimRecord(
+  record: ProgressRecord,
+  earlierRecords: readonly ProgressRecord[],
+): JournalChange[] {
+  const start = earlierRecords
+    .filter((other) => other.date < record.date && getReadKey(other) === getReadKey(record))
+    .sort((first, second) => first.start - second.start)
+    .reduce(
+      (position, other) => (other.start <= position ? Math.max(position, other.end) : position),
+      record.start,
+    );
+  return start === record.start ? [] : [changeRange(record, start, record.end)];
+}
+
 /**
  * Returns the changes that put `record` in place of `replacedRecords`. A later day's record that
  * starts inside it gives up those pages: they were entered late, not read twice.
@@ -74,17 +89,36 @@ export function planManualRecord(
   replacedRecords: readonly ProgressRecord[],
   records: readonly ProgressRecord[],
 ): JournalChange[] {
-  const laterRecords = records.filter(
-    (other) =>
-      other.date > record.date &&
-      getReadKey(other) === getReadKey(record) &&
-      other.start >= record.start &&
-      other.start < record.end &&
-      !replacedRecords.some(({ id }) => id === other.id),
+  const otherRecords = records.filter(
+    (other) => !replacedRecords.some(({ id }) => id === other.id),
   );
   return [
     { entry: record, isDeleted: false },
     ...replacedRecords.map(createJournalDeletion),
-    ...laterRecords.map((other) => changeRange(other, record.end, other.end)),
+    ...otherRecords.flatMap((other) => trimRecord(other, [record])),
   ];
+}
+
+/**
+ * Compares a device's records before and after a sync. A record that it made before it received an
+ * earlier day's reading starts at a stale position, so this returns the changes that trim it. Pages
+ * that the reader went back over stay: the device had the earlier record at that time.
+ */
+export function planStaleRecordTrims(
+  recordsBefore: readonly ProgressRecord[],
+  recordsAfter: readonly ProgressRecord[],
+): JournalChange[] {
+  const previousEndsById = new Map(recordsBefore.map(({ id, end }) => [id, end]));
+  const receivedRecords = recordsAfter.filter(
+    ({ id, end }) => end > (previousEndsById.get(id) ?? 0),
+  );
+  const receivedBookIds = new Set(receivedRecords.map(({ bookId }) => bookId));
+  return recordsAfter
+    .filter(({ id, bookId }) => previousEndsById.has(id) && receivedBookIds.has(bookId))
+    .flatMap((record) =>
+      trimRecord(
+        record,
+        receivedRecords.filter(({ createdAt }) => createdAt < record.createdAt),
+      ),
+    );
 }

@@ -5,7 +5,7 @@ import { formatLocalDate, parseLocalDate } from '../reading-list/localDates';
 import type { DayRecord } from './progressRecords';
 
 /** The pace of a finish estimate is that of this many days. */
-const PACE_DAY_COUNT = 14;
+export const PACE_DAY_COUNT = 14;
 const MAX_ESTIMATE_DAY_COUNT = 365;
 
 /** Both are 0 on a day with only a percent of a book that has no length. */

@@ -8,8 +8,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { EntryCover } from '@/features/books/components/EntryCover';
-import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 
+import { useEntriesInProgress } from '../hooks/useEntriesInProgress';
 import type { EditTarget } from './JournalEditor';
 
 /** The sheet is not virtualized. Every other book has the same buttons on its page. */
@@ -22,10 +22,7 @@ interface AddEntrySheetProps {
 }
 
 export function AddEntrySheet({ onSelect, onClose }: AddEntrySheetProps): ReactElement {
-  const readingEntries = useListEntries()
-    .filter(({ status, isAbandoned }) => status === 'reading' && !isAbandoned)
-    .sort((first, second) => second.updatedAt - first.updatedAt)
-    .slice(0, MAX_BOOK_COUNT);
+  const readingEntries = useEntriesInProgress(MAX_BOOK_COUNT);
 
   return (
     <Sheet

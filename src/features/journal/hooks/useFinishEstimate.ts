@@ -1,16 +1,20 @@
-import { addLocalDays, estimateFinishDate, type ListEntry, parseLocalDate } from '@inkgrove/domain';
+import {
+  addLocalDays,
+  estimateFinishDate,
+  type ListEntry,
+  PACE_DAY_COUNT,
+  parseLocalDate,
+} from '@inkgrove/domain';
 import { format } from 'date-fns/format';
 
 import { useReadingDays, useToday } from './useReadingDays';
 import { useReadingPosition } from './useReadingPosition';
 
-const LOOKBACK_DAY_COUNT = 31;
-
 /** Returns a day such as "15 Jan", or null for a book without a recent pace. */
 export function useFinishEstimate(entry: ListEntry): string | null {
   const today = useToday();
   const { unit, value, total } = useReadingPosition(entry);
-  const { dayRecords } = useReadingDays(addLocalDays(today, -LOOKBACK_DAY_COUNT), today);
+  const { dayRecords } = useReadingDays(addLocalDays(today, -PACE_DAY_COUNT), today);
   if (entry.status !== 'reading' || entry.isAbandoned) {
     return null;
   }

@@ -1,14 +1,10 @@
 import {
-  addLocalDays,
   createJournalDeletion,
   type DayRecord,
   formatLocalDate,
-  getJournalMonth,
-  isProgressRecord,
   type JournalNote,
   planManualRecord,
   planProgressUpdate,
-  type ProgressRecord,
   type ProgressUpdate,
   type RecordContent,
 } from '@inkgrove/domain';
@@ -30,15 +26,6 @@ function createIdentity({ clock }: Session): { id: string; createdAt: number } {
   return { id: createId(), createdAt: Math.round(clock.getTime()) };
 }
 
-/** Returns the records of the months of `dates`. */
-async function readRecords(session: Session, dates: string[]): Promise<ProgressRecord[]> {
-  const store = getJournalStore(session);
-  const months = [...new Set(dates.map(getJournalMonth))];
-  await store.getState().loadMonths(months);
-  const { entriesByMonth } = store.getState();
-  return months.flatMap((month) => entriesByMonth.get(month) ?? []).filter(isProgressRecord);
-}
-
 /** Records each progress update of this device for its day. */
 export const startProgressRecorder = memoizePerSession((session) => {
   const ownRecordIds = new Set<string>();
@@ -47,9 +34,10 @@ export const startProgressRecorder = memoizePerSession((session) => {
   async function recordUpdate(update: ProgressUpdate): Promise<void> {
     const date = formatLocalDate(session.clock.getTime());
     const record = { ...update, ...createIdentity(session), date, kind: 'progress' } as const;
-    const changes = planProgressUpdate(record, await readRecords(session, [date]), ownRecordIds);
+    const { readRecordsSince, saveChanges } = getJournalStore(session).getState();
+    const changes = planProgressUpdate(record, await readRecordsSince(date), ownRecordIds);
     ownRecordIds.add(record.id);
-    await getJournalStore(session).getState().saveChanges(changes);
+    await saveChanges(changes);
   }
 
   const unsubscribe = subscribeToProgress(session, (update) => {
@@ -67,11 +55,10 @@ export async function saveManualRecord(
   replacedRecord: DayRecord | null,
 ): Promise<void> {
   const { bookId, date, readNumber, unit, end } = content;
-  const records = await readRecords(session, [date, addLocalDays(date, 1)]);
+  const { readRecordsSince, saveChanges } = getJournalStore(session).getState();
+  const records = await readRecordsSince(date);
   const record = { ...content, ...createIdentity(session) };
-  await getJournalStore(session)
-    .getState()
-    .saveChanges(planManualRecord(record, replacedRecord?.records ?? [], records));
+  await saveChanges(planManualRecord(record, replacedRecord?.records ?? [], records));
 
   const entry = getReadingListStore(session).getState().entriesByBookId.get(bookId);
   const position = getPosition(session, bookId);

@@ -4,25 +4,28 @@ import {
   createJournalDeletion,
   getJournalMonth,
   isJournalNote,
+  isProgressRecord,
   type JournalChange,
   journalChangeSchema,
   type JournalContent,
   type JournalEntry,
   listNewJournalContents,
   MAX_JOURNAL_ENTRIES,
+  planStaleRecordTrims,
+  type ProgressRecord,
 } from '@inkgrove/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { showRollbackToast } from '@/components/showRollbackToast';
-import type { Unsubscribe } from '@/lib/firebase/subscriptions';
 import { createId } from '@/lib/createId';
 import { runInBackground } from '@/lib/reportError';
 import { memoizePerSession } from '@/lib/session/memoizePerSession';
 import type { Session } from '@/lib/session/Session';
+import { startChangeSync } from '@/lib/sync/startChangeSync';
+import { INITIAL_CHECKPOINT } from '@/lib/sync/syncCheckpoint';
 
 import { writeJournalChange, writeNewJournalEntries } from '../api';
 import { type JournalCache, openJournalCache } from './openJournalCache';
-import { startJournalSync } from './startJournalSync';
 
 const IMPORT_BATCH_SIZE = 50;
 
@@ -38,6 +41,8 @@ export interface JournalState {
   entriesByMonth: ReadonlyMap<string, JournalEntry[]>;
   notedBookIdsByMonth: ReadonlyMap<string, string[]>;
   loadMonths: (months: readonly string[]) => Promise<void>;
+  /** Returns the progress records of the month of `date`, and of every later month. */
+  readRecordsSince: (date: string) => Promise<ProgressRecord[]>;
   /** Resolves once the changes are stored on the device. */
   saveChanges: (changes: readonly JournalChange[]) => Promise<void>;
   /** Rejects while the first sync is unfinished, because entries would be missing. */
@@ -55,6 +60,7 @@ function createJournalStore(session: Session): StoreApi<JournalState> {
     entriesByMonth: new Map(),
     notedBookIdsByMonth: new Map(),
     loadMonths: async (months) => (await opening).loadMonths(months),
+    readRecordsSince,
     saveChanges,
     readAllEntries,
     importEntries,
@@ -68,7 +74,7 @@ function createJournalStore(session: Session): StoreApi<JournalState> {
       // Cached before the change leaves the outbox, so that a restart finds it in one of the two.
       await (
         await opening
-      ).mergeChanges([isWritten ? change : createJournalDeletion(change.entry)]);
+      ).mergeEntries([isWritten ? change : createJournalDeletion(change.entry)]);
     },
     onFailed: (_change, reason) => showRollbackToast('Your journal wasn’t synced', reason),
   });
@@ -100,18 +106,39 @@ function createJournalStore(session: Session): StoreApi<JournalState> {
     const cache: JournalCache = await openJournalCache(session.storage.cache, {
       onChange: () => publishJournal(cache),
       onDataLost: () => {
-        stopSync();
-        runInBackground('resetJournalCursor', cache.saveCursor(null, false));
-        stopSync = startSync();
+        runInBackground('resetJournalCursor', cache.saveCheckpoint(INITIAL_CHECKPOINT));
+        restartSync();
       },
     });
-    const startSync = (): Unsubscribe =>
-      startJournalSync(session, cache, (syncError) => store.setState({ syncError }));
-    let stopSync = startSync();
-    session.onDispose(() => stopSync());
+    const { restartSync } = startChangeSync(session, {
+      collectionId: 'journalEntries',
+      entrySchema: journalChangeSchema,
+      cache: { ...cache, mergeEntries: (changes) => mergeSyncedChanges(cache, changes) },
+      setStatus: ({ syncError }) => store.setState({ syncError }),
+    });
     queue.store.subscribe(() => publishJournal(cache));
     publishJournal(cache);
     return cache;
+  }
+
+  async function readRecordsSince(date: string): Promise<ProgressRecord[]> {
+    const cache = await opening;
+    const months = store.getState().months.filter((month) => month >= getJournalMonth(date));
+    await cache.loadMonths(months);
+    const { entriesByMonth } = store.getState();
+    return months.flatMap((month) => entriesByMonth.get(month) ?? []).filter(isProgressRecord);
+  }
+
+  async function mergeSyncedChanges(cache: JournalCache, changes: JournalChange[]): Promise<void> {
+    const records = changes.map(({ entry }) => entry).filter(isProgressRecord);
+    const [firstDate] = records.map(({ date }) => date).sort();
+    // A first sync receives every record, so none of them is late.
+    if (firstDate === undefined || !cache.getCheckpoint().isComplete) {
+      return cache.mergeEntries(changes);
+    }
+    const recordsBefore = await readRecordsSince(firstDate);
+    await cache.mergeEntries(changes);
+    await enqueueChanges(planStaleRecordTrims(recordsBefore, await readRecordsSince(firstDate)));
   }
 
   async function requireCapacity(addedCount: number): Promise<void> {
@@ -129,7 +156,11 @@ function createJournalStore(session: Session): StoreApi<JournalState> {
 
   async function saveChanges(changes: readonly JournalChange[]): Promise<void> {
     await requireCapacity(changes.reduce((sum, { isDeleted }) => sum + (isDeleted ? -1 : 1), 0));
-    // In order, so that an entry is not deleted when its replacement cannot be stored.
+    await enqueueChanges(changes);
+  }
+
+  /** Keeps their order, so that an entry is not deleted when its replacement cannot be stored. */
+  async function enqueueChanges(changes: readonly JournalChange[]): Promise<void> {
     for (const change of changes) {
       await queue.enqueueOperation(change.entry.id, change);
       // A change holds the whole entry, so it supersedes a failed one.
@@ -157,7 +188,7 @@ function createJournalStore(session: Session): StoreApi<JournalState> {
         }),
       );
       await writeNewJournalEntries(session, changes);
-      await (await opening).mergeChanges(changes);
+      await (await opening).mergeEntries(changes);
     }
   }
 

@@ -10,36 +10,35 @@ import {
 import { z } from 'zod';
 
 import type { StorageArea } from '@/lib/storage/createUserStorage';
-
-import { type JournalCursor, journalCursorSchema } from '../api';
+import type { SyncedCache } from '@/lib/sync/startChangeSync';
+import { INITIAL_CHECKPOINT, syncCheckpointSchema } from '@/lib/sync/syncCheckpoint';
 
 const INDEX_KEY = 'journal/index';
 /** With the longest notes, a stored chunk stays below Android's limit of 2 MB for one value. */
 const CHUNK_SIZE = 100;
 
 const monthSummarySchema = z.object({ entryCount: countSchema, notedBookIds: z.array(z.string()) });
-const indexSchema = z.object({
-  cursor: journalCursorSchema.nullable(),
-  /** True once a sync has reached the server's latest change. */
-  isComplete: z.boolean(),
+/** Format version 2 stored the cursor's time as the fields of a Timestamp. */
+const version2CursorSchema = z.object({
+  id: z.string(),
+  syncedAt: z
+    .object({ seconds: z.number(), nanoseconds: z.number() })
+    .transform(({ seconds, nanoseconds }) => seconds * 1000 + nanoseconds / 1e6),
+});
+const indexSchema = syncCheckpointSchema.extend({
+  cursor: syncCheckpointSchema.shape.cursor.or(version2CursorSchema),
   summariesByMonth: z.record(monthSummarySchema),
 });
 export type JournalIndex = z.infer<typeof indexSchema>;
 
-export const EMPTY_JOURNAL_INDEX: JournalIndex = {
-  cursor: null,
-  isComplete: false,
-  summariesByMonth: {},
-};
+const EMPTY_JOURNAL_INDEX: JournalIndex = { ...INITIAL_CHECKPOINT, summariesByMonth: {} };
 
 /** The server's entries on the device. A month is read only when it is needed. */
-export interface JournalCache {
+export interface JournalCache extends SyncedCache<JournalChange> {
   getIndex: () => JournalIndex;
   /** Holds the months that have been read. */
   entriesByMonth: ReadonlyMap<string, JournalEntry[]>;
   loadMonths: (months: readonly string[]) => Promise<void>;
-  mergeChanges: (changes: readonly JournalChange[]) => Promise<void>;
-  saveCursor: (cursor: JournalCursor | null, isComplete: boolean) => Promise<void>;
 }
 
 interface CacheObserver {
@@ -115,7 +114,7 @@ export async function openJournalCache(
     ]);
   }
 
-  async function mergeChanges(changes: readonly JournalChange[]): Promise<void> {
+  async function mergeEntries(changes: readonly JournalChange[]): Promise<void> {
     const months = [...new Set(changes.map(({ entry }) => getJournalMonth(entry.date)))];
     await loadMonths(months);
     await Promise.all(
@@ -133,7 +132,8 @@ export async function openJournalCache(
     getIndex: () => index,
     entriesByMonth,
     loadMonths,
-    mergeChanges,
-    saveCursor: (cursor, isComplete) => saveIndex({ cursor, isComplete }),
+    mergeEntries,
+    getCheckpoint: () => index,
+    saveCheckpoint: saveIndex,
   };
 }
