@@ -1,4 +1,4 @@
 export * from './readingGoal';
 export * from './readingStatistics';
-export * from './yearBreakdown';
+export * from './tallies';
 export * from './yearReview';

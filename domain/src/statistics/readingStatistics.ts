@@ -1,6 +1,7 @@
 import type { Genre } from '../books/genres';
 import type { ListEntry } from '../reading-list/listEntry';
 import { listFinishedReads } from '../reading-list/reads';
+import { tallyValues } from './tallies';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -57,17 +58,17 @@ function calculateTotals(reads: DatedRead[]): ReadingTotals {
 }
 
 function countGenres(reads: DatedRead[]): YearStatistics['genres'] {
-  const countsByGenre = new Map<Genre | null, number>();
-  for (const { entry } of reads) {
-    countsByGenre.set(entry.book.genre, (countsByGenre.get(entry.book.genre) ?? 0) + 1);
-  }
-  return [...countsByGenre]
-    .map(([genre, bookCount]) => ({ genre, bookCount }))
-    .sort(
-      (first, second) =>
-        Number(first.genre === null) - Number(second.genre === null) ||
-        second.bookCount - first.bookCount,
-    );
+  return tallyValues(reads.map(({ entry }) => entry.book.genre))
+    .map(({ key, count }) => ({ genre: key, bookCount: count }))
+    .sort((first, second) => Number(first.genre === null) - Number(second.genre === null));
+}
+
+/** Returns an entry once for each of its reads that ended in `year`, with that read's rating. */
+export function listEntriesFinishedInYear(
+  entries: readonly ListEntry[],
+  year: number,
+): ListEntry[] {
+  return listFinishedReadsInYear(entries, year).map(({ entry, rating }) => ({ ...entry, rating }));
 }
 
 export function countFinishedBooks(entries: readonly ListEntry[], year: number): number {

@@ -1,7 +1,7 @@
 import { buildBook, buildListEntry } from '../../../tests/support/factories';
 import { buildProgressRecord } from '../../../tests/support/factories/journal';
 import { combineProgressRecords } from '../journal/progressRecords';
-import { calculateRatingSpread } from './yearBreakdown';
+import { calculateRatingSpread } from './tallies';
 import { createYearReview } from './yearReview';
 
 const FINISHED_FIELDS = { userId: 'ana', status: 'read', finishedAt: '2027-01-10' } as const;

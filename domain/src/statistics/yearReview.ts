@@ -3,8 +3,7 @@ import type { Genre } from '../books/genres';
 import type { DayRecord } from '../journal/progressRecords';
 import { calculateReadingDays, sumReadingDays } from '../journal/readingDays';
 import type { ListEntry } from '../reading-list/listEntry';
-import { calculateYearStatistics } from './readingStatistics';
-import { listEntriesFinishedInYear } from './yearBreakdown';
+import { calculateYearStatistics, listEntriesFinishedInYear } from './readingStatistics';
 
 const MAX_FAVORITE_COUNT = 5;
 

@@ -6,11 +6,10 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
-import { formatCount } from '@/lib/formatNumbers';
+
+import { BarChart } from './BarChart';
 
 export const CHART_DAY_COUNT = 14;
-const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 88;
 const UNITS = {
   pages: { label: 'Pages', noun: 'page' },
   minutes: { label: 'Minutes', noun: 'minute' },
@@ -25,8 +24,11 @@ export function DayChart({ days, today }: { days: ReadingDays; today: string }):
     dates.some((date) => days.get(date)?.[option]),
   );
   const unit = units.find((option) => option === chosenUnit) ?? units[0] ?? 'pages';
-  const getValue = (date: string): number => days.get(date)?.[unit] ?? 0;
-  const maxValue = Math.max(1, ...dates.map(getValue));
+  const bars = dates.map((date) => ({
+    name: format(parseLocalDate(date), 'd MMMM'),
+    axisLabel: format(parseLocalDate(date), 'd'),
+    value: days.get(date)?.[unit] ?? 0,
+  }));
 
   return (
     <Card className="gap-4">
@@ -47,38 +49,7 @@ export function DayChart({ days, today }: { days: ReadingDays; today: string }):
           </View>
         )}
       </View>
-      <View className="flex-row items-end">
-        {dates.map((date) => {
-          const value = getValue(date);
-          const day = parseLocalDate(date);
-          return (
-            <View
-              key={date}
-              accessible
-              role="img"
-              aria-label={`${format(day, 'd MMMM')}: ${formatCount(value, UNITS[unit].noun)}`}
-              className="flex-1 items-center gap-1"
-            >
-              <Text
-                allowFontScaling={false}
-                color="secondary"
-                weight="semibold"
-                numberOfLines={1}
-                className="-mx-2 text-[10px] leading-[14px] tracking-tighter"
-              >
-                {value > 0 ? value : ''}
-              </Text>
-              <View
-                className={`w-2/3 rounded-md ${value > 0 ? 'bg-primary' : 'bg-text/10'}`}
-                style={{ height: Math.max(MIN_BAR_HEIGHT, (value / maxValue) * MAX_BAR_HEIGHT) }}
-              />
-              <Text allowFontScaling={false} color="muted" className="text-[10px] leading-[14px]">
-                {day.getDate()}
-              </Text>
-            </View>
-          );
-        })}
-      </View>
+      <BarChart bars={bars} noun={UNITS[unit].noun} />
     </Card>
   );
 }

@@ -14,10 +14,10 @@ import { ListRow } from '@/components/ListRow';
 import { StatTile } from '@/components/StatTile';
 import { ReadingCalendar } from '@/features/journal/components/ReadingCalendar';
 import { formatMinutes } from '@/features/journal/describeJournal';
+import { useEntriesInProgress } from '@/features/journal/hooks/useEntriesInProgress';
 import { useFinishEstimate } from '@/features/journal/hooks/useFinishEstimate';
 import { useJournal } from '@/features/journal/hooks/useJournalEntries';
 import { useReadingDays, useStreak, useToday } from '@/features/journal/hooks/useReadingDays';
-import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 import { openBookDetail } from '@/features/reading-list/navigation';
 import { formatCount } from '@/lib/formatNumbers';
 
@@ -42,15 +42,13 @@ function FinishEstimateRow({ entry }: { entry: ListEntry }): ReactElement | null
 function RecentActivity({ today }: { today: string }): ReactElement {
   const { days } = useReadingDays(addLocalDays(today, -CHART_DAY_COUNT), today);
   const streak = useStreak(today);
-  const readingEntries = useListEntries()
-    .filter(({ status, isAbandoned }) => status === 'reading' && !isAbandoned)
-    .sort((first, second) => second.updatedAt - first.updatedAt);
+  const readingEntries = useEntriesInProgress(MAX_ESTIMATE_COUNT);
 
   return (
     <>
       <DayChart days={days} today={today} />
       <ListGroup>
-        {readingEntries.slice(0, MAX_ESTIMATE_COUNT).map((entry) => (
+        {readingEntries.map((entry) => (
           <FinishEstimateRow key={entry.bookId} entry={entry} />
         ))}
         <ListRow

@@ -17,7 +17,7 @@ import { MonthChart } from './MonthChart';
 interface YearSummaryProps {
   year: number;
   statistics: YearStatistics;
-  /** The latest year before `year` in which a book was finished. */
+  /** The latest year before `year` with a finished book or a journal entry. */
   earlierYear: number | undefined;
   onSelectYear: (year: number) => void;
 }

@@ -1,5 +1,4 @@
-import { type ListEntry, MAX_RATING } from '../reading-list/listEntry';
-import { listFinishedReads } from '../reading-list/reads';
+import { MAX_RATING } from '../reading-list/listEntry';
 
 export interface Tally<Key> {
   key: Key;
@@ -13,18 +12,6 @@ export function tallyValues<Key>(values: readonly Key[]): Tally<Key>[] {
   return [...countsByKey]
     .map(([key, count]) => ({ key, count }))
     .sort((first, second) => second.count - first.count);
-}
-
-/** Returns an entry once for each of its reads that ended in `year`, with that read's rating. */
-export function listEntriesFinishedInYear(
-  entries: readonly ListEntry[],
-  year: number,
-): ListEntry[] {
-  return entries.flatMap((entry) =>
-    listFinishedReads(entry)
-      .filter(({ finishedAt }) => finishedAt?.startsWith(`${year}-`))
-      .map(({ rating = entry.rating }) => ({ ...entry, rating })),
-  );
 }
 
 /** Counts the ratings from 5 down to 1. A fraction counts with the whole rating below it. */
