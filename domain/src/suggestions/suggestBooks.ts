@@ -1,12 +1,12 @@
 import type { Book } from '../books/book';
-import { createBookMatcher } from '../books/createBookMatcher';
+import { compareBooks, parseBookIdentity } from '../books/compareBooks';
 import type { Catalog } from '../books/createCatalog';
 import { isHiddenBook } from '../books/embeddedBook';
 import { type Genre, GENRE_LABELS } from '../books/genres';
-import { getSeriesKey } from '../books/parseBookTitle';
+import { getSeriesKey, normalizeTitleText } from '../books/parseBookTitle';
 import type { ListEntry } from '../reading-list/listEntry';
 import { hasFinishedBook } from '../reading-list/reads';
-import { forEachInSlices, yieldToEventLoop } from '../search/forEachInSlices';
+import { yieldToEventLoop } from '../search/forEachInSlices';
 import type { FeedItem } from '../social/feedItem';
 
 export const SUGGESTION_KINDS = ['series', 'followed', 'author', 'genre', 'popular'] as const;
@@ -79,12 +79,14 @@ function isStartingPoint({ series }: Book): boolean {
 
 function listSeriesCandidates(catalog: Catalog, entries: ListEntry[]): Candidates[] {
   const seriesEntries = entries.flatMap((entry) => {
+    if (!hasFinishedBook(entry) && !entry.isAbandoned) {
+      return [];
+    }
     // An entry of format version 1 has no series, which the catalog supplies.
     const series =
       entry.book.series ??
       (entry.book.source === 'catalog' ? catalog.getBook(entry.bookId)?.series : null);
-    const isStarted = hasFinishedBook(entry) || entry.isAbandoned;
-    return series?.number && isStarted ? [{ entry, name: series.name, number: series.number }] : [];
+    return series?.number ? [{ entry, name: series.name, number: series.number }] : [];
   });
   const furthestBooks = groupBy(seriesEntries, ({ name }) => getSeriesKey(name))
     .map((group) =>
@@ -160,22 +162,36 @@ function listGenreCandidates(
 }
 
 /**
+ * Returns a test for another spelling of one of `books`. Parsing each title of a long list is slow,
+ * so it compares only the titles that contain the tested book's main title or subtitle.
+ */
+function createSpellingTest(books: Book[]): (book: Book) => boolean {
+  const titleKeys = books.map(({ title }) => normalizeTitleText(title).replace(/ /g, ''));
+  return (book) => {
+    const { mainKey, subtitleKey } = parseBookIdentity(book);
+    return [mainKey, subtitleKey].some(
+      (key) =>
+        key !== '' &&
+        books.some(
+          (other, index) =>
+            titleKeys[index]?.includes(key) && compareBooks(book, other) !== 'different',
+        ),
+    );
+  };
+}
+
+/**
  * Returns each book once, in the order of `SUGGESTION_KINDS`. It leaves out books that are listed
  * under any spelling, were read and then removed, or were dismissed.
  */
 export async function suggestBooks(context: SuggestionContext): Promise<BookSuggestion[]> {
   const { catalog, feedItems, dismissedBookIds } = context;
   const entries = context.entries.filter(({ deletedAt }) => deletedAt === null);
-  const excludedIds = new Set(dismissedBookIds);
-  const knownBooks = createBookMatcher<Book>();
-  await forEachInSlices(context.entries, (entry) => {
-    if (entry.deletedAt === null || hasFinishedBook(entry)) {
-      excludedIds.add(entry.bookId);
-      knownBooks.addBook(entry.book, entry.book);
-    }
-  });
-  const isNew = (book: Book): boolean =>
-    !excludedIds.has(book.id) && knownBooks.findMatch(book) === null;
+  const knownBooks = context.entries
+    .filter((entry) => entry.deletedAt === null || hasFinishedBook(entry))
+    .map(({ book }) => book);
+  const excludedIds = new Set([...dismissedBookIds, ...knownBooks.map(({ id }) => id)]);
+  const isKnownSpelling = createSpellingTest(knownBooks);
 
   const suggestions: BookSuggestion[] = [];
   const candidateListers: Record<SuggestionKind, () => Candidates[]> = {
@@ -193,12 +209,14 @@ export async function suggestBooks(context: SuggestionContext): Promise<BookSugg
   };
   for (const kind of SUGGESTION_KINDS) {
     await yieldToEventLoop();
-    let remainingCount = MAX_SUGGESTIONS_PER_KIND;
+    const maxCountWithKind = suggestions.length + MAX_SUGGESTIONS_PER_KIND;
     for (const { books, reason, limit } of candidateListers[kind]()) {
-      for (const book of books.filter(isNew).slice(0, Math.min(limit, remainingCount))) {
-        suggestions.push({ book, kind, reason });
-        excludedIds.add(book.id);
-        remainingCount -= 1;
+      const maxCount = Math.min(suggestions.length + limit, maxCountWithKind);
+      for (const book of books) {
+        if (suggestions.length < maxCount && !excludedIds.has(book.id) && !isKnownSpelling(book)) {
+          suggestions.push({ book, kind, reason });
+          excludedIds.add(book.id);
+        }
       }
     }
   }
