@@ -1,13 +1,15 @@
-import { DAY_MS, MAX_TITLE_LENGTH } from '@inkgrove/domain';
+import { DAY_MS, MAX_IMPORT_FILE_BYTES, MAX_TITLE_LENGTH } from '@inkgrove/domain';
 import type { Page } from '@playwright/test';
 
 import { adminFirestore } from '../../tests/support/admin';
-import { captureScreen } from './captureScreen';
 import { clickButton } from '../../tests/support/browser/clickButton';
 import { expect, test } from '../../tests/support/browser/fixtures';
 import { CATALOG_URL_PATTERN, goOffline, goOnline } from '../../tests/support/browser/network';
 import { createTestUser } from '../../tests/support/createTestUser';
+import { buildBook } from '../../tests/support/factories';
 import { generateGoodreadsFile, readLibraryFixture } from '../../tests/support/libraryFiles';
+import { createTestListEntry } from '../../tests/support/listEntries';
+import { captureScreen } from './captureScreen';
 
 async function pickFile(page: Page, text: string) {
   const chooserPromise = page.waitForEvent('filechooser');
@@ -76,8 +78,8 @@ test('an import that a suspension pauses', async ({ openApp }) => {
 test('an import that the server rejects', async ({ openApp }) => {
   const page = await openApp({ user: await createTestUser(), path: '/import' });
   await pickFile(page, generateGoodreadsFile(40));
-  // The rules deny an entry with an unknown field.
-  await page.route(/Write\/channel|documents:commit/, (route) =>
+  // An entry without `hasSpoilers` fails the request's schema.
+  await page.route('**/importBooks', (route) =>
     route.fallback({ postData: route.request().postData()?.replaceAll('hasSpoilers', 'unknown') }),
   );
   await clickButton(page, 'Import 40 books');
@@ -132,6 +134,28 @@ test('a second file that overlaps the list', async ({ openApp }) => {
   await captureScreen(page, 'import-merge-question');
   await page.getByText('Not imported', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-merge-end');
+});
+
+test('a removed book, and one that is listed twice', async ({ openApp }) => {
+  const user = await createTestUser();
+  const author = 'Ana Reyes';
+  await createTestListEntry(user, { book: buildBook({ title: 'Tides', author }), deletedAt: 1 });
+  await createTestListEntry(user, { book: buildBook({ title: 'The Salt Road', author }) });
+  await createTestListEntry(user, {
+    book: buildBook({ title: 'Salt Road', author, source: 'imported' }),
+  });
+  const page = await openApp({ user, path: '/import' });
+  await pickFile(
+    page,
+    `Title,Author,Exclusive Shelf\nTides,${author},read\nSalt Road,${author},read`,
+  );
+  await captureAfterText(page, 'the same book on your list', 'import-restore-duplicate');
+});
+
+test('a file over the size limit', async ({ openApp }) => {
+  const page = await openApp({ user: await createTestUser(), path: '/import' });
+  await pickFile(page, 'a'.repeat(MAX_IMPORT_FILE_BYTES + 1));
+  await captureAfterText(page, 'This file is larger than', 'import-too-large');
 });
 
 test('an import whose stored copy is corrupt', async ({ openApp }) => {

@@ -16,6 +16,8 @@ export interface RowResolver {
   resolveRow: (row: ImportedEntry) => RowResolution;
   /** Lets later rows of the file match `book`. */
   addFileBook: (book: Book) => void;
+  /** The listed books that are another listed book, by the id of that one. */
+  duplicatesByBookId: ReadonlyMap<string, Book[]>;
 }
 
 /** Returns the book as the row alone describes it. */
@@ -55,9 +57,25 @@ export async function createRowResolver(
   const listedBooks = createBookMatcher<Book>();
   const removedBooks = createBookMatcher<Book>();
   const fileBooks = createBookMatcher<Book>();
-  await forEachInSlices(entriesByBookId.values(), ({ book, deletedAt }) =>
-    (deletedAt === null ? listedBooks : removedBooks).addBook(book, book),
+  const originalsByDuplicateId = new Map<string, Book>();
+  const duplicatesByBookId = new Map<string, Book[]>();
+
+  // Only a reader's own copy of a book counts as a duplicate, so the shared books are added first.
+  const isOwnCopy = ({ book }: ListEntry): boolean => book.source === 'imported';
+  const storedEntries = [...entriesByBookId.values()].sort(
+    (first, second) => Number(isOwnCopy(first)) - Number(isOwnCopy(second)),
   );
+  await forEachInSlices(storedEntries, (entry) => {
+    const { book, deletedAt } = entry;
+    const original =
+      deletedAt === null && isOwnCopy(entry) ? getCertainBook(listedBooks.findMatch(book)) : null;
+    if (original === null) {
+      (deletedAt === null ? listedBooks : removedBooks).addBook(book, book);
+    } else {
+      originalsByDuplicateId.set(book.id, original);
+      duplicatesByBookId.set(original.id, [...(duplicatesByBookId.get(original.id) ?? []), book]);
+    }
+  });
 
   /** `spellings` describe one book. */
   function findStoredBook(spellings: Book[]): Book | null {
@@ -69,7 +87,9 @@ export async function createRowResolver(
       (book) => getCertainBook(removedBooks.findMatch(book)) ?? [],
     );
     const listedEntry = entries.find(({ deletedAt }) => deletedAt === null);
-    return listedEntry?.book ?? listedMatch ?? entries[0]?.book ?? removedMatch ?? null;
+    const listedBook =
+      listedEntry && (originalsByDuplicateId.get(listedEntry.bookId) ?? listedEntry.book);
+    return listedBook ?? listedMatch ?? entries[0]?.book ?? removedMatch ?? null;
   }
 
   function resolveRow(row: ImportedEntry): RowResolution {
@@ -95,5 +115,5 @@ export async function createRowResolver(
     };
   }
 
-  return { resolveRow, addFileBook: (book) => fileBooks.addBook(book, book) };
+  return { resolveRow, addFileBook: (book) => fileBooks.addBook(book, book), duplicatesByBookId };
 }

@@ -5,7 +5,7 @@ import { createListEntry } from '../reading-list/createListEntry';
 import { type ListEntry, listEntrySchema } from '../reading-list/listEntry';
 import { marksEditSchema } from '../reading-list/marksEdit';
 import { countSchema, emptyObjectSchema, storableTimeSchema } from '../schemas';
-import { MAX_REREAD_COUNT } from './importedEntry';
+import { MAX_DUPLICATES_PER_BOOK, MAX_REREAD_COUNT } from './importedEntry';
 import { mergeImportedEntry } from './mergeImportedEntry';
 
 export const MAX_IMPORT_BATCH_SIZE = 250;
@@ -48,27 +48,31 @@ export const importItemSchema = z.object({
     .extend({ bookId: bookIdSchema })
     .nullable()
     .default(null),
+  /** Other ids under which the list holds the book of `entry`. Their entries are merged into it. */
+  duplicateIds: z.array(bookIdSchema).max(MAX_DUPLICATES_PER_BOOK).optional(),
 });
 export type ImportItem = z.infer<typeof importItemSchema>;
 
-/** Merges the items into the caller's list and marks in one transaction. Safe to repeat. */
+function areDistinct(bookIds: string[]): boolean {
+  return new Set(bookIds).size === bookIds.length;
+}
+
+/** Merges the items into the caller's list and marks. Safe to repeat. */
 export const importBooksContract = {
   name: 'importBooks',
   requestSchema: z.object({
     items: z
       .array(importItemSchema)
       .max(MAX_IMPORT_BATCH_SIZE)
-      .refine((items) => {
-        const bookIds = items.map(getItemBookId);
-        return new Set(bookIds).size === bookIds.length;
-      }, 'each item must name a different book'),
+      .refine(
+        (items) =>
+          areDistinct(items.flatMap(({ entry }) => entry?.book.id ?? [])) &&
+          areDistinct(items.flatMap(({ marksEdit }) => marksEdit?.bookId ?? [])),
+        'each item must name a different book',
+      ),
   }),
   responseSchema: emptyObjectSchema,
 };
-
-function getItemBookId({ entry, marksEdit }: ImportItem): string | undefined {
-  return entry?.book.id ?? marksEdit?.bookId;
-}
 
 /**
  * Returns the entry to store, or null for no change. Another device can have written `storedEntry`

@@ -5,6 +5,8 @@ import type { ExportDetails } from './parseRowMarks';
 
 export const MAX_IMPORT_FILE_MEGABYTES = 20;
 export const MAX_IMPORT_FILE_BYTES = MAX_IMPORT_FILE_MEGABYTES * 1024 * 1024;
+/** The entries that one import merges into one listed book. */
+export const MAX_DUPLICATES_PER_BOOK = 10;
 /** The limit of firestore.rules. */
 export const MAX_REREAD_COUNT = 20_000;
 

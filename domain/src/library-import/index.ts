@@ -1,4 +1,4 @@
-export * from './describeEntryUpdate';
+export * from './describeBookChange';
 export * from './formatLibraryExport';
 export * from './importedEntry';
 export { LibraryFileError } from './importErrors';

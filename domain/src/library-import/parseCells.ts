@@ -65,7 +65,7 @@ export function parseRatingCell(cell: string): number | null {
 
 /** Any text but a form of "no" is true, so that an unfamiliar spelling never reveals a spoiler. */
 export function parseFlagCell(cell: string): boolean {
-  return !/^(|0|n|no|f|false)$/i.test(cell.trim());
+  return !/^(|0([.,]0+)?|n|no|f|false)$/i.test(cell.normalize('NFKC').trim());
 }
 
 /** A control character counts as whitespace: it is invisible, but would prevent a catalog match. */

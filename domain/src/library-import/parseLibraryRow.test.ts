@@ -118,3 +118,16 @@ test.each([
 ])('the cells %j give the ISBNs %j', (cells, expectedIsbns) => {
   expect(parseEntry(cells)?.isbns).toEqual(expectedIsbns);
 });
+
+test.each([
+  ['0', false],
+  ['0.0', false],
+  ['0,00', false],
+  ['1.0', true],
+])('Owned Copies of %s gives isOwned %s', (cell, isOwned) => {
+  expect(parseEntry({ 'Owned Copies': cell })).toMatchObject({ isOwned });
+});
+
+test('a binding in full-width letters gives its format', () => {
+  expect(parseEntry({ Binding: 'Ｐａｐｅｒｂａｃｋ' })).toMatchObject({ format: 'print' });
+});

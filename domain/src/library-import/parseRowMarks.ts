@@ -87,9 +87,10 @@ export function parseRowMarks(
   const tags = names.map((name) => (splitText(name, MAX_TAG_LENGTH)[0] ?? '').trim());
   const details = parseJsonCell(getCell('details').trim() || '{}', exportDetailsSchema);
   const isPaused = /paused|on.hold/i.test(getCell('shelf')) && shelf === 'reading';
+  const formatName = getCell('format').normalize('NFKC');
   const marks = {
     tags: [...new Set(tags)],
-    format: FORMAT_PATTERNS.find(([, pattern]) => pattern.test(getCell('format')))?.[0] ?? null,
+    format: FORMAT_PATTERNS.find(([, pattern]) => pattern.test(formatName))?.[0] ?? null,
     isOwned: parseFlagCell(getCell('isOwned')),
     notes: [convertReviewHtml(getCell('notes')), cleanText(getCell('comment'))].filter(Boolean),
     details: isPaused ? { ...details, marks: { ...details.marks, isPaused } } : details,

@@ -7,7 +7,7 @@ import { loadCatalog } from '../books/createCatalog';
 import { createListEntry } from '../reading-list/createListEntry';
 import type { ListEntry } from '../reading-list/listEntry';
 import { listFinishedReads } from '../reading-list/reads';
-import { describeEntryUpdate } from './describeEntryUpdate';
+import { describeBookChange } from './describeBookChange';
 import { parseLibraryExport } from './parseLibraryExport';
 import { planLibraryImport } from './planLibraryImport';
 
@@ -160,9 +160,9 @@ test('an update says what it adds', async () => {
 
   const { updates } = await planRows(['Emma,Jane Austen,read,2024/03/01,Sharp.'], newEntries);
 
-  expect(
-    updates.map((update) => describeEntryUpdate(update.storedEntry, update.mergedEntry)),
-  ).toEqual(['Moves to Read. Adds dates, review.']);
+  expect(updates.map((update) => describeBookChange(update))).toEqual([
+    'Moves to Read. Adds dates, review.',
+  ]);
 });
 
 describe('an uncertain match', () => {
@@ -232,5 +232,24 @@ describe.each<LibraryFixtureName[]>([
 
   test('change nothing when imported again', async () => {
     expect(await importFixtures([...names, ...names])).toEqual(await importFixtures(names));
+  });
+});
+
+describe('a book that is listed twice', () => {
+  const ownCopy = buildBook({ source: 'imported', title: 'Salt Orchard', author: 'M. Ellison' });
+  const sharedBook = buildBook({ title: 'The Salt Orchard', author: 'Mara Ellison' });
+  const storedEntries = [ownCopy, sharedBook].map((book) => createListEntry('ana', book, 5000));
+
+  test('is merged into the shared book when the file names it', async () => {
+    const { updates } = await planRows(['Salt Orchard,Mara Ellison,to-read'], storedEntries);
+
+    expect(updates).toMatchObject([{ storedEntry: { book: sharedBook }, duplicates: [ownCopy] }]);
+    expect(updates.map((update) => describeBookChange(update))).toEqual([
+      'Is combined with “Salt Orchard”, the same book on your list.',
+    ]);
+  });
+
+  test('is left alone by a file that does not name it', async () => {
+    expect((await planRows(['Emma,Jane Austen,read'], storedEntries)).updates).toEqual([]);
   });
 });

@@ -6,9 +6,9 @@ import { createListEntry } from '../reading-list/createListEntry';
 import { LIST_STATUSES, type ListEntry } from '../reading-list/listEntry';
 import { deriveProgress } from '../reading-list/progress';
 import { forEachInSlices } from '../search/forEachInSlices';
-import { createRowResolver } from './createRowResolver';
+import { createRowResolver, type RowResolver } from './createRowResolver';
 import { IMPORT_UPDATED_AT } from './importBooks';
-import type { ImportedEntry, RowNotice } from './importedEntry';
+import { type ImportedEntry, MAX_DUPLICATES_PER_BOOK, type RowNotice } from './importedEntry';
 import { mergeImportedEntry } from './mergeImportedEntry';
 import { mergeListEntries } from './mergeListEntries';
 
@@ -22,11 +22,13 @@ interface ImportContext {
   confirmedLineNumbers?: ReadonlySet<number>;
 }
 
-/** A listed book to which the file adds something. */
+/** A listed book to which the file adds something, or which is listed more than once. */
 export interface EntryUpdate {
   importedEntry: ListEntry;
   storedEntry: ListEntry;
   mergedEntry: ListEntry;
+  /** Other listed books that are this one. The import merges their entries into it. */
+  duplicates: Book[];
 }
 
 /** A row that becomes a book of its own, unless the reader confirms that it is `similarBook`. */
@@ -128,9 +130,9 @@ function combineRows(
 
 async function groupRowsByBook(
   rows: ImportedEntry[],
-  { catalog, entriesByBookId, confirmedLineNumbers }: ImportContext,
+  { resolveRow, addFileBook }: RowResolver,
+  { confirmedLineNumbers }: ImportContext,
 ): Promise<{ groups: BookRows[]; uncertainMatches: UncertainMatch[] }> {
-  const { resolveRow, addFileBook } = await createRowResolver(catalog, entriesByBookId);
   const groupsByBookId = new Map<string, BookRows>();
   const uncertainMatches: UncertainMatch[] = [];
 
@@ -157,7 +159,8 @@ export async function planLibraryImport(
   entries: ImportedEntry[],
   context: ImportContext,
 ): Promise<ImportPlan> {
-  const { groups, uncertainMatches } = await groupRowsByBook(entries, context);
+  const resolver = await createRowResolver(context.catalog, context.entriesByBookId);
+  const { groups, uncertainMatches } = await groupRowsByBook(entries, resolver, context);
   const plan: ImportPlan = {
     newEntries: [],
     restorableEntries: [],
@@ -179,10 +182,16 @@ export async function planLibraryImport(
       return;
     }
     const mergedEntry = mergeImportedEntry(storedEntry, importedEntry);
-    if (mergedEntry === null) {
+    const duplicates = resolver.duplicatesByBookId.get(storedEntry.bookId) ?? [];
+    if (mergedEntry === null && duplicates.length === 0) {
       plan.existingCount += 1;
     } else if (storedEntry.deletedAt === null) {
-      plan.updates.push({ importedEntry, storedEntry, mergedEntry });
+      plan.updates.push({
+        importedEntry,
+        storedEntry,
+        mergedEntry: mergedEntry ?? storedEntry,
+        duplicates: duplicates.slice(0, MAX_DUPLICATES_PER_BOOK),
+      });
     } else {
       plan.restorableEntries.push(importedEntry);
     }

@@ -1,16 +1,13 @@
 import {
   addsRatingOrReview,
   applyImportItem,
-  applyMarksEdit,
-  bookMarksDocumentSchema,
   getListEntryId,
   importBooksContract,
   type ImportItem,
   type ListEntry,
-  type MarksEdit,
   MAX_LIST_ENTRIES,
 } from '@inkgrove/domain';
-import { type DocumentSnapshot, FieldValue, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../lib/admin';
 import { createCallable } from '../lib/createCallable';
@@ -20,22 +17,12 @@ import { parseListEntry } from '../lib/parseListEntry';
 import { queryListEntries } from '../lib/queryListEntries';
 import { requireNotSuspended, requireUser } from '../lib/users';
 import { writeListEntryBatch } from '../lib/writeListEntry';
+import { mergeDuplicateEntry } from './mergeDuplicateEntry';
+import { writeMarksEdits } from './writeMarksEdits';
 
 interface EntryWrite {
   before: ListEntry | null;
   after: ListEntry;
-}
-
-async function readBookDocuments(
-  transaction: Transaction,
-  collectionId: 'listEntries' | 'bookMarks',
-  userId: string,
-  bookIds: string[],
-): Promise<DocumentSnapshot[]> {
-  const references = bookIds.map((bookId) =>
-    getCollection(collectionId).doc(getListEntryId(userId, bookId)),
-  );
-  return references.length === 0 ? [] : transaction.getAll(...references);
 }
 
 async function planEntryWrites(
@@ -44,34 +31,14 @@ async function planEntryWrites(
   items: ImportItem[],
 ): Promise<EntryWrite[]> {
   const entryItems = items.flatMap(({ entry, action }) => (entry ? [{ entry, action }] : []));
-  const bookIds = entryItems.map(({ entry }) => entry.book.id);
-  const snapshots = await readBookDocuments(transaction, 'listEntries', userId, bookIds);
+  const references = entryItems.map(({ entry }) =>
+    getCollection('listEntries').doc(getListEntryId(userId, entry.book.id)),
+  );
+  const snapshots = references.length === 0 ? [] : await transaction.getAll(...references);
   return entryItems.flatMap((item, index) => {
     const before = parseListEntry(snapshots[index]);
     const after = applyImportItem(userId, before, item);
     return after === null ? [] : [{ before, after }];
-  });
-}
-
-/** Reads and writes, so it must follow the transaction's other reads. */
-async function writeMarksEdits(
-  transaction: Transaction,
-  userId: string,
-  edits: MarksEdit[],
-): Promise<void> {
-  const bookIds = edits.map(({ bookId }) => bookId);
-  const snapshots = await readBookDocuments(transaction, 'bookMarks', userId, bookIds);
-  edits.forEach((edit, index) => {
-    const storedFields = snapshots[index]?.data();
-    const storedMarks = storedFields ? bookMarksDocumentSchema.parse(storedFields) : null;
-    const marks = applyMarksEdit(storedMarks, edit);
-    if (marks !== storedMarks) {
-      transaction.set(getCollection('bookMarks').doc(getListEntryId(userId, edit.bookId)), {
-        ...marks,
-        userId,
-        syncedAt: FieldValue.serverTimestamp(),
-      });
-    }
   });
 }
 
@@ -107,5 +74,11 @@ export const importBooks = createCallable(importBooksContract, async ({ items },
       writes.map(({ after }) => after),
     );
   });
+  const duplicates = items.flatMap(({ entry, duplicateIds = [] }) =>
+    entry === null ? [] : duplicateIds.map((duplicateId) => ({ duplicateId, book: entry.book })),
+  );
+  for (const { duplicateId, book } of duplicates) {
+    await mergeDuplicateEntry(uid, duplicateId, book.id);
+  }
   return {};
 });

@@ -3,8 +3,7 @@ import {
   type AnnotationPlan,
   type Book,
   type BookAnnotations,
-  describeAnnotations,
-  describeEntryUpdate,
+  describeBookChange,
   type EntryUpdate,
   type ImportItem,
   type ImportPlan,
@@ -30,6 +29,8 @@ export interface ImportSelection {
   journalContents: JournalContent[];
   /** The books that are added or gain anything. */
   bookCount: number;
+  /** The listed books that gain nothing. */
+  unchangedCount: number;
   /** The books that a suspension excludes. */
   withheldCount: number;
 }
@@ -38,6 +39,11 @@ type EntryItem = ImportItem & { entry: ListEntry };
 
 function createItems(entries: ListEntry[], action: ImportItem['action']): EntryItem[] {
   return entries.map((entry) => ({ entry, action, marksEdit: null }));
+}
+
+function createMergeItem({ importedEntry, duplicates }: EntryUpdate): EntryItem {
+  const duplicateIds = duplicates.map(({ id }) => id);
+  return { entry: importedEntry, action: 'merge', marksEdit: null, duplicateIds };
 }
 
 /** A listed book that gains only marks becomes an item without an entry. */
@@ -55,23 +61,17 @@ function addMarksEdits(entryItems: EntryItem[], annotations: BookAnnotations[]):
 }
 
 function listBookChanges(updates: EntryUpdate[], annotations: BookAnnotations[]): BookChange[] {
-  const changesByBookId = new Map<string, BookChange>();
-  for (const { storedEntry, mergedEntry } of updates) {
-    const { book } = storedEntry;
-    changesByBookId.set(book.id, {
-      book,
-      description: describeEntryUpdate(storedEntry, mergedEntry),
-    });
-  }
-  for (const bookAnnotations of annotations) {
-    const { book } = bookAnnotations;
-    const sentences = [
-      changesByBookId.get(book.id)?.description ?? [],
-      describeAnnotations(bookAnnotations),
-    ];
-    changesByBookId.set(book.id, { book, description: sentences.flat().join(' ') });
-  }
-  return [...changesByBookId.values()];
+  const annotationsByBookId = new Map(annotations.map((item) => [item.book.id, item]));
+  const updatedIds = new Set(updates.map(({ storedEntry }) => storedEntry.bookId));
+  return [
+    ...updates.map((update) => {
+      const { book } = update.storedEntry;
+      return { book, description: describeBookChange(update, annotationsByBookId.get(book.id)) };
+    }),
+    ...annotations
+      .filter(({ book }) => !updatedIds.has(book.id))
+      .map((item) => ({ book: item.book, description: describeBookChange(undefined, item) })),
+  ];
 }
 
 /** Returns what the Import button writes. A suspended reader cannot publish a rating or review. */
@@ -86,6 +86,7 @@ export function selectImportItems(
       changes: [],
       journalContents: [],
       bookCount: 0,
+      unchangedCount: 0,
       withheldCount: 0,
     };
   }
@@ -101,31 +102,32 @@ export function selectImportItems(
   const entryItems = [
     ...createItems(newEntries, 'add'),
     ...createItems(restoredEntries, 'restore'),
-    ...createItems(
-      updates.map(({ importedEntry }) => importedEntry),
-      'merge',
-    ),
+    ...updates.map(createMergeItem),
   ];
   const writtenIds = new Set(entryItems.map(({ entry }) => entry.bookId));
   const unlistedIds = new Set(
     [...plan.newEntries, ...plan.restorableEntries].map(({ bookId }) => bookId),
   );
+  const updatedIds = new Set(plan.updates.map(({ storedEntry }) => storedEntry.bookId));
+  // A book whose entry is withheld or not restored gains nothing else either.
   const annotations = plan.annotations.filter(
-    ({ book }) => writtenIds.has(book.id) || !unlistedIds.has(book.id),
+    ({ book: { id } }) => writtenIds.has(id) || !(unlistedIds.has(id) || updatedIds.has(id)),
+  );
+  const changes = listBookChanges(
+    updates,
+    annotations.filter(({ book }) => !unlistedIds.has(book.id)),
   );
   const plannedCount = plan.newEntries.length + requestedEntries.length + plan.updates.length;
   return {
     items: addMarksEdits(entryItems, annotations),
     addedEntries: [...newEntries, ...restoredEntries],
-    changes: listBookChanges(
-      updates,
-      annotations.filter(({ book }) => !unlistedIds.has(book.id)),
-    ),
+    changes,
     journalContents: [
       ...annotations.flatMap(({ journalContents }) => journalContents),
       ...plan.otherJournalContents,
     ],
     bookCount: new Set([...writtenIds, ...annotations.map(({ book }) => book.id)]).size,
+    unchangedCount: plan.existingCount + updates.length - changes.length,
     withheldCount: plannedCount - entryItems.length,
   };
 }

@@ -39,9 +39,15 @@ export function ImportSummary({
   shouldRestore,
   onRestoreChange,
 }: ImportSummaryProps): ReactElement {
-  const { addedEntries: entries, items, changes, journalContents, withheldCount } = selection;
+  const {
+    addedEntries: entries,
+    items,
+    changes,
+    journalContents,
+    unchangedCount,
+    withheldCount,
+  } = selection;
   const updateCount = changes.length;
-  const unchangedCount = plan.existingCount + plan.updates.length - updateCount;
   const markedCount = items.filter(({ marksEdit }) => marksEdit !== null).length;
   const groups = groupListEntries(entries);
   const catalogCount = entries.filter(({ book }) => book.source === 'catalog').length;
