@@ -9,9 +9,19 @@ import {
 } from '../lib/documents';
 import { reconcileField } from '../lib/reconcileField';
 
-export async function updateMemberCount(roomId: string): Promise<void> {
-  await reconcileField(getCollection('rooms').doc(roomId), 'memberCount', () =>
-    countDocuments(getCollection('roomMembers').where('roomId', '==', roomId)),
+/**
+ * Above this, `recountLargeRooms` counts the members instead of each join: a count costs a read for
+ * each 1,000 members, and its write one for each member who is online.
+ */
+export const MAX_LIVE_MEMBER_COUNT = 100;
+
+export function countMembers(roomId: string): Promise<number> {
+  return countDocuments(getCollection('roomMembers').where('roomId', '==', roomId));
+}
+
+export function updateMemberCount(roomId: string): Promise<void> {
+  return reconcileField(getCollection('rooms').doc(roomId), 'memberCount', () =>
+    countMembers(roomId),
   );
 }
 

@@ -4,7 +4,7 @@ import { onDocumentCreated, onDocumentDeleted } from 'firebase-functions/firesto
 
 import { parseSnapshot } from '../lib/documents';
 import { awardStars } from '../stars/awardStars';
-import { updateMemberCount } from './roomCounters';
+import { MAX_LIVE_MEMBER_COUNT, updateMemberCount } from './roomCounters';
 import { findRoom } from './roomDocuments';
 
 /** A leave event also proves a join, so the award does not depend on the order of events. */
@@ -17,7 +17,7 @@ export async function syncRoomMembership({
     return;
   }
   await Promise.all([
-    updateMemberCount(roomId),
+    room.memberCount <= MAX_LIVE_MEMBER_COUNT && updateMemberCount(roomId),
     isPublicRoomId(roomId) &&
       awardStars({ userId, action: 'join_room', targetId: roomId, targetTitle: room.name }),
   ]);
