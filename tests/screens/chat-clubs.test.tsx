@@ -4,7 +4,7 @@ import { createReadingClub } from '../support/chatClubs';
 import { expectTextAbsent, renderRoom, submitMessage } from '../support/chatScreen';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
-import { createTestMessage, readStoredMessages } from '../support/rooms';
+import { createTestMessage, createTestMessages, readStoredMessages } from '../support/rooms';
 import { waitUntilPasses } from '../support/waitUntil';
 
 test("a message about the club's earlier book is covered by the progress in that book", async () => {
@@ -62,6 +62,17 @@ test("the pinned question of a reached milestone opens that part's messages", as
 
   expect(await screen.findByText('In the part')).toBeOnTheScreen();
   expectTextAbsent(/Past the part|Another book/);
+});
+
+test("a part's messages continue past the first page", async () => {
+  const { user, roomId, book } = await createReadingClub();
+  await createTestMessages(roomId, 31, { bookId: book.id, progressPercent: 66, authorId: null });
+  await renderApp({ user, initialUrl: `/room/${roomId}?milestone=second` });
+  await screen.findByText(/^30 messages/);
+
+  await pressByLabel('Show newer messages');
+
+  expect(await screen.findByText(/^31 messages/)).toBeOnTheScreen();
 });
 
 test('a milestone that the member has not reached shows neither its question nor its messages', async () => {

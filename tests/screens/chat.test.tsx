@@ -1,7 +1,12 @@
-import { generateInvitationCode, MESSAGE_TOMBSTONE_FIELDS, MINUTE_MS } from '@inkgrove/domain';
+import {
+  generateInvitationCode,
+  getReactionId,
+  MESSAGE_TOMBSTONE_FIELDS,
+  MINUTE_MS,
+} from '@inkgrove/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { adminFirestore } from '../support/admin';
+import { adminFirestore, writeDocument } from '../support/admin';
 import { createMemberInRoom } from '../support/chatMembers';
 import { expectTextAbsent, renderRoom, submitMessage, typeMessage } from '../support/chatScreen';
 import { createTestUser } from '../support/createTestUser';
@@ -61,6 +66,24 @@ test("a message's sheet closes when the message is deleted", async () => {
 
   expect(await screen.findByText('This message was deleted.')).toBeOnTheScreen();
   await waitUntil(() => screen.queryByLabelText('Copy text') === null);
+});
+
+test('a reaction from another device is highlighted', async () => {
+  const { roomId, user } = await createMemberInRoom();
+  const { id: messageId } = await createTestMessage(roomId);
+  await writeDocument(`reactions/${getReactionId(roomId, messageId, user.uid)}`, {
+    roomId,
+    messageId,
+    userId: user.uid,
+    type: 'love',
+    createdAt: Date.now(),
+  });
+
+  await renderRoom(user, roomId);
+
+  expect(
+    await screen.findByRole('checkbox', { name: 'Love, 1 reaction', checked: true }),
+  ).toBeOnTheScreen();
 });
 
 test('a long message is folded until "Show more"', async () => {

@@ -7,7 +7,6 @@ import { syncJoinedRooms } from '@/features/rooms/stores/syncJoinedRooms';
 import { countUnreadMessages } from '@/features/rooms/unreadMessages';
 
 import { adminFirestore } from '../support/admin';
-import { createTestUser } from '../support/createTestUser';
 import { openTestDevice, type TestDevice } from '../support/openTestDevice';
 import {
   addRoomMember,
@@ -15,6 +14,7 @@ import {
   createTestMessages,
   createTestRoom,
 } from '../support/rooms';
+import { createStoredUser } from '../support/users';
 import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 function getSummaries(device: TestDevice) {
@@ -40,7 +40,7 @@ async function openSyncedDevice(user: { uid: string }, roomId: string) {
 }
 
 async function openJoinedRoom() {
-  const [{ id: roomId }, user] = await Promise.all([createTestRoom(), createTestUser()]);
+  const [{ id: roomId }, user] = await Promise.all([createTestRoom(), createStoredUser()]);
   await addRoomMember(roomId, user.uid, Date.now() - MINUTE_MS);
   return { roomId, user, device: await openSyncedDevice(user, roomId) };
 }
@@ -51,6 +51,16 @@ test('a join on another device arrives with its room', async () => {
   await addRoomMember(room.id, user.uid);
 
   await waitUntilPasses(() => expect(getSummaries(device)[room.id]?.room?.id).toBe(room.id));
+});
+
+test('a room without unread messages loads only the last one that was read', async () => {
+  const [{ id: roomId }, user] = await Promise.all([createTestRoom(), createStoredUser()]);
+  const lastMessage = (await createTestMessages(roomId, 6, { authorId: null })).at(-1);
+  await addRoomMember(roomId, user.uid, lastMessage?.sentAt);
+
+  const device = await openSyncedDevice(user, roomId);
+
+  expect(getSummaries(device)[roomId]?.latestHeaders).toMatchObject([{ id: lastMessage?.id }]);
 });
 
 test('a room that was left while the app was closed is removed', async () => {
@@ -80,7 +90,7 @@ describe('the unread count', () => {
   test('of many messages leaves out own, deleted and blocked ones', async () => {
     const [{ roomId, user, device }, author] = await Promise.all([
       openJoinedRoom(),
-      createTestUser(),
+      createStoredUser(),
     ]);
     await createTestMessage(roomId, { author: user });
     await createTestMessage(roomId, { author });

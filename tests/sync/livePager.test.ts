@@ -13,8 +13,8 @@ import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 const PAGE_SIZE = 3;
 
-/** Names each item after its time, so that an expectation is a list of times, newest first. */
-async function openPager(initialTimes: number[], anchorTime?: number) {
+/** Names each item after its time, so that an expectation is a list of times. */
+async function openPager(initialTimes: number[], direction?: 'asc') {
   const user = await createStoredUser();
   const getItemId = (time: number) => `${user.uid}_${time}`;
   const writeItems = (times: number[], overrides = {}) =>
@@ -36,7 +36,7 @@ async function openPager(initialTimes: number[], anchorTime?: number) {
     schema: feedItemSchema,
     timeField: 'createdAt',
     pageSize: PAGE_SIZE,
-    anchor: anchorTime === undefined ? undefined : { time: anchorTime, newerPageSize: PAGE_SIZE },
+    direction,
   });
   let pages: LivePages<FeedItem> | undefined;
   const onError = jest.fn();
@@ -60,26 +60,29 @@ async function openPager(initialTimes: number[], anchorTime?: number) {
   return { ...pager, device, writeItems, deleteItem, waitUntilPagesMatch };
 }
 
-describe('without an anchor', () => {
+describe('newest first', () => {
   test('a second request during a load adds no further page', async () => {
     const pager = await openPager([1, 2, 3, 4, 5, 6, 7]);
 
-    pager.loadOlder();
-    pager.loadOlder();
+    pager.loadNextPage();
+    pager.loadNextPage();
 
-    await pager.waitUntilPagesMatch([7, 6, 5, 4, 3, 2], { hasOlder: true, isLoadingOlder: false });
+    await pager.waitUntilPagesMatch([7, 6, 5, 4, 3, 2], {
+      hasNextPage: true,
+      isLoadingNextPage: false,
+    });
   });
 
   test('items with the same time are paged by their id', async () => {
     const pager = await openPager([9]);
     await pager.writeItems([1, 2, 3, 4], { createdAt: 5 });
 
-    await pager.waitUntilPagesMatch([9, 4, 3, 2, 1], { hasOlder: false });
+    await pager.waitUntilPagesMatch([9, 4, 3, 2, 1], { hasNextPage: false });
   });
 
   test('more than a page of new items leaves no gap between loaded pages', async () => {
     const pager = await openPager([1, 2, 3, 4, 5, 6]);
-    pager.loadOlder();
+    pager.loadNextPage();
     await pager.waitUntilPagesMatch([6, 5, 4, 3, 2, 1]);
 
     await pager.writeItems([7, 8, 9, 10]);
@@ -89,7 +92,7 @@ describe('without an anchor', () => {
 
   test.each([5, 1])('the deleted item %i disappears', async (deletedTime) => {
     const pager = await openPager([1, 2, 3, 4, 5]);
-    pager.loadOlder();
+    pager.loadNextPage();
     await pager.waitUntilPagesMatch([5, 4, 3, 2, 1]);
 
     await pager.deleteItem(deletedTime);
@@ -103,37 +106,15 @@ describe('without an anchor', () => {
 
     await pager.writeItems([3], { book: null });
 
-    await pager.waitUntilPagesMatch([4, 2], { hasOlder: true });
+    await pager.waitUntilPagesMatch([4, 2], { hasNextPage: true });
     warnSpy.mockRestore();
   });
 });
 
-describe('with an anchor', () => {
-  test('a page on each side loads first, and the rest on request', async () => {
-    const pager = await openPager([1, 2, 3, 4, 5, 6, 7, 8], 4);
-    await pager.waitUntilPagesMatch([7, 6, 5, 4, 3, 2], { hasOlder: true, hasNewer: true });
+test('in ascending order, new items evict none and continue past a full page', async () => {
+  const pager = await openPager([1, 2], 'asc');
 
-    pager.loadOlder();
-    pager.loadNewer();
+  await pager.writeItems([3, 4, 5]);
 
-    await pager.waitUntilPagesMatch([8, 7, 6, 5, 4, 3, 2, 1], { hasOlder: false, hasNewer: false });
-  });
-
-  test('new items evict none, and continue past a full page', async () => {
-    const pager = await openPager([1, 2, 3], 3);
-
-    await pager.writeItems([4, 5, 6, 7]);
-
-    await pager.waitUntilPagesMatch([7, 6, 5, 4, 3, 2, 1], { hasNewer: false });
-  });
-
-  test('after many missed items, the loaded ones stay and the rest wait for a request', async () => {
-    const pager = await openPager([1], 1);
-    pager.device.connectivity.setOnline(false);
-    await pager.writeItems([2, 3, 4, 5, 6, 7, 8, 9]);
-
-    pager.device.connectivity.setOnline(true);
-
-    await pager.waitUntilPagesMatch([7, 6, 5, 4, 3, 2, 1], { hasNewer: true });
-  });
+  await pager.waitUntilPagesMatch([1, 2, 3, 4, 5], { hasNextPage: false });
 });

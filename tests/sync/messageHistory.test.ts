@@ -14,7 +14,6 @@ import {
   sendText,
   waitUntilMessagesSent,
 } from '../support/chatDevices';
-import { createTestUser } from '../support/createTestUser';
 import { openTestDevice, type TestDevice } from '../support/openTestDevice';
 import {
   addRoomMember,
@@ -23,10 +22,11 @@ import {
   createTestPrivateRoom,
   createTestRoom,
 } from '../support/rooms';
+import { createStoredUser } from '../support/users';
 import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 async function openMemberDevice(roomId: string, joinedAt?: number) {
-  const user = await createTestUser();
+  const user = await createStoredUser();
   await addRoomMember(roomId, user.uid, joinedAt);
   const device = await openTestDevice(user);
   syncJoinedRooms(device.session);
@@ -45,7 +45,7 @@ async function restartOffline(device: TestDevice, roomId: string) {
 describe('a room with one message', () => {
   async function openRoom() {
     const { id: roomId } = await createTestRoom();
-    const author = await createTestUser();
+    const author = await createStoredUser();
     const message = await createTestMessage(roomId, { author, body: 'Cached text' });
     const device = await openMemberDevice(roomId);
     const store = await connectToRoom(device, roomId);

@@ -62,15 +62,15 @@ export function roundUpToQuarter(percent: number): number {
 
 /**
  * Returns the positions that an author can choose, in ascending order. The last is the default.
- * `landmarkPercents` are the ones on offer between the two bounds, such as a club's milestones.
+ * `presetPercents` are the ones on offer between the two bounds, such as a club's milestones.
  */
 export function listPositionChoices(
   authorPercent: number,
   minPercent: number,
-  landmarkPercents = QUARTER_PERCENTS,
+  presetPercents = QUARTER_PERCENTS,
 ): number[] {
-  const landmarks = landmarkPercents.filter(
+  const presets = presetPercents.filter(
     (percent) => percent > minPercent && percent < authorPercent,
   );
-  return authorPercent > minPercent ? [minPercent, ...landmarks, authorPercent] : [minPercent];
+  return authorPercent > minPercent ? [minPercent, ...presets, authorPercent] : [minPercent];
 }

@@ -8,6 +8,7 @@ import {
   parseSnapshot,
 } from '../lib/documents';
 import { reconcileField } from '../lib/reconcileField';
+import { MESSAGE_EDIT_FIELDS } from './messageEdits';
 
 export function updateReactionCount({
   roomId,
@@ -18,8 +19,11 @@ export function updateReactionCount({
     .where('roomId', '==', roomId)
     .where('messageId', '==', messageId)
     .where('type', '==', type);
-  return reconcileField(getMessageCollection(roomId).doc(messageId), `reactionCounts.${type}`, () =>
-    countDocuments(query),
+  return reconcileField(
+    getMessageCollection(roomId).doc(messageId),
+    `reactionCounts.${type}`,
+    () => countDocuments(query),
+    MESSAGE_EDIT_FIELDS,
   );
 }
 

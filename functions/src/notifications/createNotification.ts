@@ -14,15 +14,22 @@ import { findUser } from '../lib/users';
 export interface NotificationInput
   extends
     Pick<Notification, 'userId' | 'type' | 'subjectId'>,
-    Partial<Pick<Notification, 'actorId' | 'subjectTitle' | 'changedFields' | 'moderationNotice'>> {
+    Partial<
+      Pick<
+        Notification,
+        'actorId' | 'subjectTitle' | 'changedFields' | 'eventSummary' | 'moderationNotice'
+      >
+    > {
   /**
    * Identifies the occurrence, such as a message id: a recipient gets one notification per `type`
    * and `sourceId`. Defaults to `subjectId`.
    */
   sourceId?: string;
+  /** Makes `mailEventNotices` mail the notification. */
+  isMailPending?: boolean;
 }
 
-function getNotificationReference(input: NotificationInput): DocumentReference {
+export function getNotificationReference(input: NotificationInput): DocumentReference {
   const { userId, type, subjectId, sourceId = subjectId } = input;
   return getCollection('notifications').doc(getNotificationId(userId, type, sourceId));
 }
@@ -31,7 +38,7 @@ function getNotificationReference(input: NotificationInput): DocumentReference {
 export function writeNotification(
   transaction: Transaction,
   input: NotificationInput,
-  actor: User | null = null,
+  actor: Pick<User, 'id' | 'handle'> | null = null,
 ): void {
   transaction.set(getNotificationReference(input), {
     userId: input.userId,
@@ -42,6 +49,8 @@ export function writeNotification(
     subjectTitle: input.subjectTitle ?? null,
     changedFields: input.changedFields ?? [],
     moderationNotice: input.moderationNotice ?? null,
+    eventSummary: input.eventSummary ?? null,
+    isMailPending: input.isMailPending ?? false,
     createdAt: FieldValue.serverTimestamp(),
     readAt: null,
   });
@@ -49,9 +58,7 @@ export function writeNotification(
 
 /** Creates a notification unless the recipient is deleted, muted it or blocked the actor. */
 export async function createNotification(input: NotificationInput): Promise<void> {
-  const { userId, type } = input;
-  // A cancellation has no actor, so that no block can hide it.
-  const actorId = type === 'event_cancelled' ? null : (input.actorId ?? null);
+  const { userId, type, actorId = null } = input;
   if (actorId === userId) {
     return;
   }

@@ -12,12 +12,6 @@ import {
 /** A room, or a book that has none. */
 export type RoomSearchResult = { id: string; room: Room } | { id: string; book: Book };
 
-async function searchGenreRooms(session: Session, queryText: string): Promise<Room[]> {
-  const genres = searchGenres(queryText);
-  const rooms = genres.length === 0 ? [] : await fetchGenreRooms(session);
-  return rooms.filter(({ genre }) => genre !== null && genres.includes(genre));
-}
-
 /**
  * `matchingBooks` are the book search's results for `queryText`, which bring typo tolerance and
  * ranking. The prefix query adds the rooms of books that rank below those.
@@ -29,7 +23,7 @@ export async function searchRooms(
 ): Promise<RoomSearchResult[]> {
   const books = matchingBooks.slice(0, MAX_ROOM_SEARCH_RESULTS);
   const [genreRooms, prefixRooms, bookRooms] = await Promise.all([
-    searchGenreRooms(session, queryText),
+    fetchGenreRooms(session, searchGenres(queryText)),
     fetchRoomsByPrefix(session, queryText),
     fetchBookRooms(
       session,

@@ -1,131 +1,125 @@
-import { type Schema, timestampSchema } from '@inkgrove/domain';
 import {
-  documentId,
-  limit,
-  orderBy,
-  type Query,
-  query,
-  startAfter,
-  Timestamp,
-  where,
-} from 'firebase/firestore';
-import { z } from 'zod';
-
-import { reportError } from '../reportError';
-import { type PageChain, type PageEntry, startPageChain } from './startPageChain';
-import { type Observer, subscribeToQuery, type Unsubscribe } from './subscriptions';
-
-interface LivePagerOptions<Item> {
-  /** Has filters only; the pager adds the order, the cursors and the limit. */
-  baseQuery: Query;
-  schema: Schema<Item>;
-  /** The Timestamp field that orders the items. */
-  timeField: string;
-  pageSize: number;
-  /**
-   * Starts with a page on each side of `time`; an item at `time` is on the older side. New items
-   * then evict none. Without an anchor, the first page holds the newest items.
-   */
-  anchor?: { time: number; newerPageSize: number };
-}
+  type LivePage,
+  type OrderValues,
+  type PageSource,
+  subscribeToPage,
+} from './subscribeToPage';
+import type { Observer, Unsubscribe } from './subscriptions';
 
 export interface LivePages<Item> {
-  /** Consecutive items, newest first. */
+  /** Consecutive items, in the source's order. */
   items: Item[];
   /** The items with a local write that the server has not confirmed. */
   pendingIds: ReadonlySet<string>;
-  hasOlder: boolean;
-  hasNewer: boolean;
-  isLoadingOlder: boolean;
-  isLoadingNewer: boolean;
+  hasNextPage: boolean;
+  isLoadingNextPage: boolean;
 }
 
 export interface LivePager<Item> {
   /** Starts from the first page. Supports one observer at a time. */
   subscribe: (observer: Observer<LivePages<Item>>) => Unsubscribe;
-  loadOlder: () => void;
-  loadNewer: () => void;
+  loadNextPage: () => void;
 }
 
-type Direction = 'asc' | 'desc';
-
-/** A document that fails `schema` stays in its page as a null item, so that the page counts as full. */
-function createEntrySchema<Item>({
-  schema,
-  timeField,
-}: LivePagerOptions<Item>): Schema<PageEntry<Item>> {
-  return z.record(z.unknown()).transform((fields) => {
-    const { data = null, error } = schema.safeParse(fields);
-    if (error) {
-      reportError('parsePageItem', error);
-    }
-    return { id: String(fields.id), time: timestampSchema.parse(fields[timeField]), item: data };
-  });
+interface PageListener<Item> {
+  cursor: OrderValues | null;
+  /** Null until the first snapshot. */
+  page: LivePage<Item> | null;
+  unsubscribe: Unsubscribe;
 }
 
-function createPageQuery<Item>(
-  { baseQuery, timeField, anchor }: LivePagerOptions<Item>,
-  direction: Direction,
-  cursor: PageEntry<Item> | null,
-): Query {
-  const ordered = query(baseQuery, orderBy(timeField, direction), orderBy(documentId(), direction));
-  if (cursor !== null) {
-    return query(ordered, startAfter(Timestamp.fromMillis(cursor.time), cursor.id));
+interface PageChain {
+  loadNextPage: () => void;
+  stop: Unsubscribe;
+}
+
+/**
+ * When a page's last item changes, the pages after it restart, which leaves no gap. A last page
+ * that fills up gets a successor.
+ */
+function startPageChain<Item extends { id: string }>(
+  source: PageSource<Item>,
+  { onData, onError }: Observer<LivePages<Item>>,
+): PageChain {
+  const listeners: PageListener<Item>[] = [];
+  let targetPageCount = 1;
+  let isNextPageRequested = false;
+
+  function removePagesFrom(pageIndex: number): void {
+    listeners.splice(pageIndex).forEach(({ unsubscribe }) => unsubscribe());
   }
-  const operator = direction === 'asc' ? '>' : '<=';
-  return anchor
-    ? query(ordered, where(timeField, operator, Timestamp.fromMillis(anchor.time)))
-    : ordered;
+
+  function appendPage(cursor: OrderValues | null): void {
+    const pageIndex = listeners.length;
+    const listener: PageListener<Item> = {
+      cursor,
+      page: null,
+      unsubscribe: subscribeToPage(source, cursor, {
+        onData: (page) => {
+          if (listener.page?.nextCursor === null) {
+            targetPageCount = Math.max(targetPageCount, listeners.length + 1);
+          }
+          listener.page = page;
+          updatePageCursor(pageIndex + 1, page.nextCursor);
+          publishPages();
+        },
+        onError,
+      }),
+    };
+    listeners.push(listener);
+  }
+
+  function updatePageCursor(pageIndex: number, cursor: OrderValues | null): void {
+    if (JSON.stringify(cursor) !== JSON.stringify(listeners[pageIndex]?.cursor ?? null)) {
+      removePagesFrom(pageIndex);
+      isNextPageRequested = false;
+      if (cursor !== null && pageIndex < targetPageCount) {
+        appendPage(cursor);
+      }
+    }
+  }
+
+  function publishPages(): void {
+    const lastPage = listeners.at(-1)?.page ?? null;
+    // Publishing during a restart would shorten the list under the reader's scroll position.
+    if (lastPage === null && !isNextPageRequested) {
+      return;
+    }
+    const pages = listeners.flatMap(({ page }) => page ?? []);
+    // An item that moves to another page is in both until each listener has reported the move.
+    const itemsById = new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item]));
+    onData({
+      items: [...itemsById.values()],
+      pendingIds: new Set(pages.flatMap(({ pendingIds }) => [...pendingIds])),
+      hasNextPage: lastPage === null || lastPage.nextCursor !== null,
+      isLoadingNextPage: lastPage === null,
+    });
+  }
+
+  function loadNextPage(): void {
+    const cursor = listeners.at(-1)?.page?.nextCursor;
+    if (cursor) {
+      appendPage(cursor);
+      targetPageCount = listeners.length;
+      isNextPageRequested = true;
+      publishPages();
+    }
+  }
+
+  appendPage(null);
+  return { loadNextPage, stop: () => removePagesFrom(0) };
 }
 
 /** Pages through a query with a listener on each page, so that every loaded item stays current. */
-export function createLivePager<Item>(options: LivePagerOptions<Item>): LivePager<Item> {
-  const entrySchema = createEntrySchema(options);
-  let olderChain: PageChain<Item> | undefined;
-  let newerChain: PageChain<Item> | undefined;
-
-  function subscribe({ onData, onError }: Observer<LivePages<Item>>): Unsubscribe {
-    function publishPages(): void {
-      const older = olderChain?.getState();
-      const newer = newerChain?.getState();
-      if (!older || newer === null) {
-        return;
-      }
-      // An item that moves to another page is in both until each listener has reported the move.
-      const entries = [...[...(newer?.entries ?? [])].reverse(), ...older.entries];
-      const itemsById = new Map(entries.map(({ id, item }) => [id, item]));
-      onData({
-        items: [...itemsById.values()].filter((item) => item !== null),
-        pendingIds: new Set([...(newer?.pendingIds ?? []), ...older.pendingIds]),
-        hasOlder: older.hasMore,
-        hasNewer: newer?.hasMore ?? false,
-        isLoadingOlder: older.isLoading,
-        isLoadingNewer: newer?.isLoading ?? false,
-      });
-    }
-
-    function startChain(direction: Direction, pageSize: number): PageChain<Item> {
-      return startPageChain<Item>({
-        pageSize,
-        subscribeToPage: (cursor, onPage) =>
-          subscribeToQuery(
-            query(createPageQuery(options, direction, cursor), limit(pageSize)),
-            entrySchema,
-            { onData: onPage, onError },
-          ),
-        onChange: publishPages,
-      });
-    }
-
-    olderChain = startChain('desc', options.pageSize);
-    newerChain = options.anchor && startChain('asc', options.anchor.newerPageSize);
-    const chains = [olderChain, newerChain];
-    return () => chains.forEach((chain) => chain?.stop());
-  }
-
+export function createLivePager<Item extends { id: string }>(
+  source: PageSource<Item>,
+): LivePager<Item> {
+  let chain: PageChain | undefined;
   return {
-    subscribe,
-    loadOlder: () => olderChain?.loadNextPage(),
-    loadNewer: () => newerChain?.loadNextPage(),
+    subscribe: (observer) => {
+      chain = startPageChain(source, observer);
+      return chain.stop;
+    },
+    loadNextPage: () => chain?.loadNextPage(),
   };
 }

@@ -5,7 +5,7 @@ import type { PagedQuery } from './usePagedQuery';
 
 const NO_ITEMS: never[] = [];
 
-/** Listens to a pager without an anchor while mounted. Create `pager` in `useMemo`. */
+/** Listens to `pager` while mounted. Create it in `useMemo`. */
 export function useLivePages<Item>(pager: LivePager<Item>): PagedQuery<Item> {
   const isOnline = useIsOnline();
   const { data, error, isLoading, retry } = useLiveData(pager.subscribe);
@@ -14,9 +14,9 @@ export function useLivePages<Item>(pager: LivePager<Item>): PagedQuery<Item> {
     error,
     isLoading,
     isRefreshing: false,
-    isLoadingNextPage: isOnline && data?.isLoadingOlder === true,
-    hasNextPage: data?.hasOlder === true,
+    isLoadingNextPage: isOnline && data?.isLoadingNextPage === true,
+    hasNextPage: data?.hasNextPage === true,
     refresh: retry,
-    loadNextPage: pager.loadOlder,
+    loadNextPage: pager.loadNextPage,
   };
 }

@@ -6,7 +6,7 @@ import { getCollection } from '@/lib/firebase/references';
 import { subscribeToQuery, type Unsubscribe } from '@/lib/firebase/subscriptions';
 import { reportError } from '@/lib/reportError';
 
-const UNREAD_LIMIT = 10;
+export const UNREAD_LIMIT = 10;
 
 /** Push delivery and the unread badge share this query, so the SDK reads it once for both. */
 export function subscribeToUnreadNotifications(

@@ -1,45 +1,42 @@
-import { getReactionId, reactionSchema, type ReactionType } from '@inkgrove/domain';
-import { deleteDoc, type DocumentReference, serverTimestamp, setDoc } from 'firebase/firestore';
+import { getReactionId, type Reaction, reactionSchema, type ReactionType } from '@inkgrove/domain';
+import { deleteDoc, query, serverTimestamp, setDoc, Timestamp, where } from 'firebase/firestore';
 
-import { fetchDocument } from '@/lib/firebase/fetchDocuments';
-import { getDocumentReference } from '@/lib/firebase/references';
+import { getCollection, getDocumentReference } from '@/lib/firebase/references';
+import { type Observer, subscribeToQuery, type Unsubscribe } from '@/lib/firebase/subscriptions';
 import { requireOnline } from '@/lib/session/requireOnline';
 import type { Session } from '@/lib/session/Session';
 
 import type { MessageKey } from './messages';
 
-function getReactionReference(
+/** Emits the reactions that the user has made in the room since `startTime`. */
+export function subscribeToOwnReactions(
   { firebase, uid }: Session,
-  { roomId, id }: MessageKey,
-): DocumentReference {
-  return getDocumentReference(firebase, 'reactions', getReactionId(roomId, id, uid));
-}
-
-export async function fetchOwnReaction(
-  session: Session,
-  key: MessageKey,
-): Promise<ReactionType | null> {
-  const reaction = await fetchDocument(getReactionReference(session, key), reactionSchema);
-  return reaction?.type ?? null;
+  roomId: string,
+  startTime: number,
+  observer: Observer<Reaction[]>,
+): Unsubscribe {
+  const ownQuery = query(
+    getCollection(firebase, 'reactions'),
+    where('userId', '==', uid),
+    where('roomId', '==', roomId),
+    where('createdAt', '>=', Timestamp.fromMillis(startTime)),
+  );
+  return subscribeToQuery(ownQuery, reactionSchema, observer);
 }
 
 /** A null `type` deletes the reaction. */
 export async function writeOwnReaction(
   session: Session,
-  key: MessageKey,
+  { roomId, id: messageId }: MessageKey,
   type: ReactionType | null,
 ): Promise<void> {
   requireOnline(session);
-  const reference = getReactionReference(session, key);
+  const { firebase, uid: userId } = session;
+  const reactionId = getReactionId(roomId, messageId, userId);
+  const reference = getDocumentReference(firebase, 'reactions', reactionId);
   if (type === null) {
     await deleteDoc(reference);
-    return;
+  } else {
+    await setDoc(reference, { roomId, messageId, userId, type, createdAt: serverTimestamp() });
   }
-  await setDoc(reference, {
-    roomId: key.roomId,
-    messageId: key.id,
-    userId: session.uid,
-    type,
-    createdAt: serverTimestamp(),
-  });
 }

@@ -81,7 +81,7 @@ export function ClubPanel({ club }: { club: Club }): ReactElement | null {
   const pinnedMilestone = club.milestones.findLast(
     (item) => item.question !== '' && isReached(item),
   );
-  const showsPoll = openPart === null && club.pollId !== null && isPollShown;
+  const showsPoll = openPart === null && club.poll !== null && isPollShown;
 
   if (useIsKeyboardVisible()) {
     return null;
@@ -96,12 +96,12 @@ export function ClubPanel({ club }: { club: Club }): ReactElement | null {
         {openPart && (
           <OpenPartCard milestone={openPart.milestone} isReached={isReached(openPart.milestone)} />
         )}
-        {showsPoll && <ClubPollCard clubId={club.id} />}
+        {showsPoll && club.poll && <ClubPollCard club={club} poll={club.poll} />}
         {!openPart && !showsPoll && pinnedMilestone && (
           <PinnedQuestionCard milestone={pinnedMilestone} />
         )}
       </ScrollView>
-      {openPart === null && club.pollId !== null && (
+      {openPart === null && club.poll !== null && (
         <Button
           label={isPollShown ? 'Hide the vote' : 'Vote on the next book'}
           trailingIcon={isPollShown ? ChevronUp : ChevronDown}

@@ -107,7 +107,7 @@ export function Composer({
 
   function sendWithAnswer(answeredBookId: string, statedPercent: number): void {
     setIsAskingProgress(false);
-    setStatedProgress(session, answeredBookId, statedPercent);
+    setStatedProgress(session, answeredBookId, statedPercent).catch(showErrorToast);
     const { listVisibility } = session.userStore.getState();
     const percent = getAuthorPercent({ entry: null, statedPercent }, listVisibility) ?? 0;
     sendDraft(Math.max(percent, minPercent)).catch(showErrorToast);

@@ -1,21 +1,24 @@
-import type { Message } from '@inkgrove/domain';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList } from 'react-native';
+import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { getErrorMessage } from '@/lib/errorMessages';
-import { type Subscribe, useLiveData } from '@/lib/firebase/useLiveData';
+import { useLiveData } from '@/lib/firebase/useLiveData';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
-import { MAX_PART_MESSAGE_COUNT, subscribeToPartMessages } from '../api/messages';
+import { createPartPager, omitPendingMessages } from '../api/messagePages';
+import { useOwnReactionSync } from '../hooks/useReactions';
 import { useTimelineContext } from '../hooks/useTimelineContext';
 import { useLoadedMessages, useQueuedEntries } from '../hooks/useTimelineRows';
+import { getMessageCache } from '../stores/messageCache';
 import { buildTimelineRows, type TimelineRow } from '../timeline/buildTimelineRows';
 import { type ClubPart, isInPart } from '../timeline/clubParts';
 import { listTimelineEntries } from '../timeline/listTimelineEntries';
+import { LoadMessagesButton } from './LoadMessagesButton';
 import { MessageSkeletons } from './MessageSkeletons';
 import { renderTimelineRow } from './renderTimelineRow';
 import { TimelineDivider } from './TimelineDivider';
@@ -27,30 +30,50 @@ interface PartMessagesProps {
   renderOverlays: (rows: TimelineRow[]) => ReactNode;
 }
 
-/** The messages about one part of a club's book, from the first. They leave the read position alone. */
+/** The messages about one part of a club's book, from the first. The read position stays. */
 export function PartMessages({ roomId, part, renderOverlays }: PartMessagesProps): ReactElement {
   const session = useSession();
   const isOnline = useIsOnline();
   const { visibility } = useTimelineContext();
   const { bookId, fromPercent } = part;
   const toPercent = part.milestone.percent;
-  const { data, error, isLoading, retry } = useLiveData(
-    useCallback<Subscribe<Message[]>>(
-      (observer) =>
-        subscribeToPartMessages(session, roomId, { bookId, fromPercent, toPercent }, observer),
-      [session, roomId, bookId, fromPercent, toPercent],
-    ),
+  const pager = useMemo(
+    () => createPartPager(session, roomId, { bookId, fromPercent, toPercent }),
+    [session, roomId, bookId, fromPercent, toPercent],
   );
+  const { data, error, isLoading, retry } = useLiveData(pager.subscribe);
   const loadedMessages = useLoadedMessages(roomId);
+  const partMessages = useMemo(
+    () => data && omitPendingMessages(data.items, data.pendingIds).reverse(),
+    [data],
+  );
+  const { deliveredMessages } = useStore(getMessageCache(session, roomId), (state) => state.value);
   const queuedEntries = useQueuedEntries(roomId);
   const rows = useMemo(() => {
-    const messages = data ? [...data].reverse() : loadedMessages;
-    const entries = listTimelineEntries(messages, [], queuedEntries);
+    const entries = listTimelineEntries(
+      partMessages ?? loadedMessages,
+      deliveredMessages,
+      queuedEntries,
+    );
     return buildTimelineRows(
       entries.filter(({ message }) => isInPart(message, part)),
       visibility,
     ).reverse();
-  }, [data, loadedMessages, queuedEntries, part, visibility]);
+  }, [partMessages, loadedMessages, deliveredMessages, queuedEntries, part, visibility]);
+  useOwnReactionSync(roomId, partMessages ?? []);
+
+  function renderFooter(): ReactElement | null {
+    if (data === undefined || (data.hasNextPage && !isOnline)) {
+      return <TimelineDivider label="More may load when you reconnect" />;
+    }
+    return data.hasNextPage ? (
+      <LoadMessagesButton
+        label="Show newer messages"
+        isLoading={data.isLoadingNextPage}
+        onPress={pager.loadNextPage}
+      />
+    ) : null;
+  }
 
   if (isLoading) {
     return <MessageSkeletons />;
@@ -79,15 +102,7 @@ export function PartMessages({ roomId, part, renderOverlays }: PartMessagesProps
             />
           ) : null
         }
-        ListFooterComponent={
-          data?.length === MAX_PART_MESSAGE_COUNT || !data ? (
-            <TimelineDivider
-              label={
-                data ? 'Later messages are in the whole chat' : 'More may load when you reconnect'
-              }
-            />
-          ) : null
-        }
+        ListFooterComponent={renderFooter()}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         className="flex-1"

@@ -72,6 +72,8 @@ function BookChoiceButton({ book, selectBook }: DraftPosition): ReactElement | n
 /** Chooses from where in which book the next message is safe to read. */
 export function PositionPicker({ position }: { position: DraftPosition }): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
+  // The default choice is at the end.
+  const scrollToDefault = (): void => scrollRef.current?.scrollToEnd({ animated: false });
   return (
     <>
       <BookChoiceButton {...position} />
@@ -90,8 +92,8 @@ export function PositionPicker({ position }: { position: DraftPosition }): React
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="always"
             contentContainerClassName="gap-1.5 py-1 pr-4"
-            // The default choice is at the end.
-            onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+            onContentSizeChange={scrollToDefault}
+            onLayout={scrollToDefault}
           >
             {position.choices.map(({ percent, label }) => (
               <Chip

@@ -1,17 +1,14 @@
 import { type Message, REACTION_TYPES } from '@inkgrove/domain';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { mergeClassNames } from '@/components/mergeClassNames';
 import { OfflineNotice } from '@/components/OfflineNotice';
-import { runInBackground } from '@/lib/reportError';
-import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { useReactions } from '../hooks/useReactions';
 import { REACTION_APPEARANCES } from '../reactionAppearances';
-import { refreshReaction } from '../stores/reactionStore';
 
 export function ReactionPicker({
   message,
@@ -20,13 +17,8 @@ export function ReactionPicker({
   message: Message;
   onPick: () => void;
 }): ReactElement {
-  const session = useSession();
   const isOnline = useIsOnline();
   const { ownType, toggleType } = useReactions(message);
-  useEffect(
-    () => runInBackground('refreshReaction', refreshReaction(session, message)),
-    [session, message],
-  );
 
   return (
     <View className="pb-2">

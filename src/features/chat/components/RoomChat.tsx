@@ -11,7 +11,7 @@ import type { TextInput } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { showErrorToast } from '@/components/showErrorToast';
 import { triggerHaptic } from '@/components/triggerHaptic';
-import { useOwnClubs } from '@/features/clubs/hooks/useClub';
+import { useClub } from '@/features/clubs/hooks/useClub';
 import { ReportSheet } from '@/features/moderation/components/ReportSheet';
 import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
 import { useMembership } from '@/features/rooms/hooks/useMembership';
@@ -47,7 +47,7 @@ export function RoomChat({ room, messageId, milestoneId }: RoomChatProps): React
   const timelineStore = useTimelineStore(room.id, messageId);
   const messageVisibility = useMessageVisibility(room.id);
   const clubId = getRoomSubjectId(room.id, 'club');
-  const club = useOwnClubs().find((ownClub) => ownClub.club.id === clubId)?.club ?? null;
+  const { club } = useClub(clubId);
   const [openMilestoneId, setOpenMilestoneId] = useState(milestoneId ?? null);
   const openPart = useMemo(() => findClubPart(club, openMilestoneId), [club, openMilestoneId]);
   const [selectedId, setSelectedId] = useState<string | null>(null);

@@ -8,6 +8,7 @@ import { Badge } from '@/components/Badge';
 import { Chip } from '@/components/Chip';
 import { IconText } from '@/components/IconText';
 import { PressableScale } from '@/components/PressableScale';
+import { showErrorToast } from '@/components/showErrorToast';
 import { useIsKeyboardVisible } from '@/components/useIsKeyboardVisible';
 import { ProgressSheet } from '@/features/reading-list/components/ProgressSheet';
 import { OpenedMessagesNotice } from '@/features/rooms/components/OpenedMessagesNotice';
@@ -80,7 +81,7 @@ export function SpoilerBanner({
   const closeSheet = (): void => setOpenSheet(null);
 
   function saveAnswer(percent: number): void {
-    setStatedProgress(session, book.id, percent);
+    setStatedProgress(session, book.id, percent).catch(showErrorToast);
     closeSheet();
   }
 

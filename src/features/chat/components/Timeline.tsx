@@ -12,6 +12,7 @@ import { formatNumber } from '@/lib/formatNumbers';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
+import { useOwnReactionSync } from '../hooks/useReactions';
 import { useTimelineContext } from '../hooks/useTimelineContext';
 import { useLoadedMessages, useTimelineRows } from '../hooks/useTimelineRows';
 import { getMessageCache } from '../stores/messageCache';
@@ -55,6 +56,7 @@ export function Timeline({ roomId, renderOverlays }: TimelineProps): ReactElemen
   const rows = useTimelineRows(roomId);
   const cache = useStore(getMessageCache(useSession(), roomId), (state) => state.value);
   const { hasOlder } = pages ?? cache;
+  useOwnReactionSync(roomId, pages?.items ?? []);
 
   if (rows.length === 0 && !hasOlder && !pages?.hasNewer) {
     return (

@@ -1,14 +1,13 @@
 import { getAuthorPercent, getReadPercent } from '@inkgrove/domain';
 import { useStore } from 'zustand';
 
+import { useBookMarks } from '@/features/reading-list/hooks/useBookMarks';
 import { useListEntry } from '@/features/reading-list/hooks/useListEntry';
 import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
 import { useSession } from '@/lib/session/useSession';
 
-import { getStatedProgressStore } from '../stores/spoilerSettingsStore';
-
 interface BookProgress {
-  /** False while the list or the device may still turn out to hold the progress. */
+  /** False while the list or the marks may still turn out to hold the progress. */
   isLoaded: boolean;
   isListed: boolean;
   /** Null, like `authorPercent`, when the user has not said where they are. */
@@ -21,16 +20,16 @@ export function useBookProgress(bookId: string | null): BookProgress {
   const session = useSession();
   const entry = useListEntry(bookId);
   const isListComplete = useReadingList((state) => state.isLoaded && state.isComplete);
-  const stated = useStore(getStatedProgressStore(session));
+  const areMarksComplete = useBookMarks((state) => state.isComplete);
+  const statedPercent = useBookMarks(({ marksByBookId }) =>
+    bookId === null ? null : (marksByBookId.get(bookId)?.statedPercent ?? null),
+  );
   const listVisibility = useStore(session.userStore, (user) => user.listVisibility);
 
-  const progress = {
-    entry,
-    statedPercent: bookId === null ? null : (stated.value[bookId] ?? null),
-  };
+  const progress = { entry, statedPercent };
   const readPercent = getReadPercent(progress);
   return {
-    isLoaded: readPercent !== null || (isListComplete && stated.isLoaded),
+    isLoaded: readPercent !== null || (isListComplete && areMarksComplete),
     isListed: entry !== null,
     readPercent,
     authorPercent: getAuthorPercent(progress, listVisibility),

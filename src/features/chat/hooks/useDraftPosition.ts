@@ -61,8 +61,8 @@ export function useDraftPosition(room: Room, quotedMessage: Message | null): Dra
   const minPosition = quotedMessage ? inheritPosition(start, quotedMessage) : start;
   const minPercent = minPosition.progressPercent ?? 0;
   const milestones = listMilestones(club, bookId);
-  const landmarks = milestones.length > 0 ? milestones.map(({ percent }) => percent) : undefined;
-  const percents = listPositionChoices(authorPercent ?? 0, minPercent, landmarks);
+  const presets = milestones.length > 0 ? milestones.map(({ percent }) => percent) : undefined;
+  const percents = listPositionChoices(authorPercent ?? 0, minPercent, presets);
   // An owner can write for a part before reaching its end.
   if (
     openPart?.bookId === bookId &&

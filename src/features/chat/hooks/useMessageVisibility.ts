@@ -3,10 +3,11 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useBlockedUserIds } from '@/features/blocking/hooks/useBlockedUserIds';
+import { useBookMarks } from '@/features/reading-list/hooks/useBookMarks';
 import { useReadingList } from '@/features/reading-list/hooks/useReadingList';
 import { useSession } from '@/lib/session/useSession';
 
-import { getSpoilerSettingsStore, getStatedProgressStore } from '../stores/spoilerSettingsStore';
+import { getSpoilerSettingsStore } from '../stores/spoilerSettingsStore';
 import type { TimelineContextValue } from './useTimelineContext';
 
 const NO_IDS: ReadonlySet<string> = new Set();
@@ -24,7 +25,7 @@ export function useMessageVisibility(
   const entriesByBookId = useReadingList((state) =>
     state.isLoaded ? state.entriesByBookId : null,
   );
-  const statedPercents = useStore(getStatedProgressStore(session), (state) => state.value);
+  const marksByBookId = useBookMarks((state) => state.marksByBookId);
   const [showsAllMessages] = useShowsAllMessages(roomId);
   const blockedUserIds = useBlockedUserIds();
   const [revealedIds, setRevealedIds] = useState(NO_IDS);
@@ -35,7 +36,7 @@ export function useMessageVisibility(
       const entry = entriesByBookId?.get(bookId);
       return getReadPercent({
         entry: entry?.deletedAt === null ? entry : null,
-        statedPercent: statedPercents[bookId] ?? null,
+        statedPercent: marksByBookId.get(bookId)?.statedPercent ?? null,
       });
     }
     return {
@@ -54,7 +55,7 @@ export function useMessageVisibility(
   }, [
     session,
     entriesByBookId,
-    statedPercents,
+    marksByBookId,
     showsAllMessages,
     revealedIds,
     expandedIds,

@@ -5,13 +5,12 @@ import { getBlockStore } from '@/features/blocking/store';
 import { fetchUnreadCount } from '@/features/rooms/api/messageHeaders';
 import { getReadPosition, markRoomRead } from '@/features/rooms/stores/readTimeStore';
 import { listUnreadMessages, type Viewer } from '@/features/rooms/unreadMessages';
-import type { LivePager, LivePages } from '@/lib/firebase/createLivePager';
-import type { Unsubscribe } from '@/lib/firebase/subscriptions';
 import { runInBackground } from '@/lib/reportError';
 import type { Session } from '@/lib/session/Session';
 
-import { createMessagePager, fetchMessage, omitPendingMessages } from '../api/messages';
+import { fetchMessage } from '../api/messages';
 import { cachePages, getMessageCache } from './messageCache';
+import { type MessagePager, type MessagePages, startMessagePager } from './startMessagePager';
 
 export interface UnreadDivider {
   /** The first unread message. */
@@ -29,7 +28,7 @@ interface ScrollTarget {
 
 export interface TimelineState {
   /** The messages that the server has confirmed. Null until it has answered; the cache applies then. */
-  pages: LivePages<Message> | null;
+  pages: MessagePages | null;
   /** False from the start of a pager until its first snapshot. */
   isLive: boolean;
   error: unknown;
@@ -54,12 +53,11 @@ export interface TimelineState {
   stop: () => void;
 }
 
-type History = Pick<LivePages<Message>, 'items' | 'hasOlder' | 'hasNewer'>;
+type History = Pick<MessagePages, 'items' | 'hasOlder' | 'hasNewer'>;
 
 /** The messages that one room screen has loaded, and the reader's position among them. */
 export function createTimelineStore(session: Session, roomId: string): StoreApi<TimelineState> {
-  let pager: LivePager<Message> | undefined;
-  let unsubscribe: Unsubscribe | undefined;
+  let pager: MessagePager | undefined;
   let isStopped = false;
   // After a jump, the read position stays until the reader has seen the first unread message.
   let canAdvanceReadPosition = false;
@@ -83,7 +81,8 @@ export function createTimelineStore(session: Session, roomId: string): StoreApi<
     markMessagesShown,
     stop: () => {
       isStopped = true;
-      unsubscribe?.();
+      pager?.stop();
+      pager = undefined;
       store.setState({ isLive: false });
     },
   }));
@@ -139,16 +138,11 @@ export function createTimelineStore(session: Session, roomId: string): StoreApi<
   }
 
   function startPager(anchorTime: number, onFirstSnapshot: () => void): void {
-    unsubscribe?.();
+    pager?.stop();
     isStopped = false;
     store.setState({ isLive: false, error: null });
-    pager = createMessagePager(session, roomId, anchorTime);
-    unsubscribe = pager.subscribe({
-      onData: (snapshot) => {
-        const pages = {
-          ...snapshot,
-          items: omitPendingMessages(snapshot.items, snapshot.pendingIds),
-        };
+    pager = startMessagePager(session, roomId, anchorTime, {
+      onData: (pages) => {
         const { isLive, pages: previousPages } = store.getState();
         store.setState({ pages, isLive: true, error: null });
         if (isLive && previousPages) {

@@ -3,14 +3,14 @@ import { z } from 'zod';
 
 import { getBlockStore } from '@/features/blocking/store';
 import { getMembershipStore, isRoomJoined } from '@/features/rooms/stores/membershipStore';
-import type { LivePages } from '@/lib/firebase/createLivePager';
 import type { Session } from '@/lib/session/Session';
 import { createPersistedStore } from '@/lib/storage/createPersistedStore';
 
-import { MESSAGE_PAGE_SIZE } from '../api/messages';
 import { memoizePerRoom } from './memoizePerRoom';
+import type { MessagePages } from './startMessagePager';
 
 export const MESSAGE_KEY_PREFIX = 'chat/messages/';
+const MAX_CACHED_MESSAGE_COUNT = 50;
 
 const cachedHistorySchema = z.object({
   /** Consecutive messages, newest first. */
@@ -27,7 +27,7 @@ export const EMPTY_HISTORY: CachedHistory = {
   hasOlder: false,
 };
 
-/** The newest page that this device has loaded of a joined room. */
+/** The newest messages that this device has loaded of a joined room. */
 export const getMessageCache = memoizePerRoom((session, roomId) =>
   createPersistedStore(
     session.storage.cache,
@@ -57,15 +57,15 @@ export function updateMessageCache(
 }
 
 /** Caches the newest of `pages`, unless the reader has gone back to before the cached messages. */
-export function cachePages(session: Session, roomId: string, pages: LivePages<Message>): void {
+export function cachePages(session: Session, roomId: string, pages: MessagePages): void {
   const { items, hasOlder, hasNewer, pendingIds } = pages;
   updateMessageCache(session, roomId, ({ messages, deliveredMessages }) => {
     if (hasNewer && (items[0]?.sentAt ?? 0) < (messages[0]?.sentAt ?? 0)) {
       return {};
     }
     return {
-      messages: items.slice(0, MESSAGE_PAGE_SIZE),
-      hasOlder: hasOlder || items.length > MESSAGE_PAGE_SIZE,
+      messages: items.slice(0, MAX_CACHED_MESSAGE_COUNT),
+      hasOlder: hasOlder || items.length > MAX_CACHED_MESSAGE_COUNT,
       deliveredMessages: deliveredMessages.filter(({ id }) => hasNewer || pendingIds.has(id)),
     };
   });

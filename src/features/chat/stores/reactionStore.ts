@@ -1,16 +1,16 @@
 import { type ReactionType, reactionTypeSchema } from '@inkgrove/domain';
 import { z } from 'zod';
 
+import type { Unsubscribe } from '@/lib/firebase/subscriptions';
+import { reportError } from '@/lib/reportError';
 import type { Session } from '@/lib/session/Session';
 import { createPersistedStore } from '@/lib/storage/createPersistedStore';
 
 import type { MessageKey } from '../api/messages';
-import { fetchOwnReaction, writeOwnReaction } from '../api/reactions';
+import { subscribeToOwnReactions, writeOwnReaction } from '../api/reactions';
 import { memoizePerRoom } from './memoizePerRoom';
 
-const MAX_CACHED_REACTIONS = 200;
-
-/** The user's own reactions by message id. They are cached, so opening a room reads none. */
+/** The user's own reactions by message id. They are cached for reading offline. */
 export const getReactionStore = memoizePerRoom((session, roomId) =>
   createPersistedStore(
     session.storage.cache,
@@ -34,17 +34,21 @@ function cacheReaction(
     .updateValue((types) => {
       const otherEntries = Object.entries(types).filter(([messageId]) => messageId !== id);
       const entries = type === null ? otherEntries : [...otherEntries, [id, type] as const];
-      return Object.fromEntries(entries.slice(-MAX_CACHED_REACTIONS));
+      return Object.fromEntries(entries);
     });
 }
 
-/** Fetches a reaction that another device may have changed. */
-export async function refreshReaction(session: Session, key: MessageKey): Promise<void> {
-  const typeBeforeFetch = getCachedReaction(session, key);
-  const storedType = await fetchOwnReaction(session, key);
-  if (getCachedReaction(session, key) === typeBeforeFetch) {
-    cacheReaction(session, key, storedType);
-  }
+/** Replaces the cached reactions with those made since `startTime`, on any device. */
+export function syncOwnReactions(session: Session, roomId: string, startTime: number): Unsubscribe {
+  return subscribeToOwnReactions(session, roomId, startTime, {
+    onData: (reactions) =>
+      getReactionStore(session, roomId)
+        .getState()
+        .updateValue(() =>
+          Object.fromEntries(reactions.map((item) => [item.messageId, item.type])),
+        ),
+    onError: (error) => reportError(`syncOwnReactions(${roomId})`, error),
+  });
 }
 
 /** Sets the user's reaction to `type`, or removes it when it is `type` already. */

@@ -1,11 +1,13 @@
 import { percentSchema } from '@inkgrove/domain';
 import { z } from 'zod';
 
-import { memoizePerSession } from '@/lib/session/memoizePerSession';
+import { getBookMarksStore } from '@/features/reading-list/stores/bookMarksStore';
 import type { Session } from '@/lib/session/Session';
 import { createPersistedStore } from '@/lib/storage/createPersistedStore';
 
 import { memoizePerRoom } from './memoizePerRoom';
+
+const VERSION_2_PROGRESS_KEY = 'chat/statedProgress';
 
 export const getSpoilerSettingsStore = memoizePerRoom((session, roomId) =>
   createPersistedStore(
@@ -16,13 +18,27 @@ export const getSpoilerSettingsStore = memoizePerRoom((session, roomId) =>
   ),
 );
 
-/** Where the user said they are in books that are not on their list, by book id. */
-export const getStatedProgressStore = memoizePerSession((session) =>
-  createPersistedStore(session.storage.data, 'chat/statedProgress', z.record(percentSchema), {}),
-);
-
-export function setStatedProgress(session: Session, bookId: string, percent: number): void {
-  getStatedProgressStore(session)
+/** Stores where the user said they are in a book that is not on their list. */
+export function setStatedProgress(
+  session: Session,
+  bookId: string,
+  statedPercent: number,
+): Promise<void> {
+  return getBookMarksStore(session)
     .getState()
-    .updateValue((percents) => ({ ...percents, [bookId]: percent }));
+    .editMarks([{ bookId, fields: { statedPercent } }]);
+}
+
+/** Moves the answers that format version 2 kept on the device into the user's marks. */
+export async function migrateStatedProgress(session: Session): Promise<void> {
+  const { data } = session.storage;
+  const percents = await data.read(VERSION_2_PROGRESS_KEY, z.record(percentSchema));
+  if (percents !== null) {
+    const edits = Object.entries(percents).map(([bookId, statedPercent]) => ({
+      bookId,
+      defaults: { statedPercent },
+    }));
+    await getBookMarksStore(session).getState().editMarks(edits);
+    await data.remove(VERSION_2_PROGRESS_KEY);
+  }
 }

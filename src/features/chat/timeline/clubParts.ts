@@ -1,12 +1,12 @@
 import {
   type Book,
-  type ClubReading,
+  type Club,
   getSafePercent,
   type MessagePosition,
   type Milestone,
 } from '@inkgrove/domain';
 
-/** The stretch of a club's book that ends at a milestone. */
+/** The range of a club's book that ends at a milestone. */
 export interface ClubPart {
   milestone: Milestone;
   bookId: string;
@@ -14,10 +14,7 @@ export interface ClubPart {
   fromPercent: number;
 }
 
-export function findClubPart(
-  club: ClubReading | null,
-  milestoneId: string | null,
-): ClubPart | null {
+export function findClubPart(club: Club | null, milestoneId: string | null): ClubPart | null {
   const { currentBook, milestones = [] } = club ?? {};
   const index = milestones.findIndex(({ id }) => id === milestoneId);
   const milestone = milestones[index];
@@ -36,12 +33,12 @@ export function isInPart(message: MessagePosition & { roomId: string }, part: Cl
 }
 
 /** Returns the milestones that apply to `bookId`: a club keeps only its current book's schedule. */
-export function listMilestones(club: ClubReading | null, bookId: string | null): Milestone[] {
+export function listMilestones(club: Club | null, bookId: string | null): Milestone[] {
   return club?.currentBook?.id === bookId ? club.milestones : [];
 }
 
 /** Returns null for the current book, and for one that the club has not read. */
-export function findPastBook(club: ClubReading | null, bookId: string | null): Book | null {
+export function findPastBook(club: Club | null, bookId: string | null): Book | null {
   const pastBook = club?.pastBooks.find(({ book }) => book.id === bookId);
   return pastBook && club?.currentBook?.id !== bookId ? pastBook.book : null;
 }

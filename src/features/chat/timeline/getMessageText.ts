@@ -1,5 +1,5 @@
 import {
-  type ClubReading,
+  type Club,
   END_PERCENT,
   getSafePercent,
   isQuarterPercent,
@@ -10,14 +10,14 @@ import {
 import { findPastBook, listMilestones } from './clubParts';
 
 /** A quarter or a milestone is chosen or rounded, so it does not say where the author is. */
-function isLandmark(percent: number, { bookId }: Message, club: ClubReading | null): boolean {
+function isPresetPercent(percent: number, { bookId }: Message, club: Club | null): boolean {
   return (
     isQuarterPercent(percent) ||
     listMilestones(club, bookId).some((item) => item.percent === percent)
   );
 }
 
-function describeCover(message: Message, club: ClubReading | null): string {
+function describeCover(message: Message, club: Club | null): string {
   const percent = getSafePercent(message);
   const pastTitle = findPastBook(club, message.bookId)?.title;
   if (percent === null || message.isSpoiler) {
@@ -26,12 +26,12 @@ function describeCover(message: Message, club: ClubReading | null): string {
   if (percent === END_PERCENT) {
     return `For readers who finished${pastTitle ? ` ${pastTitle}` : ''}`;
   }
-  const prefix = isLandmark(percent, message, club) ? 'Safe from' : 'Written at';
+  const prefix = isPresetPercent(percent, message, club) ? 'Safe from' : 'Written at';
   return `${prefix} ${percent}%${pastTitle ? ` of ${pastTitle}` : ''}`;
 }
 
 /** Returns the note beside an uncovered message's time, or null for a message that is always safe. */
-export function describePosition(message: Message, club: ClubReading | null): string | null {
+export function describePosition(message: Message, club: Club | null): string | null {
   const percent = getSafePercent(message);
   const pastTitle = findPastBook(club, message.bookId)?.title;
   if (message.isSpoiler) {
@@ -43,7 +43,7 @@ export function describePosition(message: Message, club: ClubReading | null): st
   if (percent === END_PERCENT) {
     return pastTitle ? `all of ${pastTitle}` : 'whole book';
   }
-  const prefix = isLandmark(percent, message, club) ? 'from' : 'at';
+  const prefix = isPresetPercent(percent, message, club) ? 'from' : 'at';
   return `${prefix} ${percent}%${pastTitle ? ` of ${pastTitle}` : ''}`;
 }
 
@@ -51,7 +51,7 @@ export function describePosition(message: Message, club: ClubReading | null): st
 export function getMessageText(
   message: Message,
   isCovered: boolean,
-  club: ClubReading | null = null,
+  club: Club | null = null,
 ): string {
   if (message.isDeleted) {
     return 'This message was deleted.';

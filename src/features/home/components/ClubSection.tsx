@@ -22,8 +22,8 @@ export function ClubSection(): ReactElement {
         </Text>
       )}
       <View className="gap-2.5">
-        {ownClubs.map(({ club, members }) => (
-          <ClubCard key={club.id} club={club} members={members} />
+        {ownClubs.map((club) => (
+          <ClubCard key={club.id} club={club} />
         ))}
       </View>
     </View>

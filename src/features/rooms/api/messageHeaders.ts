@@ -35,17 +35,23 @@ export function getMessageCollection(session: Session, roomId: string): Collecti
   return collection(getDocumentReference(session.firebase, 'rooms', roomId), 'messages');
 }
 
-/** Emits the newest LATEST_HEADER_COUNT messages of the room, newest first. */
-export function subscribeToLatestHeaders(
-  session: Session,
-  roomId: string,
-  observer: Observer<MessageHeader[]>,
-): Unsubscribe {
-  const latestQuery = query(
+/** Selects the newest LATEST_HEADER_COUNT messages sent since `startTime`, newest first. */
+export function createLatestQuery(session: Session, roomId: string, startTime: number): Query {
+  return query(
     getMessageCollection(session, roomId),
+    where('sentAt', '>=', Timestamp.fromMillis(startTime)),
     orderBy('sentAt', 'desc'),
     limit(LATEST_HEADER_COUNT),
   );
+}
+
+export function subscribeToLatestHeaders(
+  session: Session,
+  roomId: string,
+  startTime: number,
+  observer: Observer<MessageHeader[]>,
+): Unsubscribe {
+  const latestQuery = createLatestQuery(session, roomId, startTime);
   return subscribeToQuery(latestQuery, messageHeaderSchema, observer);
 }
 
@@ -80,7 +86,7 @@ export interface PercentRange {
   toPercent: number;
 }
 
-/** Orders by time, oldest first. A book's own room needs no filter, and its old messages lack `bookId`. */
+/** A book's own room needs no filter, and its old messages lack `bookId`. */
 export function createRangeQuery(
   session: Session,
   roomId: string,
@@ -88,7 +94,6 @@ export function createRangeQuery(
 ): Query {
   const rangeQuery = query(
     getMessageCollection(session, roomId),
-    orderBy('sentAt'),
     where('progressPercent', '>', fromPercent),
     where('progressPercent', '<=', toPercent),
   );
@@ -107,11 +112,14 @@ export async function fetchHeadersInRange(
   const queries = [createRangeQuery(session, roomId, range)];
   // In a book's room, a message without a position opens at the end.
   if (range.toPercent === END_PERCENT && roomId === getBookRoomId(range.bookId)) {
-    queries.push(query(messages, where('progressPercent', '==', null), orderBy('sentAt')));
+    queries.push(query(messages, where('progressPercent', '==', null)));
   }
   const results = await Promise.all(
     queries.map((item) =>
-      fetchDocuments(query(item, limit(MAX_OPENED_MESSAGE_COUNT)), messageHeaderSchema),
+      fetchDocuments(
+        query(item, orderBy('sentAt'), limit(MAX_OPENED_MESSAGE_COUNT)),
+        messageHeaderSchema,
+      ),
     ),
   );
   return results.flat().sort((left, right) => left.sentAt - right.sentAt);

@@ -1,7 +1,7 @@
 import {
   type Book,
   createBookRoomContract,
-  GENRES,
+  type Genre,
   listQueryPrefixes,
   PUBLIC_ROOM_KINDS,
   type Room,
@@ -38,10 +38,13 @@ export function subscribeToRoom(
   );
 }
 
-export function fetchGenreRooms(session: Session): Promise<Room[]> {
+export async function fetchGenreRooms(session: Session, genres: readonly Genre[]): Promise<Room[]> {
+  if (genres.length === 0) {
+    return [];
+  }
   const rooms = getCollection(session.firebase, 'rooms');
   return fetchDocuments(
-    query(rooms, where('kind', '==', 'genre'), limit(GENRES.length)),
+    query(rooms, where('kind', '==', 'genre'), where('genre', 'in', genres), limit(genres.length)),
     roomSchema,
   );
 }

@@ -22,7 +22,7 @@ import { BOOK_ROOM_CARD_WIDTH } from './BookRoomCard';
 import { RoomActivityText } from './RoomActivityText';
 
 interface OwnBookRoomSectionProps {
-  /** These find the lively rooms of a library that is too large to look up whole. */
+  /** These add listed books that are not among the MAX_CANDIDATE_COUNT looked up. */
   activeRooms: Room[];
   now: number;
 }

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useScrollToTop } from 'expo-router';
 import { type PropsWithChildren, type ReactElement, useRef } from 'react';
 import { FlatList, View } from 'react-native';
@@ -5,8 +6,8 @@ import { FlatList, View } from 'react-native';
 import { renderRefreshControl } from '@/components/renderRefreshControl';
 import { SectionHeader } from '@/components/SectionHeader';
 
+import { ROOMS_QUERY_KEY } from '../api/rooms';
 import { useActiveBookRooms } from '../hooks/useActiveBookRooms';
-import { useGenreRooms } from '../hooks/useGenreRooms';
 import { useJoinedRooms } from '../hooks/useJoinedRooms';
 import { ActiveRoomSection } from './ActiveRoomSection';
 import { GenreSection } from './GenreSection';
@@ -17,14 +18,14 @@ import { RoomRow } from './RoomRow';
 /** `children`, the joined rooms, those of the user's books, the genre rooms and the active ones. */
 export function RoomDirectory({ now, children }: PropsWithChildren<{ now: number }>): ReactElement {
   const joinedRooms = useJoinedRooms();
-  const genreRooms = useGenreRooms();
+  const queryClient = useQueryClient();
   const activeRooms = useActiveBookRooms();
   const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
 
   function refreshRooms(): void {
-    genreRooms.refresh();
     activeRooms.refresh();
+    void queryClient.invalidateQueries({ queryKey: [ROOMS_QUERY_KEY] }, { cancelRefetch: false });
   }
 
   return (
@@ -46,7 +47,7 @@ export function RoomDirectory({ now, children }: PropsWithChildren<{ now: number
       ListFooterComponent={
         <View className="pb-10">
           <OwnBookRoomSection activeRooms={activeRooms.items} now={now} />
-          <GenreSection rooms={genreRooms.items} now={now} />
+          <GenreSection now={now} />
           <ActiveRoomSection query={activeRooms} now={now} />
         </View>
       }

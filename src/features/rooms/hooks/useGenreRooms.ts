@@ -1,4 +1,4 @@
-import { GENRES, type Room } from '@inkgrove/domain';
+import type { Genre, Room } from '@inkgrove/domain';
 
 import { type PagedQuery, usePagedQuery } from '@/lib/firebase/usePagedQuery';
 import { useSession } from '@/lib/session/useSession';
@@ -6,15 +6,15 @@ import { useSession } from '@/lib/session/useSession';
 import { fetchGenreRooms, ROOMS_QUERY_KEY } from '../api/rooms';
 import { useCurrentRooms } from './useJoinedRooms';
 
-/** Returns the genre rooms as one page, in the order of GENRES. */
-export function useGenreRooms(): PagedQuery<Room> {
+/** Returns the rooms of `genres` as one page, in that order. */
+export function useGenreRooms(genres: readonly Genre[]): PagedQuery<Room> {
   const session = useSession();
   const query = usePagedQuery({
-    queryKey: [ROOMS_QUERY_KEY, 'genres'],
+    queryKey: [ROOMS_QUERY_KEY, 'genres', genres],
     fetchPage: async () => {
-      const rooms = await fetchGenreRooms(session);
+      const rooms = await fetchGenreRooms(session, genres);
       return {
-        items: GENRES.flatMap((genre) => rooms.filter((room) => room.genre === genre)),
+        items: genres.flatMap((genre) => rooms.filter((room) => room.genre === genre)),
         nextCursor: null,
       };
     },

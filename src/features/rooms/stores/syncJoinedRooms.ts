@@ -13,6 +13,7 @@ import {
 } from '../api/messageHeaders';
 import { subscribeToRoom } from '../api/rooms';
 import { mayHaveOlderUnread } from '../unreadMessages';
+import { getLatestStartTime } from './latestMessages';
 import { getMembershipStore } from './membershipStore';
 import { getReadPosition, syncReadTimes } from './readTimeStore';
 import { getRoomSummaryStore, removeSummary, updateSummary } from './roomSummaryStore';
@@ -64,7 +65,7 @@ function watchRoom(session: Session, roomId: string): Unsubscribe {
       onData: (room) => updateSummary(session, roomId, { room }),
       onError,
     }),
-    subscribeToLatestHeaders(session, roomId, {
+    subscribeToLatestHeaders(session, roomId, getLatestStartTime(session, roomId), {
       onData: (headers) => {
         // A count from before the reader caught up says nothing about these messages.
         const hasCount = mayHaveOlderUnread(headers, getReadPosition(session, roomId) ?? Infinity);
