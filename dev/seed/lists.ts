@@ -112,6 +112,7 @@ function createMarks(entries: ListEntry[]): (BookMarksDocument & { id: string; u
         isOwned: index === 0,
         upNextRank: status === 'want' ? index : null,
         updatedAt,
+        editedAt: {},
         syncedAt: updatedAt,
       })),
   );

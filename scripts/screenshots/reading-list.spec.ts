@@ -246,7 +246,11 @@ test('formats, tags, filters, Up next and the cover grid', async ({ openApp }) =
   await clickButton(page, 'Filter');
   await captureScreen(page, 'list-filter');
 
+  await page.getByRole('radio', { name: 'Paused' }).click();
   await clickButton(page, 'Show books');
+  await captureScreen(page, 'list-filter-no-match');
+
+  await clickButton(page, 'Clear filters');
   await clickButton(page, 'Show as covers');
   await clickButton(page, 'Tag several books');
   await page.getByRole('checkbox', { name: /^Jane Eyre/ }).click();
@@ -262,6 +266,16 @@ test('formats, tags, filters, Up next and the cover grid', async ({ openApp }) =
   await captureScreen(page, 'list-up-next');
 
   await page.goto('/tags');
+  await expect(page.getByText('book club')).toBeVisible();
+  await captureScreen(page, 'tags');
+
   await clickButton(page, /^book club/);
   await captureScreen(page, 'tags-edit');
+
+  await clickButton(page, 'Delete tag');
+  await captureScreen(page, 'tags-delete');
+
+  await clickButton(page, 'Delete');
+  await expect(page.getByText('No tags yet')).toBeVisible();
+  await captureScreen(page, 'tags-empty');
 });

@@ -28,14 +28,20 @@ function writeMarks(client: RulesClient, fields: object = {}) {
 
 test.each([
   ['no marks', {}],
-  ['50 tags of 40 characters', { tags: Array(50).fill('ü'.repeat(40)) }],
+  ['200 tags of 40 characters', { tags: Array(200).fill('ü'.repeat(40)) }],
+  ['an edit time', { editedAt: { format: Date.now() } }],
+  ['200,000 characters of displaced reviews', { displacedReviews: ['a'.repeat(200_000)] }],
   ['every mark', { format: 'audio', totalMinutes: 60_000, listenedMinutes: 0, upNextRank: 1 }],
 ])('allows the owner %s', async (_description, fields) => {
   await assertSucceeds(writeMarks(owner, fields));
 });
 
 test.each([
-  ['51 tags', { tags: Array(51).fill('a') }],
+  ['201 tags', { tags: Array(201).fill('a') }],
+  ['an edit time of an unknown field', { editedAt: { note: 1 } }],
+  ['text as an edit time', { editedAt: { format: 'Any text.' } }],
+  ['200,001 characters of displaced reviews', { displacedReviews: ['a'.repeat(200_001)] }],
+  ['a map as a displaced review', { displacedReviews: [{ review: 'Any text.' }] }],
   ['a tag of 41 characters', { tags: ['a'.repeat(41), 'b'] }],
   ['an unknown format', { format: 'scroll' }],
   ['60,001 minutes', { totalMinutes: 60_001 }],

@@ -9,6 +9,7 @@ import {
 } from './fieldGroups';
 import type { ListEdit } from './listEdit';
 import type { ListEntry, ListEntryChanges, WrittenReview } from './listEntry';
+import type { MarksEdit } from './marksEdit';
 import { deriveProgress } from './progress';
 import { archiveCurrentRead } from './reads';
 
@@ -169,4 +170,22 @@ export function findDisplacedReview(
     review !== merge.baseEntry.review &&
     editedEntry.review !== storedEntry.review;
   return isDisplaced ? { review, hasSpoilers } : null;
+}
+
+/** Returns the edit that keeps the text that `edit` displaces, or null when it leaves the review. */
+export function createDisplacedReviewEdit(
+  storedEntry: ListEntry | null,
+  edit: ListEdit,
+): MarksEdit | null {
+  if (storedEntry === null || edit.changes.review === undefined) {
+    return null;
+  }
+  const displacedReview = findDisplacedReview(storedEntry, edit);
+  // The text that this edit knowingly replaces may have lost an earlier conflict.
+  const seenText = edit.base?.review ?? null;
+  return {
+    bookId: edit.bookId,
+    addedReviews: displacedReview === null ? [] : [displacedReview],
+    removedReviews: seenText === null || seenText === edit.changes.review ? [] : [seenText],
+  };
 }

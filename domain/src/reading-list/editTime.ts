@@ -11,13 +11,13 @@ export const clockMeasurementSchema = z.object({
   /** The server time of the measurement. */
   measuredAt: z.number(),
 });
-export type ClockMeasurement = z.infer<typeof clockMeasurementSchema>;
 
 /** The server time as a device estimates it, and the measurement behind that estimate. */
-export interface ClockReading {
-  time: number;
-  measurement: ClockMeasurement;
-}
+export const clockReadingSchema = z.object({
+  time: z.number(),
+  measurement: clockMeasurementSchema,
+});
+export type ClockReading = z.infer<typeof clockReadingSchema>;
 
 /**
  * Returns the server time of an edit that is being sent, or null when it cannot be determined.

@@ -11,6 +11,7 @@ export * from './listEdit';
 export * from './listEntry';
 export * from './listFilter';
 export * from './localDates';
+export * from './marksEdit';
 export * from './progress';
 export * from './readingPosition';
 export * from './reads';

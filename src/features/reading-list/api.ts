@@ -17,6 +17,8 @@ import {
 import {
   doc,
   type DocumentReference,
+  type DocumentSnapshot,
+  getDocFromServer,
   runTransaction,
   serverTimestamp,
   type Transaction,
@@ -24,6 +26,7 @@ import {
 
 import { parseSnapshot } from '@/lib/firebase/parseSnapshot';
 import { getCollection, getDocumentReference } from '@/lib/firebase/references';
+import { getErrorReason } from '@/lib/getErrorReason';
 import type { Session } from '@/lib/session/Session';
 
 function getBookDocumentReference(
@@ -72,34 +75,61 @@ export function writeMarksEdits(
   );
 }
 
+/** A review text that loses is stored among the book's marks in the same commit. */
+async function mergeListEdit(
+  session: Session,
+  transaction: Transaction,
+  snapshot: DocumentSnapshot,
+  edit: ListEdit,
+): Promise<ListEntry> {
+  const storedEntry = snapshot.exists() ? parseSnapshot(snapshot, listEntrySchema) : null;
+  const entry = applyListEdit(storedEntry, edit);
+  if (entry === null) {
+    throw new AppError('book_not_found', `${snapshot.ref.path} does not exist`);
+  }
+  const marksEdit = createDisplacedReviewEdit(storedEntry, edit);
+  if (marksEdit !== null) {
+    await mergeMarksEdits(session, transaction, [marksEdit]);
+  }
+  if (entry !== storedEntry) {
+    // The rules require this record, on whose creation the functions process the write.
+    const changeReference = doc(getCollection(session.firebase, 'listChanges'));
+    const change = createListChange(snapshot.id, snapshot.data() ?? null, {
+      ...serializeListEntry(entry, serverTimestamp()),
+      // Parsing drops the book fields of a later release, which must survive this edit.
+      book: { ...snapshot.get('book'), ...entry.book },
+      changeId: changeReference.id,
+    });
+    transaction.set(snapshot.ref, change.after).set(changeReference, change);
+  }
+  return entry;
+}
+
+function getEntryVersion(snapshot: DocumentSnapshot): string {
+  return String(snapshot.get('syncedAt'));
+}
+
 /**
- * Merges `edit` into the server's entry and returns the result. A review text that loses is stored
- * among the book's marks in the same commit.
+ * Merges `edit` into the server's entry and returns the result. After a concurrent write the rules
+ * deny the record's outdated `before`. The SDK retries no denial, so this does while the entry changes.
  */
-export function writeListEdit(session: Session, edit: ListEdit): Promise<ListEntry> {
+export async function writeListEdit(session: Session, edit: ListEdit): Promise<ListEntry> {
   const reference = getBookDocumentReference(session, 'listEntries', edit.bookId);
-  return runTransaction(session.firebase.firestore, async (transaction) => {
-    const snapshot = await transaction.get(reference);
-    const storedEntry = snapshot.exists() ? parseSnapshot(snapshot, listEntrySchema) : null;
-    const entry = applyListEdit(storedEntry, edit);
-    if (entry === null) {
-      throw new AppError('book_not_found', `${reference.path} does not exist`);
+  let readVersion: string | null = null;
+  try {
+    return await runTransaction(session.firebase.firestore, async (transaction) => {
+      const snapshot = await transaction.get(reference);
+      readVersion = getEntryVersion(snapshot);
+      return mergeListEdit(session, transaction, snapshot, edit);
+    });
+  } catch (error) {
+    const isConflict =
+      readVersion !== null &&
+      getErrorReason(error) === 'permission_denied' &&
+      getEntryVersion(await getDocFromServer(reference)) !== readVersion;
+    if (!isConflict) {
+      throw error;
     }
-    const marksEdit = createDisplacedReviewEdit(storedEntry, edit);
-    if (marksEdit !== null) {
-      await mergeMarksEdits(session, transaction, [marksEdit]);
-    }
-    if (entry !== storedEntry) {
-      // The rules require this record, on whose creation the functions process the write.
-      const changeReference = doc(getCollection(session.firebase, 'listChanges'));
-      const change = createListChange(reference.id, snapshot.data() ?? null, {
-        ...serializeListEntry(entry, serverTimestamp()),
-        // Parsing drops the book fields of a later release, which must survive this edit.
-        book: { ...snapshot.get('book'), ...entry.book },
-        changeId: changeReference.id,
-      });
-      transaction.set(reference, change.after).set(changeReference, change);
-    }
-    return entry;
-  });
+    return writeListEdit(session, edit);
+  }
 }

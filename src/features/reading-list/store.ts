@@ -5,18 +5,20 @@ import {
   changeAddedStatus,
   createAddEdit,
   createChangeEdit,
+  createMarksEraseEdit,
   eraseHistory,
   findProgressUpdate,
   findRespelledEntry,
   formatLocalDate,
   LIST_SORT_ORDERS,
+  listDisplacedReviews,
   type ListEntry,
   type ListEntryChanges,
   listEntrySchema,
   type ListSortOrder,
   type ListStatus,
   MAX_LIST_ENTRIES,
-  NO_BOOK_MARKS,
+  type WrittenReview,
 } from '@inkgrove/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -27,7 +29,6 @@ import type { Session } from '@/lib/session/Session';
 import { type ChangeSync, startChangeSync, type SyncStatus } from '@/lib/sync/startChangeSync';
 
 import { getBookMarks, getBookMarksStore } from './stores/bookMarksStore';
-import { createDisplacedReviews, type DisplacedReview } from './stores/createDisplacedReviews';
 import { createListCache } from './stores/createListCache';
 import { createListEditHandler, isRefusedEdit } from './stores/createListEditHandler';
 import { createPreviewWriter, type ListPreview, readListPreview } from './stores/listPreview';
@@ -37,6 +38,10 @@ const SORT_ORDER_KEY = 'list/sortOrder';
 
 /** `today` is the reader's local date, as YYYY-MM-DD. */
 export type EntryEditor = (entry: ListEntry, today: string) => ListEntryChanges;
+
+export interface DisplacedReview extends WrittenReview {
+  bookId: string;
+}
 
 /** Each action resolves once its edit is stored on the device, and rejects when it cannot be. */
 export interface ReadingListState extends SyncStatus {
@@ -78,6 +83,7 @@ export interface ReadingListState extends SyncStatus {
 }
 
 function createReadingListStore(session: Session): StoreApi<ReadingListState> {
+  const marksStore = getBookMarksStore(session);
   const store = createStore<ReadingListState>((setState) => ({
     entries: [],
     entriesByBookId: new Map(),
@@ -91,7 +97,8 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     sortOrder: 'recent',
     selectSortOrder,
     displacedReviews: [],
-    dismissDisplacedReview: (displacedReview) => displacedReviews.removeReview(displacedReview),
+    dismissDisplacedReview: ({ bookId, review }) =>
+      marksStore.getState().editMarks([{ bookId, removedReviews: [review] }]),
     addBook,
     editEntry,
     editEntrySilently,
@@ -99,10 +106,8 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     restoreEntry: (bookId) => editEntry(bookId, () => ({ deletedAt: null })),
     eraseEntry: async (bookId) => {
       await editEntry(bookId, (entry) => eraseHistory(entry, session.clock.getTime()));
-      await displacedReviews.removeReviewsOfBook(bookId);
-      const { tags: _tags, ...fields } = NO_BOOK_MARKS;
-      const removedTags = getBookMarks(session, bookId).tags;
-      await getBookMarksStore(session).getState().editMarks([{ bookId, removedTags, fields }]);
+      const marksEdit = createMarksEraseEdit(getBookMarks(session, bookId), bookId);
+      await marksStore.getState().editMarks([marksEdit]);
     },
     restartSync: async () => (await loading).restartSync(),
   }));
@@ -111,9 +116,8 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     entrySchema: listEntrySchema,
   });
   const schedulePreviewWrite = createPreviewWriter(session, store.getState);
-  const displacedReviews = createDisplacedReviews(session.storage.data, publishEntries);
   const queue = session.outbox.registerHandler(
-    createListEditHandler(session, { cache, displacedReviews, waitUntilLoaded: () => loading }),
+    createListEditHandler(session, { cache, waitUntilLoaded: () => loading }),
   );
   const loading = loadList();
   runInBackground('loadList', loading);
@@ -133,23 +137,39 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
     }
     const entries = [...entriesByBookId.values()].filter(({ deletedAt }) => deletedAt === null);
     const { isComplete } = cache.getCheckpoint();
-    // While a review is being sent, it is not known yet which of the two texts the server keeps.
-    const offeredReviews = displacedReviews
-      .getReviews()
-      .filter(
-        ({ bookId, review }) =>
-          review !== entriesByBookId.get(bookId)?.review &&
-          !edits.some((edit) => edit.bookId === bookId && 'review' in edit.changes),
-      );
     store.setState({
       entries,
       entriesByBookId,
-      displacedReviews: offeredReviews,
       isLoaded: true,
       isComplete,
       preview: null,
     });
+    publishDisplacedReviews();
     schedulePreviewWrite();
+  }
+
+  /** While a review is queued, it is not known yet which of the texts the server keeps. */
+  function publishDisplacedReviews(): void {
+    const { entriesByBookId, displacedReviews: previousReviews } = store.getState();
+    const { operations } = queue.store.getState();
+    const displacedReviews = [...marksStore.getState().marksByBookId]
+      .flatMap(([bookId, marks]) =>
+        listDisplacedReviews(marks).map((text) => ({ bookId, ...text })),
+      )
+      .filter(
+        ({ bookId, review }) =>
+          review !== entriesByBookId.get(bookId)?.review &&
+          !operations.some(
+            (operation) =>
+              operation.payload.bookId === bookId &&
+              'review' in operation.payload.changes &&
+              !isRefusedEdit(operation),
+          ),
+      );
+    // An open conflict sheet holds its review by identity.
+    if (JSON.stringify(displacedReviews) !== JSON.stringify(previousReviews)) {
+      store.setState({ displacedReviews });
+    }
   }
 
   async function loadList(): Promise<ChangeSync> {
@@ -158,8 +178,9 @@ function createReadingListStore(session: Session): StoreApi<ReadingListState> {
       session.storage.data.read(SORT_ORDER_KEY, z.enum(LIST_SORT_ORDERS)),
     ]);
     store.setState({ preview, sortOrder: sortOrder ?? 'recent' });
-    await Promise.all([cache.loadEntries(), displacedReviews.loadReviews()]);
+    await cache.loadEntries();
     queue.store.subscribe(publishEntries);
+    marksStore.subscribe(publishDisplacedReviews);
     publishEntries();
     return startChangeSync(session, {
       collectionId: 'listEntries',

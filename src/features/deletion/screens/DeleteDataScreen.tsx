@@ -8,6 +8,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -97,9 +98,16 @@ export function DeleteDataScreen(): ReactElement {
         <ListRow
           icon={BookOpen}
           title="Your reading"
-          subtitle="List, journal, ratings, reviews, rooms, reactions, follows and blocks"
+          subtitle="List, tags, journal, ratings, reviews, rooms, reactions, follows and blocks"
         />
         <ListRow icon={CalendarX} title="Your meetups" subtitle={descriptions.meetups} />
+        {!user.isAnonymous && (
+          <ListRow
+            icon={Users}
+            title="Your clubs"
+            subtitle="You leave them. One you own passes to its longest-standing member"
+          />
+        )}
       </ListGroup>
       <ListGroup title="What stays">
         {!shouldEraseMessages && (

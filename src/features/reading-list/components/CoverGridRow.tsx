@@ -1,14 +1,15 @@
-import type { ListEntry } from '@inkgrove/domain';
+import { type ListEntry, MAX_RATING } from '@inkgrove/domain';
+import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { IconText } from '@/components/IconText';
 import { PressableScale } from '@/components/PressableScale';
 import { ProgressBar } from '@/components/ProgressBar';
 import { EntryCover } from '@/features/books/components/EntryCover';
 import { SCREEN_PADDING } from '@/theme/layout';
 
 import { describeProgress } from '../describeEntry';
-import { RatingDisplay } from './RatingDisplay';
 import { SelectionMark } from './SelectionMark';
 import { UpdateProgressButton } from './UpdateProgressButton';
 
@@ -36,12 +37,14 @@ export function CoverGridRow({
       {entries.map((entry) => {
         const { bookId, book, status, rating, percent } = entry;
         const isSelected = selectedBookIds?.has(bookId);
+        const isRated = status === 'read' && rating !== null;
+        const ratingText = isRated ? `, rated ${rating} of ${MAX_RATING}` : '';
         return (
-          <View key={bookId}>
+          <View key={bookId} style={{ width }}>
             <PressableScale
               role={isSelected === undefined ? 'button' : 'checkbox'}
               aria-checked={isSelected}
-              aria-label={`${book.title} by ${book.author}, ${describeProgress(entry)}`}
+              aria-label={`${book.title} by ${book.author}, ${describeProgress(entry)}${ratingText}`}
               className="gap-1.5"
               onPress={() => onPress(bookId)}
             >
@@ -49,7 +52,11 @@ export function CoverGridRow({
               {status === 'reading' && (
                 <ProgressBar percent={percent} label={`Progress in ${book.title}`} />
               )}
-              {status === 'read' && rating !== null && <RatingDisplay rating={rating} size={12} />}
+              {isRated && (
+                <IconText icon={Heart} variant="footnote" weight="bold" color="primary">
+                  {rating}
+                </IconText>
+              )}
               {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
             </PressableScale>
             {isSelected === undefined && (

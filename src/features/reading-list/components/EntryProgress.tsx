@@ -2,6 +2,7 @@ import { type BookMarks, type ListEntry, NO_BOOK_MARKS } from '@inkgrove/domain'
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { mergeClassNames } from '@/components/mergeClassNames';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 
@@ -19,8 +20,13 @@ export function EntryProgress({ entry, marks = NO_BOOK_MARKS }: EntryProgressPro
   const isFinished = entry.status === 'read';
   return (
     <View className="gap-1.5">
-      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-        <Text variant="footnote" color="secondary" className="shrink grow">
+      <View
+        className={mergeClassNames(
+          'flex-row justify-between gap-x-2',
+          isFinished ? 'flex-wrap items-center' : 'items-end',
+        )}
+      >
+        <Text variant="footnote" color="secondary" className="shrink">
           {describeOwnProgress(entry, marks)}
         </Text>
         {isFinished && entry.rating !== null && <RatingDisplay rating={entry.rating} size={12} />}

@@ -1,5 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -29,7 +29,8 @@ export function PageCountField({
   onSubmit,
   ...fieldProps
 }: PageCountFieldProps): ReactElement {
-  const usualPageCount = useUsualPageCount(bookId);
+  const [wasFocused, setWasFocused] = useState(false);
+  const usualPageCount = useUsualPageCount(bookId, wasFocused || errorMessage !== undefined);
   return (
     <View className="gap-2">
       <TextField
@@ -39,6 +40,7 @@ export function PageCountField({
         keyboardType="number-pad"
         returnKeyType="done"
         selectTextOnFocus
+        onFocus={() => setWasFocused(true)}
         onChangeText={setText}
         onSubmitEditing={() => void onSubmit()}
       />

@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 
 import { reportOutcome, useListActions } from '../hooks/useListActions';
 import { useReadingList } from '../hooks/useReadingList';
-import type { DisplacedReview } from '../stores/createDisplacedReviews';
+import type { DisplacedReview } from '../store';
 import { AttentionRow } from './AttentionRow';
 import { ReviewText } from './ReviewText';
 

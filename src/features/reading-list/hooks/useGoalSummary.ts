@@ -23,10 +23,11 @@ export function useGoalSummary(): string {
   );
 
   if (goal !== undefined) {
-    const goalText = isCompact ? formatNumber(goal) : formatCount(goal, 'book');
-    return `${formatNumber(finishedCount)} of ${goalText} this year`;
+    const progressText = `${formatNumber(finishedCount)} of ${formatCount(goal, 'book')}`;
+    return isCompact ? progressText : `${progressText} this year`;
   }
-  return finishedCount === 0
-    ? 'Set a yearly goal'
-    : `${formatCount(finishedCount, 'book')} this year`;
+  if (finishedCount === 0) {
+    return isCompact ? 'Set a goal' : 'Set a yearly goal';
+  }
+  return `${isCompact ? formatNumber(finishedCount) : formatCount(finishedCount, 'book')} this year`;
 }

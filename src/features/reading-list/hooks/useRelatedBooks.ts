@@ -9,7 +9,7 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { CUSTOM_BOOK_QUERY_KEY, searchCustomBooks } from '@/features/books/api';
+import { CUSTOM_BOOK_QUERY_KEY, fetchAuthorCandidates } from '@/features/books/api';
 import { LOAD_STATUSES, type LoadState, useCatalog } from '@/features/books/hooks/useCatalog';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
@@ -31,7 +31,7 @@ function useCandidates(author: string): RelatedBooks {
   const { data, status, refetch } = useQuery({
     queryKey: [CUSTOM_BOOK_QUERY_KEY, 'author', queries],
     queryFn: async () =>
-      (await Promise.all(queries.map((query) => searchCustomBooks(session, query)))).flat(),
+      (await Promise.all(queries.map((query) => fetchAuthorCandidates(session, query)))).flat(),
     enabled: isOnline,
   });
 

@@ -1,11 +1,14 @@
 import {
+  addMarksEditBase,
   applyMarksEdit,
   type BookMarks,
   bookMarksDocumentSchema,
+  correctMarksEditTime,
   type MarksEdit,
   marksEditSchema,
   NO_BOOK_MARKS,
   prepareMarksEdits,
+  writtenReviewSchema,
 } from '@inkgrove/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -18,10 +21,15 @@ import { startChangeSync } from '@/lib/sync/startChangeSync';
 
 import { writeMarksEdits } from '../api';
 import { createListCache } from './createListCache';
+import { readClockAtSend } from './readClockAtSend';
 
 const MAX_EDITS_PER_OPERATION = 50;
 /** One operation can name many books, so all share a target and are sent in order. */
 const TARGET_ID = 'marks';
+/** Format version 2 kept displaced reviews under this key, on one device. */
+const DEVICE_REVIEWS_KEY = 'list/displacedReviews';
+
+const deviceReviewsSchema = z.array(writtenReviewSchema.extend({ bookId: z.string() }));
 
 export interface BookMarksState {
   /** With queued edits applied. A book without an item has `NO_BOOK_MARKS`. */
@@ -47,12 +55,15 @@ function createBookMarksStore(session: Session): StoreApi<BookMarksState> {
     payloadSchema: z.object({ edits: z.array(marksEditSchema) }),
     send: async ({ edits }) => {
       await loading;
-      await cache.mergeEntries(await writeMarksEdits(session, edits));
+      const atSend = await readClockAtSend(session);
+      const timedEdits = edits.map((edit) => correctMarksEditTime(edit, atSend));
+      await cache.mergeEntries(await writeMarksEdits(session, timedEdits));
     },
     onFailed: (_, reason) => showRollbackToast('Your tags are only on this device', reason),
   });
   const loading = loadMarks();
   runInBackground('loadMarks', loading);
+  runInBackground('migrateDeviceReviews', migrateDeviceReviews());
 
   function publishMarks(): void {
     const marksByBookId = new Map(cache.entriesByBookId);
@@ -80,11 +91,23 @@ function createBookMarksStore(session: Session): StoreApi<BookMarksState> {
 
   async function editMarks(edits: readonly MarksEdit[]): Promise<void> {
     await loading;
-    const preparedEdits = prepareMarksEdits(store.getState().marksByBookId, edits);
+    const { marksByBookId } = store.getState();
+    const clockReading = session.clock.getReading();
+    const preparedEdits = prepareMarksEdits(marksByBookId, edits).map((edit) =>
+      addMarksEditBase(edit, marksByBookId.get(edit.bookId) ?? NO_BOOK_MARKS, clockReading),
+    );
     for (let index = 0; index < preparedEdits.length; index += MAX_EDITS_PER_OPERATION) {
       await queue.enqueueOperation(TARGET_ID, {
         edits: preparedEdits.slice(index, index + MAX_EDITS_PER_OPERATION),
       });
+    }
+  }
+
+  async function migrateDeviceReviews(): Promise<void> {
+    const reviews = await session.storage.data.read(DEVICE_REVIEWS_KEY, deviceReviewsSchema);
+    if (reviews !== null) {
+      await editMarks(reviews.map(({ bookId, ...review }) => ({ bookId, addedReviews: [review] })));
+      await session.storage.data.remove(DEVICE_REVIEWS_KEY);
     }
   }
 

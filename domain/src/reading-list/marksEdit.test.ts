@@ -1,12 +1,14 @@
 import { buildBook, buildListEntry } from '../../../tests/support/factories';
-import {
-  applyMarksEdit,
-  type BookMarks,
-  createTagReplacementEdits,
-  NO_BOOK_MARKS,
-  prepareMarksEdits,
-} from './bookMarks';
+import { type BookMarks, NO_BOOK_MARKS } from './bookMarks';
 import { type ListFilter, listUpNextEntries, matchesListFilter } from './listFilter';
+import {
+  addMarksEditBase,
+  applyMarksEdit,
+  createMarksCopyEdit,
+  createTagReplacementEdits,
+  type MarksEdit,
+  prepareMarksEdits,
+} from './marksEdit';
 
 function buildMarksByBookId(marksByBookId: Record<string, Partial<BookMarks>>) {
   return new Map(
@@ -36,6 +38,52 @@ test('a repeated edit returns the stored marks themselves', () => {
   expect(applyMarksEdit(stored, edit)).toBe(stored);
 });
 
+describe('two edits of one field', () => {
+  function buildEdit(fields: MarksEdit['fields'], time: number, seenMarks = NO_BOOK_MARKS) {
+    const measurement = { offsetMs: 0, measuredAt: 0 };
+    return addMarksEditBase({ bookId: 'dune', fields }, seenMarks, { time, measurement });
+  }
+  const stored = applyMarksEdit(null, buildEdit({ format: 'audio' }, 2000));
+
+  test('the later one wins when it arrives second', () => {
+    expect(applyMarksEdit(stored, buildEdit({ format: 'print' }, 3000)).format).toBe('print');
+  });
+
+  test('the earlier one loses that field only when it arrives second', () => {
+    expect(
+      applyMarksEdit(stored, buildEdit({ format: 'print', isOwned: true }, 1000)),
+    ).toMatchObject({ format: 'audio', isOwned: true });
+  });
+
+  test('one that saw the other wins whatever its time', () => {
+    const edit = buildEdit({ format: 'print' }, 1000, stored);
+
+    expect(applyMarksEdit(stored, edit).format).toBe('print');
+  });
+
+  test('one of format version 2, which has no time, applies', () => {
+    const edit = { bookId: 'dune', fields: { format: 'print' } } as const;
+
+    expect(applyMarksEdit(stored, edit).format).toBe('print');
+  });
+});
+
+test('the tags of two devices are all kept beyond 50 on a book', () => {
+  const stored = applyMarksEdit(null, { bookId: 'dune', addedTags: createTags(50) });
+
+  expect(applyMarksEdit(stored, { bookId: 'dune', addedTags: ['gift'] }).tags).toHaveLength(51);
+});
+
+test('a copy for a merge keeps a displaced review and its spoiler flag', () => {
+  const addedReviews = [{ review: 'He dies.', hasSpoilers: true }];
+  const source = applyMarksEdit(null, { bookId: 'duplicate', addedReviews });
+
+  expect(applyMarksEdit(null, createMarksCopyEdit(source, 'dune'))).toMatchObject({
+    displacedReviews: ['He dies.'],
+    hasDisplacedSpoilers: true,
+  });
+});
+
 describe('prepareMarksEdits', () => {
   const marksByBookId = buildMarksByBookId({ dune: { tags: ['Book club'] } });
 
@@ -55,6 +103,14 @@ describe('prepareMarksEdits', () => {
     expect(
       prepareMarksEdits(marksByBookId, [{ bookId: 'dune', addedTags: ['Book club'] }]),
     ).toEqual([]);
+  });
+
+  test('allows removing a tag from a book that two devices gave 52', () => {
+    const edits = [{ bookId: 'dune', removedTags: ['tag 0'] }];
+
+    expect(
+      prepareMarksEdits(buildMarksByBookId({ dune: { tags: createTags(52) } }), edits),
+    ).toHaveLength(1);
   });
 
   test('refuses a 51st tag on a book', () => {
