@@ -48,7 +48,9 @@ service cloud.firestore {
 
     // A club's invitation code, alone or in a link. domain/src/clubs/invitationCode.ts has the pattern.
     function containsInvitationCode(text) {
-      return text.matches('(?is).*\\b[b-df-hjkmnp-tv-z][2-9][b-df-hjkmnp-tv-z]{2}[ -]?[2-9][b-df-hjkmnp-tv-z]{3}\\b.*');
+      let letter = '[b-df-hjkmnp-tv-z]';
+      let characters = [letter, '[2-9]', letter, letter, '[2-9]', letter, letter, letter];
+      return text.matches('(?is)(.*[^a-z0-9])?' + characters.join('[^a-z0-9]{0,3}') + '([^a-z0-9].*)?');
     }
 
     function isClubMember(clubId) {
@@ -167,19 +169,29 @@ service cloud.firestore {
     }
 
     match /bookMarks/{marksId} {
-      // A tag is one line, so the joined list is matched line by line.
+      // A tag is one line, so the joined list is matched line by line. The app adds at most 50,
+      // and the tags of several devices merge.
       function areValidTags(tags) {
         return tags is list
-          && tags.size() <= 50
+          && tags.size() <= 200
           && tags.join('\n').size() <= 41 * tags.size()
           && tags.join('\n').matches('(.{1,40}(\n.{1,40})*)?');
+      }
+
+      function areValidFieldTimes(editedAt) {
+        return editedAt.keys().hasOnly([
+            'format', 'totalMinutes', 'listenedMinutes', 'isOwned', 'isPaused', 'isDismissed',
+            'upNextRank', 'statedPercent'
+          ])
+          && editedAt.values().join(',').size() <= 14 * editedAt.size()
+          && editedAt.values().join(',').matches('[0-9,]*');
       }
 
       function isValidOwnMarks(marks) {
         return hasKeys(marks, [
             'userId', 'bookId', 'tags', 'format', 'totalMinutes', 'listenedMinutes', 'isOwned',
             'isPaused', 'upNextRank', 'updatedAt', 'syncedAt'
-          ], ['isDismissed'])
+          ], ['isDismissed', 'editedAt', 'displacedReviews', 'hasDisplacedSpoilers', 'statedPercent'])
           && isActiveCaller(marks.userId)
           && isClientId(marks.bookId)
           && marksId == marks.userId + '_' + marks.bookId
@@ -190,7 +202,11 @@ service cloud.firestore {
           && marks.isOwned is bool
           && marks.isPaused is bool
           && marks.get('isDismissed', false) is bool
+          && (marks.get('statedPercent', null) == null || isInteger(marks.statedPercent, 0, 100))
           && (marks.upNextRank == null || marks.upNextRank is number)
+          && areValidFieldTimes(marks.get('editedAt', {}))
+          && marks.get('displacedReviews', []).join(',').size() <= 200000
+          && marks.get('hasDisplacedSpoilers', false) is bool
           && marks.updatedAt is int
           && marks.syncedAt == request.time;
       }
@@ -289,7 +305,7 @@ service cloud.firestore {
             'userId', 'bookId', 'book', 'status', 'totalPages', 'currentPage', 'percent',
             'startedAt', 'finishedAt', 'previousReads', 'isAbandoned', 'rating', 'review',
             'hasSpoilers', 'isImported', 'isImportedAsRead', 'addedAt', 'updatedAt', 'syncedAt',
-            'deletedAt', 'rereadCount', 'isPrivate', 'ownCoverId', 'editedAt'
+            'deletedAt', 'rereadCount', 'isPrivate', 'ownCoverId', 'editedAt', 'changeId'
           ])
           && isActiveCaller(entry.userId)
           && entryId == entry.userId + '_' + entry.bookId
@@ -309,12 +325,11 @@ service cloud.firestore {
         return !(entry.rating in [null, storedEntry.rating] && entry.review in [null, storedEntry.review]);
       }
 
-      // The flags withhold stars, so only an import changes them, and only to true.
-      function keepsImportFlags(entry, storedEntry) {
-        return !getChangedKeys().hasAny(['isImported', 'isImportedAsRead'])
-          || ((storedEntry.deletedAt != null || entry.updatedAt > storedEntry.updatedAt)
-            && entry.isImported
-            && (entry.isImportedAsRead || !storedEntry.isImportedAsRead));
+      // The functions process a write when its record is created, so no write may lack one.
+      // `syncedAt` is the time of this commit, which rules out the record of an earlier write.
+      function hasChangeRecord(entry, storedEntry) {
+        let change = getAfter(getPath('listChanges', entry.changeId)).data;
+        return change.entryId == entryId && change.before == storedEntry && change.after == entry;
       }
 
       // A suspended user keeps editing their list, whose titles are free text, so it is not shared.
@@ -335,13 +350,29 @@ service cloud.firestore {
         && resource.data.isPrivate == false
         && isSharedWithCaller(resource.data.userId);
       allow create: if isValidOwnEntry(request.resource.data)
+        && hasChangeRecord(request.resource.data, null)
         && !(publishesReview(request.resource.data, {'rating': null, 'review': null}) && isCallerSuspended());
-      // An import creates entries with an updatedAt of 0, and must not replace a stored one.
+      // The import flags withhold stars, so only functions change them.
       allow update: if isValidOwnEntry(request.resource.data)
-        && request.resource.data.updatedAt > timestamp.value(0)
+        && hasChangeRecord(request.resource.data, resource.data)
         && request.resource.data.updatedAt >= resource.data.updatedAt
-        && keepsImportFlags(request.resource.data, resource.data)
+        && request.resource.data.isImported == resource.data.isImported
+        && request.resource.data.isImportedAsRead == resource.data.isImportedAsRead
         && !(publishesReview(request.resource.data, resource.data) && isCallerSuspended());
+    }
+
+    // The list trigger listens here. The entry's rules compare `before` and `after` with its write.
+    match /listChanges/{changeId} {
+      function accompaniesOwnEntry(change) {
+        let entry = getAfter(getPath('listEntries', change.entryId)).data;
+        return change.keys().hasOnly(['userId', 'entryId', 'before', 'after'])
+          && isCaller(change.userId)
+          && entry.userId == change.userId
+          && entry.changeId == changeId
+          && entry.syncedAt == request.time;
+      }
+
+      allow create: if accompaniesOwnEntry(request.resource.data);
     }
 
     match /journalEntries/{documentId} {
@@ -453,7 +484,8 @@ service cloud.firestore {
           && hasSafePosition(request.resource.data)
           && usesRateLimitSlot();
         allow update: if isActiveCaller(resource.data.authorId)
-          && getChangedKeys().hasOnly(['body', 'isDeleted'])
+          && getChangedKeys().hasOnly(['body', 'isDeleted', 'editedAt'])
+          && (!('editedAt' in getChangedKeys()) || request.resource.data.editedAt == request.time)
           && request.resource.data.body == ''
           && request.resource.data.isDeleted == true;
       }
@@ -596,37 +628,11 @@ service cloud.firestore {
       return getUser(userId).get('requiresFollowApproval', false);
     }
 
-    // No `list`: a club cannot be searched for or browsed, by moderators either.
+    // A club cannot be searched for or browsed, by moderators either.
     match /clubs/{clubId} {
-      allow get: if isClubMember(clubId) && resource.data.hidden == false;
-
-      match /polls/{pollId} {
-        function isValidVote(vote, poll) {
-          return hasKeys(vote, ['candidateIds'], [])
-            && vote.candidateIds is list
-            && vote.candidateIds.size() <= poll.candidateIds.size()
-            && vote.candidateIds.hasOnly(poll.candidateIds)
-            && poll.tiedIds.size() == 0
-            && request.time < poll.closesAt;
-        }
-
-        allow get: if isClubMember(clubId);
-
-        match /votes/{userId} {
-          allow list: if isClubMember(clubId);
-          allow create, update: if isActiveCaller(userId)
-            && isClubMember(clubId)
-            && !isCallerSuspended()
-            && isValidVote(
-              request.resource.data,
-              get(/databases/$(database)/documents/clubs/$(clubId)/polls/$(pollId)).data
-            );
-        }
-      }
-    }
-
-    match /clubMembers/{memberId} {
-      allow read: if isCaller(resource.data.userId) || isClubMember(resource.data.clubId);
+      allow read: if isSignedIn()
+        && request.auth.uid in resource.data.memberIds
+        && resource.data.hidden == false;
     }
 
     match /clubJoinRequests/{requestId} {
@@ -640,6 +646,10 @@ service cloud.firestore {
       allow create: if isValidOwnFollow(followId, request.resource.data)
         && !requiresFollowApproval(request.resource.data.followeeId);
       allow delete: if startsWithCallerId(followId) && isActiveCaller(request.auth.uid);
+    }
+
+    match /followeeIndexes/{userId} {
+      allow get: if isCaller(userId);
     }
 
     match /followRequests/{followId} {

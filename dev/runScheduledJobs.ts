@@ -8,6 +8,7 @@ import { SECOND_MS } from '@inkgrove/domain';
 import { processPendingDeletionRequests } from '../functions/src/deletion/processDeletionRequests';
 import { endDueEvents } from '../functions/src/events/endDueEvents';
 import { mailEventNotices } from '../functions/src/events/mailEventNotices';
+import { recountLargeRooms } from '../functions/src/rooms/recountLargeRooms';
 
 const RUN_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -15,6 +16,7 @@ const SCHEDULED_JOBS: ((now: number) => Promise<unknown>)[] = [
   endDueEvents,
   mailEventNotices,
   processPendingDeletionRequests,
+  recountLargeRooms,
 ];
 
 async function runScheduledJobs(): Promise<never> {

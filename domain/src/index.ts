@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './books';
 export * from './callableContract';
+export * from './changeSync';
 export * from './chat';
 export * from './clubs';
 export * from './collections';

@@ -2,6 +2,7 @@ import '../support/separateProject';
 
 import { isJournalNote } from '@inkgrove/domain';
 
+import { getClubStore } from '@/features/clubs/store';
 import { getLibraryImportStore } from '@/features/library-import/store';
 import { startSessionStores } from '@/navigation/startSessionStores';
 
@@ -22,6 +23,7 @@ import {
 import { waitUntil, waitUntilPasses } from '../support/waitUntil';
 
 const DUNE_ID = '67ccbc96-fbd2-5e7b-8b54-b2766c289472';
+const UNLISTED_BOOK_ID = '04f39eb0-52cf-59f3-81b5-e756c8a51d01';
 
 beforeAll(async () => {
   await serveCallablesInProcess();
@@ -34,6 +36,14 @@ test('a device of format version 2 can read every unsent operation', async () =>
 
   expect(session.outbox.store.getState().unreadableOperations).toEqual([]);
   expect(session.outbox.store.getState().operations).toHaveLength(5);
+});
+
+test('a device of format version 2 opens its club offline, with the members', async () => {
+  const { session } = await openTestDevice(VERSION_2.user, createStoredDevice(VERSION_2));
+
+  const club = await waitUntil(() => getClubStore(session).getState().clubs[0]);
+
+  expect(club).toMatchObject({ id: 'v2lanterns', members: { length: 5 } });
 });
 
 describe('once the device has been online, the server has', () => {
@@ -69,6 +79,13 @@ describe('once the device has been online, the server has', () => {
       format: 'ebook',
     });
   });
+
+  test('the progress that a room had asked for', () =>
+    waitUntilPasses(async () =>
+      expect(await readFields(`bookMarks/v2ana_${UNLISTED_BOOK_ID}`)).toMatchObject({
+        statedPercent: 50,
+      }),
+    ));
 
   test('the typed note and the imported one', async () => {
     const notes = (await readStoredJournal(VERSION_2.user)).filter(isJournalNote);
