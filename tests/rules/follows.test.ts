@@ -150,3 +150,24 @@ describe('a follow of a user who approves followers', () => {
     );
   });
 });
+
+describe('followeeIndexes', () => {
+  let user: RulesUser;
+  let path: string;
+
+  beforeAll(async () => {
+    user = await createRulesUser({ isLinked: true });
+    path = `followeeIndexes/${user.uid}`;
+    await seedDocument(path, { followeeIds: ['followee'] });
+  });
+
+  test('is read only by its user', async () => {
+    await assertSucceeds(user.getDocument(path));
+    await assertFails((await createRulesUser({ isLinked: true })).getDocument(path));
+  });
+
+  test('cannot be written or deleted', async () => {
+    await assertFails(user.setDocument(path, { followeeIds: [] }));
+    await assertFails(user.deleteDocument(path));
+  });
+});

@@ -137,6 +137,15 @@ describe('Public Profile', () => {
     expect(screen.queryByText(/block/i)).toBeNull();
   });
 
+  test('the owner is told that a private book is not counted', async () => {
+    const { owner } = await createPublicList();
+    await createTestListEntry(owner, { isPrivate: true });
+
+    await renderApp({ user: owner, initialUrl: `/reader/${owner.uid}` });
+
+    expect(await screen.findByText(/Private books .* aren’t shown or counted/)).toBeOnTheScreen();
+  });
+
   test('the owner shares the list with a link, and without a private book', async () => {
     const { owner } = await createPublicList();
     await createTestListEntry(owner, { isPrivate: true, book: buildBook({ title: 'Diary' }) });

@@ -11,6 +11,9 @@ export const followSchema = z.object({
 });
 export type Follow = z.infer<typeof followSchema>;
 
+/** `followeeIndexes/{uid}` lists a user's followees, for one read instead of one for each follow. */
+export const followeeIndexSchema = z.object({ followeeIds: z.array(z.string()) });
+
 export function getFollowId(followerId: string, followeeId: string): string {
   return `${followerId}_${followeeId}`;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { publicProfileSchema } from '../accounts/publicProfile';
 import { maskBook } from '../moderation/sharedBook';
 import type { ListEntry } from '../reading-list/listEntry';
-import { publicEntrySchema } from '../reviews/publicEntry';
+import { isEntryShared, publicEntrySchema } from '../reviews/publicEntry';
 import { documentIdSchema } from '../schemas';
 
 /** One `in` filter holds this many values. */
@@ -38,7 +38,7 @@ function scoreEntry({ status, rating }: ListEntry): number {
 /** Returns the books that say most about the user's taste: current ones, then the best rated. */
 export function selectSuggestionBookIds(entries: readonly ListEntry[]): string[] {
   return entries
-    .filter(({ isPrivate, isAbandoned }) => !isPrivate && !isAbandoned)
+    .filter(isEntryShared)
     .sort(
       (first, second) => scoreEntry(second) - scoreEntry(first) || second.addedAt - first.addedAt,
     )

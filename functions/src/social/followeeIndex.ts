@@ -1,6 +1,5 @@
-import { type Follow, getFollowId } from '@inkgrove/domain';
+import { type Follow, followeeIndexSchema, getFollowId } from '@inkgrove/domain';
 import { type DocumentReference, FieldValue, type Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
 import { firestore } from '../lib/admin';
 import { updateDocuments } from '../lib/batches';
@@ -8,14 +7,11 @@ import { getCollection, readDocument } from '../lib/documents';
 
 type FollowPair = Pick<Follow, 'followerId' | 'followeeId'>;
 
-/** `followeeIndexes/{uid}` lists a user's followees, for one read instead of one for each follow. */
-const followeeIndexSchema = z.object({ followeeIds: z.array(z.string()) });
-
 function getIndexReference(userId: string): DocumentReference {
   return getCollection('followeeIndexes').doc(userId);
 }
 
-/** Returns the oldest follow first. The index lags behind `follows`, so it grants no access. */
+/** The index lags behind `follows`, so it grants no access. */
 export async function listFolloweeIds(userId: string): Promise<string[]> {
   return (await readDocument(getIndexReference(userId), followeeIndexSchema))?.followeeIds ?? [];
 }

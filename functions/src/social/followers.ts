@@ -14,6 +14,7 @@ import { createError } from '../lib/createError';
 import { getCollection, parseSnapshot } from '../lib/documents';
 import { findUser, requireUser } from '../lib/users';
 import { createNotification } from '../notifications/createNotification';
+import { addFolloweeId } from './followeeIndex';
 
 /** The notification's id derives from the requester, so asking again sends no second one. */
 export const onFollowRequestCreated = onDocumentCreated(
@@ -52,6 +53,8 @@ export const acceptFollowRequest = createCallable(
         followeeId: uid,
         createdAt: FieldValue.serverTimestamp(),
       });
+      // With the request's deletion, or the follower would see neither until the trigger runs.
+      addFolloweeId(transaction, { followerId, followeeId: uid });
     });
     await createNotification({
       userId: followerId,

@@ -68,6 +68,21 @@ function rankCandidates(samples: Candidate[]): Candidate[] {
   return [...candidatesByUserId.values()].sort((first, second) => second.count - first.count);
 }
 
+/** Checks only as many candidates as are still needed, since each check costs three reads. */
+async function selectSharingCandidates(
+  candidates: Candidate[],
+  viewerId: string,
+): Promise<Candidate[]> {
+  const uncheckedCandidates = [...candidates];
+  const sharingCandidates: Candidate[] = [];
+  while (uncheckedCandidates.length > 0 && sharingCandidates.length < MAX_SUGGESTIONS) {
+    const group = uncheckedCandidates.splice(0, MAX_SUGGESTIONS - sharingCandidates.length);
+    const owners = await Promise.all(group.map(({ userId }) => findListOwner(userId, viewerId)));
+    sharingCandidates.push(...group.filter((_, index) => hasPublicList(owners[index] ?? null)));
+  }
+  return sharingCandidates;
+}
+
 async function listCommonEntries(userId: string, bookIds: string[]): Promise<PublicEntry[]> {
   if (bookIds.length === 0) {
     return [];
@@ -114,14 +129,10 @@ export const suggestReaders = createCallable(
     const candidates = rankCandidates(samples.flat())
       .filter(({ userId }) => userId !== uid && !followeeIds.includes(userId))
       .slice(0, MAX_CANDIDATES);
-    const eligibilityFlags = await Promise.all(
-      candidates.map(async ({ userId }) => hasPublicList(await findListOwner(userId, uid))),
-    );
     const suggestions = await Promise.all(
-      candidates
-        .filter((_, index) => eligibilityFlags[index])
-        .slice(0, MAX_SUGGESTIONS)
-        .map((candidate) => createSuggestion(candidate, bookIds)),
+      (await selectSharingCandidates(candidates, uid)).map((candidate) =>
+        createSuggestion(candidate, bookIds),
+      ),
     );
     return {
       suggestions: suggestions

@@ -1,4 +1,5 @@
 import { isBookEditAction, type ModerationAction } from '@inkgrove/domain';
+import { router } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toasts';
+import { getDetailPath } from '@/lib/detailPaths';
 import { formatShortAge } from '@/lib/formatDates';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';

@@ -47,7 +47,7 @@ export function ModerationLists(): ReactElement {
 
   return (
     <>
-      <View className="gap-2 px-5 pb-3">
+      <View className="px-5 pb-3">
         <SegmentedControl
           options={[
             { value: 'open', label: 'Open', count: caseCount.data },
@@ -56,8 +56,8 @@ export function ModerationLists(): ReactElement {
           value={segment}
           onChange={setSegment}
         />
-        {!isOnline && <OfflineNotice message="Offline. Moderating needs a connection." />}
       </View>
+      {!isOnline && <OfflineNotice message="Offline. Moderating needs a connection." />}
       {segment === 'open' && (
         <PagedList
           {...LIST_PROPS}

@@ -1,6 +1,7 @@
 import {
   acceptFollowRequestContract,
   AppError,
+  followeeIndexSchema,
   followSchema,
   getFollowId,
   type PublicProfile,
@@ -21,7 +22,12 @@ import {
 import { callFunction } from '@/lib/firebase/callFunction';
 import { fetchPage, type Page, type PageCursor } from '@/lib/firebase/fetchDocuments';
 import { getCollection, getDocumentReference } from '@/lib/firebase/references';
-import { type Observer, subscribeToQuery, type Unsubscribe } from '@/lib/firebase/subscriptions';
+import {
+  type Observer,
+  subscribeToDocument,
+  subscribeToQuery,
+  type Unsubscribe,
+} from '@/lib/firebase/subscriptions';
 import { getErrorReason } from '@/lib/getErrorReason';
 import { requireOnline } from '@/lib/session/requireOnline';
 import type { Session } from '@/lib/session/Session';
@@ -50,20 +56,28 @@ function queryFollowList({ firebase, uid }: Session, listName: FollowListName): 
   return query(getCollection(firebase, collectionId), where(ownField, '==', uid));
 }
 
-/**
- * Emits whom the user follows, or has asked to follow. An id appears only once the server holds
- * its document, since the rules open a list from then on.
- */
+/** Emits whom the user follows. A trigger writes the index, so it lags behind a change. */
 export function subscribeToFolloweeIds(
   { firebase, uid }: Session,
-  collectionId: FollowCollectionId,
   { onData, onError }: Observer<ReadonlySet<string>>,
 ): Unsubscribe {
-  const ownQuery = query(getCollection(firebase, collectionId), where('followerId', '==', uid));
+  const reference = getDocumentReference(firebase, 'followeeIndexes', uid);
+  return subscribeToDocument(reference, followeeIndexSchema, {
+    onData: (index) => onData(new Set(index?.followeeIds)),
+    onError,
+  });
+}
+
+/** Emits whom the user has asked to follow, without requests that the rules may still deny. */
+export function subscribeToRequestedIds(
+  { firebase, uid }: Session,
+  { onData, onError }: Observer<ReadonlySet<string>>,
+): Unsubscribe {
+  const ownQuery = query(getCollection(firebase, 'followRequests'), where('followerId', '==', uid));
   return subscribeToQuery(ownQuery, followSchema, {
-    onData: (follows, pendingIds) => {
-      const storedFollows = follows.filter(({ id }) => !pendingIds.has(id));
-      onData(new Set(storedFollows.map(({ followeeId }) => followeeId)));
+    onData: (requests, pendingIds) => {
+      const storedRequests = requests.filter(({ id }) => !pendingIds.has(id));
+      onData(new Set(storedRequests.map(({ followeeId }) => followeeId)));
     },
     onError,
   });
@@ -90,16 +104,22 @@ async function tryWriteFollow(
   }
 }
 
-/** Only the rules can read whether the followee approves followers; they allow one of the two. */
-export async function createFollowOrRequest(session: Session, followeeId: string): Promise<void> {
+/**
+ * Only the rules can read whether the followee approves followers, and they allow one of the two
+ * writes. Returns the collection that was written.
+ */
+export async function createFollowOrRequest(
+  session: Session,
+  followeeId: string,
+): Promise<FollowCollectionId> {
   requireOnline(session);
-  const isWritten =
-    (await tryWriteFollow(session, 'follows', followeeId)) ||
-    (await tryWriteFollow(session, 'followRequests', followeeId));
-  if (!isWritten) {
-    // This usually means a block, which the user must not be able to tell from a server fault.
-    throw new AppError('unknown', `the rules denied a follow of followeeId ${followeeId}`);
+  for (const collectionId of ['follows', 'followRequests'] as const) {
+    if (await tryWriteFollow(session, collectionId, followeeId)) {
+      return collectionId;
+    }
   }
+  // This usually means a block, which the user must not be able to tell from a server fault.
+  throw new AppError('unknown', `the rules denied a follow of followeeId ${followeeId}`);
 }
 
 export async function deleteFollow(session: Session, followeeId: string): Promise<void> {

@@ -8,26 +8,35 @@ import { showToast } from '@/components/toasts';
 import { useRequireLinkedAccount } from '@/features/auth/hooks/useRequireLinkedAccount';
 import { describeSuspension } from '@/features/moderation/components/SuspensionNotice';
 import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
+import type { Session } from '@/lib/session/Session';
 import { useCurrentUser } from '@/lib/session/useCurrentUser';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
-import { createFollowOrRequest, deleteFollow, deleteFollowRequest } from '../api/follows';
+import { deleteFollowRequest } from '../api/follows';
 import { type FollowState, useFollowState } from '../hooks/useFollowState';
+import { getFollowStore } from '../store';
 
 interface FollowButtonProps extends Pick<ButtonProps, 'size'> {
   profile: PublicProfile;
 }
 
-const ACTIONS_BY_STATE = {
-  none: { label: 'Follow', accessibleVerb: 'Follow', write: createFollowOrRequest },
-  requested: {
-    label: 'Requested',
-    accessibleVerb: 'Requested. Cancel your request to',
-    write: deleteFollowRequest,
-  },
-  following: { label: 'Unfollow', accessibleVerb: 'Unfollow', write: deleteFollow },
+const LABELS_BY_STATE = {
+  none: { label: 'Follow', accessibleVerb: 'Follow' },
+  requested: { label: 'Requested', accessibleVerb: 'Requested. Cancel your request to' },
+  following: { label: 'Unfollow', accessibleVerb: 'Unfollow' },
 };
+
+function changeFollow(session: Session, followeeId: string, fromState: FollowState): Promise<void> {
+  switch (fromState) {
+    case 'none':
+      return getFollowStore(session).getState().followUser(followeeId);
+    case 'requested':
+      return deleteFollowRequest(session, followeeId);
+    case 'following':
+      return getFollowStore(session).getState().unfollowUser(followeeId);
+  }
+}
 
 export function FollowButton({ profile, size }: FollowButtonProps): ReactElement {
   const session = useSession();
@@ -40,13 +49,13 @@ export function FollowButton({ profile, size }: FollowButtonProps): ReactElement
   const mutationKey = ['toggleFollow', profile.id];
   const mutation = useMutation({
     mutationKey,
-    mutationFn: (fromState: FollowState) => ACTIONS_BY_STATE[fromState].write(session, profile.id),
+    mutationFn: (fromState: FollowState) => changeFollow(session, profile.id, fromState),
     onError: (error) => showErrorToast(error),
   });
   const state = mutation.isPending ? mutation.variables : follow.state;
   // An anonymous user follows nobody, so the button does not wait for the listener.
   const isFollowStateKnown = isAnonymous || !follow.isLoading;
-  const { label, accessibleVerb } = ACTIONS_BY_STATE[state];
+  const { label, accessibleVerb } = LABELS_BY_STATE[state];
 
   function toggleFollow(): void {
     // A second tap can arrive before the render that shows the first as pending.

@@ -1,4 +1,5 @@
 import {
+  isEntryShared,
   LIST_STATUS_LABELS,
   LIST_STATUSES,
   type ListStatus,
@@ -16,6 +17,7 @@ import { IconText } from '@/components/IconText';
 import { PagedList } from '@/components/PagedList';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useSuspensionEnd } from '@/features/moderation/hooks/useSuspensionEnd';
+import { useListEntries } from '@/features/reading-list/hooks/useListEntries';
 import { openBookSearch } from '@/features/reading-list/navigation';
 
 import { useSharedList } from '../hooks/useSharedList';
@@ -46,6 +48,18 @@ const SUSPENDED_AUDIENCE_LABEL = 'Only you can see your list while you are suspe
 
 const ADD_BOOK_ACTION = { label: 'Add book', onPress: () => openBookSearch() };
 
+/** Also says why the counts here can be lower than on My List. */
+function AudienceNote({ listVisibility }: Pick<PublicProfile, 'listVisibility'>): ReactElement {
+  const isSuspended = useSuspensionEnd() !== null;
+  const hasUnsharedBooks = !useListEntries().every(isEntryShared);
+  return (
+    <IconText icon={Eye} className="justify-center">
+      {isSuspended ? SUSPENDED_AUDIENCE_LABEL : AUDIENCE_LABELS[listVisibility]}
+      {hasUnsharedBooks && ' Private books and those you didn’t finish aren’t shown or counted.'}
+    </IconText>
+  );
+}
+
 export function PublicProfileContent({
   profile,
   isOwnProfile,
@@ -54,7 +68,6 @@ export function PublicProfileContent({
     STATUS_PRIORITY.find((value) => profile[`${value}Count`] > 0) ?? 'reading',
   );
   const { restriction, query } = useSharedList(profile, status);
-  const isSuspended = useSuspensionEnd() !== null;
   const segments = LIST_STATUSES.map((value) => ({
     value,
     label: LIST_STATUS_LABELS[value],
@@ -73,11 +86,7 @@ export function PublicProfileContent({
             isOwnProfile={isOwnProfile}
             isBlocked={restriction === 'blocked'}
           />
-          {isOwnProfile && (
-            <IconText icon={Eye} className="justify-center">
-              {isSuspended ? SUSPENDED_AUDIENCE_LABEL : AUDIENCE_LABELS[profile.listVisibility]}
-            </IconText>
-          )}
+          {isOwnProfile && <AudienceNote listVisibility={profile.listVisibility} />}
           {restriction === null && !isOwnProfile && <CommonBooks ownerId={profile.id} />}
           {restriction === null && (
             <SegmentedControl

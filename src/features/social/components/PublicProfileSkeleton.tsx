@@ -7,7 +7,7 @@ import { SkeletonGroup } from '@/components/SkeletonGroup';
 export function PublicProfileSkeleton(): ReactElement {
   return (
     <SkeletonGroup className="gap-3.5">
-      <Skeleton className="h-[88px] w-[88px] self-center rounded-sheet" />
+      <Skeleton className="h-24 w-24 self-center rounded-sheet" />
       <Skeleton className="h-6 w-40 self-center" />
       <Skeleton className="h-4 w-32 self-center" />
       <View className="flex-row gap-2.5">

@@ -1,3 +1,4 @@
+import { isEntryShared } from '@inkgrove/domain';
 import Lock from 'lucide-react-native/icons/lock';
 
 import { confirmAction } from '@/components/dialogs';
@@ -26,9 +27,7 @@ export function useShareList(): () => void {
   async function shareList(): Promise<void> {
     const user = session.userStore.getState();
     const { entries, isLoaded } = getReadingListStore(session).getState();
-    const sharedEntries = entries.filter(
-      ({ isAbandoned, isPrivate }) => !isAbandoned && !isPrivate,
-    );
+    const sharedEntries = entries.filter(isEntryShared);
     if (sharedEntries.length === 0) {
       showToast({
         message: isLoaded ? 'Add a book to share your list.' : 'Your list is still loading.',
