@@ -5,7 +5,11 @@ import { clickButton } from '../../tests/support/browser/clickButton';
 import { expect, test } from '../../tests/support/browser/fixtures';
 import { goOffline } from '../../tests/support/browser/network';
 import { buildFinishedFields, buildStartedFields } from '../../tests/support/factories';
-import { buildJournalNote, buildProgressRecord } from '../../tests/support/factories/journal';
+import {
+  buildFailedJournalOperation,
+  buildJournalNote,
+  buildProgressRecord,
+} from '../../tests/support/factories/journal';
 import { writeBookFormat, writeJournalEntries } from '../../tests/support/journal';
 import { createTestListEntry } from '../../tests/support/listEntries';
 import { createStoredUser } from '../../tests/support/users';
@@ -81,7 +85,45 @@ test('journal', async ({ openApp }) => {
   await captureScreen(page, 'journal-no-results');
 });
 
-test('the way to the journal on My List', async ({ openApp }) => {
+test('the dialogs of a quote', async ({ openApp }) => {
+  const page = await openApp({ user: (await createJournalReader()).user, path: '/journal' });
+  await page.getByText('“The tides again.”').click();
+  await clickButton(page, 'Send to the book’s room');
+  await expect(page.getByText('Send this quote?')).toBeVisible();
+  await captureScreen(page, 'journal-send-quote');
+
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Delete quote');
+  await expect(page.getByText('Delete this quote?')).toBeVisible();
+  await captureScreen(page, 'journal-delete-quote');
+});
+
+test('an invalid record', async ({ openApp }) => {
+  const page = await openApp({ user: (await createJournalReader()).user, path: '/journal' });
+  await page.getByText('Pages 88–125').click();
+  await page.getByLabel('To page').fill('12');
+  await clickButton(page, 'Save');
+  await expect(page.getByText('Must be after where you started')).toBeVisible();
+  await captureScreen(page, 'journal-record-invalid');
+});
+
+test('a change that the server refused', async ({ openApp }) => {
+  const { user, bookId } = await createJournalReader();
+  const page = await openApp({ user, path: '/journal' });
+  await expect(page.getByText('Pages 88–125')).toBeVisible();
+  await page.evaluate(([key, text]) => localStorage.setItem(key, text), [
+    `inkgrove/${user.uid}/data/outbox/1`,
+    JSON.stringify({
+      version: 1,
+      value: buildFailedJournalOperation(buildJournalNote({ bookId })),
+    }),
+  ] as const);
+  await page.reload();
+  await expect(page.getByText('Discard unsynced changes')).toBeVisible();
+  await captureScreen(page, 'journal-unsynced');
+});
+
+test('the journal button on My List', async ({ openApp }) => {
   const page = await openApp({ user: (await createJournalReader()).user, path: '/list' });
   await expect(page.getByRole('button', { name: 'Journal' })).toBeVisible();
   await captureScreen(page, 'journal-button');
@@ -91,6 +133,10 @@ test('empty journal', async ({ openApp }) => {
   const page = await openApp({ user: await createStoredUser(), path: '/journal' });
   await expect(page.getByText('Your journal starts with a page')).toBeVisible();
   await captureScreen(page, 'journal-empty');
+
+  await clickButton(page, 'Add an entry');
+  await expect(page.getByText('You’re not reading a book')).toBeVisible();
+  await captureScreen(page, 'journal-add-empty');
 });
 
 test('journal on a book', async ({ openApp }) => {

@@ -1,9 +1,9 @@
-import { captureScreen } from './captureScreen';
 import { clickButton } from '../../tests/support/browser/clickButton';
 import { expect, test } from '../../tests/support/browser/fixtures';
 import { createTestUser } from '../../tests/support/createTestUser';
 import { createTestMember, createTestRoom } from '../../tests/support/rooms';
 import { createTestNotification } from '../../tests/support/social';
+import { captureScreen } from './captureScreen';
 
 test('unknown link', async ({ openApp }) => {
   const page = await openApp({ path: '/no-such-page' });

@@ -1,12 +1,12 @@
 import { GENRES } from '@inkgrove/domain';
 
-import { captureScreen } from './captureScreen';
 import { clickButton } from '../../tests/support/browser/clickButton';
 import { expect, test } from '../../tests/support/browser/fixtures';
 import { goOffline } from '../../tests/support/browser/network';
 import { createTestUser } from '../../tests/support/createTestUser';
 import { buildBook, buildListEntry } from '../../tests/support/factories';
 import { writeListEntries } from '../../tests/support/listEntries';
+import { captureScreen } from './captureScreen';
 
 test('years, charts and the goal form', async ({ openApp }) => {
   const year = new Date().getFullYear() - 1;

@@ -1,6 +1,7 @@
 import { getBlockStore } from '@/features/blocking/store';
 import { getCustomBookQueue, getEntryCoverQueue } from '@/features/book-search/store';
 import { getMessageQueue } from '@/features/chat/stores/messageQueue';
+import { migrateStatedProgress } from '@/features/chat/stores/spoilerSettingsStore';
 import { watchMessageCache } from '@/features/chat/stores/watchMessageCache';
 import { startProgressRecorder } from '@/features/journal/stores/journalEdits';
 import { getJournalStore } from '@/features/journal/stores/journalStore';
@@ -11,6 +12,7 @@ import { getBookMarksStore } from '@/features/reading-list/stores/bookMarksStore
 import { getMembershipStore } from '@/features/rooms/stores/membershipStore';
 import { syncJoinedRooms } from '@/features/rooms/stores/syncJoinedRooms';
 import type { OperationKind } from '@/lib/outbox/Operation';
+import { runInBackground } from '@/lib/reportError';
 import type { Session } from '@/lib/session/Session';
 
 /** The store that registers each kind's handler. Without it, a stored operation is never sent. */
@@ -33,4 +35,5 @@ export function startSessionStores(session: Session): void {
   startProgressRecorder(session);
   syncJoinedRooms(session);
   watchMessageCache(session);
+  runInBackground('migrateStatedProgress', migrateStatedProgress(session));
 }

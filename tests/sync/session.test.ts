@@ -1,3 +1,6 @@
+import { getReadingListStore } from '@/features/reading-list/store';
+import { getInstallationId, INSTALLATION_ID_KEY } from '@/lib/storage/installationId';
+
 import { adminFirestore } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { buildBook } from '../support/factories';
@@ -6,8 +9,6 @@ import { readListEntry } from '../support/listEntries';
 import { openTestDevice, type TestDevice } from '../support/openTestDevice';
 import { signInAs } from '../support/testFirebaseClient';
 import { waitUntil } from '../support/waitUntil';
-import { getReadingListStore } from '@/features/reading-list/store';
-import { getInstallationId, INSTALLATION_ID_KEY } from '@/lib/storage/installationId';
 
 function getSessionState(device: TestDevice) {
   return device.sessionManager.store.getState();
@@ -45,7 +46,7 @@ test('signOut leaves only the installation id on the device', async () => {
   expect(await getInstallationId(device.deviceStorage)).toBe(installationId);
 });
 
-test('the outbox outlasts an expired sign-in and is sent when the user returns', async () => {
+test('the outbox persists through an expired sign-in and is sent when the user returns', async () => {
   const user = await createTestUser({ isLinked: true });
   const device = await openTestDevice(user);
   const book = await addBookOffline(device);

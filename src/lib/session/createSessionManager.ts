@@ -6,7 +6,7 @@ import type { Services } from '@/services/Services';
 
 import type { Unsubscribe } from '../firebase/subscriptions';
 import { getErrorReason } from '../getErrorReason';
-import { reportError } from '../reportError';
+import { reportError, runInBackground } from '../reportError';
 import { createUserStorage, KEY_PREFIX } from '../storage/createUserStorage';
 import { readStoredUid, writeStoredUid } from '../storage/storedUid';
 import { removeStoredValues } from '../storage/storedValues';
@@ -28,7 +28,7 @@ export type SessionState =
 
 type SessionServices = Pick<
   Services,
-  'firebase' | 'deviceStorage' | 'connectivity' | 'covers' | 'files'
+  'firebase' | 'deviceStorage' | 'connectivity' | 'covers' | 'files' | 'reminders'
 >;
 
 export interface SessionManager {
@@ -42,7 +42,7 @@ export interface SessionManager {
 
 /** Keeps one Session open for the user that Firebase Auth reports. */
 export function createSessionManager(services: SessionServices): SessionManager {
-  const { firebase, deviceStorage, covers, files } = services;
+  const { firebase, deviceStorage, covers, files, reminders } = services;
   const store = createStore<SessionState>(() => ({ status: 'restoring' }));
   const connectivity = createStore(() => ({ isOnline: true }));
   let lastTransition = Promise.resolve();
@@ -64,19 +64,19 @@ export function createSessionManager(services: SessionServices): SessionManager 
     return lastTransition;
   }
 
-  async function removeUserFiles(): Promise<void> {
+  async function removeFilesAndReminders(): Promise<void> {
+    runInBackground('replaceReminders', reminders.replaceReminders([]));
     files.removeTemporaryFiles();
     await covers.clearCovers();
   }
 
   async function removeUserData(): Promise<void> {
-    await removeUserFiles();
+    await removeFilesAndReminders();
     await removeStoredValues(deviceStorage, (key) => key.startsWith(KEY_PREFIX));
   }
 
   async function endSession(): Promise<void> {
     setState({ status: 'restoring' });
-    // First, because `createAuthPersistence` keeps the credential while the stored uid exists.
     await removeUserData();
     await firebase.auth.signOut();
     setState({ status: 'signed_out', expiredAccount: null });
@@ -86,7 +86,7 @@ export function createSessionManager(services: SessionServices): SessionManager 
     setState({ status: 'starting' });
     if ((await readStoredUid(deviceStorage)) !== uid) {
       await removeStoredValues(deviceStorage, (key) => isOtherUserKey(key, uid));
-      await removeUserFiles();
+      await removeFilesAndReminders();
       await writeStoredUid(deviceStorage, uid);
     }
     const onUserDeleted = (): void => void enqueueTransition(endSession);

@@ -38,7 +38,7 @@ export async function openSession(options: SessionOptions): Promise<Session> {
     runInBackground('cacheUser', storage.cache.write(USER_KEY, user));
   }
 
-  // Ending the session loses an anonymous account for good, so one snapshot is not enough.
+  // Ending the session permanently loses an anonymous account, so one snapshot is not enough.
   async function confirmDeletion(): Promise<void> {
     try {
       if ((await isUserDeleted(firebase, uid)) && !isDisposed) {
