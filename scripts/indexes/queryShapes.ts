@@ -72,6 +72,7 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
     { where: ['clubId'], orderBy: ['roomExpiresAt'] },
     { orderBy: ['roomExpiresAt'] },
     { where: ['status'], orderBy: ['endsAt'] },
+    { where: ['hidden', 'clubId', 'startsAt'], orderBy: ['cancelledAt'] },
     { where: ['hidden', 'hostId'] },
     { where: ['hidden', 'hostId'], orderBy: ['endsAt'] },
     { where: ['hidden', 'hostId'], orderBy: ['endsAt desc'] },
@@ -117,6 +118,7 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
     { where: ['userId'] },
     { where: ['userId'], orderBy: ['syncedAt'] },
   ],
+  listChanges: [{ where: ['userId'] }],
   listEntries: [
     { where: ['bookId'] },
     { where: ['bookId', 'deletedAt'] },
