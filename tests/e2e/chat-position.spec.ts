@@ -48,6 +48,7 @@ test('a reader back after 200 messages continues from the first they missed, als
 
   await clickButton(otherPage, /^Latest/);
   await expect(getMessage(otherPage, 'Message 200')).toBeInViewport();
+  await clickButton(otherPage, 'Back');
   await expect(getRoomRow(page)).toBeHidden();
   expect((await readFields(`roomMembers/${roomId}_${user.uid}`))?.lastReadAt).toEqual(
     Timestamp.fromMillis(messages[199]?.sentAt ?? 0),

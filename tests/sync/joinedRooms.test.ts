@@ -1,3 +1,5 @@
+import '../support/separateProject';
+
 import { getRoomMemberId, MESSAGE_TOMBSTONE_FIELDS, MINUTE_MS } from '@inkgrove/domain';
 
 import { getBlockStore } from '@/features/blocking/store';
@@ -103,6 +105,16 @@ describe('the unread count', () => {
       .blockUser({ userId: author.uid, handle: author.handle });
 
     await waitUntilUnreadCountEquals(device, roomId, 12);
+  });
+
+  test('falls as the user reads, before the position is uploaded', async () => {
+    const { roomId, device } = await openJoinedRoom();
+    const messages = await createTestMessages(roomId, 12, { authorId: null });
+    await waitUntilUnreadCountEquals(device, roomId, 12);
+
+    markRoomRead(device.session, roomId, messages[3]?.sentAt ?? 0);
+
+    await waitUntilUnreadCountEquals(device, roomId, 8);
   });
 
   test('follows what another device read offline', async () => {

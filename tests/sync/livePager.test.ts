@@ -1,3 +1,5 @@
+import '../support/separateProject';
+
 import { type FeedItem, feedItemSchema } from '@inkgrove/domain';
 import { query, where } from 'firebase/firestore';
 

@@ -1,3 +1,5 @@
+import '../support/separateProject';
+
 import { getBlockStore } from '@/features/blocking/store';
 import { updateDraft } from '@/features/chat/stores/draftStore';
 import { getMessageCache } from '@/features/chat/stores/messageCache';

@@ -1,12 +1,14 @@
 import '../support/separateProject';
 
-import { getReactionId, type Message, MINUTE_MS } from '@inkgrove/domain';
+import { getReactionId, type Message, MINUTE_MS, type ModerationCase } from '@inkgrove/domain';
 
 import { writeMessageTombstone } from '@/features/chat/api/messages';
 import { type MessagePages, startMessagePager } from '@/features/chat/stores/startMessagePager';
 
 import { syncHandleCopies } from '../../functions/src/accounts/syncHandleCopies';
 import { updateReactionCount } from '../../functions/src/chat/updateReactionCount';
+import { DELETION_POLICIES } from '../../functions/src/deletion/deletionPolicies';
+import { hideTarget } from '../../functions/src/moderation/targetVisibility';
 import { adminFirestore, writeDocument } from '../support/admin';
 import { openTestDevice } from '../support/openTestDevice';
 import { createTestMessage, createTestMessages, createTestRoom } from '../support/rooms';
@@ -116,6 +118,24 @@ describe('a loaded message that is not among the latest receives', () => {
     await writeMessageTombstone(pager.device.session, pager.getMessage(1));
 
     await pager.waitUntilMessageMatches(1, { isDeleted: true, body: '' });
+  });
+
+  test("a moderator's hide", async () => {
+    const pager = await openPager(10);
+    const { id, roomId } = pager.getMessage(1);
+    const moderationCase = { id, target: { type: 'message', id, roomId } } as ModerationCase;
+
+    await adminFirestore.runTransaction((transaction) => hideTarget(transaction, moderationCase));
+
+    await pager.waitUntilMessageMatches(1, { hidden: true, body: '' });
+  });
+
+  test("the deletion of its author's account", async () => {
+    const pager = await openPager(10);
+
+    await DELETION_POLICIES.messages.apply({ userId: pager.user.id, shouldEraseMessages: false });
+
+    await pager.waitUntilMessageMatches(1, { authorHandle: 'Deleted reader' });
   });
 
   test('a reaction count', async () => {

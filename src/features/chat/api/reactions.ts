@@ -1,5 +1,14 @@
 import { getReactionId, type Reaction, reactionSchema, type ReactionType } from '@inkgrove/domain';
-import { deleteDoc, query, serverTimestamp, setDoc, Timestamp, where } from 'firebase/firestore';
+import {
+  deleteDoc,
+  orderBy,
+  query,
+  serverTimestamp,
+  setDoc,
+  startAt,
+  Timestamp,
+  where,
+} from 'firebase/firestore';
 
 import { getCollection, getDocumentReference } from '@/lib/firebase/references';
 import { type Observer, subscribeToQuery, type Unsubscribe } from '@/lib/firebase/subscriptions';
@@ -19,7 +28,9 @@ export function subscribeToOwnReactions(
     getCollection(firebase, 'reactions'),
     where('userId', '==', uid),
     where('roomId', '==', roomId),
-    where('createdAt', '>=', Timestamp.fromMillis(startTime)),
+    // A range filter would leave out an unconfirmed reaction, whose time the server has yet to set.
+    orderBy('createdAt'),
+    startAt(Timestamp.fromMillis(startTime)),
   );
   return subscribeToQuery(ownQuery, reactionSchema, observer);
 }

@@ -4,7 +4,7 @@ import { type StoreApi, useStore } from 'zustand';
 import { showErrorToast } from '@/components/showErrorToast';
 import { getFollowedRoomStore } from '@/features/notifications/store';
 import { getMembershipStore } from '@/features/rooms/stores/membershipStore';
-import { getReadTimeStore } from '@/features/rooms/stores/readTimeStore';
+import { getReadTimeStore, uploadReadTimes } from '@/features/rooms/stores/readTimeStore';
 import { useSession } from '@/lib/session/useSession';
 import { useIsOnline } from '@/lib/useIsOnline';
 
@@ -73,6 +73,12 @@ export function useTimelineStore(roomId: string, messageId?: string): StoreApi<T
     getFollowedRoomStore(session).setState({ roomId });
     return () => getFollowedRoomStore(session).setState({ roomId: null });
   }, [session, roomId, isReceiving, isFollowing]);
+
+  // The clean-up runs when the reader leaves the room, or the app leaves the foreground.
+  useEffect(
+    () => (isReceiving ? () => uploadReadTimes(session) : undefined),
+    [session, isReceiving],
+  );
 
   return store;
 }

@@ -1,4 +1,4 @@
-import { isAuthorBlocked, type Message, messageSchema } from '@inkgrove/domain';
+import { isAuthorBlocked, messageSchema } from '@inkgrove/domain';
 import { z } from 'zod';
 
 import { getBlockStore } from '@/features/blocking/store';

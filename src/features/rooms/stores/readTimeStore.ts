@@ -1,4 +1,3 @@
-import { SECOND_MS } from '@inkgrove/domain';
 import { z } from 'zod';
 
 import { runInBackground } from '@/lib/reportError';
@@ -9,9 +8,6 @@ import { createPersistedStore } from '@/lib/storage/createPersistedStore';
 import { writeReadTime } from '../api/memberships';
 import { calculateReadPosition } from '../unreadMessages';
 import { getMembershipStore } from './membershipStore';
-
-/** Scrolling moves the read position many times a second. */
-const UPLOAD_DELAY_MS = 2 * SECOND_MS;
 
 /** The `sentAt` of the newest message that this device has shown, by room id. */
 export const getReadTimeStore = memoizePerSession((session) =>
@@ -34,32 +30,34 @@ export function getReadPosition(session: Session, roomId: string): number | null
   );
 }
 
-/** Copies each read time that is ahead of its membership to the server. Call it once for a session. */
+const getUploadedTimes = memoizePerSession(() => new Map<string, number>());
+
+/**
+ * Copies each read time that is ahead of its membership to the server. Call it when the user stops
+ * reading: every message moves the position, and an upload costs a write and two reads.
+ */
+export function uploadReadTimes(session: Session): void {
+  if (!session.connectivity.getState().isOnline) {
+    return;
+  }
+  const uploadedTimesByRoomId = getUploadedTimes(session);
+  const { lastReadTimes } = getMembershipStore(session).getState();
+  for (const [roomId, lastReadAt] of Object.entries(lastReadTimes)) {
+    const readAt = getReadTimeStore(session).getState().value[roomId] ?? 0;
+    if (readAt > Math.max(lastReadAt, uploadedTimesByRoomId.get(roomId) ?? 0)) {
+      uploadedTimesByRoomId.set(roomId, readAt);
+      runInBackground('writeReadTime', writeReadTime(session, roomId, readAt));
+    }
+  }
+}
+
+/** Uploads the read times that an earlier session, or one without a connection, has left. */
 export function syncReadTimes(session: Session): void {
-  const readTimeStore = getReadTimeStore(session);
-  const membershipStore = getMembershipStore(session);
-  const uploadedTimesByRoomId = new Map<string, number>();
-  let uploadTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function uploadReadTimes(): void {
-    uploadTimer = undefined;
-    for (const [roomId, lastReadAt] of Object.entries(membershipStore.getState().lastReadTimes)) {
-      const readAt = readTimeStore.getState().value[roomId] ?? 0;
-      if (readAt > Math.max(lastReadAt, uploadedTimesByRoomId.get(roomId) ?? 0)) {
-        uploadedTimesByRoomId.set(roomId, readAt);
-        runInBackground('writeReadTime', writeReadTime(session, roomId, readAt));
-      }
-    }
-  }
-
-  function scheduleUpload(): void {
-    if (session.connectivity.getState().isOnline) {
-      uploadTimer ??= setTimeout(uploadReadTimes, UPLOAD_DELAY_MS);
-    }
-  }
-
-  session.onDispose(readTimeStore.subscribe(scheduleUpload));
-  session.onDispose(membershipStore.subscribe(scheduleUpload));
-  session.onDispose(session.connectivity.subscribe(scheduleUpload));
-  session.onDispose(() => clearTimeout(uploadTimer));
+  session.onDispose(
+    getReadTimeStore(session).subscribe((_, { isLoaded: wasLoaded }) => {
+      if (!wasLoaded) uploadReadTimes(session);
+    }),
+  );
+  session.onDispose(getMembershipStore(session).subscribe(() => uploadReadTimes(session)));
+  session.onDispose(session.connectivity.subscribe(() => uploadReadTimes(session)));
 }

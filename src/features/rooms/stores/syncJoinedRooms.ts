@@ -15,7 +15,7 @@ import { subscribeToRoom } from '../api/rooms';
 import { mayHaveOlderUnread } from '../unreadMessages';
 import { getLatestStartTime } from './latestMessages';
 import { getMembershipStore } from './membershipStore';
-import { getReadPosition, syncReadTimes } from './readTimeStore';
+import { getReadPosition, getReadTimeStore, syncReadTimes } from './readTimeStore';
 import { getRoomSummaryStore, removeSummary, updateSummary } from './roomSummaryStore';
 
 /** A count costs queries, so a busy room's messages share one. */
@@ -25,6 +25,7 @@ const COUNT_INTERVAL_MS = 3 * SECOND_MS;
 function watchRoom(session: Session, roomId: string): Unsubscribe {
   const blockStore = getBlockStore(session);
   let latestHeaders: MessageHeader[] = [];
+  let lastReadAt = getReadPosition(session, roomId);
   let lastRequestId = 0;
   let lastCountTime = 0;
   let countTimer: ReturnType<typeof setTimeout> | undefined;
@@ -60,6 +61,14 @@ function watchRoom(session: Session, roomId: string): Unsubscribe {
     );
   }
 
+  function handleReadTimeChange(): void {
+    const readAt = getReadPosition(session, roomId);
+    if (readAt !== lastReadAt) {
+      lastReadAt = readAt;
+      scheduleCount();
+    }
+  }
+
   const unsubscribes = [
     subscribeToRoom(session, roomId, {
       onData: (room) => updateSummary(session, roomId, { room }),
@@ -83,11 +92,8 @@ function watchRoom(session: Session, roomId: string): Unsubscribe {
         scheduleCount();
       }
     }),
-    getMembershipStore(session).subscribe((state, previousState) => {
-      if (state.lastReadTimes[roomId] !== previousState.lastReadTimes[roomId]) {
-        scheduleCount();
-      }
-    }),
+    getMembershipStore(session).subscribe(handleReadTimeChange),
+    getReadTimeStore(session).subscribe(handleReadTimeChange),
   ];
   return () => {
     lastRequestId += 1;
