@@ -59,14 +59,15 @@ function followChanges<Entry>(
   let lastMerge = Promise.resolve();
   let isCancelled = false;
 
-  /** Resolves to false after a cancellation, which leaves the checkpoint as it is. */
-  async function mergePage(page: ChangedDocument<Entry>[], isLastPage: boolean): Promise<boolean> {
-    // The page can be older than what the next listener has merged.
-    const newDocuments = isCancelled
-      ? []
-      : page.filter((document) => !mergedDocuments.has(document));
+  async function mergePage(page: ChangedDocument<Entry>[], isLastPage: boolean): Promise<void> {
+    // A cancelled sync's page can be older than what the next sync has merged.
+    if (isCancelled) {
+      return;
+    }
+    const newDocuments = page.filter((document) => !mergedDocuments.has(document));
     newDocuments.forEach((document) => mergedDocuments.add(document));
     await cache.mergeEntries(newDocuments.flatMap(({ entry }) => (entry === null ? [] : [entry])));
+    // A cache that lost data during the merge has reset its checkpoint and restarted the sync.
     if (!isCancelled) {
       const { cursor, isComplete } = cache.getCheckpoint();
       const cursors = page.map((document) => document.cursor);
@@ -75,7 +76,6 @@ function followChanges<Entry>(
         isComplete: isComplete || isLastPage,
       });
     }
-    return !isCancelled;
   }
 
   async function fetchRemainingPages(): Promise<void> {
@@ -89,7 +89,8 @@ function followChanges<Entry>(
 
   async function handleSnapshot(page: ChangedDocument<Entry>[]): Promise<void> {
     const isLastPage = page.length < LISTENER_PAGE_SIZE;
-    if (!(await mergePage(page, isLastPage))) {
+    await mergePage(page, isLastPage);
+    if (isCancelled) {
       return;
     }
     setStatus({ ...(isLastPage && { isComplete: true }), isSynced: isLastPage, syncError: null });
