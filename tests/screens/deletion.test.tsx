@@ -23,6 +23,14 @@ test('a linked reader is told that their meetups are cancelled', async () => {
   expect(await screen.findByText(/Meetups you host are cancelled/)).toBeOnTheScreen();
 });
 
+test('a linked reader is told who takes over their club', async () => {
+  const user = await createStoredUser({ isLinked: true });
+
+  await renderApp({ user, initialUrl: '/delete-data' });
+
+  expect(await screen.findByText(/passes to its longest-standing member/)).toBeOnTheScreen();
+});
+
 test('"Also erase my messages" reaches the deletion request', async () => {
   const user = await createStoredUser();
   await renderApp({ user, initialUrl: '/delete-data' });

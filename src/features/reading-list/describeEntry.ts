@@ -62,12 +62,12 @@ export function describeProgress(entry: ListEntry): string {
     : `Page ${formatNumber(currentPage)} of ${formatNumber(totalPages)}`;
 }
 
-/** "9 h 40", or "45 min". */
+/** "9 h 40", or "45 min", with no-break spaces. */
 function formatListeningTime(minutes: number): string {
   const minuteText = String(minutes % MINUTES_PER_HOUR).padStart(2, '0');
   return minutes < MINUTES_PER_HOUR
-    ? `${minutes} min`
-    : `${Math.floor(minutes / MINUTES_PER_HOUR)} h ${minuteText}`;
+    ? `${minutes}\u00a0min`
+    : `${Math.floor(minutes / MINUTES_PER_HOUR)}\u00a0h\u00a0${minuteText}`;
 }
 
 /** `describeProgress` for the entry's owner: "Paused · Audio · 9 h 40 of 21 h 02". */

@@ -21,7 +21,6 @@ import { startChangeSync } from '@/lib/sync/startChangeSync';
 
 import { writeMarksEdits } from '../api';
 import { createListCache } from './createListCache';
-import { readClockAtSend } from './readClockAtSend';
 
 const MAX_EDITS_PER_OPERATION = 50;
 /** One operation can name many books, so all share a target and are sent in order. */
@@ -55,7 +54,7 @@ function createBookMarksStore(session: Session): StoreApi<BookMarksState> {
     payloadSchema: z.object({ edits: z.array(marksEditSchema) }),
     send: async ({ edits }) => {
       await loading;
-      const atSend = await readClockAtSend(session);
+      const atSend = await session.clock.waitForReading();
       const timedEdits = edits.map((edit) => correctMarksEditTime(edit, atSend));
       await cache.mergeEntries(await writeMarksEdits(session, timedEdits));
     },

@@ -12,7 +12,6 @@ import type { Session } from '@/lib/session/Session';
 
 import { writeListEdit } from '../api';
 import type { ListCache } from './createListCache';
-import { readClockAtSend } from './readClockAtSend';
 
 interface HandlerDependencies {
   cache: ListCache<ListEntry>;
@@ -34,7 +33,7 @@ export function createListEditHandler(
     mergePayloads: coalesceListEdits,
     send: async (queuedEdit) => {
       await waitUntilLoaded();
-      const edit = correctEditTime(queuedEdit, await readClockAtSend(session));
+      const edit = correctEditTime(queuedEdit, await session.clock.waitForReading());
       const entry = await writeListEdit(session, edit);
       // Cached before the edit leaves the outbox, so that a restart finds it in one of the two.
       await cache.mergeEntries([entry]);
