@@ -31,7 +31,7 @@ export function StatTile({ label, value, icon: Icon, onPress }: StatTileProps): 
       role={onPress ? 'button' : 'group'}
       aria-label={`${formattedValue} ${label}`}
       onPress={onPress}
-      className="flex-1 items-center justify-center px-1 py-3"
+      className="flex-1 items-center px-1 py-3"
     >
       {Icon && <Icon size={18} color={colors.primary} />}
       <Text

@@ -1,11 +1,13 @@
 import { CODE_RESEND_INTERVAL_SECONDS, SECOND_MS } from '@inkgrove/domain';
 
+import { waitUntilFieldsMatch } from '../support/admin';
 import { clickButton } from '../support/browser/clickButton';
 import { expect, test } from '../support/browser/fixtures';
 import { enterCode, submitEmail } from '../support/browser/signInForm';
 import { createUniqueEmail } from '../support/factories';
 import { readSignInCode } from '../support/readSignInCode';
 import { expireResendInterval } from '../support/signInCodes';
+import { createStoredUser } from '../support/users';
 
 for (const [requestName, urlPattern] of [
   ['the anonymous sign-up', /accounts:signUp/],
@@ -23,6 +25,22 @@ for (const [requestName, urlPattern] of [
     await expect(page.getByText('Join a room to start talking.')).toBeVisible();
   });
 }
+
+test('an anonymous reader stays signed in when Auth has a server fault at start-up', async ({
+  openApp,
+}) => {
+  const user = await createStoredUser();
+  const page = await openApp({ user, path: '/settings' });
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await page.route(/accounts:lookup/, (route) =>
+    route.fulfill({ status: 500, json: { error: { message: 'INTERNAL_ERROR' } } }),
+  );
+  await page.reload();
+
+  await page.getByRole('switch', { name: 'Notifications' }).click();
+
+  await waitUntilFieldsMatch(`users/${user.uid}`, { notificationsEnabled: false });
+});
 
 test('a code that is resent after the countdown signs in', async ({ openApp }) => {
   const email = createUniqueEmail();

@@ -5,7 +5,6 @@ import { getDeviceTimeZone } from '@/lib/getDeviceTimeZone';
 import { INSTALLATION_ID_KEY } from '@/lib/storage/installationId';
 
 import { readFields } from '../support/admin';
-import { createTestUser } from '../support/createTestUser';
 import { createUniqueEmail, createUniqueId } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import { pressByLabel } from '../support/pressByLabel';
@@ -94,7 +93,10 @@ describe('signing in', () => {
 });
 
 test('linking an address that has an account can sign in to it, with the list and without the stars', async () => {
-  const [owner, user] = await Promise.all([createTestUser({ isLinked: true }), createTestUser()]);
+  const [owner, user] = await Promise.all([
+    createStoredUser({ isLinked: true }),
+    createStoredUser(),
+  ]);
   await createTestListEntry(user, { status: 'read' });
   await renderApp({ user, initialUrl: '/settings' });
   await pressByLabel('Link account');
@@ -110,7 +112,7 @@ test('linking an address that has an account can sign in to it, with the list an
 
 test('the account conflict keeps the books of a private list private by default', async () => {
   const owner = await createStoredUser({ isLinked: true });
-  const user = await createTestUser({ listVisibility: 'private' });
+  const user = await createStoredUser({ listVisibility: 'private' });
   const { bookId } = await createTestListEntry(user);
   await renderApp({ user, initialUrl: '/link-account' });
   await submitEmailAndCode(owner.email);
@@ -123,7 +125,7 @@ test('the account conflict keeps the books of a private list private by default'
 });
 
 test('a new anonymous account after an expired sign-in warns of unsent changes', async () => {
-  const app = await renderApp({ user: await createTestUser({ isLinked: true }) });
+  const app = await renderApp({ user: await createStoredUser({ isLinked: true }) });
   await screen.findByText('Join a room to start talking.');
   // The SDK signs out by itself when its refresh token is revoked.
   await app.firebase.auth.signOut();
@@ -136,7 +138,7 @@ test('a new anonymous account after an expired sign-in warns of unsent changes',
 
 test('"Use another address" at the account conflict links that address', async () => {
   const owner = await createStoredUser({ isLinked: true });
-  await renderApp({ user: await createTestUser(), initialUrl: '/link-account' });
+  await renderApp({ user: await createStoredUser(), initialUrl: '/link-account' });
   await submitEmailAndCode(owner.email);
 
   await pressByLabel('Use another address');
@@ -146,7 +148,7 @@ test('"Use another address" at the account conflict links that address', async (
 });
 
 test('the app registers its installation and time zone', async () => {
-  const user = await createTestUser({ timeZone: 'Pacific/Kiritimati' });
+  const user = await createStoredUser({ timeZone: 'Pacific/Kiritimati' });
 
   await renderApp({ user });
 
@@ -160,7 +162,7 @@ test('the app registers its installation and time zone', async () => {
 
 describe('signing out', () => {
   test('warns an anonymous reader, then deletes the account and wipes the device', async () => {
-    const user = await createTestUser();
+    const user = await createStoredUser();
     const app = await renderApp({ user, initialUrl: '/settings' });
 
     await pressByLabel('Sign out');
@@ -174,7 +176,7 @@ describe('signing out', () => {
   });
 
   test('signs an anonymous reader out offline, and says that the account stays', async () => {
-    const user = await createTestUser();
+    const user = await createStoredUser();
     const app = await renderApp({ user, initialUrl: '/settings' });
     await screen.findByLabelText('Sign out');
     act(() => app.connectivity.setOnline(false));
@@ -188,7 +190,7 @@ describe('signing out', () => {
   });
 
   test('warns a linked reader of unsent changes', async () => {
-    const user = await createTestUser({ isLinked: true });
+    const user = await createStoredUser({ isLinked: true });
     const { bookId } = await createTestListEntry(user);
     const app = await renderApp({ user, initialUrl: `/book/${bookId}` });
     const removeButton = await screen.findByLabelText('Remove from my list');

@@ -1,10 +1,10 @@
-import { createTestUser } from '../support/createTestUser';
 import { pressByLabel } from '../support/pressByLabel';
 import { renderApp } from '../support/renderApp';
+import { createStoredUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
 test("Download my data shares one JSON file with the user's account", async () => {
-  const user = await createTestUser();
+  const user = await createStoredUser();
   const app = await renderApp({ user, initialUrl: '/settings' });
 
   await pressByLabel('Download my data');

@@ -2,7 +2,6 @@ import { DAY_MS } from '@inkgrove/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { waitUntilFieldsMatch } from '../support/admin';
-import { createTestUser } from '../support/createTestUser';
 import { createUniqueHandle } from '../support/factories';
 import { createTestListEntry } from '../support/listEntries';
 import { pressByLabel } from '../support/pressByLabel';
@@ -15,7 +14,7 @@ import { waitUntilUserIsLive } from '../support/waitUntilUserIsLive';
 test('a taken handle is reported at the field, and another can then be saved', async () => {
   const otherUser = await createStoredUser({ isLinked: true, handle: createUniqueHandle() });
   const handle = createUniqueHandle();
-  await renderApp({ user: await createTestUser({ isLinked: true }), initialUrl: '/handle' });
+  await renderApp({ user: await createStoredUser({ isLinked: true }), initialUrl: '/handle' });
 
   fireEvent.changeText(await screen.findByLabelText('Your handle'), otherUser.handle);
   await pressByLabel('Save handle');
@@ -31,7 +30,7 @@ test.each([
   ['a recent change', { isLinked: true, handleChangedAt: Date.now() }, /changes once a week/],
   ['a suspension', { isLinked: true, suspendedUntil: Date.now() + DAY_MS }, /is suspended/],
 ])('the handle screen explains why it has no form for %s', async (_, fields, expectedText) => {
-  await renderApp({ user: await createTestUser(fields), initialUrl: '/handle' });
+  await renderApp({ user: await createStoredUser(fields), initialUrl: '/handle' });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Your handle')).toBeNull();
@@ -44,7 +43,7 @@ test('the privacy page opens while signed out, and says what a suspension leaves
 });
 
 test('choosing a list visibility saves it', async () => {
-  const user = await createTestUser({ isLinked: true });
+  const user = await createStoredUser({ isLinked: true });
   await renderApp({ user, initialUrl: '/settings' });
 
   await pressByLabel('List visibility');
@@ -53,8 +52,19 @@ test('choosing a list visibility saves it', async () => {
   await waitUntilFieldsMatch(`users/${user.uid}`, { listVisibility: 'private' });
 });
 
+test('a setting that is changed offline says that it was not saved', async () => {
+  const app = await renderApp({ user: await createStoredUser(), initialUrl: '/settings' });
+  const toggle = await screen.findByRole('switch', { name: 'Notifications' });
+  act(() => app.connectivity.setOnline(false));
+
+  fireEvent.press(toggle);
+
+  expect(await screen.findByText('That setting wasn’t saved')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Notifications' })).toBeChecked();
+});
+
 test('Settings shows the linked address', async () => {
-  const user = await createTestUser({ isLinked: true });
+  const user = await createStoredUser({ isLinked: true });
 
   await renderApp({ user, initialUrl: '/settings' });
 
@@ -63,7 +73,7 @@ test('Settings shows the linked address', async () => {
 
 describe('Profile', () => {
   test('the Read tile opens the Read segment of My List', async () => {
-    const user = await createTestUser();
+    const user = await createStoredUser();
     await Promise.all([createTestListEntry(user), createTestListEntry(user, { status: 'read' })]);
     await renderApp({ user, initialUrl: '/profile' });
 
@@ -73,7 +83,7 @@ describe('Profile', () => {
   });
 
   test('a double tap on a row opens its screen once', async () => {
-    const app = await renderApp({ user: await createTestUser(), initialUrl: '/profile' });
+    const app = await renderApp({ user: await createStoredUser(), initialUrl: '/profile' });
     const row = await screen.findByLabelText('Account and help');
 
     fireEvent.press(row);
@@ -85,7 +95,7 @@ describe('Profile', () => {
 });
 
 test('an award shows a toast and the level-up, and enters the star history', async () => {
-  const user = await createTestUser({ stars: 49 });
+  const user = await createStoredUser({ stars: 49 });
   await renderApp({ user, initialUrl: '/stars' });
   await screen.findByText('Earn your first star.');
 
@@ -99,7 +109,7 @@ test('an award shows a toast and the level-up, and enters the star history', asy
 
 describe('notifications', () => {
   async function createNotifiedUser() {
-    const user = await createTestUser();
+    const user = await createStoredUser();
     const notification = await createTestNotification({ userId: user.uid });
     return { user, notification };
   }
@@ -130,7 +140,7 @@ describe('notifications', () => {
   });
 
   test('a push message shows a banner until the toggle is turned off', async () => {
-    const app = await renderApp({ user: await createTestUser(), initialUrl: '/settings' });
+    const app = await renderApp({ user: await createStoredUser(), initialUrl: '/settings' });
     await waitUntilPasses(() => expect(app.push.calls).toContain('register'));
     await waitUntilUserIsLive(app.firebase);
     act(() => app.push.emitTestNotification({ type: 'event_cancelled' }));

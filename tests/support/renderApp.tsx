@@ -3,7 +3,7 @@ import path from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderRouter } from 'expo-router/testing-library';
 import { getReactNativePersistence } from 'firebase/auth';
-import type { PropsWithChildren } from 'react';
+import { Profiler, type PropsWithChildren } from 'react';
 
 import type { Services } from '@/services/Services';
 import { ServicesContext } from '@/services/useServices';
@@ -28,14 +28,23 @@ interface RenderAppOptions {
   initialUrl?: string;
   /** Replaces fakes that must be prepared before the first render. */
   services?: Partial<TestServices>;
+  /** Called after each React commit. */
+  onCommit?: () => void;
 }
 
-function renderRoutes(services: Services, initialUrl: string) {
+function renderRoutes(services: Services, initialUrl: string, onCommit?: () => void) {
   function ServicesProvider({ children }: PropsWithChildren) {
     // `renderRouter` installs fake timers. They must go before any child mounts: clearing a fake
     // immediate with the real `clearImmediate`, as StatusBar would, stalls Node's event loop.
     jest.useRealTimers();
-    return <ServicesContext value={services}>{children}</ServicesContext>;
+    const app = <ServicesContext value={services}>{children}</ServicesContext>;
+    return onCommit ? (
+      <Profiler id="app" onRender={onCommit}>
+        {app}
+      </Profiler>
+    ) : (
+      app
+    );
   }
   const view = renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: ServicesProvider });
   // Server responses arrive at any time, so React must not expect each update inside `act`.
@@ -44,7 +53,12 @@ function renderRoutes(services: Services, initialUrl: string) {
 }
 
 /** Renders the real routes against the emulators, and returns the fake phone services. */
-export async function renderApp({ user, initialUrl = '/', services }: RenderAppOptions = {}) {
+export async function renderApp({
+  user,
+  initialUrl = '/',
+  services,
+  onCommit,
+}: RenderAppOptions = {}) {
   const appName = createUniqueId('app');
   const persistence = getReactNativePersistence(AsyncStorage);
   let firebase = createTestFirebaseClient(appName, persistence);
@@ -52,7 +66,7 @@ export async function renderApp({ user, initialUrl = '/', services }: RenderAppO
     await signInAs(firebase, user.uid);
   }
   const testServices = { ...createTestServices(firebase), ...services };
-  let view = renderRoutes(testServices, initialUrl);
+  let view = renderRoutes(testServices, initialUrl, onCommit);
 
   testCleanup.addTask(async () => {
     await view.unmountAsync();
@@ -70,7 +84,7 @@ export async function renderApp({ user, initialUrl = '/', services }: RenderAppO
       await view.unmountAsync();
       await closeFirebaseClient(firebase);
       firebase = createTestFirebaseClient(appName, persistence);
-      view = renderRoutes({ ...testServices, firebase }, url);
+      view = renderRoutes({ ...testServices, firebase }, url, onCommit);
     },
   };
 }

@@ -86,7 +86,11 @@ export function AccountConflict({
         <ListRow
           leading={<IconTile icon={X} color="warning" />}
           title="Stays behind for good"
-          subtitle={`Your ${formatCount(user.stars, 'star')} and your settings.`}
+          subtitle={
+            user.stars > 0
+              ? `Your settings and ${formatCount(user.stars, 'star')}.`
+              : 'Your settings.'
+          }
         />
         <SwitchRow
           icon={Lock}
