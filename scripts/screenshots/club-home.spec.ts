@@ -130,7 +130,7 @@ test('club home: 50 members and the longest texts', async ({ openApp }) => {
   const { user, clubId, path } = await createReadingClub();
   const book = { ...getCatalogBook('Piranesi'), ...LONGEST_BOOK_TEXTS };
   const members = Array.from({ length: MAX_CLUB_MEMBERS }, (_, index) => ({
-    ...createMember(index === 0 ? user : { id: `member${index}`, handle: `reader_${index}` }),
+    ...createMember(index === 0 ? user : { id: `member${index}`, handle: `member_${index}` }),
     progress: { bookId: book.id, percent: index * 2 },
   }));
   await adminFirestore.doc(`clubs/${clubId}`).update({

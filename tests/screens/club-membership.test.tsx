@@ -59,3 +59,15 @@ test('an invitation survives signing in to an existing account from an anonymous
 
   expect(await screen.findByLabelText('Ask to join')).toBeOnTheScreen();
 });
+
+test('an invitee asks to join, and withdraws the request', async () => {
+  const { clubId, code } = await createClubOfTwo();
+  const invitee = await createStoredUser({ isLinked: true });
+  await renderApp({ user: invitee, initialUrl: `/invitation/${code}` });
+  fireEvent.press(await screen.findByRole('button', { name: 'Ask to join', disabled: false }));
+
+  await pressByLabel('Withdraw request');
+
+  await screen.findByLabelText('Ask to join');
+  expect(await readFields(`clubJoinRequests/${clubId}_${invitee.id}`)).toBeNull();
+});

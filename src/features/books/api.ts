@@ -22,6 +22,7 @@ import { fetchDocument, fetchDocuments } from '@/lib/firebase/fetchDocuments';
 import { getCollection, getDocumentReference } from '@/lib/firebase/references';
 import { getErrorReason } from '@/lib/getErrorReason';
 import type { Session } from '@/lib/session/Session';
+import { removeDeviceCopies } from '@/lib/storage/deviceCopies';
 
 /** The first element of the key of every query for reader-added books. */
 export const CUSTOM_BOOK_QUERY_KEY = 'customBook';
@@ -62,6 +63,7 @@ export async function fetchCustomBook(
     );
   } catch (error) {
     if (getErrorReason(error) === 'permission_denied') {
+      removeDeviceCopies(session, bookId);
       return 'hidden';
     }
     throw error;

@@ -44,7 +44,7 @@ export function PollCandidateRow({
       <BookCover book={book} width={34} />
       <View className="flex-1 gap-1.5">
         <View className="flex-row items-end gap-2">
-          <Text variant="label" numberOfLines={2} className="flex-1">
+          <Text variant="label" numberOfLines={3} className="flex-1">
             {book.title}
             <Text variant="caption" color="muted">{`  ${book.author}`}</Text>
           </Text>
