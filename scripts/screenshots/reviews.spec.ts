@@ -59,7 +59,7 @@ test('Reviews, loading, empty and offline', async ({ openApp }) => {
   await captureScreen(page, 'reviews-empty');
 
   await goOffline(page);
-  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await expect(page.getByText('Offline. Reconnect to like reviews.')).toBeVisible();
   await captureScreen(page, 'reviews-offline');
 });
 

@@ -5,10 +5,14 @@ import { getFollowStore } from '@/features/social/store';
 
 import { syncFolloweeIndex } from '../../functions/src/social/followeeIndex';
 import { adminFirestore } from '../support/admin';
+import { loadRules } from '../support/loadRules';
 import { openTestDevice } from '../support/openTestDevice';
+import { serveCallablesInProcess } from '../support/serveCallablesInProcess';
 import { createFollowedActor, createTestFollow } from '../support/social';
 import { createStoredUser } from '../support/users';
 import { waitUntil, waitUntilPasses } from '../support/waitUntil';
+
+beforeAll(() => Promise.all([loadRules(), serveCallablesInProcess()]));
 
 async function openFollowStore(user: Awaited<ReturnType<typeof createStoredUser>>) {
   const store = getFollowStore((await openTestDevice(user)).session);

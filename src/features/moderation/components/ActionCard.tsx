@@ -38,6 +38,8 @@ export function ActionCard({ action, now }: ActionCardProps): ReactElement {
   const isOnline = useIsOnline();
   const { resolution, moderationCase, moderatorHandle, undoneByHandle } = action;
   const isUndone = undoneByHandle !== null;
+  const canUndo =
+    !isUndone && !isBookEditAction(action) && moderationCase.content.authorId !== session.uid;
   const { mutate, isPending } = useModerationMutation(async (actionId: string) => {
     await undoModerationAction(session, actionId);
     showToast({ tone: 'success', message: 'Undone', detail: 'Its reports are open again.' });
@@ -62,19 +64,25 @@ export function ActionCard({ action, now }: ActionCardProps): ReactElement {
           By {moderatorHandle}
           {isUndone && ` · undone by ${undoneByHandle}`}
         </Text>
-        {!isUndone &&
-          !isBookEditAction(action) &&
-          moderationCase.content.authorId !== session.uid && (
-            <Button
-              label="Undo"
-              icon={RotateCcw}
-              variant="outline"
-              size="small"
-              disabled={!isOnline}
-              isLoading={isPending}
-              onPress={() => mutate(action.id)}
-            />
-          )}
+        {isBookEditAction(action) && (
+          <Button
+            label="Open book"
+            variant="outline"
+            size="small"
+            onPress={() => router.push(getDetailPath('book', moderationCase.target.id))}
+          />
+        )}
+        {canUndo && (
+          <Button
+            label="Undo"
+            icon={RotateCcw}
+            variant="outline"
+            size="small"
+            disabled={!isOnline}
+            isLoading={isPending}
+            onPress={() => mutate(action.id)}
+          />
+        )}
       </View>
     </Card>
   );
