@@ -91,8 +91,12 @@ test('the map opens on the chosen town, and loads the meetups that a move brings
 
 test('the map loads one page of 50 meetups, and marks that there are more', async () => {
   const { lat, lng } = findBundledTown('Stornoway', 'GB');
-  const venueFields = buildVenueFields({ lat, lng });
-  await Promise.all(Array.from({ length: 51 }, () => createTestEvent(venueFields)));
+  // Later than other tests' events, so that these fill no first page of a worldwide list.
+  const overrides = {
+    ...buildVenueFields({ lat, lng }),
+    startsAt: Date.parse('2099-01-01T18:00Z'),
+  };
+  await Promise.all(Array.from({ length: 51 }, () => createTestEvent(overrides)));
   await openMeetupsIn('Stornoway');
 
   await pressButton('Show map');
