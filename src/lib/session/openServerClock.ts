@@ -1,12 +1,14 @@
-import { type ClockReading, getServerTimeContract } from '@inkgrove/domain';
+import { type ClockReading, getServerTimeContract, SECOND_MS } from '@inkgrove/domain';
 import { z } from 'zod';
 
 import { callFunction } from '../firebase/callFunction';
 import type { FirebaseClient } from '../firebase/FirebaseClient';
 import type { StorageArea } from '../storage/createUserStorage';
+import { withTimeout } from '../withTimeout';
 
 const OFFSET_KEY = 'clockOffsetMs';
 const MEASURED_AT_KEY = 'clockMeasuredAt';
+const READING_TIMEOUT_MS = 5 * SECOND_MS;
 
 export interface ServerClock {
   /** Epoch milliseconds: the device's time plus the last measured offset. */
@@ -17,6 +19,11 @@ export interface ServerClock {
   getReading: () => ClockReading;
   /** Resolves when the measurement in flight, if any, has succeeded or failed. */
   waitForMeasurement: () => Promise<unknown>;
+  /**
+   * `getReading` after the measurement in flight. Five seconds after that began, the earlier offset
+   * applies, so slow functions delay a queue of edits once and not for each edit.
+   */
+  waitForReading: () => Promise<ClockReading>;
 }
 
 /**
@@ -38,7 +45,12 @@ export async function openServerClock(
   let offsetMs = (await cache.read(OFFSET_KEY, z.number())) ?? 0;
   let measuredAt = (await cache.read(MEASURED_AT_KEY, z.number())) ?? 0;
   let lastMeasurement = Promise.resolve();
+  let measurementOrTimeout: Promise<unknown> = lastMeasurement;
   const getTime = (): number => Date.now() + offsetMs;
+  const getReading = (): ClockReading => ({
+    time: getTime(),
+    measurement: { offsetMs, measuredAt },
+  });
 
   async function measureOffset(): Promise<void> {
     const sentAt = Date.now();
@@ -55,9 +67,11 @@ export async function openServerClock(
     getTime,
     synchronize: () => {
       lastMeasurement = measureOffset();
+      measurementOrTimeout = Promise.allSettled([withTimeout(lastMeasurement, READING_TIMEOUT_MS)]);
       return lastMeasurement;
     },
-    getReading: () => ({ time: getTime(), measurement: { offsetMs, measuredAt } }),
+    getReading,
     waitForMeasurement: () => Promise.allSettled([lastMeasurement]),
+    waitForReading: () => measurementOrTimeout.then(getReading),
   };
 }
