@@ -21,6 +21,17 @@ function getRoomRow(page: Page) {
   return page.getByRole('button', { name: /, \d+ new messages?, / });
 }
 
+/** A message counts as read only after it has been on screen for a moment. */
+function waitUntilReadOnDevice(page: Page, sentAt: number) {
+  return page.waitForFunction(
+    (timeText) =>
+      Object.keys(localStorage).some(
+        (key) => key.endsWith('rooms/readTimes') && localStorage.getItem(key)?.includes(timeText),
+      ),
+    String(sentAt),
+  );
+}
+
 test('a reader back after 200 messages continues from the first they missed, also on a second device', async ({
   openApp,
 }) => {
@@ -48,6 +59,7 @@ test('a reader back after 200 messages continues from the first they missed, als
 
   await clickButton(otherPage, /^Latest/);
   await expect(getMessage(otherPage, 'Message 200')).toBeInViewport();
+  await waitUntilReadOnDevice(otherPage, messages[199]?.sentAt ?? 0);
   await clickButton(otherPage, 'Back');
   await expect(getRoomRow(page)).toBeHidden();
   expect((await readFields(`roomMembers/${roomId}_${user.uid}`))?.lastReadAt).toEqual(
