@@ -1,7 +1,6 @@
 import '../support/separateProject';
 
 import { DAY_MS, type ListEntry, MAX_IMPORT_BATCH_SIZE, MAX_LIST_ENTRIES } from '@inkgrove/domain';
-import { AggregateQuery } from 'firebase-admin/firestore';
 
 import { importBooks } from '../../functions/src/library-import/importBooks';
 import { adminFirestore, readFields } from '../support/admin';
@@ -171,7 +170,11 @@ test('a deleted user cannot import', async () => {
 test('a full list rejects a new book', async () => {
   const user = await createStoredUser();
   const countSnapshot = { data: () => ({ count: MAX_LIST_ENTRIES }) };
-  jest.spyOn(AggregateQuery.prototype, 'get').mockResolvedValue(countSnapshot as never);
+  // Stands in for 20,000 stored entries. The Admin SDK does not export the class of a count query.
+  const countQueryPrototype = Object.getPrototypeOf(
+    adminFirestore.collection('listEntries').count(),
+  );
+  jest.spyOn(countQueryPrototype, 'get').mockResolvedValue(countSnapshot);
 
   await expect(importEntry(user, {})).rejects.toMatchObject({ details: { reason: 'list_full' } });
 });
