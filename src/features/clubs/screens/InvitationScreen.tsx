@@ -44,14 +44,15 @@ function JoinOffer({ code, preview }: { code: string; preview: InvitationPreview
   const session = useSession();
   const { club } = useClub(clubId);
   const isSuspended = useSuspensionEnd() !== null;
-  const submission = useClubMutation(requestToJoinClubContract);
-  const withdrawal = useClubMutation(removeClubMemberContract);
   const request = useLiveData(
     useCallback<Subscribe<ClubJoinRequest | null>>(
       (observer) => subscribeToOwnJoinRequest(session, clubId, observer),
       [session, clubId],
     ),
   );
+  // Restarting the listener shows the result also when it has failed or missed the write.
+  const submission = useClubMutation(requestToJoinClubContract, { onSuccess: request.retry });
+  const withdrawal = useClubMutation(removeClubMemberContract, { onSuccess: request.retry });
 
   if (club !== null) {
     return <Redirect href={getDetailPath('club', clubId)} />;
