@@ -158,12 +158,13 @@ describe('followeeIndexes', () => {
   beforeAll(async () => {
     user = await createRulesUser({ isLinked: true });
     path = `followeeIndexes/${user.uid}`;
-    await seedDocument(path, { followeeIds: ['followee'] });
+    await seedDocument(path, { userId: user.uid, followeeIds: ['followee'] });
   });
 
   test('is read only by its user', async () => {
-    await assertSucceeds(user.getDocument(path));
-    await assertFails((await createRulesUser({ isLinked: true })).getDocument(path));
+    await assertSucceeds(user.listDocuments('followeeIndexes', { userId: user.uid }));
+    const otherUser = await createRulesUser({ isLinked: true });
+    await assertFails(otherUser.listDocuments('followeeIndexes', { userId: user.uid }));
   });
 
   test('cannot be written or deleted', async () => {

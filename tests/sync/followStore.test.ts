@@ -4,9 +4,11 @@ import '../support/separateProject';
 import { getFollowStore } from '@/features/social/store';
 
 import { syncFolloweeIndex } from '../../functions/src/social/followeeIndex';
+import { acceptFollowRequest } from '../../functions/src/social/followers';
 import { adminFirestore } from '../support/admin';
 import { loadRules } from '../support/loadRules';
 import { openTestDevice } from '../support/openTestDevice';
+import { runCallable } from '../support/runCallable';
 import { serveCallablesInProcess } from '../support/serveCallablesInProcess';
 import { createFollowedActor, createTestFollow } from '../support/social';
 import { createStoredUser } from '../support/users';
@@ -49,4 +51,15 @@ test('a follow shows before the index has it, and ends when the index loses it',
   await waitUntilPasses(() =>
     expect(store.getState().followeeIds).toEqual(new Set([actor.id, 'later'])),
   );
+});
+
+test('an accepted request becomes the first follow', async () => {
+  const user = await createStoredUser({ isLinked: true });
+  const followee = await createStoredUser({ isLinked: true, requiresFollowApproval: true });
+  const store = await openFollowStore(user);
+  await store.getState().followUser(followee.id);
+
+  await runCallable(acceptFollowRequest, followee, { followerId: user.id });
+
+  await waitUntilPasses(() => expect(store.getState().followeeIds).toEqual(new Set([followee.id])));
 });

@@ -22,7 +22,7 @@ export function addFolloweeId(
 ): void {
   transaction.set(
     getIndexReference(followerId),
-    { followeeIds: FieldValue.arrayUnion(followeeId) },
+    { userId: followerId, followeeIds: FieldValue.arrayUnion(followeeId) },
     { merge: true },
   );
 }

@@ -31,8 +31,11 @@ function createFollowStore(session: Session): StoreApi<FollowStoreState> {
     requestedIds: new Set(),
     error: null,
     followUser: async (followeeId) => {
-      const collectionId = await createFollowOrRequest(session, followeeId);
-      unindexedChanges.set(followeeId, { isFollowing: collectionId === 'follows' });
+      if ((await createFollowOrRequest(session, followeeId)) === 'follows') {
+        unindexedChanges.set(followeeId, { isFollowing: true });
+      } else {
+        unindexedChanges.delete(followeeId);
+      }
       publishFolloweeIds();
     },
     unfollowUser: async (followeeId) => {

@@ -22,12 +22,7 @@ import {
 import { callFunction } from '@/lib/firebase/callFunction';
 import { fetchPage, type Page, type PageCursor } from '@/lib/firebase/fetchDocuments';
 import { getCollection, getDocumentReference } from '@/lib/firebase/references';
-import {
-  type Observer,
-  subscribeToDocument,
-  subscribeToQuery,
-  type Unsubscribe,
-} from '@/lib/firebase/subscriptions';
+import { type Observer, subscribeToQuery, type Unsubscribe } from '@/lib/firebase/subscriptions';
 import { getErrorReason } from '@/lib/getErrorReason';
 import { requireOnline } from '@/lib/session/requireOnline';
 import type { Session } from '@/lib/session/Session';
@@ -61,9 +56,10 @@ export function subscribeToFolloweeIds(
   { firebase, uid }: Session,
   { onData, onError }: Observer<ReadonlySet<string>>,
 ): Unsubscribe {
-  const reference = getDocumentReference(firebase, 'followeeIndexes', uid);
-  return subscribeToDocument(reference, followeeIndexSchema, {
-    onData: (index) => onData(new Set(index?.followeeIds)),
+  // In the emulator, a listener on a missing document can miss its creation. A query does not.
+  const indexQuery = query(getCollection(firebase, 'followeeIndexes'), where('userId', '==', uid));
+  return subscribeToQuery(indexQuery, followeeIndexSchema, {
+    onData: ([index]) => onData(new Set(index?.followeeIds)),
     onError,
   });
 }
