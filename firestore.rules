@@ -485,7 +485,7 @@ service cloud.firestore {
           && usesRateLimitSlot();
         allow update: if isActiveCaller(resource.data.authorId)
           && getChangedKeys().hasOnly(['body', 'isDeleted', 'editedAt'])
-          && (!('editedAt' in getChangedKeys()) || request.resource.data.editedAt == request.time)
+          && request.resource.data.editedAt == request.time
           && request.resource.data.body == ''
           && request.resource.data.isDeleted == true;
       }
@@ -649,7 +649,7 @@ service cloud.firestore {
     }
 
     match /followeeIndexes/{userId} {
-      allow get: if isCaller(userId);
+      allow list: if isCaller(resource.data.userId);
     }
 
     match /followRequests/{followId} {

@@ -97,7 +97,7 @@ export const QUERY_SHAPES: Record<CollectionId | 'messages', QueryShape[]> = {
     { where: ['userId'], orderBy: ['createdAt desc'] },
   ],
   feedJobs: [{ where: ['actorId'] }, { where: ['actorId', 'isWithdrawal'] }],
-  followeeIndexes: [{ where: ['followeeIds contains'] }],
+  followeeIndexes: [{ where: ['userId'] }, { where: ['followeeIds contains'] }],
   followRequests: [
     { where: ['followeeId'] },
     { where: ['followerId'] },

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, MESSAGE_TOMBSTONE_FIELDS } from '@inkgrove/domain';
+import { DAY_MS } from '@inkgrove/domain';
 import { doc, updateDoc } from 'firebase/firestore';
 
 import { createConflict } from '../support/accountConflict';
 import { readFields } from '../support/admin';
+import { CLIENT_TOMBSTONE_FIELDS } from '../support/clientWrites';
 import { createTestUser } from '../support/createTestUser';
 import { createTestEvent, listParticipantIds } from '../support/events';
 import { addRoomMember, createTestMessage, createTestRoom } from '../support/rooms';
@@ -18,7 +19,7 @@ test('after a merge, the target can delete a message of the source', async () =>
   const path = `rooms/${room.id}/messages/${message.id}`;
   await mergeAccount();
 
-  await updateDoc(doc(target.firestore, path), MESSAGE_TOMBSTONE_FIELDS);
+  await updateDoc(doc(target.firestore, path), CLIENT_TOMBSTONE_FIELDS);
 
   expect(await readFields(path)).toMatchObject({ authorHandle: target.handle, isDeleted: true });
 });

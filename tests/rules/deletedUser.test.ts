@@ -1,9 +1,13 @@
 // The state between `requestDeletion` and its job: the user document is gone, and the rest is not.
 
-import { MESSAGE_TOMBSTONE_FIELDS } from '@inkgrove/domain';
 import { serverTimestamp } from 'firebase/firestore';
 
-import { writeBlockAs, writeListEntryAs, writeMessageAs } from '../support/clientWrites';
+import {
+  CLIENT_TOMBSTONE_FIELDS,
+  writeBlockAs,
+  writeListEntryAs,
+  writeMessageAs,
+} from '../support/clientWrites';
 import {
   buildFollow,
   buildListEntry,
@@ -73,7 +77,7 @@ test('the old token cannot replace its message with a tombstone', async () => {
   await seedDocument(messagePath, message);
 
   await assertFails(
-    createRulesClient(deletedUser.id).updateDocument(messagePath, MESSAGE_TOMBSTONE_FIELDS),
+    createRulesClient(deletedUser.id).updateDocument(messagePath, CLIENT_TOMBSTONE_FIELDS),
   );
 });
 

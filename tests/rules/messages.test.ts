@@ -1,6 +1,7 @@
 import { DAY_MS, type Message, MESSAGE_TOMBSTONE_FIELDS } from '@inkgrove/domain';
+import { serverTimestamp } from 'firebase/firestore';
 
-import { writeMessageAs } from '../support/clientWrites';
+import { CLIENT_TOMBSTONE_FIELDS, writeMessageAs } from '../support/clientWrites';
 import { buildMessage, buildRoom, createUniqueId } from '../support/factories';
 import {
   assertFails,
@@ -133,7 +134,7 @@ describe('replying', () => {
 
 describe('changing', () => {
   test('the author replaces a message with a tombstone', async () => {
-    await assertSucceeds(author.updateDocument(await seedMessage(), MESSAGE_TOMBSTONE_FIELDS));
+    await assertSucceeds(author.updateDocument(await seedMessage(), CLIENT_TOMBSTONE_FIELDS));
   });
 
   test.each(['reader', 'moderator'] as const)(
@@ -141,7 +142,7 @@ describe('changing', () => {
     async (role) => {
       const user = await createRulesMember(room.id, { isLinked: true, role });
 
-      await assertFails(user.updateDocument(await seedMessage(), MESSAGE_TOMBSTONE_FIELDS));
+      await assertFails(user.updateDocument(await seedMessage(), CLIENT_TOMBSTONE_FIELDS));
     },
   );
 
@@ -159,7 +160,13 @@ describe('changing', () => {
     ['unhide a message', { hidden: true, body: '' }, { hidden: false }],
     ['restore a tombstone', MESSAGE_TOMBSTONE_FIELDS, { body: 'Restored', isDeleted: false }],
   ])('the author cannot %s', async (_description, storedFields, changes) => {
-    await assertFails(author.updateDocument(await seedMessage(storedFields), changes));
+    const fields = { editedAt: serverTimestamp(), ...changes };
+
+    await assertFails(author.updateDocument(await seedMessage(storedFields), fields));
+  });
+
+  test('the author cannot write a tombstone without editedAt, which open rooms would miss', async () => {
+    await assertFails(author.updateDocument(await seedMessage(), MESSAGE_TOMBSTONE_FIELDS));
   });
 
   test('the author cannot delete the document', async () => {

@@ -3,6 +3,7 @@ import {
   createRateLimitFields,
   getMessageRateLimitId,
   MAX_MESSAGES_PER_MINUTE,
+  MESSAGE_TOMBSTONE_FIELDS,
   serializeListEntry,
   type User,
 } from '@inkgrove/domain';
@@ -12,6 +13,8 @@ import { buildBlock, buildListEntry, buildMessage } from './factories';
 import { commitListChange } from './commitListChange';
 
 type Client = User & { firestore: Firestore };
+
+export const CLIENT_TOMBSTONE_FIELDS = { ...MESSAGE_TOMBSTONE_FIELDS, editedAt: serverTimestamp() };
 
 let messageCount = 0;
 

@@ -8,10 +8,16 @@ import {
   getCustomBookQueue,
   setOwnCover,
 } from '@/features/book-search/store';
-import { fetchCustomBook, fetchEntryCoverBase64, searchCustomBooks } from '@/features/books/api';
+import {
+  fetchAuthorCandidates,
+  fetchCustomBook,
+  fetchEntryCoverBase64,
+  searchCustomBooks,
+} from '@/features/books/api';
 import { startSessionStores } from '@/navigation/startSessionStores';
 
 import { SAMPLE_COVER_BASE64 } from '../../dev/fakes/FakeCoverService';
+import { createBookQueryFields } from '../../functions/src/books/bookRecords';
 import { adminFirestore, readFields } from '../support/admin';
 import { createTestUser } from '../support/createTestUser';
 import { addTypedBook, createTestCustomBook, readBookRecord } from '../support/customBooks';
@@ -195,4 +201,20 @@ describe('searchCustomBooks', () => {
     expect(await searchCustomBooks(session, title)).toEqual([]);
     expect(await fetchCustomBook(session, bookId)).toBe('hidden');
   });
+});
+
+test("an author's page finds more reader-added books than one search returns", async () => {
+  const author = createUniqueId('Reyes');
+  const books = Array.from({ length: 21 }, (_, index) =>
+    buildImportedBook({ title: `Harbour ${index}`, author, source: 'custom' }),
+  );
+  await Promise.all(
+    books.map((book) =>
+      adminFirestore
+        .doc(`books/${book.id}`)
+        .set({ ...book, hidden: false, ...createBookQueryFields(book) }),
+    ),
+  );
+
+  expect(await fetchAuthorCandidates(await openSession(), author)).toHaveLength(21);
 });

@@ -28,6 +28,8 @@ import { removeDeviceCopies } from '@/lib/storage/deviceCopies';
 export const CUSTOM_BOOK_QUERY_KEY = 'customBook';
 
 const MAX_BOOKS_PER_QUERY = 20;
+/** Exceeds the volume count of the longest series. */
+const MAX_BOOKS_PER_AUTHOR = 250;
 const MAX_SINGLE_TERM_QUERIES = 3;
 /** The letters of each word that the tolerant query takes to be typed correctly. */
 const TRUSTED_PREFIX_LENGTH = 3;
@@ -95,18 +97,27 @@ export async function fetchUsualPageCount(
   return statistics.usualPageCount;
 }
 
-function fetchVisibleBooks(session: Session, filters: QueryConstraint[]): Promise<Book[]> {
+function fetchVisibleBooks(
+  session: Session,
+  filters: QueryConstraint[],
+  maxCount = MAX_BOOKS_PER_QUERY,
+): Promise<Book[]> {
   const books = getCollection(session.firebase, 'books');
   return fetchDocuments(
-    query(books, where('hidden', '==', false), ...filters, limit(MAX_BOOKS_PER_QUERY)),
+    query(books, where('hidden', '==', false), ...filters, limit(maxCount)),
     bookSchema,
   );
 }
 
-function fetchBooksByPrefixes(session: Session, prefixes: string[]): Promise<Book[]> {
+function fetchBooksByPrefixes(
+  session: Session,
+  prefixes: string[],
+  maxCount?: number,
+): Promise<Book[]> {
   return fetchVisibleBooks(
     session,
     prefixes.map((prefix) => where(new FieldPath('searchPrefixes', prefix), '==', true)),
+    maxCount,
   );
 }
 
@@ -127,7 +138,7 @@ export async function fetchAuthorCandidates(
   authorQuery: string,
 ): Promise<Book[]> {
   const prefixes = listQueryPrefixes(authorQuery);
-  return prefixes.length === 0 ? [] : fetchBooksByPrefixes(session, prefixes);
+  return prefixes.length === 0 ? [] : fetchBooksByPrefixes(session, prefixes, MAX_BOOKS_PER_AUTHOR);
 }
 
 /** A typo is either late in its word, or leaves one of the other words whole. */

@@ -29,10 +29,13 @@ function LatestButton({ roomId }: { roomId: string }): ReactElement {
     visibility,
   ).length;
   const totalCount = useUnreadCount(roomId);
-  const unreadCount = pages?.hasNewer ? totalCount : loadedCount;
+  const unreadCount = pages?.hasNewer ? Math.max(totalCount, loadedCount) : loadedCount;
+  // The server counts only a member's unread messages.
+  const isLowerBound = pages?.hasNewer === true && totalCount < loadedCount;
+  const countText = `${formatNumber(unreadCount)}${isLowerBound ? '+' : ''}`;
   return (
     <Button
-      label={unreadCount > 0 ? `Latest · ${formatNumber(unreadCount)} new` : 'Latest'}
+      label={unreadCount > 0 ? `Latest · ${countText} new` : 'Latest'}
       icon={ArrowDown}
       variant={unreadCount > 0 ? 'primary' : 'secondary'}
       size="small"
