@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './tests/support/browser/findChromium';
@@ -13,7 +15,7 @@ export default defineConfig({
     { name: 'e2e', testDir: 'tests/e2e' },
     { name: 'screenshots', testDir: 'scripts/screenshots' },
   ],
-  workers: 2,
+  workers: Math.min(3, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 240_000,

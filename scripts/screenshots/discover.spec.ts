@@ -21,6 +21,8 @@ test('suggestions from a list', async ({ openApp }) => {
       status: 'read',
       percent: 100,
       rating: 5,
+      isImported: true,
+      isImportedAsRead: true,
     });
   }
   const page = await openApp({ user, path: '/discover' });

@@ -19,7 +19,14 @@ async function createJournalReader() {
   const user = await createStoredUser();
   const today = formatLocalDate(Date.now());
   const createEntry = (title: string, fields: object) =>
-    createTestListEntry(user, { book: getCatalogBook(title), totalPages: 272, ...fields });
+    createTestListEntry(user, {
+      book: getCatalogBook(title),
+      totalPages: 272,
+      // An import earns no stars, so no toast covers the screen.
+      isImported: true,
+      isImportedAsRead: true,
+      ...fields,
+    });
   const { bookId } = await createEntry('Piranesi', {
     ...buildStartedFields(),
     currentPage: 125,

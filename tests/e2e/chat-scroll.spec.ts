@@ -75,8 +75,12 @@ test.describe('for a reader who has scrolled up', () => {
   }) => {
     const { roomId, ...options } = await createRoomWithTwoPages();
     const page = await openApp(options);
-    await scrollUpOneScreen(page);
+    // react-native-web does not shift the range of rendered rows when a page is inserted, as a phone
+    // does. With both pages rendered, the visible row stays within that range.
+    await waitUntilRoomIsLoaded(page);
+    await scrollUpUntilVisible(page, getMessage(page, 'Message 1'));
     const visibleMessage = getMessage(page, 'Message 40');
+    await visibleMessage.scrollIntoViewIfNeeded();
     const expectedBottom = await readBottom(visibleMessage);
     await goOffline(page);
     await createTestMessages(roomId, 40, { authorId: null, body: 'Missed', sentAt: Date.now() });
