@@ -8,4 +8,3 @@ export const moderationNoticeSchema = z.object({
   targetType: z.enum(REPORT_TARGET_TYPES),
   violation: z.enum(RULE_VIOLATION_REASONS).nullable(),
 });
-export type ModerationNotice = z.infer<typeof moderationNoticeSchema>;

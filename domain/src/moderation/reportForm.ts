@@ -21,4 +21,3 @@ export const reportFormSchema = z.object({
     .trim()
     .max(MAX_REPORT_NOTE_LENGTH, `Use at most ${MAX_REPORT_NOTE_LENGTH} characters`),
 });
-export type ReportForm = z.infer<typeof reportFormSchema>;

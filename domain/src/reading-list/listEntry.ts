@@ -119,11 +119,6 @@ export const listEntryChangesSchema = listEntrySchema
   .partial();
 export type ListEntryChanges = z.infer<typeof listEntryChangesSchema>;
 
-/** A suspended user cannot write an entry that gains either. */
-export function hasRatingOrReview({ rating, review }: Review): boolean {
-  return rating !== null || review !== null;
-}
-
 /** Returns both texts as one review; null when there is only one, or when they exceed the limit. */
 export function combineReviews(first: Review, second: WrittenReview): WrittenReview | null {
   if (first.review === null) {
